@@ -1,0 +1,80 @@
+import * as v from 'valibot';
+import { ComplexIdField, CountField, DayField, InstantField, WebLinkField } from './fields.js';
+
+export const REGIONS =
+  '서울 경기 인천 부산 대구 광주 대전 울산 세종 강원 충북 충남 전북 전남 경북 경남 제주'.split(' ');
+export const NATIONWIDE = '전국';
+
+export const HOUSING_TYPES = [
+  'privateApt',
+  'publicApt',
+  'officetel',
+  'urbanHousing',
+  'privateRental',
+  'publicRental',
+  'happyHousing',
+];
+export const SPECIAL_CATEGORIES = ['newlywed', 'firstTime', 'multiChild', 'newborn'];
+export const UNRANKED_STAGES = ['unranked', 'remaining', 'random'];
+export const SUPPLY_TYPES = ['general', ...SPECIAL_CATEGORIES, ...UNRANKED_STAGES];
+
+/** The legal kind of offer. It decides who may apply, and what a missed contract costs. */
+export const OFFERS = [
+  'ranked', // a sale by special supply, 1st and 2nd priority
+  'unranked', // 무순위
+  'remaining', // 불법행위 재공급
+  'random', // 임의공급
+  'officetel', // with 도시형 and 생활형숙박시설
+  'privateRental',
+  'publicRental',
+  'convertibleRental', // 분양전환 공공임대
+];
+
+const Flag = v.nullable(v.boolean());
+
+/** What eligibility and the contract-miss warning need. Null means that no source says. */
+export const RulesSchema = v.object({
+  national: Flag, // 국민주택
+  speculationZone: Flag, // 투기과열지구
+  adjustmentZone: Flag, // 조정대상지역
+  priceCapped: Flag, // 분양가상한제
+  areaClass: v.nullable(v.picklist(['regulated', 'capital', 'other'])),
+  accountMonths: v.nullable(CountField),
+  accountPayments: v.nullable(CountField),
+  // In won, for the smallest unit, by where the applicant lives.
+  deposits: v.nullable(
+    v.object({ seoulBusan: CountField, metropolitan: CountField, elsewhere: CountField }),
+  ),
+  floorAreas: v.array(v.number()),
+  residenceMonths: v.nullable(CountField),
+  residencePage: v.nullable(CountField),
+  rewinYears: v.nullable(CountField), // 재당첨 제한 as printed; 0 is 없음
+  rewinPage: v.nullable(CountField),
+});
+
+export const ComplexSchema = v.object({
+  id: ComplexIdField,
+  name: v.pipe(v.string(), v.nonEmpty()),
+  region: v.picklist([...REGIONS, NATIONWIDE]),
+  district: v.string(),
+  housingType: v.picklist(HOUSING_TYPES),
+  operator: v.string(),
+  announcementUrl: v.nullable(WebLinkField),
+  salePriceMin: v.nullable(CountField),
+  salePriceMax: v.nullable(CountField),
+  units: v.nullable(CountField),
+  updatedAt: InstantField,
+  address: v.string(),
+  noticeDate: v.nullable(DayField),
+  offer: v.picklist(OFFERS),
+  supplyTypes: v.array(v.picklist(SUPPLY_TYPES)),
+  applySite: v.picklist(['applyhome', 'lh', 'sh', 'gh', 'other']),
+  resultUrl: v.nullable(WebLinkField),
+  // The lowest deposit and monthly rent, in won.
+  rent: v.nullable(v.object({ deposit: v.nullable(CountField), monthly: v.nullable(CountField) })),
+  rules: RulesSchema,
+  status: v.picklist(['listed', 'corrected', 'unlisted', 'cancelled']),
+  // Ids that were published apart before they were found to be this same notice.
+  aliases: v.array(ComplexIdField),
+  sample: v.boolean(),
+});

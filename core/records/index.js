@@ -1,0 +1,4 @@
+export * from './announcement.js';
+export * from './complex.js';
+export * from './fields.js';
+export * from './scheduleItem.js';

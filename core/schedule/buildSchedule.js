@@ -1,0 +1,104 @@
+import { APPLICATION_STAGES, STAGES } from '../records/index.js';
+import { DAY, HOUR, eachDay, kstInstant, kstIso } from '../time/index.js';
+
+export const STANDARD_HOURS = { open: '09:00', close: '17:30' };
+export const ASSUMED_HOURS = { open: '10:00', close: '16:00' };
+
+const TEXT_MESSAGE_TIME = '08:00';
+const OFFERS_WITH_MIDNIGHT_WINNERS = ['ranked', 'unranked', 'remaining', 'random'];
+
+const interval = (start, end) => ({ start: kstIso(start), end: kstIso(end) });
+
+function slotsOf({ from, to }, { open, close, continuous, lunch }) {
+  if (continuous) return [interval(kstInstant(from, open), kstInstant(to, close))];
+  // prettier-ignore
+  const parts = lunch ? [[open, lunch.start], [lunch.end, close]] : [[open, close]];
+  return eachDay(from, to).flatMap((day) =>
+    parts.map(([start, end]) => interval(kstInstant(day, start), kstInstant(day, end))),
+  );
+}
+
+function windowFields(period, onApplyhome) {
+  const isApplication = APPLICATION_STAGES.includes(period.stage);
+  const isStandard = isApplication && onApplyhome;
+  const hours = period.hours ?? (isStandard ? STANDARD_HOURS : ASSUMED_HOURS);
+  const { shortlist } = period;
+  return {
+    startAt: kstIso(kstInstant(period.from, hours.open)),
+    endAt: kstIso(kstInstant(period.to, hours.close)),
+    dailyWindowStart: hours.continuous ? null : hours.open,
+    dailyWindowEnd: hours.continuous ? null : hours.close,
+    slots: isApplication ? [] : slotsOf(period, hours),
+    hours: period.hours ? 'stated' : isStandard ? 'standard' : 'assumed',
+    ...(shortlist && {
+      shortlistAt: kstIso(kstInstant(shortlist.day, shortlist.time)),
+      shortlistHours: shortlist.time ? 'stated' : 'assumed',
+    }),
+  };
+}
+
+function winnerFields({ from, time }, atMidnight) {
+  const start = kstInstant(from, time);
+  const textMessage = kstInstant(from, TEXT_MESSAGE_TIME);
+  const end = time ? start + HOUR : atMidnight ? textMessage : start + DAY;
+  return {
+    startAt: kstIso(start),
+    endAt: kstIso(end),
+    smsAt: atMidnight ? kstIso(textMessage) : null,
+    hours: time ? 'stated' : atMidnight ? 'standard' : 'assumed',
+  };
+}
+
+const defaultCategory = (stage) =>
+  ['priority1', 'priority2'].includes(stage) ? 'general' : 'none';
+
+/**
+ * Turns what the sources say into ScheduleItems, adding clock times where only dates are known.
+ *
+ * A period is `{stage, from, to?, supplyCategory?, audience?, channel?, page?}` with, where stated:
+ * - `hours: {open, close, continuous?, lunch?: {start, end}}` for a window;
+ * - `time` for the winner announcement;
+ * - `shortlist: {day, time?}` for documents.
+ *
+ * An item's id never holds a date or time, so it survives a correction.
+ */
+export function buildSchedule({ id: complexId, offer, applySite }, periods) {
+  const onApplyhome = applySite === 'applyhome';
+  const atMidnight = onApplyhome && OFFERS_WITH_MIDNIGHT_WINNERS.includes(offer);
+  const lacksDocuments = offer === 'ranked' && !periods.some(({ stage }) => stage === 'documents');
+  const uses = new Map();
+
+  const items = periods.map((period) => {
+    const { stage, audience = null, channel = null, page = null } = period;
+    const supplyCategory = period.supplyCategory ?? defaultCategory(stage);
+    const name = [complexId, stage, stage === 'special' && supplyCategory, audience, channel]
+      .filter(Boolean)
+      .join(':');
+    uses.set(name, (uses.get(name) ?? 0) + 1);
+    const isWinner = stage === 'winnerAnnounce';
+    return {
+      id: uses.get(name) === 1 ? name : `${name}:${uses.get(name)}`,
+      complexId,
+      stage,
+      supplyCategory,
+      dailyWindowStart: null,
+      dailyWindowEnd: null,
+      smsAt: null,
+      slots: [],
+      audience,
+      channel,
+      page,
+      shortlistAt: null,
+      shortlistHours: null,
+      documentsExpected: isWinner && lacksDocuments,
+      ...(isWinner
+        ? winnerFields(period, atMidnight)
+        : windowFields({ ...period, to: period.to ?? period.from }, onApplyhome)),
+    };
+  });
+  return items.sort(
+    (a, b) =>
+      Date.parse(a.startAt) - Date.parse(b.startAt) ||
+      STAGES.indexOf(a.stage) - STAGES.indexOf(b.stage),
+  );
+}

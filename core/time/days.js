@@ -1,0 +1,44 @@
+import { UTCDateMini } from '@date-fns/utc/date/mini';
+import { addMonths as addMonthsToDate } from 'date-fns/addMonths';
+import { isValid } from 'date-fns/isValid';
+import { DAY, kstDay, kstInstant } from './kst.js';
+
+const asDate = (day) => new UTCDateMini(`${day}T00:00:00Z`);
+const asDay = (date) => date.toISOString().slice(0, 10);
+
+/** Whether the text is a `YYYY-MM-DD` that exists. */
+export function isDay(text) {
+  if (!/^\d{4}-\d\d-\d\d$/.test(text)) return false;
+  const date = asDate(text);
+  return isValid(date) && asDay(date) === text;
+}
+
+export const addDays = (day, count) => kstDay(kstInstant(day) + count * DAY);
+
+export const daysBetween = (from, to) => (kstInstant(to) - kstInstant(from)) / DAY;
+
+/** Every day from `from` to `to`, both included. */
+export const eachDay = (from, to) =>
+  Array.from({ length: daysBetween(from, to) + 1 }, (_, index) => addDays(from, index));
+
+/** 0 is Sunday. */
+export const weekdayOf = (day) => new Date(kstInstant(day) + DAY / 2).getUTCDay();
+
+/** The 31st becomes the last day of a shorter month. */
+export const addMonths = (day, count) => asDay(addMonthsToDate(asDate(day), count));
+
+/** Completed months. An anniversary counts as reached. */
+export function monthsBetween(from, to) {
+  const months = (to.slice(0, 4) - from.slice(0, 4)) * 12 + (to.slice(5, 7) - from.slice(5, 7));
+  return addMonths(from, months) > to ? months - 1 : months;
+}
+
+/** Months are `YYYY-MM`. */
+export const monthOf = (day) => day.slice(0, 7);
+
+export const shiftMonth = (month, count) => monthOf(addMonths(`${month}-01`, count));
+
+export const monthRange = (month) => ({
+  from: `${month}-01`,
+  to: addDays(`${shiftMonth(month, 1)}-01`, -1),
+});

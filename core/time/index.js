@@ -1,0 +1,3 @@
+export * from './days.js';
+export * from './holidays.js';
+export * from './kst.js';

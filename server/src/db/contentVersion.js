@@ -1,0 +1,17 @@
+import { sql } from 'drizzle-orm';
+import { contentVersion } from './schema/content.js';
+
+/** Call it in the transaction that changes `complexes` or `details`. */
+export const raiseContentVersion = (tx) =>
+  tx
+    .insert(contentVersion)
+    .values({ id: 1, version: 1 })
+    .onConflictDoUpdate({
+      target: contentVersion.id,
+      set: { version: sql`${contentVersion.version} + 1` },
+    });
+
+export async function readContentVersion(db) {
+  const [row] = await db.select().from(contentVersion);
+  return row?.version ?? 0;
+}

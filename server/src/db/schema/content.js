@@ -1,0 +1,33 @@
+// What the pipeline publishes and the API serves.
+import { date, integer, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+
+/** A complex and its schedule share a row, so that neither is ever served without the other. */
+export const complexes = pgTable('complexes', {
+  id: text('id').primaryKey(),
+  record: jsonb('record').notNull(),
+  schedule: jsonb('schedule').notNull(),
+  // `{name, areaM2, units, price}` for each unit type. Prices are in won, or null.
+  unitTypes: jsonb('unit_types').notNull(),
+  // Null until dates are announced.
+  firstDay: date('first_day'),
+  lastDay: date('last_day'),
+  // Rises whenever the schedule or the status changes.
+  revision: integer('revision').notNull(),
+});
+
+/** A complex's records for one route: `benchmarks`, `past-results`, `summaries` or `score-tables`. */
+export const details = pgTable(
+  'details',
+  {
+    kind: text('kind').notNull(),
+    complexId: text('complex_id').notNull(),
+    records: jsonb('records').notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.kind, table.complexId] })],
+);
+
+/** One row. It rises with every publication, which tells each replica to reload. */
+export const contentVersion = pgTable('content_version', {
+  id: integer('id').primaryKey(),
+  version: integer('version').notNull(),
+});
