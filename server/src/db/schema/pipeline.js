@@ -1,0 +1,58 @@
+// What the pipeline keeps for itself. The API reads none of it.
+import { boolean, date, integer, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+
+/** One version of a notice in one feed. A correction is a second row for the same complex. */
+export const notices = pgTable('notices', {
+  // The id that the complex would have if this were its first version, such as `lh-0000061188`.
+  id: text('id').primaryKey(),
+  source: text('source').notNull(),
+  complexId: text('complex_id').notNull(),
+  facts: jsonb('facts').notNull(),
+  // False once a complete read of its range no longer holds it.
+  listed: boolean('listed').notNull(),
+});
+
+/** What was read from a complex's PDF. `origin` is `download` or `folder`. */
+export const announcements = pgTable(
+  'announcements',
+  {
+    complexId: text('complex_id').notNull(),
+    origin: text('origin').notNull(),
+    // Names the version that was read, so that it is read once.
+    version: text('version'),
+    findings: jsonb('findings'),
+    problem: text('problem'),
+    checkedOn: date('checked_on').notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.complexId, table.origin] })],
+);
+
+/** The last good version of each entry in the operator's files. */
+export const manualEntries = pgTable('manual_entries', {
+  complexId: text('complex_id').primaryKey(),
+  entry: jsonb('entry').notNull(),
+});
+
+/** How each source's latest read went. Instants are ISO 8601 in KST. */
+export const sourceRuns = pgTable('source_runs', {
+  name: text('name').primaryKey(),
+  lastAttemptAt: text('last_attempt_at').notNull(),
+  lastSuccessAt: text('last_success_at'),
+  rows: integer('rows').notNull().default(0),
+  rejected: jsonb('rejected').notNull().default([]),
+  warnings: jsonb('warnings').notNull().default([]),
+  error: text('error'),
+});
+
+export const portalCalls = pgTable(
+  'portal_calls',
+  {
+    day: date('day').notNull(),
+    service: text('service').notNull(),
+    source: text('source').notNull(),
+    calls: integer('calls').notNull(),
+    // The portal itself said that the day's quota is used up.
+    refused: boolean('refused').notNull().default(false),
+  },
+  (table) => [primaryKey({ columns: [table.day, table.service, table.source] })],
+);
