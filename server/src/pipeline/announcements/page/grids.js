@@ -1,0 +1,124 @@
+// Finds tables from ruling lines: lines that touch form a grid, and a missing line merges cells.
+import { groupedBy } from '#core';
+
+const NEAR = 2.5;
+const DASH_GAP = 3.5;
+const SHORTEST_RULE = 6;
+// A map or a floor plan has more lines than any table, and comparing them all would be slow.
+const MOST_RULES = 1500;
+const MOST_SQUARES = 20_000;
+
+/** Runs of values that each lie within NEAR of the run's first. */
+function clustered(values, placeOf) {
+  const runs = [];
+  for (const value of values.toSorted((a, b) => placeOf(a) - placeOf(b))) {
+    const run = runs.at(-1);
+    if (run && placeOf(value) - placeOf(run[0]) <= NEAR) run.push(value);
+    else runs.push([value]);
+  }
+  return runs;
+}
+
+/** Dashes, double lines and each cell's own border become one line. */
+function joined(rules) {
+  return clustered(rules, ({ at }) => at)
+    .flatMap((run) => {
+      const whole = [];
+      for (const rule of run.toSorted((a, b) => a.from - b.from)) {
+        const last = whole.at(-1);
+        if (last && rule.from - last.to <= DASH_GAP) last.to = Math.max(last.to, rule.to);
+        else whole.push({ ...rule });
+      }
+      return whole;
+    })
+    .filter(({ from, to }) => to - from >= SHORTEST_RULE);
+}
+
+const reaches = ({ from, to }, place) => from - NEAR <= place && place <= to + NEAR;
+
+function disjointSets(count) {
+  const parents = Array.from({ length: count }, (_, at) => at);
+  const rootOf = (member) => {
+    let at = member;
+    while (parents[at] !== at) at = parents[at] = parents[parents[at]];
+    return at;
+  };
+  return {
+    join: (a, b) => (parents[rootOf(a)] = rootOf(b)),
+    sets: () => [...groupedBy(parents.keys(), rootOf).values()],
+  };
+}
+
+function touchingGroups(across, down) {
+  const rules = [...across, ...down];
+  const { join, sets } = disjointSets(rules.length);
+  across.forEach((row, a) =>
+    down.forEach((column, d) => {
+      if (reaches(row, column.at) && reaches(column, row.at)) join(a, across.length + d);
+    }),
+  );
+  return sets().map((members) => members.map((at) => rules[at]));
+}
+
+/** Where the lines lie, and where the crossing ones end: many tables have no outer border. */
+function edgesOf(rules, crossing) {
+  const ends = [
+    Math.min(...crossing.map(({ from }) => from)),
+    Math.max(...crossing.map(({ to }) => to)),
+  ];
+  return clustered([...rules.map(({ at }) => at), ...ends], Number).map(([first]) => first);
+}
+
+const isRuled = (rules, start, end) =>
+  rules.some(({ from, to }) => from <= (start + end) / 2 && (start + end) / 2 <= to);
+
+const rulesAt = (rules, edges) =>
+  edges.map((edge) => rules.filter(({ at }) => at >= edge && at - edge <= NEAR));
+
+function gridOf(rules) {
+  const [across, down] = [true, false].map((way) => rules.filter((rule) => rule.across === way));
+  if (!across.length || !down.length) return null;
+  const [xs, ys] = [edgesOf(down, across), edgesOf(across, down)];
+  const [columns, rows] = [xs.length - 1, ys.length - 1];
+  if (columns * rows > MOST_SQUARES) return null;
+
+  const [walls, floors] = [rulesAt(down, xs), rulesAt(across, ys)];
+  const { join, sets } = disjointSets(columns * rows);
+  for (let square = 0; square < columns * rows; square++) {
+    const [row, column] = [Math.floor(square / columns), square % columns];
+    if (column && !isRuled(walls[column], ys[row], ys[row + 1])) join(square, square - 1);
+    if (row && !isRuled(floors[row], xs[column], xs[column + 1])) join(square, square - columns);
+  }
+  const squares = [];
+  const cells = sets().map((members) => {
+    const used = members.map((square) => square % columns);
+    const cell = {
+      left: xs[Math.min(...used)],
+      right: xs[Math.max(...used) + 1],
+      top: ys[Math.floor(members[0] / columns)],
+      bottom: ys[Math.floor(members.at(-1) / columns) + 1],
+    };
+    for (const square of members) squares[square] = cell;
+    return cell;
+  });
+  const stepOf = (edges, place) => edges.findIndex((edge) => edge > place) - 1;
+  const cellAt = (x, y) => {
+    const [column, row] = [stepOf(xs, x), stepOf(ys, y)];
+    return column < 0 || row < 0 ? undefined : squares[row * columns + column];
+  };
+  return { left: xs[0], right: xs.at(-1), top: ys[0], bottom: ys.at(-1), cells, cellAt };
+}
+
+const areaOf = ({ left, right, top, bottom }) => (right - left) * (bottom - top);
+
+/** Every grid, a lone box included, smallest first: a table comes before one that holds it. */
+export function gridsOf(rules) {
+  const [across, down] = [true, false].map((way) =>
+    joined(rules.filter((rule) => rule.across === way)),
+  );
+  if (across.length + down.length > MOST_RULES) return [];
+  return touchingGroups(across, down)
+    .map(gridOf)
+    .filter((grid) => grid?.cells.length)
+    .sort((a, b) => areaOf(a) - areaOf(b));
+}

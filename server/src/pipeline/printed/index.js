@@ -1,0 +1,36 @@
+import { periodOf, phrasesOf } from './phrases.js';
+import { refuse } from './values.js';
+
+export { findPrintedPeriods } from './phrases.js';
+
+const LONGEST_VALUE = 200;
+/** Numbers that say nothing new beside a period. */
+const REMARK = /\d+ ?일간|24 ?시간/g;
+
+function onlyPhrase(text) {
+  if (text.length > LONGEST_VALUE) refuse(`it is longer than ${LONGEST_VALUE} characters`);
+  const [phrase, ...others] = phrasesOf(text);
+  if (!phrase) refuse('it holds no date or time, such as 2027.01.06 10:00~16:00');
+  if (others.length) refuse('it is ambiguous: write one date, or two joined by ~, then the hours');
+  const [before, after] = [phrase.tokens[0].before, phrase.tokens.at(-1).after];
+  const stray = `${before} ${after}`.replace(REMARK, '').match(/\S*\d\S*/);
+  if (stray) refuse(`"${stray[0]}" is not part of a date or a time`);
+  if (before.includes('~')) refuse('its start is missing');
+  if (after.includes('~') && !phrase.time) refuse('its end is missing');
+  if (/^Z|UTC|GMT/.test(after)) refuse('times must be Korean time');
+  return phrase;
+}
+
+/**
+ * Reads one date, moment or period, written as Korean notices print them, into
+ * `{from, to, hours: {open, close, continuous, lunch} | null, time}`. `from` and `to` are null for
+ * hours or a time alone. A date with no year takes the one nearest `nearDay`.
+ */
+export function parsePrintedPeriod(text, { nearDay } = {}) {
+  const value = String(text).normalize('NFC').replace(/\s+/g, ' ').trim();
+  try {
+    return periodOf(onlyPhrase(value), nearDay);
+  } catch (cause) {
+    throw new Error(`Cannot read "${value.slice(0, LONGEST_VALUE)}": ${cause.message}`, { cause });
+  }
+}

@@ -1,0 +1,134 @@
+// Groups tokens into phrases, each one printed period, and reads them.
+import { daysBetween } from '#core';
+import { tokensOf } from './tokens.js';
+import { PrintedValueError, dayOf, isAfternoon, printedWeekday, refuse, timeOf } from './values.js';
+
+const LONGEST_PERIOD_DAYS = 3 * 366;
+const LONGEST_GAP = 40;
+
+const UNTIL = /^[ ./)]*(?:부터[ /]*~?|에서|~|-)[ /(]*$/;
+/** What may stand between a period's dates, its hours and its lunch break. */
+const FILLER =
+  /[ ,.:;/()[\]※*·•▪T-]|까지|\d+ ?일간|[가-힣]{0,4} ?시간[은는]?|점심|중식|휴게|매일|평일|기간 ?[중내]|(?:[토일]요일|[토일]|주말|공휴일|및|[ ,·/])+(?:제외|포함)|[단및]/g;
+const LUNCH_BEFORE = /점심|중식|휴게/;
+const LUNCH_AFTER = /^[ )]*(?:까지)?[은는]? ?(?:점심|중식|휴게|제외)/;
+
+/** `~` for a range, a space for other glue, and `|` where the phrase cannot go on. */
+function linkTo(token) {
+  if (token.before.length > LONGEST_GAP) return '|';
+  if (UNTIL.test(token.before)) return '~';
+  return token.before.replace(FILLER, '') ? '|' : ' ';
+}
+
+const isLunch = (start, end) => LUNCH_BEFORE.test(start.before) || LUNCH_AFTER.test(end.after);
+
+// `D` is a date and `T` a time. The first shape that fits is taken.
+const SHAPES = [
+  ['D T~D T', ['from', 'open', 'to', 'close']],
+  ['D~D T~T', ['from', 'to', 'open', 'close']],
+  ['D T~T', ['from', 'open', 'close']],
+  ['D~D T', ['from', 'to', 'close']],
+  ['D T~D', ['from', 'open', 'to']],
+  ['D~D', ['from', 'to']],
+  ['D T', ['from', 'time']],
+  ['T~T', ['open', 'close']],
+  ['D', ['from']],
+  ['T', ['time']],
+];
+
+function phraseAt(tokens, first) {
+  const spelling = tokens
+    .slice(first, first + 6)
+    .map((token, at) => (at ? linkTo(token) : '') + (token.kind === 'date' ? 'D' : 'T'))
+    .join('')
+    .replace(/D~T(?=~T)/, 'D T');
+  const [shape, names] = SHAPES.find(([each]) => spelling.startsWith(each));
+  const parts = Object.fromEntries(names.map((name, at) => [name, tokens[first + at]]));
+  const [start, end] = tokens.slice(first + names.length, first + names.length + 2);
+  const hasLunch =
+    parts.close && /^[ ~]T~T/.test(spelling.slice(shape.length)) && isLunch(start, end);
+  return {
+    ...parts,
+    lunch: hasLunch ? { start, end } : null,
+    overnight: shape === 'D T~D T',
+    tokens: tokens.slice(first, first + names.length + (hasLunch ? 2 : 0)),
+  };
+}
+
+function timeRange(start, end) {
+  const afternoon = isAfternoon(start);
+  return [timeOf(start), timeOf(end, { closing: true, afternoon })];
+}
+
+function hoursOf(phrase, spansDays) {
+  if (!phrase.open || !phrase.close) {
+    if (phrase.open) refuse('it has an opening time but no closing time');
+    return phrase.close ? refuse('it has a closing time but no opening time') : null;
+  }
+  // A desk that closes for lunch does not stay open overnight.
+  const continuous = phrase.overnight && spansDays && !phrase.lunch;
+  const [open, close] = continuous
+    ? [timeOf(phrase.open), timeOf(phrase.close, { closing: true })]
+    : timeRange(phrase.open, phrase.close);
+  if (!continuous && close <= open) refuse(`it closes at ${close}, not after it opens at ${open}`);
+  if (!phrase.lunch) return { open, close, continuous, lunch: null };
+  const [start, end] = timeRange(phrase.lunch.start, phrase.lunch.end);
+  if (!(open < start && start < end && end < close))
+    refuse(`the lunch break ${start}~${end} does not lie within ${open}~${close}`);
+  return { open, close, continuous, lunch: { start, end } };
+}
+
+function daysOf(phrase, nearDay) {
+  if (!phrase.from) return { from: null, to: null };
+  const lastYear = phrase.to?.year && !phrase.from.year ? dayOf(phrase.to, { nearDay }) : null;
+  const from = dayOf(phrase.from, { nearDay: lastYear ?? nearDay });
+  const to = phrase.to ? dayOf(phrase.to, { nearDay, firstDay: from }) : from;
+  if (to < from) refuse(`it ends on ${to}, before it starts on ${from}`);
+  if (daysBetween(from, to) > LONGEST_PERIOD_DAYS) refuse('it lasts over three years');
+  return { from, to };
+}
+
+/** The period that a phrase prints. Throws a PrintedValueError. */
+export function periodOf(phrase, nearDay) {
+  const { from, to } = daysOf(phrase, nearDay);
+  const hours = hoursOf(phrase, from !== to);
+  return { from, to, hours, time: phrase.time ? timeOf(phrase.time) : null };
+}
+
+export function phrasesOf(text) {
+  const tokens = tokensOf(text);
+  const phrases = [];
+  for (let at = 0; at < tokens.length; at += phrases.at(-1).tokens.length) {
+    phrases.push(phraseAt(tokens, at));
+  }
+  return phrases;
+}
+
+function orNull(read) {
+  try {
+    return read();
+  } catch (error) {
+    if (error instanceof PrintedValueError) return null;
+    throw error;
+  }
+}
+
+/** In running text `3.5` is a number, unless a weekday or 월 and 일 make it a date. */
+const isCertain = ({ from }) =>
+  !from || from.year || (from.month && (printedWeekday(from) || /월.*일/.test(from.printed)));
+
+/**
+ * Every period in running text, with the `index` and `end` of its place. A misprinted one is left
+ * out, and one whose hours alone are unclear keeps its dates.
+ */
+export function findPrintedPeriods(text, { nearDay } = {}) {
+  return phrasesOf(text)
+    .filter(isCertain)
+    .flatMap((phrase) => {
+      const period =
+        orNull(() => periodOf(phrase, nearDay)) ??
+        (phrase.from && orNull(() => periodOf({ from: phrase.from, to: phrase.to }, nearDay)));
+      const place = { index: phrase.tokens[0].index, end: phrase.tokens.at(-1).end };
+      return period ? [{ ...period, ...place }] : [];
+    });
+}
