@@ -1,0 +1,3 @@
+export function OpenInApp() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function UpcomingAlerts() {
+  return null;
+}

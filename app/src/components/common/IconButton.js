@@ -1,0 +1,21 @@
+import { themedStyles } from '../../theme/themedStyles';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+const useStyles = themedStyles(({ touchTarget }) => ({
+  frame: {
+    width: touchTarget,
+    height: touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+}));
+
+export function IconButton({ icon, label, color = 'strong', style, ...props }) {
+  const styles = useStyles();
+  return (
+    <Touchable aria-label={label} style={[styles.frame, style]} {...props}>
+      <Icon name={icon} size={22} color={color} />
+    </Touchable>
+  );
+}

@@ -1,0 +1,27 @@
+import { Text } from 'react-native';
+import { useTheme } from 'styled-components/native';
+import { themedStyles } from '../../theme/themedStyles';
+
+const useStyles = themedStyles(({ font }) => ({
+  pill: {
+    flexShrink: 1,
+    overflow: 'hidden',
+    paddingHorizontal: 9,
+    paddingVertical: 2,
+    borderRadius: 11,
+    fontFamily: font,
+    fontSize: 12,
+    lineHeight: 17,
+    fontWeight: '700',
+  },
+}));
+
+/** A short label in the colours of a `stage` or of a `tone`. */
+export function Pill({ label, stage, tone = 'info' }) {
+  const styles = useStyles();
+  const { stages, tones } = useTheme();
+  const colors = stage
+    ? { backgroundColor: stages[stage].tint, color: stages[stage].text }
+    : { backgroundColor: tones[tone].fill, color: tones[tone].text };
+  return <Text style={[styles.pill, colors]}>{label}</Text>;
+}

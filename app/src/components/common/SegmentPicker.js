@@ -1,0 +1,21 @@
+import SegmentedControl from '@react-native-segmented-control/segmented-control';
+import { useTheme } from 'styled-components/native';
+
+/** One of a few `options`, each `{value, label}`, all in view. */
+export function SegmentPicker({ options, value, onChange, style }) {
+  const { colors, font, isDark, touchTarget } = useTheme();
+  const fontStyle = { fontFamily: font, fontSize: 14, fontWeight: '600', color: colors.body };
+  return (
+    <SegmentedControl
+      values={options.map(({ label }) => label)}
+      selectedIndex={options.findIndex((option) => option.value === value)}
+      onChange={({ nativeEvent }) => onChange(options[nativeEvent.selectedSegmentIndex].value)}
+      appearance={isDark ? 'dark' : 'light'}
+      backgroundColor={colors.border}
+      tintColor={colors.card}
+      fontStyle={fontStyle}
+      activeFontStyle={{ ...fontStyle, fontWeight: '700', color: colors.strong }}
+      style={[{ height: touchTarget }, style]}
+    />
+  );
+}

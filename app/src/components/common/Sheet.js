@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { Modal } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import styled from 'styled-components/native';
+import { ActionButton } from './ActionButton';
+import { IconButton } from './IconButton';
+import { Row } from './Layout';
+import { Body, Heading } from './Typography';
+
+const Scrim = styled.KeyboardAvoidingView(({ theme }) => ({
+  flex: 1,
+  backgroundColor: theme.colors.scrim,
+}));
+const Outside = styled.Pressable({ flex: 1, minHeight: 60 });
+const Panel = styled.View(({ theme, $bottom }) => ({
+  flexShrink: 1,
+  width: '100%',
+  maxWidth: theme.pageWidth,
+  alignSelf: 'center',
+  gap: 8,
+  padding: `8px 16px ${$bottom + 16}px`,
+  borderTopLeftRadius: 20,
+  borderTopRightRadius: 20,
+  backgroundColor: theme.colors.card,
+}));
+const Content = styled.ScrollView.attrs({
+  keyboardShouldPersistTaps: 'handled',
+  contentContainerStyle: { gap: 12 },
+})({ flexGrow: 0 });
+
+/** A panel from the bottom edge. It is open for as long as it is rendered. */
+export function Sheet({ title, onClose, footer, children }) {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Modal transparent animationType="fade" aria-label={title} onRequestClose={onClose}>
+      <Scrim behavior="padding">
+        <Outside aria-hidden tabIndex={-1} onPress={onClose} />
+        <Panel $bottom={bottom}>
+          <Row $spread>
+            <Heading>{title}</Heading>
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+          </Row>
+          <Content>{children}</Content>
+          {footer}
+        </Panel>
+      </Scrim>
+    </Modal>
+  );
+}
+
+export function ConfirmSheet({ title, text, confirmLabel, busy, onConfirm, onClose }) {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <Body>{text}</Body>
+      <ActionButton kind="danger" label={confirmLabel} busy={busy} onPress={onConfirm} />
+      <ActionButton kind="quiet" label={t('common.cancel')} onPress={onClose} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,3 @@
+export function EligibleChip() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function VerdictBadge() {
+  return null;
+}

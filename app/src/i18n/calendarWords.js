@@ -1,0 +1,28 @@
+// Dates and durations are written by the hundred, so they are plain functions and not templates.
+const MONTHS =
+  'January February March April May June July August September October November December'.split(
+    ' ',
+  );
+
+export const CALENDAR_WORDS = {
+  ko: {
+    weekdays: ['일', '월', '화', '수', '목', '금', '토'],
+    month: (year, month) => `${year}년 ${month}월`,
+    day: (month, date, weekday) => `${month}월 ${date}일(${weekday})`,
+    shortDay: (month, date) => `${month}.${date}`,
+    withYear: (year, day) => `${year}년 ${day}`,
+    days: (count) => `${count}일`,
+    hours: (count) => `${count}시간`,
+    minutes: (count) => `${count}분`,
+  },
+  en: {
+    weekdays: ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'],
+    month: (year, month) => `${MONTHS[month - 1]} ${year}`,
+    day: (month, date, weekday) => `${weekday} ${date} ${MONTHS[month - 1].slice(0, 3)}`,
+    shortDay: (month, date) => `${date} ${MONTHS[month - 1].slice(0, 3)}`,
+    withYear: (year, day) => `${day} ${year}`,
+    days: (count) => (count === 1 ? '1 day' : `${count} days`),
+    hours: (count) => `${count} h`,
+    minutes: (count) => `${count} m`,
+  },
+};

@@ -1,0 +1,3 @@
+export function DueAlertsScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DocumentImportScreen() {
+  return null;
+}

@@ -1,0 +1,40 @@
+import axios from 'axios';
+import * as v from 'valibot';
+import { BACKEND_URL } from './backendUrl';
+
+const TIMEOUT_MS = 20_000;
+
+/** `kind` is `network` (no reply), `refused` (see `status` and `body`) or `malformed`. */
+export class BackendError extends Error {
+  constructor(kind, response) {
+    super(`The backend call failed: ${kind} ${response?.status ?? ''}`.trim());
+    this.kind = kind;
+    this.status = response?.status;
+    this.body = response?.data;
+  }
+}
+
+/**
+ * The one client that every call to our backend goes through. A request may carry
+ * `schema: () => aValibotSchema` for its reply. Its errors hold no part of the request, so no token can reach a log.
+ */
+export function createBackend(baseURL = BACKEND_URL) {
+  const client = axios.create({
+    baseURL,
+    timeout: TIMEOUT_MS,
+    validateStatus: (status) => status < 300 || status === 304,
+  });
+  client.interceptors.response.use(
+    (response) => {
+      const { schema } = response.config;
+      if (!schema || response.status === 304) return response;
+      const { success, output } = v.safeParse(schema(), response.data, { abortEarly: true });
+      if (!success) throw new BackendError('malformed');
+      return { ...response, data: output };
+    },
+    ({ response }) => {
+      throw new BackendError(response ? 'refused' : 'network', response);
+    },
+  );
+  return client;
+}

@@ -1,0 +1,22 @@
+import { createAccountServices } from './account';
+import { createAlertServices } from './alerts';
+import { createBackend } from './backend';
+import { createContentApi } from './contentApi';
+import { createDetailsApi } from './detailsApi';
+import { createDocumentServices } from './documents';
+import { fileStorage } from './fileStorage';
+import { rowStorage } from './rowStorage';
+
+/** Everything outside the app. Thunks and listeners get it as their extra argument. */
+export function createServices(backend = createBackend()) {
+  return {
+    now: () => Date.now(),
+    rows: rowStorage,
+    files: fileStorage,
+    contentApi: createContentApi(backend),
+    detailsApi: createDetailsApi(backend),
+    ...createAccountServices(backend),
+    ...createAlertServices(),
+    ...createDocumentServices(),
+  };
+}

@@ -1,0 +1,22 @@
+import { MINUTE } from '@aptcal/core';
+import { addNetworkStateListener } from 'expo-network';
+import { AppState } from 'react-native';
+
+const WHILE_OPEN_EVERY = 15 * MINUTE;
+
+/** Calls `wake` with its reason whenever the app should look for news. Returns how to stop. */
+export function watchLifecycle(wake) {
+  let wasConnected;
+  const subscriptions = [
+    AppState.addEventListener('change', (state) => state === 'active' && wake('foreground')),
+    addNetworkStateListener(({ isConnected }) => {
+      if (isConnected && wasConnected !== true) wake('reconnect');
+      wasConnected = isConnected;
+    }),
+  ];
+  const timer = setInterval(() => wake('timer'), WHILE_OPEN_EVERY);
+  return () => {
+    subscriptions.forEach((subscription) => subscription.remove());
+    clearInterval(timer);
+  };
+}

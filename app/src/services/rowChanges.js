@@ -1,0 +1,2 @@
+// On a phone, nothing but this app writes its rows.
+export const onRowChanged = () => {};

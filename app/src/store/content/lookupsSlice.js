@@ -1,0 +1,18 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+/** Complexes outside the default window, asked for by month or by id. They are not stored. */
+export const lookupsSlice = createSlice({
+  name: 'lookups',
+  initialState: { listings: {}, states: {} },
+  reducers: {
+    /** `state` is `loading`, `loaded` or `failed`. */
+    lookupChanged(lookups, { payload: { key, state, listings = [] } }) {
+      lookups.states[key] = state;
+      for (const listing of listings) lookups.listings[listing.complex.id] = listing;
+    },
+  },
+});
+
+export const { lookupChanged } = lookupsSlice.actions;
+
+export const selectLookupState = (state, key) => state.lookups.states[key];

@@ -1,0 +1,117 @@
+import { monthRange } from '@aptcal/core';
+import { complexMerged } from '../events';
+import { selectWatchItems } from '../watch';
+import { contentArrived } from './contentSlice';
+import { freshnessChanged } from './freshnessSlice';
+import { listingsOfReply } from './listings';
+import { lookupChanged, selectLookupState } from './lookupsSlice';
+import { starredListingsArrived } from './starredSlice';
+
+const SLOW_AFTER_MS = 3000;
+const IDS_PER_REQUEST = 50;
+
+const inBatches = (ids) =>
+  Array.from({ length: Math.ceil(ids.length / IDS_PER_REQUEST) }, (_, batch) =>
+    ids.slice(batch * IDS_PER_REQUEST, (batch + 1) * IDS_PER_REQUEST),
+  );
+
+/** Only the backend's failures are expected. Anything else is a fault, and is thrown on. */
+function problemOf(error) {
+  if (!error.kind) throw error;
+  return error.kind;
+}
+
+async function readStarred(contentApi, ids, starred) {
+  const complexId = ids.join();
+  const etags = starred.etags[complexId];
+  const kept = ids.map((id) => starred.listings[id]).filter(Boolean);
+  const known = etags && {
+    complexes: { etag: etags.complexes, records: kept.map(({ complex }) => complex) },
+    schedule: { etag: etags.schedule, records: kept.flatMap(({ items }) => items) },
+  };
+  const reply = await contentApi.read({ complexId }, known);
+  const fresh = { complexes: reply.complexes.etag, schedule: reply.schedule.etag };
+  const isUnchanged =
+    known && ['complexes', 'schedule'].every((name) => reply[name].records === known[name].records);
+  return { listings: isUnchanged ? [] : listingsOfReply(reply), etags: [complexId, fresh] };
+}
+
+/**
+ * Re-reads every star by id, whatever its dates. A star that the backend leaves out keeps what it
+ * had. Resolves to null, or to the problem that stopped it.
+ */
+export const refreshStarred =
+  () =>
+  async (dispatch, getState, { contentApi }) => {
+    const ids = selectWatchItems(getState())
+      .map(({ complexId }) => complexId)
+      .sort();
+    let batches;
+    try {
+      batches = await Promise.all(
+        inBatches(ids).map((batch) => readStarred(contentApi, batch, getState().starred)),
+      );
+    } catch (error) {
+      return problemOf(error);
+    }
+    const listings = batches.flatMap((batch) => batch.listings);
+    if (!listings.length) return null;
+    const etags = Object.fromEntries(batches.map((batch) => batch.etags));
+    dispatch(starredListingsArrived({ listings, etags }));
+    for (const { complex } of listings) {
+      for (const from of complex.aliases.filter((alias) => ids.includes(alias))) {
+        dispatch(complexMerged({ from, to: complex.id }));
+      }
+    }
+    return null;
+  };
+
+const refreshCache =
+  () =>
+  async (dispatch, getState, { contentApi, now }) => {
+    const askedAt = now();
+    let reply;
+    try {
+      reply = await contentApi.read({}, getState().content);
+    } catch (error) {
+      return problemOf(error);
+    }
+    dispatch(contentArrived(reply));
+    const { serverTime } = reply.complexes;
+    if (serverTime) dispatch(freshnessChanged({ clockSkew: askedAt - serverTime }));
+    return null;
+  };
+
+/** Brings the cache and the stars up to date. A failure keeps both, and shows in `freshness`. */
+export const refreshContent =
+  () =>
+  async (dispatch, getState, { now }) => {
+    if (getState().freshness.isRefreshing) return;
+    dispatch(freshnessChanged({ isRefreshing: true }));
+    const slow = setTimeout(() => dispatch(freshnessChanged({ problem: 'slow' })), SLOW_AFTER_MS);
+    try {
+      const problems = await Promise.all([dispatch(refreshStarred()), dispatch(refreshCache())]);
+      const problem = problems.find(Boolean) ?? null;
+      dispatch(freshnessChanged(problem ? { problem } : { problem, updatedAt: now() }));
+    } finally {
+      clearTimeout(slow);
+      dispatch(freshnessChanged({ isRefreshing: false }));
+    }
+  };
+
+const lookUp =
+  (key, params) =>
+  async (dispatch, getState, { contentApi }) => {
+    if (['loading', 'loaded'].includes(selectLookupState(getState(), key))) return;
+    dispatch(lookupChanged({ key, state: 'loading' }));
+    try {
+      const listings = listingsOfReply(await contentApi.read(params));
+      dispatch(lookupChanged({ key, state: 'loaded', listings }));
+    } catch (error) {
+      dispatch(lookupChanged({ key, state: problemOf(error) && 'failed' }));
+    }
+  };
+
+export const lookUpMonth = (month) => lookUp(month, monthRange(month));
+
+export const lookUpComplex = (complexId) => lookUp(complexId, { complexId });

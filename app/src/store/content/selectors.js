@@ -1,0 +1,70 @@
+import { toEntry } from '@aptcal/core';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
+import { selectWatchItems } from '../watch';
+import { toListings } from './listings';
+
+// An entry is a listing with its segments and days. The same listing gives the same entry, so a
+// row redraws only when its own complex changes.
+const entryOf = weakMapMemoize(toEntry);
+
+const selectCachedListings = createSelector(
+  [(state) => state.content.complexes.records, (state) => state.content.schedule.records],
+  toListings,
+);
+
+const selectFetchedListings = createSelector(
+  [(state) => state.lookups.listings, selectCachedListings],
+  (lookedUp, cached) =>
+    new Map(
+      [...Object.values(lookedUp), ...cached].map((listing) => [listing.complex.id, listing]),
+    ),
+);
+
+const isSameVersion = (a, b) =>
+  a === b ||
+  (a.complex.updatedAt === b.complex.updatedAt && JSON.stringify(a) === JSON.stringify(b));
+
+const selectListings = createSelector(
+  [selectFetchedListings, (state) => state.starred.listings],
+  (fetched, starred) => {
+    // A star's own copy is the one that its alerts follow, so it is the one shown.
+    const differing = Object.entries(starred).filter(
+      ([id, listing]) => !fetched.has(id) || !isSameVersion(fetched.get(id), listing),
+    );
+    return differing.length ? new Map([...fetched, ...differing]) : fetched;
+  },
+);
+
+const keepingEqualLists = { memoizeOptions: { resultEqualityCheck: shallowEqual } };
+
+/** Every complex that the app knows of. */
+export const selectEntries = createSelector(
+  [selectListings],
+  (listings) => Array.from(listings.values(), (listing) => entryOf(listing)),
+  keepingEqualLists,
+);
+
+/** Also by an id that was dropped in a merge. */
+export function selectListing(state, complexId) {
+  const listings = selectListings(state);
+  return (
+    listings.get(complexId) ??
+    [...listings.values()].find(({ complex }) => complex.aliases.includes(complexId))
+  );
+}
+
+export function selectEntry(state, complexId) {
+  const listing = selectListing(state, complexId);
+  return listing && entryOf(listing);
+}
+
+/** The starred complexes whose schedule is known. A star from another device may not be, yet. */
+export const selectStarredEntries = createSelector(
+  [selectWatchItems, selectListings],
+  (watchItems, listings) =>
+    watchItems
+      .filter(({ complexId }) => listings.has(complexId))
+      .map(({ complexId }) => entryOf(listings.get(complexId))),
+  keepingEqualLists,
+);

@@ -1,0 +1,47 @@
+import { ComplexSchema, ScheduleItemSchema, changesBetween } from '@aptcal/core';
+import { createSlice } from '@reduxjs/toolkit';
+import * as v from 'valibot';
+
+const Items = v.array(ScheduleItemSchema);
+const Etag = v.nullable(v.string());
+
+export const StarredSchema = v.object({
+  listings: v.record(v.string(), v.object({ complex: ComplexSchema, items: Items })),
+  // For each complex whose times changed, its items as the user last saw them.
+  lastSeen: v.record(v.string(), Items),
+  // By the list of ids that was asked for.
+  etags: v.record(v.string(), v.object({ complexes: Etag, schedule: Etag })),
+});
+
+/** Starred complexes, kept apart from the cache because the alerts are planned from them. */
+export const starredSlice = createSlice({
+  name: 'starred',
+  initialState: { listings: {}, lastSeen: {}, etags: {} },
+  reducers: {
+    starredListingsArrived(starred, { payload: { listings, etags } }) {
+      for (const listing of listings) {
+        const { id } = listing.complex;
+        const seen = starred.lastSeen[id] ?? starred.listings[id]?.items;
+        if (seen && changesBetween(seen, listing.items).length) starred.lastSeen[id] = seen;
+        else delete starred.lastSeen[id];
+        starred.listings[id] = listing;
+      }
+      if (etags) starred.etags = etags;
+    },
+    starredListingsDropped(starred, { payload: complexIds }) {
+      for (const id of complexIds) {
+        delete starred.listings[id];
+        delete starred.lastSeen[id];
+        starred.etags = {};
+      }
+    },
+    changeSeen(starred, { payload: complexId }) {
+      delete starred.lastSeen[complexId];
+    },
+  },
+});
+
+export const { starredListingsArrived, starredListingsDropped, changeSeen } = starredSlice.actions;
+
+/** By complex id: the items from before a change that the user has not seen yet. */
+export const selectLastSeen = (state) => state.starred.lastSeen;

@@ -1,0 +1,34 @@
+import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import { alertsArea } from './alerts';
+import { contentArea } from './content';
+import { detailsArea } from './details';
+import { createPersistence } from './persistence/createPersistence';
+import { preferencesArea } from './preferences';
+import { profileArea } from './profile';
+import { watchArea } from './watch';
+
+// An area is `{slices, stored, listen}`. `stored` says how its slices are kept on the device (see
+// createPersistence), and `listen(startListening)` starts its reactions.
+const AREAS = [preferencesArea, contentArea, watchArea, alertsArea, profileArea, detailsArea];
+
+/** Resolves once the stored state has loaded. It needs no React, so a background task can use it. */
+export async function createStore(services) {
+  const persistence = createPersistence(AREAS, services);
+  const extra = { ...services, storage: persistence.storage };
+  const listeners = createListenerMiddleware({ extra });
+  const store = configureStore({
+    reducer: persistence.reducers,
+    // The developer tools would show the profile to a browser extension.
+    devTools: false,
+    middleware: (defaults) =>
+      defaults({
+        thunk: { extraArgument: extra },
+        // Both would walk thousands of schedule items on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).prepend(listeners.middleware),
+  });
+  await persistence.load(store);
+  for (const area of AREAS) area.listen?.(listeners.startListening);
+  return store;
+}

@@ -1,0 +1,38 @@
+import { InstantField } from '@aptcal/core';
+import { createSlice } from '@reduxjs/toolkit';
+import * as v from 'valibot';
+import { LANGUAGES, languageFor } from '../../i18n';
+import { wordsIn } from '../../i18n/words';
+
+export const WINNER_ALERTS = ['midnight', 'morning', 'both'];
+
+export const SettingsSchema = v.object({
+  dayBeforeOn: v.boolean(),
+  atEndOn: v.boolean(),
+  winnerAlert: v.picklist(WINNER_ALERTS),
+  // Null follows the device.
+  language: v.nullable(v.picklist(LANGUAGES)),
+  isOnboarded: v.boolean(),
+  lastSyncAt: v.nullable(InstantField),
+});
+
+export const settingsSlice = createSlice({
+  name: 'settings',
+  initialState: {
+    dayBeforeOn: true,
+    atEndOn: true,
+    winnerAlert: 'midnight',
+    language: null,
+    isOnboarded: false,
+    lastSyncAt: null,
+  },
+  reducers: {
+    settingsChanged: (settings, { payload }) => ({ ...settings, ...payload }),
+  },
+});
+
+export const { settingsChanged } = settingsSlice.actions;
+
+export const selectSettings = (state) => state.settings;
+
+export const selectWords = (state) => wordsIn(languageFor(state.settings.language));

@@ -1,0 +1,2 @@
+// On phones, expo-font's config plugin builds Inter into the app (see app.json).
+export {};

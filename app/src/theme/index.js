@@ -1,0 +1,109 @@
+import { Platform } from 'react-native';
+
+const STAGE_FILLS = {
+  special: '#7c3aed',
+  priority1: '#0369a1',
+  priority2: '#0f766e',
+  unranked: '#475569',
+  winnerAnnounce: '#b45309',
+  documents: '#be185d',
+  contract: '#dc2626',
+};
+
+/** `fill` lies under white text, and `tint` under `text`. */
+function stageColors(texts, tintOpacity) {
+  const colors = Object.fromEntries(
+    Object.entries(STAGE_FILLS).map(([stage, fill]) => [
+      stage,
+      { fill, tint: fill + tintOpacity, text: texts[stage] ?? fill },
+    ]),
+  );
+  return { ...colors, remaining: colors.unranked, random: colors.unranked };
+}
+
+const tone = (fill, border, text) => ({ fill, border, text });
+
+const shared = {
+  font: Platform.select({
+    web: "Inter, 'Apple SD Gothic Neo', 'Noto Sans CJK KR', 'Malgun Gothic', sans-serif",
+    default: 'Inter',
+  }),
+  radius: { card: 14, control: 8, pill: 999 },
+  gutter: 14,
+  touchTarget: 44,
+  pageWidth: 720,
+  wideScreen: 900,
+};
+
+const fills = { primary: '#0284c7', primaryFill: '#0369a1', dangerFill: '#dc2626', onFill: '#fff' };
+
+export const lightTheme = {
+  ...shared,
+  isDark: false,
+  colors: {
+    ...fills,
+    link: '#0369a1',
+    page: '#f8fafc',
+    card: '#ffffff',
+    border: '#e2e8f0',
+    fieldBorder: '#94a3b8',
+    track: '#f1f5f9',
+    rail: '#cbd5e1',
+    strong: '#0f172a',
+    body: '#475569',
+    muted: '#64748b',
+    danger: '#b91c1c',
+    success: '#0f766e',
+    star: '#d97706',
+    scrim: '#0f172a80',
+  },
+  tones: {
+    plain: tone('#ffffff', '#e2e8f0', '#475569'),
+    info: tone('#eff6ff', '#bfdbfe', '#1d4ed8'),
+    success: tone('#f0fdfa', '#99f6e4', '#0f766e'),
+    warning: tone('#fffbeb', '#fde68a', '#92400e'),
+    danger: tone('#fef2f2', '#fecaca', '#b91c1c'),
+  },
+  stages: stageColors({ special: '#6d28d9', winnerAnnounce: '#92400e', contract: '#b91c1c' }, '1c'),
+};
+
+export const darkTheme = {
+  ...shared,
+  isDark: true,
+  colors: {
+    ...fills,
+    link: '#7dd3fc',
+    page: '#0b1220',
+    card: '#162032',
+    border: '#2b3a52',
+    fieldBorder: '#64748b',
+    track: '#222f45',
+    rail: '#475569',
+    strong: '#f1f5f9',
+    body: '#cbd5e1',
+    muted: '#9aa9be',
+    danger: '#fca5a5',
+    success: '#5eead4',
+    star: '#fbbf24',
+    scrim: '#000000a0',
+  },
+  tones: {
+    plain: tone('#162032', '#2b3a52', '#cbd5e1'),
+    info: tone('#12244a', '#1e40af', '#bfdbfe'),
+    success: tone('#0b2b2a', '#115e59', '#99f6e4'),
+    warning: tone('#33240b', '#854d0e', '#fde68a'),
+    danger: tone('#3a1518', '#991b1b', '#fecaca'),
+  },
+  stages: stageColors(
+    {
+      special: '#c4b5fd',
+      priority1: '#7dd3fc',
+      priority2: '#5eead4',
+      unranked: '#cbd5e1',
+      winnerAnnounce: '#fcd34d',
+      documents: '#f9a8d4',
+      contract: '#fca5a5',
+    },
+    '4d',
+  ),
+};

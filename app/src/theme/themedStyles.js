@@ -1,0 +1,15 @@
+import { StyleSheet } from 'react-native';
+import { useTheme } from 'styled-components/native';
+
+/**
+ * A hook giving one style sheet for each theme. It is for parts drawn by the hundred, such as day
+ * cells and bars, where a styled component for each element would double the work.
+ */
+export function themedStyles(describe) {
+  const sheets = new WeakMap();
+  return function useStyles() {
+    const theme = useTheme();
+    if (!sheets.has(theme)) sheets.set(theme, StyleSheet.create(describe(theme)));
+    return sheets.get(theme);
+  };
+}

@@ -1,0 +1,47 @@
+// Builds the web app into WEB_ROOT (app/dist by default), unless that build is up to date.
+import { createHash } from 'node:crypto';
+import { existsSync, readFileSync, readdirSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import { ROOT, expo } from './tools.js';
+
+const SOURCES = ['app/src', 'app/public', 'app/assets', 'core'];
+const CONFIG = ['package-lock.json', 'app/index.js', 'app/app.json', 'app/babel.config.js'];
+const COMPRESSIBLE = /\.(js|html|json|ttf|svg|css)$/;
+
+const output = path.resolve(process.env.WEB_ROOT ?? path.join(ROOT, 'app/dist'));
+const stampFile = path.join(output, '.sources');
+
+const filesIn = (folder) =>
+  readdirSync(folder, { recursive: true, withFileTypes: true })
+    .filter((entry) => entry.isFile())
+    .map((entry) => path.join(entry.parentPath, entry.name));
+
+function fingerprint() {
+  const files = [
+    ...SOURCES.flatMap((folder) => filesIn(path.join(ROOT, folder))),
+    ...CONFIG.map((file) => path.join(ROOT, file)),
+  ].filter((file) => !file.endsWith('.test.js'));
+  const hash = createHash('sha256');
+  for (const file of files.sort())
+    hash.update(path.relative(ROOT, file)).update(readFileSync(file));
+  return hash.digest('hex');
+}
+
+function compress(file) {
+  const bytes = readFileSync(file);
+  const quality = file.endsWith('.js') ? Number(process.env.BROTLI_QUALITY ?? 11) : 5;
+  const params = { [constants.BROTLI_PARAM_QUALITY]: quality };
+  writeFileSync(`${file}.br`, brotliCompressSync(bytes, { params }));
+  writeFileSync(`${file}.gz`, gzipSync(bytes, { level: 9 }));
+}
+
+const sources = fingerprint();
+if (!existsSync(stampFile) || readFileSync(stampFile, 'utf8') !== sources) {
+  console.error('Building the web app…');
+  expo('export', '--platform', 'web', '--output-dir', output);
+  filesIn(output)
+    .filter((file) => COMPRESSIBLE.test(file))
+    .forEach(compress);
+  writeFileSync(stampFile, sources);
+}
