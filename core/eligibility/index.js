@@ -1,1 +1,3 @@
 export * from './deriveRules.js';
+export * from '../typed/index.js';
+export * from './questions.js';

@@ -1,1 +1,2 @@
-export {};
+export * from './calculatePoints.js';
+export * from './fromProfile.js';
