@@ -96,7 +96,7 @@ function isSameNotice(periods, readings) {
 function fitsBetween(periods, { from, to }) {
   return periods.every((period) => {
     const kind = kindOf(period);
-    if (kind === 'application') return from >= lastDayOf(period);
+    if (kind === 'application') return from > lastDayOf(period);
     if (kind === 'winnerAnnounce') return from >= period.from || to <= period.from;
     return from <= period.from && to <= lastDayOf(period);
   });

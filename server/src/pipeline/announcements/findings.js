@@ -1,10 +1,11 @@
+import { outlineOf } from './document/outline.js';
 import { layoutOf } from './page/layout.js';
 import { findPeriods } from './periods/findPeriods.js';
 
 export function findingsOf(drawings) {
-  const blocks = layoutOf(drawings);
+  const nodes = outlineOf(layoutOf(drawings));
   return {
-    periods: findPeriods(blocks),
+    periods: findPeriods(nodes),
     rewin: null,
     residence: null,
     summaries: [],

@@ -1,5 +1,5 @@
 // Turns a page's glyphs and rules into blocks in reading order. A block is a line of text, or a
-// table, whose `cells` hold blocks of their own.
+// table, whose `cells` hold blocks of their own. A line knows the `margin` at which it would wrap.
 import { gridsOf } from './grids.js';
 import { isBlank, linesOf, middleOf } from './lines.js';
 
@@ -38,9 +38,6 @@ function cellAt(grids, x, y) {
   return null;
 }
 
-const textOf = (blocks) =>
-  blocks.map((block) => block.text ?? block.cells.map(({ text }) => text).join('\n')).join('\n');
-
 function blocksOf({ glyphs, rules }, page) {
   const grids = gridsOf(rules);
   const contents = new Map();
@@ -57,29 +54,25 @@ function blocksOf({ glyphs, rules }, page) {
   });
 
   function tableOf({ left, right, top, bottom, cells }) {
-    const filled = cells.map((cell) => {
-      const blocks = blocksIn(cell);
-      return { ...cell, page, blocks, text: textOf(blocks) };
-    });
+    const filled = cells.map((cell) => ({ ...cell, page, blocks: blocksIn(cell) }));
     return { left, right, top, bottom, page, cells: filled };
   }
   function blocksIn(cell) {
     const content = contentOf(cell);
-    const lines = linesOf(content.glyphs).map((line) => ({ ...line, page }));
-    const tables = content.grids.map(tableOf).filter(({ cells }) => cells.some(({ text }) => text));
-    return [...lines, ...tables].sort((a, b) => a.top - b.top);
+    const tables = content.grids
+      .map(tableOf)
+      .filter(({ cells }) => cells.some(({ blocks }) => blocks.length));
+    const lines = linesOf(content.glyphs);
+    const margin = cell?.right ?? Math.max(...[...lines, ...tables].map(({ right }) => right));
+    return [...lines.map((line) => ({ ...line, page, margin })), ...tables].sort(
+      (a, b) => a.top - b.top,
+    );
   }
   return blocksIn(null);
 }
 
-const isPageNumber = ({ text }) => /^[-– ]*\d{1,3}( ?\/ ?\d{1,3})?[-– ]*$/.test(text ?? '');
-
-/** The whole document's blocks. Each has its `page`, counted in the file's sheets from 1. */
+/** Each printed page's blocks. A block's `page` is its sheet in the file, counted from 1. */
 export const layoutOf = (drawings) =>
   drawings.flatMap((drawing, at) =>
-    halvesOf(drawing).flatMap((half) =>
-      blocksOf(half, at + 1).filter(
-        (block, place, all) => place < all.length - 1 || !isPageNumber(block),
-      ),
-    ),
+    halvesOf(drawing).map((half) => ({ height: drawing.height, blocks: blocksOf(half, at + 1) })),
   );

@@ -1,0 +1,57 @@
+// The document as the finders read it: a list of paragraphs and tables, each with its `page` and
+// `headings`. A cell has `nodes` of its own, and their `text`, a paragraph to a line.
+import { joinedPages } from './continuedTables.js';
+import { withoutFurniture } from './furniture.js';
+import { withHeadings } from './headings.js';
+import { paragraphsOf, spacerFor } from './paragraphs.js';
+import { sharesColumn, sharesRow } from './tables.js';
+
+const isSectionNumber = ({ blocks }) =>
+  blocks.length === 1 && /^[\dⅠ-Ⅻ.-]{1,4}$/.test(blocks[0].text);
+
+/** A frame or a title's box has no two cells side by side, and is read as the text in it. */
+function unframed(block) {
+  if (!block.cells) return [block];
+  const filled = block.cells.filter(({ blocks }) => blocks.length);
+  const cells = filled.length === 2 && isSectionNumber(filled[0]) ? filled.slice(1) : filled;
+  const isTable = cells.some((a) => cells.some((b) => sharesRow(a, b) && !sharesColumn(a, b)));
+  if (isTable) return [block];
+  const frame = Symbol('frame');
+  return cells.flatMap(({ blocks }) => {
+    const isTitle = cells.length === 1 && blocks.length === 1 && !blocks[0].cells;
+    return blocks.flatMap(unframed).map((inner) => ({ frame, isTitle, ...inner }));
+  });
+}
+
+const allLines = (blocks) =>
+  blocks.flatMap((block) => block.cells?.flatMap((cell) => allLines(cell.blocks)) ?? block);
+
+const textOf = (node) => node.cells?.flatMap(({ text }) => text || []).join('\n') ?? node.text;
+
+function nodesOf(blocks, spacer) {
+  return paragraphsOf(blocks, spacer).map((node) => {
+    if (!node.cells) return node;
+    const cells = node.cells.map(({ blocks: inner, ...cell }) => {
+      const nodes = nodesOf(inner.flatMap(unframed), spacer);
+      return { ...cell, nodes, text: nodes.map(textOf).join('\n') };
+    });
+    return { ...node, cells };
+  });
+}
+
+export function outlineOf(printedPages) {
+  const pages = withoutFurniture(printedPages).map((blocks) => blocks.flatMap(unframed));
+  const blocks = joinedPages(pages);
+  return withHeadings(nodesOf(blocks, spacerFor(allLines(blocks))));
+}
+
+/** The nodes, each followed by whatever its cells hold, under the same headings. */
+export const withNested = (nodes) =>
+  nodes.flatMap((node) => [
+    node,
+    ...withNested(
+      (node.cells ?? []).flatMap((cell) =>
+        cell.nodes.map((inner) => ({ ...inner, headings: node.headings, cell, table: node })),
+      ),
+    ),
+  ]);

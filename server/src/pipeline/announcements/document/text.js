@@ -1,0 +1,35 @@
+// Small facts about Korean notices' text that every finder needs.
+
+/** Labels are spaced out (`구 분`) and wrap anywhere, so they are compared without spaces. */
+export const squeezed = (text) => text.replace(/\s/g, '');
+
+export const oneLine = (text) => text.replace(/\s+/g, ' ').trim();
+
+/** List markers, from the outermost that notices use to the innermost. */
+const MARKERS = [
+  /^(?:[Ⅰ-Ⅻ]\.?|\d\d?(?: ?\||\.(?! ?\d)))/,
+  /^\d\d?-\d\d?(?:\.| |\))/,
+  /^[가나다라마바사아자차카타파하]\.(?= |[^\d.])/,
+  /^[■□▣▢◆◇◈❚▮❖◾◼￭☐]/,
+  /^[▶▷►▸➤]/,
+  /^(?:[○◦●◎❍⚪]|ㅇ(?= )|o(?= ))/,
+  /^[•▪∙·‧ㆍ・･☞]/,
+  /^(?:\(?\d\d?\)(?= ?[^\d\s])|[①-⑳❶-❿➀-➉㉮-㉻㉠-㉭ⓐ-ⓩ])/,
+  /^[-–](?! ?\d+ ?점)(?= ?\S)/,
+  /^(?:※|\*+)/,
+];
+
+export const [DOT_LEVEL, NOTE_LEVEL] = [6, 9];
+
+/** How deep the text's marker lies, or -1 if it has none. */
+export const markerLevel = (text) => MARKERS.findIndex((marker) => marker.test(text));
+
+export const isNote = (text) => markerLevel(text) === NOTE_LEVEL;
+
+export function unmarked(text) {
+  const rest = text.replace(MARKERS[markerLevel(text)] ?? '', '').trim();
+  return rest === text ? text : unmarked(rest);
+}
+
+export const endsSentence = (text) =>
+  /(?:니다|한다|된다|이다|는다|[세시]요|시오)[.)\] ]*$/.test(text);

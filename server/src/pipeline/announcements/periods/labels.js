@@ -1,0 +1,69 @@
+// What the words beside a date say about it: its stage, its channel, or that it is something else.
+import { squeezed } from '../document/text.js';
+
+const lettersOf = (label) => squeezed(label).replace(/[^가-힣A-Za-z\d]/g, '');
+
+// Each match is used up, so the 서류제출 in 서류제출대상자 발표 does not count as documents too.
+const STAGE_WORDS = [
+  ['winnerAnnounce', /입주대상자(?:선정)?발표/g],
+  ['shortlist', /(?:서류(?:제출|심사|접수)?)?대상자(?:선정|명단)?발표/g],
+  ['winnerAnnounce', /(?:당첨|예비자|입주자|순번)[가-힣]{0,8}?발표/g],
+  ['documents', /서류(?:제출|접수)(?!대상)|서류(?:심사|검수)(?!대상)/g],
+  ['contract', /계약(?![금자서]|시(?!간))/g],
+];
+/** These name an application only where nothing names another stage: documents are 접수 too. */
+const APPLICATION_WORDS = /청약|신청|접수|특별공급|일반공급|[123무]순위|임의공급|재공급/;
+
+/** Dates that belong to no stage, or not to every winner. */
+const OTHER_MATTERS =
+  /공고일|^(?:입주자)?(?:모집)?공고$|입주(?!자|대상)|공개|열람|관람|점검|소명|부적격|보완|조회|문자|SMS|취소|변경|납부|입금|문의|상담|콜센터|발급|설치|연습|(?:추첨|배정|지정)(?:일[시정자]?)?$|사전(?:서류|접수|방문|검수|예약)|방문예약|선착순/;
+/** Sections whose own 신청 and 계약 are not the home's. */
+const SIDE_DEALS = /옵션|선택품목|발코니|편의시설|대출|갱신|재계약|선착순/;
+const ONLY_FOR_RESERVES = /^(?!.*당첨자).*예비(?:입주|당첨)?자|^예비당첨자/;
+
+const ONLINE = /인터넷|온라인|전자|모바일|PC|청약홈|청약Home|청약플러스/i;
+const IN_PERSON =
+  /현장|방문|서면|견본주택|모델하우스|홍보관|전시관|창구|은행|주민센터|복지센터|우편/;
+const REFUSED_CHANNEL = /(?:현장|방문|우편|창구)[가-힣]{0,6}?(?:불가|않|없)/g;
+
+const PLAIN_WORDS = new RegExp(
+  `${ONLINE.source}|${IN_PERSON.source}|일[시정자]?|날짜|기[간한]|시간|운영|가능|발표|제출|체결|구분|등기|사업주체|당사|청약통장|가입|해당지역|기타지역|(?:정당)?당첨자|또는|[및은는내]`,
+  'gi',
+);
+
+/** The stages that a label names, in the order it names them. */
+export function stagesIn(label) {
+  let rest = lettersOf(label);
+  const found = [];
+  for (const [stage, words] of STAGE_WORDS) {
+    rest = rest.replace(words, (match, index) => {
+      found[index] = stage;
+      return ' '.repeat(match.length);
+    });
+  }
+  return [...new Set(found.filter(Boolean))];
+}
+
+export const namesApplication = (label) => APPLICATION_WORDS.test(lettersOf(label));
+
+export const namesOtherMatter = (label) =>
+  OTHER_MATTERS.test(lettersOf(label.replace(/\([^()]*문의\).*/, '')));
+
+export const namesSideDeal = (label) => SIDE_DEALS.test(lettersOf(label));
+
+export const isOnlyForReserves = (label) => ONLY_FOR_RESERVES.test(lettersOf(label));
+
+/** Whether the label says only "date", "hours" or a channel, and so leaves the stage to others. */
+export const isPlain = (label) => !lettersOf(label).replace(PLAIN_WORDS, '');
+
+/** Whether running text ends as a label does, so that the date after it is what it names. */
+export const endsAsLabel = (label) =>
+  /(?:일[시정자]?|기[간한]|시간|발표|제출|접수|신청|청약|계약|체결|공급|순위|지역)[은는내]?$/.test(
+    lettersOf(label.replace(/\([^()]*\)[^가-힣]*$/, '')),
+  );
+
+/** `online`, `inPerson`, both or neither. */
+export function channelsIn(label) {
+  const letters = lettersOf(label).replace(REFUSED_CHANNEL, '').replace('방문인터넷', '방문');
+  return [ONLINE.test(letters) && 'online', IN_PERSON.test(letters) && 'inPerson'].filter(Boolean);
+}
