@@ -1,0 +1,46 @@
+import * as v from 'valibot';
+import { REGIONS } from '../records/complex.js';
+import { ComplexIdField, CountField, DayField, WholeField } from '../records/fields.js';
+
+/** One of the nearest comparable deals. Every record of a complex repeats the comparison. */
+export const BenchmarkSchema = v.object({
+  complexId: ComplexIdField,
+  compareName: v.string(),
+  dealPrice: CountField,
+  dealDate: DayField,
+  areaM2: v.number(),
+  floor: v.nullable(WholeField),
+  presale: v.boolean(),
+  source: v.string(),
+  // The sale price minus the median, so negative is cheaper. Both are null with too few deals.
+  estimatedGain: v.nullable(WholeField),
+  medianPrice: v.nullable(CountField),
+  salePrice: CountField,
+  saleAreaM2: v.number(),
+  dealCount: CountField,
+  scope: v.picklist(['complex', 'dong', 'district']),
+  scopeName: v.string(),
+  periodStart: DayField,
+  periodEnd: DayField,
+});
+
+/** One line of a notice's results (with `complexId`), or a year of an area's (with `region`). */
+export const PastResultSchema = v.object({
+  complexId: v.nullable(ComplexIdField),
+  region: v.nullable(v.picklist(REGIONS)),
+  year: CountField,
+  // For an area, the median cut-off, and applicants over units.
+  cutoffPoints: v.nullable(v.number()),
+  competitionRate: v.nullable(v.number()),
+  // The stage that was applied in, or a special-supply group.
+  supplyType: v.string(),
+  scope: v.picklist(['own', 'earlier', 'district', 'region']),
+  // The unit type, such as 84A, or the area's name.
+  label: v.string(),
+  // A notice's lines only. `shortfall` is the units left over, in place of a rate.
+  noticeDate: v.optional(v.nullable(DayField)),
+  audience: v.optional(v.nullable(v.picklist(['local', 'gyeonggi', 'other']))),
+  shortfall: v.optional(v.nullable(CountField)),
+  // An area's lines only.
+  noticeCount: v.optional(CountField),
+});
