@@ -1,0 +1,41 @@
+import { LRUCache } from 'lru-cache';
+import { kstDay } from '#core';
+import { ContentQuery, select } from './selection.js';
+import { digestOf } from './snapshot.js';
+
+const KINDS = ['complexes', 'schedule', 'benchmarks', 'past-results', 'summaries', 'score-tables'];
+const REMEMBERED_QUERIES = 200;
+const [OPEN, COMMA, CLOSE] = ['[', ',', ']'].map((text) => Buffer.from(text));
+
+function arrayOf(entries, kind) {
+  const parts = entries.map((entry) => entry.parts[kind]).filter(Boolean);
+  return {
+    type: 'application/json; charset=utf-8',
+    digest: digestOf(parts.map(({ digest }) => digest).join()),
+    render: () =>
+      Buffer.concat([OPEN, ...parts.flatMap(({ json }) => [COMMA, json]).slice(1), CLOSE]),
+  };
+}
+
+export async function contentRoutes(app, { content, clock, send }) {
+  const answers = new LRUCache({ max: REMEMBERED_QUERIES });
+  let answeredFor = {};
+
+  function answerTo({ url, query }, kind) {
+    const { snapshot } = content;
+    const today = kstDay(clock());
+    if (answeredFor.snapshot !== snapshot || answeredFor.today !== today) {
+      answers.clear();
+      answeredFor = { snapshot, today };
+    }
+    let answer = answers.get(url);
+    if (!answer) answers.set(url, (answer = arrayOf(select(snapshot, query, today), kind)));
+    return answer;
+  }
+
+  for (const kind of KINDS) {
+    app.get(`/${kind}`, { schema: { querystring: ContentQuery } }, (request, reply) =>
+      send(request, reply, answerTo(request, kind)),
+    );
+  }
+}

@@ -1,0 +1,12 @@
+/** Answers from memory, and with 200 while the database is away: content is still being served. */
+export async function healthRoutes(app, { content, settings }) {
+  app.get('/health', (_request, reply) => {
+    reply.header('cache-control', 'no-store').send({
+      status: 'ok',
+      database: content.isCurrent ? 'ok' : 'unreachable',
+      sample: settings.isSample,
+      complexes: content.snapshot.entries.length,
+      sources: content.sources,
+    });
+  });
+}

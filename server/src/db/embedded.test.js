@@ -1,0 +1,70 @@
+import assert from 'node:assert/strict';
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { after, test } from 'node:test';
+import { sql } from 'drizzle-orm';
+import { makeTempDir, removeDir } from '../../test/support/server.js';
+import { openEmbedded } from './embedded.js';
+import { connectEmbedded } from './embeddedClient.js';
+
+const dataDir = await makeTempDir();
+// What a crash during the very first start leaves behind.
+await mkdir(path.join(dataDir, 'database/real.new'), { recursive: true });
+await writeFile(path.join(dataDir, 'database/real.new/PG_VERSION'), '');
+
+const database = await openEmbedded({ dataDir, isSample: false });
+const { db } = database;
+after(() => database.close().then(() => removeDir(dataDir)));
+
+await db.execute('create table notes (id integer primary key)');
+const add = (client, id) => client.execute(sql`insert into notes values (${id})`);
+const has = async (id) =>
+  (await db.execute(sql`select 1 from notes where id = ${id}`)).rows.length === 1;
+
+test('a transaction commits whole or not at all', async () => {
+  await db.transaction((tx) => add(tx, 1));
+  const clashing = db.transaction((tx) => add(tx, 2).then(() => add(tx, 1)));
+  await assert.rejects(clashing, ({ cause }) => cause.code === '23505');
+  assert.deepEqual([await has(1), await has(2)], [true, false]);
+});
+
+test("a query from another port never sees a transaction's unfinished work", async () => {
+  let seen;
+  const abandoned = connectEmbedded(database.openPort()).transaction(async (tx) => {
+    await add(tx, 3);
+    seen = has(3);
+    await add(tx, 4);
+    tx.rollback();
+  });
+  await assert.rejects(abandoned, /Rollback/);
+  assert.equal(await seen, false);
+});
+
+test('a port that closes inside a transaction, with another queued, frees the database', async () => {
+  const port = database.openPort();
+  const other = connectEmbedded(port);
+  await new Promise((closed) => {
+    other.transaction(async (tx) => {
+      await add(tx, 5);
+      other.transaction((queued) => add(queued, 6));
+      port.close();
+      closed();
+    });
+  });
+  assert.deepEqual([await has(5), await has(6)], [false, false]);
+});
+
+test('dates stay text, as they do on a PostgreSQL server', async () => {
+  const { rows } = await db.execute(`select '2027-01-06'::date as day, null::date as none`);
+  assert.deepEqual(rows, [{ day: '2027-01-06', none: null }]);
+});
+
+test('a damaged database is named, and not replaced', async () => {
+  const folder = path.join(dataDir, 'database/sample');
+  await mkdir(folder);
+  await writeFile(path.join(folder, 'PG_VERSION'), 'damaged');
+  await assert.rejects(
+    openEmbedded({ dataDir, isSample: true }),
+    /database\/sample cannot be opened: \w/,
+  );
+});
