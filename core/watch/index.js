@@ -1,1 +1,3 @@
-export {};
+export * from './changes.js';
+export * from './signInFields.js';
+export * from './watchItem.js';

@@ -1,1 +1,9 @@
-export const createAccountServices = () => ({});
+import { Platform } from 'react-native';
+import { createAccountApi } from './accountApi';
+import { tokenVault } from './tokenVault';
+
+export const createAccountServices = (backend) => ({
+  accountApi: createAccountApi(backend),
+  tokenVault,
+  starSource: Platform.OS === 'web' ? 'web' : 'app',
+});

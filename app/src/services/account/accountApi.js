@@ -1,0 +1,42 @@
+import { CountField, WatchItemSchema } from '@aptcal/core';
+import * as v from 'valibot';
+
+const CodeSent = v.object({ resendAfterSeconds: CountField, isOnConsole: v.boolean() });
+const SignedIn = v.object({ token: v.pipe(v.string(), v.regex(/^[\w-]+\.[\w-]+\.[\w-]+$/)) });
+const WatchList = v.array(WatchItemSchema);
+
+// Given with each call and never set on the client, so that content requests stay anonymous.
+const bearing = (token) => ({ Authorization: `Bearer ${token}` });
+
+const listIn = ({ data, headers }) => ({
+  items: data,
+  etag: headers.etag,
+  applied: Number(headers['x-outbox-applied'] ?? 0),
+});
+
+export const createAccountApi = (backend) => ({
+  async requestCode(phone) {
+    return (await backend.post('/auth/code', { phone }, { schema: () => CodeSent })).data;
+  },
+
+  async verifyCode(phone, code) {
+    return (await backend.post('/auth/verify', { phone, code }, { schema: () => SignedIn })).data;
+  },
+
+  deleteAccount: (token) => backend.delete('/account', { headers: bearing(token) }),
+
+  async readList({ token, deviceId }) {
+    const headers = { ...bearing(token), 'X-Device-Id': deviceId };
+    return listIn(await backend.get('/watch', { headers, schema: () => WatchList }));
+  },
+
+  async replaceList({ token, deviceId }, { items, etag, outboxNumber }) {
+    const headers = {
+      ...bearing(token),
+      'If-Match': etag,
+      'X-Device-Id': deviceId,
+      'X-Outbox-Number': outboxNumber,
+    };
+    return listIn(await backend.put('/watch', items, { headers, schema: () => WatchList }));
+  },
+});

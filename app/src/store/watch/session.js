@@ -1,0 +1,36 @@
+// Each of these rejects with an error that has a `kind`: the backend's, or `keychain`.
+import { settingsChanged } from '../preferences';
+import { forgetToken, keychainFailure, userIdIn, withToken } from './token';
+import { accountDeleted, signedIn, signedOut } from './watchSlice';
+
+/** Resolves to `{resendAfterSeconds, isOnConsole}`. */
+export const requestCode =
+  (phone) =>
+  (dispatch, getState, { accountApi }) =>
+    accountApi.requestCode(phone);
+
+export const signIn =
+  ({ phone, code }) =>
+  async (dispatch, getState, { accountApi, tokenVault }) => {
+    const { token } = await accountApi.verifyCode(phone, code);
+    await tokenVault.write(token).catch(keychainFailure);
+    dispatch(settingsChanged({ lastSyncAt: null }));
+    dispatch(signedIn(userIdIn(token)));
+  };
+
+export const signOut = () => (dispatch) => {
+  dispatch(signedOut());
+  return dispatch(forgetToken());
+};
+
+/** Resolves to false when the session had already ended, so that nothing was deleted. */
+export const deleteAccount =
+  () =>
+  async (dispatch, getState, { accountApi }) => {
+    const isDeleted = await dispatch(withToken(accountApi.deleteAccount));
+    if (isDeleted) {
+      dispatch(accountDeleted());
+      await dispatch(forgetToken());
+    }
+    return isDeleted;
+  };

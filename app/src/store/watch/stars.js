@@ -1,0 +1,47 @@
+import { MAX_STARS, WATCH_EVENTS, kstIso } from '@aptcal/core';
+import { nanoid } from 'nanoid/non-secure';
+import { selectUserId, selectWatchItem, selectWatchItems } from './selectors';
+import { starsEdited } from './watchSlice';
+
+/** Also the undo of an unstar. Returns false, changing nothing, when the list is full. */
+export const restoreStar = (star) => (dispatch, getState) => {
+  const state = getState();
+  if (selectWatchItem(state, star.complexId)) return true;
+  if (selectWatchItems(state).length >= MAX_STARS) return false;
+  const item = { ...star, userId: star.userId ?? selectUserId(state) };
+  dispatch(starsEdited({ type: 'star', item }));
+  return true;
+};
+
+/** Returns false, changing nothing, when the list is full. */
+export const starComplex =
+  (complexId) =>
+  (dispatch, getState, { now, starSource }) =>
+    dispatch(
+      restoreStar({
+        id: nanoid(),
+        complexId,
+        userId: null,
+        enabledEvents: [...WATCH_EVENTS],
+        createdAt: kstIso(now()),
+        source: starSource,
+      }),
+    );
+
+export const unstarComplex = (complexId) => (dispatch, getState) => {
+  const star = selectWatchItem(getState(), complexId);
+  if (star) dispatch(starsEdited({ type: 'unstar', item: { id: star.id, complexId } }));
+};
+
+/** Only the switches that moved are recorded, so that another device's switches are left alone. */
+export const setEnabledEvents =
+  ({ complexId, enabledEvents }) =>
+  (dispatch, getState) => {
+    const star = selectWatchItem(getState(), complexId);
+    if (!star) return;
+    const on = enabledEvents.filter((event) => !star.enabledEvents.includes(event));
+    const off = star.enabledEvents.filter((event) => !enabledEvents.includes(event));
+    if (on.length || off.length) {
+      dispatch(starsEdited({ type: 'switch', item: { id: star.id, complexId }, on, off }));
+    }
+  };

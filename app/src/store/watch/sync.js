@@ -1,0 +1,85 @@
+import { MAX_STARS, kstIso, replayOutbox } from '@aptcal/core';
+import { selectIsStorageUnreadable } from '../persistence/storageSlice';
+import { settingsChanged } from '../preferences';
+import { selectOutbox, selectUserId } from './selectors';
+import { syncStatusChanged } from './syncSlice';
+import { withToken } from './token';
+import { listArrived } from './watchSlice';
+
+const MAX_ROUNDS = 8;
+
+const syncingUser = (state) => (selectIsStorageUnreadable(state) ? null : selectUserId(state));
+
+/** Reads the list, replays the outbox on it and writes it back. Resolves to a problem, or null. */
+async function exchange(token, userId, { dispatch, getState, accountApi, storage }) {
+  const caller = { token, deviceId: getState().watch.deviceId };
+
+  /**
+   * Resolves to null for a reply that may be out of date: the account, or the stars, changed while
+   * it was on its way. Another tab may have synced since, and this list would undo that.
+   */
+  async function receive(request) {
+    const { items } = getState().watch;
+    const list = await request;
+    if (syncingUser(getState()) !== userId || getState().watch.items !== items) return null;
+    dispatch(listArrived(list));
+    return list;
+  }
+
+  for (let round = 0; round < MAX_ROUNDS && syncingUser(getState()) === userId; round++) {
+    const list = await receive(accountApi.readList(caller));
+    if (!list) continue;
+    const outbox = selectOutbox(getState()).filter(({ number }) => number !== null);
+    if (!outbox.length) return null;
+    const items = replayOutbox(list.items, outbox);
+    if (items.length > MAX_STARS) return 'tooManyStars';
+    // The numbers must outlive a crash, or a change whose reply was lost would be sent again.
+    await storage.flush();
+    const update = { items, etag: list.etag, outboxNumber: outbox.at(-1).number };
+    try {
+      if (await receive(accountApi.replaceList(caller, update))) return null;
+    } catch (error) {
+      if (error.status !== 412) throw error;
+    }
+  }
+  return 'server';
+}
+
+const syncOnce = () => async (dispatch, getState, services) => {
+  const userId = syncingUser(getState());
+  if (!userId) return;
+  dispatch(syncStatusChanged({ isSyncing: true }));
+  let problem = null;
+  try {
+    const context = { ...services, dispatch, getState };
+    await dispatch(withToken(async (token) => (problem = await exchange(token, userId, context))));
+  } catch (error) {
+    if (!error.kind) throw error;
+    problem = ['network', 'keychain'].includes(error.kind) ? error.kind : 'server';
+  } finally {
+    dispatch(syncStatusChanged({ isSyncing: false }));
+  }
+  if (syncingUser(getState()) !== userId) return;
+  dispatch(syncStatusChanged({ problem }));
+  if (!problem) dispatch(settingsChanged({ lastSyncAt: kstIso(services.now()) }));
+  await services.storage.flush();
+};
+
+// For each store: the latest sync, and whether it has yet to start.
+const turns = new WeakMap();
+
+/**
+ * Resolves once a sync that began after this call has ended. A failure shows in the sync status,
+ * and loses nothing. One sync runs at a time, and the calls made meanwhile share the next.
+ */
+export const syncWatchlist = () => (dispatch, getState) => {
+  const latest = turns.get(getState);
+  if (latest?.isWaiting) return latest.done;
+  const turn = { isWaiting: true };
+  turn.done = Promise.allSettled([latest?.done]).then(() => {
+    turn.isWaiting = false;
+    return dispatch(syncOnce());
+  });
+  turns.set(getState, turn);
+  return turn.done;
+};

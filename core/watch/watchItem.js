@@ -1,0 +1,23 @@
+import * as v from 'valibot';
+import { ComplexIdField, InstantField } from '../records/index.js';
+
+export const WATCH_EVENTS = ['appStart', 'appEnd', 'winner', 'contractStart'];
+
+export const MAX_STARS = 300;
+
+export const RandomIdField = v.pipe(
+  v.string(),
+  v.regex(/^[\w-]{1,64}$/, 'Expected up to 64 letters, digits, dashes or underscores'),
+);
+
+export const WatchEventsField = v.array(v.picklist(WATCH_EVENTS));
+
+export const WatchItemSchema = v.object({
+  id: RandomIdField,
+  complexId: ComplexIdField,
+  // Null for a guest's star.
+  userId: v.nullable(RandomIdField),
+  enabledEvents: WatchEventsField,
+  createdAt: InstantField,
+  source: v.picklist(['app', 'web']),
+});
