@@ -1,16 +1,36 @@
 // What the pipeline keeps for itself. The API reads none of it.
-import { boolean, date, integer, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  boolean,
+  date,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+} from 'drizzle-orm/pg-core';
+
+const instant = (name) => bigint(name, { mode: 'number' });
 
 /** One version of a notice in one feed. A correction is a second row for the same complex. */
-export const notices = pgTable('notices', {
-  // The id that the complex would have if this were its first version, such as `lh-0000061188`.
-  id: text('id').primaryKey(),
-  source: text('source').notNull(),
-  complexId: text('complex_id').notNull(),
-  facts: jsonb('facts').notNull(),
-  // False once a complete read of its range no longer holds it.
-  listed: boolean('listed').notNull(),
-});
+export const notices = pgTable(
+  'notices',
+  {
+    // The id that the complex would have if this were its first version, such as `lh-0000061188`.
+    id: text('id').primaryKey(),
+    source: text('source').notNull(),
+    complexId: text('complex_id').notNull(),
+    facts: jsonb('facts').notNull(),
+    // The few facts that link it to other notices, which are read for all rows at once.
+    clues: jsonb('clues').notNull(),
+    // False once a complete read of its range no longer holds it.
+    listed: boolean('listed').notNull(),
+    firstReadAt: instant('first_read_at').notNull(),
+    lastReadAt: instant('last_read_at').notNull(),
+  },
+  (table) => [index('notices_by_complex').on(table.complexId)],
+);
 
 /** What was read from a complex's PDF. `origin` is `download` or `folder`. */
 export const announcements = pgTable(
@@ -18,11 +38,12 @@ export const announcements = pgTable(
   {
     complexId: text('complex_id').notNull(),
     origin: text('origin').notNull(),
-    // Names the version that was read, so that it is read once.
+    // Names the file that was read, so that it is read once.
     version: text('version'),
+    // Names the day and the notice's dates when its page was last asked for a link.
+    lastCheck: text('last_check'),
     findings: jsonb('findings'),
     problem: text('problem'),
-    checkedOn: date('checked_on').notNull(),
   },
   (table) => [primaryKey({ columns: [table.complexId, table.origin] })],
 );
@@ -38,6 +59,8 @@ export const sourceRuns = pgTable('source_runs', {
   name: text('name').primaryKey(),
   lastAttemptAt: text('last_attempt_at').notNull(),
   lastSuccessAt: text('last_success_at'),
+  // The day of the last read that chose its own range and finished it.
+  readThrough: date('read_through'),
   rows: integer('rows').notNull().default(0),
   rejected: jsonb('rejected').notNull().default([]),
   warnings: jsonb('warnings').notNull().default([]),

@@ -5,11 +5,12 @@ import { PortalError } from './errors.js';
 export const USER_AGENT = 'aptcal/1.0';
 
 export const DEFAULT_LIMITS = {
-  timeoutMs: 30_000,
+  timeoutMs: 20_000,
   retryDelaysMs: [500, 2000],
   maxReplyBytes: 16 * 2 ** 20,
-  // Between two requests to an issuer's site.
-  sitePauseMs: 1000,
+  minSitePauseMs: 250,
+  // How long the sources that build on the notices wait for a slow feed.
+  feedWaitMs: 15_000,
 };
 
 async function readAtMost(response, maxBytes) {

@@ -1,0 +1,140 @@
+// The one place where a complex's layers become what is published. It is pure.
+import * as v from 'valibot';
+import {
+  ComplexSchema,
+  SUPPLY_TYPES,
+  ScheduleItemSchema,
+  ScoreTableSchema,
+  SummarySchema,
+  buildSchedule,
+  closingDay,
+  deriveRules,
+  kstIso,
+} from '#core';
+import { applyFindings } from '../announcements/index.js';
+import { RESULT_URLS } from '../sources/operators.js';
+import { composeSummaries } from './composeSummaries.js';
+import { mergeNotices } from './mergeNotices.js';
+
+const PublicationSchema = v.object({
+  record: ComplexSchema,
+  schedule: v.array(ScheduleItemSchema),
+  summaries: v.array(SummarySchema),
+  scoreTables: v.array(ScoreTableSchema),
+});
+
+const NOTHING_KNOWN = {
+  district: '',
+  address: '',
+  operator: '',
+  announcementUrl: null,
+  noticeDate: null,
+  units: null,
+  rent: null,
+  status: 'listed',
+  unitTypes: [],
+  categories: [],
+  periods: [],
+};
+
+/** A stage that the operator gives replaces the feed's. Special supply keeps its categories. */
+function withOperatorStages(periods, stages = {}) {
+  const categories = new Set(
+    periods.filter(({ stage }) => stage === 'special').map(({ supplyCategory }) => supplyCategory),
+  );
+  const given = Object.values(stages)
+    .flat()
+    .flatMap((period) =>
+      period.stage === 'special' &&
+      !period.supplyCategory &&
+      !period.audience &&
+      categories.size > 0
+        ? [...categories].map((supplyCategory) => ({ ...period, supplyCategory }))
+        : period,
+    );
+  return [...periods.filter(({ stage }) => !stages[stage]), ...given];
+}
+
+function supplyTypesOf({ categories, offer }, schedule) {
+  const named = schedule.flatMap(({ stage, supplyCategory }) => [stage, supplyCategory]);
+  const offered = SUPPLY_TYPES.filter((type) => [...named, ...categories].includes(type));
+  if (offered.length > 0) return offered;
+  if (SUPPLY_TYPES.includes(offer)) return [offer];
+  return ['officetel', 'privateRental'].includes(offer) ? ['unranked'] : ['general'];
+}
+
+function rulesOf(facts, findings, entry) {
+  const { rewin, residence } = findings ?? {};
+  const given = entry?.rules ?? {};
+  return deriveRules(facts, {
+    ...facts.rules,
+    floorAreas: facts.unitTypes.flatMap(({ areaM2 }) => areaM2 ?? []),
+    ...(rewin && { rewinYears: rewin.years, rewinPage: rewin.page }),
+    ...(residence && { residenceMonths: residence.months, residencePage: residence.page }),
+    ...('rewinYears' in given && { rewinPage: null }),
+    ...('residenceMonths' in given && { residencePage: null }),
+    ...given,
+  });
+}
+
+function spanOf(schedule) {
+  if (schedule.length === 0) return { firstDay: null, lastDay: null };
+  const starts = schedule.flatMap(({ startAt, shortlistAt }) => [startAt, shortlistAt ?? startAt]);
+  const days = [
+    ...starts.map((instant) => instant.slice(0, 10)),
+    ...schedule.map(({ endAt }) => closingDay(Date.parse(endAt))),
+  ].sort();
+  return { firstDay: days[0], lastDay: days.at(-1) };
+}
+
+function validated(publication) {
+  const { output, issues } = v.safeParse(PublicationSchema, publication, { abortEarly: true });
+  if (issues) throw new Error(`${v.getDotPath(issues[0])}: ${issues[0].message}`);
+  return output;
+}
+
+/**
+ * What to publish for a complex, from its `notices`, its PDF's `findings` and the operator's
+ * `entry`. The operator wins over the feeds, and the PDF only adds what neither has stated.
+ */
+export function composeComplex({ id, notices, findings: allFindings, entry, now, isSample }) {
+  const findings = entry?.usePdf === false ? null : allFindings;
+  const fromFeeds = notices.length > 0 ? mergeNotices(notices) : {};
+  const facts = { ...NOTHING_KNOWN, ...fromFeeds, ...entry?.fields, id };
+  const stated = withOperatorStages(facts.periods, entry?.stages);
+  const isRemoved = ({ stage }) => entry?.stages?.[stage]?.length === 0;
+  const periods = findings
+    ? applyFindings(stated, findings).filter((each) => !isRemoved(each))
+    : stated;
+  const schedule = buildSchedule(facts, periods);
+  const prices = facts.unitTypes.flatMap(({ price }) => price ?? []);
+  const filled = (tabs) => tabs?.filter(({ items }) => items.length > 0);
+
+  const publication = validated({
+    record: {
+      salePriceMin: prices.length > 0 ? Math.min(...prices) : null,
+      salePriceMax: prices.length > 0 ? Math.max(...prices) : null,
+      supplyTypes: supplyTypesOf(facts, schedule),
+      resultUrl: RESULT_URLS[facts.applySite] ?? null,
+      ...facts,
+      rules: rulesOf(facts, findings, entry),
+      aliases: notices
+        .map((notice) => notice.id)
+        .filter((each) => each !== id)
+        .sort(),
+      sample: isSample,
+      updatedAt: kstIso(now),
+    },
+    schedule,
+    summaries: composeSummaries(
+      id,
+      [entry?.summaries, filled(findings?.summaries), facts.summaries],
+      periods,
+    ),
+    scoreTables: (entry?.scoreTables ?? findings?.scoreTables ?? []).map((table) => ({
+      ...table,
+      complexId: id,
+    })),
+  });
+  return { id, ...publication, unitTypes: facts.unitTypes, ...spanOf(schedule) };
+}

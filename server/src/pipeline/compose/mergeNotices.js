@@ -1,0 +1,87 @@
+// One set of facts from all the versions and copies of a notice.
+import { distinct } from '#core';
+import { feedOf, versionsByFeed } from '../notices/versions.js';
+import { isApplication } from '../sources/periods.js';
+
+const familyOf = (period) => (isApplication(period) ? 'application' : period.stage);
+const isUnknown = (value) => value == null || value === '' || value.length === 0;
+
+/** Each field from the first of the objects that knows it. */
+export const firstKnown = (objects) =>
+  Object.fromEntries(
+    objects
+      .toReversed()
+      .flatMap((object) => Object.entries(object ?? {}))
+      .filter(([, value]) => !isUnknown(value)),
+  );
+
+/** What one feed says now. A version without dates leaves the last ones, flagged as corrected. */
+function currentOf(versions) {
+  const [newest] = versions;
+  const isUsable = ({ facts, clues }) => facts.periods.length > 0 && clues.state !== 'cancelled';
+  const dated = versions.find(isUsable) ?? newest;
+  const { state } = newest.clues;
+  return {
+    ...newest,
+    facts: dated.facts,
+    state: state === 'listed' && dated !== newest ? 'corrected' : state,
+  };
+}
+
+/** 마이홈 can carry an LH correction before LH's own feed has been read. */
+function withKnownCorrections(copies, ids) {
+  const namesNewerLh = ({ clues }) =>
+    clues.isAmendment && clues.sameAs && !ids.includes(clues.sameAs);
+  const isOvertaken = (copy) =>
+    feedOf(copy) === 'lh' &&
+    copy.state === 'listed' &&
+    copies.some((other) => namesNewerLh(other) && other.clues.sameAs > copy.id);
+  return copies.map((copy) => (isOvertaken(copy) ? { ...copy, state: 'corrected' } : copy));
+}
+
+/** A copy whose own link leads to a replaced LH notice is as outdated as that notice. */
+function isOutdated({ state, clues }, copies, ids) {
+  const linked = copies.find(({ id }) => id === clues.sameAs);
+  return state === 'corrected' || (ids.includes(clues.sameAs) && linked?.state !== 'listed');
+}
+
+function hoursRank({ periods, applySite }) {
+  const applications = periods.filter(isApplication);
+  if (applications.some(({ hours }) => hours)) return 3;
+  if (applications.length === 0) return 0;
+  return applySite === 'applyhome' ? 2 : 1;
+}
+
+function statusOf(copies, lead) {
+  if (copies.some(({ state }) => state === 'cancelled')) return 'cancelled';
+  // 청약홈 overwrites in place, so its copy may or may not have the correction yet.
+  const isSettled = lead.state === 'listed' && lead.clues.isAmendment;
+  if (!isSettled && copies.some(({ state }) => state === 'corrected')) return 'corrected';
+  const watched = copies.filter((copy) => feedOf(copy) !== 'myhome');
+  return watched.length > 0 && watched.every(({ listed }) => !listed) ? 'unlisted' : 'listed';
+}
+
+/** The current copy with the better hours leads, and the others fill in what it lacks. */
+export function mergeNotices(notices) {
+  const ids = notices.map(({ id }) => id);
+  const copies = withKnownCorrections(versionsByFeed(notices).map(currentOf), ids);
+  const isAhead = (copy) => copy.clues.isAmendment && !isOutdated(copy, copies, ids);
+  const ranked = copies.toSorted(
+    (a, b) =>
+      isAhead(b) - isAhead(a) ||
+      hoursRank(b.facts) - hoursRank(a.facts) ||
+      isOutdated(a, copies, ids) - isOutdated(b, copies, ids),
+  );
+  const all = ranked.map(({ facts }) => facts);
+  const periods = all.reduce((kept, facts) => {
+    const families = new Set(kept.map(familyOf));
+    return [...kept, ...facts.periods.filter((period) => !families.has(familyOf(period)))];
+  }, []);
+  return {
+    ...firstKnown(all),
+    rules: firstKnown(all.map(({ rules }) => rules)),
+    categories: distinct(all.flatMap(({ categories }) => categories)),
+    periods,
+    status: statusOf(copies, ranked[0]),
+  };
+}

@@ -1,0 +1,2 @@
+export { runImport } from './runImport.js';
+export { readStatus } from './status.js';

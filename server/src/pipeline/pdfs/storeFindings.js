@@ -1,0 +1,32 @@
+import { createHash } from 'node:crypto';
+import { announcements } from '../../db/schema/pipeline.js';
+import { READER_VERSION, readAnnouncement } from '../announcements/index.js';
+import { resolveComplexId } from '../notices/lookUp.js';
+import { publishComplexes } from '../publishComplexes.js';
+import { upsert } from '../upsert.js';
+
+/** Changes with the file, and with the reader. */
+export const versionOf = (content) =>
+  `${READER_VERSION} ${createHash('sha256').update(content).digest('base64url')}`;
+
+/** Sets the given columns of a complex's announcement, and leaves its findings unless given. */
+export const noteAnnouncement = (db, row) =>
+  upsert(db, announcements, [announcements.complexId, announcements.origin], [row]);
+
+/** Reads a PDF and publishes what it states. Resolves to the problem if it cannot: nothing changes. */
+export async function publishPdf(context, row, bytes) {
+  let findings;
+  try {
+    findings = await readAnnouncement(bytes);
+  } catch (error) {
+    await noteAnnouncement(context.db, { ...row, problem: error.message });
+    return error.message;
+  }
+  await context.inTurn(async () => {
+    const complexId = await resolveComplexId(context.db, row.complexId);
+    await publishComplexes(context, [complexId], (tx) =>
+      noteAnnouncement(tx, { ...row, findings, problem: null }),
+    );
+  });
+  return null;
+}

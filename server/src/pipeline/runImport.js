@@ -1,0 +1,84 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { eq } from 'drizzle-orm';
+import { complexes } from '../db/schema/content.js';
+import { openSample } from '../sample/index.js';
+import { resolveComplexId } from './notices/lookUp.js';
+import { operatorSource } from './operator/index.js';
+import { pdfDownloadSource } from './pdfs/downloads.js';
+import { pdfFolderSource } from './pdfs/folder.js';
+import { createPortal } from './portal/index.js';
+import { DEFAULT_LIMITS } from './portal/transport.js';
+import { runSource } from './runSource.js';
+import { applyhomeSources } from './sources/applyhome/index.js';
+import { lhSource } from './sources/lh/index.js';
+import { myhomeSources } from './sources/myhome/index.js';
+import { readWaitingEntries } from './status.js';
+
+const FEEDS = [...applyhomeSources, lhSource, ...myhomeSources];
+/** These build on the complexes that the feeds have published. */
+const FOLLOWERS = [pdfFolderSource, pdfDownloadSource];
+
+/** Sources read side by side, and take turns to publish. */
+function createTurns() {
+  let last = Promise.resolve();
+  return (work) => (last = last.then(work, work));
+}
+
+const runAll = async (context, sources) =>
+  (await Promise.all(sources.map((source) => runSource(context, source)))).filter(Boolean);
+
+async function settlesWithin(promise, milliseconds) {
+  const timer = new AbortController();
+  const late = sleep(milliseconds, false, { signal: timer.signal });
+  return Promise.race([promise.then(() => true), late]).finally(() => timer.abort());
+}
+
+/** A slow feed holds nobody up: the followers start without it, and run again once it is done. */
+async function importAll(context, feedWaitMs) {
+  const notices = runAll(context, [operatorSource, ...FEEDS]);
+  if (!(await settlesWithin(notices, feedWaitMs))) {
+    await Promise.all([notices, runAll(context, FOLLOWERS)]);
+  }
+  return [...(await notices), ...(await runAll(context, FOLLOWERS))];
+}
+
+async function importOne(context, askedId) {
+  const { db, report } = context;
+  const forComplex = async () => ({ ...context, complexId: await resolveComplexId(db, askedId) });
+  const feeds = await runAll(await forComplex(), FEEDS);
+  // The feeds may have shown that it is part of another complex.
+  const resolved = await forComplex();
+  const read = [...feeds, ...(await runAll(resolved, [operatorSource]))];
+  if ((await db.$count(complexes, eq(complexes.id, resolved.complexId))) > 0) {
+    return [...read, ...(await runAll(resolved, FOLLOWERS))];
+  }
+  const error = `No source gave a complex with the id ${askedId}`;
+  report(error);
+  return [...read, { name: askedId, ok: false, rows: 0, rejected: [], error }];
+}
+
+/**
+ * One import: of notices announced since `from`, of one complex, or of whatever is due.
+ * With no key, an invented portal answers. `limits` overrides the portal client's waits and sizes.
+ */
+export async function runImport({ db, settings, now, from, complexId, report = () => {}, limits }) {
+  const sample = settings.portalServiceKey ? null : await openSample({ db, now });
+  const portalSettings = sample ? { portalServiceKey: 'no key' } : settings;
+  const context = {
+    db,
+    settings,
+    now,
+    from,
+    report,
+    isSample: Boolean(sample),
+    sampleEntries: sample?.entries,
+    inTurn: createTurns(),
+    portalFor: (source) =>
+      createPortal({ db, now, source, limits, settings: portalSettings, send: sample?.send }),
+  };
+  const sources = complexId
+    ? await importOne(context, complexId)
+    : await importAll(context, limits?.feedWaitMs ?? DEFAULT_LIMITS.feedWaitMs);
+  for (const warning of await readWaitingEntries(db)) report(`warning: ${warning}`);
+  return { ok: sources.every(({ ok }) => ok), sources };
+}
