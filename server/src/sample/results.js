@@ -1,0 +1,42 @@
+// Invented results for the invented notices whose winners are out.
+
+const OPERATIONS = {
+  officetel: 'getUrbtyOfctlLttotPblancCmpet',
+  urban: 'getUrbtyOfctlLttotPblancCmpet',
+  unranked: 'getRemndrLttotPblancCmpet',
+  random: 'getOPTLttotPblancCmpet',
+};
+
+const outcomeOf = (units, applicants) => ({
+  REQ_CNT: String(applicants),
+  CMPET_RATE: applicants < units ? `(△${units - applicants})` : (applicants / units).toFixed(2),
+});
+
+function rowsOf({ key, feed, homes, isRegulated, isNational }) {
+  return homes.flatMap(([area, allUnits], index) => {
+    const units = feed === 'apartment' ? allUnits / 2 : allUnits;
+    // Outside regulated areas the middle type falls short.
+    const demand = isRegulated ? 64.3 + index * 21 : [12.4, 0.8, 5.7][index];
+    const row = {
+      HOUSE_MANAGE_NO: key,
+      HOUSE_TY: `${area.toFixed(4)}A`,
+      SUPLY_HSHLDCO: units,
+      ...outcomeOf(units, Math.round(units * demand) + (key % 5)),
+    };
+    if (feed !== 'apartment') return OPERATIONS[feed] ? [[OPERATIONS[feed], row]] : [];
+    const local = { ...row, RESIDE_SECD: '01', SUBSCRPT_RANK_CODE: 1 };
+    const cutoff = demand < 1 || isNational ? 0 : Math.round(38 + Math.sqrt(demand) * 3.4);
+    return [
+      ['getAPTLttotPblancCmpet', local],
+      ['getAptLttotPblancScore', { ...local, LWET_SCORE: String(cutoff) }],
+    ];
+  });
+}
+
+/** The tables of results, by operation name. */
+export function sampleResultTables(notices, today) {
+  const tables = {};
+  const decided = notices.filter(({ homes, days }) => homes && days.winners?.[0] <= today);
+  for (const [operation, row] of decided.flatMap(rowsOf)) (tables[operation] ??= []).push(row);
+  return tables;
+}
