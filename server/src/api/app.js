@@ -1,6 +1,8 @@
 import cors from '@fastify/cors';
 import Fastify from 'fastify';
+import { accountRoutes } from './accounts/index.js';
 import { createCachedSender } from './cachedReplies.js';
+import { calendarRoutes } from './calendar/index.js';
 import { contentRoutes } from './content/index.js';
 import { openContent } from './content/store.js';
 import { notFound, sendError, unavailable } from './errors.js';
@@ -23,11 +25,13 @@ const trustIn = (proxies) =>
  * The whole HTTP side. `clock()` gives epoch milliseconds, and `sendSms` replaces the webhook.
  * Whoever passes `content` refreshes it, and says through `isReady()` when it may be served.
  */
-export async function buildApp({ db, clock, settings, content, isReady = () => true }) {
+export async function buildApp({ db, clock, settings, sendSms, content, isReady = () => true }) {
   content ??= await openContent(db);
   const app = Fastify({
     trustProxy: trustIn(settings.trustedProxies),
     requestTimeout: 30_000,
+    // Room for a full watchlist of the longest ids in one address.
+    http: { maxHeaderSize: 32 * 1024 },
     frameworkErrors: sendError,
     // Requests already accepted are answered while the server stops.
     return503OnClosing: false,
@@ -48,9 +52,10 @@ export async function buildApp({ db, clock, settings, content, isReady = () => t
     );
     const options = { content, clock, send: createCachedSender() };
     await published.register(contentRoutes, options);
+    await published.register(calendarRoutes, options);
     await published.register(healthRoutes, { content, settings });
   });
-  //ACCOUNTS
+  await app.register(accountRoutes, { db, clock, settings, sendSms });
   await app.register(webRoutes, { root: settings.webRoot });
   return app;
 }

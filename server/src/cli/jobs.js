@@ -13,7 +13,7 @@ const sourceLines = (source) => [
     `${source.rejected.length} rejected, ${source.callsToday} calls today`,
   ...(source.error ? [`  failed at ${when(source.lastAttemptAt)}: ${source.error}`] : []),
   ...source.rejected.map(({ id, reason }) => `  rejected ${id}: ${reason}`),
-  ...source.warnings.map(({ id, reason }) => `  warning ${id}: ${reason}`),
+  ...source.warnings.map((warning) => `  warning: ${warning}`),
 ];
 
 async function showStatus({ db, settings }, print) {

@@ -139,13 +139,13 @@ test('compresses as the client asks', async () => {
 test('a bad query is refused, naming its parameter', async () => {
   const { get } = await openApi(db, LISTINGS);
   const ids = (count) => Array.from({ length: count }, (_, index) => `applyhome-${2025e6 + index}`);
-  assert.equal((await get(`/complexes?complexId=${ids(200)}`)).statusCode, 200);
+  assert.equal((await get(`/complexes?complexId=${ids(300)}`)).statusCode, 200);
   for (const [query, message] of [
     ['from=2027-02-30', /^from: Expected one date/],
     ['to=yesterday', /^to: Expected one date/],
     ['to=2027-01-01&to=2027-01-02', /^to: Expected one date/],
     ['from=2027-01-02&to=2027-01-01', /^to: .* no earlier than from/],
-    [`complexId=${ids(201)}`, /^complexId: .* at most 200/],
+    [`complexId=${ids(301)}`, /^complexId: .* at most 300/],
   ]) {
     const response = await get(`/complexes?${query}`);
     assert.equal(response.statusCode, 400);

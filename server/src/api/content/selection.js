@@ -1,14 +1,13 @@
 import * as v from 'valibot';
-import { addDays, distinct, isDay } from '#core';
+import { MAX_STARS, addDays, distinct, isDay } from '#core';
 
-const MOST_IDS = 200;
 const DAYS_KEPT_AFTER_END = 60;
 
 /** `complexId=a,b`, or the parameter repeated. */
 export const ComplexIds = v.pipe(
   v.union([v.string(), v.array(v.string())]),
   v.transform((given) => distinct(String(given).match(/[^,\s]+/g) ?? [])),
-  v.maxLength(MOST_IDS, `Ask for at most ${MOST_IDS} ids at a time`),
+  v.maxLength(MAX_STARS, `Ask for at most ${MAX_STARS} ids at a time`),
 );
 
 const EXPECTED_DAY = 'Expected one date such as 2027-01-06';

@@ -1,0 +1,97 @@
+import { setImmediate as letRequestsIn } from 'node:timers/promises';
+import ical, { foldLines } from 'ical-generator';
+import * as v from 'valibot';
+import { WATCH_EVENTS, planAlerts } from '#core';
+import { ComplexIds, selectByIds } from '../content/selection.js';
+import { digestOf, recordsOf } from '../content/snapshot.js';
+import { ApiError } from '../errors.js';
+import { eventsOf } from './events.js';
+import { WORDS } from './words.js';
+
+const MOST_EVENTS = 3000;
+const REFRESH_SECONDS = 3600;
+
+const CalendarQuery = v.object(
+  {
+    complexId: v.pipe(ComplexIds, v.nonEmpty('Expected at least one id')),
+    lang: v.optional(v.picklist(Object.keys(WORDS), 'Expected ko or en'), 'ko'),
+  },
+  'Expected at least one id',
+);
+
+/** Every alert that the app would give for a newly starred complex, past ones included. */
+const alertsFor = ({ id }, schedule) =>
+  planAlerts({
+    watchItems: [{ id, complexId: id, enabledEvents: WATCH_EVENTS }],
+    schedule,
+    settings: { dayBeforeOn: true, atEndOn: true },
+    now: 0,
+  }).map((alert) => ({ ...alert, fireAt: new Date(alert.fireAt).getTime() }));
+
+/** In ical-generator's terms. It gets no zone, and so writes UTC: with one it is hours off. */
+function calendarEventsOf(entry, words) {
+  const [complex] = recordsOf(entry.parts.complexes);
+  const items = recordsOf(entry.items);
+  const isCancelled = complex.status === 'cancelled';
+  const alerts = isCancelled ? [] : alertsFor(complex, items);
+  return eventsOf({ complex, items, alerts }, words).map((event) => ({
+    // The library writes this one unescaped, and it may hold an operator's name for a group.
+    id: `${event.key.split(':').map(encodeURIComponent).join(':')}@aptcal`,
+    sequence: entry.revision,
+    stamp: new Date(complex.updatedAt),
+    start: new Date(event.start),
+    end: new Date(event.end),
+    summary: event.summary,
+    description: event.notes.join('\n'),
+    status: isCancelled ? 'CANCELLED' : 'CONFIRMED',
+    transparency: 'TRANSPARENT',
+    alarms: event.alarms.map((fireAt) => ({
+      type: 'display',
+      trigger: (event.start - fireAt) / 1000,
+      description: `${event.summary}\n${event.notes[0]}`,
+    })),
+  }));
+}
+
+/** Folding lines takes about a millisecond an event, so they are written one at a time. */
+async function render(events, words) {
+  const calendar = ical({
+    name: words.calendar,
+    prodId: { company: 'aptcal', product: 'Apartment Subscription Calendar', language: 'EN' },
+    ttl: REFRESH_SECONDS,
+  });
+  const [head, tail] = calendar.toString().split(/(?=END:VCALENDAR)/);
+  const written = [];
+  for (const event of events) {
+    written.push(foldLines(calendar.createEvent(event).toString()));
+    await letRequestsIn();
+  }
+  return Buffer.from([head, ...written, tail, '\r\n'].join(''));
+}
+
+export async function calendarRoutes(app, { content, send }) {
+  app.get('/calendar.ics', { schema: { querystring: CalendarQuery } }, async (request, reply) => {
+    const { complexId, lang } = request.query;
+    const entries = selectByIds(content.snapshot, complexId);
+    // An empty file would wipe a subscribed calendar.
+    if (!entries.length) throw new ApiError(404, 'complex_not_found', 'No complex has that id.');
+
+    const events = [];
+    for (const entry of entries) {
+      events.push(...calendarEventsOf(entry, WORDS[lang]));
+      if (events.length > MOST_EVENTS) {
+        const message = `A file holds at most ${MOST_EVENTS} events. Ask for fewer complexes.`;
+        throw new ApiError(400, 'too_many_events', message);
+      }
+      await letRequestsIn();
+    }
+    const name = entries.length === 1 ? entries[0].id : 'aptcal';
+    reply.header('content-disposition', `attachment; filename="${name}.ics"`);
+    await send(request, reply, {
+      type: 'text/calendar; charset=utf-8',
+      digest: digestOf(JSON.stringify([lang, events])),
+      render: () => render(events, WORDS[lang]),
+    });
+    return reply;
+  });
+}
