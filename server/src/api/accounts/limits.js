@@ -1,0 +1,103 @@
+import { DAY, HOUR, MINUTE } from '#core';
+import { inArray, lte, sql } from 'drizzle-orm';
+import ipaddr from 'ipaddr.js';
+import { signInCodes, signInCounts } from '../../db/schema/accounts.js';
+import { ApiError } from '../errors.js';
+
+export const RESEND_AFTER = MINUTE;
+
+// An address has more room than a number, because a carrier puts many phones behind one.
+const LIMITS = {
+  send: {
+    number: [
+      { most: 1, within: RESEND_AFTER },
+      { most: 5, within: HOUR },
+      { most: 10, within: DAY },
+    ],
+    address: [
+      { most: 30, within: HOUR },
+      { most: 100, within: DAY },
+    ],
+    everyone: [{ most: 2000, within: DAY }],
+  },
+  try: {
+    number: [
+      { most: 5, within: 10 * MINUTE },
+      { most: 20, within: DAY },
+    ],
+    address: [{ most: 60, within: HOUR }],
+  },
+};
+
+const REFUSALS = {
+  send: ['too_many_codes', 'Too many codes were asked for.'],
+  try: ['too_many_tries', 'Too many codes were tried.'],
+};
+
+/** One IPv6 customer holds a whole /64. */
+export function networkOf(address) {
+  if (!ipaddr.isValid(address)) return address;
+  const parsed = ipaddr.process(address);
+  return parsed.kind() === 'ipv4' ? parsed.toString() : parsed.parts.slice(0, 4).join(':');
+}
+
+/** Always in the order of LIMITS, so that two requests never lock rows in opposite orders. */
+const countersFor = (action, subjects) =>
+  Object.entries(LIMITS[action])
+    .filter(([kind]) => subjects[kind])
+    .flatMap(([kind, limits]) =>
+      limits.map((limit) => ({ ...limit, key: `${action} ${limit.within} ${subjects[kind]}` })),
+    );
+
+/**
+ * Counts one `send` or `try` against each of `subjects`, or throws a 429 and counts nothing, so
+ * that refused requests cannot use up the daily cap. A window opens with its first request.
+ */
+export function spend(db, action, subjects, now) {
+  const counters = countersFor(action, subjects);
+  const { count, expiresAt } = signInCounts;
+  const ifLapsed = (fresh, running) =>
+    sql`case when ${expiresAt} <= ${now} then ${fresh} else ${running} end`;
+
+  return db.transaction(async (tx) => {
+    const rows = await tx
+      .insert(signInCounts)
+      .values(counters.map(({ key, within }) => ({ key, count: 1, expiresAt: now + within })))
+      .onConflictDoUpdate({
+        target: signInCounts.key,
+        set: {
+          count: ifLapsed(sql`1`, sql`${count} + 1`),
+          expiresAt: ifLapsed(sql`excluded.expires_at`, expiresAt),
+        },
+      })
+      .returning();
+    const full = rows.filter((row) => row.count > counters.find(({ key }) => key === row.key).most);
+    if (!full.length) return;
+    const seconds = Math.ceil((Math.max(...full.map((row) => row.expiresAt)) - now) / 1000);
+    const [code, cause] = REFUSALS[action];
+    throw new ApiError(429, code, `${cause} Try again in ${seconds} seconds.`, {
+      'retry-after': seconds,
+    });
+  });
+}
+
+/** Skips rows that another request is using, so it neither waits nor deadlocks. */
+const deleteUnlocked = (db, table, key, condition) =>
+  db
+    .delete(table)
+    .where(
+      inArray(
+        key,
+        db.select({ key }).from(table).where(condition).for('update', { skipLocked: true }),
+      ),
+    );
+
+export function forgiveTries(db, number) {
+  const keys = countersFor('try', { number }).map(({ key }) => key);
+  return deleteUnlocked(db, signInCounts, signInCounts.key, inArray(signInCounts.key, keys));
+}
+
+export async function deleteLapsed(db, now) {
+  await deleteUnlocked(db, signInCounts, signInCounts.key, lte(signInCounts.expiresAt, now));
+  await deleteUnlocked(db, signInCodes, signInCodes.phoneHash, lte(signInCodes.expiresAt, now));
+}

@@ -1,0 +1,75 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import { CODE_LENGTH, CodeField, MINUTE, PhoneField } from '#core';
+import { and, eq, gt } from 'drizzle-orm';
+import * as v from 'valibot';
+import { accounts, signInCodes } from '../../db/schema/accounts.js';
+import { ApiError } from '../errors.js';
+import { RESEND_AFTER, deleteLapsed, forgiveTries, networkOf, spend } from './limits.js';
+
+const CODE_LIFE = 5 * MINUTE;
+
+const taking = (fields) => ({ bodyLimit: 1024, schema: { body: v.object(fields) } });
+
+const randomCode = () => String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+
+// One answer for both, so that it never tells whether a number is signing in.
+const wrongCode = () => new ApiError(400, 'wrong_code', 'The code is wrong or has expired.');
+
+const noDelivery = () =>
+  new ApiError(
+    503,
+    'sign_in_unavailable',
+    'Sign-in is off, because this server has no SMS_WEBHOOK_URL. Everything else works.',
+  );
+
+async function accountIdFor(db, phoneHash) {
+  const [{ id }] = await db
+    .insert(accounts)
+    .values({ id: randomUUID(), phoneHash })
+    .onConflictDoUpdate({ target: accounts.phoneHash, set: { phoneHash } })
+    .returning({ id: accounts.id });
+  return id;
+}
+
+export async function signInRoutes(app, { db, clock, hash, delivery, tokens }) {
+  const hashesOf = ({ body, ip }) => ({
+    number: hash('number', body.phone),
+    address: hash('address', networkOf(ip)),
+  });
+
+  app.addHook('preHandler', async () => {
+    if (!delivery) throw noDelivery();
+    await deleteLapsed(db, clock());
+  });
+
+  app.post('/auth/code', taking({ phone: PhoneField }), async (request) => {
+    const { number, address } = hashesOf(request);
+    // A failed send still counts: a hook that timed out may have sent the text.
+    await spend(db, 'send', { number, address, everyone: 'everyone' }, clock());
+    const code = randomCode();
+    const pending = { codeHash: hash('code', number, code), expiresAt: clock() + CODE_LIFE };
+    await db
+      .insert(signInCodes)
+      .values({ phoneHash: number, ...pending })
+      .onConflictDoUpdate({ target: signInCodes.phoneHash, set: pending });
+    await delivery.deliver(request.body.phone, code);
+    return { resendAfterSeconds: RESEND_AFTER / 1000, isOnConsole: delivery.isOnConsole };
+  });
+
+  app.post('/auth/verify', taking({ phone: PhoneField, code: CodeField }), async (request) => {
+    const { number, address } = hashesOf(request);
+    const isLive = and(eq(signInCodes.phoneHash, number), gt(signInCodes.expiresAt, clock()));
+    const hasCode = (await db.$count(signInCodes, isLive)) > 0;
+    // Counted before comparing, so that guesses sent together cannot outrun the limit. With no
+    // code there is nothing to guess, and counting would only let a stranger lock the number.
+    await spend(db, 'try', { number: hasCode && number, address }, clock());
+    if (!hasCode) throw wrongCode();
+
+    const isRight = eq(signInCodes.codeHash, hash('code', number, request.body.code));
+    const used = await db.delete(signInCodes).where(and(isLive, isRight)).returning();
+    if (!used.length) throw wrongCode();
+    await forgiveTries(db, number);
+    const userId = await accountIdFor(db, number);
+    return { token: tokens.issue(userId), userId };
+  });
+}

@@ -1,0 +1,98 @@
+import { MAX_STARS, RandomIdField, WatchItemSchema, distinct, kstIso } from '#core';
+import { and, eq } from 'drizzle-orm';
+import * as v from 'valibot';
+import { accounts } from '../../db/schema/accounts.js';
+import { ApiError } from '../errors.js';
+
+// A device that drops out can at worst repeat a change whose reply it lost.
+const REMEMBERED_DEVICES = 50;
+const BODY_LIMIT = 256 * 1024;
+
+const AnyInstant = v.pipe(
+  v.string(),
+  v.isoTimestamp('Expected an ISO 8601 instant with its offset'),
+  v.transform(Date.parse),
+  v.check((instant) => instant >= 0 && instant < Date.UTC(9999), 'Expected a year from 1970'),
+  v.transform(kstIso),
+);
+
+// `userId` is dropped: the token alone says whose list this is.
+const SentStar = v.object({
+  ...v.omit(WatchItemSchema, ['userId']).entries,
+  enabledEvents: v.pipe(WatchItemSchema.entries.enabledEvents, v.transform(distinct)),
+  createdAt: AnyInstant,
+});
+
+const uniqueBy = (key) =>
+  v.check(
+    (stars) => distinct(stars.map((star) => star[key])).length === stars.length,
+    `Expected each ${key} only once`,
+  );
+
+const SentList = v.pipe(
+  v.array(v.unknown(), 'Expected an array of WatchItem records'),
+  v.maxLength(MAX_STARS, `Expected at most ${MAX_STARS} stars`),
+  v.array(SentStar),
+  uniqueBy('complexId'),
+  uniqueBy('id'),
+);
+
+const SyncHeaders = v.pipe(
+  v.object({
+    'x-device-id': v.optional(RandomIdField),
+    'x-outbox-number': v.optional(v.pipe(v.string(), v.regex(/^\d{1,12}$/, 'Expected a number'))),
+  }),
+  v.check(
+    (headers) => Boolean(headers['x-device-id'] || !headers['x-outbox-number']),
+    'X-Outbox-Number needs X-Device-Id',
+  ),
+);
+
+const etagOf = ({ revision }) => `"${revision}"`;
+
+const appliedFor = ({ devices }, deviceId) =>
+  devices.find(({ id }) => id === deviceId)?.applied ?? 0;
+
+const staleList = () =>
+  new ApiError(412, 'list_changed', 'The list has changed. Read it again, and redo the change.');
+
+function checkPrecondition({ headers, account }) {
+  if (!headers['if-match']) {
+    throw new ApiError(428, 'if_match_required', 'Send the ETag of GET /watch as If-Match.');
+  }
+  // A proxy that compresses the reply marks its ETag as weak.
+  if (headers['if-match'].replace(/^W\//, '') !== etagOf(account)) throw staleList();
+}
+
+function devicesAfter({ headers, account }) {
+  const { 'x-device-id': id, 'x-outbox-number': number } = headers;
+  if (!number) return account.devices;
+  const applied = Math.max(Number(number), appliedFor(account, id));
+  const others = account.devices.filter((device) => device.id !== id);
+  return [{ id, applied }, ...others].slice(0, REMEMBERED_DEVICES);
+}
+
+function listReply(request, reply, account) {
+  reply.header('etag', etagOf(account));
+  reply.header('x-outbox-applied', appliedFor(account, request.headers['x-device-id']));
+  return account.stars.map((star) => ({ ...star, userId: account.id }));
+}
+
+export async function watchListRoutes(app, { db }) {
+  app.get('/watch', { schema: { headers: SyncHeaders } }, async (request, reply) =>
+    listReply(request, reply, request.account),
+  );
+
+  const replacing = { bodyLimit: BODY_LIMIT, schema: { headers: SyncHeaders, body: SentList } };
+  app.put('/watch', replacing, async (request, reply) => {
+    checkPrecondition(request);
+    const { id, revision } = request.account;
+    const [account] = await db
+      .update(accounts)
+      .set({ stars: request.body, revision: revision + 1, devices: devicesAfter(request) })
+      .where(and(eq(accounts.id, id), eq(accounts.revision, revision)))
+      .returning();
+    if (!account) throw staleList();
+    return listReply(request, reply, account);
+  });
+}

@@ -1,0 +1,36 @@
+// Phone numbers, addresses and codes are kept only as keyed hashes. Instants are epoch milliseconds.
+import { bigint, index, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+
+const instant = (name) => bigint(name, { mode: 'number' }).notNull();
+
+/** One row, made on the first start. Every key is derived from it. */
+export const accountSecret = pgTable('account_secret', {
+  id: integer('id').primaryKey(),
+  secret: text('secret').notNull(),
+});
+
+/** The list is in the account's own row, so one statement checks, replaces or deletes it all. */
+export const accounts = pgTable('accounts', {
+  id: text('id').primaryKey(),
+  phoneHash: text('phone_hash').notNull().unique(),
+  stars: jsonb('stars').notNull().default([]),
+  revision: integer('revision').notNull().default(0),
+  // `{id, applied}`: each device's highest outbox number, the latest writer first.
+  devices: jsonb('devices').notNull().default([]),
+});
+
+export const signInCodes = pgTable('sign_in_codes', {
+  phoneHash: text('phone_hash').primaryKey(),
+  codeHash: text('code_hash').notNull(),
+  expiresAt: instant('expires_at'),
+});
+
+export const signInCounts = pgTable(
+  'sign_in_counts',
+  {
+    key: text('key').primaryKey(),
+    count: integer('count').notNull(),
+    expiresAt: instant('expires_at'),
+  },
+  (table) => [index('sign_in_counts_expiry').on(table.expiresAt)],
+);
