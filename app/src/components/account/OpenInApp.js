@@ -1,3 +1,2 @@
-export function OpenInApp() {
-  return null;
-}
+// Only the web has somewhere to hand a complex over to.
+export const OpenInApp = () => null;

@@ -14,14 +14,19 @@ const listIn = ({ data, headers }) => ({
   applied: Number(headers['x-outbox-applied'] ?? 0),
 });
 
-export const createAccountApi = (backend) => ({
-  async requestCode(phone) {
-    return (await backend.post('/auth/code', { phone }, { schema: () => CodeSent })).data;
-  },
+const withWait = (body, headers, status) =>
+  status === 429 ? { ...body, retryAfterSeconds: Number(headers['retry-after']) } : body;
 
-  async verifyCode(phone, code) {
-    return (await backend.post('/auth/verify', { phone, code }, { schema: () => SignedIn })).data;
-  },
+/** The body of a 429 also says how long to wait. */
+async function post(backend, route, body, schema) {
+  const transformResponse = [...backend.defaults.transformResponse, withWait];
+  return (await backend.post(route, body, { schema: () => schema, transformResponse })).data;
+}
+
+export const createAccountApi = (backend) => ({
+  requestCode: (phone) => post(backend, '/auth/code', { phone }, CodeSent),
+
+  verifyCode: (phone, code) => post(backend, '/auth/verify', { phone, code }, SignedIn),
 
   deleteAccount: (token) => backend.delete('/account', { headers: bearing(token) }),
 

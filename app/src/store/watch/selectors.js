@@ -24,6 +24,10 @@ export const selectUserId = ({ watch }) => (watch.session === 'active' ? watch.o
 
 export const selectIsSessionExpired = ({ watch }) => watch.session === 'expired';
 
+/** Signed out, with stars whose changes will reach their account when it signs in again. */
+export const selectIsQueueingSignedOut = ({ watch: { session, owner, items } }) =>
+  session !== 'active' && items.some(({ userId }) => userId && userId === owner);
+
 export const selectOutbox = ({ watch }) => watch.outboxes[watch.owner] ?? NOTHING_QUEUED;
 
 /** Stars of accounts that are not signed in here. They alert, but do not sync. */

@@ -1,6 +1,7 @@
 // Each of these rejects with an error that has a `kind`: the backend's, or `keychain`.
 import { settingsChanged } from '../preferences';
-import { forgetToken, keychainFailure, userIdIn, withToken } from './token';
+import { keychainFailure } from './failures';
+import { forgetToken, userIdIn, withToken } from './token';
 import { accountDeleted, signedIn, signedOut } from './watchSlice';
 
 /** Resolves to `{resendAfterSeconds, isOnConsole}`. */

@@ -1,6 +1,7 @@
 import { MAX_STARS, kstIso, replayOutbox } from '@aptcal/core';
 import { selectIsStorageUnreadable } from '../persistence/storageSlice';
 import { settingsChanged } from '../preferences';
+import { problemOf } from './failures';
 import { selectOutbox, selectUserId } from './selectors';
 import { syncStatusChanged } from './syncSlice';
 import { withToken } from './token';
@@ -54,8 +55,7 @@ const syncOnce = () => async (dispatch, getState, services) => {
     const context = { ...services, dispatch, getState };
     await dispatch(withToken(async (token) => (problem = await exchange(token, userId, context))));
   } catch (error) {
-    if (!error.kind) throw error;
-    problem = ['network', 'keychain'].includes(error.kind) ? error.kind : 'server';
+    problem = problemOf(error);
   } finally {
     dispatch(syncStatusChanged({ isSyncing: false }));
   }

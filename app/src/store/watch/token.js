@@ -1,13 +1,9 @@
 import { jwtDecode } from 'jwt-decode';
+import { keychainFailure } from './failures';
 import { selectUserId } from './selectors';
 import { sessionExpired } from './watchSlice';
 
 export const userIdIn = (token) => jwtDecode(token).sub;
-
-/** Gives a failure of the keychain a `kind`, as the backend's have. */
-export function keychainFailure(cause) {
-  throw Object.assign(new Error('The keychain cannot be used.', { cause }), { kind: 'keychain' });
-}
 
 /**
  * A token that stays behind is never used, because only the stored session says who is signed in.

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import { selectLeftoverStars, selectWatchItems, syncWatchlist } from '../../store/watch';
+import { ActionButton, Body, Callout, Card, Column, Heading, Note } from '../common';
+import { useSyncSummary } from './useSyncSummary';
+
+export function SyncCard() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { tone, title, details, isSyncing } = useSyncSummary();
+  const count = useSelector(selectWatchItems).length - useSelector(selectLeftoverStars).length;
+  return (
+    <Card $gap={12}>
+      <Column $gap={2}>
+        <Heading>{t('account.signedIn')}</Heading>
+        <Body>{t('account.starCount', { count })}</Body>
+      </Column>
+      <Callout role="status" tone={tone} title={title} text={details} />
+      <ActionButton
+        kind="outlined"
+        icon="sync-outline"
+        label={t('account.syncNow')}
+        busy={isSyncing}
+        onPress={() => dispatch(syncWatchlist())}
+      />
+      <Note>{t('account.syncNote')}</Note>
+    </Card>
+  );
+}
