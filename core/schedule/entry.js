@@ -1,13 +1,27 @@
 import { NATIONWIDE } from '../records/index.js';
+import { DAY, HOUR, kstIso } from '../time/index.js';
 import { dayRangeOf, segmentsOf } from './segments.js';
 
-/** A complex as the app works with it: `{complex, items, segments, days}`. */
-export const toEntry = ({ complex, items }) => ({
-  complex,
-  items,
-  segments: segmentsOf(items),
-  days: dayRangeOf(items),
+/** A shortlist travels on its documents item, but is drawn as an announcement of its own. */
+const shortlistOf = ({ id, complexId, audience, shortlistAt, shortlistHours }) => ({
+  id: `${id}:shortlist`,
+  complexId,
+  stage: 'shortlist',
+  startAt: shortlistAt,
+  endAt: kstIso(Date.parse(shortlistAt) + (shortlistHours === 'stated' ? HOUR : DAY)),
+  hours: shortlistHours,
+  audience,
 });
+
+/** Winners and shortlists are posted: they have no closing time to meet. */
+export const isPosting = ({ stage }) => stage === 'winnerAnnounce' || stage === 'shortlist';
+
+/** A complex as the app works with it. `days` is `{from, to}`, or null if it has no dates yet. */
+export function toEntry({ complex, items }) {
+  const shortlists = items.filter((item) => item.shortlistAt).map(shortlistOf);
+  const segments = segmentsOf([...items, ...shortlists]);
+  return { complex, items, segments, days: dayRangeOf(items) };
+}
 
 const allows = (chosen, isMatch) => !chosen.length || chosen.some(isMatch);
 

@@ -1,1 +1,38 @@
-export default { ko: {}, en: {} };
+export default {
+  ko: {
+    alerts: '알림',
+    dayBeforeOn: '하루 전 알림',
+    dayBeforeHint: '전날 09:00',
+    atEndOn: '당일·마감 알림',
+    atEndHint: '접수 시작, 마감 1시간 전, 당첨자 발표',
+    alwaysOn: '당첨된 단지와 내 예약의 알림은 이 설정과 관계없이 옵니다.',
+    winnerAlert: '당첨자 발표 알림',
+    winnerAlerts: { midnight: '00:00', morning: '08:00', both: '둘 다' },
+    winnerAlertHint:
+      '00:00 알림은 방해 금지 모드를 따르고, ‘신청함’으로 표시한 단지만 소리가 납니다.',
+    language: '언어',
+    languages: { device: '기기 설정', ko: '한국어', en: 'English' },
+    disclaimer: '이용 안내',
+    sources: '자료 출처',
+    sourcesText:
+      '공공데이터포털을 통한 한국부동산원 청약홈, 국토교통부 실거래가, 한국토지주택공사(LH), 마이홈 자료와 각 사업주체의 모집공고. 서울주택도시공사(SH) 공고는 이 자료에 실렸거나 운영자가 입력한 것만 나옵니다.',
+  },
+  en: {
+    alerts: 'Alerts',
+    dayBeforeOn: 'Day-before alert',
+    dayBeforeHint: 'At 09:00 on the previous day',
+    atEndOn: 'End alert',
+    atEndHint: 'One hour before closing, and at openings and winner announcements',
+    alwaysOn: 'Alerts for a complex you won, and for your appointments, always come.',
+    winnerAlert: 'Winner alert',
+    winnerAlerts: { midnight: '00:00', morning: '08:00', both: 'Both' },
+    winnerAlertHint:
+      'The 00:00 alert respects Do Not Disturb, and makes a sound only for a complex marked "Applied".',
+    language: 'Language',
+    languages: { device: 'As the device', ko: '한국어', en: 'English' },
+    disclaimer: 'Disclaimer',
+    sources: 'Data sources',
+    sourcesText:
+      "Through the public data portal: the Korea Real Estate Board's 청약홈, the land ministry's transaction prices, LH and 마이홈; and each issuer's announcement. SH notices appear only where those feeds carry them or the service's operator has entered them.",
+  },
+};

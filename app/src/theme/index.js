@@ -18,7 +18,8 @@ function stageColors(texts, tintOpacity) {
       { fill, tint: fill + tintOpacity, text: texts[stage] ?? fill },
     ]),
   );
-  return { ...colors, remaining: colors.unranked, random: colors.unranked };
+  const { unranked, winnerAnnounce } = colors;
+  return { ...colors, remaining: unranked, random: unranked, shortlist: winnerAnnounce };
 }
 
 const tone = (fill, border, text) => ({ fill, border, text });

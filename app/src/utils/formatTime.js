@@ -38,6 +38,7 @@ export function timeFormats(language) {
 
   return {
     weekdays: words.weekdays,
+    complexes: words.complexes,
     month: (value) => words.month(...partsOf(value)),
     day,
     shortDay,

@@ -42,3 +42,6 @@ export const filtersSlice = createSlice({
 export const { filterToggled, filtersChanged, filtersCleared } = filtersSlice.actions;
 
 export const selectFilters = (state) => state.filters;
+
+export const selectHasFilters = ({ filters }) =>
+  filters.eligibleOnly || Object.keys(FILTER_CHOICES).some((group) => filters[group].length > 0);

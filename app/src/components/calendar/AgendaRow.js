@@ -1,0 +1,79 @@
+import { overlaps } from '@aptcal/core';
+import { memo } from 'react';
+import { Text, View } from 'react-native';
+import { useNow } from '../../hooks/useNow';
+import { themedStyles } from '../../theme/themedStyles';
+import { placeLabel, stageLabel } from '../../utils/stageLabel';
+import { Pill, Touchable } from '../common';
+import { StarButton } from '../complex/StarButton';
+import { VerdictBadge } from '../profile/VerdictBadge';
+import { HourTicks } from '../schedule/HourBar';
+import { SegmentDay } from '../schedule/SegmentDay';
+
+const useStyles = themedStyles(({ colors, font, gutter, radius, touchTarget, pageWidth }) => ({
+  row: {
+    width: '100%',
+    maxWidth: pageWidth,
+    alignSelf: 'center',
+    paddingHorizontal: gutter,
+    paddingBottom: 10,
+  },
+  card: {
+    paddingHorizontal: gutter,
+    paddingVertical: 12,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+  },
+  name: {
+    marginRight: touchTarget - gutter,
+    fontFamily: font,
+    fontSize: 15,
+    lineHeight: 21,
+    fontWeight: '700',
+    color: colors.strong,
+  },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+    marginTop: 2,
+  },
+  place: { fontFamily: font, fontSize: 13, lineHeight: 19, color: colors.muted },
+  star: { position: 'absolute', top: 1, right: gutter + 2 },
+}));
+
+/** A complex on one day: each of its stages as a bar at its real hours. */
+export const AgendaRow = memo(function AgendaRow({ words, entry, day, onOpen }) {
+  const styles = useStyles();
+  const now = useNow();
+  const { complex } = entry;
+  const segments = entry.segments.filter((segment) => overlaps(segment, { from: day, to: day }));
+  return (
+    <View testID="agenda-row" style={styles.row}>
+      <Touchable style={styles.card} onPress={() => onOpen(complex.id)}>
+        <Text style={styles.name}>{complex.name}</Text>
+        <View style={styles.facts}>
+          <Text style={styles.place}>
+            {`${placeLabel(complex)} · ${words.t(`schedule.housingType.${complex.housingType}`)}`}
+          </Text>
+          <VerdictBadge entry={entry} />
+        </View>
+        {segments.map((segment, index) => (
+          <SegmentDay
+            key={index}
+            words={words}
+            segment={segment}
+            day={day}
+            now={now}
+            heading={<Pill stage={segment.stage} label={stageLabel(words.t, segment, complex)} />}
+          />
+        ))}
+        <HourTicks />
+      </Touchable>
+      <StarButton complex={complex} style={styles.star} />
+    </View>
+  );
+});

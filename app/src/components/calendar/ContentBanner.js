@@ -1,0 +1,36 @@
+import { useDispatch, useSelector } from 'react-redux';
+import { useWords } from '../../hooks/useWords';
+import { refreshContent, selectEntries, selectFreshness } from '../../store/content';
+import { Callout, Note, Pill, Row, Touchable } from '../common';
+import { StorageBanner } from './StorageBanner';
+
+const selectIsSample = (state) => selectEntries(state).some(({ complex }) => complex.sample);
+
+/** Says when what is on screen is old, invented, or not being saved. */
+export function ContentBanner() {
+  const { t, format } = useWords();
+  const dispatch = useDispatch();
+  const { problem, updatedAt } = useSelector(selectFreshness);
+  const isSample = useSelector(selectIsSample);
+  return (
+    <>
+      <StorageBanner />
+      {problem && updatedAt && (
+        <Touchable onPress={() => dispatch(refreshContent())}>
+          <Callout
+            tone="warning"
+            icon="cloud-offline-outline"
+            title={t('calendar.lastUpdated', { when: format.instant(updatedAt) })}
+            text={t(`calendar.problem.${problem}`)}
+          />
+        </Touchable>
+      )}
+      {isSample && (
+        <Row>
+          <Pill tone="warning" label={t('calendar.sample')} />
+          <Note>{t('calendar.sampleNote')}</Note>
+        </Row>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import { overlaps } from '@aptcal/core';
+import { memo } from 'react';
+import { Text, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { useNow } from '../../hooks/useNow';
+import { useTurnOf } from '../../hooks/useTurnOf';
+import { selectWatchItem } from '../../store/watch';
+import { themedStyles } from '../../theme/themedStyles';
+import { spokenLine } from '../../utils/describeSegment';
+import { describeTurn } from '../../utils/describeTurn';
+import { Touchable } from '../common';
+import { StageLine } from '../schedule/StageLine';
+
+export const useLineStyles = themedStyles(({ colors, font, gutter, pageWidth }) => {
+  const turn = { maxWidth: '50%', fontFamily: font, fontSize: 12, color: colors.muted };
+  return {
+    row: {
+      width: '100%',
+      maxWidth: pageWidth,
+      alignSelf: 'center',
+      gap: 6,
+      paddingHorizontal: gutter,
+      paddingVertical: 9,
+      borderBottomWidth: 1,
+      borderColor: colors.border,
+      backgroundColor: colors.card,
+    },
+    heading: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+    name: {
+      flex: 1,
+      fontFamily: font,
+      fontSize: 14,
+      lineHeight: 20,
+      fontWeight: '700',
+      color: colors.strong,
+    },
+    star: { color: colors.star },
+    turn,
+    urgent: { ...turn, color: colors.danger, fontWeight: '700' },
+  };
+});
+
+/** A complex's name and next turn, over its line through the month. */
+export const LineRow = memo(function LineRow({ words, entry, axis, onOpen }) {
+  const styles = useLineStyles();
+  const now = useNow();
+  const { complex } = entry;
+  const isStarred = useSelector((state) => Boolean(selectWatchItem(state, complex.id)));
+  const { label, countdown, isUrgent } = describeTurn(words, useTurnOf()(entry, now), entry, now);
+  const turn = countdown ? `${label} · ${countdown}` : label;
+  const inMonth = entry.segments.filter((segment) => overlaps(segment, axis));
+  return (
+    <Touchable
+      testID="line-row"
+      aria-label={`${complex.name}. ${turn}. ${spokenLine(words, complex, inMonth)}`}
+      style={styles.row}
+      onPress={() => onOpen(complex.id)}
+    >
+      <View style={styles.heading}>
+        <Text numberOfLines={1} style={styles.name}>
+          {isStarred && <Text style={styles.star}>★ </Text>}
+          {complex.name}
+        </Text>
+        <Text numberOfLines={1} style={isUrgent ? styles.urgent : styles.turn}>
+          {turn}
+        </Text>
+      </View>
+      <StageLine words={words} entry={entry} axis={axis} now={now} />
+    </Touchable>
+  );
+});

@@ -1,0 +1,112 @@
+import { addDays, eachDay, linesOf, monthRange, weekdayOf } from '@aptcal/core';
+import { useCallback, useMemo } from 'react';
+import { Text, View } from 'react-native';
+import { useStarredIdsOnce } from '../../hooks/useStarredIdsOnce';
+import { useWords } from '../../hooks/useWords';
+import { themedStyles } from '../../theme/themedStyles';
+import { evenAxis, percent } from '../../utils/barGeometry';
+import { Pill, usePageStyles } from '../common';
+import { ComplexList } from './ComplexList';
+import { LineRow, useLineStyles } from './LineRow';
+import { NothingScheduled } from './NothingScheduled';
+
+const LEGEND = [
+  'special',
+  'priority1',
+  'priority2',
+  'unranked',
+  'winnerAnnounce',
+  'documents',
+  'contract',
+];
+const RULER = 'ruler';
+const RULER_ROW = [0];
+
+const useStyles = themedStyles(({ colors, font }) => {
+  const date = {
+    position: 'absolute',
+    width: 24,
+    marginLeft: -12,
+    fontFamily: font,
+    fontSize: 11,
+    textAlign: 'center',
+  };
+  return {
+    legend: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
+    ruler: { height: 14 },
+    date: { ...date, color: colors.muted },
+    today: { ...date, color: colors.link, fontWeight: '800' },
+  };
+});
+
+/** Sundays and today, above the lines. */
+function DayRuler({ axis, today }) {
+  const styles = useStyles();
+  const { row } = useLineStyles();
+  const isNearToday = (day) => day === addDays(today, 1) || day === addDays(today, -1);
+  const marked = eachDay(axis.from, axis.to).filter(
+    (day) => day === today || (weekdayOf(day) === 0 && !isNearToday(day)),
+  );
+  return (
+    <View aria-hidden style={row}>
+      <View style={styles.ruler}>
+        {marked.map((day) => (
+          <Text
+            key={day}
+            maxFontSizeMultiplier={1.2}
+            style={[
+              day === today ? styles.today : styles.date,
+              { left: percent((axis.at(day) + axis.at(addDays(day, 1))) / 2) },
+            ]}
+          >
+            {Number(day.slice(8))}
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const typeOf = (item) => (item === RULER ? RULER : 'line');
+
+/** Every complex of the month as one named line. `top` scrolls with them. */
+export function LinesView({ entries, month, today, top, onOpen }) {
+  const words = useWords();
+  const { t } = words;
+  const styles = useStyles();
+  const { column } = usePageStyles();
+  const readStarredIds = useStarredIdsOnce();
+  const axis = useMemo(() => evenAxis(monthRange(month)), [month]);
+  const rows = useMemo(() => {
+    const lines = linesOf(entries, month, today, readStarredIds());
+    return lines.length ? [RULER, ...lines] : lines;
+  }, [entries, month, today, readStarredIds]);
+  const renderItem = useCallback(
+    ({ item }) =>
+      item === RULER ? (
+        <DayRuler axis={axis} today={today} />
+      ) : (
+        <LineRow words={words} entry={item} axis={axis} onOpen={onOpen} />
+      ),
+    [words, axis, today, onOpen],
+  );
+  return (
+    <ComplexList
+      data={rows}
+      renderItem={renderItem}
+      getItemType={typeOf}
+      stickyHeaderIndices={rows.length ? RULER_ROW : undefined}
+      header={
+        <>
+          {top}
+          <View aria-hidden style={[column, styles.legend]}>
+            {LEGEND.map((stage) => (
+              <Pill key={stage} stage={stage} label={t(`calendar.legend.${stage}`)} />
+            ))}
+          </View>
+        </>
+      }
+      empty={<NothingScheduled month={month} title={t('calendar.emptyMonth')} />}
+    />
+  );
+}

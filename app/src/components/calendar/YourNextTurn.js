@@ -1,0 +1,52 @@
+import { useSelector } from 'react-redux';
+import styled from 'styled-components/native';
+import { useNow } from '../../hooks/useNow';
+import { useOpenComplex } from '../../hooks/useOpenComplex';
+import { useTurnOf } from '../../hooks/useTurnOf';
+import { useWords } from '../../hooks/useWords';
+import { selectStarredEntries } from '../../store/content';
+import { describeTurn } from '../../utils/describeTurn';
+import { Body, Card, Note, Row, Strong, Touchable } from '../common';
+
+const Lifted = styled(Card)({ gap: 2, padding: '10px 14px', boxShadow: '0 3px 10px #0f172a24' });
+
+/** The soonest turn among the starred complexes. */
+export function YourNextTurn() {
+  const words = useWords();
+  const now = useNow();
+  const turnOf = useTurnOf();
+  const openComplex = useOpenComplex();
+  const starred = useSelector(selectStarredEntries);
+  const [soonest] = starred
+    .map((entry) => ({ entry, turn: turnOf(entry, now) }))
+    .filter(({ turn }) => turn)
+    .sort((a, b) => a.turn.at - b.turn.at);
+
+  if (!soonest) {
+    return (
+      <Lifted>
+        <Note>{words.t('calendar.nextTurn')}</Note>
+        <Body>{words.t(starred.length ? 'calendar.noTurnLeft' : 'calendar.starToSee')}</Body>
+      </Lifted>
+    );
+  }
+  const { complex } = soonest.entry;
+  const { label, when, countdown, isUrgent } = describeTurn(
+    words,
+    soonest.turn,
+    soonest.entry,
+    now,
+  );
+  return (
+    <Touchable testID="your-next-turn" onPress={() => openComplex(complex.id)}>
+      <Lifted>
+        <Row $spread>
+          <Note>{words.t('calendar.nextTurn')}</Note>
+          <Strong $color={isUrgent ? 'danger' : 'link'}>{countdown}</Strong>
+        </Row>
+        <Strong numberOfLines={2}>{complex.name}</Strong>
+        <Body>{`${label} · ${when}`}</Body>
+      </Lifted>
+    </Touchable>
+  );
+}

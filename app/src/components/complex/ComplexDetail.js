@@ -1,0 +1,76 @@
+import { isFinished } from '@aptcal/core';
+import { useEffect, useRef, useState } from 'react';
+import { useSelector } from 'react-redux';
+import { useNow } from '../../hooks/useNow';
+import { useTurnOf } from '../../hooks/useTurnOf';
+import { selectProgress } from '../../store/preferences';
+import { selectWatchItem } from '../../store/watch';
+import { OpenInApp } from '../account/OpenInApp';
+import { UpcomingAlerts } from '../alerts/UpcomingAlerts';
+import { ContentBanner } from '../calendar/ContentBanner';
+import { Page } from '../common';
+import { DetailCards } from '../details/DetailCards';
+import { EligibilityCard } from '../profile/EligibilityCard';
+import { AppointmentSheet } from './AppointmentSheet';
+import { ContractWarning, WonWarning } from './ContractWarning';
+import { NextTurnCard } from './NextTurnCard';
+import { Notices } from './Notices';
+import { ProgressCard } from './ProgressCard';
+import { SlotsCard } from './SlotsCard';
+import { SourceLinks } from './SourceLinks';
+import { StageTimeline } from './StageTimeline';
+import { WinnerCard } from './WinnerCard';
+
+/** The winner announcement to show: until the user has a result, or the complex has ended. */
+function awaitedWinner({ segments }, progress, now) {
+  if (isFinished(progress) || ['won', 'reserve'].includes(progress.status)) return null;
+  const winners = segments.filter(({ stage }) => stage === 'winnerAnnounce');
+  const hasMore = progress.status === 'applied' || segments.some(({ over }) => now < over);
+  return winners.find(({ over }) => now < over) ?? (hasMore ? winners.at(-1) : null);
+}
+
+export function ComplexDetail({ entry }) {
+  const { complex } = entry;
+  const now = useNow();
+  const progress = useSelector((state) => selectProgress(state, complex.id));
+  const isStarred = useSelector((state) => Boolean(selectWatchItem(state, complex.id)));
+  const turn = useTurnOf()(entry, now);
+  const [isBooking, setBooking] = useState(false);
+  const page = useRef(null);
+  const hasWon = progress.status === 'won';
+  const winner = awaitedWinner(entry, progress, now);
+  const isWinnerNext = Boolean(winner) && turn?.segment === winner;
+  const book = () => setBooking(true);
+
+  // The warning moves to the top on "Won", and the user goes with it.
+  useEffect(() => {
+    if (hasWon) page.current.scrollTo({ y: 0 });
+  }, [hasWon]);
+
+  const slots = <SlotsCard entry={entry} now={now} onAddAppointment={book} />;
+  const winnerCard = winner && (
+    <WinnerCard entry={entry} segment={winner} isNextTurn={isWinnerNext} now={now} />
+  );
+  const isResultOut = winner && now >= winner.start;
+  return (
+    <Page ref={page}>
+      {hasWon && <WonWarning entry={entry} now={now} />}
+      <ContentBanner />
+      <Notices entry={entry} />
+      {hasWon && slots}
+      <StageTimeline entry={entry} now={now} />
+      {isResultOut && winnerCard}
+      {turn && !isWinnerNext && !hasWon && <NextTurnCard entry={entry} turn={turn} now={now} />}
+      {!isResultOut && winnerCard}
+      <ProgressCard entry={entry} isStarred={isStarred} now={now} onAddAppointment={book} />
+      {!hasWon && <ContractWarning entry={entry} now={now} />}
+      {!hasWon && slots}
+      {isStarred && <UpcomingAlerts complexId={complex.id} />}
+      <OpenInApp complexId={complex.id} />
+      <EligibilityCard entry={entry} />
+      <DetailCards complex={complex} />
+      <SourceLinks entry={entry} />
+      {isBooking && <AppointmentSheet entry={entry} now={now} onClose={() => setBooking(false)} />}
+    </Page>
+  );
+}

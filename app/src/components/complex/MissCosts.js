@@ -1,0 +1,43 @@
+import { missPenaltyOf } from '@aptcal/core';
+import { useTranslation } from 'react-i18next';
+import { Body, Column, Note, Row } from '../common';
+
+function rewinCost(t, { years, kind }, winnerDay) {
+  if (years === null) return kind === 'restricted' && t('complex.miss.rewinUnknown');
+  if (years === 0) return kind === 'restricted' && t('complex.miss.rewinNone');
+  if (!winnerDay) return t('complex.miss.rewin', { count: years });
+  return t('complex.miss.rewinUntil', {
+    count: years,
+    year: Number(winnerDay.slice(0, 4)) + years,
+  });
+}
+
+/** What missing the contract costs for this kind of offer, and the law that says so. */
+export function MissCosts({ entry: { complex, segments }, tone }) {
+  const { t } = useTranslation();
+  const penalty = missPenaltyOf(complex);
+  const winnerDay = segments.find(({ stage }) => stage === 'winnerAnnounce')?.firstDay;
+  const costs = [
+    penalty.accountSpent && t('complex.miss.accountSpent'),
+    rewinCost(t, penalty, winnerDay),
+    penalty.priorityBarred && t('complex.miss.priorityBarred'),
+  ].filter(Boolean);
+  const sources = [
+    t(penalty.accountSpent ? 'complex.miss.lawRanked' : 'complex.miss.law'),
+    penalty.page ? t('complex.announcementPage', { page: penalty.page }) : t('complex.miss.check'),
+  ];
+  return (
+    <Column $gap={4}>
+      <Body $tone={tone}>{t(`complex.miss.${penalty.kind}`)}</Body>
+      {costs.map((cost) => (
+        <Row key={cost} $top $gap={6}>
+          <Body aria-hidden $tone={tone} style={{ flexShrink: 0 }}>
+            •
+          </Body>
+          <Body $tone={tone}>{cost}</Body>
+        </Row>
+      ))}
+      <Note $tone={tone}>{sources.join(' · ')}</Note>
+    </Column>
+  );
+}

@@ -1,0 +1,42 @@
+import { kstDay } from '@aptcal/core';
+import { useWords } from '../../hooks/useWords';
+import { describeTurn } from '../../utils/describeTurn';
+import { Body, Card, Column, Heading, Note, Row, Strong } from '../common';
+import { HourTicks } from '../schedule/HourBar';
+import { SegmentDay } from '../schedule/SegmentDay';
+
+/** The user's next stage, with the hours of its next day. */
+export function NextTurnCard({ entry, turn, now }) {
+  const words = useWords();
+  const { t, format } = words;
+  const { segment } = turn;
+  const { label, when, countdown, isUrgent } = describeTurn(words, turn, entry, now);
+  const day = now < segment.start ? segment.firstDay : kstDay(now);
+  return (
+    <Card testID="next-turn" $tone="info" $gap={4}>
+      <Note $color="body">{t('complex.nextTurn')}</Note>
+      <Row $spread $wrap>
+        <Heading>{label}</Heading>
+        <Strong $color={isUrgent ? 'danger' : 'link'}>{countdown}</Strong>
+      </Row>
+      <Body>{when}</Body>
+      <Column $gap={0}>
+        <SegmentDay
+          words={words}
+          segment={segment}
+          day={day}
+          now={now}
+          heading={<Body $bold>{format.day(day)}</Body>}
+        />
+        <HourTicks />
+      </Column>
+      {segment.isApplication && (
+        <Note $color="body">
+          {t('complex.finishBeforeClosing', {
+            site: t(`schedule.site.${entry.complex.applySite}`),
+          })}
+        </Note>
+      )}
+    </Card>
+  );
+}

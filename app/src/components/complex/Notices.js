@@ -1,0 +1,89 @@
+import { changesBetween, findWinnerClashes, isFinished } from '@aptcal/core';
+import { createSelector } from '@reduxjs/toolkit';
+import { useDispatch, useSelector } from 'react-redux';
+import { useToday } from '../../hooks/useNow';
+import { useWords } from '../../hooks/useWords';
+import { changeSeen, selectLastSeen, selectStarredEntries } from '../../store/content';
+import { selectAllProgress } from '../../store/preferences';
+import { whenLabel } from '../../utils/describeSegment';
+import { stageLabel } from '../../utils/stageLabel';
+import { ActionButton, Body, Callout, Column } from '../common';
+
+const selectClashes = createSelector(
+  [selectStarredEntries, selectAllProgress],
+  (entries, progress) =>
+    findWinnerClashes(entries.filter(({ complex }) => !isFinished(progress[complex.id]))),
+);
+
+function ClashNotice({ complex }) {
+  const { t, format } = useWords();
+  const today = useToday();
+  const clash = useSelector(selectClashes).get(complex.id);
+  if (!clash || clash.day <= today) return null;
+  const names = clash.others.map(({ name }) => name).join(', ');
+  return (
+    <Callout
+      testID="winner-clash"
+      tone="warning"
+      title={t('complex.clash.title')}
+      text={t('complex.clash.text', { names, day: format.day(clash.day) })}
+    />
+  );
+}
+
+function ChangeNotice({ entry: { complex, items } }) {
+  const words = useWords();
+  const { t } = words;
+  const dispatch = useDispatch();
+  const lastSeen = useSelector((state) => selectLastSeen(state)[complex.id]);
+  if (!lastSeen || complex.status === 'cancelled') return null;
+  const when = (segment, otherwise) =>
+    segment ? whenLabel(words, segment) : t(`complex.change.${otherwise}`);
+  return (
+    <Callout
+      testID="times-changed"
+      tone="warning"
+      icon="swap-horizontal"
+      title={t('complex.change.title')}
+    >
+      {changesBetween(lastSeen, items).map(({ before, after }) => (
+        <Column key={`${before?.id} ${after?.id}`} $gap={0}>
+          <Body $bold $tone="warning">
+            {stageLabel(t, after ?? before, complex)}
+          </Body>
+          <Body $tone="warning">
+            {`${when(before, 'added')} → `}
+            <Body $bold $color="strong">
+              {when(after, 'withdrawn')}
+            </Body>
+          </Body>
+        </Column>
+      ))}
+      <ActionButton
+        kind="outlined"
+        label={t('complex.change.seen')}
+        onPress={() => dispatch(changeSeen(complex.id))}
+      />
+    </Callout>
+  );
+}
+
+/** What the user must know before trusting a complex's times: its status, changes and clashes. */
+export function Notices({ entry }) {
+  const { t } = useWords();
+  const { complex } = entry;
+  const { status } = complex;
+  return (
+    <>
+      {status !== 'listed' && (
+        <Callout
+          tone={status === 'cancelled' ? 'danger' : 'warning'}
+          title={t(`complex.status.${status}`)}
+          text={t(`complex.status.${status}Help`)}
+        />
+      )}
+      <ChangeNotice entry={entry} />
+      <ClashNotice complex={complex} />
+    </>
+  );
+}

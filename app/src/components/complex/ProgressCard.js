@@ -1,0 +1,155 @@
+import { hasAppliedIn, isFinished, isMuted } from '@aptcal/core';
+import { useState } from 'react';
+import { useProgress } from '../../hooks/useProgress';
+import { useWords } from '../../hooks/useWords';
+import { whenLabel } from '../../utils/describeSegment';
+import { stageLabel } from '../../utils/stageLabel';
+import {
+  ActionButton,
+  Body,
+  Callout,
+  Card,
+  Chip,
+  Divider,
+  Heading,
+  Note,
+  Row,
+  Sheet,
+  SwitchRow,
+} from '../common';
+
+const STATUSES = ['applied', 'notApplied', 'won', 'reserve', 'notSelected', 'signed'];
+
+function toggled(itemIds, segment, isOn) {
+  const own = segment.items.map(({ id }) => id);
+  return [...itemIds.filter((id) => !own.includes(id)), ...(isOn ? own : [])];
+}
+
+function WindowSwitches({ complex, windows, isOn, onChange }) {
+  const words = useWords();
+  return windows.map((segment) => (
+    <SwitchRow
+      key={segment.id}
+      label={stageLabel(words.t, segment, complex)}
+      hint={whenLabel(words, segment)}
+      value={isOn(segment)}
+      onChange={(value) => onChange(segment, value)}
+    />
+  ));
+}
+
+function AppliedSheet({ complex, windows, progress, onSave, onClose }) {
+  const { t } = useWords();
+  const [appliedItemIds, setItemIds] = useState(progress.appliedItemIds);
+  const save = (
+    <ActionButton
+      label={t('common.save')}
+      disabled={!appliedItemIds.length}
+      onPress={() => onSave(appliedItemIds)}
+    />
+  );
+  return (
+    <Sheet title={t('complex.progress.whichWindow')} onClose={onClose} footer={save}>
+      <Body>{t('complex.progress.whichWindowHelp')}</Body>
+      <WindowSwitches
+        complex={complex}
+        windows={windows}
+        isOn={(segment) => hasAppliedIn(segment, { appliedItemIds })}
+        onChange={(segment, isOn) => setItemIds(toggled(appliedItemIds, segment, isOn))}
+      />
+    </Sheet>
+  );
+}
+
+/** How far the user is with this complex, and which application windows are theirs. */
+export function ProgressCard({ entry: { complex, segments }, isStarred, now, onAddAppointment }) {
+  const { t } = useWords();
+  const { progress, change, setStatus } = useProgress(complex.id);
+  const [isChoosing, setChoosing] = useState(false);
+  const windows = segments.filter((segment) => segment.isApplication);
+  const entered = windows.filter((segment) => hasAppliedIn(segment, progress));
+  const stillOpen = windows.filter((segment) => now < segment.over);
+  const mayUntick =
+    isStarred &&
+    windows.length > 1 &&
+    stillOpen.length > 0 &&
+    [null, 'applied'].includes(progress.status);
+
+  function saveApplied(appliedItemIds) {
+    setChoosing(false);
+    setStatus('applied', { appliedItemIds });
+  }
+
+  function choose(status) {
+    if (status === progress.status) change({ status: null, appliedItemIds: [] });
+    else if (status !== 'applied') setStatus(status);
+    else if (windows.length > 1) setChoosing(true);
+    else saveApplied(windows.flatMap(({ items }) => items.map(({ id }) => id)));
+  }
+
+  return (
+    <Card testID="progress" $gap={6}>
+      <Row $spread $wrap>
+        <Heading>{t('complex.progress.title')}</Heading>
+        <Note>{t('complex.progress.private')}</Note>
+      </Row>
+      <Row $wrap $gap={6}>
+        {STATUSES.map((status) => (
+          <Chip
+            key={status}
+            label={t(`complex.progress.status.${status}`)}
+            selected={status === progress.status}
+            onPress={() => choose(status)}
+          />
+        ))}
+      </Row>
+      {progress.status === 'applied' && windows.length > 1 && (
+        <ActionButton
+          kind="quiet"
+          icon="create-outline"
+          label={t('complex.progress.appliedIn', {
+            windows: entered.map((segment) => stageLabel(t, segment, complex)).join(', '),
+          })}
+          onPress={() => setChoosing(true)}
+        />
+      )}
+      {progress.status === 'reserve' && (
+        <Callout
+          tone="warning"
+          title={t('complex.progress.reserveTitle')}
+          text={t('complex.progress.reserveText')}
+        >
+          <ActionButton
+            kind="outlined"
+            label={t('complex.appointment.add')}
+            onPress={onAddAppointment}
+          />
+        </Callout>
+      )}
+      {isFinished(progress) && <Note>{t('complex.progress.finished')}</Note>}
+      {mayUntick && (
+        <>
+          <Divider />
+          <Note>{t('complex.progress.myWindows')}</Note>
+          <WindowSwitches
+            complex={complex}
+            windows={stillOpen}
+            isOn={(segment) => !isMuted(segment, progress)}
+            onChange={(segment, isOn) =>
+              change({ mutedItemIds: toggled(progress.mutedItemIds, segment, !isOn) })
+            }
+          />
+        </>
+      )}
+      {isChoosing && (
+        <AppliedSheet
+          complex={complex}
+          windows={windows}
+          progress={progress}
+          onSave={saveApplied}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,72 @@
+import { daysBetween, eachDay, holidayName, kstDay } from '@aptcal/core';
+import { useState } from 'react';
+import { useWords } from '../../hooks/useWords';
+import { hoursAround } from '../../utils/barGeometry';
+import { ActionButton, Body, Column, Note, Pill, Row } from '../common';
+import { HourTicks } from '../schedule/HourBar';
+import { SegmentDay } from '../schedule/SegmentDay';
+import { stageLabel } from '../../utils/stageLabel';
+
+const FOLDED_FROM = 8;
+const DAYS_PER_UNFOLD = 30;
+
+/** A long period shows its next few days and its last. */
+function shownDays(segment, today, count) {
+  const days = eachDay(segment.firstDay, segment.lastDay);
+  if (days.length < FOLDED_FROM) return { leading: days, hidden: 0, last: [] };
+  const first = Math.max(
+    0,
+    Math.min(daysBetween(segment.firstDay, today), days.length - 1 - count),
+  );
+  const leading = days.slice(first, Math.min(first + count, days.length - 1));
+  return { leading, hidden: days.length - 1 - leading.length, last: days.slice(-1) };
+}
+
+/** Each day of a documents or contract period on its own hour bar. */
+export function SlotDays({ complex, segment, now }) {
+  const words = useWords();
+  const { t, format } = words;
+  const [count, setCount] = useState(3);
+  const { leading, hidden, last } = shownDays(segment, kstDay(now), count);
+  const isAssumed = segment.hours === 'assumed';
+  const hours = hoursAround(segment.daily);
+  const draw = (day) => (
+    <Column key={day} testID="slot-day" $gap={0}>
+      <SegmentDay
+        hideNote
+        words={words}
+        segment={segment}
+        day={day}
+        now={now}
+        hours={hours}
+        heading={
+          <Body $bold $color={day < kstDay(now) ? 'muted' : 'strong'}>
+            {[format.day(day), holidayName(day)].filter(Boolean).join(' ')}
+          </Body>
+        }
+      />
+    </Column>
+  );
+  const source = segment.page
+    ? t('complex.announcementPage', { page: segment.page })
+    : t('complex.slots.stated');
+  return (
+    <Column $gap={0}>
+      <Row $spread $wrap>
+        <Pill stage={segment.stage} label={stageLabel(t, segment, complex)} />
+        <Note>{isAssumed ? t('complex.slots.assumed') : source}</Note>
+      </Row>
+      {leading.map(draw)}
+      {hidden > 0 && (
+        <ActionButton
+          kind="quiet"
+          icon="chevron-down"
+          label={t('complex.slots.moreDays', { count: hidden })}
+          onPress={() => setCount(count + DAYS_PER_UNFOLD)}
+        />
+      )}
+      {last.map(draw)}
+      {!segment.daily && <HourTicks />}
+    </Column>
+  );
+}

@@ -1,0 +1,107 @@
+import { spansOn } from '@aptcal/core';
+import { Dimensions, Text, View } from 'react-native';
+import { useTheme } from 'styled-components/native';
+import { themedStyles } from '../../theme/themedStyles';
+import {
+  WHOLE_DAY,
+  hourBar,
+  hourPosition,
+  percent,
+  placed,
+  widestGap,
+} from '../../utils/barGeometry';
+import { spanLabel } from '../../utils/describeSegment';
+import { Hatch } from './Hatch';
+
+const useStyles = themedStyles(({ colors, font }) => {
+  const label = { fontFamily: font, fontSize: 12, fontWeight: '700' };
+  return {
+    track: { minHeight: 24, borderRadius: 7, backgroundColor: colors.track },
+    bar: { position: 'absolute', top: 0, bottom: 0, borderRadius: 6, overflow: 'hidden' },
+    onTrack: { ...label, position: 'absolute', lineHeight: 24, textAlign: 'center' },
+    underTrack: { ...label, lineHeight: 17, marginTop: 2 },
+    now: { position: 'absolute', top: -4, bottom: -4, width: 2, backgroundColor: colors.strong },
+    ticks: { flexDirection: 'row', justifyContent: 'space-between', marginTop: 2 },
+    tick: { fontFamily: font, fontSize: 10, color: colors.muted },
+  };
+});
+
+const CARD_MARGINS = 60;
+const NARROWEST_WIDE_TRACK = 480;
+
+/** Estimated, because measuring would draw every row twice. Hangul is about twice as wide. */
+function fits(text, share) {
+  const { width, fontScale } = Dimensions.get('window');
+  const letters = text.length + (text.match(/[가-힣→]/g)?.length ?? 0) * 0.8;
+  return (
+    fontScale <= 1.2 &&
+    letters * 7.2 * fontScale + 4 <= share * (Math.min(width, NARROWEST_WIDE_TRACK) - CARD_MARGINS)
+  );
+}
+
+/** A segment's open hours on one day. The hours are written on the bars, beside them or below. */
+export function HourBar({ words, segment, day, now, hours = WHOLE_DAY }) {
+  const styles = useStyles();
+  const { stages, colors } = useTheme();
+  const { fill, text } = stages[segment.stage];
+  const isAssumed = segment.hours === 'assumed';
+  const bars = spansOn(segment, day).map((span) => ({
+    ...hourBar(span, day, hours),
+    label: spanLabel(words, segment, span),
+    isPale: isAssumed || now >= span.end,
+  }));
+  const nowAt = hourPosition(now, day, hours);
+  const areInside = bars.every(({ label, width }) => fits(label, width));
+  const together = bars.map(({ label }) => label).join(', ');
+  const gap = widestGap(bars);
+  const isBeside = !areInside && fits(together, gap.width);
+
+  return (
+    <>
+      <View style={styles.track}>
+        {nowAt >= 0 && nowAt < 1 && <View style={[styles.now, { left: percent(nowAt) }]} />}
+        {bars.map((bar) => (
+          <View
+            key={bar.left}
+            testID="hour-bar"
+            style={[styles.bar, placed(bar), { backgroundColor: bar.isPale ? `${fill}40` : fill }]}
+          >
+            {isAssumed && <Hatch />}
+          </View>
+        ))}
+        {areInside &&
+          bars.map((bar) => (
+            <Text
+              key={bar.label}
+              style={[
+                styles.onTrack,
+                placed(bar),
+                { color: bar.isPale ? colors.strong : colors.onFill },
+              ]}
+            >
+              {bar.label}
+            </Text>
+          ))}
+        {isBeside && <Text style={[styles.onTrack, placed(gap), { color: text }]}>{together}</Text>}
+      </View>
+      {!areInside && !isBeside && (
+        <Text style={[styles.underTrack, { color: text }]}>{together}</Text>
+      )}
+    </>
+  );
+}
+
+const TICKS = ['00', '06', '12', '18', '24'];
+
+export function HourTicks() {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.ticks}>
+      {TICKS.map((tick) => (
+        <Text key={tick} style={styles.tick}>
+          {tick}
+        </Text>
+      ))}
+    </View>
+  );
+}

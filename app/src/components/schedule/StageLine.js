@@ -1,0 +1,85 @@
+import { Text, View } from 'react-native';
+import { useTheme } from 'styled-components/native';
+import { themedStyles } from '../../theme/themedStyles';
+import { dayPosition, layOutLine, percent, placed, widestGap } from '../../utils/barGeometry';
+import { stageKey } from '../../utils/stageLabel';
+
+const BAR_HEIGHT = 16;
+const ROW_HEIGHT = BAR_HEIGHT + 2;
+const NAMED_FROM = 0.28;
+
+const useStyles = themedStyles(({ colors, font }) => {
+  const text = {
+    position: 'absolute',
+    height: BAR_HEIGHT,
+    lineHeight: BAR_HEIGHT,
+    fontFamily: font,
+    fontSize: 10,
+    fontWeight: '700',
+    textAlign: 'center',
+  };
+  return {
+    rail: {
+      position: 'absolute',
+      top: BAR_HEIGHT / 2 - 1,
+      height: 2,
+      backgroundColor: colors.rail,
+    },
+    bar: { ...text, borderRadius: 4, overflow: 'hidden' },
+    name: { ...text, color: colors.body, fontWeight: '600' },
+    nameGround: { backgroundColor: colors.card },
+    now: { position: 'absolute', top: -3, bottom: -1, width: 2, backgroundColor: colors.strong },
+  };
+});
+
+/**
+ * A complex as one line along a day `axis`, with a lettered bar for each stage. `named` writes
+ * its name on the line too. It is a picture: whatever holds it gives the spoken label.
+ */
+export function StageLine({ words: { t }, entry, axis, now, named }) {
+  const styles = useStyles();
+  const { stages, colors } = useTheme();
+  const { complex } = entry;
+  const { rail, bars, rows } = layOutLine(entry, axis);
+  const nowAt = named ? null : dayPosition(now, axis);
+  const gap = named && widestGap(bars);
+  const nameBar =
+    named && gap.width < NAMED_FROM && bars.reduce((a, b) => (b.width > a.width ? b : a));
+
+  function labelOf(bar) {
+    const key = stageKey(bar.segment, complex);
+    const letter = t(`schedule.letter.${key}`);
+    if (bar === nameBar) return `${letter} ${complex.name}`;
+    return bar.width >= NAMED_FROM ? t(`schedule.stage.${key}`) : letter;
+  }
+
+  return (
+    <View aria-hidden style={{ height: rows * ROW_HEIGHT }}>
+      <View style={[styles.rail, placed(rail)]} />
+      {nowAt !== null && <View style={[styles.now, { left: percent(nowAt) }]} />}
+      {named && !nameBar && (
+        <Text numberOfLines={1} maxFontSizeMultiplier={1.2} style={[styles.name, placed(gap)]}>
+          <Text style={styles.nameGround}>{` ${complex.name} `}</Text>
+        </Text>
+      )}
+      {bars.map((bar) => {
+        const { fill, text } = stages[bar.stage];
+        const look =
+          now >= bar.over
+            ? { backgroundColor: `${fill}26`, color: text }
+            : { backgroundColor: fill, color: colors.onFill };
+        return (
+          <Text
+            key={bar.segment.id}
+            numberOfLines={1}
+            ellipsizeMode="clip"
+            maxFontSizeMultiplier={1.2}
+            style={[styles.bar, { ...placed(bar), ...look, top: bar.row * ROW_HEIGHT }]}
+          >
+            {labelOf(bar)}
+          </Text>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,141 @@
+import { WATCH_EVENTS } from '@aptcal/core';
+import { memo } from 'react';
+import { View } from 'react-native';
+import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { useDispatch, useSelector } from 'react-redux';
+import styled from 'styled-components/native';
+import { useNow } from '../../hooks/useNow';
+import { useStar } from '../../hooks/useStar';
+import { useTurnOf } from '../../hooks/useTurnOf';
+import { useWords } from '../../hooks/useWords';
+import { selectProgress } from '../../store/preferences';
+import { setEnabledEvents } from '../../store/watch';
+import { describeTurn } from '../../utils/describeTurn';
+import { placeLabel } from '../../utils/stageLabel';
+import { UpcomingAlerts } from '../alerts/UpcomingAlerts';
+import {
+  Body,
+  Card,
+  Column,
+  Divider,
+  Icon,
+  Note,
+  Pill,
+  Row,
+  Strong,
+  SwitchRow,
+  Touchable,
+  usePageStyles,
+} from '../common';
+import { Notices } from '../complex/Notices';
+import { StarButton } from '../complex/StarButton';
+
+const Behind = styled.View(({ theme }) => ({
+  width: 110,
+  alignItems: 'center',
+  justifyContent: 'center',
+  borderRadius: theme.radius.card,
+  backgroundColor: theme.colors.dangerFill,
+}));
+const SwitchCell = styled.View({ flexGrow: 1, flexBasis: 130 });
+
+function Summary({ entry, watchItem }) {
+  const words = useWords();
+  const { t } = words;
+  const now = useNow();
+  const { complex } = entry;
+  const { status } = useSelector((state) => selectProgress(state, complex.id));
+  const turn = useTurnOf()(entry, now);
+  const { label, when, countdown, isUrgent } = describeTurn(words, turn, entry, now);
+  return (
+    <Column $gap={4}>
+      <Strong>{complex.name}</Strong>
+      <Row $wrap $gap={6}>
+        <Note>{placeLabel(complex)}</Note>
+        {status && <Pill label={t(`complex.progress.status.${status}`)} />}
+        {watchItem.source === 'web' && <Pill tone="success" label={t('watchlist.fromWeb')} />}
+      </Row>
+      {turn ? (
+        <>
+          <Row $wrap>
+            <Pill stage={turn.segment.stage} label={label} />
+            <Strong $color={isUrgent ? 'danger' : 'link'}>{countdown}</Strong>
+          </Row>
+          <Body>{when}</Body>
+        </>
+      ) : (
+        !status && <Body>{label}</Body>
+      )}
+    </Column>
+  );
+}
+
+function EventSwitches({ watchItem: { complexId, enabledEvents } }) {
+  const { t } = useWords();
+  const dispatch = useDispatch();
+  function set(event, isOn) {
+    const events = WATCH_EVENTS.filter((other) =>
+      other === event ? isOn : enabledEvents.includes(other),
+    );
+    dispatch(setEnabledEvents({ complexId, enabledEvents: events }));
+  }
+  return (
+    <Row $wrap style={{ rowGap: 0, columnGap: 16 }}>
+      {WATCH_EVENTS.map((event) => (
+        <SwitchCell key={event}>
+          <SwitchRow
+            label={t(`watchlist.event.${event}`)}
+            value={enabledEvents.includes(event)}
+            onChange={(isOn) => set(event, isOn)}
+          />
+        </SwitchCell>
+      ))}
+    </Row>
+  );
+}
+
+/** A star with its switches. `entry` is missing until a star from another device has been fetched. */
+export const WatchRow = memo(function WatchRow({ watchItem, entry, onOpen }) {
+  const { t } = useWords();
+  const { column } = usePageStyles();
+  const { complexId } = watchItem;
+  const { unstar } = useStar(complexId);
+  const behind = () => (
+    <Behind aria-hidden>
+      <Icon name="trash-outline" size={24} color="onFill" />
+      <Body $color="onFill" $bold>
+        {t('watchlist.remove')}
+      </Body>
+    </Behind>
+  );
+  return (
+    <View testID="watch-row" style={[column, { paddingTop: 0 }]}>
+      <ReanimatedSwipeable
+        key={complexId}
+        renderRightActions={behind}
+        rightThreshold={90}
+        onSwipeableOpen={unstar}
+      >
+        <Card $gap={8}>
+          <Row $top $gap={0}>
+            <Touchable style={{ flex: 1 }} onPress={() => onOpen(complexId)}>
+              {entry ? (
+                <Summary entry={entry} watchItem={watchItem} />
+              ) : (
+                <Body>{t('watchlist.unknown', { id: complexId })}</Body>
+              )}
+            </Touchable>
+            <StarButton
+              complex={entry?.complex ?? { id: complexId, name: complexId }}
+              style={{ margin: -10, marginLeft: 0 }}
+            />
+          </Row>
+          {entry && <Notices entry={entry} />}
+          <Divider />
+          <EventSwitches watchItem={watchItem} />
+          <UpcomingAlerts compact complexId={complexId} />
+        </Card>
+      </ReanimatedSwipeable>
+    </View>
+  );
+});

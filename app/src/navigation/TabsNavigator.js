@@ -1,0 +1,58 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
+import { useTheme } from 'styled-components/native';
+import { CalendarScreen } from '../screens/calendar/CalendarScreen';
+import { SearchScreen } from '../screens/search/SearchScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { WatchlistScreen } from '../screens/watchlist/WatchlistScreen';
+import { selectSettings } from '../store/preferences';
+
+const Tabs = createBottomTabNavigator();
+
+const ICONS = { Calendar: 'calendar', Search: 'search', Watchlist: 'star', Settings: 'settings' };
+const BAR_HEIGHT = 58;
+
+export function TabsNavigator({ navigation }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  const { isOnboarded } = useSelector(selectSettings);
+  const isFocused = useIsFocused();
+
+  // A link to a complex opens over the tabs, so the welcome waits until the user comes back.
+  useEffect(() => {
+    if (isFocused && !isOnboarded) navigation.reset({ routes: [{ name: 'Onboarding' }] });
+  }, [navigation, isFocused, isOnboarded]);
+
+  if (!isOnboarded) return null;
+  return (
+    <Tabs.Navigator
+      screenOptions={({ route: { name } }) => ({
+        title: t(`common.screens.${name}`),
+        headerTitleAlign: 'center',
+        tabBarActiveTintColor: colors.link,
+        tabBarInactiveTintColor: colors.muted,
+        tabBarStyle: { height: BAR_HEIGHT + bottom },
+        tabBarLabelStyle: { fontSize: 11, lineHeight: 16 },
+        tabBarIcon: ({ focused, color, size }) => (
+          <Ionicons
+            aria-hidden
+            name={focused ? ICONS[name] : `${ICONS[name]}-outline`}
+            color={color}
+            size={size}
+          />
+        ),
+      })}
+    >
+      <Tabs.Screen name="Calendar" component={CalendarScreen} options={{ headerShown: false }} />
+      <Tabs.Screen name="Search" component={SearchScreen} />
+      <Tabs.Screen name="Watchlist" component={WatchlistScreen} />
+      <Tabs.Screen name="Settings" component={SettingsScreen} />
+    </Tabs.Navigator>
+  );
+}

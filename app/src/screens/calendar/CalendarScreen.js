@@ -1,0 +1,70 @@
+import { addDays, monthOf, shiftMonth } from '@aptcal/core';
+import { useEffect, useMemo, useState } from 'react';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useDispatch } from 'react-redux';
+import styled from 'styled-components/native';
+import { CalendarHeader } from '../../components/calendar/CalendarHeader';
+import { CalendarTop } from '../../components/calendar/CalendarTop';
+import { LinesView } from '../../components/calendar/LinesView';
+import { MonthView } from '../../components/calendar/MonthView';
+import { useToday } from '../../hooks/useNow';
+import { useOpenComplex } from '../../hooks/useOpenComplex';
+import { useVisibleEntries } from '../../hooks/useVisibleEntries';
+import { lookUpMonth } from '../../store/content';
+
+// The cache holds whatever ended in the last 60 days. Months that reach further back are fetched.
+const CACHED_DAYS = 55;
+const SWIPE_DISTANCE = 60;
+
+const Fill = styled.View({ flex: 1 });
+
+const monthSwipe = (page) =>
+  Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-20, 20])
+    .failOffsetY([-15, 15])
+    .onEnd(({ translationX }) => {
+      if (Math.abs(translationX) >= SWIPE_DISTANCE) page(translationX < 0 ? 1 : -1);
+    });
+
+export function CalendarScreen() {
+  const dispatch = useDispatch();
+  const today = useToday();
+  const entries = useVisibleEntries();
+  const openComplex = useOpenComplex();
+  const [view, setView] = useState('month');
+  // Null follows today, so that an open calendar moves on at midnight.
+  const [chosenDay, chooseDay] = useState(null);
+  const day = chosenDay ?? today;
+  const month = monthOf(day);
+
+  const page = useMemo(
+    () => (step) => {
+      const next = shiftMonth(month, step);
+      chooseDay(next === monthOf(today) ? null : `${next}-01`);
+    },
+    [month, today],
+  );
+  const swipe = useMemo(() => monthSwipe(page), [page]);
+  const top = useMemo(() => <CalendarTop view={view} onChangeView={setView} />, [view]);
+
+  useEffect(() => {
+    if (`${month}-01` < addDays(today, -CACHED_DAYS)) dispatch(lookUpMonth(month));
+  }, [dispatch, month, today]);
+
+  const shared = { entries, today, top, onOpen: openComplex };
+  return (
+    <Fill>
+      <CalendarHeader month={month} onPage={page} onToday={() => chooseDay(null)} />
+      <GestureDetector gesture={swipe} touchAction="pan-y">
+        <Fill collapsable={false}>
+          {view === 'month' ? (
+            <MonthView {...shared} day={day} onSelectDay={chooseDay} />
+          ) : (
+            <LinesView {...shared} month={month} />
+          )}
+        </Fill>
+      </GestureDetector>
+    </Fill>
+  );
+}

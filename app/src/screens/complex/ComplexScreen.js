@@ -1,0 +1,72 @@
+import { ComplexIdField } from '@aptcal/core';
+import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import * as v from 'valibot';
+import { ActionButton, EmptyState } from '../../components/common';
+import { ComplexDetail } from '../../components/complex/ComplexDetail';
+import { StarButton } from '../../components/complex/StarButton';
+import { useStar } from '../../hooks/useStar';
+import { lookUpComplex, selectEntry, selectLookupState } from '../../store/content';
+
+export function ComplexScreen({ navigation, route: { params } }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const entry = useSelector((state) => selectEntry(state, params.id));
+  const lookup = useSelector((state) => selectLookupState(state, params.id));
+  const complex = entry?.complex;
+  const { star } = useStar(complex?.id);
+  const shouldLookUp = !entry && v.is(ComplexIdField, params.id);
+
+  useEffect(() => {
+    if (shouldLookUp) dispatch(lookUpComplex(params.id));
+  }, [dispatch, params.id, shouldLookUp]);
+
+  useLayoutEffect(() => {
+    if (!complex) return;
+    navigation.setOptions({
+      title: complex.name,
+      headerRight: () => <StarButton complex={complex} />,
+    });
+  }, [navigation, complex]);
+
+  // The web companion hands a complex over with `?star=1`.
+  const takeHandover = useEffectEvent(() => {
+    navigation.setParams({ star: undefined });
+    star();
+  });
+  useEffect(() => {
+    if (complex && params.star) takeHandover();
+  }, [complex, params.star]);
+
+  if (entry) return <ComplexDetail key={complex.id} entry={entry} />;
+  if (lookup === 'failed') {
+    return (
+      <EmptyState
+        icon="cloud-offline-outline"
+        title={t('calendar.notLoaded')}
+        text={t('calendar.notLoadedHelp')}
+      >
+        <ActionButton
+          kind="outlined"
+          label={t('common.retry')}
+          onPress={() => dispatch(lookUpComplex(params.id))}
+        />
+      </EmptyState>
+    );
+  }
+  if (shouldLookUp && lookup !== 'loaded') return <EmptyState busy title={t('common.loading')} />;
+  return (
+    <EmptyState
+      icon="help-circle-outline"
+      title={t('complex.notFound')}
+      text={t('complex.notFoundHelp')}
+    >
+      <ActionButton
+        kind="outlined"
+        label={t('common.screens.Search')}
+        onPress={() => navigation.popTo('Tabs', { screen: 'Search' })}
+      />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,72 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { AlertBanners } from '../../components/alerts/AlertBanners';
+import { ContentBanner } from '../../components/calendar/ContentBanner';
+import { ActionButton, EmptyState, usePageStyles } from '../../components/common';
+import { WonBanners } from '../../components/complex/WonBanners';
+import { WatchRow } from '../../components/watchlist/WatchRow';
+import { useNow } from '../../hooks/useNow';
+import { useOpenComplex } from '../../hooks/useOpenComplex';
+import { useTurnOf } from '../../hooks/useTurnOf';
+import { selectStarredEntries } from '../../store/content';
+import { selectWatchItems } from '../../store/watch';
+
+const LAST = Number.MAX_SAFE_INTEGER;
+const NO_ANCHOR = { disabled: true };
+
+function Banners() {
+  const { column } = usePageStyles();
+  return (
+    <View style={column}>
+      <WonBanners />
+      <ContentBanner />
+      <AlertBanners />
+    </View>
+  );
+}
+
+export function WatchlistScreen({ navigation }) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const turnOf = useTurnOf();
+  const openComplex = useOpenComplex();
+  const watchItems = useSelector(selectWatchItems);
+  const entries = useSelector(selectStarredEntries);
+
+  const rows = useMemo(() => {
+    const entryOf = new Map(entries.map((entry) => [entry.complex.id, entry]));
+    return watchItems
+      .map((watchItem) => {
+        const entry = entryOf.get(watchItem.complexId);
+        return { watchItem, entry, at: (entry && turnOf(entry, now)?.at) ?? LAST };
+      })
+      .sort((a, b) => a.at - b.at);
+  }, [watchItems, entries, turnOf, now]);
+
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={({ watchItem }) => watchItem.complexId}
+      renderItem={({ item }) => (
+        <WatchRow watchItem={item.watchItem} entry={item.entry} onOpen={openComplex} />
+      )}
+      maintainVisibleContentPosition={NO_ANCHOR}
+      ListHeaderComponent={Banners}
+      ListEmptyComponent={
+        <EmptyState
+          icon="star-outline"
+          title={t('watchlist.empty')}
+          text={t('watchlist.emptyHelp')}
+        >
+          <ActionButton
+            label={t('watchlist.browse')}
+            onPress={() => navigation.navigate('Calendar')}
+          />
+        </EmptyState>
+      }
+    />
+  );
+}

@@ -1,0 +1,11 @@
+const WATCHLIST = { route: ['Tabs', { screen: 'Watchlist' }], path: '/watchlist' };
+
+/** Where a tap on a notification leads: as a `route` in the open app, and as a `path` on the web. */
+export function landingOf({ kind, at, parts }) {
+  if (kind === 'test') return { route: ['AlertCheckup'], path: '/alerts/check' };
+  if (parts.length === 1) {
+    const [{ complexId: id }] = parts;
+    return { route: ['Complex', { id }], path: `/complex/${id}` };
+  }
+  return kind === 'alerts' ? { route: ['DueAlerts', { at }], path: `/alerts?at=${at}` } : WATCHLIST;
+}

@@ -1,0 +1,118 @@
+// Positions are shares of a track's width, from 0 to 1.
+import {
+  DAY,
+  HOUR,
+  addDays,
+  daysBetween,
+  distinct,
+  kstDay,
+  kstInstant,
+  overlaps,
+} from '@aptcal/core';
+
+export const percent = (share) => `${Math.round(share * 10_000) / 100}%`;
+
+/** The style that puts a `{left, width}` on its track. */
+export const placed = ({ left, width }) => ({ left: percent(left), width: percent(width) });
+
+export const WHOLE_DAY = { first: 0, last: 24 };
+
+/** Where an instant falls among the `hours` of `day`. */
+export const hourPosition = (instant, day, hours) =>
+  ((instant - kstInstant(day)) / HOUR - hours.first) / (hours.last - hours.first);
+
+export function hourBar({ start, end }, day, hours) {
+  const left = hourPosition(start, day, hours);
+  return { left, width: hourPosition(end, day, hours) - left };
+}
+
+/** The whole hours around a daily window, so that its slots are wide enough to label. */
+export const hoursAround = (daily) =>
+  daily
+    ? {
+        first: Math.max(0, Number(daily.open.slice(0, 2)) - 1),
+        last: Math.min(24, Number(daily.close.slice(0, 2)) + 1),
+      }
+    : WHOLE_DAY;
+
+/** A day axis is `{from, to, at(day)}`, where `at` gives the start of a day. Here all are equal. */
+export const evenAxis = ({ from, to }, origin = from, length = daysBetween(from, to) + 1) => ({
+  from,
+  to,
+  at: (day) => daysBetween(origin, day) / length,
+});
+
+const LONGEST_STRETCH = 4;
+
+/** Shortens waits and long stages, so that a one-day stage still shows beside a 600-day one. */
+export function foldedAxis(segments) {
+  const edges = distinct(
+    segments.flatMap(({ firstDay, lastDay }) => [firstDay, addDays(lastDay, 1)]),
+  ).sort();
+  const widthUpTo = (day) =>
+    edges.slice(1).reduce((sum, edge, index) => {
+      const length = daysBetween(edges[index], edge);
+      const passed = Math.min(Math.max(daysBetween(edges[index], day), 0), length);
+      return sum + (passed / length) * Math.min(length, LONGEST_STRETCH);
+    }, 0);
+  const total = widthUpTo(edges.at(-1));
+  return { from: edges[0], to: addDays(edges.at(-1), -1), at: (day) => widthUpTo(day) / total };
+}
+
+/** Null when the instant is off the axis. */
+export function dayPosition(instant, axis) {
+  const day = kstDay(instant);
+  if (day < axis.from || day > axis.to) return null;
+  const left = axis.at(day);
+  return left + ((axis.at(addDays(day, 1)) - left) * (instant - kstInstant(day))) / DAY;
+}
+
+function stretch(from, to, axis) {
+  const left = axis.at(from < axis.from ? axis.from : from);
+  return { left, width: axis.at(addDays(to > axis.to ? axis.to : to, 1)) - left };
+}
+
+/**
+ * A complex's line: a rail for its whole life, and a bar for each run of days of one stage.
+ * A stage that shares a day with another moves down a row.
+ */
+export function layOutLine({ segments, days }, axis) {
+  const bars = [];
+  const rowEnds = [];
+  for (const segment of segments) {
+    if (!overlaps(segment, axis)) continue;
+    const { stage, firstDay, lastDay, over } = segment;
+    let bar = bars.findLast((other) => other.stage === stage && rowEnds[other.row] === other.to);
+    if (!bar || addDays(bar.to, 1) < firstDay) {
+      const free = rowEnds.findIndex((end) => end < firstDay);
+      bar = {
+        stage,
+        segment,
+        over,
+        from: firstDay,
+        to: lastDay,
+        row: free < 0 ? rowEnds.length : free,
+      };
+      bars.push(bar);
+    }
+    if (lastDay > bar.to) bar.to = lastDay;
+    bar.over = Math.max(bar.over, over);
+    rowEnds[bar.row] = bar.to;
+  }
+  return {
+    rail: stretch(days.from, days.to, axis),
+    rows: Math.max(1, rowEnds.length),
+    bars: bars.map((bar) => ({ ...bar, ...stretch(bar.from, bar.to, axis) })),
+  };
+}
+
+/** The widest part of a track that no bar covers. */
+export function widestGap(bars) {
+  let widest = { left: 0, width: 0 };
+  let covered = 0;
+  for (const { left, width } of [...bars, { left: 1, width: 0 }].sort((a, b) => a.left - b.left)) {
+    if (left - covered > widest.width) widest = { left: covered, width: left - covered };
+    covered = Math.max(covered, left + width);
+  }
+  return widest;
+}

@@ -1,0 +1,67 @@
+// A segment's times in words. Assumed hours are never written as if they were known.
+import { closingTime, isDayOff, isPosting, kstDay, kstTime, spansOn, stateAt } from '@aptcal/core';
+import { stageLabel } from './stageLabel';
+
+function postingHours({ t }, segment) {
+  if (segment.hours === 'assumed') return t('schedule.winnerAssumed');
+  if (segment.hours === 'standard') return t('schedule.winnerMidnight');
+  return t('schedule.postedFrom', { time: kstTime(segment.start) });
+}
+
+function overnightHours({ t, format }, segment, span) {
+  const isFirst = span.start === segment.start;
+  const isLast = span.end === segment.end;
+  if (isFirst && isLast) return format.hours(span);
+  if (isFirst) return t('schedule.overnightFrom', { time: kstTime(span.start) });
+  return isLast ? t('schedule.overnightTo', { time: closingTime(span.end) }) : t('schedule.allDay');
+}
+
+/** The words for one of a day's spans. */
+export function spanLabel(words, segment, span) {
+  if (isPosting(segment)) return postingHours(words, segment);
+  if (!segment.daily) return overnightHours(words, segment, span);
+  const hours = words.format.hours(span);
+  return segment.hours === 'assumed' ? words.t('schedule.usually', { hours }) : hours;
+}
+
+/** The hours of the whole segment, for a table that gives its days. */
+export function hoursLabel(words, segment) {
+  if (isPosting(segment)) return postingHours(words, segment);
+  if (!segment.daily && segment.firstDay !== segment.lastDay) {
+    return `${kstTime(segment.start)} → ${closingTime(segment.end)}`;
+  }
+  return spansOn(segment, segment.firstDay)
+    .map((span) => spanLabel(words, segment, span))
+    .join(', ');
+}
+
+export const whenLabel = (words, segment) =>
+  `${words.format.dayRange(segment.firstDay, segment.lastDay)} ${hoursLabel(words, segment)}`;
+
+/** What a screen reader says of a complex's line. */
+export const spokenLine = (words, complex, segments) =>
+  segments
+    .map((segment) => `${stageLabel(words.t, segment, complex)} ${whenLabel(words, segment)}`)
+    .join('. ');
+
+/** How a segment stands on one of its days: ended, open now or to come. */
+export function dayStatus({ t }, segment, day, now) {
+  const today = kstDay(now);
+  const isAssumed = segment.hours === 'assumed';
+  if (isPosting(segment)) {
+    if (now < segment.start) return t('schedule.toCome');
+    return isAssumed && day === today ? t('schedule.today') : t('schedule.postedNow');
+  }
+  if (day !== today) return t(day < today ? 'schedule.over' : 'schedule.toCome');
+  const state = stateAt(segment, now);
+  if (state === 'maybeOpen') return t('schedule.mayBeOpen');
+  if (state === 'open') return t(isAssumed ? 'schedule.today' : 'schedule.openNow');
+  return t(now < spansOn(segment, day).at(-1)?.end ? 'schedule.toCome' : 'schedule.over');
+}
+
+/** A caution to print under a day's bar, or null. */
+export function dayNote({ t }, segment, day) {
+  if (isPosting(segment)) return null;
+  if (segment.hours === 'assumed') return t('schedule.notPublished');
+  return segment.hours === 'standard' && isDayOff(day) ? t('schedule.dayOff') : null;
+}

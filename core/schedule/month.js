@@ -1,0 +1,80 @@
+import { STAGES } from '../records/index.js';
+import { addDays, daysBetween, eachDay, monthRange, weekdayOf } from '../time/index.js';
+
+export const overlaps = (segment, { from, to }) =>
+  segment.firstDay <= to && segment.lastDay >= from;
+
+/** The month's weeks from Sunday. `from` and `to` stay inside the month; other days are null. */
+export function weeksOf(month) {
+  const { from, to } = monthRange(month);
+  const weeks = [];
+  for (let sunday = addDays(from, -weekdayOf(from)); sunday <= to; sunday = addDays(sunday, 7)) {
+    const days = eachDay(sunday, addDays(sunday, 6)).map((day) =>
+      day >= from && day <= to ? day : null,
+    );
+    const inMonth = days.filter(Boolean);
+    weeks.push({ sunday, days, from: inMonth[0], to: inMonth.at(-1) });
+  }
+  return weeks;
+}
+
+/** For each day of the month, in order, how many complexes have a stage on it. */
+export function countByDay(entries, month) {
+  const range = monthRange(month);
+  const counts = new Array(daysBetween(range.from, range.to) + 1).fill(0);
+  const indexOf = (day) => Number(day.slice(8)) - 1;
+  for (const { segments } of entries) {
+    // Segments are in order, so a day before this one has already been counted for the complex.
+    let uncounted = 0;
+    for (const segment of segments) {
+      if (!overlaps(segment, range)) continue;
+      const first = segment.firstDay < range.from ? 0 : indexOf(segment.firstDay);
+      const last = segment.lastDay > range.to ? counts.length - 1 : indexOf(segment.lastDay);
+      for (let index = Math.max(first, uncounted); index <= last; index++) counts[index]++;
+      uncounted = Math.max(uncounted, last + 1);
+    }
+  }
+  return counts;
+}
+
+/** The entries with a stage in `range`, starred ones first, then by `rankOf` their stages in it. */
+function ranked(entries, range, starredIds, rankOf) {
+  const rows = [];
+  for (const entry of entries) {
+    let rank;
+    for (const segment of entry.segments) {
+      if (overlaps(segment, range)) rank = Math.min(rank ?? Infinity, rankOf(segment));
+    }
+    if (rank !== undefined) rows.push({ entry, rank, starred: starredIds.has(entry.complex.id) });
+  }
+  return rows.sort((a, b) => b.starred - a.starred || a.rank - b.rank).map(({ entry }) => entry);
+}
+
+/** A day's complexes: applications before winners and contracts, and what closes sooner first. */
+export const agendaOf = (entries, day, starredIds) =>
+  ranked(entries, { from: day, to: day }, starredIds, (segment) => {
+    const kind = segment.isApplication ? 0 : STAGES.indexOf(segment.stage) + 2;
+    return kind * 1000 + daysBetween(day, segment.lastDay);
+  });
+
+const OVER = 100_000;
+
+/** A month's complexes by their next date in it. Those with none left follow, in order. */
+export const linesOf = (entries, month, today, starredIds) =>
+  ranked(entries, monthRange(month), starredIds, ({ firstDay, lastDay }) =>
+    lastDay < today
+      ? OVER + daysBetween(today, firstDay)
+      : daysBetween(today, firstDay >= today ? firstDay : lastDay),
+  );
+
+/** A week's lanes: up to `limit` of the entries that cross it, and how many with a stage are left out. */
+export function lanesOf(entries, week, limit) {
+  const crossing = entries.filter(
+    ({ days }) => days && days.from <= week.to && days.to >= week.from,
+  );
+  const busy = crossing.filter(({ segments }) =>
+    segments.some((segment) => overlaps(segment, week)),
+  );
+  const waiting = crossing.filter((entry) => !busy.includes(entry));
+  return { lanes: [...busy, ...waiting].slice(0, limit), hidden: Math.max(0, busy.length - limit) };
+}

@@ -1,0 +1,35 @@
+import assert from 'node:assert/strict';
+import { after, afterEach, before } from 'node:test';
+import { startServer } from '../../server/test/support/server.js';
+import { launchBrowser, openDevice } from './browser.js';
+
+/**
+ * Gives a test file the real server and a browser. `settings()` may resolve to the server's
+ * settings; with none, it serves the sample data. `site.open(path, options)` opens a new device
+ * (see `openDevice`), which is closed after the test and must have thrown no error.
+ */
+export function useSite(settings = () => ({})) {
+  const pages = [];
+  const site = {
+    async open(path = '/', options) {
+      const page = await openDevice(site.browser, site.server.url + path, options);
+      pages.push(page);
+      return page;
+    },
+  };
+  before(async () => {
+    const { WEB_ROOT } = process.env;
+    const env = { WEB_ROOT, ...(await settings()) };
+    [site.server, site.browser] = await Promise.all([startServer({ env }), launchBrowser()]);
+  });
+  afterEach(async () => {
+    const closing = pages.splice(0);
+    await Promise.all(closing.map((page) => page.context().close()));
+    assert.deepEqual(
+      closing.flatMap((page) => page.errors),
+      [],
+    );
+  });
+  after(() => Promise.all([site.browser?.close(), site.server?.stop()]));
+  return site;
+}
