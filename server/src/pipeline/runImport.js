@@ -2,21 +2,23 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { eq } from 'drizzle-orm';
 import { complexes } from '../db/schema/content.js';
 import { openSample } from '../sample/index.js';
+import { dealsSource } from './deals/index.js';
 import { resolveComplexId } from './notices/lookUp.js';
 import { operatorSource } from './operator/index.js';
+import { readEntryWarnings } from './operator/warnings.js';
 import { pdfDownloadSource } from './pdfs/downloads.js';
 import { pdfFolderSource } from './pdfs/folder.js';
 import { createPortal } from './portal/index.js';
 import { DEFAULT_LIMITS } from './portal/transport.js';
+import { resultsSource } from './results/index.js';
 import { runSource } from './runSource.js';
 import { applyhomeSources } from './sources/applyhome/index.js';
 import { lhSource } from './sources/lh/index.js';
 import { myhomeSources } from './sources/myhome/index.js';
-import { readWaitingEntries } from './status.js';
 
 const FEEDS = [...applyhomeSources, lhSource, ...myhomeSources];
 /** These build on the complexes that the feeds have published. */
-const FOLLOWERS = [pdfFolderSource, pdfDownloadSource];
+const FOLLOWERS = [pdfFolderSource, pdfDownloadSource, dealsSource, resultsSource];
 
 /** Sources read side by side, and take turns to publish. */
 function createTurns() {
@@ -79,6 +81,6 @@ export async function runImport({ db, settings, now, from, complexId, report = (
   const sources = complexId
     ? await importOne(context, complexId)
     : await importAll(context, limits?.feedWaitMs ?? DEFAULT_LIMITS.feedWaitMs);
-  for (const warning of await readWaitingEntries(db)) report(`warning: ${warning}`);
+  for (const warning of await readEntryWarnings(db, now)) report(`warning: ${warning}`);
   return { ok: sources.every(({ ok }) => ok), sources };
 }

@@ -4,8 +4,10 @@ import { kstDay } from '#core';
 import { notices as storedNotices } from '../db/schema/pipeline.js';
 import { applyhomeTables } from './applyhomeRows.js';
 import { sampleNotices } from './catalogue.js';
+import { sampleDealRows } from './deals.js';
 import { sampleEntries } from './entries.js';
 import { lhNotices, myhomeRentalRows } from './publicRows.js';
+import { sampleResultTables } from './results.js';
 import { createSamplePortal } from './wire.js';
 
 /** `{send, entries}`: a stand-in for `fetch` that plays the portal, and the operator's YAML texts. */
@@ -16,10 +18,12 @@ export async function openSample({ db, now }) {
     .from(storedNotices);
   const today = kstDay(now);
   const notices = sampleNotices({ since: kstDay(Math.min(first ?? now, now)), today });
+  const myhome = { rsdtRcritNtcList: myhomeRentalRows(notices) };
   const send = createSamplePortal({
-    tables: applyhomeTables(notices),
+    tables: { ...applyhomeTables(notices), ...sampleResultTables(notices, today) },
     lh: lhNotices(notices),
-    itemsOf: (operation) => (operation === 'rsdtRcritNtcList' ? myhomeRentalRows(notices) : []),
+    itemsOf: (operation, query) =>
+      query.LAWD_CD ? sampleDealRows(operation, query, today) : (myhome[operation] ?? []),
   });
   return { send, entries: sampleEntries(notices) };
 }

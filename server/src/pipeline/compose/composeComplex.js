@@ -15,6 +15,7 @@ import { applyFindings } from '../announcements/index.js';
 import { RESULT_URLS } from '../sources/operators.js';
 import { composeSummaries } from './composeSummaries.js';
 import { mergeNotices } from './mergeNotices.js';
+import { withOperatorStages } from './operatorStages.js';
 
 const PublicationSchema = v.object({
   record: ComplexSchema,
@@ -36,24 +37,6 @@ const NOTHING_KNOWN = {
   categories: [],
   periods: [],
 };
-
-/** A stage that the operator gives replaces the feed's. Special supply keeps its categories. */
-function withOperatorStages(periods, stages = {}) {
-  const categories = new Set(
-    periods.filter(({ stage }) => stage === 'special').map(({ supplyCategory }) => supplyCategory),
-  );
-  const given = Object.values(stages)
-    .flat()
-    .flatMap((period) =>
-      period.stage === 'special' &&
-      !period.supplyCategory &&
-      !period.audience &&
-      categories.size > 0
-        ? [...categories].map((supplyCategory) => ({ ...period, supplyCategory }))
-        : period,
-    );
-  return [...periods.filter(({ stage }) => !stages[stage]), ...given];
-}
 
 function supplyTypesOf({ categories, offer }, schedule) {
   const named = schedule.flatMap(({ stage, supplyCategory }) => [stage, supplyCategory]);

@@ -64,14 +64,20 @@ function joinCopies(notices, groups) {
   }
 }
 
-/** The id that was published first is kept, whichever feed answered first within that import. */
-const bySeniority = (a, b) => a.firstReadAt - b.firstReadAt || byFeed(a, b) || byAge(a, b);
+/** An id that an earlier import published is kept. Within one import, no race between feeds decides. */
+function seniorOf(members, now) {
+  const isSettled = ({ id, complexId, firstReadAt }) => id === complexId && firstReadAt !== now;
+  return members.sort(
+    (a, b) =>
+      isSettled(b) - isSettled(a) || a.firstReadAt - b.firstReadAt || byFeed(a, b) || byAge(a, b),
+  )[0];
+}
 
 /**
  * A Map from each notice's id to its complex's. A notice is `{id, clues, firstReadAt}`, with
  * `complexId` if it was assigned before: notices that were joined once stay joined.
  */
-export function assignComplexes(notices) {
+export function assignComplexes(notices, now) {
   const ids = new Set(notices.map(({ id }) => id));
   const isKnown = (id) => ids.has(id);
   const groups = new Groups();
@@ -86,7 +92,7 @@ export function assignComplexes(notices) {
   const complexes = [...groupedBy(notices, ({ id }) => groups.rootOf(id)).values()];
   return new Map(
     complexes.flatMap((members) => {
-      const [senior] = members.sort(bySeniority);
+      const senior = seniorOf(members, now);
       return members.map(({ id }) => [id, senior.id]);
     }),
   );

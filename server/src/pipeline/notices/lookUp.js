@@ -16,6 +16,10 @@ export const hasNotEnded = (today) =>
     ),
   );
 
+/** The condition that it has neither ended nor been cancelled. */
+export const isOpen = (today) =>
+  and(hasNotEnded(today), sql`${complexes.record}->>'status' <> 'cancelled'`);
+
 /** The id under which a notice is published. An id that no feed knows is its own. */
 export async function resolveComplexId(db, id) {
   const [row] = await db.select({ id: notices.complexId }).from(notices).where(eq(notices.id, id));

@@ -64,14 +64,14 @@ function startReading(context, { name, prefix, stored, since }) {
       }
     },
     /** Publishes what was added. `completeList` holds every key that the feed has in the range. */
-    async publish({ completeList } = {}) {
+    async publish({ completeList, isPartial } = {}) {
       const [read, unlistedIds] = [pending.splice(0), new Set(unlistedIn(completeList))];
       if (completeList && !context.complexId) {
         outcome.rows = new Set(completeList).size - outcome.rejected.length;
       }
       if (read.length === 0 && unlistedIds.size === 0) return;
       await context.inTurn(() => storeNotices(context, { source: name, read, unlistedIds }));
-      if (!completeList) context.report(`${name}: ${outcome.rows} notices so far`);
+      if (isPartial) context.report(`${name}: ${outcome.rows} notices so far`);
     },
   };
 }

@@ -9,7 +9,29 @@ import { cluesOf } from './clues.js';
 
 const COMPLEXES_PER_TRANSACTION = 100;
 
+const datesOf = ({ periods }) =>
+  distinct(
+    periods.map(({ stage, from, to, hours }) =>
+      [stage, from, to, hours?.open, hours?.close].join(),
+    ),
+  ).join();
+
 /** A reply that has lost its dates or its unit types does not take the stored ones away. */
+function keeping(old, facts) {
+  const hasLost = (field) => facts[field]?.length === 0 && old?.[field]?.length > 0;
+  if (hasLost('periods')) return { ...old, state: facts.state };
+  if (!hasLost('unitTypes')) return facts;
+  const { unitTypes, estateNames, units, rent, categories, rules, summaries } = old;
+  return {
+    ...facts,
+    ...{ unitTypes, estateNames, rent, categories, summaries },
+    units: facts.units ?? units,
+    rules: { ...facts.rules, national: rules.national },
+    // The categories of special supply come from the unit types too.
+    periods: datesOf(old) === datesOf(facts) ? old.periods : facts.periods,
+  };
+}
+
 async function withKeptFacts(db, read) {
   const isThin = ({ facts }) => facts.periods.length === 0 || facts.unitTypes?.length === 0;
   const stored = new Map();
@@ -18,18 +40,7 @@ async function withKeptFacts(db, read) {
     const rows = await db.select().from(notices).where(inArray(notices.id, ids));
     for (const { id, facts } of rows) stored.set(id, facts);
   }
-  return read.map(({ id, facts }) => {
-    const old = stored.get(id);
-    const hasLost = (field) => facts[field]?.length === 0 && old?.[field]?.length > 0;
-    if (hasLost('periods')) return { id, facts: { ...old, state: facts.state } };
-    if (!hasLost('unitTypes')) return { id, facts };
-    const { unitTypes, units, rent, categories, rules, summaries } = old;
-    const kept = { unitTypes, categories, rent, summaries, units: facts.units ?? units };
-    return {
-      id,
-      facts: { ...facts, ...kept, rules: { ...facts.rules, national: rules.national } },
-    };
-  });
+  return read.map(({ id, facts }) => ({ id, facts: keeping(stored.get(id), facts) }));
 }
 
 async function writeNotices(tx, rows) {
@@ -59,7 +70,7 @@ export async function storeNotices(context, { source, read, unlistedIds }) {
   }
   for (const id of unlistedIds) all.get(id).listed = false;
 
-  const complexIds = assignComplexes([...all.values()]);
+  const complexIds = assignComplexes([...all.values()], now);
   const touched = [...all.values()].filter(
     ({ id, facts, complexId }) => facts || unlistedIds.has(id) || complexId !== complexIds.get(id),
   );

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { eq } from 'drizzle-orm';
 import { groupedBy } from '#core';
 import { manualEntries } from '../../db/schema/pipeline.js';
-import { causeOf } from '../../errors.js';
+import { causeOf, isDatabaseOutage } from '../../errors.js';
 import { listFolder, readFileUpTo } from '../folders.js';
 import { resolveComplexId } from '../notices/lookUp.js';
 import { publishComplexes } from '../publishComplexes.js';
@@ -61,10 +61,12 @@ export const operatorSource = {
       try {
         if (await context.inTurn(() => publishEntry(context, result))) outcome.rows++;
       } catch (error) {
-        if (error.query) throw error;
+        if (isDatabaseOutage(error)) throw error;
         reject(result, causeOf(error));
       }
-      const periods = Object.values(result.entry?.stages ?? {}).flat();
+      const periods = Object.values(result.entry?.stages ?? {})
+        .flat()
+        .filter(({ from }) => from);
       outcome.warnings.push(...orderWarnings(periods).map((text) => `${result.file}: ${text}`));
     }
     return outcome;

@@ -7,28 +7,32 @@ import { FilledText, mapping, oneOf, oneOrMore, readWith } from './values.js';
 
 const MOST_PERIODS = 60;
 
-/** `parsePrintedPeriod`, for a value that must hold a date. */
-function dated(text, nearDay) {
-  const printed = parsePrintedPeriod(text, { nearDay });
-  if (!printed.from) throw new Error(`"${text}" has no date`);
-  return { ...printed, ...checkedRange(printed.from, printed.to) };
-}
-
-function momentIn(text, nearDay) {
-  const { from, to, hours, time } = dated(text, nearDay);
-  if (from !== to || hours) throw new Error(`"${text}" must be one day, with at most one time`);
-  return { day: from, ...(time && { time }) };
+/** `{from, to, hours, time}`, with only what the text gives. */
+function printedIn(text, nearDay) {
+  const { from, to, hours, time } = parsePrintedPeriod(text, { nearDay });
+  return { ...(from && checkedRange(from, to)), ...(hours && { hours }), ...(time && { time }) };
 }
 
 function announcementIn(text, nearDay) {
-  const { day, ...time } = momentIn(text, nearDay);
-  return { from: day, to: day, ...time };
+  const printed = printedIn(text, nearDay);
+  if (printed.from !== printed.to || printed.hours) {
+    throw new Error(`"${text}" must be one day, with at most one time`);
+  }
+  return printed;
+}
+
+function shortlistIn(text, nearDay) {
+  const { from, to, ...time } = announcementIn(text, nearDay);
+  if (!from) throw new Error(`"${text}" has no date`);
+  return { day: from, ...time };
 }
 
 function windowIn(text, nearDay) {
-  const { from, to, hours, time } = dated(text, nearDay);
-  if (time) throw new Error(`"${text}" has one time: give both, as in 10:00~16:00, or neither`);
-  return { from, to, ...(hours && { hours }) };
+  const printed = printedIn(text, nearDay);
+  if (printed.time) {
+    throw new Error(`"${text}" has one time: give both, as in 10:00~16:00, or neither`);
+  }
+  return printed;
 }
 
 function stageSchema(stage, nearDay) {
@@ -45,7 +49,7 @@ function stageSchema(stage, nearDay) {
         audience: FilledText,
         channel: oneOf(['online', 'inPerson']),
         ...(stage === 'special' && { supplyCategory: oneOf([...SPECIAL_CATEGORIES, 'none']) }),
-        ...(stage === 'documents' && { shortlist: printed(momentIn) }),
+        ...(stage === 'documents' && { shortlist: printed(shortlistIn) }),
       },
     ),
     v.transform(({ when, ...described }) => ({ ...when, ...described })),
@@ -53,6 +57,10 @@ function stageSchema(stage, nearDay) {
   return v.pipe(
     oneOrMore(v.lazy((value) => (typeof value === 'string' ? When : Described))),
     v.maxLength(MOST_PERIODS, `has more than ${MOST_PERIODS} periods`),
+    v.check(
+      (periods) => periods.every(({ from }) => from) || periods.every(({ from }) => !from),
+      'give dates for all of its periods, or hours alone for all',
+    ),
     v.transform((periods) => periods.map((period) => ({ stage, ...period }))),
   );
 }

@@ -4,7 +4,7 @@ import { groupedBy, kstDay } from '#core';
 import { complexes } from '../../db/schema/content.js';
 import { announcements, notices } from '../../db/schema/pipeline.js';
 import { MAX_PDF_BYTES } from '../announcements/index.js';
-import { hasNotEnded } from '../notices/lookUp.js';
+import { isOpen } from '../notices/lookUp.js';
 import { versionsByFeed } from '../notices/versions.js';
 import { PortalError } from '../portal/index.js';
 import { RobotsRefusal, createDownloader } from './issuerSites.js';
@@ -14,9 +14,8 @@ import { noteAnnouncement, publishPdf, versionOf } from './storeFindings.js';
 const origin = 'download';
 const MAX_PAGE_BYTES = 2 * 2 ** 20;
 
-/** The newest version, in each feed, of every wanted complex. The soonest to start come first. */
+/** The newest version, in each feed, of every wanted complex. The soonest to end come first. */
 async function readTargets({ db, now, complexId }) {
-  const isLive = and(hasNotEnded(kstDay(now)), sql`${complexes.record}->>'status' <> 'cancelled'`);
   const rows = await db
     .select({
       id: notices.id,
@@ -26,7 +25,7 @@ async function readTargets({ db, now, complexId }) {
     })
     .from(notices)
     .innerJoin(complexes, eq(complexes.id, notices.complexId))
-    .where(complexId ? eq(complexes.id, complexId) : isLive)
+    .where(complexId ? eq(complexes.id, complexId) : isOpen(kstDay(now)))
     .orderBy(complexes.lastDay, complexes.id);
   return [...groupedBy(rows, (row) => row.complexId).values()].flatMap((ofComplex) => {
     const linked = versionsByFeed(ofComplex).flatMap(([newest]) =>

@@ -1,5 +1,5 @@
 const ANCHOR =
-  /<a\s[^<>]*?href\s*=\s*["']([^"'<>]*getAtchmnfl\.do[^"'<>]*)["'][^<>]*>(.{0,300}?)<\/a>/gis;
+  /<a\s[^<>]{0,500}?href\s*=\s*["']([^"'<>]{1,500})["'][^<>]{0,500}>(.{0,300}?)<\/a>/gis;
 
 /**
  * The announcement's link on a 청약홈 notice page, or null. It must carry the notice's own number.
@@ -8,7 +8,10 @@ const ANCHOR =
 export function pdfLinkIn(html, pageUrl, noticeNumber) {
   const links = [...html.matchAll(ANCHOR)]
     .map(([, href, label]) => ({ href: href.replaceAll('&amp;', '&'), label }))
-    .filter(({ href, label }) => label.includes('공고') && URL.canParse(href, pageUrl))
+    .filter(
+      ({ href, label }) =>
+        href.includes('getAtchmnfl.do') && label.includes('공고') && URL.canParse(href, pageUrl),
+    )
     .map(({ href, label }) => ({ url: new URL(href, pageUrl), label }))
     .filter(({ url }) =>
       ['houseManageNo', 'pblancNo'].every((name) => url.searchParams.get(name) === noticeNumber),

@@ -1,8 +1,10 @@
 import { createHash } from 'node:crypto';
 import { announcements } from '../../db/schema/pipeline.js';
+import { causeOf, isDatabaseOutage } from '../../errors.js';
 import { READER_VERSION, readAnnouncement } from '../announcements/index.js';
 import { resolveComplexId } from '../notices/lookUp.js';
 import { publishComplexes } from '../publishComplexes.js';
+import { textOf } from '../sources/cells.js';
 import { upsert } from '../upsert.js';
 
 /** Changes with the file, and with the reader. */
@@ -15,18 +17,19 @@ export const noteAnnouncement = (db, row) =>
 
 /** Reads a PDF and publishes what it states. Resolves to the problem if it cannot: nothing changes. */
 export async function publishPdf(context, row, bytes) {
-  let findings;
   try {
-    findings = await readAnnouncement(bytes);
+    const findings = await readAnnouncement(bytes);
+    await context.inTurn(async () => {
+      const complexId = await resolveComplexId(context.db, row.complexId);
+      await publishComplexes(context, [complexId], (tx) =>
+        noteAnnouncement(tx, { ...row, findings, problem: null }),
+      );
+    });
+    return null;
   } catch (error) {
-    await noteAnnouncement(context.db, { ...row, problem: error.message });
-    return error.message;
+    if (isDatabaseOutage(error)) throw error;
+    const problem = textOf(causeOf(error));
+    await noteAnnouncement(context.db, { ...row, problem });
+    return problem;
   }
-  await context.inTurn(async () => {
-    const complexId = await resolveComplexId(context.db, row.complexId);
-    await publishComplexes(context, [complexId], (tx) =>
-      noteAnnouncement(tx, { ...row, findings, problem: null }),
-    );
-  });
-  return null;
 }

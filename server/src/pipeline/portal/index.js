@@ -49,11 +49,12 @@ export function createPortal({ db, settings, now, source, send = fetch, limits: 
       return await withRetries(limits.retryDelaysMs, async () => {
         await quota.spendCall(service);
         const { status, body } = await get(url);
-        return read(parseReply(status, withoutKey(new TextDecoder().decode(body)).trim()));
+        return read(parseReply(status, new TextDecoder().decode(body).trim(), withoutKey));
       });
     } catch (error) {
       if (error instanceof QuotaError) await quota.closeForToday(service);
-      if (error instanceof PortalError) error.message = `${rest.at(-1)}: ${error.message}`;
+      if (error instanceof PortalError)
+        error.message = `${rest.at(-1)}: ${withoutKey(error.message)}`;
       throw error;
     }
   }

@@ -46,7 +46,7 @@ function uncodedError(text, status) {
 }
 
 /** The reply's data, whether JSON or XML, unless it is one of the gateway's errors. */
-export function parseReply(status, text) {
+export function parseReply(status, text, withoutKey) {
   const data = parse(text);
   const gateway = data?.OpenAPI_ServiceResponse?.cmmMsgHeader;
   if (gateway) {
@@ -58,7 +58,8 @@ export function parseReply(status, text) {
     throw codedError(header.resultCode, header.resultMsg, status);
   }
   if (data?.code < 0 && status !== 429) throw codedError(data.code, data.msg, status);
-  if (status !== 200 || !data || data.html) throw uncodedError(data?.msg ?? text, status);
+  if (status !== 200 || !data || data.html)
+    throw uncodedError(withoutKey(String(data?.msg ?? text)), status);
   return data;
 }
 

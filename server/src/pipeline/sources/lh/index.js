@@ -90,7 +90,8 @@ async function readNotices(portal, rows, reading) {
       failuresInARow = error ? failuresInARow + 1 : 0;
       if (error instanceof QuotaError || failuresInARow === MOST_FAILURES_IN_A_ROW) return error;
     }
-    if (((index + 1) * NOTICES_AT_ONCE) % NOTICES_PER_PUBLICATION === 0) await reading.publish();
+    if (((index + 1) * NOTICES_AT_ONCE) % NOTICES_PER_PUBLICATION === 0)
+      await reading.publish({ isPartial: true });
   }
   return failure;
 }

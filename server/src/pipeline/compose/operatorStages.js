@@ -1,0 +1,33 @@
+import { distinct } from '#core';
+
+const ofStage = (periods, stage) => periods.filter((period) => period.stage === stage);
+
+/** Hours with no dates go on the feed's own periods, and so follow them when they move. */
+function onFeedDates(given, fromFeed) {
+  const isFor = (period) => (each) =>
+    ['audience', 'supplyCategory'].every((name) => !each[name] || each[name] === period[name]);
+  return fromFeed.flatMap((period) => {
+    const hours = given.filter(isFor(period));
+    return hours.length > 0 ? hours.map((each) => ({ ...period, ...each })) : period;
+  });
+}
+
+/** Special supply that names no one keeps the feed's categories. */
+function onOwnDates(given, fromFeed) {
+  const categories = distinct(fromFeed.flatMap(({ supplyCategory }) => supplyCategory ?? []));
+  return given.flatMap((period) =>
+    categories.length > 0 && !period.supplyCategory && !period.audience
+      ? categories.map((supplyCategory) => ({ ...period, supplyCategory }))
+      : period,
+  );
+}
+
+export const isHoursOnly = (given) => given.length > 0 && !given[0].from;
+
+/** The feed's periods with the operator's `stages`, each of which replaces that stage. */
+export const withOperatorStages = (periods, stages = {}) => [
+  ...periods.filter(({ stage }) => !stages[stage]),
+  ...Object.entries(stages).flatMap(([stage, given]) =>
+    (isHoursOnly(given) ? onFeedDates : onOwnDates)(given, ofStage(periods, stage)),
+  ),
+];
