@@ -3,7 +3,7 @@ import * as v from 'valibot';
 export const CODE_LENGTH = 6;
 
 /** NFKC turns full-width digits into plain ones. Contacts apps paste invisible direction marks. */
-const withoutSeparators = (text) => text.normalize('NFKC').replace(/[\s().\u200b-\u202e−-]/g, '');
+const withoutSeparators = (text) => text.normalize('NFKC').replace(/[\s().\u200b-\u206f−-]/g, '');
 
 const TypedDigits = v.pipe(v.string(), v.maxLength(40), v.transform(withoutSeparators));
 
