@@ -1,14 +1,41 @@
-import { outlineOf } from './document/outline.js';
+import { outlineOf, withNested } from './document/outline.js';
 import { layoutOf } from './page/layout.js';
 import { findPeriods } from './periods/findPeriods.js';
+import { findResidence, findRewin } from './restrictions.js';
+import { findScoreTables } from './scores/findScoreTables.js';
+import { documentItems } from './summaries/documents.js';
+import { incomeAssetItems } from './summaries/incomeAssets.js';
+import { rentItems } from './summaries/rent.js';
+import { eligibilityItems } from './summaries/specialEligibility.js';
+
+/** A sale has score tables too, for special supply, but they are not a rental score. */
+function isRentalNotice(nodes) {
+  const text = nodes.map((node) => node.text ?? '').join(' ');
+  const count = (words) => text.match(words)?.length ?? 0;
+  return (
+    count(/임대차|임대 ?보증금|임대료|임대 ?조건/g) >
+    count(/분양 ?대금|공급 ?금액|공급 ?계약|중도금/g)
+  );
+}
 
 export function findingsOf(drawings) {
-  const nodes = outlineOf(layoutOf(drawings));
+  const outline = outlineOf(layoutOf(drawings));
+  const nodes = withNested(outline);
+  const isRental = isRentalNotice(nodes);
+  const periods = findPeriods(outline);
+  const tabs = {
+    incomeAssets: incomeAssetItems(nodes),
+    rent: isRental ? rentItems(nodes) : [],
+    specialEligibility: eligibilityItems(nodes, isRental),
+    documents: documentItems(nodes, periods),
+  };
   return {
-    periods: findPeriods(nodes),
-    rewin: null,
-    residence: null,
-    summaries: [],
-    scoreTables: [],
+    periods,
+    rewin: findRewin(nodes),
+    residence: findResidence(nodes),
+    summaries: Object.entries(tabs).flatMap(([category, items]) =>
+      items.length ? { category, items } : [],
+    ),
+    scoreTables: isRental ? findScoreTables(nodes) : [],
   };
 }

@@ -21,13 +21,13 @@ function levelOf({ text, size, lines }, body) {
   if (level === SECTION) return level;
   if (level >= 0 && level < UNMARKED) return standsOut ? level : LIST;
   if (level >= 0) return level <= DOT_LEVEL ? level : null;
-  if (size <= body * LARGER || size > body * COVER || /^["“(]/.test(text)) return null;
+  if (size <= body * LARGER || size > body * COVER || /^["“(→]/.test(text)) return null;
   return lines[0].isTitle || /^\d\d? \D/.test(text) ? CHAPTER : UNMARKED;
 }
 
-const looksLikeHeading = ({ text, lines }) =>
+const looksLikeHeading = ({ text, lines }, level) =>
   lines.length === 1 &&
-  text.replace(/\(.*\)|\[.*\]/, '').length <= LONGEST_HEADING &&
+  (level <= SECTION || text.replace(/\(.*\)|\[.*\]/, '').length <= LONGEST_HEADING) &&
   /[가-힣]{2}|[가-힣] [가-힣]/.test(text) &&
   !endsSentence(text);
 
@@ -41,9 +41,9 @@ export function withHeadings(nodes) {
   let open = [];
   return nodes.map((node) => {
     const level = node.cells ? null : levelOf(node, body);
-    const isHeading = level !== null && looksLikeHeading(node);
+    const isHeading = level !== null && looksLikeHeading(node, level);
     // A sentence with a heading's marker closes that heading, though it opens none.
-    if (isHeading || (level !== null && markerLevel(node.text) > 2)) {
+    if (isHeading || (level !== null && markerLevel(node.text) >= 0)) {
       open = open.filter((heading) => isInside(heading, { size: node.size, level }));
     }
     const headings = open.map(({ text }) => text);

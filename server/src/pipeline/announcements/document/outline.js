@@ -45,13 +45,14 @@ export function outlineOf(printedPages) {
   return withHeadings(nodesOf(blocks, spacerFor(allLines(blocks))));
 }
 
-/** The nodes, each followed by whatever its cells hold, under the same headings. */
-export const withNested = (nodes) =>
-  nodes.flatMap((node) => [
-    node,
-    ...withNested(
-      (node.cells ?? []).flatMap((cell) =>
-        cell.nodes.map((inner) => ({ ...inner, headings: node.headings, cell, table: node })),
-      ),
-    ),
-  ]);
+/**
+ * The nodes, each followed by whatever its cells hold. Each knows the node `before` it. One in a
+ * cell has its table's headings, and `places`: the `{table, cell}` around it, innermost first.
+ */
+export const withNested = (nodes, headings = [], places = []) =>
+  nodes.flatMap((each, at) => {
+    const node = { headings, ...each, places, before: nodes[at - 1] };
+    const inside = (cell) =>
+      withNested(cell.nodes, node.headings, [{ table: node, cell }, ...places]);
+    return [node, ...(node.cells ?? []).flatMap(inside)];
+  });

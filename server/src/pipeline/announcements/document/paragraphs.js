@@ -9,7 +9,7 @@ const PARTICLE =
   /^(?:[은는을를의에로과와며고다]|으로|에서|에게|니다|습니다|[하되][여며고는지어])(?![가-힣])/;
 
 /**
- * Korean lines may break inside a word, and the file does not say where. The document's own
+ * Korean lines may break inside a word, and not every file says where. The document's own
  * spelling decides: whether the letters around the break occur more often joined or apart.
  */
 export function spacerFor(lines) {
@@ -31,8 +31,13 @@ export function spacerFor(lines) {
   };
 }
 
-function runsOn(last, line) {
-  if (markerLevel(line.text) >= 0 || last.pieces.length > 1 || line.pieces.length > 1) return false;
+const hasOpenBracket = (text) => text.split('(').length > text.split(')').length;
+
+function runsOn({ text, lines }, line) {
+  const last = lines.at(-1);
+  const closes = line.text.split(')').length > line.text.split('(').length && hasOpenBracket(text);
+  if ((markerLevel(line.text) >= 0 && !closes) || last.pieces.length > 1 || line.pieces.length > 1)
+    return false;
   if (last.frame !== line.frame && line.page === last.page) return false;
   if (last.isTitle || line.isTitle || Math.abs(last.size - line.size) > last.size * 0.25)
     return false;
@@ -40,6 +45,7 @@ function runsOn(last, line) {
   if (!isNextPage && line.top - last.bottom > WIDEST_LEADING * last.size) return false;
   if (endsSentence(last.text) && line.left <= last.left + 1 && !line.text.startsWith('('))
     return false;
+  if (closes || text.endsWith(',')) return true;
   const firstWord = Math.min(line.text.search(/ |$/), 8) * line.size;
   return last.right + firstWord + CELL_PADDING * last.size > last.margin;
 }
@@ -50,8 +56,9 @@ export function paragraphsOf(blocks, spacer) {
   for (const block of blocks) {
     const open = nodes.at(-1);
     if (block.cells) nodes.push(block);
-    else if (open?.lines && runsOn(open.lines.at(-1), block)) {
-      open.text += spacer(open.text, block.text) + block.text;
+    else if (open?.lines && runsOn(open, block)) {
+      open.text +=
+        (open.lines.at(-1).endsWithSpace ? ' ' : spacer(open.text, block.text)) + block.text;
       open.lines.push(block);
     } else nodes.push({ text: block.text, lines: [block], page: block.page, size: block.size });
   }

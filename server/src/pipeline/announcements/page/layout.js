@@ -1,9 +1,11 @@
 // Turns a page's glyphs and rules into blocks in reading order. A block is a line of text, or a
 // table, whose `cells` hold blocks of their own. A line knows the `margin` at which it would wrap.
+import { groupedBy } from '#core';
 import { gridsOf } from './grids.js';
 import { isBlank, linesOf, middleOf } from './lines.js';
 
 const GUTTER = 5;
+const FLUSH = 0.6;
 
 /** A wide sheet with nothing across its middle holds two pages. */
 function halvesOf({ width, height, glyphs, rules }) {
@@ -38,8 +40,19 @@ function cellAt(grids, x, y) {
   return null;
 }
 
+/** An underline starts and ends with the glyphs that stand on it. It must not split their cell. */
+function withoutUnderlines(rules, glyphs) {
+  const byBaseline = groupedBy(glyphs, ({ y }) => Math.round(y));
+  return rules.filter(({ across, at, from, to }) => {
+    if (!across) return true;
+    const above = [0, 1, 2, 3].flatMap((rise) => byBaseline.get(Math.round(at) - rise) ?? []);
+    const starts = above.some(({ x }) => Math.abs(x - from) < FLUSH);
+    return !starts || !above.some(({ x, width }) => Math.abs(x + width - to) < 2 * FLUSH);
+  });
+}
+
 function blocksOf({ glyphs, rules }, page) {
-  const grids = gridsOf(rules);
+  const grids = gridsOf(withoutUnderlines(rules, glyphs));
   const contents = new Map();
   const contentOf = (cell) =>
     contents.get(cell) ?? contents.set(cell, { glyphs: [], grids: [] }).get(cell);

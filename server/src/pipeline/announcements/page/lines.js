@@ -39,23 +39,24 @@ function piecesOf(row) {
     const gap = last ? (glyph.x - last.x - last.width) / Math.max(glyph.size, last.size) : Infinity;
     if (gap > COLUMN_GAP) pieces.push({ text: '', left: glyph.x });
     const piece = pieces.at(-1);
-    const hasBlank = blank && last && blank.x > last.x + last.width / 2;
+    // Some files draw digits over a run of blanks, which then part nothing.
+    const hasBlank = blank && last && blank.x + blank.width / 2 > last.x + last.width;
     if (piece.text && (gap > WORD_GAP || hasBlank)) piece.text += ' ';
     piece.text += readable(glyph.text);
     piece.right = glyph.x + glyph.width;
     [last, blank] = [glyph, null];
   }
-  return pieces;
+  return { pieces, endsWithSpace: Boolean(blank) };
 }
 
-/** Lines from top to bottom, each `{text, pieces, left, right, top, bottom, size}`. */
+/** Lines from top to bottom, each `{text, pieces, left, right, top, bottom, size, endsWithSpace}`. */
 export function linesOf(glyphs) {
   return rowsOf(glyphs).flatMap((row) => {
-    const pieces = piecesOf(row);
+    const { pieces, endsWithSpace } = piecesOf(row);
     if (!pieces.length) return [];
     const inked = row.filter((glyph) => !isBlank(glyph));
     const { size, y } = inked[Math.floor(inked.length / 2)];
     const box = { left: pieces[0].left, right: pieces.at(-1).right, top: y - size, bottom: y };
-    return { text: pieces.map(({ text }) => text).join(' '), pieces, size, ...box };
+    return { text: pieces.map(({ text }) => text).join(' '), pieces, size, endsWithSpace, ...box };
   });
 }

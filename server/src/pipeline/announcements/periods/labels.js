@@ -58,7 +58,7 @@ export const isPlain = (label) => !lettersOf(label).replace(PLAIN_WORDS, '');
 
 /** Whether running text ends as a label does, so that the date after it is what it names. */
 export const endsAsLabel = (label) =>
-  /(?:일[시정자]?|기[간한]|시간|발표|제출|접수|신청|청약|계약|체결|공급|순위|지역)[은는내]?$/.test(
+  /(?:(?:일[시정자]?|기[간한]|시간|발표|접수)[은는내]?|제출|신청|청약|계약|체결|공급|순위|지역)$/.test(
     lettersOf(label.replace(/\([^()]*\)[^가-힣]*$/, '')),
   );
 

@@ -45,7 +45,9 @@ function namedStages({ label, headers, headings, hours }) {
   const words = [label, ...headers];
   const isApplication = words.some(namesApplication);
   // Any date at all may stand under a heading, so it must be called one, or have hours.
-  const isCalledDate = words.some((each) => /일 ?[시정자]|기 ?[간한]|발 ?표/.test(each));
+  const isCalledDate = words.some(
+    (each) => /(?:일 ?[시정자]?|기 ?[간한]|발 ?표)[^가-힣]*$/.test(each) && isPlain(each),
+  );
   return isApplication || isCalledDate || hours ? stagesUnder(headings, isApplication) : [];
 }
 

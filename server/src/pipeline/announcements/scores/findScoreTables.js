@@ -1,0 +1,138 @@
+// A rental's score tables, each whole or not at all, and whether it picks by lottery.
+import { distinct } from '#core';
+import { groupsOf, shortHeading } from '../document/groups.js';
+import { cellsLeftOf } from '../document/tables.js';
+import { markerLevel, squeezed } from '../document/text.js';
+import {
+  inlineCriterion,
+  mentionsPoints,
+  numberOf,
+  readScoreTable,
+  statementsIn,
+} from './criteria.js';
+
+const SCORING = /[배가감] ?점/;
+const PENALTY = /[-–−△] ?\d\d? ?점/;
+const PICKED_BY_LOT =
+  /추첨[^.]{0,30}(?:입주자|당첨자|예비자)[^.]{0,12}(?:선정|결정)|(?:입주자|당첨자)[^.]{0,20}선정[^.]{0,60}추첨/;
+
+const textOf = (node) => node.text ?? node.cells.map(({ text }) => text).join('\n');
+
+const nextNumber = (criteria) => (criteria.findLast(({ number }) => number)?.number ?? 0) + 1;
+
+/** The nodes after a table, up to the next heading that is about something else. */
+function tailOf(nodes, start) {
+  const depth = nodes[start].headings.length;
+  const ends = (node) =>
+    node.isHeading && node.headings.length < depth && !/감 ?점/.test(node.text);
+  const end = nodes.findIndex((node, at) => at > start && ends(node));
+  return nodes.slice(start + 1, end < 0 ? undefined : end);
+}
+
+/** A criterion printed under its table: the numbered paragraph and the lettered ones after it. */
+function criterionAt(tail, at) {
+  const goesOn = ({ text }) => text && !numberOf(text) && /^[가-하]\.|^[-•]/.test(text);
+  const end = tail.findIndex((node, place) => place > at && !goesOn(node));
+  const nodes = tail.slice(at, end < 0 ? undefined : end);
+  return { nodes, criterion: inlineCriterion(statementsIn(nodes)) };
+}
+
+/** A table may go on in numbered paragraphs, in a second table, or in a table of penalties. */
+function wholeTable(first, tail) {
+  let criteria = first;
+  const used = new Set();
+  for (const [at, node] of tail.entries()) {
+    if (used.has(node)) continue;
+    if (node.cells) {
+      const more = readScoreTable(node)?.criteria;
+      const isPenalty = more?.every(({ options }) => options.every(({ points }) => points < 0));
+      if (more && !isPenalty && more[0].number !== nextNumber(criteria)) break;
+      if (!more && mentionsPoints(textOf(node))) return { criteria: null, used };
+      criteria = [...criteria, ...(more ?? [])];
+      used.add(node);
+    } else if (numberOf(node.text) === nextNumber(criteria) && nextNumber(criteria) > 1) {
+      const { nodes, criterion } = criterionAt(tail, at);
+      if (!criterion && nodes.some(({ text }) => mentionsPoints(text)))
+        return { criteria: null, used };
+      criteria = [...criteria, ...(criterion ? [criterion] : [])];
+      nodes.forEach((each) => used.add(each));
+    } else if (
+      PENALTY.test(node.text) &&
+      !criteria.some(({ options }) => options.some(({ points }) => points < 0))
+    ) {
+      return { criteria: null, used };
+    }
+  }
+  return { criteria, used };
+}
+
+/** Numbers that skip, or start late, show that rows are missing. */
+function isComplete(criteria) {
+  const numbers = criteria.flatMap(({ number }) => number ?? []);
+  const adds = criteria.some(({ options }) => options.some(({ points }) => points > 0));
+  return adds && numbers.every((number, at) => number === at + 1);
+}
+
+function titleOf(table) {
+  const caption = table.before?.text?.length < 60 && markerLevel(table.before.text) >= 0;
+  const own = table.headings.slice(0, 1).find((heading) => SCORING.test(heading) && caption);
+  const groups = groupsOf(table).filter((group) => !/^(?:일반|우선)공급$/.test(group));
+  return [...groups, own ? shortHeading(own) : '배점 기준'].join(' · ');
+}
+
+function scoredTables(nodes) {
+  const tables = [];
+  const taken = new Set();
+  for (const [at, node] of nodes.entries()) {
+    const first = node.cells && !taken.has(node) && readScoreTable(node)?.criteria;
+    if (!first) continue;
+    const { criteria, used } = wholeTable(first, tailOf(nodes, at));
+    used.forEach((each) => taken.add(each));
+    if (!criteria || !isComplete(criteria)) continue;
+    tables.push({
+      title: titleOf(node),
+      lottery: false,
+      page: node.page,
+      criteria: criteria.map(({ label, options }, place) => ({
+        key: `c${place + 1}`,
+        label,
+        options,
+      })),
+    });
+  }
+  return tables;
+}
+
+const lotteryTable = (title, { page }) => ({ title, lottery: true, page, criteria: [] });
+
+/** With no points anywhere, a notice that picks its tenants by lot. */
+function wholeLottery(nodes) {
+  const paragraphs = nodes.filter(({ text }) => text);
+  if (paragraphs.some(({ text }) => mentionsPoints(text))) return [];
+  const draws = paragraphs.filter(({ text }) => PICKED_BY_LOT.test(squeezed(text)));
+  const afterRank = draws.some(({ text }) => /순위/.test(text));
+  return draws
+    .slice(0, 1)
+    .map((node) => lotteryTable(afterRank ? '같은 순위 안에서 추첨' : '추첨', node));
+}
+
+/** Where only priority supply is scored, each `일반공급 | 순위 → 추첨` row says so. */
+function generalLottery(nodes) {
+  const orders = nodes.filter(({ text, places: [place] }) => {
+    const isOrder = place && /추첨$/.test(text ?? '') && text.length < 60;
+    return (
+      isOrder &&
+      cellsLeftOf(place.table, place.cell).some((cell) => squeezed(cell.text) === '일반공급')
+    );
+  });
+  if (!orders.length || orders.some(({ text }) => SCORING.test(text))) return [];
+  const groups = distinct(orders.flatMap((node) => groupsOf(node).slice(0, 1)));
+  return [lotteryTable(groups.length === 1 ? `${groups[0]} · 일반공급` : '일반공급', orders[0])];
+}
+
+/** `nodes` include the nested ones. */
+export function findScoreTables(nodes) {
+  const isInTable = ({ text, places }) => text && places.length;
+  const tables = scoredTables(nodes.filter((node) => !isInTable(node)));
+  return tables.length ? [...tables, ...generalLottery(nodes)] : wholeLottery(nodes);
+}
