@@ -1,1 +1,23 @@
-export const detailsArea = { slices: [] };
+import { appWoke } from '../events';
+import { selectWatchItems } from '../watch';
+import { StoredDetailsSchema, detailsSlice } from './detailsSlice';
+import { prefetchDetails } from './loadDetails';
+import { StoredScoreChoicesSchema, scoreChoicesSlice } from './scoreChoicesSlice';
+
+export { selectDetails, selectDetailsRequest } from './detailsSlice';
+export { loadDetails } from './loadDetails';
+export { scoreChoicesDropped, scoreOptionChosen, selectScoreChoices } from './scoreChoicesSlice';
+
+export const detailsArea = {
+  slices: [detailsSlice, scoreChoicesSlice],
+  stored: {
+    details: { schema: StoredDetailsSchema, place: 'files', disposable: true },
+    scoreChoices: { schema: StoredScoreChoicesSchema },
+  },
+  listen: (startListening) =>
+    startListening({
+      predicate: (action, state, before) =>
+        appWoke.match(action) || selectWatchItems(state) !== selectWatchItems(before),
+      effect: (action, { dispatch }) => dispatch(prefetchDetails()),
+    }),
+};

@@ -1,0 +1,59 @@
+import { groupedBy, pointsOn } from '@aptcal/core';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { useToday } from '../../hooks/useNow';
+import { selectProfile } from '../../store/profile';
+import { ActionButton, Body, Card, Heading, Note } from '../common';
+import { ResultsTable } from './ResultsTable';
+import { dottedDay } from './parts';
+
+const titleOf = (t, { scope, label, noticeDate }) =>
+  t(`details.results.scope.${scope}`, { name: label, day: noticeDate && dottedDay(noticeDate) });
+
+function PointsNote({ points, day }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  if (points !== null) {
+    return <Body>{t('details.results.myPoints', { points, day: dottedDay(day) })}</Body>;
+  }
+  return (
+    <ActionButton
+      kind="outlined"
+      label={t('details.results.addPoints')}
+      onPress={() => navigation.navigate('Eligibility')}
+    />
+  );
+}
+
+export function PastResultsCard({ complex, results }) {
+  const { t } = useTranslation();
+  const profile = useSelector(selectProfile);
+  const today = useToday();
+  // Points are counted as of the day that a notice is published.
+  const day = complex.noticeDate ?? today;
+  const hasCutoffs = results.some(({ cutoffPoints }) => cutoffPoints !== null);
+  // 국민주택 is won by savings, so points set beside the area's cut-offs would mislead.
+  const usesPoints = complex.housingType !== 'publicApt' || complex.rules.national === false;
+  const points = (usesPoints ? pointsOn(profile, day)?.total : null) ?? null;
+  const tables = groupedBy(results, (result) => titleOf(t, result));
+  const notes = [
+    results.some(({ noticeCount }) => noticeCount) && t('details.results.areaNote'),
+    hasCutoffs && !usesPoints && t('details.results.noPoints'),
+    t('details.source', {
+      source: t(complex.sample ? 'details.sample' : 'details.results.source'),
+    }),
+  ];
+
+  return (
+    <Card testID="past-results" $gap={14}>
+      <Heading>{t('details.results.title')}</Heading>
+      {results.length === 0 && <Body>{t('details.results.none')}</Body>}
+      {hasCutoffs && usesPoints && <PointsNote points={points} day={day} />}
+      {[...tables].map(([title, lines]) => (
+        <ResultsTable key={title} title={title} results={lines} points={points} />
+      ))}
+      {results.length > 0 && <Note>{notes.filter(Boolean).join(' ')}</Note>}
+    </Card>
+  );
+}

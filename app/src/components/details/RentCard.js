@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import { formatWon } from '../../utils/formatWon';
+import { Card, Heading, Note } from '../common';
+import { FactRow } from './parts';
+
+/** A rental's stand-in for the price benefit. With no amount known, the Rent tab says where to look. */
+export function RentCard({ rent }) {
+  const { t } = useTranslation();
+  const known = ['deposit', 'monthly'].filter((part) => rent?.[part] != null);
+  if (known.length === 0) return null;
+  return (
+    <Card>
+      <Heading>{t('details.rent.title')}</Heading>
+      {known.map((part) => (
+        <FactRow key={part} label={t(`details.rent.${part}`)} value={formatWon(rent[part])} />
+      ))}
+      <Note>{t('details.rent.note')}</Note>
+    </Card>
+  );
+}
