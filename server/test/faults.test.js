@@ -1,0 +1,220 @@
+// Crashes and a misbehaving portal, against real processes on the embedded database.
+import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { createServer, request } from 'node:http';
+import { after, test } from 'node:test';
+import { groupedBy } from '#core';
+import {
+  assertKillLosesNoWrite,
+  etagOf,
+  getJson,
+  putStars,
+  readStars,
+  signIn,
+  starsUpTo,
+} from './support/client.js';
+import { startReplay, withoutRealData } from './support/realData.js';
+import { eventually, makeTempDir, removeDir, startServer } from './support/server.js';
+
+const DATA_DIR = await makeTempDir();
+after(() => removeDir(DATA_DIR));
+
+const FULL_IMPORT = ['import', '--from', '2020-01-01'];
+const EVERYTHING = '?from=2000-01-01';
+
+async function serve(t, env) {
+  const server = await startServer({ env: { DATA_DIR, ...env } });
+  t.after(server.stop);
+  return server;
+}
+
+/** Passes calls on to the replay, unless `portal.misbehave(response)` is set. */
+async function startFicklePortal(t) {
+  const replay = await startReplay();
+  const portal = {};
+  const proxy = createServer((incoming, response) => {
+    if (portal.misbehave) return portal.misbehave(response);
+    request(replay.url + incoming.url, (reply) =>
+      reply.pipe(response.writeHead(reply.statusCode, reply.headers)),
+    )
+      .on('error', () => response.destroy())
+      .end();
+  });
+  await once(proxy.listen(0, '127.0.0.1'), 'listening');
+  t.after(() => {
+    proxy.close().closeAllConnections();
+    replay.close();
+  });
+  portal.env = { ...replay.env, PORTAL_BASE_URL: `http://127.0.0.1:${proxy.address().port}` };
+  return portal;
+}
+
+test('a kill under load loses no acknowledged write', async (t) => {
+  await assertKillLosesNoWrite(await serve(t), () => serve(t));
+});
+
+test('a kill in the middle of a PUT leaves the list as it was, and the retry is saved', async (t) => {
+  const server = await serve(t);
+  const user = await signIn(server, '010-5555-0101');
+  await putStars(server, user, starsUpTo(2), (await readStars(server, user)).etag);
+  const saved = await readStars(server, user);
+
+  const headers = {
+    ...user,
+    'if-match': saved.etag,
+    'content-type': 'application/json',
+    expect: '100-continue',
+  };
+  const put = request(`${server.url}/watch`, { method: 'PUT', headers });
+  await once(put, 'continue');
+  put.write(JSON.stringify(starsUpTo(3)).slice(0, -40));
+  await Promise.all([once(put, 'error'), server.kill()]);
+
+  const restarted = await serve(t);
+  assert.deepEqual(await readStars(restarted, user), saved);
+  assert.equal((await putStars(restarted, user, starsUpTo(3), saved.etag)).status, 200);
+  const { output } = await restarted.stop();
+  assert.doesNotMatch(
+    server.output() + output,
+    new RegExp(`5555|${user.authorization.slice(-20)}`),
+  );
+});
+
+test('on SIGTERM a PUT under way is finished and kept', async (t) => {
+  const server = await serve(t);
+  const user = await signIn(server, '010-5555-0102');
+  const { etag } = await readStars(server, user);
+  const headers = {
+    ...user,
+    'if-match': etag,
+    'content-type': 'application/json',
+    expect: '100-continue',
+  };
+  const put = request(`${server.url}/watch`, { method: 'PUT', headers, agent: false });
+  await once(put, 'continue');
+  const stopped = server.stop();
+  await eventually(() =>
+    fetch(`${server.url}/health`).then(
+      () => false,
+      () => true,
+    ),
+  );
+
+  const [response] = await once(put.end(JSON.stringify(starsUpTo(1))), 'response');
+  assert.equal(response.resume().statusCode, 200);
+  assert.equal((await stopped).code, 0);
+  assert.deepEqual((await readStars(await serve(t), user)).stars, starsUpTo(1));
+});
+
+test(
+  'a kill in the middle of an import leaves only whole complexes',
+  { skip: withoutRealData },
+  async (t) => {
+    const portal = await startFicklePortal(t);
+    const server = await serve(t, portal.env);
+    await eventually(() => server.output().includes('Import finished'));
+    const countOn = async (one) => (await getJson(one, '/health')).complexes;
+    const before = await countOn(server);
+
+    const interrupted = server.run(FULL_IMPORT);
+    await eventually(async () => (await countOn(server)) > before);
+    await server.kill();
+    assert.equal((await interrupted).code, 1);
+    assert.match((await interrupted).output, /The server stopped before the job was done/);
+
+    portal.misbehave = (response) => response.writeHead(401).end('Unauthorized');
+    const restarted = await serve(t, portal.env);
+    const schedules = async () =>
+      groupedBy(await getJson(restarted, `/schedule${EVERYTHING}`), ({ complexId }) => complexId);
+    const partial = await getJson(restarted, `/complexes${EVERYTHING}`);
+    const partialSchedules = await schedules();
+    assert.ok((await countOn(restarted)) > before);
+
+    portal.misbehave = null;
+    assert.equal((await restarted.run(FULL_IMPORT)).code, 0);
+    const whole = await getJson(restarted, `/complexes${EVERYTHING}`);
+    const wholeSchedules = await schedules();
+    assert.ok(whole.length > 2594);
+    for (const complex of partial) {
+      assert.deepEqual(
+        complex,
+        whole.find(({ id }) => id === complex.id),
+      );
+      assert.deepEqual(partialSchedules.get(complex.id), wholeSchedules.get(complex.id));
+    }
+  },
+);
+
+test(
+  'a failing portal is reported, and takes nothing away',
+  { skip: withoutRealData },
+  async (t) => {
+    const portal = await startFicklePortal(t);
+    const server = await serve(t, portal.env);
+    assert.equal((await server.run(['import'])).code, 0);
+    const served = () =>
+      Promise.all(['/complexes', '/schedule'].map((route) => etagOf(server, route + EVERYTHING)));
+    const before = await served();
+    const areAllFresh = async () =>
+      (await getJson(server, '/health')).sources.every(({ ok }) => ok);
+
+    async function assertSurvives(misbehave, message) {
+      portal.misbehave = misbehave;
+      const { code, output } = await server.run(['import']);
+      assert.equal(code, 1, output);
+      assert.match(output, message);
+      assert.match((await server.run(['status'])).output, message);
+      assert.deepEqual(await served(), before);
+      assert.equal(await areAllFresh(), false);
+    }
+
+    await t.test('a reply cut short', () =>
+      assertSurvives((response) => {
+        response
+          .writeHead(200, { 'content-length': 9000 })
+          .write('{"data":[', () => response.destroy());
+      }, /the connection failed/),
+    );
+    await t.test('a page of HTML', () =>
+      assertSurvives(
+        (response) => response.end('<!DOCTYPE html><html><body>점검 중</body></html>'),
+        /HTML|web page/,
+      ),
+    );
+    await t.test('recovery', async () => {
+      portal.misbehave = null;
+      assert.equal((await server.run(['import'])).code, 0);
+      assert.equal(await areAllFresh(), true);
+    });
+  },
+);
+
+test(
+  'a hanging portal holds up neither requests nor a shutdown',
+  { skip: withoutRealData },
+  async (t) => {
+    const portal = await startFicklePortal(t);
+    const called = new Promise((resolve) => (portal.misbehave = resolve));
+    const server = await serve(t, portal.env);
+    await called;
+    assert.ok((await getJson(server, `/complexes${EVERYTHING}`)).length > 2594);
+    assert.equal((await server.run(['status'])).code, 0);
+    const { code, output } = await server.stop();
+    assert.equal(code, 0);
+    assert.match(output, /The import was stopped/);
+  },
+);
+
+test(
+  'a used-up quota is reported, and takes nothing away',
+  { skip: withoutRealData },
+  async (t) => {
+    const portal = await startFicklePortal(t);
+    portal.misbehave = (response) => response.writeHead(429).end('API token quota exceeded');
+    const server = await serve(t, portal.env);
+    const { code, output } = await server.run(['import']);
+    assert.equal(code, 1);
+    assert.match(output, /failed: .*quota/);
+    assert.ok((await getJson(server, `/complexes${EVERYTHING}`)).length > 2594);
+  },
+);
