@@ -24,11 +24,15 @@ function stageColors(texts, tintOpacity) {
 
 const tone = (fill, border, text) => ({ fill, border, text });
 
+const font = Platform.select({
+  web: 'Inter, Apple SD Gothic Neo, Noto Sans CJK KR, Malgun Gothic, sans-serif',
+  default: 'Inter',
+});
+
 const shared = {
-  font: Platform.select({
-    web: "Inter, 'Apple SD Gothic Neo', 'Noto Sans CJK KR', 'Malgun Gothic', sans-serif",
-    default: 'Inter',
-  }),
+  font,
+  // styled-components reads a list of fonts only when the whole list is quoted.
+  styledFont: `"${font}"`,
   radius: { card: 14, control: 8, pill: 999 },
   gutter: 14,
   touchTarget: 44,

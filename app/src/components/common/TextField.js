@@ -10,7 +10,7 @@ const Box = styled.TextInput(({ theme, $invalid }) => ({
   borderColor: $invalid ? theme.colors.danger : theme.colors.fieldBorder,
   backgroundColor: theme.colors.card,
   color: theme.colors.strong,
-  fontFamily: theme.font,
+  fontFamily: theme.styledFont,
   fontSize: 16,
 }));
 

@@ -3,7 +3,7 @@ import styled from 'styled-components/native';
 /** `$color` names a theme colour, `$tone` a tone, and `$bold` makes any of them heavier. */
 const text = (size, lineHeight, weight, color, attrs = {}) =>
   styled.Text.attrs(attrs)(({ theme, $color = color, $tone, $bold, $center }) => ({
-    fontFamily: theme.font,
+    fontFamily: theme.styledFont,
     fontSize: size,
     lineHeight: `${lineHeight}px`,
     fontWeight: $bold ? '700' : weight,
