@@ -1,6 +1,6 @@
 const CAPITAL_AREA = ['서울', '경기', '인천'];
-const ACCOUNT_OFFERS = ['ranked', 'convertibleRental'];
-const FIRST_PRIORITY_MONTHS = { regulated: 24, capital: 12, other: 6 };
+export const ACCOUNT_OFFERS = ['ranked', 'convertibleRental'];
+export const FIRST_PRIORITY_MONTHS = { regulated: 24, capital: 12, other: 6 };
 
 /** 주택공급에 관한 규칙, 별표 2, in 만원. */
 const DEPOSITS = [
@@ -16,10 +16,12 @@ export function depositsFor(areaM2) {
   return Object.fromEntries(Object.entries(amounts).map(([place, sum]) => [place, sum * 10_000]));
 }
 
+export const unregulatedClassOf = (region) => (CAPITAL_AREA.includes(region) ? 'capital' : 'other');
+
 function areaClassOf(region, speculationZone, adjustmentZone) {
   if (speculationZone || adjustmentZone) return 'regulated';
   if (speculationZone === null || adjustmentZone === null) return null;
-  return CAPITAL_AREA.includes(region) ? 'capital' : 'other';
+  return unregulatedClassOf(region);
 }
 
 /** A complex's `rules`, from the facts that its sources give. A fact left out is unknown. */

@@ -1,5 +1,6 @@
 // The eight questions and the profile that they fill. The check and Document Import both use them.
 import * as v from 'valibot';
+import { MOST_DEPENDANTS } from '../points/index.js';
 import { CountField, DayField, InstantField, REGIONS } from '../records/index.js';
 
 const yes = (name) => (answers) => answers[name] === true;
@@ -18,8 +19,8 @@ export const PROFILE_FIELDS = {
   homelessSince: { question: 'homes', kind: 'day', isAsked: yes('everOwnedHome') },
   married: { question: 'marriage', kind: 'flag' },
   marriedAt: { question: 'marriage', kind: 'day', isAsked: yes('married'), isAfterBirth: true },
-  dependants: { question: 'family', kind: 'count', most: 20 },
-  childrenCount: { question: 'family', kind: 'count', most: 20 },
+  dependants: { question: 'family', kind: 'count', most: MOST_DEPENDANTS },
+  childrenCount: { question: 'family', kind: 'count', most: MOST_DEPENDANTS },
   youngestBornAt: {
     question: 'family',
     kind: 'day',

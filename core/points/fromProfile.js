@@ -1,7 +1,7 @@
 import { addMonths, monthsBetween } from '../time/index.js';
 import { calculatePoints } from './calculatePoints.js';
 
-const ADULT_MONTHS = 19 * 12;
+export const ADULT_MONTHS = 19 * 12;
 const COUNTED_FROM_MONTHS = 30 * 12;
 /** Of the time as a minor, 2 years count from before this day, and 5 years in all (Art. 10⑥). */
 const MINOR_RULE_CHANGED = '2024-01-01';

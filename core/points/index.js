@@ -1,2 +1,3 @@
 export * from './calculatePoints.js';
 export * from './fromProfile.js';
+export * from './typedInputs.js';

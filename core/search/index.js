@@ -1,1 +1,2 @@
-export {};
+export * from './searchEntries.js';
+export * from './inOrderOfTurn.js';

@@ -68,6 +68,14 @@ export function parseTypedWon(text) {
 
 /** `24`, `1,200` or `24회` as a whole number. */
 export function parseTypedCount(text) {
-  const digits = /^(\d{1,3}(?:,\d{3})+|\d{1,9})\s*(?:회차?|명|년|개월)?$/.exec(tidy(text))?.[1];
+  const digits = /^(\d{1,3}(?:,\d{3})+|\d{1,9})\s*(?:회차?|명)?$/.exec(tidy(text))?.[1];
   return digits ? Number(digits.replaceAll(',', '')) : null;
+}
+
+/** `84`, `84개월`, `7년` or `6년 12개월` in months. A bare number counts `bareUnit` months. */
+export function parseTypedMonths(text, bareUnit = 1) {
+  const typed = tidy(text).replaceAll(' ', '');
+  if (/^\d{1,9}$/.test(typed)) return typed * bareUnit;
+  const parts = typed && /^(?:(\d{1,9})년)?(?:(\d{1,9})개월)?$/.exec(typed);
+  return parts ? (parts[1] ?? 0) * 12 + Number(parts[2] ?? 0) : null;
 }

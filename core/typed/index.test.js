@@ -2,7 +2,13 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { isDay } from '../time/index.js';
-import { parseTypedCount, parseTypedDay, parseTypedTime, parseTypedWon } from './index.js';
+import {
+  parseTypedCount,
+  parseTypedDay,
+  parseTypedMonths,
+  parseTypedTime,
+  parseTypedWon,
+} from './index.js';
 
 function reads(parse, expected, ...texts) {
   for (const text of texts) assert.equal(parse(text), expected, text);
@@ -38,8 +44,10 @@ test('an amount is read however it is typed', () => {
 });
 
 test('a count may carry its unit', () => {
-  reads(parseTypedCount, 24, '24', ' 24회', '２４ 개월');
-  reads(parseTypedCount, null, '', '-1', '2.5', '둘');
+  reads(parseTypedCount, 24, '24', ' 24회', '２４명');
+  reads(parseTypedMonths, 84, '84', '84 개월', '7년', '6년 12개월');
+  reads(parseTypedMonths, null, '', '년', '7.5');
+  reads(parseTypedCount, null, '', '-1', '2.5', '둘', '7년');
 });
 
 test('any text gives a sound value or null', () => {

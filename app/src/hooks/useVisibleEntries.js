@@ -1,12 +1,11 @@
-import { matchesFilters } from '@aptcal/core';
-import { createSelector } from '@reduxjs/toolkit';
+import { DAY, MINUTE } from '@aptcal/core';
 import { useSelector } from 'react-redux';
-import { selectEntries } from '../store/content';
-import { selectFilters } from '../store/preferences';
-
-const selectFiltered = createSelector([selectEntries, selectFilters], (entries, filters) =>
-  entries.filter(({ complex }) => matchesFilters(complex, filters)),
-);
+import { selectIsEligibleOnly, selectVisibleEntries } from '../store/profile';
+import { useNow } from './useNow';
 
 /** The complexes that pass the filters. */
-export const useVisibleEntries = () => useSelector(selectFiltered);
+export function useVisibleEntries() {
+  // Only "Eligible only" depends on the time, so without it nothing redraws by the minute.
+  const now = useNow(useSelector(selectIsEligibleOnly) ? MINUTE : DAY);
+  return useSelector((state) => selectVisibleEntries(state, now));
+}

@@ -1,3 +1,67 @@
-export function EligibilityCard() {
-  return null;
+import { barsOwners } from '@aptcal/core';
+import { useNavigation } from '@react-navigation/native';
+import { Fragment } from 'react';
+import { useSelector } from 'react-redux';
+import { useWords } from '../../hooks/useWords';
+import { selectJudge } from '../../store/profile';
+import { stageKey } from '../../utils/stageLabel';
+import { ActionButton, Body, Callout, Card, Divider, Heading, Note } from '../common';
+import { StageVerdict } from './StageVerdict';
+
+function labelOf(t, { stage, category }, complex) {
+  const key = stageKey({ stage, isApplication: true }, complex);
+  const isPlainWindow = key === 'application' && stage === 'priority1';
+  const name = t(`schedule.stage.${isPlainWindow ? key : stage}`);
+  return category ? `${name} · ${t(`schedule.supplyType.${category}`)}` : name;
+}
+
+function Verdicts({ judgement: { day, stages }, complex }) {
+  const { t, format } = useWords();
+  return (
+    <>
+      <Note>
+        {t(complex.noticeDate ? 'profile.card.asOfNotice' : 'profile.card.asOf', {
+          day: format.dayWithYear(day),
+        })}
+      </Note>
+      {stages.map((decided) => (
+        <Fragment key={`${decided.stage} ${decided.category}`}>
+          <Divider />
+          <StageVerdict
+            label={labelOf(t, decided, complex)}
+            verdict={decided.verdict}
+            reasons={decided.reasons}
+          />
+        </Fragment>
+      ))}
+      {stages.some(({ category }) => category) && <Note>{t('profile.card.otherSpecial')}</Note>}
+    </>
+  );
+}
+
+export function EligibilityCard({ entry }) {
+  const { t } = useWords();
+  const navigation = useNavigation();
+  const judge = useSelector(selectJudge);
+  const { complex, segments } = entry;
+  const ownersNote = barsOwners(complex) && (
+    <Callout tone="warning" text={t('profile.card.noHomeOnly')} />
+  );
+  if (!segments.some(({ isApplication }) => isApplication)) return ownersNote;
+  return (
+    <Card testID="eligibility-card">
+      <Heading>{t('profile.card.title')}</Heading>
+      {ownersNote}
+      {judge ? (
+        <Verdicts judgement={judge(entry)} complex={complex} />
+      ) : (
+        <Body>{t('profile.invitation')}</Body>
+      )}
+      <ActionButton
+        kind="outlined"
+        label={t(judge ? 'profile.changeAnswers' : 'profile.startCheck')}
+        onPress={() => navigation.navigate('Eligibility')}
+      />
+    </Card>
+  );
 }

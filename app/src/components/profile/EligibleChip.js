@@ -1,3 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import { filtersChanged } from '../../store/preferences';
+import { selectIsEligibleOnly, selectProfile } from '../../store/profile';
+import { Chip } from '../common';
+
 export function EligibleChip() {
-  return null;
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const profile = useSelector(selectProfile);
+  const isOn = useSelector(selectIsEligibleOnly);
+  const toggle = () =>
+    profile
+      ? dispatch(filtersChanged({ eligibleOnly: !isOn, showMaybes: false }))
+      : navigation.navigate('Eligibility');
+  return <Chip label={t('profile.eligibleOnly')} selected={isOn} onPress={toggle} />;
 }

@@ -1,3 +1,16 @@
-export function VerdictBadge() {
-  return null;
+import { standingAt } from '@aptcal/core';
+import { useSelector } from 'react-redux';
+import { useNow } from '../../hooks/useNow';
+import { selectJudge } from '../../store/profile';
+import { VerdictPill } from './VerdictPill';
+
+function Standing({ judgement }) {
+  const verdict = standingAt(judgement, useNow());
+  return verdict === 'no' ? null : <VerdictPill verdict={verdict} />;
+}
+
+/** Shown while the user can still apply. */
+export function VerdictBadge({ entry }) {
+  const judge = useSelector(selectJudge);
+  return judge && <Standing judgement={judge(entry)} />;
 }

@@ -1,3 +1,84 @@
+import { LONGEST_QUERY, inOrderOfTurn, searchEntries } from '@aptcal/core';
+import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
+import { View } from 'react-native';
+import { ComplexList } from '../../components/calendar/ComplexList';
+import { ContentBanner } from '../../components/calendar/ContentBanner';
+import { FilterBar } from '../../components/calendar/FilterBar';
+import { NothingScheduled } from '../../components/calendar/NothingScheduled';
+import { Note, TextField, usePageStyles } from '../../components/common';
+import { SearchRow } from '../../components/search/SearchRow';
+import { useNow } from '../../hooks/useNow';
+import { useOpenComplex } from '../../hooks/useOpenComplex';
+import { useTurnOf } from '../../hooks/useTurnOf';
+import { useVisibleEntries } from '../../hooks/useVisibleEntries';
+import { useWords } from '../../hooks/useWords';
+
+const keyOf = ({ complex }) => complex.id;
+
 export function SearchScreen() {
-  return null;
+  const words = useWords();
+  const { t } = words;
+  const { column } = usePageStyles();
+  const list = useRef(null);
+  const now = useNow();
+  const entries = useVisibleEntries();
+  const turnOf = useTurnOf();
+  const open = useOpenComplex();
+  const [typed, setTyped] = useState('');
+  // The field answers at once, and the list follows.
+  const query = useDeferredValue(typed);
+  const ordered = useMemo(
+    () => inOrderOfTurn(entries, (entry) => turnOf(entry, now)),
+    [entries, turnOf, now],
+  );
+  const found = useMemo(() => searchEntries(ordered, query), [ordered, query]);
+  useEffect(() => void list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
+
+  const renderRow = useCallback(
+    ({ item }) => <SearchRow words={words} entry={item} turnOf={turnOf} onOpen={open} />,
+    [words, turnOf, open],
+  );
+
+  return (
+    <>
+      <View style={[column, { paddingBottom: 6 }]}>
+        <TextField
+          hideLabel
+          role="searchbox"
+          label={t('profile.search.label')}
+          placeholder={t('profile.search.label')}
+          value={typed}
+          onChangeText={setTyped}
+          maxLength={LONGEST_QUERY}
+          autoCapitalize="none"
+          autoCorrect={false}
+          clearButtonMode="while-editing"
+          inputMode="search"
+        />
+      </View>
+      <ComplexList
+        ref={list}
+        data={found}
+        keyExtractor={keyOf}
+        renderItem={renderRow}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        automaticallyAdjustKeyboardInsets
+        header={
+          <View style={[column, { paddingTop: 0, paddingBottom: 8, gap: 6 }]}>
+            <FilterBar />
+            <ContentBanner />
+            {found.length > 0 && (
+              <Note role="status">{t('profile.search.found', { count: found.length })}</Note>
+            )}
+          </View>
+        }
+        empty={
+          <NothingScheduled
+            title={t(query.trim() ? 'profile.search.nothing' : 'profile.search.empty')}
+          />
+        }
+      />
+    </>
+  );
 }

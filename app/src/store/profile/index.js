@@ -1,5 +1,17 @@
+import { appWoke } from '../events';
 import { STORED_PROFILE, profileSlice } from './profileSlice';
 
+export * from './certificates';
+export * from './deleteProfile';
 export * from './profileSlice';
+export * from './selectors';
 
-export const profileArea = { slices: [profileSlice], stored: { profile: STORED_PROFILE } };
+export const profileArea = {
+  slices: [profileSlice],
+  stored: { profile: STORED_PROFILE },
+  listen: (startListening) =>
+    startListening({
+      predicate: (action) => appWoke.match(action) && action.payload === 'start',
+      effect: (action, { extra }) => extra.documents.sweepPickedCopies(),
+    }),
+};

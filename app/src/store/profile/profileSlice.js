@@ -15,7 +15,11 @@ export const profileSlice = createSlice({
     answersTyped(state, { payload }) {
       Object.assign(state.draft, payload);
     },
-    profileSaved: (state, { payload }) => ({ saved: payload, draft: {} }),
+    /** `settled` names the fields whose drafts the profile replaces. */
+    profileSaved(state, { payload: { profile, settled } }) {
+      state.saved = profile;
+      for (const name of settled) delete state.draft[name];
+    },
     profileForgotten: () => initialState,
   },
   selectors: {

@@ -1,0 +1,66 @@
+import { PROFILE_FIELDS, REGIONS, citiesOf } from '@aptcal/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatWon } from '../../utils/formatWon';
+import { Column, TextField } from '../common';
+import { ChoiceField, YesNoField } from './ChoiceField';
+
+// An amount needs the full keyboard for 만 and 억.
+const TYPED = {
+  day: { inputMode: 'decimal', placeholder: 'YYYY.MM.DD' },
+  count: { inputMode: 'numeric' },
+  won: { inputMode: 'text' },
+};
+
+const toOptions = (names) => names.map((name) => ({ value: name, label: name }));
+
+function AnswerField({ name, answer, reading, showsError, onChange }) {
+  const { t } = useTranslation();
+  const [wasLeft, setLeft] = useState(false);
+  const { kind } = PROFILE_FIELDS[name];
+  const { profile, errors } = reading;
+  const label = t(`profile.field.${name}`);
+  const hint = t(`profile.hint.${name}`, { defaultValue: '' });
+
+  if (kind === 'flag') return <YesNoField {...{ label, hint, onChange }} value={answer} />;
+  if (!TYPED[kind]) {
+    const options = toOptions(kind === 'region' ? REGIONS : citiesOf(profile.residenceRegion));
+    return <ChoiceField {...{ label, hint, options, onChange }} value={profile[name]} />;
+  }
+  return (
+    <TextField
+      label={label}
+      // A forgotten 만 is easy to see once the amount is spelt out.
+      hint={kind === 'won' && profile[name] !== null ? `= ${formatWon(profile[name])}` : hint}
+      error={errors[name] && (showsError || wasLeft) && t(`profile.error.${errors[name]}`)}
+      value={answer ?? ''}
+      onChangeText={onChange}
+      onFocus={() => setLeft(Boolean(errors[name]))}
+      onBlur={() => setLeft(true)}
+      autoComplete="off"
+      autoCorrect={false}
+      maxLength={40}
+      {...TYPED[kind]}
+    />
+  );
+}
+
+/** Those of the fields `names` that apply. `reading` is what `readAnswers` makes of `answers`. */
+export function AnswerFields({ names, answers, reading, showsErrors, onChange }) {
+  return (
+    <Column $gap={16}>
+      {names
+        .filter((name) => reading.asked.includes(name))
+        .map((name) => (
+          <AnswerField
+            key={name}
+            name={name}
+            answer={answers[name] ?? null}
+            reading={reading}
+            showsError={showsErrors}
+            onChange={(answer) => onChange({ [name]: answer })}
+          />
+        ))}
+    </Column>
+  );
+}

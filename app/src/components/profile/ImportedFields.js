@@ -1,0 +1,54 @@
+import { FIELD_NAMES, overlayValues, readAnswers, toAnswers } from '@aptcal/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import { useNow } from '../../hooks/useNow';
+import { profileSaved, selectProfile } from '../../store/profile';
+import { ActionButton, Body, Card, Heading, Note } from '../common';
+import { AnswerFields } from './AnswerFields';
+
+/** What the certificates say, to confirm and edit. Saving leaves the profile's other answers. */
+export function ImportedFields({ values, onSaved }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const saved = useSelector(selectProfile);
+  const [edits, setEdits] = useState({});
+  const [wasRefused, setRefused] = useState(false);
+  const answers = { ...toAnswers(overlayValues(saved ?? {}, values)), ...edits };
+  const reading = readAnswers(answers, useNow());
+  // A saved answer that contradicts a new one is shown too, so that it isn't dropped unseen.
+  const names = FIELD_NAMES.filter(
+    (name) =>
+      name in values ||
+      name in edits ||
+      name in reading.errors ||
+      (name.startsWith('residence') && values.residenceRegion),
+  );
+
+  function save() {
+    if (Object.keys(reading.errors).length) return setRefused(true);
+    const settled = names.filter((name) => reading.profile[name] !== null || name in edits);
+    dispatch(profileSaved({ profile: reading.profile, settled }));
+    onSaved();
+  }
+
+  return (
+    <Card>
+      <Heading>{t('profile.documents.confirm')}</Heading>
+      <Body>{t('profile.documents.confirmHelp')}</Body>
+      <AnswerFields
+        names={names}
+        answers={answers}
+        reading={reading}
+        showsErrors={wasRefused}
+        onChange={(change) => setEdits({ ...edits, ...change })}
+      />
+      {wasRefused && Object.keys(reading.errors).length > 0 && (
+        <Note role="alert" $color="danger">
+          {t('profile.documents.fixFirst')}
+        </Note>
+      )}
+      <ActionButton label={t('common.save')} onPress={save} />
+    </Card>
+  );
+}

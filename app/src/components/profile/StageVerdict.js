@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+import { formatWon } from '../../utils/formatWon';
+import { Body, Column, Icon, Note, Row, Strong, Touchable } from '../common';
+import { VerdictPill } from './VerdictPill';
+
+const MARKS = {
+  met: { name: 'checkmark-circle-outline', tone: 'success' },
+  unmet: { name: 'close-circle-outline', tone: 'danger' },
+  skipped: { name: 'help-circle-outline', tone: 'info' },
+  unsure: { name: 'help-circle-outline', tone: 'info' },
+  note: { name: 'information-circle-outline', tone: 'plain' },
+};
+const IN_WON = ['deposit', 'saved'];
+
+const Head = styled(Touchable)(({ theme }) => ({
+  minHeight: theme.touchTarget,
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: 8,
+}));
+
+const reasonText = (t, { key, amount }) =>
+  t(`profile.reason.${key}`, { amount: IN_WON.includes(key) ? formatWon(amount) : amount });
+
+function Reason({ reason }) {
+  const { t } = useTranslation();
+  const { outcome } = reason;
+  return (
+    <Row $top>
+      <Icon {...MARKS[outcome]} />
+      <Column $grow $gap={0}>
+        <Body>{reasonText(t, reason)}</Body>
+        {outcome !== 'note' && <Note>{t(`profile.outcome.${outcome}`)}</Note>}
+      </Column>
+    </Row>
+  );
+}
+
+/** Folded, it gives what decided the verdict. Unfolded, it gives every test. */
+export function StageVerdict({ label, verdict, reasons }) {
+  const { t } = useTranslation();
+  const [isUnfolded, setUnfolded] = useState(false);
+  const decides = ({ outcome }) => (verdict === 'no' ? outcome === 'unmet' : outcome !== 'met');
+  const met = reasons.filter(({ outcome }) => outcome === 'met');
+  return (
+    <Column $gap={4}>
+      <Head aria-expanded={isUnfolded} onPress={() => setUnfolded(!isUnfolded)}>
+        <Row $wrap style={{ flex: 1 }}>
+          <Strong>{label}</Strong>
+          <VerdictPill verdict={verdict} />
+        </Row>
+        <Icon name={isUnfolded ? 'chevron-up' : 'chevron-down'} size={18} />
+      </Head>
+      {!isUnfolded && verdict === 'eligible' && (
+        <Note>{met.map((reason) => reasonText(t, reason)).join(' · ')}</Note>
+      )}
+      {reasons
+        .filter((reason) => isUnfolded || decides(reason))
+        .map((reason, index) => (
+          <Reason key={index} reason={reason} />
+        ))}
+    </Column>
+  );
+}

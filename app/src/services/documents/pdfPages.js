@@ -1,0 +1,88 @@
+// pdf.js on the app's own thread: Hermes has no workers. Nothing here makes a request.
+/* global KOREAN_CMAPS -- put in by babel.config.js */
+
+const CMAPS = KOREAN_CMAPS;
+
+/** Without its CMap, a Korean font that isn't embedded gives no text and no error. */
+class BundledCMaps {
+  async fetch({ filename }) {
+    if (!CMAPS[filename]) throw new Error(`${filename} is not bundled`);
+    return Uint8Array.from(atob(CMAPS[filename]), (byte) => byte.charCodeAt(0));
+  }
+}
+
+function loadPdfjs() {
+  // The legacy build's polyfills replace these for the whole app, with far slower ones.
+  const { parse, stringify } = JSON;
+  globalThis.pdfjsWorker = require('pdfjs-dist/legacy/build/pdf.worker.mjs');
+  const library = require('pdfjs-dist/legacy/build/pdf.mjs');
+  Object.assign(JSON, { parse, stringify });
+  return library;
+}
+
+const pdfjs = loadPdfjs();
+
+/** Expo's structuredClone throws on null options, which hangs pdf.js, and copies bytes slowly. */
+async function withTolerantClone(work) {
+  const original = globalThis.structuredClone;
+  globalThis.structuredClone = (value, options) =>
+    options?.transfer ? value : original(value, options ?? undefined);
+  try {
+    return await work();
+  } finally {
+    globalThis.structuredClone = original;
+  }
+}
+
+async function readPage(page) {
+  // The viewport turns a rotated page upright, and makes y run down.
+  const viewport = page.getViewport({ scale: 1 });
+  const { items } = await page.getTextContent();
+  const pieces = items.flatMap(({ str, transform, width }) => {
+    const [along, across, , , x, y] = pdfjs.Util.transform(viewport.transform, transform);
+    const isLevel = Math.abs(across) < 0.1 * along;
+    // Slanted text is a watermark.
+    return str.trim() && isLevel ? { text: str, x, y, width, height: along } : [];
+  });
+  return { height: viewport.height, pieces };
+}
+
+async function readPages(task, limits) {
+  const pdf = await task.promise;
+  if (pdf.numPages > limits.pages) return { failure: 'tooLong' };
+  const pages = [];
+  let pieceCount = 0;
+  for (let number = 1; number <= pdf.numPages; number += 1) {
+    pages.push(await readPage(await pdf.getPage(number)));
+    pieceCount += pages.at(-1).pieces.length;
+    if (pieceCount > limits.pieces) return { failure: 'tooLong' };
+  }
+  return { pages };
+}
+
+/** `{pages}` for `readCertificate`, or `{failure}`: `encrypted`, `tooLong`, `tooSlow` or `damaged`. */
+export const extractPages = (data, limits) =>
+  withTolerantClone(async () => {
+    const task = pdfjs.getDocument({
+      data,
+      BinaryDataFactory: BundledCMaps,
+      useWorkerFetch: false,
+      useWasm: false,
+      disableFontFace: true,
+      useSystemFonts: false,
+      verbosity: 0,
+    });
+    let timer;
+    const deadline = new Promise((resolve) => {
+      timer = setTimeout(resolve, limits.ms, { failure: 'tooSlow' });
+    });
+    try {
+      return await Promise.race([readPages(task, limits), deadline]);
+    } catch (error) {
+      // The error's own text may quote the file, so only its kind goes on.
+      return { failure: error.name === 'PasswordException' ? 'encrypted' : 'damaged' };
+    } finally {
+      clearTimeout(timer);
+      await task.destroy();
+    }
+  });

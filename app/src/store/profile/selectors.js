@@ -1,0 +1,52 @@
+import { createJudge, lastClosing, matchesFilters, sortOutEligible, toAnswers } from '@aptcal/core';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { selectEntries } from '../content';
+import { selectFilters } from '../preferences';
+import { selectDraft, selectProfile } from './profileSlice';
+
+// The default memory would keep a result for every minute that has passed.
+const createLatestSelector = (inputs, compute) =>
+  createSelector(inputs, compute, { memoize: lruMemoize, argsMemoize: lruMemoize });
+
+/** What the check's fields hold. */
+export const selectAnswers = createSelector([selectProfile, selectDraft], (profile, draft) => ({
+  ...toAnswers(profile),
+  ...draft,
+}));
+
+/** See `createJudge`. Null with no profile. */
+export const selectJudge = createSelector(
+  [selectProfile],
+  (profile) => profile && createJudge(profile),
+);
+
+/** The filter needs a profile to mean anything. */
+export const selectIsEligibleOnly = (state) =>
+  selectFilters(state).eligibleOnly && selectProfile(state) !== null;
+
+const selectMatching = createLatestSelector(
+  [
+    selectEntries,
+    ...['regions', 'housingTypes', 'supplyTypes'].map(
+      (group) => (state) => selectFilters(state)[group],
+    ),
+  ],
+  (entries, regions, housingTypes, supplyTypes) =>
+    entries.filter(({ complex }) =>
+      matchesFilters(complex, { regions, housingTypes, supplyTypes }),
+    ),
+);
+
+const selectLastClosing = createLatestSelector([selectMatching, (state, now) => now], lastClosing);
+
+/** `(state, now)`: see `sortOutEligible`. It needs a profile, and follows the other filters. */
+export const selectEligible = createLatestSelector(
+  [selectMatching, selectJudge, selectLastClosing],
+  sortOutEligible,
+);
+
+export function selectVisibleEntries(state, now) {
+  if (!selectIsEligibleOnly(state)) return selectMatching(state);
+  const { passing, withMaybes } = selectEligible(state, now);
+  return selectFilters(state).showMaybes ? withMaybes : passing;
+}

@@ -1,0 +1,68 @@
+// Who lives near enough to apply, and on which day (주택공급에 관한 규칙, Art. 4 and 19).
+import { NATIONWIDE, REGIONS } from '../records/index.js';
+import { cityOf } from '../regions/index.js';
+import { MET, SKIPPED, UNMET, UNSURE, reason } from './reasons.js';
+
+const BLOCS = ['서울 인천 경기', '대전 세종 충남', '광주 전남', '대구 경북', '부산 울산 경남'];
+const BLOC_OF = Object.fromEntries(
+  REGIONS.map((region) => [region, BLOCS.find((bloc) => bloc.includes(region)) ?? region]),
+);
+
+/** No feed marks the sites that take the whole country, so their names have to. */
+const MAY_BE_NATIONWIDE = /세종|혁신|기업도시|산업단지|산단|도청|내포|도심융합/;
+
+/** A stay this long is taken to meet a residence period that the app could not read. */
+const AMPLE_STAY_MONTHS = 36;
+
+export const RESIDENCE_AUDIENCES = ['local', 'gyeonggi', 'other'];
+
+export function areaReason({ applicant, complex, day }) {
+  const { residenceRegion, residenceSince } = applicant;
+  if (complex.region === NATIONWIDE || complex.district === '평택시') return reason('area', MET);
+  if (!residenceRegion) return reason('area', SKIPPED);
+  if (residenceSince > day) return reason('movedSince', UNSURE);
+  if (BLOC_OF[residenceRegion] === BLOC_OF[complex.region]) return reason('area', MET);
+  const mayBeOpen = MAY_BE_NATIONWIDE.test(complex.name) || MAY_BE_NATIONWIDE.test(complex.address);
+  return reason('area', mayBeOpen || complex.region === '세종' ? UNSURE : UNMET);
+}
+
+/** True, false, or null when it cannot be told. */
+function hasStayed({ applicant, complex, day }) {
+  const months = complex.rules.residenceMonths;
+  if (months === 0) return true;
+  const stayed = applicant.hasReached('residenceSince', months ?? AMPLE_STAY_MONTHS, day);
+  return months === null ? stayed || null : stayed;
+}
+
+const localCities = new Map();
+
+function localCityOf({ region, district }) {
+  const place = region + district;
+  if (!localCities.has(place)) localCities.set(place, cityOf(region, district));
+  return localCities.get(place);
+}
+
+function isLocal(context) {
+  const { applicant, complex } = context;
+  if (applicant.residenceRegion !== complex.region) return false;
+  const site = localCityOf(complex);
+  const home = site === complex.region ? site : applicant.residenceCity;
+  if (site && home && site !== home) return false;
+  const stayed = hasStayed(context);
+  return site && home ? stayed : stayed && null;
+}
+
+/** The audiences that the user may belong to, given which ones have a window in the stage. */
+export function possibleAudiences(context, hasWindowFor) {
+  const { applicant, day } = context;
+  if (!applicant.residenceRegion || applicant.residenceSince > day) return RESIDENCE_AUDIENCES;
+  const local = isLocal(context);
+  if (local) return ['local'];
+  const inGyeonggi = applicant.residenceRegion === '경기' && hasWindowFor('gyeonggi');
+  return [
+    local === null && 'local',
+    inGyeonggi && 'gyeonggi',
+    // The profile has the stay in the city. The stay in the province may be longer.
+    !(inGyeonggi && hasStayed(context)) && 'other',
+  ].filter(Boolean);
+}

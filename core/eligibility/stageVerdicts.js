@@ -1,0 +1,77 @@
+import { SPECIAL_CATEGORIES, UNRANKED_STAGES } from '../records/index.js';
+import { ACCOUNT_OFFERS } from './deriveRules.js';
+import {
+  adultReason,
+  basicReasons,
+  firstPriorityReasons,
+  nationalNoHome,
+  noHomeReason,
+} from './rankedTests.js';
+import { MET, UNSURE, doubted, reason, verdictOf } from './reasons.js';
+import { specialReasonsFor } from './specialTests.js';
+
+const NO_ACCOUNT_NEEDED = reason('noAccountNeeded', MET);
+const RENTAL_TERMS = reason('rentalTerms', UNSURE);
+const GROUP_TERMS = reason('groupTerms', UNSURE);
+
+/** Since 2025-06-10, 무순위 and 재공급 bar households that own a home. */
+export const barsOwners = ({ offer }) => offer === 'unranked' || offer === 'remaining';
+
+const decided = (stage, reasons, category = null) => ({
+  stage,
+  category,
+  verdict: verdictOf(reasons),
+  reasons,
+});
+
+/** Never "no" or "maybe", since the unranked family always passes the filter. */
+function unrankedVerdict(context, stage) {
+  const reasons = [NO_ACCOUNT_NEEDED];
+  if (barsOwners(context.complex)) reasons.push(noHomeReason(context));
+  const verdict = verdictOf(reasons) === 'eligible' ? 'eligible' : 'check';
+  return { stage, category: null, verdict, reasons };
+}
+
+function rentalReasons(context) {
+  const { offer, housingType, name } = context.complex;
+  // Homes for the young test only the applicant, and some private rentals test nobody.
+  const isStrict =
+    offer === 'publicRental' && housingType !== 'happyHousing' && !name.includes('청년');
+  const noHome = noHomeReason(context);
+  return [adultReason(context), isStrict ? noHome : doubted(noHome), RENTAL_TERMS];
+}
+
+function accountVerdicts(context) {
+  const { offer, applySite } = context.complex;
+  const basics = basicReasons(context);
+  if (offer !== 'ranked') basics.push(RENTAL_TERMS);
+  const general = basics.concat(nationalNoHome(context));
+  const firstPriority = firstPriorityReasons(context);
+
+  return (stage, segments) => {
+    if (stage === 'special') {
+      const reasonsOf = specialReasonsFor(context, basics, firstPriority);
+      const offered = SPECIAL_CATEGORIES.filter((category) =>
+        segments.some(({ items }) => items.some((item) => item.supplyCategory === category)),
+      );
+      return (offered.length ? offered : [null]).map((category) =>
+        decided(stage, reasonsOf(category), category),
+      );
+    }
+    // Elsewhere a window is for a group of the operator's own, not for 청약홈's 1st priority.
+    if (applySite !== 'applyhome') return [decided(stage, general.concat(GROUP_TERMS))];
+    return [decided(stage, stage === 'priority1' ? general.concat(firstPriority) : general)];
+  };
+}
+
+/**
+ * A function from an application stage and its segments to `{stage, category, verdict, reasons}`
+ * records: one for each category of special supply, and otherwise just one.
+ */
+export function stageVerdictsFor(context) {
+  const withAccount = ACCOUNT_OFFERS.includes(context.complex.offer) && accountVerdicts(context);
+  return (stage, segments) => {
+    if (UNRANKED_STAGES.includes(stage)) return [unrankedVerdict(context, stage)];
+    return withAccount ? withAccount(stage, segments) : [decided(stage, rentalReasons(context))];
+  };
+}
