@@ -1,5 +1,12 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import App from './src/App';
+import { alertDevice } from './src/services/alerts/alertDevice';
+import { refreshInBackground } from './src/store/alerts';
+import { openAppStore } from './src/store/appStore';
+
+alertDevice.defineBackgroundRefresh(async () =>
+  (await openAppStore()).dispatch(refreshInBackground()),
+);
 
 registerRootComponent(App);

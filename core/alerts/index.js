@@ -1,1 +1,5 @@
-export {};
+export { isPostedAtMidnight, windowOf } from './alertTimes.js';
+export * from './armingWindow.js';
+export * from './catchUp.js';
+export * from './instants.js';
+export * from './planAlerts.js';

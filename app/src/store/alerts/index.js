@@ -1,1 +1,68 @@
-export const alertsArea = { slices: [] };
+import { selectStarredEntries } from '../content';
+import { appWoke } from '../events';
+import { selectIsStorageUnreadable } from '../persistence/storageSlice';
+import { progressChanged, selectAllProgress, selectSettings } from '../preferences';
+import { selectWatchItems } from '../watch';
+import { markAlertsSeen } from './actions';
+import { reconcileAlerts } from './reconcile';
+import { AlertMemorySchema, alertMemorySlice, deliveryChanged, deliverySlice } from './slices';
+
+export * from './actions';
+export { refreshInBackground } from './background';
+export { reconcileAlerts } from './reconcile';
+export * from './selectors';
+export { selectDelivery } from './slices';
+export { describeAlert } from './wording/describeAlert';
+export { partsOf } from './wording/notifications';
+
+const PLANNED_FROM = [
+  selectWatchItems,
+  selectStarredEntries,
+  selectAllProgress,
+  selectSettings,
+  selectIsStorageUnreadable,
+];
+
+/** While the app was away, the system may have wiped its alarms or the user changed a permission. */
+const REARMING_WAKES = ['start', 'foreground'];
+
+async function startBackgroundRefresh({ dispatch, extra: { alertDevice } }) {
+  // The check-up screen says what a refusal means. Alerts already set don't depend on it.
+  const refreshesInBackground = await alertDevice.startBackgroundRefresh().catch(() => false);
+  dispatch(deliveryChanged({ refreshesInBackground }));
+}
+
+function listen(startListening) {
+  startListening({
+    predicate: (action, state, before) =>
+      PLANNED_FROM.some((select) => select(state) !== select(before)),
+    effect: (action, { dispatch, getState, getOriginalState }) => {
+      // The channels and the button are named in the app's language.
+      const afresh =
+        selectSettings(getState()).language !== selectSettings(getOriginalState()).language;
+      return dispatch(reconcileAlerts({ afresh }));
+    },
+  });
+  startListening({
+    actionCreator: appWoke,
+    effect: ({ payload: reason }, api) => {
+      const afresh = REARMING_WAKES.includes(reason);
+      return Promise.all([
+        api.dispatch(reconcileAlerts({ afresh })),
+        afresh && startBackgroundRefresh(api),
+      ]);
+    },
+  });
+  // "Won" adds alerts to days gone by, which the user, looking at the complex, has not missed.
+  startListening({
+    actionCreator: progressChanged,
+    effect: ({ payload }, { dispatch }) => dispatch(markAlertsSeen([payload.complexId])),
+  });
+}
+
+export const alertsArea = {
+  slices: [alertMemorySlice, deliverySlice],
+  // Losing it only shows some alerts again, so it must never block the stars from syncing.
+  stored: { alertMemory: { schema: AlertMemorySchema, disposable: true } },
+  listen,
+};

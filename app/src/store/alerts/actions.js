@@ -1,0 +1,93 @@
+// What the user does about alerts.
+import { progressChanged, selectProgress, selectWords } from '../preferences';
+import { selectWatchItems } from '../watch';
+import { reconcileAlerts } from './reconcile';
+import { selectStars } from './selectors';
+import { alertMemoryChanged, deliveryChanged, selectAlertMemory } from './slices';
+import { notifierLabels, testNotification } from './wording/notifications';
+
+/** Long enough to lock the screen, which is when phones hold alerts back. */
+export const TEST_DELAY_SECONDS = 10;
+
+/** Shows the system's prompt, if it still has one to show. Resolves to whether alerts are allowed. */
+export const requestAlertPermission =
+  () =>
+  async (dispatch, getState, { notifier }) => {
+    dispatch(alertMemoryChanged({ hasAskedPermission: true }));
+    let permission;
+    try {
+      // Android 13 shows no prompt until a channel exists.
+      await notifier.prepare(notifierLabels(selectWords(getState())));
+      permission = await notifier.requestPermission();
+    } catch (error) {
+      dispatch(deliveryChanged({ failure: error.message }));
+      return false;
+    }
+    await dispatch(reconcileAlerts({ afresh: true }));
+    return permission.status === 'granted';
+  };
+
+/** After a star: asks for permission if it was never asked, then offers a Samsung's guidance once. */
+export const prepareForAlerts =
+  () =>
+  async (dispatch, getState, { alertDevice }) => {
+    if (!selectAlertMemory(getState()).hasAskedPermission) await dispatch(requestAlertPermission());
+    if (alertDevice.traits().isSamsung && !selectAlertMemory(getState()).hasOfferedBatteryHelp) {
+      dispatch(alertMemoryChanged({ hasOfferedBatteryHelp: true }));
+      dispatch(deliveryChanged({ isOfferingBatteryHelp: true }));
+    }
+  };
+
+export const batteryHelpClosed = () => deliveryChanged({ isOfferingBatteryHelp: false });
+
+export const sendTestAlert =
+  () =>
+  async (dispatch, getState, { notifier, now }) => {
+    const at = now() + TEST_DELAY_SECONDS * 1000;
+    await notifier.schedule(testNotification(selectWords(getState()), at));
+  };
+
+/** Takes these complexes' alerts so far off the catch-up list. Only stars are remembered. */
+export const markAlertsSeen =
+  (complexIds) =>
+  (dispatch, getState, { now }) => {
+    const earlier = selectAlertMemory(getState()).seenAt;
+    const seen = selectWatchItems(getState())
+      .map(({ complexId }) => [
+        complexId,
+        complexIds.includes(complexId) ? now() : earlier[complexId],
+      ])
+      .filter(([, at]) => at !== undefined);
+    dispatch(alertMemoryChanged({ seenAt: Object.fromEntries(seen) }));
+  };
+
+/**
+ * The "Didn't apply" button. Returns `{name, undo}`, or null if the notification is out of date:
+ * one left in the tray must not undo a later "Won".
+ */
+export const declineComplex = (complexId) => (dispatch, getState) => {
+  const star = selectStars(getState()).get(complexId);
+  if (!star || selectProgress(getState(), complexId).status !== null) return null;
+  dispatch(progressChanged({ complexId, status: 'notApplied' }));
+  return {
+    name: star.entry.complex.name,
+    undo: () => dispatch(progressChanged({ complexId, status: null })),
+  };
+};
+
+/** `listeners` is `{onTap, onShown}`. Returns how to stop. */
+export const listenToNotifications =
+  (listeners) =>
+  (dispatch, getState, { notifier }) =>
+    notifier.listen(listeners);
+
+export const readDeviceTraits =
+  () =>
+  (dispatch, getState, { alertDevice }) =>
+    alertDevice.traits();
+
+/** `page` is `notifications`, `battery` or `exactAlarms`. */
+export const openDeviceSettings =
+  (page) =>
+  async (dispatch, getState, { alertDevice }) =>
+    alertDevice.openSettings(page);

@@ -1,0 +1,83 @@
+import {
+  MINUTE,
+  NO_PROGRESS,
+  catchUpList,
+  findWinnerClashes,
+  groupByInstant,
+  groupedBy,
+  isFinished,
+  planAlerts,
+} from '@aptcal/core';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { selectFreshness, selectStarredEntries } from '../content';
+import { selectAllProgress, selectSettings } from '../preferences';
+import { selectWatchItems } from '../watch';
+import { selectAlertMemory } from './slices';
+
+/** A slow reply alone can put the two clocks some seconds apart. */
+const TOLERATED_SKEW = 2 * MINUTE;
+const NONE = [];
+
+/** Past alerts too: it then changes only with its inputs, and each reader cuts it at its own now. */
+export const selectPlan = createSelector(
+  [
+    selectWatchItems,
+    selectStarredEntries,
+    selectAllProgress,
+    (state) => selectSettings(state).dayBeforeOn,
+    (state) => selectSettings(state).atEndOn,
+    (state) => selectSettings(state).winnerAlert,
+  ],
+  (watchItems, entries, progress, dayBeforeOn, atEndOn, winnerAlert) =>
+    planAlerts({
+      watchItems,
+      schedule: entries.flatMap(({ items }) => items),
+      settings: { dayBeforeOn, atEndOn, winnerAlert },
+      progress,
+      now: 0,
+    }),
+);
+
+export const selectInstants = createSelector([selectPlan, selectAllProgress], groupByInstant);
+
+const selectPlanByComplex = createSelector([selectPlan], (plan) =>
+  groupedBy(plan, ({ complexId }) => complexId),
+);
+
+export const selectPlanOf = (state, complexId) => selectPlanByComplex(state).get(complexId) ?? NONE;
+
+/** By complex id, for each star whose schedule is known: `{entry, progress, clash}`. */
+export const selectStars = createSelector(
+  [selectStarredEntries, selectAllProgress],
+  (entries, progress) => {
+    const clashes = findWinnerClashes(
+      entries.filter(({ complex }) => !isFinished(progress[complex.id])),
+    );
+    return new Map(
+      entries.map((entry) => {
+        const { id } = entry.complex;
+        return [id, { entry, progress: progress[id] ?? NO_PROGRESS, clash: clashes.get(id) }];
+      }),
+    );
+  },
+);
+
+/** `selectCatchUp(state, now)`. Only the latest `now` is remembered. */
+export const selectCatchUp = createSelector(
+  [
+    selectPlan,
+    selectWatchItems,
+    selectAllProgress,
+    (state) => selectAlertMemory(state).seenAt,
+    (state, now) => now,
+  ],
+  (plan, watchItems, progress, seenAt, now) =>
+    catchUpList({ plan, watchItems, progress, seenAt, now }),
+  { memoize: lruMemoize, argsMemoize: lruMemoize },
+);
+
+/** How far the device's clock is ahead, if that is enough to matter. Otherwise 0. */
+export function selectClockError(state) {
+  const { clockSkew } = selectFreshness(state);
+  return Math.abs(clockSkew) > TOLERATED_SKEW ? clockSkew : 0;
+}

@@ -1,0 +1,51 @@
+import { createSlice } from '@reduxjs/toolkit';
+import * as v from 'valibot';
+import { complexMerged } from '../events';
+
+export const AlertMemorySchema = v.object({
+  // By complex id: when the user last looked at it.
+  seenAt: v.record(v.string(), v.number()),
+  // Android reports a user who was never asked as one who refused.
+  hasAskedPermission: v.boolean(),
+  hasOfferedBatteryHelp: v.boolean(),
+});
+
+/** All that alerts keep on the device. The plan itself is worked out afresh from the stars. */
+export const alertMemorySlice = createSlice({
+  name: 'alertMemory',
+  initialState: { seenAt: {}, hasAskedPermission: false, hasOfferedBatteryHelp: false },
+  reducers: {
+    alertMemoryChanged: (memory, { payload }) => ({ ...memory, ...payload }),
+  },
+  extraReducers: (builder) =>
+    builder.addCase(complexMerged, ({ seenAt }, { payload: { from, to } }) => {
+      if (from in seenAt) seenAt[to] ??= seenAt[from];
+    }),
+});
+
+/**
+ * What is known of delivery since the app started.
+ * - `confirmed`: by id, the notifications that the phone accepted. The phone's own list is no
+ *   proof, since it outlives a force-stop, which wipes the alarms.
+ * - `uncoveredFrom`: the first instant that did not fit. `failure`: why something was refused.
+ */
+export const deliverySlice = createSlice({
+  name: 'delivery',
+  initialState: {
+    permission: null,
+    confirmed: {},
+    uncoveredFrom: null,
+    failure: null,
+    refreshesInBackground: false,
+    isOfferingBatteryHelp: false,
+  },
+  reducers: {
+    deliveryChanged: (delivery, { payload }) => ({ ...delivery, ...payload }),
+  },
+});
+
+export const { alertMemoryChanged } = alertMemorySlice.actions;
+export const { deliveryChanged } = deliverySlice.actions;
+
+export const selectAlertMemory = (state) => state.alertMemory;
+export const selectDelivery = (state) => state.delivery;

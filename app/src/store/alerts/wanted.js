@@ -1,0 +1,66 @@
+import { HOUR, armingWindow } from '@aptcal/core';
+import { selectIsStorageUnreadable } from '../persistence/storageSlice';
+import { selectWords } from '../preferences';
+import { selectWatchItem } from '../watch';
+import { selectInstants, selectStars } from './selectors';
+import { alertsNotification, renewalNotification } from './wording/notifications';
+
+/** iOS rejects a date that has passed by the time it is read, and Android silently drops it. */
+export const ARMING_MARGIN = 3000;
+/** How late Android may deliver an alarm that it has made inexact. */
+const STILL_ON_ITS_WAY = HOUR;
+
+const mentions = (instant, complexId) =>
+  Boolean(instant?.alerts.some((alert) => alert.complexId === complexId));
+
+/**
+ * The plan's coming instants, joined by what the phone holds for complexes that the app cannot
+ * plan: a star whose schedule is unknown, or anything at all while stored state is unreadable.
+ */
+function withHeld(state, planned, listed, from) {
+  const stars = selectStars(state);
+  const cannotPlan = (complexId) =>
+    selectIsStorageUnreadable(state) ||
+    (selectWatchItem(state, complexId) && !stars.has(complexId));
+  const instants = new Map(planned);
+  for (const { kind, at, urgency, parts } of listed) {
+    if (kind !== 'alerts') continue;
+    const instant = planned.get(at);
+    const kept = parts.filter(
+      ({ complexId }) => cannotPlan(complexId) && !mentions(instant, complexId),
+    );
+    const held = kept.length ? { parts: kept, urgency } : undefined;
+    const isHeld = parts.some(({ complexId }) => cannotPlan(complexId));
+    if (isHeld) instants.set(at, { at, alerts: [], ...instant, held, isHeld });
+  }
+  return [...instants.values()].filter(({ at }) => at > from).sort((a, b) => a.at - b.at);
+}
+
+/**
+ * Compares the plan with what the phone has `listed`. Returns the notifications that it should
+ * hold (`wanted`), the ids to take from it (`strays`), and `uncoveredFrom`.
+ */
+export function compareWithPhone(state, listed, now) {
+  const words = selectWords(state);
+  const from = now + ARMING_MARGIN;
+  const planned = new Map(selectInstants(state).map((instant) => [instant.at, instant]));
+  const window = armingWindow(withHeld(state, planned, listed, from), now);
+  const wanted = window.armed.map((instant) =>
+    alertsNotification(words, instant, selectStars(state)),
+  );
+  if (window.renewAt) wanted.push(renewalNotification(words, window));
+
+  const wantedIds = new Set(wanted.map(({ id }) => id));
+  // Too late to arm again, but it may yet arrive, and cancelling it would lose it.
+  const isOnItsWay = ({ kind, at, parts }) =>
+    kind === 'alerts' &&
+    at <= from &&
+    at > now - STILL_ON_ITS_WAY &&
+    parts.some(({ complexId }) => mentions(planned.get(at), complexId));
+  const isStray = (notification) =>
+    !wantedIds.has(notification.id) &&
+    !isOnItsWay(notification) &&
+    !(notification.kind === 'test' && notification.at > now - STILL_ON_ITS_WAY);
+  const strays = selectIsStorageUnreadable(state) ? [] : listed.filter(isStray);
+  return { wanted, strays: strays.map(({ id }) => id), uncoveredFrom: window.uncoveredFrom };
+}

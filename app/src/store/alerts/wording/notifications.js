@@ -1,0 +1,95 @@
+// A notification is made of parts, one for each complex: `{complexId, name, lines, notes}`.
+import { alertKind, distinct, groupedBy, kstDay, kstIso, kstTime, onePerTopic } from '@aptcal/core';
+import { describeAlert, namesOf } from './describeAlert';
+
+const PLAIN = { urgency: 'normal', parts: [], canDecline: false };
+const URGENCIES = ['deadline', 'normal', 'silent'];
+const APPLICATION_EVENTS = ['appStart', 'appEnd'];
+
+const inKst = ({ format }, at) => `${format.day(kstDay(at))} ${kstTime(at)} KST`;
+
+/** `stars` is a Map from complex id to what `describeAlert` needs. */
+export const partsOf = (words, alerts, stars, asOf) =>
+  Array.from(
+    groupedBy(onePerTopic(alerts), ({ complexId }) => complexId),
+    ([complexId, own]) => {
+      const star = stars.get(complexId);
+      const described = own.map((alert) => describeAlert(words, alert, star, { asOf }));
+      return {
+        complexId,
+        name: star.entry.complex.name,
+        lines: described.map(({ line }) => line),
+        notes: distinct(described.flatMap(({ notes }) => notes)),
+      };
+    },
+  );
+
+/** With several complexes, every deadline comes before any note, since a phone shows few lines. */
+function textOf({ t }, parts) {
+  const title = namesOf(t, parts);
+  if (parts.length === 1) return { title, body: [...parts[0].lines, ...parts[0].notes].join('\n') };
+  const deadlines = parts.flatMap(({ name, lines }) => lines.map((line) => `${name} — ${line}`));
+  const notes = distinct(parts.flatMap((part) => part.notes)).map((note) => {
+    const concerned = parts.filter((part) => part.notes.includes(note));
+    return `${concerned.map(({ name }) => name).join(', ')} — ${note}`;
+  });
+  return { title, body: [...deadlines, ...notes].join('\n') };
+}
+
+/** "Didn't apply" makes sense for one complex with no answer yet, once applying is behind it. */
+const isDeclinable = (alerts, stars) =>
+  alerts.every(
+    (alert) =>
+      stars.get(alert.complexId).progress.status === null &&
+      !APPLICATION_EVENTS.includes(alert.eventType) &&
+      alertKind(alert) !== 'appointment',
+  );
+
+/** The one notification for an instant. `held` is what the phone has there and must keep. */
+export function alertsNotification(words, { at, alerts, urgency, held }, stars) {
+  const parts = [...partsOf(words, alerts, stars, at), ...(held?.parts ?? [])];
+  return {
+    // The same id replaces what is pending, so no instant can ever have two.
+    id: `alerts-${kstIso(at)}`,
+    kind: 'alerts',
+    at,
+    ...textOf(words, parts),
+    urgency: URGENCIES.find((level) => level === urgency || level === held?.urgency),
+    parts,
+    canDecline: parts.length === 1 && !held && isDeclinable(alerts, stars),
+  };
+}
+
+export const changesNotification = (words, parts, now) => ({
+  ...PLAIN,
+  id: `changes-${kstIso(now)}`,
+  kind: 'changes',
+  at: null,
+  ...textOf(words, parts),
+  parts,
+});
+
+export const renewalNotification = (words, { renewAt, uncoveredFrom }) => ({
+  ...PLAIN,
+  id: 'renewal',
+  kind: 'renewal',
+  at: renewAt,
+  title: words.t('alerts.renew.title'),
+  body: words.t('alerts.renew.body', { when: inKst(words, uncoveredFrom) }),
+});
+
+/** It takes a closing alert's own route, so that it fails where one would. */
+export const testNotification = (words, at) => ({
+  ...PLAIN,
+  id: 'test',
+  kind: 'test',
+  at,
+  title: words.t('alerts.test.title'),
+  body: words.t('alerts.test.body', { when: inKst(words, at) }),
+  urgency: 'deadline',
+});
+
+export const notifierLabels = ({ t }) => ({
+  channels: Object.fromEntries(URGENCIES.map((level) => [level, t(`alerts.channel.${level}`)])),
+  decline: t('alerts.decline'),
+});

@@ -1,0 +1,24 @@
+import { kstDay, kstIso } from '../time/index.js';
+import { inOrderOfNeed, onePerTopic } from './instants.js';
+
+/**
+ * The alerts of `plan` that came due unseen and still matter, the latest for each topic. A phone
+ * cannot say what it showed, so each counts as unseen until `seenAt` (by complex id) passes it.
+ */
+export function catchUpList({ plan, watchItems, progress, seenAt, now }) {
+  const seenUntil = new Map(
+    watchItems.map(({ complexId, createdAt }) => [
+      complexId,
+      kstIso(Math.max(Date.parse(createdAt), seenAt[complexId] ?? 0)),
+    ]),
+  );
+  const present = kstIso(now);
+  const due = plan.filter(
+    ({ complexId, fireAt, mattersUntil }) =>
+      fireAt <= present && present < mattersUntil && seenUntil.get(complexId) < fireAt,
+  );
+  return inOrderOfNeed(onePerTopic(due), progress, kstDay(now)).map((alert) => ({
+    ...alert,
+    state: 'fired',
+  }));
+}

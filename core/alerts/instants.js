@@ -1,0 +1,73 @@
+import { groupedBy } from '../collections.js';
+import { closingDay, kstDay, kstInstant } from '../time/index.js';
+
+const KINDS = {
+  winner: 'winners',
+  winnerText: 'winners',
+  shortlist: 'shortlist',
+  documentsHint: 'documentsHint',
+  appointment: 'appointment',
+};
+
+/** What an alert is about: `window` (an application, documents or a contract), or one of KINDS. */
+export const alertKind = ({ eventType }) => KINDS[eventType] ?? 'window';
+
+/** Of alerts about the same thing, such as a one-day window's start and end, keeps the last. */
+export const onePerTopic = (alerts) =>
+  Array.from(
+    groupedBy(
+      alerts,
+      (alert) =>
+        `${alert.complexId} ${alertKind(alert)} ${alert.appointmentId ?? alert.scheduleItemId}`,
+    ).values(),
+    (same) => same.at(-1),
+  );
+
+const closesOn = (day, { closesAt }) =>
+  closesAt !== null && closingDay(Date.parse(closesAt)) === day;
+
+const isLastCall = ({ eventType, offset, closesAt }) =>
+  closesAt !== null && offset === 'atEnd' && eventType !== 'appStart';
+
+/** Won complexes first, then those closing on `day`, then the rest. A complex's alerts stay together. */
+export function inOrderOfNeed(alerts, progress, day) {
+  const rankOf = (own) => {
+    if (progress[own[0].complexId]?.status === 'won') return 0;
+    return own.some((alert) => closesOn(day, alert)) ? 1 : 2;
+  };
+  return Array.from(groupedBy(alerts, ({ complexId }) => complexId).values(), (own) => ({
+    own,
+    rank: rankOf(own),
+  }))
+    .sort((a, b) => a.rank - b.rank)
+    .flatMap(({ own }) => own);
+}
+
+/**
+ * `deadline` may break through a Focus mode, `normal` respects it, and `silent` makes no sound.
+ * Midnight wakes nobody who has not said that they applied, unless something is about to close.
+ */
+function urgencyOf(at, alerts, progress) {
+  const day = kstDay(at);
+  if (alerts.some(isLastCall)) return 'deadline';
+  if (at !== kstInstant(day)) {
+    return alerts.some((alert) => closesOn(day, alert)) ? 'deadline' : 'normal';
+  }
+  const hasApplied = alerts.some(({ complexId }) => progress[complexId]?.status === 'applied');
+  return hasApplied ? 'normal' : 'silent';
+}
+
+/** A plan as the phone gets it, one notification for each instant: `{at, alerts, urgency, hasWin}`. */
+export const groupByInstant = (plan, progress) =>
+  Array.from(
+    groupedBy(plan, ({ fireAt }) => fireAt),
+    ([fireAt, alerts]) => {
+      const at = Date.parse(fireAt);
+      return {
+        at,
+        alerts: inOrderOfNeed(alerts, progress, kstDay(at)),
+        urgency: urgencyOf(at, alerts, progress),
+        hasWin: alerts.some(({ complexId }) => progress[complexId]?.status === 'won'),
+      };
+    },
+  );
