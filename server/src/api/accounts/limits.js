@@ -92,8 +92,10 @@ const deleteUnlocked = (db, table, key, condition) =>
       ),
     );
 
-export function forgiveTries(db, number) {
-  const keys = countersFor('try', { number }).map(({ key }) => key);
+/** The right code clears the tries, and the wait for a new code: a second device may be next. */
+export function forgive(db, number) {
+  const wait = countersFor('send', { number }).find(({ within }) => within === RESEND_AFTER);
+  const keys = [wait, ...countersFor('try', { number })].map(({ key }) => key);
   return deleteUnlocked(db, signInCounts, signInCounts.key, inArray(signInCounts.key, keys));
 }
 

@@ -4,7 +4,7 @@ import { and, eq, gt } from 'drizzle-orm';
 import * as v from 'valibot';
 import { accounts, signInCodes } from '../../db/schema/accounts.js';
 import { ApiError } from '../errors.js';
-import { RESEND_AFTER, deleteLapsed, forgiveTries, networkOf, spend } from './limits.js';
+import { RESEND_AFTER, deleteLapsed, forgive, networkOf, spend } from './limits.js';
 
 const CODE_LIFE = 5 * MINUTE;
 
@@ -68,7 +68,7 @@ export async function signInRoutes(app, { db, clock, hash, delivery, tokens }) {
     const isRight = eq(signInCodes.codeHash, hash('code', number, request.body.code));
     const used = await db.delete(signInCodes).where(and(isLive, isRight)).returning();
     if (!used.length) throw wrongCode();
-    await forgiveTries(db, number);
+    await forgive(db, number);
     const userId = await accountIdFor(db, number);
     return { token: tokens.issue(userId), userId };
   });

@@ -29,8 +29,6 @@ const refusal = (reply) => [reply.statusCode, reply.json().error];
 
 test('a number gets one account, however it is typed', async () => {
   const first = await api.signIn(PHONE);
-  assert.equal((await api.askCode('+82 (0)10 2345 6789')).statusCode, 429);
-  api.time.now += MINUTE;
   const second = await api.signIn('０１０．２３４５．６７８９');
   assert.equal(second.userId, first.userId);
   assert.deepEqual(
@@ -38,6 +36,14 @@ test('a number gets one account, however it is typed', async () => {
     ['+821023456789', '+821023456789'],
   );
   assert.notEqual((await api.signIn(phoneNumber(1))).userId, first.userId);
+});
+
+test('signing in ends the wait for a new code, but not the hourly limit', async () => {
+  await api.askCode(PHONE);
+  assert.equal((await api.askCode('+82 (0)10 2345 6789')).statusCode, 429);
+  await api.verify(PHONE, api.lastCode());
+  for (let device = 2; device <= 5; device++) assert.ok((await api.signIn(PHONE)).token);
+  assert.deepEqual(refusal(await api.askCode(PHONE)), [429, 'too_many_codes']);
 });
 
 test('codes are random, and the stand-in’s is not a master key', async () => {

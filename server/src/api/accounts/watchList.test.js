@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, test } from 'node:test';
-import { DAY, MAX_STARS, MINUTE } from '#core';
+import { DAY, MAX_STARS } from '#core';
 import {
   dumpAccountTables,
   emptyAccountTables,
@@ -104,7 +104,6 @@ test('deleting an account removes its stars, and its tokens never work again', a
   assert.equal((await user.call('DELETE', '/account')).statusCode, 204);
   assert.doesNotMatch(await dumpAccountTables(db), new RegExp(`manual-mine|${user.userId}`));
 
-  api.time.now += MINUTE;
   const returning = await api.signIn(phoneNumber(1));
   assert.deepEqual(await starsOf(returning), []);
   await assertRefusedEverywhere(user.token);

@@ -1,0 +1,77 @@
+import { randomUUID } from 'node:crypto';
+import { MAX_STARS, PhoneField, WatchItemSchema } from '@aptcal/core';
+import * as v from 'valibot';
+
+const CODE = '123456';
+const Stars = v.pipe(v.array(WatchItemSchema), v.maxLength(MAX_STARS));
+
+const refusal = (status, error) => ({ status, data: { error, message: `Refused: ${error}` } });
+const encoded = (value) => Buffer.from(JSON.stringify(value)).toString('base64url');
+const tokenOf = ({ id }) => [{ alg: 'none' }, { sub: id }, 'stand-in'].map(encoded).join('.');
+
+/**
+ * The account routes from memory, as `routes` for `openTestStore`. It has no limits, and always
+ * accepts the code 123456. contract.test.js holds it to the real routes.
+ */
+export function createStandIn() {
+  const accounts = new Map();
+
+  const withPhone = (answer) => (request) => {
+    const body = JSON.parse(request.data);
+    const { success, output } = v.safeParse(PhoneField, body.phone);
+    return success ? answer(output, body) : refusal(400, 'invalid_request');
+  };
+
+  const signedIn = (answer) => (request) => {
+    const isCaller = (account) =>
+      request.headers.get('authorization') === `Bearer ${tokenOf(account)}`;
+    const account = [...accounts.values()].find(isCaller);
+    return account ? answer(account, request) : refusal(401, 'not_signed_in');
+  };
+
+  const listReply = ({ id, stars, revision, applied }, { headers }) => ({
+    data: stars.map((star) => ({ ...star, userId: id })),
+    headers: {
+      etag: `"${revision}"`,
+      'x-outbox-applied': String(applied.get(headers.get('x-device-id')) ?? 0),
+    },
+  });
+
+  function verify(phone, { code }) {
+    if (code !== CODE) return refusal(400, 'wrong_code');
+    if (!accounts.has(phone)) {
+      accounts.set(phone, { phone, id: randomUUID(), stars: [], revision: 0, applied: new Map() });
+    }
+    const account = accounts.get(phone);
+    return { data: { token: tokenOf(account), userId: account.id } };
+  }
+
+  function replaceList(account, request) {
+    const { headers } = request;
+    const { success, output } = v.safeParse(Stars, JSON.parse(request.data));
+    if (!success) return refusal(400, 'invalid_request');
+    if (!headers.has('if-match')) return refusal(428, 'if_match_required');
+    if (headers.get('if-match') !== `"${account.revision}"`) return refusal(412, 'list_changed');
+    Object.assign(account, { stars: output, revision: account.revision + 1 });
+    if (headers.has('x-outbox-number')) {
+      account.applied.set(headers.get('x-device-id'), headers.get('x-outbox-number'));
+    }
+    return listReply(account, request);
+  }
+
+  return {
+    lastCode: () => CODE,
+    routes: {
+      'POST /auth/code': withPhone(() => ({
+        data: { resendAfterSeconds: 60, isOnConsole: false },
+      })),
+      'POST /auth/verify': withPhone(verify),
+      'GET /watch': signedIn(listReply),
+      'PUT /watch': signedIn(replaceList),
+      'DELETE /account': signedIn(({ phone }) => {
+        accounts.delete(phone);
+        return { status: 204 };
+      }),
+    },
+  };
+}
