@@ -12,6 +12,7 @@ import {
   kstIso,
 } from '#core';
 import { applyFindings } from '../announcements/index.js';
+import { checked } from '../checked.js';
 import { RESULT_URLS } from '../sources/operators.js';
 import { composeSummaries } from './composeSummaries.js';
 import { mergeNotices } from './mergeNotices.js';
@@ -70,12 +71,6 @@ function spanOf(schedule) {
   return { firstDay: days[0], lastDay: days.at(-1) };
 }
 
-function validated(publication) {
-  const { output, issues } = v.safeParse(PublicationSchema, publication, { abortEarly: true });
-  if (issues) throw new Error(`${v.getDotPath(issues[0])}: ${issues[0].message}`);
-  return output;
-}
-
 /**
  * What to publish for a complex, from its `notices`, its PDF's `findings` and the operator's
  * `entry`. The operator wins over the feeds, and the PDF only adds what neither has stated.
@@ -93,7 +88,7 @@ export function composeComplex({ id, notices, findings: allFindings, entry, now,
   const prices = facts.unitTypes.flatMap(({ price }) => price ?? []);
   const filled = (tabs) => tabs?.filter(({ items }) => items.length > 0);
 
-  const publication = validated({
+  const publication = checked(PublicationSchema, {
     record: {
       salePriceMin: prices.length > 0 ? Math.min(...prices) : null,
       salePriceMax: prices.length > 0 ? Math.max(...prices) : null,

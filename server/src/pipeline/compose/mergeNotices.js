@@ -28,22 +28,9 @@ function currentOf(versions) {
   };
 }
 
-/** 마이홈 can carry an LH correction before LH's own feed has been read. */
-function withKnownCorrections(copies, ids) {
-  const namesNewerLh = ({ clues }) =>
-    clues.isAmendment && clues.sameAs && !ids.includes(clues.sameAs);
-  const isOvertaken = (copy) =>
-    feedOf(copy) === 'lh' &&
-    copy.state === 'listed' &&
-    copies.some((other) => namesNewerLh(other) && other.clues.sameAs > copy.id);
-  return copies.map((copy) => (isOvertaken(copy) ? { ...copy, state: 'corrected' } : copy));
-}
-
-/** A copy whose own link leads to a replaced LH notice is as outdated as that notice. */
-function isOutdated({ state, clues }, copies, ids) {
-  const linked = copies.find(({ id }) => id === clues.sameAs);
-  return state === 'corrected' || (ids.includes(clues.sameAs) && linked?.state !== 'listed');
-}
+/** 마이홈 can carry an LH correction before LH's own feed has given it. */
+const isAheadOfLh = ({ clues }, copies) =>
+  clues.isAmendment && copies.some((copy) => feedOf(copy) === 'lh' && clues.sameAs > copy.id);
 
 function hoursRank({ periods, applySite }) {
   const applications = periods.filter(isApplication);
@@ -54,23 +41,18 @@ function hoursRank({ periods, applySite }) {
 
 function statusOf(copies, lead) {
   if (copies.some(({ state }) => state === 'cancelled')) return 'cancelled';
-  // 청약홈 overwrites in place, so its copy may or may not have the correction yet.
-  const isSettled = lead.state === 'listed' && lead.clues.isAmendment;
-  if (!isSettled && copies.some(({ state }) => state === 'corrected')) return 'corrected';
+  const isAwaiting = copies.some(({ state }) => state === 'corrected');
+  if (isAwaiting && !isAheadOfLh(lead, copies)) return 'corrected';
   const watched = copies.filter((copy) => feedOf(copy) !== 'myhome');
   return watched.length > 0 && watched.every(({ listed }) => !listed) ? 'unlisted' : 'listed';
 }
 
 /** The current copy with the better hours leads, and the others fill in what it lacks. */
 export function mergeNotices(notices) {
-  const ids = notices.map(({ id }) => id);
-  const copies = withKnownCorrections(versionsByFeed(notices).map(currentOf), ids);
-  const isAhead = (copy) => copy.clues.isAmendment && !isOutdated(copy, copies, ids);
+  const copies = versionsByFeed(notices).map(currentOf);
   const ranked = copies.toSorted(
     (a, b) =>
-      isAhead(b) - isAhead(a) ||
-      hoursRank(b.facts) - hoursRank(a.facts) ||
-      isOutdated(a, copies, ids) - isOutdated(b, copies, ids),
+      isAheadOfLh(b, copies) - isAheadOfLh(a, copies) || hoursRank(b.facts) - hoursRank(a.facts),
   );
   const all = ranked.map(({ facts }) => facts);
   const periods = all.reduce((kept, facts) => {

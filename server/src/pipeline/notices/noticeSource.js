@@ -1,17 +1,20 @@
 // What the notice feeds share: the range to read, setting bad rows aside, and publishing.
 import { eq, sql } from 'drizzle-orm';
-import { addDays, addMonths, kstDay } from '#core';
+import * as v from 'valibot';
+import { ComplexSchema, addDays, addMonths, kstDay } from '#core';
 import { complexes } from '../../db/schema/content.js';
 import { notices } from '../../db/schema/pipeline.js';
-import { composeComplex } from '../compose/composeComplex.js';
+import { checked } from '../checked.js';
 import { orderWarnings } from '../sources/periods.js';
-import { cluesOf } from './clues.js';
 import { hasNotEnded } from './lookUp.js';
 import { storeNotices } from './storeNotices.js';
 
 const FIRST_LOOK_BACK_MONTHS = 24;
 // A notice can reach a feed some days after the date that it carries.
 const OVERLAP_DAYS = 30;
+
+// Checked row by row, so that one bad notice cannot fail the transaction of a hundred.
+const NoticeSchema = v.pick(ComplexSchema, ['id', 'name', 'units', 'announcementUrl']);
 
 async function readStored(db, source, today) {
   const { id, complexId, clues, listed, lastReadAt } = notices;
@@ -53,9 +56,7 @@ function startReading(context, { name, prefix, stored, since }) {
       const id = prefix + key;
       try {
         const facts = readFacts();
-        // A trial on its own, so that one bad row cannot fail the transaction of a hundred.
-        const notice = { id, facts, clues: cluesOf(facts), listed: true };
-        composeComplex({ ...context, id, notices: [notice] });
+        checked(NoticeSchema, { ...facts, id });
         pending.push({ id, facts });
         outcome.rows++;
         outcome.warnings.push(...orderWarnings(facts.periods).map((text) => `${id}: ${text}`));

@@ -15,7 +15,7 @@ export function cellError(row, field, expected) {
 /** Null where the cell holds no number, as with "공고문 참조". */
 export function numberOf(value) {
   const digits = textOf(value).replaceAll(',', '');
-  return /^\d+(\.\d+)?$/.test(digits) ? Number(digits) : null;
+  return /^\d{1,12}(\.\d+)?$/.test(digits) ? Number(digits) : null;
 }
 
 /** The feeds write an unknown amount or count as 0. */
