@@ -1,0 +1,90 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { assemble, disassemble } from 'es-hangul';
+import fc from 'fast-check';
+import { nextTurn, toEntry } from '../schedule/index.js';
+import { at, makeListing, rankedPeriods } from '../testing/index.js';
+import { inOrderOfTurn, searchEntries } from './index.js';
+
+const ENTRIES = [
+  ['래미안 가온숲', '서울', '서초구'],
+  ['e편한세상 달빛마을(A-2BL)', '전북', '전주시 덕진구'],
+  ['과수원 SK VIEW Ⅱ', '강원', '춘천시'],
+  ['서울숲 가온', '경기', '광주시'],
+  ['첨단 누리', '광주', '북구'],
+  ['바다 누리', '전남', '여수시'],
+].map(([name, region, district]) => toEntry(makeListing({ name, region, district })));
+
+function finds(indexes, ...queries) {
+  for (const query of queries) {
+    assert.deepEqual(
+      searchEntries(ENTRIES, query).map((entry) => ENTRIES.indexOf(entry)),
+      indexes,
+      query,
+    );
+  }
+}
+
+test('spacing, marks, letter case and width do not matter', () => {
+  finds([0], '래미안가온숲', ' 래 미안 ', '가온숲 래미안', '래미안'.normalize('NFD'));
+  finds([1], 'E편한', 'a2bl', '달빛마을 (a-2');
+  finds([2], 'skview', 'ＳＫ view', 'view ii');
+});
+
+test('initial consonants, alone or mixed, also when the keyboard joins them', () => {
+  finds([0], 'ㄹㅁㅇ', 'ㄻㅇ', '래ㅁㅇ', 'ㄹ미안');
+});
+
+test('a half-typed syllable', () => {
+  finds([0], '램', '래밍', '래미아', '래미안ㄱ');
+  finds([1], '닯', '달비');
+  finds([2], '과수우');
+});
+
+test('a region by any of its names, with or without a district', () => {
+  finds([0], '서울특별시', '서울시 서초구', '서울서초', '서초 래미안');
+  finds([1], '전북', '전라북도', '전북특별자치도', '전주');
+  finds([2], '강원도', '강원특별자치도 춘천');
+  finds([4], '광주광역시');
+  finds([4, 5], '전남광주통합특별시');
+  finds([3, 4], '광주');
+  finds([5], '전남', '전라남도');
+});
+
+test('a name comes before a place', () => finds([3, 0], '서울'));
+
+test('an empty query keeps the list, and pattern syntax is only text', () => {
+  assert.equal(searchEntries(ENTRIES, '  '), ENTRIES);
+  finds([], '.*', '[', '\\', '없는단지', '가'.repeat(100_000));
+});
+
+test('every keystroke on the way to a name finds it', () => {
+  const syllable = fc
+    .integer({ min: 0xac00, max: 0xd7a3 })
+    .map((code) => String.fromCharCode(code));
+  fc.assert(
+    fc.property(fc.string({ unit: syllable, minLength: 1, maxLength: 4 }), (name) => {
+      const entries = [toEntry(makeListing({ name }))];
+      const keys = [...disassemble(name)];
+      keys.forEach((key, index) => {
+        const typed = assemble(keys.slice(0, index + 1));
+        assert.equal(searchEntries(entries, typed).length, 1, typed);
+      });
+    }),
+    { seed: 5, numRuns: 200 },
+  );
+});
+
+test('the nearest turn comes first, and what has ended last', () => {
+  const starts = ['2026-03-02', '2027-02-01', null, '2026-06-01', '2027-01-11'];
+  const entries = starts.map((day) =>
+    toEntry(makeListing({ periods: day ? rankedPeriods(day) : [] })),
+  );
+  const ordered = inOrderOfTurn(entries, ({ segments }) =>
+    nextTurn(segments, at('2027-01-06 09:00')),
+  );
+  assert.deepEqual(
+    ordered.map((entry) => entries.indexOf(entry)),
+    [4, 1, 2, 3, 0],
+  );
+});
