@@ -78,7 +78,7 @@ export default [
     languageOptions: { globals: globals.node },
   },
   {
-    files: ['e2e/**', 'bench/**', 'app/**/*.web.js'],
+    files: ['e2e/**', 'bench/**', 'app/bench/**', 'app/**/*.web.js'],
     languageOptions: { globals: globals.browser },
   },
   { files: ['server/**'], rules: { 'no-restricted-imports': banImports(NOT_THE_APP) } },

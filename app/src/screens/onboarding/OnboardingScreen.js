@@ -1,3 +1,67 @@
-export function OnboardingScreen() {
-  return null;
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDispatch } from 'react-redux';
+import styled from 'styled-components/native';
+import { ActionButton, Body, Callout, Icon, Page, Title, showToast } from '../../components/common';
+import { StepProgress } from '../../components/profile/StepProgress';
+import { requestAlertPermission } from '../../store/alerts';
+import { settingsChanged } from '../../store/preferences';
+
+const PANELS = [
+  { name: 'welcome', icon: 'calendar-outline' },
+  { name: 'alerts', icon: 'notifications-outline' },
+  { name: 'check', icon: 'checkmark-done-outline' },
+];
+
+const Panel = styled.View({
+  minHeight: 340,
+  alignItems: 'center',
+  justifyContent: 'center',
+  gap: 14,
+});
+
+export function OnboardingScreen({ navigation }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { top } = useSafeAreaInsets();
+  const [step, setStep] = useState(0);
+  const { name, icon } = PANELS[step];
+  const next = () => setStep(step + 1);
+
+  function finish(...above) {
+    dispatch(settingsChanged({ isOnboarded: true }));
+    const routes = ['Tabs', ...above].map((route) => ({ name: route }));
+    navigation.reset({ index: above.length, routes });
+  }
+
+  function allow() {
+    // A browser's question can stay open for good, so the next panel does not wait for it.
+    dispatch(requestAlertPermission()).catch(() =>
+      showToast(t('profile.onboarding.notAsked'), { tone: 'danger' }),
+    );
+    next();
+  }
+
+  const [label, act, skip] = {
+    welcome: [t('profile.next'), next],
+    alerts: [t('profile.onboarding.allow'), allow, next],
+    check: [t('profile.startCheck'), () => finish('Eligibility'), () => finish()],
+  }[name];
+
+  return (
+    <Page style={{ marginTop: top }}>
+      <StepProgress step={step + 1} total={PANELS.length} />
+      <Panel aria-live="polite">
+        <Icon name={icon} size={56} color="primary" />
+        <Title $center>{t(`profile.onboarding.${name}.title`)}</Title>
+        <Body $center>{t(`profile.onboarding.${name}.text`)}</Body>
+        {name === 'welcome' && (
+          <Callout text={t('common.disclaimer')} style={{ alignSelf: 'stretch' }} />
+        )}
+      </Panel>
+      <ActionButton label={label} onPress={act} />
+      {skip && <ActionButton kind="quiet" label={t('profile.skip')} onPress={skip} />}
+    </Page>
+  );
 }
