@@ -18,7 +18,6 @@ const ko = {
       text: '여덟 가지 질문으로 내게 맞는 공고를 추립니다. 답변은 이 기기에만 남고, 나중에 설정에서 해도 됩니다.',
     },
     allow: '알림 허용',
-    notAsked: '알림 권한을 요청하지 못했습니다. 설정의 알림 점검을 확인해 주세요',
   },
   search: {
     label: '단지 이름 또는 지역',
@@ -53,7 +52,6 @@ const en = {
       text: 'Eight questions narrow the announcements to yours. The answers stay on this device, and you can do it later in Settings.',
     },
     allow: 'Allow notifications',
-    notAsked: "Couldn't ask for permission. See the alert check-up in Settings",
   },
   search: {
     label: 'Complex name or region',

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch } from 'react-redux';
 import styled from 'styled-components/native';
-import { ActionButton, Body, Callout, Icon, Page, Title, showToast } from '../../components/common';
+import { ActionButton, Body, Callout, Icon, Page, Title } from '../../components/common';
 import { StepProgress } from '../../components/profile/StepProgress';
 import { requestAlertPermission } from '../../store/alerts';
 import { settingsChanged } from '../../store/preferences';
@@ -37,9 +37,7 @@ export function OnboardingScreen({ navigation }) {
 
   function allow() {
     // A browser's question can stay open for good, so the next panel does not wait for it.
-    dispatch(requestAlertPermission()).catch(() =>
-      showToast(t('profile.onboarding.notAsked'), { tone: 'danger' }),
-    );
+    dispatch(requestAlertPermission());
     next();
   }
 
