@@ -1,4 +1,4 @@
-const WATCHLIST = { route: ['Tabs', { screen: 'Watchlist' }], path: '/watchlist' };
+const WATCHLIST = { route: ['Tabs', { screen: 'Watchlist' }, { pop: true }], path: '/watchlist' };
 
 /** Where a tap on a notification leads: as a `route` in the open app, and as a `path` on the web. */
 export function landingOf({ kind, at, parts }) {

@@ -1,3 +1,146 @@
+import { DAY } from '@aptcal/core';
+import { useEffect } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { BatteryHelp } from '../../components/alerts/BatteryHelp';
+import { ArmingFailure, WrongClock } from '../../components/alerts/DeliveryWarnings';
+import { PermissionBanner, isAllowed } from '../../components/alerts/PermissionBanner';
+import { useAlertDevice } from '../../components/alerts/useAlertDevice';
+import {
+  ActionButton,
+  Body,
+  Card,
+  Heading,
+  Note,
+  Page,
+  Pill,
+  Row,
+  showToast,
+} from '../../components/common';
+import { useNow } from '../../hooks/useNow';
+import { useWords } from '../../hooks/useWords';
+import {
+  TEST_DELAY_SECONDS,
+  reconcileAlerts,
+  selectArmedInstants,
+  selectClockError,
+  selectDelivery,
+  sendTestAlert,
+} from '../../store/alerts';
+import { refreshContent, selectFreshness } from '../../store/content';
+
+function Check({ name, isGood, text, children }) {
+  const { t } = useWords();
+  return (
+    <Card testID={`check-${name}`} $gap={6}>
+      <Row $spread $wrap>
+        <Heading>{t(`alerts.checkup.${name}.title`)}</Heading>
+        <Pill
+          tone={isGood ? 'success' : 'warning'}
+          label={t(isGood ? 'alerts.checkup.good' : 'alerts.checkup.look')}
+        />
+      </Row>
+      {text ? <Body>{text}</Body> : null}
+      {children}
+    </Card>
+  );
+}
+
+function ArmedCheck() {
+  const { t, format } = useWords();
+  const now = useNow();
+  const { uncoveredFrom, failure } = useSelector(selectDelivery);
+  const coming = [...useSelector(selectArmedInstants)].filter((at) => at > now);
+  if (failure !== null) return <ArmingFailure />;
+  const when = coming.length > 0 && format.instant(uncoveredFrom ?? coming.at(-1));
+  const key = uncoveredFrom ? 'banner.covered' : `checkup.armed.${when ? 'all' : 'none'}`;
+  return <Check name="armed" isGood text={t(`alerts.${key}`, { when, count: coming.length })} />;
+}
+
+function ClockCheck() {
+  const { t } = useWords();
+  const isCompared = useSelector(selectFreshness).clockSkew !== null;
+  if (useSelector(selectClockError)) return <WrongClock />;
+  const text = t(`alerts.checkup.clock.${isCompared ? 'good' : 'unknown'}`);
+  return <Check name="clock" isGood={isCompared} text={text} />;
+}
+
+function DataCheck({ isWeb }) {
+  const { t, format } = useWords();
+  const dispatch = useDispatch();
+  const now = useNow();
+  const { updatedAt, isRefreshing, problem } = useSelector(selectFreshness);
+  const { refreshesInBackground } = useSelector(selectDelivery);
+  const text = updatedAt
+    ? t('alerts.checkup.data.updated', { when: format.instant(updatedAt) })
+    : t('alerts.checkup.data.never');
+  return (
+    <Check name="data" isGood={!problem && now - updatedAt < DAY} text={text}>
+      {problem && <Note $color="danger">{t('alerts.checkup.data.unreachable')}</Note>}
+      {!isWeb && (
+        <Note>
+          {t(`alerts.checkup.data.${refreshesInBackground ? 'background' : 'noBackground'}`)}
+        </Note>
+      )}
+      <ActionButton
+        kind="outlined"
+        label={t('alerts.checkup.data.refresh')}
+        busy={isRefreshing}
+        onPress={() => dispatch(refreshContent())}
+      />
+    </Check>
+  );
+}
+
 export function AlertCheckupScreen() {
-  return null;
+  const { t } = useWords();
+  const dispatch = useDispatch();
+  const { permission } = useSelector(selectDelivery);
+  const { isWeb, isSureToBeExact, limitsBattery, openSettings } = useAlertDevice();
+
+  useEffect(() => {
+    dispatch(reconcileAlerts());
+  }, [dispatch]);
+
+  const sendTest = () =>
+    dispatch(sendTestAlert()).then(
+      () =>
+        showToast(
+          t(`alerts.checkup.test.${isWeb ? 'sentOnWeb' : 'sent'}`, { count: TEST_DELAY_SECONDS }),
+        ),
+      ({ message: reason }) =>
+        showToast(t('alerts.checkup.test.failed', { reason }), { tone: 'danger' }),
+    );
+
+  return (
+    <Page>
+      <Body>{t('alerts.checkup.intro')}</Body>
+      <PermissionBanner />
+      {isAllowed(permission) && (
+        <Check name="permission" isGood text={t('alerts.checkup.permission.good')} />
+      )}
+      {isWeb && <Check name="web" text={t('alerts.banner.webLimit')} />}
+      {!isSureToBeExact && (
+        <Check name="exact" text={t('alerts.banner.mayBeLate')}>
+          <ActionButton
+            kind="outlined"
+            label={t('alerts.checkup.exact.open')}
+            onPress={() => openSettings('exactAlarms')}
+          />
+        </Check>
+      )}
+      {limitsBattery && (
+        <Check name="battery">
+          <BatteryHelp />
+        </Check>
+      )}
+      <ArmedCheck />
+      <ClockCheck />
+      <DataCheck isWeb={isWeb} />
+      <ActionButton
+        icon="notifications-outline"
+        label={t('alerts.checkup.test.send')}
+        onPress={sendTest}
+      />
+    </Page>
+  );
 }

@@ -14,15 +14,9 @@ export const requestAlertPermission =
   () =>
   async (dispatch, getState, { notifier }) => {
     dispatch(alertMemoryChanged({ hasAskedPermission: true }));
-    let permission;
-    try {
-      // Android 13 shows no prompt until a channel exists.
-      await notifier.prepare(notifierLabels(selectWords(getState())));
-      permission = await notifier.requestPermission();
-    } catch (error) {
-      dispatch(deliveryChanged({ failure: error.message }));
-      return false;
-    }
+    // Android 13 shows no prompt until a channel exists.
+    await notifier.prepare(notifierLabels(selectWords(getState())));
+    const permission = await notifier.requestPermission();
     await dispatch(reconcileAlerts({ afresh: true }));
     return permission.status === 'granted';
   };

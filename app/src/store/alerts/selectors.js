@@ -9,10 +9,11 @@ import {
   planAlerts,
 } from '@aptcal/core';
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 import { selectFreshness, selectStarredEntries } from '../content';
 import { selectAllProgress, selectSettings } from '../preferences';
 import { selectWatchItems } from '../watch';
-import { selectAlertMemory } from './slices';
+import { selectAlertMemory, selectDelivery } from './slices';
 
 /** A slow reply alone can put the two clocks some seconds apart. */
 const TOLERATED_SKEW = 2 * MINUTE;
@@ -81,3 +82,14 @@ export function selectClockError(state) {
   const { clockSkew } = selectFreshness(state);
   return Math.abs(clockSkew) > TOLERATED_SKEW ? clockSkew : 0;
 }
+
+/** Null until the phone has been asked. */
+export const selectPermission = (state) => selectDelivery(state).permission;
+
+/** The instants whose alerts the phone has accepted, soonest first. */
+export const selectArmedInstants = createSelector(
+  [(state) => selectDelivery(state).confirmed],
+  (confirmed) =>
+    new Set(Object.values(confirmed).flatMap(({ kind, at }) => (kind === 'alerts' ? [at] : []))),
+  { memoizeOptions: { resultEqualityCheck: (a, b) => shallowEqual([...a], [...b]) } },
+);

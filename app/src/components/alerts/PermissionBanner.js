@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import { reconcileAlerts, requestAlertPermission, selectPermission } from '../../store/alerts';
+import { ActionButton, Body, Callout, Note, Sheet, showToast } from '../common';
+import { useAlertDevice } from './useAlertDevice';
+
+export const isAllowed = (permission) =>
+  permission?.status === 'granted' && !permission.blockedChannels.length;
+
+function BrowserHelp({ onClose }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  function recheck() {
+    dispatch(reconcileAlerts());
+    onClose();
+  }
+  return (
+    <Sheet title={t('alerts.browserHelp.title')} onClose={onClose}>
+      <Body $color="strong">{t('alerts.browserHelp.steps')}</Body>
+      <Note>{t('alerts.browserHelp.note')}</Note>
+      <ActionButton label={t('alerts.browserHelp.recheck')} onPress={recheck} />
+    </Sheet>
+  );
+}
+
+/** Why no notification can be shown, and the way to mend it. Nothing when all is well. */
+export function PermissionBanner() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const permission = useSelector(selectPermission);
+  const { isWeb, openSettings } = useAlertDevice();
+  const [isHelping, setHelping] = useState(false);
+  if (!permission || isAllowed(permission)) return null;
+
+  const { status, canAsk, blockedChannels } = permission;
+  const problem = { granted: 'blocked', unsupported: 'unsupported' }[status] ?? 'denied';
+  const channels = blockedChannels.map((id) => t(`alerts.channel.${id}`)).join(', ');
+  const ask = () =>
+    dispatch(requestAlertPermission()).catch(({ message: reason }) =>
+      showToast(t('alerts.banner.askFailed', { reason }), { tone: 'danger' }),
+    );
+  return (
+    <Callout
+      testID="permission-banner"
+      role="alert"
+      tone="warning"
+      icon="notifications-off-outline"
+      title={t(`alerts.banner.${problem}Title`)}
+      text={t(`alerts.banner.${problem}Text`, { channels })}
+    >
+      {canAsk && <ActionButton label={t('alerts.banner.allow')} onPress={ask} />}
+      {/* An iPhone lists an app's notifications in its settings only once the app has asked. */}
+      {status !== 'unsupported' && status !== 'undetermined' && (
+        <ActionButton
+          role="link"
+          kind="outlined"
+          label={t('alerts.banner.openSettings')}
+          onPress={() => (isWeb ? setHelping(true) : openSettings('notifications'))}
+        />
+      )}
+      {isHelping && <BrowserHelp onClose={() => setHelping(false)} />}
+    </Callout>
+  );
+}

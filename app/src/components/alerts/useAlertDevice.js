@@ -1,0 +1,17 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { openDeviceSettings, readDeviceTraits } from '../../store/alerts';
+import { showToast } from '../common';
+
+/** `{isWeb, isSamsung, limitsBattery, isSureToBeExact}`, and `openSettings(page)` on a phone. */
+export function useAlertDevice() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const traits = useMemo(() => dispatch(readDeviceTraits()), [dispatch]);
+  const openSettings = (page) =>
+    dispatch(openDeviceSettings(page)).catch(() =>
+      showToast(t('alerts.banner.settingsFailed'), { tone: 'danger' }),
+    );
+  return { ...traits, openSettings };
+}
