@@ -1,48 +1,74 @@
-import { groupedBy } from '../collections.js';
 import { toApplicant } from './applicant.js';
-import { NOTE, UNSURE, betterVerdict, reason, verdictOf } from './reasons.js';
+import { NOTE, UNSURE, reason } from './reasons.js';
 import { RESIDENCE_AUDIENCES, possibleAudiences } from './residence.js';
-import { stageVerdictsFor } from './stageVerdicts.js';
+import { isFor, stageVerdictsFor } from './stageVerdicts.js';
 
+const BEST_FIRST = ['eligible', 'check', 'maybe', 'no'];
 const DAY_UNSURE = reason('dayUnsure', NOTE);
 const NO_OWN_WINDOW = reason('ownWindow', UNSURE);
 
-const isByResidence = ({ audiences }) =>
-  audiences.some((name) => RESIDENCE_AUDIENCES.includes(name));
+const isOpenTo = ({ audiences }, names) => audiences.some((name) => names.includes(name));
+const isByResidence = (segment) => isOpenTo(segment, RESIDENCE_AUDIENCES);
 
 /** Which of a stage's windows the user's residence allows, and the reason to give, if any. */
 function windowsByResidence(context, segments) {
-  if (!segments.some(isByResidence)) return { own: segments };
+  const isForAll =
+    segments.length === 1 && isOpenTo(segments[0], ['local']) && isOpenTo(segments[0], ['other']);
+  if (isForAll || !segments.some(isByResidence)) return { own: segments, remark: null };
   const possible = possibleAudiences(context, (name) =>
-    segments.some(({ audiences }) => audiences.includes(name)),
+    segments.some((segment) => isOpenTo(segment, [name])),
   );
-  const own = segments.filter(
-    (segment) =>
-      !isByResidence(segment) || segment.audiences.some((name) => possible.includes(name)),
-  );
+  const own = segments.filter((segment) => !isByResidence(segment) || isOpenTo(segment, possible));
   if (!own.length) return { own: segments, remark: NO_OWN_WINDOW };
-  if (segments.length === 1) return { own };
-  if (possible.length > 1) return { own, remark: own.length > 1 && DAY_UNSURE };
+  if (possible.length > 1) return { own, remark: own.length > 1 ? DAY_UNSURE : null };
   return { own, remark: reason(`${possible[0]}Day`, NOTE) };
 }
 
-function addRemark(decided, remark) {
-  if (decided.verdict === 'no') return;
-  decided.reasons = [...decided.reasons, remark];
-  if (decided.verdict === 'eligible') decided.verdict = verdictOf([remark]);
+function withRemark(decided, remark) {
+  if (decided.verdict === 'no') return decided;
+  const isDoubted = remark.outcome === UNSURE && decided.verdict === 'eligible';
+  return {
+    ...decided,
+    verdict: isDoubted ? 'maybe' : decided.verdict,
+    reasons: [decided.reasons, remark],
+  };
+}
+
+/** Calls `visit(segments, own, verdicts)` for each application stage, and returns the day judged. */
+function eachStage(applicant, { complex, segments }, visit) {
+  const applications = segments.filter(({ isApplication }) => isApplication);
+  if (!applications.length) return null;
+  const context = { applicant, complex, day: complex.noticeDate ?? applications[0].firstDay };
+  const verdictsOf = stageVerdictsFor(context);
+  for (const first of applications) {
+    const ofStage = applications.filter(({ stage }) => stage === first.stage);
+    if (ofStage[0] !== first) continue;
+    const { own, remark } = windowsByResidence(context, ofStage);
+    const verdicts = verdictsOf(first.stage, ofStage);
+    visit(ofStage, own, remark ? verdicts.map((decided) => withRemark(decided, remark)) : verdicts);
+  }
+  return context.day;
+}
+
+/** `{day, stages}`: the date that the verdicts hold for, and `{stage, category, verdict, reasons}` records. */
+export function explainVerdicts(profile, entry) {
+  const stages = [];
+  const day = eachStage(toApplicant(profile), entry, (segments, own, verdicts) =>
+    stages.push(
+      ...verdicts.map((decided) => ({ ...decided, reasons: decided.reasons.flat(Infinity) })),
+    ),
+  );
+  return { day, stages };
 }
 
 /** The best verdict among the categories that the segment is for. */
-function verdictOfSegment({ items }, verdicts) {
-  const own = verdicts.filter(({ category }) =>
-    items.some((item) => item.supplyCategory === category),
-  );
-  // A window of its own for a kind that the check doesn't ask about.
-  if (!own.length && verdicts[0].category) return 'maybe';
-  return (own.length ? own : verdicts).reduce(
-    (best, { verdict }) => betterVerdict(best, verdict),
-    'no',
-  );
+function verdictOfSegment(segment, verdicts) {
+  let best = Infinity;
+  for (const { category, verdict } of verdicts) {
+    if (!category || isFor(segment, category)) best = Math.min(best, BEST_FIRST.indexOf(verdict));
+  }
+  // With none, it is a window of its own for a kind that the check doesn't ask about.
+  return best === Infinity ? 'maybe' : BEST_FIRST[best];
 }
 
 function withoutSegments(entry, dropped) {
@@ -52,37 +78,25 @@ function withoutSegments(entry, dropped) {
 }
 
 function judgeEntry(applicant, entry) {
-  const { complex } = entry;
-  const applications = entry.segments.filter(({ isApplication }) => isApplication);
-  const day = complex.noticeDate ?? applications[0]?.firstDay;
-  const context = { applicant, complex, day };
-  const stages = [];
-  const windows = [];
+  // Until when a window of each verdict is open or still to come.
+  const judgement = { eligible: 0, check: 0, maybe: 0, ownEntry: entry };
+  if (entry.complex.status === 'cancelled') return judgement;
   const dropped = [];
-  const verdictsOf = applications.length && stageVerdictsFor(context);
-
-  for (const [stage, segments] of groupedBy(applications, (segment) => segment.stage)) {
-    const verdicts = verdictsOf(stage, segments);
-    const { own, remark } = windowsByResidence(context, segments);
-    for (const decided of verdicts) {
-      if (remark) addRemark(decided, remark);
-      stages.push(decided);
-    }
+  eachStage(applicant, entry, (segments, own, verdicts) => {
     for (const segment of segments) {
       const verdict = own.includes(segment) ? verdictOfSegment(segment, verdicts) : 'no';
       if (verdict === 'no') dropped.push(segment);
-      else windows.push({ verdict, over: segment.over });
+      else judgement[verdict] = Math.max(judgement[verdict], segment.over);
     }
-  }
-  const ownEntry = dropped.length && windows.length ? withoutSegments(entry, dropped) : entry;
-  return { day, stages, windows: complex.status === 'cancelled' ? [] : windows, ownEntry };
+  });
+  if (dropped.length && standingAt(judgement, 0) !== 'no')
+    judgement.ownEntry = withoutSegments(entry, dropped);
+  return judgement;
 }
 
 /**
- * A function from an entry to its judgement for this profile, worked out once:
- * - `day`: the date that it holds for;
- * - `stages`: `{stage, category, verdict, reasons}` records;
- * - `ownEntry`: the entry without the windows that aren't the user's, or whole if none is.
+ * A function from an entry to its judgement for this profile, worked out once. `standingAt` reads
+ * it. Its `ownEntry` is the entry without the windows that aren't the user's, or whole if none is.
  */
 export function createJudge(profile) {
   const applicant = toApplicant(profile);
@@ -98,11 +112,11 @@ export function createJudge(profile) {
 }
 
 /** The best verdict among the windows that are open or still to come; "no" if there are none. */
-export const standingAt = ({ windows }, now) =>
-  windows.reduce(
-    (best, { verdict, over }) => (now < over ? betterVerdict(best, verdict) : best),
-    'no',
-  );
+export function standingAt({ eligible, check, maybe }, now) {
+  if (now < eligible) return 'eligible';
+  if (now < check) return 'check';
+  return now < maybe ? 'maybe' : 'no';
+}
 
 const canStillApply = ({ segments }, now) =>
   segments.some(({ isApplication, over }) => isApplication && now < over);

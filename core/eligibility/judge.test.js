@@ -7,6 +7,7 @@ import { NO_ACCOUNT, SILENT_PROFILE, makeProfile } from '../testing/profile.js';
 import {
   FIELD_NAMES,
   createJudge,
+  explainVerdicts,
   lastClosing,
   readAnswers,
   sortOutEligible,
@@ -42,6 +43,11 @@ describe('the filter', () => {
     const { passing, counts } = sortOut({ householdOwnsHome: true, ownsSeveralHomes: false });
     assert.equal(passing.length, 5);
     assert.deepEqual(counts, { eligible: 3, check: 2, maybe: 0 });
+  });
+
+  test("LH's leftover units may fit, with or without an account", () => {
+    const leftover = offer('random', 'priority1', { applySite: 'lh' });
+    assert.equal(standingAt(createJudge(makeProfile(NO_ACCOUNT))(leftover), NOW), 'maybe');
   });
 
   test('skipping everything says no to nothing', () => {
@@ -111,7 +117,7 @@ describe('the 1st-priority day', () => {
   test('is the next turn, and both days being possible still reads eligible', () => {
     const { ownEntry } = createJudge(makeProfile(gyeonggi('수원시')))(seoul(24));
     assert.equal(nextTurn(ownEntry.segments, at('2027-01-04 18:00')).at, at('2027-01-06 09:00'));
-    const { verdict, reasons } = createJudge(makeProfile(recent))(seoul(null)).stages[1];
+    const { verdict, reasons } = explainVerdicts(makeProfile(recent), seoul(null)).stages[1];
     assert.deepEqual([verdict, reasons.at(-1).key], ['eligible', 'dayUnsure']);
   });
 });
@@ -143,7 +149,7 @@ test('skipping more answers never turns a verdict into "no", and each has a reas
     entryOf({ periods, rules: { national: true } }),
   ];
   const stagesFor = (typed) =>
-    entries.map(createJudge(readAnswers(typed, NOW).profile)).flatMap(({ stages }) => stages);
+    entries.flatMap((entry) => explainVerdicts(readAnswers(typed, NOW).profile, entry).stages);
   fc.assert(
     fc.property(answers, fc.subarray(FIELD_NAMES), (given, skipped) => {
       const typed = toAnswers(makeProfile(given));

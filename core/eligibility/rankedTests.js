@@ -5,6 +5,7 @@ import { FIRST_PRIORITY_MONTHS, depositsFor, unregulatedClassOf } from './derive
 import { doubted, not, outcomeOf, reason, reasonBetween } from './reasons.js';
 import { areaReason } from './residence.js';
 
+const NONE = [];
 const LONGEST_REWIN_MONTHS = 10 * 12;
 const WIN_BAR_MONTHS = 5 * 12;
 const SMALLEST_DEPOSITS = depositsFor(0);
@@ -24,7 +25,10 @@ const MERGER = { day: '2026-07-01', regions: ['광주', '전남'] };
 export const atLeast = (value) => (needed) => (value === null ? null : value >= needed);
 
 /** The tests where a flag of the notice is true; doubted where it is unknown. */
-const where = (flag, tests) => (flag === false ? [] : flag ? tests() : tests().map(doubted));
+function where(flag, tests) {
+  if (flag === false) return NONE;
+  return flag ? tests() : tests().flat().map(doubted);
+}
 
 const isRegulated = ({ areaClass }) => areaClass && areaClass === 'regulated';
 
@@ -77,15 +81,13 @@ function depositReason({ applicant, complex, day }) {
 /** The account's age, with the deposit for a private home or as many payments for a national one. */
 export function savingsReasons(context, low, high = low) {
   const { applicant, complex, day } = context;
-  if (applicant.hasAccount === false) return [];
+  if (applicant.hasAccount === false) return NONE;
   const { national } = complex.rules;
   const isOldEnough = (months) => applicant.hasReached('accountOpenedAt', months, day);
   return [
     reasonBetween('accountMonths', low, high, isOldEnough),
-    ...where(not(national), () => [depositReason(context)]),
-    ...where(national, () => [
-      reasonBetween('payments', low, high, atLeast(applicant.depositCount)),
-    ]),
+    where(not(national), () => [depositReason(context)]),
+    where(national, () => [reasonBetween('payments', low, high, atLeast(applicant.depositCount))]),
   ];
 }
 
@@ -95,7 +97,7 @@ function regulatedReasons(context) {
   return [
     reason('head', outcomeOf(applicant.isHouseholdHead)),
     reason('noRecentWin', outcomeOf(hasNoWinWithin(context, WIN_BAR_MONTHS))),
-    ...(complex.rules.national ? [] : [reason('fewerThanTwoHomes', outcomeOf(not(hasSeveral)))]),
+    complex.rules.national ? NONE : reason('fewerThanTwoHomes', outcomeOf(not(hasSeveral))),
   ];
 }
 
@@ -105,7 +107,7 @@ export function firstPriorityReasons(context) {
   const low = rules.accountMonths ?? FIRST_PRIORITY_MONTHS[unregulatedClassOf(region)];
   const high = rules.accountMonths ?? FIRST_PRIORITY_MONTHS.regulated;
   return [
-    ...savingsReasons(context, low, high),
-    ...where(isRegulated(rules), () => regulatedReasons(context)),
+    savingsReasons(context, low, high),
+    where(isRegulated(rules), () => regulatedReasons(context)),
   ];
 }

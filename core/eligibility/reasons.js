@@ -18,7 +18,7 @@ export const not = (flag) => (flag === null ? null : !flag);
 
 /** A test that may not apply to this notice at all cannot say no. */
 export const doubted = (tested) =>
-  tested.outcome === UNMET ? { ...tested, outcome: UNSURE } : tested;
+  tested.outcome === UNMET ? reason(tested.key, UNSURE, tested.amount) : tested;
 
 /** For a threshold known only to lie between `low` and `high`. `reaches` may give null. */
 export function reasonBetween(key, low, high, reaches) {
@@ -27,15 +27,18 @@ export function reasonBetween(key, low, high, reaches) {
   return reaches(low) ? reason(key, UNSURE, high) : reason(key, UNMET, low);
 }
 
+/** Stages share most of their tests, so lists of reasons nest instead of being copied. */
 export function verdictOf(reasons) {
   let verdict = 'eligible';
-  for (const { outcome } of reasons) {
-    if (outcome === UNMET) return 'no';
-    if (outcome === SKIPPED || outcome === UNSURE) verdict = 'maybe';
+  for (const part of reasons) {
+    const own = Array.isArray(part) ? verdictOf(part) : verdictOfOutcome(part.outcome);
+    if (own === 'no') return own;
+    if (own === 'maybe') verdict = own;
   }
   return verdict;
 }
 
-const BEST_FIRST = ['eligible', 'check', 'maybe', 'no'];
-
-export const betterVerdict = (a, b) => (BEST_FIRST.indexOf(b) < BEST_FIRST.indexOf(a) ? b : a);
+function verdictOfOutcome(outcome) {
+  if (outcome === MET || outcome === NOTE) return 'eligible';
+  return outcome === UNMET ? 'no' : 'maybe';
+}

@@ -53,7 +53,7 @@ function newbornReason({ applicant, day }) {
 
 /** A function from a category to its reasons. `basics` and `firstPriority` are the general ones. */
 export function specialReasonsFor(context, basics, firstPriority) {
-  const shared = [...basics, noHomeReason(context)];
+  const shared = [basics, noHomeReason(context)];
   // It can be won once, and the check doesn't ask what kind a past win was.
   shared.push(doubted(reason('noSpecialWin', outcomeOf(not(context.applicant.hasWon)))));
   const savings = savingsReasons(context, SPECIAL_ACCOUNT_MONTHS);
@@ -61,17 +61,17 @@ export function specialReasonsFor(context, basics, firstPriority) {
   return (category) => {
     switch (category) {
       case 'newlywed':
-        return [newlywedReason(context)].concat(shared, savings, INCOME_NOTE);
+        return [newlywedReason(context), shared, savings, INCOME_NOTE];
       case 'firstTime':
-        return firstTimeReasons(context).concat(shared, firstPriority, TAX_NOTE, INCOME_NOTE);
+        return [firstTimeReasons(context), shared, firstPriority, TAX_NOTE, INCOME_NOTE];
       case 'multiChild':
-        return [multiChildReason(context)].concat(shared, savings, INCOME_NOTE);
+        return [multiChildReason(context), shared, savings, INCOME_NOTE];
       case 'newborn': {
         const account = context.complex.rules.national ? savings : firstPriority;
-        return [newbornReason(context)].concat(shared, account, INCOME_NOTE);
+        return [newbornReason(context), shared, account, INCOME_NOTE];
       }
       default:
-        return [OTHER_KINDS].concat(shared);
+        return [OTHER_KINDS, shared];
     }
   };
 }

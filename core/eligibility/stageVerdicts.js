@@ -17,6 +17,9 @@ const GROUP_TERMS = reason('groupTerms', UNSURE);
 /** Since 2025-06-10, 무순위 and 재공급 bar households that own a home. */
 export const barsOwners = ({ offer }) => offer === 'unranked' || offer === 'remaining';
 
+export const isFor = ({ items }, category) =>
+  items.some((item) => item.supplyCategory === category);
+
 const decided = (stage, reasons, category = null) => ({
   stage,
   category,
@@ -32,6 +35,12 @@ function unrankedVerdict(context, stage) {
   return { stage, category: null, verdict, reasons };
 }
 
+/** LH offers its leftover units in windows of its own, on terms of its own. */
+function isLeftover({ offer }, segments) {
+  if (UNRANKED_STAGES.includes(offer)) return true;
+  return offer !== 'ranked' && segments.some(({ audiences }) => audiences.includes('무순위'));
+}
+
 function rentalReasons(context) {
   const { offer, housingType, name } = context.complex;
   // Homes for the young test only the applicant, and some private rentals test nobody.
@@ -45,22 +54,22 @@ function accountVerdicts(context) {
   const { offer, applySite } = context.complex;
   const basics = basicReasons(context);
   if (offer !== 'ranked') basics.push(RENTAL_TERMS);
-  const general = basics.concat(nationalNoHome(context));
+  const general = [basics, nationalNoHome(context)];
   const firstPriority = firstPriorityReasons(context);
 
   return (stage, segments) => {
     if (stage === 'special') {
       const reasonsOf = specialReasonsFor(context, basics, firstPriority);
       const offered = SPECIAL_CATEGORIES.filter((category) =>
-        segments.some(({ items }) => items.some((item) => item.supplyCategory === category)),
+        segments.some((segment) => isFor(segment, category)),
       );
       return (offered.length ? offered : [null]).map((category) =>
         decided(stage, reasonsOf(category), category),
       );
     }
     // Elsewhere a window is for a group of the operator's own, not for 청약홈's 1st priority.
-    if (applySite !== 'applyhome') return [decided(stage, general.concat(GROUP_TERMS))];
-    return [decided(stage, stage === 'priority1' ? general.concat(firstPriority) : general)];
+    if (applySite !== 'applyhome') return [decided(stage, [general, GROUP_TERMS])];
+    return [decided(stage, stage === 'priority1' ? [general, firstPriority] : general)];
   };
 }
 
@@ -72,6 +81,7 @@ export function stageVerdictsFor(context) {
   const withAccount = ACCOUNT_OFFERS.includes(context.complex.offer) && accountVerdicts(context);
   return (stage, segments) => {
     if (UNRANKED_STAGES.includes(stage)) return [unrankedVerdict(context, stage)];
+    if (isLeftover(context.complex, segments)) return [decided(stage, [GROUP_TERMS])];
     return withAccount ? withAccount(stage, segments) : [decided(stage, rentalReasons(context))];
   };
 }

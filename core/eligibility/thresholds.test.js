@@ -5,7 +5,7 @@ import { toEntry } from '../schedule/index.js';
 import { makeListing } from '../testing/index.js';
 import { NO_ACCOUNT, makeProfile } from '../testing/profile.js';
 import { SPECIAL_CATEGORIES } from '../records/index.js';
-import { createJudge } from './index.js';
+import { explainVerdicts } from './index.js';
 
 const from = '2027-01-04';
 const periods = [
@@ -28,7 +28,10 @@ const baby = { youngestBornAt: '2026-01-01' };
 const twoChildren = { childrenCount: 2 };
 
 function verdictFor(target, site, answers) {
-  const { stages } = createJudge(makeProfile(answers))(toEntry(makeListing({ ...site, periods })));
+  const { stages } = explainVerdicts(
+    makeProfile(answers),
+    toEntry(makeListing({ ...site, periods })),
+  );
   return stages.find(({ stage, category }) => (category ?? stage) === target).verdict;
 }
 

@@ -1,10 +1,17 @@
 import { timeFormats } from '../utils/formatTime';
 import { LANGUAGES, i18n } from './index';
 
+/** Rows ask for the same few labels again and again, so strings without values are remembered. */
+function translatorFor(language) {
+  const translate = i18n.getFixedT(language);
+  const plain = {};
+  return (key, values) => (values ? translate(key, values) : (plain[key] ??= translate(key)));
+}
+
 const WORDS = Object.fromEntries(
   LANGUAGES.map((language) => [
     language,
-    { language, t: i18n.getFixedT(language), format: timeFormats(language) },
+    { language, t: translatorFor(language), format: timeFormats(language) },
   ]),
 );
 

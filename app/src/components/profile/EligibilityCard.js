@@ -1,9 +1,9 @@
-import { barsOwners } from '@aptcal/core';
+import { barsOwners, explainVerdicts } from '@aptcal/core';
 import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
 import { useSelector } from 'react-redux';
 import { useWords } from '../../hooks/useWords';
-import { selectJudge } from '../../store/profile';
+import { selectProfile } from '../../store/profile';
 import { stageKey } from '../../utils/stageLabel';
 import { ActionButton, Body, Callout, Card, Divider, Heading, Note } from '../common';
 import { StageVerdict } from './StageVerdict';
@@ -15,7 +15,9 @@ function labelOf(t, { stage, category }, complex) {
   return category ? `${name} · ${t(`schedule.supplyType.${category}`)}` : name;
 }
 
-function Verdicts({ judgement: { day, stages }, complex }) {
+function Verdicts({ profile, entry }) {
+  const { complex } = entry;
+  const { day, stages } = explainVerdicts(profile, entry);
   const { t, format } = useWords();
   return (
     <>
@@ -42,7 +44,7 @@ function Verdicts({ judgement: { day, stages }, complex }) {
 export function EligibilityCard({ entry }) {
   const { t } = useWords();
   const navigation = useNavigation();
-  const judge = useSelector(selectJudge);
+  const profile = useSelector(selectProfile);
   const { complex, segments } = entry;
   const ownersNote = barsOwners(complex) && (
     <Callout tone="warning" text={t('profile.card.noHomeOnly')} />
@@ -52,14 +54,14 @@ export function EligibilityCard({ entry }) {
     <Card testID="eligibility-card">
       <Heading>{t('profile.card.title')}</Heading>
       {ownersNote}
-      {judge ? (
-        <Verdicts judgement={judge(entry)} complex={complex} />
+      {profile ? (
+        <Verdicts profile={profile} entry={entry} />
       ) : (
         <Body>{t('profile.invitation')}</Body>
       )}
       <ActionButton
         kind="outlined"
-        label={t(judge ? 'profile.changeAnswers' : 'profile.startCheck')}
+        label={t(profile ? 'profile.changeAnswers' : 'profile.startCheck')}
         onPress={() => navigation.navigate('Eligibility')}
       />
     </Card>
