@@ -6,8 +6,7 @@ export default {
     pitchTitle: '관심 단지를 어느 기기에서나',
     pitch:
       '휴대폰 번호로 로그인하면 지금 담아 둔 단지가 계정에 합쳐지고, 다른 기기와 웹에서도 보입니다. 로그인하지 않아도 다른 기능은 모두 쓸 수 있습니다.',
-    privacy:
-      '계정에는 관심 단지와 알림 선택만 저장됩니다. 자격 정보와 진행 상황은 이 기기에만 남습니다.',
+    privacy: '관심 단지와 알림 선택만 동기화됩니다. 자격 정보와 진행 상황은 이 기기에만 남습니다.',
     expiredTitle: '로그인이 풀렸습니다',
     expired: '관심 단지와 알림은 그대로입니다. 다시 로그인하면 동기화를 이어 갑니다.',
     phone: '휴대폰 번호',
@@ -26,7 +25,8 @@ export default {
       server: '서버에 문제가 있습니다. 잠시 후 다시 시도하세요.',
       keychain: '이 기기의 보안 저장소를 쓸 수 없습니다. 잠금을 풀고 다시 시도하세요.',
       wrongCode: '인증번호가 틀렸거나 만료되었습니다',
-      tooManyCodes: '지금은 새 인증번호를 보낼 수 없습니다. 이미 받은 번호가 있으면 입력하세요.',
+      tooManyCodes:
+        '지금은 새 인증번호를 보낼 수 없습니다. 이미 받은 인증번호가 있으면 입력하세요.',
       tooManyTries: '너무 여러 번 시도했습니다. {{wait}} 후에 새 인증번호를 받으세요.',
       signInOff: '이 서버는 로그인을 제공하지 않습니다. 다른 기능은 모두 쓸 수 있습니다.',
       tooManyStars: '관심 단지는 {{most}}곳까지 동기화됩니다. 몇 곳을 빼면 다시 동기화합니다.',
@@ -58,7 +58,7 @@ export default {
       '계정과 서버의 관심 단지가 지워지고 모든 기기에서 로그아웃됩니다. 되돌릴 수 없습니다. 이 기기의 관심 단지와 알림, 자격 정보는 남습니다.',
     deleteConfirm: '영구 삭제',
     deleted: '계정을 삭제했습니다',
-    notDeleted: '로그인이 풀려 삭제하지 못했습니다. 다시 로그인한 뒤 삭제하세요.',
+    notDeleted: '로그인이 풀려 삭제를 확인하지 못했습니다. 다시 로그인한 뒤 삭제하세요.',
     openInApp: '앱에서 열기',
     openInAppNote:
       '이 기기에 앱이 있으면 관심 단지에 담고 알림을 잡습니다. 로그인은 필요 없습니다.',
@@ -71,7 +71,7 @@ export default {
     pitch:
       'Sign in with your mobile number, and the complexes you have starred join your account, on your other devices and on the web. Everything else works without signing in.',
     privacy:
-      'An account holds only your stars and their alert switches. Your profile and progress stay on this device.',
+      'Only your stars and their alert switches sync. Your profile and progress stay on this device.',
     expiredTitle: 'You were signed out',
     expired: 'Your stars and alerts are untouched. Sign in again to carry on syncing.',
     phone: 'Mobile number',
@@ -125,7 +125,7 @@ export default {
       "Your account and its stars are removed from the server, and every device is signed out. This can't be undone. The stars, alerts and profile on this device stay.",
     deleteConfirm: 'Delete permanently',
     deleted: 'Account deleted',
-    notDeleted: 'Nothing was deleted, because you were signed out. Sign in and try again.',
+    notDeleted: "You were signed out, so the deletion isn't confirmed. Sign in and try again.",
     openInApp: 'Open in the app',
     openInAppNote:
       'If the app is on this device, it stars this complex and sets its alerts. No sign-in needed.',

@@ -1,4 +1,4 @@
-import { WATCH_EVENTS } from '@aptcal/core';
+import { makeWatchItem } from '@aptcal/core/testing';
 import { createAccountApi } from '../../src/services/account/accountApi';
 import { userIdIn } from '../../src/store/watch/token';
 import { backendAnswering } from '../testStore';
@@ -6,14 +6,7 @@ import { newNumber } from './device';
 import { startRealRoutes } from './realRoutes';
 import { createStandIn } from './standIn';
 
-const STAR = {
-  id: 'one',
-  complexId: 'manual-a',
-  userId: null,
-  enabledEvents: WATCH_EVENTS,
-  createdAt: '2027-01-06T12:00:00+09:00',
-  source: 'web',
-};
+const STAR = makeWatchItem('manual-a', { source: 'web' });
 
 describe.each([
   ['the stand-in', createStandIn],

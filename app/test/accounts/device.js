@@ -1,10 +1,16 @@
-import { requestCode, selectWatchItems, signIn, syncWatchlist } from '../../src/store/watch';
+import {
+  requestCode,
+  selectWatchItems,
+  signIn,
+  starComplex,
+  syncWatchlist,
+} from '../../src/store/watch';
 import { memoryStorage, openTestStore } from '../testStore';
 
 let serial = 0;
 export const newNumber = () => `010${20_000_000 + ++serial}`;
 
-export function memoryKeychain() {
+function memoryKeychain() {
   const keychain = {
     token: null,
     read: async () => keychain.token,
@@ -41,6 +47,15 @@ export async function openDevice(server, overrides) {
         .select(selectWatchItems)
         .map(({ complexId }) => complexId)
         .sort(),
+    star: (...ids) => ids.map((id) => device.dispatch(starComplex(id))),
+    recordRequests() {
+      const requests = [];
+      device.intercept = (route, send, request) => {
+        requests.push({ route, request });
+        return send();
+      };
+      return requests;
+    },
     sync: () => device.dispatch(syncWatchlist()),
     async signIn(phone) {
       await device.dispatch(requestCode(phone));

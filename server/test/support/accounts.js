@@ -1,19 +1,12 @@
 import { getTableName, sql } from 'drizzle-orm';
-import { WATCH_EVENTS } from '#core';
+import { makeWatchItem } from '../../../core/testing/index.js';
 import { accounts, signInCodes, signInCounts } from '../../src/db/schema/accounts.js';
 import { openApi } from './api.js';
 
 export const phoneNumber = (serial) => `010${String(20_000_000 + serial)}`;
 
-export const starOn = (name, fields) => ({
-  id: `star-${name}`,
-  complexId: `manual-${name}`,
-  userId: null,
-  enabledEvents: WATCH_EVENTS,
-  createdAt: '2027-01-06T12:00:00+09:00',
-  source: 'app',
-  ...fields,
-});
+export const starOn = (name, fields) =>
+  makeWatchItem(`manual-${name}`, { id: `star-${name}`, ...fields });
 
 export const codeIn = (text) => text.match(/\b\d{6}\b/)[0];
 

@@ -39,11 +39,8 @@ export function CodeStep({ phone, request, error, busyWith, onEdit, onSubmit, on
 
   return (
     <>
-      {request.isOnConsole ? (
-        <Callout text={t('account.codeOnConsole')} />
-      ) : (
-        <Body>{t('account.codeSent', { phone })}</Body>
-      )}
+      {request.isOnConsole && <Callout text={t('account.codeOnConsole')} />}
+      {request.sentAt && !request.isOnConsole && <Body>{t('account.codeSent', { phone })}</Body>}
       <TextField
         autoFocus
         label={t('account.code')}

@@ -1,6 +1,7 @@
-// Each of these rejects with an error that has a `kind`: the backend's, or `keychain`.
+// A call that fails rejects with an error that has a `kind`: the backend's, or `keychain`.
 import { settingsChanged } from '../preferences';
 import { keychainFailure } from './failures';
+import { selectUserId } from './selectors';
 import { forgetToken, userIdIn, withToken } from './token';
 import { accountDeleted, signedIn, signedOut } from './watchSlice';
 
@@ -24,14 +25,14 @@ export const signOut = () => (dispatch) => {
   return dispatch(forgetToken());
 };
 
-/** Resolves to false when the session had already ended, so that nothing was deleted. */
+/** Resolves to false when the session had already ended. */
 export const deleteAccount =
   () =>
   async (dispatch, getState, { accountApi }) => {
-    const isDeleted = await dispatch(withToken(accountApi.deleteAccount));
-    if (isDeleted) {
-      dispatch(accountDeleted());
-      await dispatch(forgetToken());
-    }
-    return isDeleted;
+    const userId = selectUserId(getState());
+    if (!(await dispatch(withToken(accountApi.deleteAccount)))) return false;
+    dispatch(accountDeleted(userId));
+    // Another account may have signed in while the reply was on its way.
+    if (!selectUserId(getState())) await dispatch(forgetToken());
+    return true;
   };

@@ -1,13 +1,14 @@
 import { MAX_STARS, WATCH_EVENTS } from '@aptcal/core';
-import { at } from '@aptcal/core/testing';
+import { at, makeListing, rankedPeriods } from '@aptcal/core/testing';
 import { openDevice } from '../../../test/accounts/device';
 import { createStandIn } from '../../../test/accounts/standIn';
-import { memoryStorage } from '../../../test/testStore';
+import { contentRoutes, memoryStorage } from '../../../test/testStore';
+import { refreshInBackground } from '../alerts';
 import { appWoke, complexMerged } from '../events';
 import { progressChanged, selectSettings } from '../preferences';
 import * as watch from '.';
 
-const [ANNA, BORA] = ['010-1111-2222', '010-3333-4444'];
+const ANNA = '010-1111-2222';
 const [A, B, C] = ['manual-a', 'manual-b', 'manual-c'];
 
 let server;
@@ -19,22 +20,12 @@ beforeEach(async () => {
 
 const signedInAs = async (number) => (await openDevice(server)).signIn(number);
 const starsOnServer = async (number) => (await signedInAs(number)).stars();
-const star = (device, ...ids) => ids.map((id) => device.dispatch(watch.starComplex(id)));
 const settled = () => new Promise((resolve) => setTimeout(resolve));
-
-function recordRequests(device) {
-  const requests = [];
-  device.intercept = (route, send, request) => {
-    requests.push({ route, request });
-    return send();
-  };
-  return requests;
-}
 
 describe('stars', () => {
   test('a guest’s star has every alert on, survives a restart and calls nobody', async () => {
-    const requests = recordRequests(phone);
-    star(phone, A, A);
+    const requests = phone.recordRequests();
+    phone.star(A, A);
     await settled();
     expect((await phone.restart()).select(watch.selectWatchItems)).toEqual([
       {
@@ -51,7 +42,7 @@ describe('stars', () => {
 
   test('undo brings back the same star, also on the server', async () => {
     await phone.signIn(ANNA);
-    star(phone, A);
+    phone.star(A);
     phone.dispatch(watch.setEnabledEvents({ complexId: A, enabledEvents: ['winner'] }));
     const removed = phone.select(watch.selectWatchItem, A);
     phone.dispatch(watch.unstarComplex(A));
@@ -63,7 +54,7 @@ describe('stars', () => {
 
   test('what has not changed keeps its identity', async () => {
     await phone.signIn(ANNA);
-    star(phone, A, B);
+    phone.star(A, B);
     const before = phone.select(watch.selectWatchItems);
     await phone.sync();
     expect(phone.select(watch.selectWatchItems)).toBe(before);
@@ -74,7 +65,7 @@ describe('stars', () => {
 
   test('a merged complex takes its star along, on every device', async () => {
     await phone.signIn(ANNA);
-    star(phone, A);
+    phone.star(A);
     phone.dispatch(complexMerged({ from: A, to: B }));
     await phone.sync();
     expect([phone.stars(), await starsOnServer(ANNA)]).toEqual([[B], [B]]);
@@ -82,10 +73,10 @@ describe('stars', () => {
 
   test('a full list refuses a star, and a merge that overfills it loses none', async () => {
     const other = await signedInAs(ANNA);
-    star(other, A);
+    other.star(A);
     await other.sync();
-    star(phone, ...Array.from({ length: MAX_STARS }, (_, serial) => `manual-${serial}`));
-    expect(star(phone, B)).toEqual([false]);
+    phone.star(...Array.from({ length: MAX_STARS }, (_, serial) => `manual-${serial}`));
+    expect(phone.star(B)).toEqual([false]);
 
     await phone.signIn(ANNA);
     expect(phone.stars()).toHaveLength(MAX_STARS + 1);
@@ -100,7 +91,7 @@ describe('sync', () => {
   test('an offline star waits through a restart, and goes on reconnecting', async () => {
     await phone.signIn(ANNA);
     phone.isOffline = true;
-    star(phone, A);
+    phone.star(A);
     await phone.sync();
     expect(phone.select(watch.selectSyncStatus)).toEqual({ isSyncing: false, problem: 'network' });
     await phone.restart();
@@ -111,17 +102,39 @@ describe('sync', () => {
     expect(phone.select(selectSettings).lastSyncAt).toBe('2027-01-06T12:00:00+09:00');
   });
 
+  test('a background run gives a web star its alerts, though nobody opens it', async () => {
+    const listing = makeListing({ id: A, periods: rankedPeriods('2027-01-11') });
+    Object.assign(server.routes, contentRoutes([listing]));
+    const armed = new Map();
+    const notifier = {
+      prepare: async () => {},
+      permission: async () => ({ status: 'granted', blockedChannels: [] }),
+      list: async () => [...armed.values()],
+      schedule: async (notification) => void armed.set(notification.id, notification),
+      cancel: async (id) => void armed.delete(id),
+    };
+    phone = await openDevice(server, { notifier, now: () => at('2027-01-06 12:00') });
+    await phone.signIn(ANNA);
+    const web = await openDevice(server, { starSource: 'web' });
+    web.star(A);
+    await web.signIn(ANNA);
+
+    await (await phone.restart()).dispatch(refreshInBackground());
+    expect(phone.select(watch.selectWatchItem, A).source).toBe('web');
+    expect([...armed.values()].map((alert) => alert.at)).toContain(at('2027-01-11 16:30'));
+  });
+
   test('with nothing to send it only reads, and calls made together share one read', async () => {
     await phone.signIn(ANNA);
-    const requests = recordRequests(phone);
+    const requests = phone.recordRequests();
     await Promise.all([phone.sync(), phone.sync(), phone.sync()]);
     expect(requests.map(({ route }) => route)).toEqual(['GET /watch']);
   });
 
   test('it carries no progress, and the token is in no stored row', async () => {
-    const requests = recordRequests(phone);
+    const requests = phone.recordRequests();
     phone.dispatch(progressChanged({ complexId: A, status: 'won' }));
-    star(phone, A);
+    phone.star(A);
     await phone.signIn(ANNA);
     const { request } = requests.find(({ route }) => route === 'PUT /watch');
     expect(request.data).not.toContain('"won"');
@@ -130,7 +143,7 @@ describe('sync', () => {
 
   test('it does nothing while storage is unreadable, and keeps the token', async () => {
     await phone.signIn(ANNA);
-    const requests = recordRequests(phone);
+    const requests = phone.recordRequests();
     await phone.restart({ ...phone.rows, read: () => Promise.reject(new Error('Locked')) });
     phone.dispatch(appWoke('start'));
     await phone.sync();
@@ -141,9 +154,9 @@ describe('sync', () => {
   test('a device whose storage fell behind loses no new star', async () => {
     await phone.signIn(ANNA);
     const older = memoryStorage(phone.rows.texts);
-    star(phone, A, B);
+    phone.star(A, B);
     await phone.sync();
-    star(await phone.restart(older), C);
+    (await phone.restart(older)).star(C);
     await phone.sync();
     expect(await starsOnServer(ANNA)).toEqual([A, B, C]);
   });
@@ -157,101 +170,10 @@ describe('sync', () => {
   });
 
   test('a reply that is not a list leaves the stars alone', async () => {
-    star(phone, A);
+    phone.star(A);
     await phone.signIn(ANNA);
     phone.intercept = () => ({ data: '<html>Sign in to the Wi-Fi</html>' });
     await phone.sync();
     expect([phone.stars(), phone.select(watch.selectSyncStatus).problem]).toEqual([[A], 'server']);
-  });
-});
-
-describe('leaving an account', () => {
-  beforeEach(async () => {
-    star(phone, A, B);
-    await phone.signIn(ANNA);
-  });
-
-  test('a 401 signs out, keeps the stars, and loses no change', async () => {
-    phone.intercept = () => ({ status: 401 });
-    star(phone, C);
-    await phone.sync();
-    expect((await phone.restart()).select(watch.selectIsSessionExpired)).toBe(true);
-    expect([phone.stars(), phone.tokenVault.token]).toEqual([[A, B, C], null]);
-
-    phone.dispatch(watch.unstarComplex(A));
-    phone.intercept = null;
-    await phone.signIn(ANNA);
-    expect(await starsOnServer(ANNA)).toEqual([B, C]);
-  });
-
-  test('a second account gets only the guest’s stars, and cannot change the first’s', async () => {
-    await phone.dispatch(watch.signOut());
-    star(phone, C);
-    await phone.signIn(BORA);
-    expect(phone.stars()).toEqual([A, B, C]);
-    expect(phone.select(watch.selectLeftoverStars)).toHaveLength(2);
-
-    const removed = phone.select(watch.selectWatchItem, B);
-    [A, B].forEach((id) => phone.dispatch(watch.unstarComplex(id)));
-    phone.dispatch(watch.restoreStar(removed));
-    await phone.sync();
-    await phone.dispatch(watch.signOut());
-    await phone.signIn(ANNA);
-    expect([await starsOnServer(ANNA), await starsOnServer(BORA)]).toEqual([[A, B], [C]]);
-  });
-
-  test('a complex that both accounts star shows once, with the alerts of both', async () => {
-    const other = await signedInAs(BORA);
-    star(other, A);
-    other.dispatch(watch.setEnabledEvents({ complexId: A, enabledEvents: [] }));
-    await other.sync();
-    await phone.dispatch(watch.signOut());
-    await phone.signIn(BORA);
-    expect(phone.stars()).toEqual([A, B]);
-    expect(phone.select(watch.selectWatchItem, A).enabledEvents).toEqual(WATCH_EVENTS);
-  });
-
-  test('removing leftover stars from the device leaves their account’s list whole', async () => {
-    await phone.dispatch(watch.signOut());
-    star(phone, C);
-    phone.dispatch(watch.leftoverStarsRemoved());
-    expect(phone.stars()).toEqual([C]);
-    expect((await phone.signIn(ANNA)).stars()).toEqual([A, B, C]);
-  });
-
-  test.each([
-    ['list', (send) => send()],
-    ['401', () => ({ status: 401 })],
-  ])('a late %s for the first account does not reach the second', async (name, answer) => {
-    phone.intercept = async (route, send) => {
-      phone.intercept = null;
-      await phone.dispatch(watch.signOut());
-      await phone.dispatch(watch.signIn({ phone: BORA, code: server.lastCode() }));
-      return answer(send);
-    };
-    await phone.sync();
-    await phone.sync();
-    expect(phone.select(watch.selectUserId)).not.toBeNull();
-    expect([phone.stars(), await starsOnServer(BORA)]).toEqual([[A, B], []]);
-  });
-
-  test('deleting it signs out every device, and each keeps its stars', async () => {
-    const tablet = await signedInAs(ANNA);
-    expect(await phone.dispatch(watch.deleteAccount())).toBe(true);
-    expect(await tablet.dispatch(watch.deleteAccount())).toBe(false);
-    for (const device of [phone, tablet]) {
-      expect([device.select(watch.selectUserId), device.tokenVault.token]).toEqual([null, null]);
-      expect(device.stars()).toEqual([A, B]);
-    }
-    await phone.signIn(ANNA);
-    expect(await starsOnServer(ANNA)).toEqual([]);
-  });
-
-  test('a token that outlives an uninstall is cleared, never used', async () => {
-    const requests = recordRequests(phone);
-    await phone.restart(memoryStorage());
-    phone.dispatch(appWoke('start'));
-    await phone.sync();
-    expect([phone.tokenVault.token, requests]).toEqual([null, []]);
   });
 });

@@ -71,9 +71,9 @@ export const watchSlice = createSlice({
     },
     signedOut: (watch) => ({ ...watch, session: 'none' }),
     sessionExpired: (watch) => ({ ...watch, session: 'expired' }),
-    accountDeleted(watch) {
-      delete watch.outboxes[watch.owner];
-      Object.assign(watch, { owner: null, session: 'none' });
+    accountDeleted(watch, { payload: userId }) {
+      delete watch.outboxes[userId];
+      if (watch.owner === userId) Object.assign(watch, { owner: null, session: 'none' });
     },
 
     /** The owner's list as the server has it, and the highest outbox number that it includes. */

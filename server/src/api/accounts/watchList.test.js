@@ -117,7 +117,11 @@ test('only a star’s own fields are kept, with its time in KST', async () => {
   });
   await user.save([sent]);
   assert.deepEqual(await starsOf(user), [
-    starOn('a', { userId: user.userId, enabledEvents: ['winner'] }),
+    starOn('a', {
+      userId: user.userId,
+      enabledEvents: ['winner'],
+      createdAt: '2027-01-06T12:00:00+09:00',
+    }),
   ]);
 });
 
