@@ -60,7 +60,7 @@ function scopesOf(name, { region, district, dong }, deals) {
   const names = new Set(distinct(candidates.map((deal) => deal.name)).filter(isSameName));
   const inComplex = candidates.filter((deal) => names.has(deal.name));
   return [
-    { scope: 'complex', scopeName: inComplex[0]?.name, deals: inComplex },
+    { scope: 'complex', scopeName: [...names].sort()[0], deals: inComplex },
     { scope: 'dong', scopeName: dong, deals: inDong },
     { scope: 'district', scopeName: district || region, deals },
   ];

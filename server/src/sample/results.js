@@ -1,4 +1,5 @@
-// Invented results for the invented notices whose winners are out.
+// Invented results for the invented notices whose applications are over.
+import { addDays } from '#core';
 
 const OPERATIONS = {
   officetel: 'getUrbtyOfctlLttotPblancCmpet',
@@ -36,7 +37,9 @@ function rowsOf({ key, feed, homes, isRegulated, isNational }) {
 /** The tables of results, by operation name. */
 export function sampleResultTables(notices, today) {
   const tables = {};
-  const decided = notices.filter(({ homes, days }) => homes && days.winners?.[0] <= today);
+  // From the eve of winners, so that a new installation has some cut-offs on any day.
+  const tomorrow = addDays(today, 1);
+  const decided = notices.filter(({ homes, days }) => homes && days.winners?.[0] <= tomorrow);
   for (const [operation, row] of decided.flatMap(rowsOf)) (tables[operation] ??= []).push(row);
   return tables;
 }

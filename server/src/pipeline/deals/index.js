@@ -10,6 +10,9 @@ import { silentDistrictWarnings } from './silentDistricts.js';
 const SOURCE = '국토교통부 실거래가';
 const SAMPLE_SOURCE = '예시 자료 (sample)';
 
+const unmappedWarning = ({ id, address }) =>
+  `${id} gets no price estimate: ${address ? `no district was found in "${address}"` : 'it has no address'}`;
+
 async function publishBenchmarks(db, sales, today) {
   const marketOf = ({ complex, place }) => [servicesFor(complex), place.codes, place.dong].join();
   const records = new Map();
@@ -55,9 +58,7 @@ export const dealsSource = {
       rows: [...stored.values()].reduce((sum, { listed }) => sum + listed, 0),
       rejected: read.rejected,
       warnings: [
-        ...unmapped.map(
-          ({ id, address }) => `${id}: no district found in the address "${address}"`,
-        ),
+        ...unmapped.map(unmappedWarning),
         ...read.warnings,
         ...silentDistrictWarnings(needs, stored, today),
       ],

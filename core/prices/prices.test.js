@@ -1,0 +1,139 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import * as v from 'valibot';
+import {
+  BenchmarkSchema,
+  NO_OPTION,
+  benchmarksOf,
+  complexNameKey,
+  criterionKey,
+  mainSaleOf,
+  rentalScoreOf,
+} from './index.js';
+
+const type = (areaM2, units, price) => ({ areaM2, units, price });
+const deal = (price, fields) => ({
+  name: '이웃마을',
+  dong: '먼동',
+  day: '2026-06-01',
+  areaM2: 84.99,
+  floor: 3,
+  presale: false,
+  price,
+  ...fields,
+});
+const three = (price, fields) => [price - 1, price, price + 9].map((each) => deal(each, fields));
+
+const compare = (deals, { name = '가온숲 1단지(무순위 2차)', dong = '가상동' } = {}) =>
+  v.parse(
+    v.array(BenchmarkSchema),
+    benchmarksOf({
+      complex: { id: 'applyhome-1', name },
+      sale: { saleAreaM2: 84.99, salePrice: 800 },
+      place: { region: '서울', district: '서초구', dong },
+      deals,
+      source: 'test',
+      today: '2027-01-06',
+    }),
+  );
+function outcome(...given) {
+  const [{ scope, dealCount, estimatedGain }] = compare(...given);
+  return [scope, dealCount, estimatedGain];
+}
+
+test('the sale price is the midpoint of the types near the size with the most units', () => {
+  const types = [
+    type(59.9, 100, 500),
+    type(74.99, 10, 700),
+    type(84.2, 55, 860),
+    type(84.99, 60, 900),
+    type(95, 5, 2000),
+    type(120, 999, null),
+  ];
+  assert.deepEqual(mainSaleOf(types), { saleAreaM2: 84.99, salePrice: 800 });
+  assert.equal(mainSaleOf([type(84, 9, null), type(null, 9, 100)]), null);
+  assert.equal(mainSaleOf([type(84, 1, 16e9), type(85, 1, 15e9)]).salePrice, 15.5e9);
+});
+
+test('the gain is the sale price minus the median, so cheaper is negative', () => {
+  assert.deepEqual(outcome(three(985)), ['district', 3, -185]);
+  assert.deepEqual(outcome([600, 700, 720, 9000].map((price) => deal(price))), ['district', 4, 90]);
+});
+
+test('two deals give no estimate, and none give no records', () => {
+  assert.deepEqual(outcome([deal(900), deal(900)]), ['district', 2, null]);
+  assert.deepEqual(compare([]), []);
+});
+
+test('deals count within 10 m² and 12 months, both ends included', () => {
+  const inside = [
+    { areaM2: 74.99 },
+    { areaM2: 94.99 },
+    { day: '2026-01-07' },
+    { day: '2027-01-06' },
+  ];
+  const outside = [{ areaM2: 74.98 }, { areaM2: 95 }, { day: '2026-01-06' }, { day: '2027-01-07' }];
+  const deals = [...inside.map((one) => deal(900, one)), ...outside.map((one) => deal(1, one))];
+  assert.deepEqual(outcome(deals), ['district', 4, -100]);
+});
+
+test('the first of complex, dong and district that has three deals is used', () => {
+  const own = three(1000, { name: '가온숲1단지아파트', dong: '가상동' });
+  const [near, far] = [three(900, { dong: '가상동' }), three(100)];
+  assert.deepEqual(outcome([...own, ...near, ...far]), ['complex', 3, -200]);
+  assert.deepEqual(outcome([...own.slice(1), ...near, ...far]), ['dong', 5, -109]);
+  assert.deepEqual(outcome([...own.slice(1), ...far]), ['district', 5, 691]);
+  assert.equal(compare([...far, ...own.slice(1)])[0].compareName, '가온숲1단지아파트');
+});
+
+test('a numbered dong is in its legal dong, and a 리 in its 읍', () => {
+  assert.equal(outcome(three(900, { dong: '가상동' }), { dong: '가상4동' })[0], 'dong');
+  assert.equal(outcome(three(900, { dong: '가상읍 예시리' }), { dong: '가상읍' })[0], 'dong');
+  assert.equal(outcome(three(900, { dong: '가상동1가' }), { dong: '가상동' })[0], 'district');
+  assert.equal(outcome(three(900, { dong: '' }), { dong: null })[0], 'district');
+});
+
+test('names match across offers, but not across phases or by a common name elsewhere', () => {
+  assert.equal(complexNameKey('가온숲 A3블록 임의공급 2차'), complexNameKey('가온숲(A3BL)'));
+  assert.notEqual(complexNameKey('가온숲 2차(무순위)'), complexNameKey('가온숲'));
+  assert.equal(outcome(three(900, { name: '현대' }), { name: '현대아파트' })[0], 'district');
+});
+
+test('the order of the deals changes nothing', () => {
+  const oneDeal = fc.tuple(
+    fc.integer({ min: 1, max: 5 }),
+    fc.record({
+      dong: fc.constantFrom('가상동', '먼동'),
+      name: fc.constantFrom('가온숲1단지', '가온숲 1단지', '이웃마을'),
+      areaM2: fc.constantFrom(59, 84.1, 84.99),
+    }),
+  );
+  const property = fc.property(fc.array(oneDeal, { maxLength: 20 }), (pairs) => {
+    const deals = pairs.map((pair) => deal(...pair));
+    assert.deepEqual(compare(deals.toReversed()), compare(deals));
+  });
+  fc.assert(property, { seed: 1 });
+});
+
+test('a rental score is the sum of the chosen options, and forgets a changed criterion', () => {
+  const criterion = (key, ...all) => ({
+    key,
+    label: key,
+    options: all.map((points) => ({ label: `${points}`, points })),
+  });
+  const table = {
+    title: '일반',
+    criteria: [criterion('a', 1, 3), criterion('b', -5), criterion('c', 2), criterion('d', 2)],
+  };
+  const choices = Object.fromEntries(
+    [1, 0, NO_OPTION].map((choice, index) => [criterionKey(table, table.criteria[index]), choice]),
+  );
+  assert.deepEqual(rentalScoreOf(table, choices), { total: -2, unanswered: 1 });
+  const corrected = { ...table, criteria: table.criteria.with(0, criterion('a', 1, 2, 3)) };
+  assert.deepEqual(rentalScoreOf(corrected, choices), { total: -5, unanswered: 2 });
+  assert.deepEqual(rentalScoreOf({ ...table, title: '우선' }, choices), {
+    total: 0,
+    unanswered: 4,
+  });
+});
