@@ -5,7 +5,9 @@ const QUOTING_ADVICE =
   'Indent with spaces, and put "double quotes" around a value that starts with \' or [ or holds ": "';
 
 function writtenEntries(text) {
-  const documents = parseAllDocuments(text, { schema: 'failsafe' });
+  // Text pasted from a web page or a word processor brings spaces that YAML does not know.
+  const plain = text.replace(/\r\n?/g, '\n').replace(/[\u00a0\u3000]/g, ' ');
+  const documents = parseAllDocuments(plain, { schema: 'failsafe' });
   const [error] = documents.flatMap(({ errors }) => errors);
   if (error)
     throw new Error(`${error.message.split('\n')[0].replace(/:$/, '')}. ${QUOTING_ADVICE}`);
@@ -18,6 +20,7 @@ function writtenEntries(text) {
  */
 export function parseOperatorFile(text) {
   const entries = writtenEntries(text);
+  if (entries.length === 0) throw new Error('The file holds no entry');
   return entries.map((written, index) => {
     const { mistakes, ...read } = readEntry(written);
     if (!mistakes) return read;
