@@ -29,8 +29,10 @@ const RELATIONS = Object.entries(ROLES).flatMap(([role, words]) =>
 const HEAD_WORD = /^(번호|세대주|관계|성명|주민등록번호|등록상태|변동사유|발생일|신고일)/;
 const NOT_A_NAME = /^(거주자|재외국민|전입|자녀|.*(등록|변경|합가|분가|정정|구성))$/;
 
-const isMembersHead = ({ squeezed }) =>
-  /성명/.test(squeezed) && !/세대구성|^세대주성명\(한자\)(?!발생|전입|변동|주민)/.test(squeezed);
+/** The head of the household has a 성명 label too, but no number under it. */
+const isMembersHead = (line, index, lines) =>
+  line.squeezed.includes('성명') &&
+  lines.slice(index, index + 3).some(({ squeezed }) => squeezed.includes('주민등록번호'));
 const isEnd = ({ squeezed }) => squeezed.includes('이하여백');
 
 function toMember(lines) {
@@ -94,7 +96,7 @@ function currentAddress(lines) {
   if (start < 0) return undefined;
   const addressIn = ({ text }) => withoutRowNumber(text).replace(/^(현 ?)?주 ?소 ?:? ?/, '');
   const marked = lines.findIndex(({ squeezed }) => squeezed.includes('현주소'));
-  const end = lines.findIndex((line, index) => index > start && isMembersHead(line));
+  const end = lines.findIndex((line, index) => index > start && isMembersHead(line, index, lines));
   const candidates =
     marked < 0
       ? lines.slice(start, end < 0 ? undefined : end).reverse()
