@@ -12,6 +12,12 @@ class BundledCMaps {
 }
 
 function loadPdfjs() {
+  // pdf.js needs this, and older browsers lack it.
+  Promise.withResolvers ??= () => {
+    const settlers = {};
+    const promise = new Promise((resolve, reject) => Object.assign(settlers, { resolve, reject }));
+    return { promise, ...settlers };
+  };
   // The legacy build's polyfills replace these for the whole app, with far slower ones.
   const { parse, stringify } = JSON;
   globalThis.pdfjsWorker = require('pdfjs-dist/legacy/build/pdf.worker.mjs');
@@ -34,28 +40,34 @@ async function withTolerantClone(work) {
   }
 }
 
-async function readPage(page) {
-  // The viewport turns a rotated page upright, and makes y run down.
-  const viewport = page.getViewport({ scale: 1 });
-  const { items } = await page.getTextContent();
-  const pieces = items.flatMap(({ str, transform, width }) => {
-    const [along, across, , , x, y] = pdfjs.Util.transform(viewport.transform, transform);
-    const isLevel = Math.abs(across) < 0.1 * along;
-    // Slanted text is a watermark.
-    return str.trim() && isLevel ? { text: str, x, y, width, height: along } : [];
-  });
-  return { height: viewport.height, pieces };
+function toPiece({ str, transform, width }, viewport) {
+  const [along, across, , , x, y] = pdfjs.Util.transform(viewport.transform, transform);
+  // Slanted text is a watermark.
+  const isLevel = Math.abs(across) < 0.1 * along;
+  return str.trim() && isLevel ? { text: str, x, y, width, height: along } : [];
 }
 
 async function readPages(task, limits) {
+  const endsAt = Date.now() + limits.ms;
   const pdf = await task.promise;
   if (pdf.numPages > limits.pages) return { failure: 'tooLong' };
   const pages = [];
-  let pieceCount = 0;
+  let count = 0;
   for (let number = 1; number <= pdf.numPages; number += 1) {
-    pages.push(await readPage(await pdf.getPage(number)));
-    pieceCount += pages.at(-1).pieces.length;
-    if (pieceCount > limits.pieces) return { failure: 'tooLong' };
+    const page = await pdf.getPage(number);
+    // The viewport turns a rotated page upright, and makes y run down.
+    const viewport = page.getViewport({ scale: 1 });
+    const pieces = [];
+    // Streamed, so that one endless page is refused as early as many short ones.
+    const text = page.streamTextContent().getReader();
+    for (let chunk = await text.read(); !chunk.done; chunk = await text.read()) {
+      count += chunk.value.items.length;
+      if (count > limits.pieces) return { failure: 'tooLong' };
+      // While pdf.js is busy it never yields, so the timer below cannot fire.
+      if (Date.now() >= endsAt) return { failure: 'tooSlow' };
+      pieces.push(...chunk.value.items.flatMap((item) => toPiece(item, viewport)));
+    }
+    pages.push({ height: viewport.height, pieces });
   }
   return { pages };
 }
@@ -72,12 +84,11 @@ export const extractPages = (data, limits) =>
       useSystemFonts: false,
       verbosity: 0,
     });
-    let timer;
-    const deadline = new Promise((resolve) => {
-      timer = setTimeout(resolve, limits.ms, { failure: 'tooSlow' });
-    });
+    // For when pdf.js waits for something that never comes.
+    const deadline = Promise.withResolvers();
+    const timer = setTimeout(deadline.resolve, limits.ms, { failure: 'tooSlow' });
     try {
-      return await Promise.race([readPages(task, limits), deadline]);
+      return await Promise.race([readPages(task, limits), deadline.promise]);
     } catch (error) {
       // The error's own text may quote the file, so only its kind goes on.
       return { failure: error.name === 'PasswordException' ? 'encrypted' : 'damaged' };

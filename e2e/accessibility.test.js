@@ -1,0 +1,77 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import axe from 'axe-core';
+import { useTimetableSite } from './support/timetables.js';
+
+const site = useTimetableSite();
+
+const PATHS = [
+  '/',
+  '/search',
+  '/watchlist',
+  '/settings',
+  '/complex/manual-gaon',
+  '/complex/manual-solbit',
+  '/welcome',
+  '/eligibility',
+  '/documents',
+  '/points',
+  '/account',
+  '/alerts/check',
+  '/alerts',
+];
+
+/** Serious axe violations, and any text that runs off the side of the screen. */
+async function faultsOn(page) {
+  await page.waitForLoadState('networkidle');
+  await page.evaluate(axe.source);
+  return page.evaluate(async () => {
+    const { violations } = await window.axe.run({ resultTypes: ['violations'] });
+    const overflowing = [...document.querySelectorAll('[dir="auto"]')]
+      .filter((text) => text.innerText && text.getBoundingClientRect().right > innerWidth + 1)
+      .map((text) => `off screen: ${text.innerText}`);
+    return violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .flatMap(({ id, nodes }) =>
+        nodes.map(({ html }) => `${id}: ${html.replace(/ (class|style)="[^"]*"/g, '')}`),
+      )
+      .concat(overflowing);
+  });
+}
+
+for (const [name, device] of [
+  ['a small phone in English', { viewport: { width: 320, height: 640 } }],
+  [
+    'a desktop in Korean, in the dark',
+    { viewport: { width: 1280, height: 900 }, locale: 'ko-KR', colorScheme: 'dark' },
+  ],
+]) {
+  test(`no screen has a serious violation or overflows on ${name}`, async () => {
+    const page = await site.open('/complex/manual-gaon?star=1', {
+      at: '2049-01-06 13:12',
+      ...device,
+    });
+    const faults = {};
+    async function inspect(screen) {
+      const found = await faultsOn(page);
+      if (found.length) faults[screen] = found;
+    }
+    await page.getByRole('checkbox', { name: /^(Won|당첨)$/ }).click();
+    await inspect('after a win');
+    await page.getByRole('checkbox', { name: /^(Won|당첨)$/ }).click();
+    await page.getByRole('button', { name: /Set my appointment|내 예약 추가/ }).click();
+    await page.waitForTimeout(500);
+    await inspect('appointment sheet');
+    for (const path of PATHS) {
+      await page.goto(site.server.url + path);
+      await inspect(path);
+    }
+    await page.goto(site.server.url);
+    await page.getByText(/^(Lines|단지별)$/).click();
+    await inspect('lines');
+    await page.getByRole('button', { name: /^(Filters|필터)$/ }).click();
+    await page.waitForTimeout(500);
+    await inspect('filter sheet');
+    assert.deepEqual(faults, {});
+  });
+}

@@ -1,0 +1,163 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { moveClockTo } from './support/browser.js';
+import { button, listsInOrder, sees, swipe } from './support/looking.js';
+import { useTimetableSite } from './support/timetables.js';
+
+const site = useTimetableSite();
+const WEDNESDAY = { at: '2049-01-06 13:12' };
+const CONTENT = /\/(complexes|schedule)(\?|$)/;
+
+const agenda = (page) => page.getByTestId('agenda-row');
+const rowOf = (page, name) => agenda(page).filter({ hasText: name });
+const chooseDay = (page, day) => button(page, new RegExp(`^${day},`)).click();
+
+/** The hours that a row's bars cover, measured on screen against their 24-hour track. */
+const drawnHours = (row) =>
+  row.getByTestId('hour-bar').evaluateAll((bars) =>
+    bars.map((bar) => {
+      const [own, track] = [bar, bar.parentElement].map((box) => box.getBoundingClientRect());
+      return [own.left, own.right].map(
+        (x) => Math.round(((x - track.left) / track.width) * 240) / 10,
+      );
+    }),
+  );
+
+test('acceptance 1: a 1st priority on the 10th and 11th shows 09:00–17:30 on both days', async () => {
+  const page = await site.open('/', WEDNESDAY);
+  for (const day of ['Sun 10 Jan', 'Mon 11 Jan']) {
+    await chooseDay(page, day);
+    await page.getByRole('heading', { name: day }).waitFor();
+    const row = rowOf(page, '다솜 센트럴');
+    await sees(row, '1st priority', '09:00–17:30');
+    assert.deepEqual(await drawnHours(row), [[9, 17.5]]);
+    assert.equal(/usually closed on days off/.test(await row.innerText()), day === 'Sun 10 Jan');
+  }
+});
+
+test('overnight windows, winners and lunch breaks are drawn at their real hours', async () => {
+  const page = await site.open('/', WEDNESDAY);
+  for (const [day, name, text, hours] of [
+    ['Tue 5 Jan', '솔빛', '10:00 → open overnight', [[10, 24]]],
+    ['Wed 6 Jan', '솔빛', 'open all day', [[0, 24]]],
+    ['Thu 7 Jan', '솔빛', 'open overnight → 16:00', [[0, 16]]],
+    ['Wed 13 Jan', '가온숲', '00:00 · text 08:00', [[0, 8]]],
+    [
+      'Wed 27 Jan',
+      '가온숲',
+      'Last day',
+      [
+        [10, 12],
+        [13, 17],
+      ],
+    ],
+  ]) {
+    await chooseDay(page, day);
+    await sees(rowOf(page, name), text);
+    assert.deepEqual(await drawnHours(rowOf(page, name)), hours);
+  }
+});
+
+test('a star gives a lane and the next turn, which move on with the clock and past midnight', async () => {
+  const page = await site.open('/', WEDNESDAY);
+  await button(page, 'Star 가온숲 1단지').click();
+  const turn = page.getByTestId('your-next-turn');
+  await sees(turn, '1st priority · other areas · closes 17:30', /^4 h 1[78] m$/);
+  await page
+    .getByRole('img', { name: /가온숲 1단지\. Contract 25 Jan – 27 Jan 10:00–12:00/ })
+    .waitFor();
+
+  await moveClockTo(page, '2049-01-06 17:30');
+  await sees(turn, '2nd priority · opens Thu 7 Jan 09:00', 'D-1');
+  await moveClockTo(page, '2049-01-07 00:00');
+  await sees(page, 'Thu 7 Jan · 00:00 KST');
+  await page.getByRole('heading', { name: 'Thu 7 Jan' }).waitFor();
+});
+
+test('months page by button and by swipe, and Today comes back', async () => {
+  const page = await site.open('/', WEDNESDAY);
+  const shows = (name) => page.getByRole('heading', { name }).waitFor();
+  await button(page, 'Next month').click();
+  await shows('February 2049');
+  await sees(rowOf(page, '다솜 센트럴'), 'usually 10:00–16:00', 'Hours not published');
+  await swipe(button(page, /^Wed 17 Feb/), -200);
+  await shows('March 2049');
+  await shows('Mon 1 Mar');
+  await swipe(button(page, /^Wed 17 Mar/), 200);
+  await shows('February 2049');
+  await button(page, 'Today').click();
+  await shows('Wed 6 Jan');
+});
+
+test('Lines gives each complex one named line, which opens it', async () => {
+  const page = await site.open('/', WEDNESDAY);
+  await page.getByText('Lines', { exact: true }).click();
+  await listsInOrder(page.getByTestId('line-row'), [
+    '가온숲 1단지',
+    '솔빛 행복주택',
+    '다솜 센트럴',
+  ]);
+  const line = page.getByTestId('line-row').filter({ hasText: '가온숲' });
+  assert.deepEqual((await line.innerText()).split('\n').slice(2), ['S', '1', '2', 'W', 'D', 'C']);
+  await line.click();
+  await page.waitForURL('**/complex/manual-gaon');
+});
+
+test('filters narrow the day, are remembered, and say when nothing matches', async () => {
+  const page = await site.open('/', WEDNESDAY);
+  async function toggle(name) {
+    await button(page, /^Filters/).click();
+    await page.getByRole('checkbox', { name, exact: true }).click();
+    await button(page, 'Done').click();
+  }
+  await toggle('Newlywed');
+  await listsInOrder(agenda(page), ['가온숲 1단지']);
+  await toggle('제주');
+  await sees(page, 'No schedules match these filters');
+  await page.reload();
+  await sees(page, '제주 +1', 'No schedules match these filters');
+  await button(page, 'Clear filters').click();
+  await listsInOrder(agenda(page), ['가온숲 1단지', '솔빛 행복주택']);
+});
+
+for (const [name, answer, explanation] of [
+  ['offline', (route) => route.abort(), /You are offline/],
+  ['slow', () => {}, /The connection is slow/],
+  ['sent HTML', (route) => route.fulfill({ body: '<html>' }), /reply was unreadable/],
+]) {
+  test(`when ${name}, the cache is shown with "last updated"`, async () => {
+    const page = await site.open('/', WEDNESDAY);
+    await sees(page, '가온숲 1단지');
+    await page.waitForTimeout(500);
+    await page.route(CONTENT, answer);
+    await page.reload();
+    await sees(page, '가온숲 1단지', /^Last updated Wed 6 Jan 13:1\d$/, explanation);
+  });
+}
+
+test('a first start with no connection says so, and a retry recovers', async () => {
+  const page = await site.open('/', {
+    ...WEDNESDAY,
+    prepare: (fresh) => fresh.route(CONTENT, (route) => route.abort()),
+  });
+  await sees(page, "Couldn't load the schedules");
+  await page.unroute(CONTENT);
+  await button(page, 'Try again').click();
+  await sees(page, '가온숲 1단지');
+});
+
+test('a restart with nothing changed gets only 304s', async () => {
+  const page = await site.open('/', WEDNESDAY);
+  await Promise.all([
+    page.waitForResponse(/schedule\?complexId/),
+    button(page, 'Star 가온숲 1단지').click(),
+  ]);
+  await page.waitForTimeout(500);
+  const statuses = [];
+  page.on(
+    'response',
+    (response) => CONTENT.test(response.url()) && statuses.push(response.status()),
+  );
+  await page.reload({ waitUntil: 'networkidle' });
+  assert.deepEqual(statuses, [304, 304, 304, 304]);
+});

@@ -1,0 +1,108 @@
+// The eligibility check, the filter and the points, on the sample data.
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { UNRANKED_STAGES, groupedBy } from '../core/index.js';
+import { answer, completeCheck, field, press, storedText } from './support/profile.js';
+import { useSite } from './support/site.js';
+
+const site = useSite();
+const read = async (route) => (await fetch(site.server.url + route)).json();
+const shown = (scope, text) => scope.getByText(text).first().waitFor();
+const NO_ACCOUNT = { account: { 'Has an account': false } };
+
+test('acceptance 4: 5 years, 2 dependants and 7 years of account show 12 + 15 + 9 = 36', async () => {
+  const page = await site.open('/eligibility', { at: '2027-01-06 09:00' });
+  await completeCheck(page);
+  await page.goto(`${site.server.url}/settings`);
+  await press(page, 'Points Calculator');
+  await shown(page, '12 + 15 + 9 = 36');
+  await shown(page, '36 / 84');
+
+  await field(page, 'Dependants').fill('3');
+  await shown(page, '12 + 20 + 9 = 41');
+  await field(page, 'Account months').fill('-1');
+  await shown(page.getByRole('alert'), 'Enter a whole number');
+  await press(page, 'Back to my answers');
+  await shown(page, '12 + 15 + 9 = 36');
+});
+
+test('acceptance 5: with no account, "Eligible only" shows only unranked items', async () => {
+  const page = await site.open('/');
+  const chip = page.getByRole('checkbox', { name: 'Eligible only' });
+  await chip.click();
+  await completeCheck(page, NO_ACCOUNT);
+  const headline = await page.getByRole('heading', { name: /^Eligible for/ }).innerText();
+  await press(page, 'See them on the calendar');
+  assert.ok(await chip.isChecked());
+
+  await page.setViewportSize({ width: 390, height: 6000 });
+  await page.goto(`${site.server.url}/search`);
+  const count = Number(headline.match(/\d+/));
+  const rows = page.getByTestId('search-row');
+  await rows.nth(count - 1).waitFor();
+  const texts = await rows.allInnerTexts();
+  assert.equal(texts.length, count);
+  for (const text of texts) assert.match(text, /Eligible\s+Unranked/);
+
+  const itemsOf = groupedBy(await read('/schedule'), ({ complexId }) => complexId);
+  const isOpen = ({ stage, endAt }) =>
+    UNRANKED_STAGES.includes(stage) && Date.parse(endAt) > Date.now();
+  for (const { id, name, status } of await read('/complexes')) {
+    if (status === 'cancelled' || !itemsOf.get(id)?.some(isOpen)) continue;
+    assert.ok(
+      texts.some((text) => text.startsWith(name)),
+      name,
+    );
+  }
+
+  await page.getByRole('button', { name: /^\d+ more may fit$/ }).click();
+  await shown(rows, 'Maybe');
+});
+
+test('a wrong date is refused at its field, and typed answers survive going away', async () => {
+  const page = await site.open('/settings');
+  await press(page, 'Eligibility Check');
+  for (const [typed, message] of [
+    ['1990.2.30', 'Enter a real date'],
+    ['2999.1.5', 'in the future'],
+  ]) {
+    await answer(page, { 'Date of birth': typed });
+    await press(page, 'Next');
+    await shown(page.getByRole('alert'), message);
+  }
+  await answer(page, { 'Date of birth': '19900105' });
+  await press(page, 'Next');
+  await press(page, 'Skip');
+  await page.getByRole('progressbar', { name: '3 of 8' }).waitFor();
+  await press(page, 'Back');
+  await press(page, 'Fill from documents');
+  await shown(page, 'Choose a PDF');
+  await page.goBack();
+  await page.getByRole('progressbar', { name: '2 of 8' }).waitFor();
+  await page.goBack();
+  await press(page, 'Eligibility Check');
+  assert.equal(await field(page, 'Date of birth').inputValue(), '19900105');
+});
+
+test('the detail gives reasons, and "Delete my profile" leaves nothing in storage', async () => {
+  const complexes = await read('/complexes');
+  const detail = (fits) => `${site.server.url}/complex/${complexes.find(fits).id}`;
+  const page = await site.open('/eligibility');
+  await completeCheck(page, NO_ACCOUNT);
+  await page.goto(
+    detail(({ offer, applySite }) => offer === 'ranked' && applySite === 'applyhome'),
+  );
+  const card = page.getByTestId('eligibility-card');
+  await shown(card, 'Not eligible');
+  await shown(card, 'An account opened by the notice date');
+  assert.match(await storedText(page), /1991-10-17/);
+
+  await page.goto(`${site.server.url}/settings`);
+  await press(page, 'Delete my profile');
+  await press(page, 'Delete');
+  await shown(page, 'Profile deleted');
+  assert.doesNotMatch(await storedText(page), /1991-10-17|birthDate/);
+  await page.goto(detail(({ offer }) => offer === 'unranked'));
+  await shown(card, 'households with no home only; check the residence rule');
+  await shown(card, 'Start check');
+});

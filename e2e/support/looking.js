@@ -1,0 +1,36 @@
+import assert from 'node:assert/strict';
+
+/** Waits until each text is on screen within `scope`. */
+export async function sees(scope, ...texts) {
+  for (const text of texts) await scope.getByText(text).filter({ visible: true }).first().waitFor();
+}
+
+export const button = (scope, name) =>
+  scope.getByRole('button', { name, exact: typeof name === 'string' });
+
+export const openTab = (page, name) => page.getByRole('tab', { name }).click();
+
+/** Waits until the elements' first lines are `expected`, in their order on screen. */
+export async function listsInOrder(locator, expected) {
+  const read = () =>
+    locator.evaluateAll((elements) =>
+      elements
+        .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+        .map((element) => element.innerText.split('\n')[0]),
+    );
+  for (let tries = 0; tries < 100 && String(await read()) !== String(expected); tries++) {
+    await locator.page().waitForTimeout(100);
+  }
+  assert.deepEqual(await read(), expected);
+}
+
+/** Drags the pointer across an element, by `distance` pixels from its middle. */
+export async function swipe(locator, distance) {
+  const { x, y, width, height } = await locator.boundingBox();
+  const { mouse } = locator.page();
+  const [startX, middleY] = [x + width / 2 - distance / 2, y + height / 2];
+  await mouse.move(startX, middleY);
+  await mouse.down();
+  await mouse.move(startX + distance, middleY, { steps: 12 });
+  await mouse.up();
+}
