@@ -1,5 +1,5 @@
 export * from './complexName.js';
-export * from './median.js';
+export { medianOf } from './median.js';
 export * from './priceBenefit.js';
 export * from './records.js';
 export * from './rentalScore.js';

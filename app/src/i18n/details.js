@@ -8,6 +8,7 @@ export default {
     page: '공고문 {{page}}쪽',
     sample: '예시 자료',
     seeAnnouncement: '공고문을 확인하세요',
+    showAll: '{{count}}개 모두 보기',
     showLess: '접기',
     source: '출처: {{source}}',
     price: {
@@ -63,10 +64,9 @@ export default {
       },
       notices: '공고 {{count}}건',
       shortfall: '{{units}}세대 미달',
-      showAll: '{{count}}개 모두 보기',
       myPoints: '내 가점은 {{day}} 기준 {{points}}점입니다.',
       addPoints: '자격 확인하고 내 가점 비교하기',
-      noPoints: '공공분양은 이 가점으로 뽑지 않습니다.',
+      noPoints: '이 공고는 가점으로 뽑지 않습니다.',
       areaNote:
         '지역 수치는 같은 종류의 공고를 모은 것으로, 경쟁률은 일반공급(1순위) 신청자 ÷ 세대 수, 가점은 해당지역 최저 가점의 중위값입니다.',
       source: '한국부동산원 청약홈',
@@ -105,6 +105,7 @@ export default {
     page: 'Announcement, page {{page}}',
     sample: 'sample data',
     seeAnnouncement: 'See the announcement',
+    showAll: 'Show all {{count}}',
     showLess: 'Show less',
     source: 'Source: {{source}}',
     price: {
@@ -112,7 +113,7 @@ export default {
       below: '{{amount}} below nearby deals',
       above: '{{amount}} above nearby deals',
       level: 'Level with nearby deals',
-      sale: 'Sale price, around {{area}} m²',
+      sale: 'Sale price, {{area}} m²',
       median: 'Median of deals',
       deals: {
         complex: '{{count}} deals in this complex ({{name}})',
@@ -156,10 +157,9 @@ export default {
       notices: '{{count}} notices',
       notices_one: '1 notice',
       shortfall: '{{units}} unfilled',
-      showAll: 'Show all {{count}}',
       myPoints: 'Your points: {{points}}, as of {{day}}.',
       addPoints: 'Take the check to compare my points',
-      noPoints: 'Public sales are not decided by these points.',
+      noPoints: 'This offer is not decided by points.',
       areaNote:
         "An area's figures pool offers of this kind: general (1st priority) applicants per unit, and the median cut-off for local residents.",
       source: '한국부동산원 청약홈',

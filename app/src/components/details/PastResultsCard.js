@@ -11,6 +11,11 @@ import { dottedDay } from './parts';
 const titleOf = (t, { scope, label, noticeDate }) =>
   t(`details.results.scope.${scope}`, { name: label, day: noticeDate && dottedDay(noticeDate) });
 
+/** 국민주택 is won by savings and unranked offers by lottery, so there the points would mislead. */
+const isWonByPoints = ({ offer, housingType, rules }, results) =>
+  results.some(({ scope, cutoffPoints }) => scope === 'own' && cutoffPoints !== null) ||
+  (offer === 'ranked' && !(rules.national ?? housingType === 'publicApt'));
+
 function PointsNote({ points, day }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -33,8 +38,7 @@ export function PastResultsCard({ complex, results }) {
   // Points are counted as of the day that a notice is published.
   const day = complex.noticeDate ?? today;
   const hasCutoffs = results.some(({ cutoffPoints }) => cutoffPoints !== null);
-  // 국민주택 is won by savings, so points set beside the area's cut-offs would mislead.
-  const usesPoints = complex.housingType !== 'publicApt' || complex.rules.national === false;
+  const usesPoints = isWonByPoints(complex, results);
   const points = (usesPoints ? pointsOn(profile, day)?.total : null) ?? null;
   const tables = groupedBy(results, (result) => titleOf(t, result));
   const notes = [

@@ -1,11 +1,10 @@
 import BigNumber from 'bignumber.js';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import styled from 'styled-components/native';
 import { audienceName } from '../../utils/stageLabel';
 import { Body, Column, Note, Strong } from '../common';
-import { Disclosure, signed } from './parts';
+import { signed, useFolded } from './parts';
 
 const LINES_AT_FIRST = 6;
 const NOTHING = '–';
@@ -80,7 +79,7 @@ function ResultLine({ result, columns, points }) {
 /** One notice's lines, or one area's years. `points` is the user's total, or null. */
 export function ResultsTable({ title, results, points }) {
   const { t } = useTranslation();
-  const [isOpen, setOpen] = useState(false);
+  const [shown, foldButton] = useFolded(results, LINES_AT_FIRST);
   const hasCutoffs = results.some(({ cutoffPoints }) => cutoffPoints !== null);
   const columns = [
     'label',
@@ -105,17 +104,11 @@ export function ResultsTable({ title, results, points }) {
             </Cell>
           ))}
         </Line>
-        {(isOpen ? results : results.slice(0, LINES_AT_FIRST)).map((result, index) => (
+        {shown.map((result, index) => (
           <ResultLine key={index} result={result} columns={columns} points={points} />
         ))}
       </View>
-      {results.length > LINES_AT_FIRST && (
-        <Disclosure
-          isOpen={isOpen}
-          label={t('details.results.showAll', { count: results.length })}
-          onChange={setOpen}
-        />
-      )}
+      {foldButton}
     </Column>
   );
 }

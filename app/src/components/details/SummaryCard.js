@@ -1,8 +1,22 @@
 import { SUMMARY_CATEGORIES } from '@aptcal/core';
 import { Fragment, useState } from 'react';
+import styled from 'styled-components/native';
 import { useWords } from '../../hooks/useWords';
-import { Body, Card, Chip, Column, Divider, Heading, Row } from '../common';
-import { PageNote, SeeAnnouncement } from './parts';
+import { Body, Card, Column, Divider, Heading, Row, Touchable } from '../common';
+import { PageNote, SeeAnnouncement, useFolded } from './parts';
+
+// Real tabs run to dozens of items, which would bury the cards below.
+const ITEMS_AT_FIRST = 4;
+
+const Tab = styled(Touchable)(({ theme, $selected }) => ({
+  minHeight: theme.touchTarget,
+  flexGrow: 1,
+  maxWidth: '100%',
+  justifyContent: 'center',
+  padding: '0 10px',
+  borderBottomWidth: 2,
+  borderColor: $selected ? theme.colors.primary : theme.colors.border,
+}));
 
 function itemsOf({ t, format }, summary) {
   const { items = [], docStart, docEnd } = summary ?? {};
@@ -11,45 +25,59 @@ function itemsOf({ t, format }, summary) {
   return [{ label: t('details.summary.documentPeriod'), value }, ...items];
 }
 
+function Panel({ label, items }) {
+  const { t } = useWords();
+  const [shown, foldButton] = useFolded(items, ITEMS_AT_FIRST);
+  return (
+    <Column role="tabpanel" aria-label={label}>
+      {items.length === 0 && <SeeAnnouncement reason={t('details.summary.missing')} />}
+      {shown.map((item, index) => (
+        <Fragment key={index}>
+          {index > 0 && <Divider />}
+          <Column $gap={2}>
+            <Body $bold $color="strong">
+              {item.label}
+            </Body>
+            <Body>{item.value}</Body>
+            <PageNote page={item.page} />
+          </Column>
+        </Fragment>
+      ))}
+      {foldButton}
+    </Column>
+  );
+}
+
 export function SummaryCard({ summaries }) {
   const words = useWords();
   const { t } = words;
   const summaryOf = (category) => summaries.find((summary) => summary.category === category);
   const [chosen, choose] = useState(null);
   const shown = chosen ?? SUMMARY_CATEGORIES.find(summaryOf) ?? SUMMARY_CATEGORIES[0];
-  const items = itemsOf(words, summaryOf(shown));
 
   return (
     <Card testID="summary">
       <Heading>{t('details.summary.title')}</Heading>
-      <Row role="tablist" $wrap $gap={0} style={{ columnGap: 6 }}>
+      <Row role="tablist" $wrap $gap={0}>
         {SUMMARY_CATEGORIES.map((category) => (
-          <Chip
+          <Tab
             key={category}
             role="tab"
-            label={t(`details.summary.tab.${category}`)}
-            selected={category === shown}
-            aria-checked={undefined}
             aria-selected={category === shown}
+            $selected={category === shown}
             onPress={() => choose(category)}
-          />
+          >
+            <Body $center $bold $color={category === shown ? 'link' : 'muted'}>
+              {t(`details.summary.tab.${category}`)}
+            </Body>
+          </Tab>
         ))}
       </Row>
-      <Column role="tabpanel" aria-label={t(`details.summary.tab.${shown}`)}>
-        {items.length === 0 && <SeeAnnouncement reason={t('details.summary.missing')} />}
-        {items.map(({ label, value, page }, index) => (
-          <Fragment key={index}>
-            {index > 0 && <Divider />}
-            <Column $gap={2}>
-              <Body $bold $color="strong">
-                {label}
-              </Body>
-              <Body>{value}</Body>
-              <PageNote page={page} />
-            </Column>
-          </Fragment>
-        ))}
-      </Column>
+      <Panel
+        key={shown}
+        label={t(`details.summary.tab.${shown}`)}
+        items={itemsOf(words, summaryOf(shown))}
+      />
     </Card>
   );
 }

@@ -1,8 +1,11 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { ActionButton, Body, Column, Note, Row, Strong } from '../common';
 
 export const Figure = styled(Strong)({ fontSize: 19, lineHeight: '26px', fontWeight: '800' });
+
+const Amount = styled(Body).attrs({ $bold: true, $color: 'strong' })({ marginLeft: 'auto' });
 
 /** Dates here span years, and a weekday would add nothing. */
 export const dottedDay = (day) => day.replaceAll('-', '.');
@@ -13,9 +16,7 @@ export function FactRow({ label, value }) {
   return (
     <Row $spread $wrap $gap={4}>
       <Body>{label}</Body>
-      <Body $bold $color="strong">
-        {value}
-      </Body>
+      <Amount>{value}</Amount>
     </Row>
   );
 }
@@ -31,6 +32,16 @@ export function Disclosure({ isOpen, label, onChange }) {
       onPress={() => onChange(!isOpen)}
     />
   );
+}
+
+/** The first `count` values or all of them, and the button that switches, if one is needed. */
+export function useFolded(values, count) {
+  const { t } = useTranslation();
+  const [isOpen, setOpen] = useState(false);
+  if (values.length <= count) return [values, null];
+  const label = t('details.showAll', { count: values.length });
+  const button = <Disclosure isOpen={isOpen} label={label} onChange={setOpen} />;
+  return [isOpen ? values : values.slice(0, count), button];
 }
 
 export function PageNote({ page }) {

@@ -1,0 +1,155 @@
+// The cards below a complex's schedule, on the sample data.
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { FIELD_NAMES } from '../core/index.js';
+import { useSite } from './support/site.js';
+
+const site = useSite();
+const DETAIL_ROUTES = /\/(benchmarks|past-results|summaries|score-tables)\?/;
+
+// An owner with no account and two dependants has 15 points on any day.
+const PROFILE = {
+  ...Object.fromEntries(FIELD_NAMES.map((name) => [name, null])),
+  householdOwnsHome: true,
+  hasAccount: false,
+  dependants: 2,
+  updatedAt: '2027-01-01T09:00:00+09:00',
+};
+
+function wonIn(text) {
+  const [, eok = 0, man = 0] = text.replaceAll(',', '').match(/^(?:(\d+)억 )?(?:(\d+)만)?/);
+  return eok * 1e8 + man * 1e4;
+}
+
+const read = async (route) => (await fetch(site.server.url + route)).json();
+
+async function openWhere(route, fits, options) {
+  const record = (await read(route)).find(fits);
+  return { record, page: await site.open(`/complex/${record.complexId}`, options) };
+}
+
+const shown = (scope, text) => scope.getByText(text).first().waitFor();
+
+test('acceptance 11: a complex with 2 deals shows "Not enough data"', async () => {
+  const { page } = await openWhere('/benchmarks', ({ dealCount }) => dealCount === 2);
+  const card = page.getByTestId('price-benefit');
+  await shown(card, 'Not enough data');
+  await shown(card, /^2 deals across/);
+  assert.doesNotMatch(await card.innerText(), /below|above|Median/);
+});
+
+test('an estimate says which way it points, its source, its period and its nearest deals', async () => {
+  for (const [sign, word] of [
+    [-1, 'below'],
+    [1, 'above'],
+  ]) {
+    const { page, record } = await openWhere(
+      '/benchmarks',
+      (one) => Math.sign(one.estimatedGain) === sign,
+    );
+    const card = page.getByTestId('price-benefit');
+    const headline = await card.getByText(`원 ${word} nearby deals`).innerText();
+    assert.equal(wonIn(headline), Math.abs(record.estimatedGain));
+    await shown(card, 'estimate');
+    await shown(card, `${record.dealCount} deals in this neighbourhood (${record.scopeName})`);
+    await shown(card, `${record.periodEnd.replaceAll('-', '.')} · Source: ${record.source}`);
+    await card.getByRole('button', { name: 'Show the nearest deals' }).click();
+    await shown(card, record.compareName);
+  }
+});
+
+test('a failure never reads as "Not enough data", and a saved copy outlives one', async () => {
+  const prepare = (page) => page.route(DETAIL_ROUTES, (route) => route.abort());
+  const { page } = await openWhere('/benchmarks', (one) => one.estimatedGain < 0, { prepare });
+  await shown(page, 'Prices, past results and summaries appear once they have loaded.');
+  assert.equal(await page.getByText('Not enough data').count(), 0);
+
+  await page.unroute(DETAIL_ROUTES);
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await shown(page, 'below nearby deals');
+
+  await page.route(DETAIL_ROUTES, (route) => route.fulfill({ status: 500 }));
+  await page.reload();
+  await shown(page, /^Showing the copy saved on/);
+  await shown(page, 'below nearby deals');
+});
+
+test("past results show rates, shortfalls and cut-offs, beside the user's own points", async () => {
+  const results = await read('/past-results');
+  const { complexId, cutoffPoints, competitionRate, label } = results.find(
+    (one) => one.scope === 'own' && one.cutoffPoints,
+  );
+  const page = await site.open(`/complex/${complexId}`);
+  const row = page
+    .getByRole('table', { name: 'This notice' })
+    .getByRole('row')
+    .filter({ hasText: label });
+  const cells = async () => (await row.getByRole('cell').allInnerTexts()).slice(1);
+  await page.getByRole('button', { name: 'Take the check to compare my points' }).waitFor();
+  assert.deepEqual(await cells(), [`${competitionRate.toFixed(2)}:1`, String(cutoffPoints)]);
+
+  await page.evaluate(
+    (saved) =>
+      localStorage.setItem('aptcal.profile', JSON.stringify({ version: 1, state: { saved } })),
+    PROFILE,
+  );
+  await page.reload();
+  await shown(page, /^Your points: 15,/);
+  assert.equal((await cells())[2], `15\n−${cutoffPoints - 15}`);
+
+  const short = results.find(({ shortfall }) => shortfall);
+  await shown(await site.open(`/complex/${short.complexId}`), `${short.shortfall} unfilled`);
+});
+
+test('each summary tab shows its items, or points to the announcement', async () => {
+  const { page, record } = await openWhere('/score-tables', ({ lottery }) => lottery);
+  const summaries = await read(`/summaries?complexId=${record.complexId}`);
+  const panel = page.getByRole('tabpanel');
+  for (const [name, category] of [
+    ['Income/Assets', 'incomeAssets'],
+    ['Special Eligibility', 'specialEligibility'],
+    ['Documents', 'documents'],
+  ]) {
+    await page.getByRole('tab', { name }).click();
+    await shown(panel, summaries.find((one) => one.category === category).items[0].value);
+  }
+  await shown(page.getByTestId('rental-score'), 'By lottery, no score');
+  assert.equal(await page.getByTestId('price-benefit').count(), 0);
+
+  const { page: bare } = await openWhere('/benchmarks', ({ dealCount }) => dealCount === 2);
+  await bare.getByRole('tab', { name: 'Rent' }).click();
+  await shown(bare.getByRole('tabpanel'), 'See the announcement');
+});
+
+test('the rental score sums the choices, keeps them on the device, and flags a corrected table', async () => {
+  const { page } = await openWhere('/score-tables', ({ lottery }) => !lottery);
+  const sent = [];
+  const card = page.getByTestId('rental-score');
+  const choose = (group, option) =>
+    card.getByRole('radiogroup', { name: group }).getByRole('radio', { name: option }).click();
+  await shown(card, 'Total: 0 points');
+  page.on('request', (request) => sent.push(request.method() + request.url()));
+  await choose('해당 지역 거주 기간', '5년 이상');
+  await choose('미성년 자녀 수', 'None of these');
+  await choose('과거 임대주택 계약', '최근 1년 이내');
+  await shown(card, 'Total: -2 points');
+  await shown(card, '1 criterion is not answered yet.');
+  await choose('Score tables', '신혼부부 우선공급 배점');
+  await shown(card, 'Total: 0 points');
+  assert.deepEqual(
+    sent.filter((request) => !/^GET.*\.(ttf|png|woff2?)$/.test(request)),
+    [],
+  );
+
+  await page.reload();
+  await shown(card, 'Total: -2 points');
+
+  await page.route('**/score-tables?*', async (route) => {
+    const tables = await (await fetch(route.request().url())).json();
+    tables[0].criteria[0].options.unshift({ label: '1년 미만', points: 0 });
+    await route.fulfill({ json: tables });
+  });
+  await page.reload();
+  await shown(card, /^The score table has changed/);
+  await shown(card, 'Total: -5 points');
+});
