@@ -59,6 +59,12 @@ test('a file adds a complex, with its dates as notices print them', async () => 
   );
 });
 
+test('a date with no year falls in the year after the notice', async () => {
+  await save('manual/sh.yaml', BY_HAND.replace('2030년 5월 2일 16시', '1월 20일'));
+  await run();
+  assert.equal((await complex('manual-riverside')).lastDay, '2031-01-20');
+});
+
 test('it is read the same however it was saved', async () => {
   await save('manual/sh.yaml', BY_HAND);
   await run();

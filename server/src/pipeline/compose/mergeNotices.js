@@ -7,7 +7,7 @@ const familyOf = (period) => (isApplication(period) ? 'application' : period.sta
 const isUnknown = (value) => value == null || value === '' || value.length === 0;
 
 /** Each field from the first of the objects that knows it. */
-export const firstKnown = (objects) =>
+const firstKnown = (objects) =>
   Object.fromEntries(
     objects
       .toReversed()

@@ -7,6 +7,7 @@ import {
   OFFERS,
   SUMMARY_CATEGORIES,
   SUPPLY_TYPES,
+  addDays,
 } from '#core';
 import { isManualId } from '../publishComplexes.js';
 import { placeOf } from '../sources/cells.js';
@@ -31,6 +32,8 @@ import {
 } from './values.js';
 
 const NEEDED_TO_ADD = ['name', 'region', 'housingType'];
+// A date with no year takes the nearest one. Seen from here, that is in the year after the notice.
+const HALF_YEAR_DAYS = 180;
 const USUAL_OFFERS = {
   privateApt: 'ranked',
   publicApt: 'ranked',
@@ -159,7 +162,9 @@ function impliedFields({ address = '', region, housingType, operator = '', annou
 /** `{id, entry}`, with a null entry for one that is withdrawn, or else `{mistakes}`. */
 export function readEntry(written) {
   const noticeDate = v.safeParse(Day, written?.noticeDate);
-  const schema = entrySchema(noticeDate.success ? noticeDate.output : undefined);
+  const schema = entrySchema(
+    noticeDate.success ? addDays(noticeDate.output, HALF_YEAR_DAYS) : undefined,
+  );
   const { output, issues } = v.safeParse(schema, written, { abortPipeEarly: true });
   if (issues) {
     return {

@@ -2,7 +2,6 @@
 import * as v from 'valibot';
 import { SPECIAL_CATEGORIES, STAGES } from '#core';
 import { parsePrintedPeriod } from '../printed/index.js';
-import { checkedRange } from '../sources/periods.js';
 import { FilledText, mapping, oneOf, oneOrMore, readWith } from './values.js';
 
 const MOST_PERIODS = 60;
@@ -10,7 +9,7 @@ const MOST_PERIODS = 60;
 /** `{from, to, hours, time}`, with only what the text gives. */
 function printedIn(text, nearDay) {
   const { from, to, hours, time } = parsePrintedPeriod(text, { nearDay });
-  return { ...(from && checkedRange(from, to)), ...(hours && { hours }), ...(time && { time }) };
+  return { ...(from && { from, to }), ...(hours && { hours }), ...(time && { time }) };
 }
 
 function announcementIn(text, nearDay) {
