@@ -1,7 +1,9 @@
 // Crashes and a misbehaving portal, against real processes on the embedded database.
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
+import { readdirSync, statSync } from 'node:fs';
 import { createServer, request } from 'node:http';
+import path from 'node:path';
 import { after, test } from 'node:test';
 import { groupedBy } from '#core';
 import {
@@ -21,6 +23,14 @@ after(() => removeDir(DATA_DIR));
 
 const FULL_IMPORT = ['import', '--from', '2020-01-01'];
 const EVERYTHING = '?from=2000-01-01';
+
+/** It grows as rows are written, which shows that an import is in the middle of its work. */
+function tableBytes() {
+  const folder = path.join(DATA_DIR, 'database/real/base');
+  return readdirSync(folder, { recursive: true })
+    .map((file) => statSync(path.join(folder, file), { throwIfNoEntry: false })?.size ?? 0)
+    .reduce((sum, size) => sum + size);
+}
 
 async function serve(t, env) {
   const server = await startServer({ env: { DATA_DIR, ...env } });
@@ -115,9 +125,10 @@ test(
     await eventually(() => server.output().includes('Import finished'));
     const countOn = async (one) => (await getJson(one, '/health')).complexes;
     const before = await countOn(server);
+    const bytesBefore = tableBytes();
 
     const interrupted = server.run(FULL_IMPORT);
-    await eventually(async () => (await countOn(server)) > before);
+    await eventually(() => tableBytes() > bytesBefore + 3e6);
     await server.kill();
     assert.equal((await interrupted).code, 1);
     assert.match((await interrupted).output, /The server stopped before the job was done/);

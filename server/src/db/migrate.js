@@ -6,13 +6,15 @@ import { OperatorError } from '../errors.js';
 const migrationsFolder = path.join(import.meta.dirname, 'migrations');
 const migrationsTable = 'migrations';
 
-/** Applies the migrations that the connection's current schema lacks, in one transaction. */
-export async function migrate(db) {
-  // drizzle-kit writes "public" into foreign keys, but sample data has a schema of its own.
-  const known = readMigrationFiles({ migrationsFolder }).map((migration) => ({
+/** drizzle-kit writes "public" into foreign keys, but sample data has a schema of its own. */
+export const readMigrations = () =>
+  readMigrationFiles({ migrationsFolder }).map((migration) => ({
     ...migration,
     sql: migration.sql.map((statement) => statement.replaceAll('"public".', '')),
   }));
+
+/** Applies the migrations that the connection's current schema lacks, in one transaction. */
+export async function migrate(db, known = readMigrations()) {
   const { rows } = await db.execute(
     sql`select current_schema() as schema, to_regclass(${migrationsTable}) is not null as begun`,
   );

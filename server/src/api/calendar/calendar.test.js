@@ -16,11 +16,13 @@ const short = (instant) => `${kstDay(instant).slice(5)} ${kstTime(instant)}`;
 function parse(text) {
   return new ICAL.Component(ICAL.parse(text)).getAllSubcomponents('vevent').map((component) => {
     const { uid, sequence, summary, description, startDate, endDate } = new ICAL.Event(component);
-    const start = startDate.toUnixTime() * 1000;
-    const alarms = component
-      .getAllSubcomponents('valarm')
-      .map((alarm) => short(start + alarm.getFirstPropertyValue('trigger').toSeconds() * 1000));
-    const when = `${short(start)} to ${short(endDate.toUnixTime() * 1000)}`;
+    const [start, end] = [startDate, endDate].map((date) => date.toUnixTime() * 1000);
+    const alarms = component.getAllSubcomponents('valarm').map((alarm) => {
+      const trigger = alarm.getFirstProperty('trigger');
+      const base = trigger.getParameter('related') === 'END' ? end : start;
+      return short(base + trigger.getFirstValue().toSeconds() * 1000);
+    });
+    const when = `${short(start)} to ${short(end)}`;
     const status = component.getFirstPropertyValue('status');
     return { uid, sequence, summary, description, when, alarms, status };
   });

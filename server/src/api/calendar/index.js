@@ -63,7 +63,10 @@ async function render(events, words) {
   const [head, tail] = calendar.toString().split(/(?=END:VCALENDAR)/);
   const written = [];
   for (const event of events) {
-    written.push(foldLines(calendar.createEvent(event).toString()));
+    const created = calendar.createEvent(event);
+    // Unless told, the library counts an alarm that follows the start from the end, so it is late.
+    for (const alarm of created.alarms()) alarm.relatesTo('START');
+    written.push(foldLines(created.toString()));
     await letRequestsIn();
   }
   return Buffer.from([head, ...written, tail, '\r\n'].join(''));

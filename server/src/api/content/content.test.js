@@ -170,6 +170,22 @@ test('reading only the changes gives the same snapshot as reading everything', a
     await raiseContentVersion(db);
     snapshot = await readSnapshot(db, snapshot);
     assert.deepEqual(snapshot, await readSnapshot(db));
+    const { entries } = await readSnapshot(db, snapshot);
+    assert.ok(entries.every((entry, index) => entry === snapshot.entries[index]));
   });
   await fc.assert(property, { seed: 1, numRuns: 30 });
+});
+
+test('a snapshot taken during publications shows each of them whole or not at all', async () => {
+  const edition = (units) =>
+    Array.from({ length: 120 }, (_, index) =>
+      makeListing({ id: `lh-${index}`, units, periods: [] }),
+    );
+  const { get, content } = await openApi(db, edition(0));
+  for (let units = 1; units < 6; units += 2) {
+    await publish(db, edition(units));
+    await Promise.all([content.refresh(), publish(db, edition(units + 1))]);
+    const served = (await get('/complexes')).json();
+    assert.deepEqual([served.length, new Set(served.map((each) => each.units)).size], [120, 1]);
+  }
 });

@@ -4,9 +4,11 @@ import { getTableColumns, inArray, sql } from 'drizzle-orm';
 import { groupedBy } from '#core';
 import { readContentVersion } from '../../db/contentVersion.js';
 import { complexes, details } from '../../db/schema/content.js';
+import { batchesOf } from '../../pipeline/batches.js';
 
 // Small enough that handling one never keeps a request waiting.
 const PAGE_SIZE = 50;
+const CONSISTENT_READ = { isolationLevel: 'repeatable read', accessMode: 'read only' };
 
 export const digestOf = (data) => hash('sha1', data, 'base64url');
 
@@ -19,7 +21,12 @@ function partOf(records) {
 
 export const recordsOf = (part) => (part ? JSON.parse(`[${part.json}]`) : []);
 
-function entryOf({ id, record, schedule, firstDay, lastDay, revision }, stamp, detailRows = []) {
+function entryOf(row, detailRows = []) {
+  const { id, record, schedule, firstDay, lastDay, revision } = row;
+  const stamp = [row, ...detailRows]
+    .map((each) => each.stamp)
+    .sort()
+    .join();
   const items = partOf(schedule);
   const parts = {
     complexes: partOf([record]),
@@ -29,43 +36,68 @@ function entryOf({ id, record, schedule, firstDay, lastDay, revision }, stamp, d
   return { id, stamp, firstDay, lastDay, revision, aliases: record.aliases, items, parts };
 }
 
-/** PostgreSQL's `xmin` changes whenever a row is written, which says what to read again. */
-async function readStamps(tx) {
-  const { rows } = await tx.execute(sql`
+// PostgreSQL changes a row's `xmin` whenever it is written. A complex's stamp joins those of its
+// rows, and so says whether it must be read again.
+const complexStamp = sql`xmin::text`;
+const detailStamp = sql`kind || xmin::text`;
+
+/** As one string, because thousands of rows take long to receive. */
+async function readStamps(db) {
+  const { rows } = await db.execute(sql`
     select string_agg(id || ' ' || stamp, e'\\n') as lines from (
-      select id, string_agg(stamp, ',' order by stamp) as stamp from (
-        select id, xmin::text as stamp from ${complexes}
-        union all select complex_id, kind || xmin::text from ${details}
+      select id, string_agg(stamp, ',' order by stamp collate "C") as stamp from (
+        select id, ${complexStamp} as stamp from ${complexes}
+        union all select complex_id, ${detailStamp} from ${details}
           where complex_id in (select id from ${complexes})
       ) as written group by id
     ) as stamped`);
   return new Map(rows[0].lines?.split('\n').map((line) => line.split(' ')));
 }
 
-async function readEntries(tx, ids, stamps) {
-  const { unitTypes: _, ...served } = getTableColumns(complexes);
-  const rows = await tx.select(served).from(complexes).where(inArray(complexes.id, ids));
-  const detailRows = await tx.select().from(details).where(inArray(details.complexId, ids));
+async function readEntries(db, ids) {
+  const rowsOf = (table, key, stamp) =>
+    db
+      .select({ ...getTableColumns(table), stamp })
+      .from(table)
+      .where(inArray(key, ids));
+  const rows = await rowsOf(complexes, complexes.id, complexStamp);
+  const detailRows = await rowsOf(details, details.complexId, detailStamp);
   const detailsById = groupedBy(detailRows, ({ complexId }) => complexId);
-  return rows.map((row) => entryOf(row, stamps.get(row.id), detailsById.get(row.id)));
+  return rows.map((row) => entryOf(row, detailsById.get(row.id)));
 }
 
-/** One consistent view of the database. Complexes unchanged since `previous` are not read. */
-export function readSnapshot(db, previous) {
-  async function read(tx) {
-    const version = await readContentVersion(tx);
-    const stamps = await readStamps(tx);
-    // Sorted here, since two databases may collate differently and their ETags must agree.
-    const ids = [...stamps.keys()].sort();
-    const byId = new Map(ids.map((id) => [id, previous?.byId.get(id)]));
-    const changed = ids.filter((id) => byId.get(id)?.stamp !== stamps.get(id));
-    for (let start = 0; start < changed.length; start += PAGE_SIZE) {
-      const page = changed.slice(start, start + PAGE_SIZE);
-      for (const entry of await readEntries(tx, page, stamps)) byId.set(entry.id, entry);
+function snapshotOf(version, ids, known) {
+  // Sorted here, since two databases may collate differently and their ETags must agree.
+  const entries = ids.sort().map((id) => known.get(id));
+  const byId = new Map(entries.map((entry) => [entry.id, entry]));
+  const byAlias = new Map(entries.flatMap((entry) => entry.aliases.map((id) => [id, entry])));
+  return { version, entries, byId, byAlias };
+}
+
+/**
+ * One consistent view of the database, which reuses what is unchanged since `previous`. The
+ * embedded database does nothing else during a transaction, so one reads at most a page. More than
+ * that is caught up outside it first.
+ */
+export async function readSnapshot(db, previous) {
+  const known = new Map(previous?.byId);
+  async function learn(client, ids) {
+    for (const page of batchesOf(ids, PAGE_SIZE)) {
+      for (const entry of await readEntries(client, page)) known.set(entry.id, entry);
     }
-    const entries = [...byId.values()];
-    const byAlias = new Map(entries.flatMap((entry) => entry.aliases.map((id) => [id, entry])));
-    return { version, entries, byId, byAlias };
   }
-  return db.transaction(read, { isolationLevel: 'repeatable read', accessMode: 'read only' });
+  async function attempt(tx) {
+    const stamps = await readStamps(tx);
+    const ids = [...stamps.keys()];
+    const changed = ids.filter((id) => known.get(id)?.stamp !== stamps.get(id));
+    if (changed.length > PAGE_SIZE) return { backlog: changed };
+    await learn(tx, changed);
+    return { ids, version: await readContentVersion(tx) };
+  }
+
+  for (;;) {
+    const { backlog, ids, version } = await db.transaction(attempt, CONSISTENT_READ);
+    if (!backlog) return snapshotOf(version, ids, known);
+    await learn(db, backlog);
+  }
 }
