@@ -1,7 +1,9 @@
 // Joins what a PDF prints to what is known of its complex. Any doubt leaves a period as it was.
-import { APPLICATION_STAGES, eachDay } from '#core';
+import { APPLICATION_STAGES, daysBetween, eachDay } from '#core';
 
 const CHANNELS = ['online', 'inPerson'];
+/** Further apart than this, the second period is another round of contracts. */
+const DAYS_BETWEEN_CHANNELS = 7;
 
 const kindOf = ({ stage }) => (APPLICATION_STAGES.includes(stage) ? 'application' : stage);
 const lastDayOf = ({ from, to }) => to ?? from;
@@ -63,7 +65,8 @@ function applicationHours(period, readings) {
 }
 
 function windowHours(period, readings) {
-  const matching = readings.filter(hasDatesOf(period));
+  const within = readings.filter(({ from, to }) => period.from <= from && to <= lastDayOf(period));
+  const matching = covering(within, period);
   return period.channel ? hoursOnChannel(matching, period.channel) : statedHours(matching);
 }
 
@@ -72,6 +75,12 @@ function contractsByChannel(period, readings) {
   const both = CHANNELS.map((channel) => agreed(onChannel(readings, channel), datesOf));
   if (both.includes(undefined) || ![...both, envelopeOf(both)].some(hasDatesOf(period)))
     return null;
+  const [online, inPerson] = both;
+  const apart = Math.max(
+    daysBetween(online.to, inPerson.from),
+    daysBetween(inPerson.to, online.from),
+  );
+  if (apart > DAYS_BETWEEN_CHANNELS) return null;
   return both.map(({ from, to, channel, page }) => {
     const dated = { ...period, from, to, channel, page };
     // Hours that name no channel could be the other one's, unless the dates tell them apart.
@@ -80,16 +89,28 @@ function contractsByChannel(period, readings) {
   });
 }
 
-/** Whether the PDF is about this complex: no stage's dates differ, and two match (or the only one). */
-function isSameNotice(periods, readings) {
-  const verdicts = ['application', 'winnerAnnounce', 'contract'].flatMap((kind) => {
+/** For each kind of stage that both have, whether the PDF prints the complex's dates. */
+function agreementOf(periods, readings) {
+  return ['application', 'winnerAnnounce', 'contract'].flatMap((kind) => {
     const [known, printed] = [ofKind(periods, kind), ofKind(readings, kind)];
     if (!known.length || !printed.length) return [];
-    const candidates = [...printed, envelopeOf(printed)];
+    const channels = printed.filter(({ channel }) => channel);
+    const candidates = [...printed, envelopeOf(printed), envelopeOf(channels)];
     return [[...known, envelopeOf(known)].some((period) => candidates.some(hasDatesOf(period)))];
   });
+}
+
+/** No stage's dates differ, and two match, or the only one that is known. */
+function isSameNotice(periods, readings) {
+  const agreement = agreementOf(periods, readings);
   const kindsKnown = new Set(periods.map(kindOf)).size;
-  return verdicts.every(Boolean) && verdicts.length >= Math.min(2, kindsKnown || 1);
+  return agreement.every(Boolean) && agreement.length >= Math.min(2, kindsKnown || 1);
+}
+
+/** Many notices share a winner day, so one matching stage among others that differ is chance. */
+function isAnotherNotice(periods, readings) {
+  const agreement = agreementOf(periods, readings);
+  return agreement.filter(Boolean).length < agreement.length / 2;
 }
 
 /** After the applications, before the contract ends, and on one side of the winner day. */
@@ -140,6 +161,7 @@ function withHours(period, periods, readings) {
 
 /** A complex's periods, as `buildSchedule` takes them, with what its announcement adds. */
 export function applyFindings(periods, { periods: readings }) {
+  if (isAnotherNotice(periods, readings)) return periods;
   return [...periods, ...missingDocuments(periods, readings)]
     .flatMap((period) => withHours(period, periods, readings))
     .map((period) =>

@@ -3,8 +3,9 @@ import { LIMITS, MAX_PDF_BYTES } from './limits.js';
 
 const MB = 2 ** 20;
 const MEMORY_CHECK_MS = 50;
-// The format lets other bytes come before the signature.
+// Other bytes may come before the signature, and after the end mark.
 const SIGNATURE_REACH = 1024;
+const TRAILER_REACH = 16_384;
 
 function findInWorker(data, limits) {
   const memoryAtStart = process.memoryUsage.rss();
@@ -44,6 +45,9 @@ export async function readAnnouncement(bytes, limits = {}) {
   if (bytes.length > MAX_PDF_BYTES) throw new Error(`The PDF is over ${MAX_PDF_BYTES / MB} MB`);
   if (!Buffer.from(bytes.subarray(0, SIGNATURE_REACH)).includes('%PDF-')) {
     throw new Error('The file is not a PDF');
+  }
+  if (!Buffer.from(bytes.subarray(-TRAILER_REACH)).includes('%%EOF')) {
+    throw new Error('The PDF is corrupt: it is cut short');
   }
   return findInWorker(new Uint8Array(bytes), { ...LIMITS, ...limits });
 }

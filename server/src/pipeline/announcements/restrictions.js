@@ -41,15 +41,17 @@ const RESIDENCE = {
   },
 };
 
-/** A label's value stands below it, unless the label has a column to itself. */
+/** A label's value stands below it, or else beside it. */
 function inTable(table, { label, inCell }) {
   return table.cells
     .filter(({ text }) => label.test(squeezed(text)))
     .map((cell) => {
-      const values = [cellsBelow(table, cell)[0], cellsRightOf(table, cell)[0]];
-      const [value] = values
-        .map((each) => each && inCell(squeezed(each.text)))
-        .filter(Number.isInteger);
+      const read = (each) => each && inCell(squeezed(each.text));
+      const [below, further] = cellsBelow(table, cell).map(read);
+      // A column of values lists the law's cases, not this notice's.
+      const value = Number.isInteger(further)
+        ? null
+        : (below ?? read(cellsRightOf(table, cell)[0]));
       return { value, page: cell.page };
     });
 }

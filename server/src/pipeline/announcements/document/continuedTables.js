@@ -10,7 +10,9 @@ const edgesOf = ({ left, cells }) =>
 
 const nearest = (edges, place) => edges.find((edge) => Math.abs(edge - place) <= NEAR);
 
-function hasSameColumns(first, second) {
+/** Two tables are one when they have the same columns. */
+function continues(first, second) {
+  if (!first?.cells || !second.cells) return false;
   const [ours, theirs] = [edgesOf(first), edgesOf(second)];
   const shared = theirs.filter((edge) => nearest(ours, edge) !== undefined);
   const isAsWide = Math.abs(first.right - first.left - (second.right - second.left)) <= NEAR;
@@ -37,10 +39,14 @@ function joined(first, second) {
 
   for (const cell of second.cells.filter((each) => each.top >= top)) {
     const box = { left: across(cell.left), right: across(cell.right), bottom: down(cell.bottom) };
+    const above = cell.top === top && lastRow.find((each) => sharesColumn(each, box));
     // A merged cell keeps its text on the first page, and is blank on the next.
-    const isRest = cell.top === top && !cell.blocks.length;
-    const start = isRest && lastRow.find((above) => sharesColumn(above, box));
-    if (start) start.bottom = box.bottom;
+    const isRest = above && (!cell.blocks.length || continues(above.blocks.at(-1), cell.blocks[0]));
+    if (isRest)
+      Object.assign(above, {
+        bottom: box.bottom,
+        blocks: joinedPages([above.blocks, cell.blocks]),
+      });
     else cells.push({ ...cell, ...box, top: down(cell.top) });
   }
   return { ...first, bottom: down(second.bottom), cells };
@@ -51,7 +57,7 @@ export function joinedPages(pages) {
   const blocks = [];
   for (const [first, ...rest] of pages.filter((page) => page.length)) {
     const last = blocks.at(-1);
-    if (last?.cells && first.cells && hasSameColumns(last, first)) {
+    if (continues(last, first)) {
       blocks[blocks.length - 1] = joined(last, first);
     } else blocks.push(first);
     blocks.push(...rest);

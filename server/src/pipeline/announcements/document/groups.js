@@ -8,10 +8,12 @@ const GROUP =
 export const shortHeading = (heading) =>
   oneLine(heading.replace(/(?<=특별공급) ?\(?[「『].*|\(?[「『].*|[[(] ?단위.*|\(금액단위.*/, ''));
 
+export const namesGroup = (heading) => GROUP.test(heading) && !/서류|모집|공고/.test(heading);
+
 /** The groups among a node's headings, outermost first. */
 export const groupsOf = ({ headings }) =>
   headings
-    .filter((heading) => GROUP.test(heading) && !/서류|모집|공고/.test(heading))
+    .filter(namesGroup)
     .map(shortHeading)
     .filter((group, at, all) => !all.slice(0, at).some((inner) => inner.includes(group)))
     .reverse();

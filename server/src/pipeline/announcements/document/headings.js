@@ -1,8 +1,10 @@
 // Gives each paragraph and table the headings that it stands under.
-import { DOT_LEVEL, endsSentence, markerLevel, unmarked } from './text.js';
+import { ARROW_LEVEL, DOT_LEVEL, RING_LEVEL, endsSentence, markerLevel, unmarked } from './text.js';
 
 const LONGEST_HEADING = 48;
+const LONGEST_SUBHEADING = 32;
 // As shares of the body's size.
+const ALIKE = 1.04;
 const LARGER = 1.08;
 const COVER = 2.4;
 const MUCH_LARGER = 1.25;
@@ -20,20 +22,41 @@ function levelOf({ text, size, lines }, body) {
   const standsOut = size > body * LARGER || lines[0].isTitle;
   if (level === SECTION) return level;
   if (level >= 0 && level < UNMARKED) return standsOut ? level : LIST;
+  // A bullet from a symbol font says nothing of its rank, but large type does.
+  if (level === DOT_LEVEL && size > body * MUCH_LARGER) return UNMARKED;
   if (level >= 0) return level <= DOT_LEVEL ? level : null;
   if (size <= body * LARGER || size > body * COVER || /^["“(→]/.test(text)) return null;
   return lines[0].isTitle || /^\d\d? \D/.test(text) ? CHAPTER : UNMARKED;
 }
 
-const looksLikeHeading = ({ text, lines }, level) =>
-  lines.length === 1 &&
-  (level <= SECTION || text.replace(/\(.*\)|\[.*\]/, '').length <= LONGEST_HEADING) &&
-  /[가-힣]{2}|[가-힣] [가-힣]/.test(text) &&
-  !endsSentence(text);
+function looksLikeHeading({ text, lines }, level) {
+  const longest =
+    level <= SECTION ? Infinity : level < RING_LEVEL ? LONGEST_HEADING : LONGEST_SUBHEADING;
+  return (
+    lines.length === 1 &&
+    text.replace(/\(.*\)|\[.*\]/, '').length <= longest &&
+    /[가-힣] ?[가-힣]/.test(text) &&
+    !/,$|[.…·]{5}/.test(text) &&
+    !endsSentence(text)
+  );
+}
+
+const isArrowOrRing = ({ level }) => level === ARROW_LEVEL || level === RING_LEVEL;
 
 /** The marker decides, unless the heading is set much larger. Nothing holds a chapter. */
-const isInside = (heading, { size, level }) =>
-  level !== CHAPTER && (heading.level < level || heading.size > size * MUCH_LARGER);
+function isInside(heading, next) {
+  // Notices put ▷ under ○ as often as ○ under ▷, so whichever comes first is the outer one.
+  if (isArrowOrRing(heading) && isArrowOrRing(next)) return next.size <= heading.size * ALIKE;
+  return (
+    next.level !== CHAPTER && (heading.level < next.level || heading.size > next.size * MUCH_LARGER)
+  );
+}
+
+/** The headings that stay open, nearest first, once `next` has closed its siblings. */
+function around(open, next) {
+  const sibling = open.findIndex((each) => isArrowOrRing(each) && each.marker === next.marker);
+  return open.slice(sibling + 1).filter((heading) => isInside(heading, next));
+}
 
 /** Adds `headings`, nearest first and without their markers, and marks each heading `isHeading`. */
 export function withHeadings(nodes) {
@@ -42,13 +65,12 @@ export function withHeadings(nodes) {
   return nodes.map((node) => {
     const level = node.cells ? null : levelOf(node, body);
     const isHeading = level !== null && looksLikeHeading(node, level);
+    const rank = { level, size: node.size, marker: node.text?.[0] };
     // A sentence with a heading's marker closes that heading, though it opens none.
-    if (isHeading || (level !== null && markerLevel(node.text) >= 0)) {
-      open = open.filter((heading) => isInside(heading, { size: node.size, level }));
-    }
+    if (isHeading || (level !== null && markerLevel(node.text) >= 0)) open = around(open, rank);
     const headings = open.map(({ text }) => text);
-    const text = isHeading && unmarked(node.text).replace(/^\d\d? (?=\D)/, '');
-    if (isHeading) open = [{ text, size: node.size, level }, ...open];
+    if (isHeading)
+      open = [{ ...rank, text: unmarked(node.text).replace(/^\d\d? (?=\D)/, '') }, ...open];
     return { ...node, headings, isHeading };
   });
 }

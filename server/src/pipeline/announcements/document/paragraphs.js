@@ -5,6 +5,7 @@ import { endsSentence, markerLevel } from './text.js';
 const WIDEST_LEADING = 1.3;
 const CELL_PADDING = 1.2;
 
+const SHORT_LINE = 16;
 const PARTICLE =
   /^(?:[은는을를의에로과와며고다]|으로|에서|에게|니다|습니다|[하되][여며고는지어])(?![가-힣])/;
 
@@ -27,7 +28,9 @@ export function spacerFor(lines) {
     if (!/[가-힣]$/.test(before) || !/^[가-힣]/.test(after))
       return /[([「]$/.test(before) ? '' : ' ';
     const wide = lean(before.slice(-2), after[0]) + lean(before.at(-1), after.slice(0, 2));
-    return (wide || lean(before.at(-1), after[0]) || PARTICLE.test(after)) > 0 ? '' : ' ';
+    // Two letters alone say too little about the short lines of a name or a label.
+    const narrow = before.length > SHORT_LINE && lean(before.at(-1), after[0]);
+    return (wide || narrow || PARTICLE.test(after)) > 0 ? '' : ' ';
   };
 }
 

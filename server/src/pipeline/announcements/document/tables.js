@@ -9,24 +9,42 @@ export const sharesRow = (a, b) => a.top < b.bottom - SLACK && b.top < a.bottom 
 
 const filled = ({ cells }) => cells.filter(({ text }) => text);
 
-/** These four give the cells that hold text, nearest first. */
-export const cellsAbove = (table, cell) =>
-  filled(table)
-    .filter((other) => sharesColumn(other, cell) && other.bottom <= cell.top + SLACK)
-    .sort((a, b) => b.bottom - a.bottom);
+/** A price list has thousands of cells, so each cell's neighbours are looked for only once. */
+function neighbours(isNeighbour, distance) {
+  const known = new WeakMap();
+  return ({ cells }, cell) => {
+    if (!known.has(cell)) {
+      const found = cells.filter((other) => isNeighbour(other, cell) && other.text);
+      known.set(
+        cell,
+        found.sort((a, b) => distance(a) - distance(b)),
+      );
+    }
+    return [...known.get(cell)];
+  };
+}
 
-export const cellsBelow = (table, cell) =>
-  filled(table).filter((other) => sharesColumn(other, cell) && other.top >= cell.bottom - SLACK);
+// These four take a table and a cell, and give the cells that hold text, nearest first.
 
-export const cellsLeftOf = (table, cell) =>
-  filled(table)
-    .filter((other) => sharesRow(other, cell) && other.right <= cell.left + SLACK)
-    .sort((a, b) => b.right - a.right);
+export const cellsAbove = neighbours(
+  (other, cell) => other.bottom <= cell.top + SLACK && sharesColumn(other, cell),
+  ({ bottom }) => -bottom,
+);
 
-export const cellsRightOf = (table, cell) =>
-  filled(table)
-    .filter((other) => sharesRow(other, cell) && other.left >= cell.right - SLACK)
-    .sort((a, b) => a.left - b.left);
+export const cellsBelow = neighbours(
+  (other, cell) => other.top >= cell.bottom - SLACK && sharesColumn(other, cell),
+  ({ top }) => top,
+);
+
+export const cellsLeftOf = neighbours(
+  (other, cell) => sharesRow(other, cell) && other.right <= cell.left + SLACK,
+  ({ right }) => -right,
+);
+
+export const cellsRightOf = neighbours(
+  (other, cell) => sharesRow(other, cell) && other.left >= cell.right - SLACK,
+  ({ left }) => left,
+);
 
 /** The cells with text in each row, left to right. One that spans rows is in each of them. */
 export function rowsOf(table) {

@@ -7,19 +7,20 @@ export const oneLine = (text) => text.replace(/\s+/g, ' ').trim();
 
 /** List markers, from the outermost that notices use to the innermost. */
 const MARKERS = [
-  /^(?:[Ⅰ-Ⅻ]\.?|\d\d?(?: ?\||\.(?! ?\d)))/,
+  /^(?:[Ⅰ-Ⅻ]\.?|\d\d?(?: ?\||\.(?!\d| \d+ ?[.(]| \d+$)))/,
   /^\d\d?-\d\d?(?:\.| |\))/,
   /^[가나다라마바사아자차카타파하]\.(?= |[^\d.])/,
   /^[■□▣▢◆◇◈❚▮❖◾◼￭☐]/,
   /^[▶▷►▸➤]/,
   /^(?:[○◦●◎❍⚪]|ㅇ(?= )|o(?= ))/,
   /^[•▪∙·‧․ㆍ・･☞]/,
-  /^(?:\(?\d\d?\)(?= ?[^\d\s])|[①-⒇❶-❿➀-➉㉮-㉻㉠-㉭ⓐ-ⓩ])/,
+  /^(?:\(?\d\d?\)(?= ?[^\d\s])|[①-⒇❶-❿➀-➉㉮-㉻㉠-㉭ⓐ-ⓩ](?! ?[~～∼,]))/,
   /^[-–](?! ?\d+ ?점)(?= ?\S)/,
   /^(?:※|\*+)/,
 ];
 
-export const [DOT_LEVEL, NOTE_LEVEL] = [6, 9];
+export const [ARROW_LEVEL, RING_LEVEL, DOT_LEVEL, NUMBER_LEVEL] = [4, 5, 6, 7];
+const NOTE_LEVEL = 9;
 
 /** How deep the text's marker lies, or -1 if it has none. */
 export const markerLevel = (text) => MARKERS.findIndex((marker) => marker.test(text));
@@ -28,8 +29,18 @@ export const isNote = (text) => markerLevel(text) === NOTE_LEVEL;
 
 export function unmarked(text) {
   const rest = text.replace(MARKERS[markerLevel(text)] ?? '', '').trim();
-  return rest === text ? text : unmarked(rest);
+  // One marker can follow another, but in `④ ①,②에` the second is a reference.
+  return rest === text || markerLevel(rest) === markerLevel(text) ? rest : unmarked(rest);
 }
 
 export const endsSentence = (text) =>
   /(?:니다|한다|된다|이다|는다|[세시]요|시오)[.)\] ]*$/.test(text);
+
+/** Paragraphs without the notes among them. A note runs on until the next list item. */
+export function withoutNotes(nodes, isLeftOut = isNote) {
+  let inNote = false;
+  return nodes.filter(({ text }) => {
+    if (text && markerLevel(text) >= 0) inNote = isLeftOut(text);
+    return text && !inNote;
+  });
+}

@@ -4,6 +4,7 @@ import { groupedBy } from '#core';
 const NEAR = 2.5;
 const DASH_GAP = 3.5;
 const SHORTEST_RULE = 6;
+const LEAST_NESTED_CELLS = 4;
 // A map or a floor plan has more lines than any table, and comparing them all would be slow.
 const MOST_RULES = 1500;
 const MOST_SQUARES = 20_000;
@@ -92,12 +93,13 @@ function gridOf(rules) {
   const squares = [];
   const cells = sets().map((members) => {
     const used = members.map((square) => square % columns);
-    const cell = {
-      left: xs[Math.min(...used)],
-      right: xs[Math.max(...used) + 1],
-      top: ys[Math.floor(members[0] / columns)],
-      bottom: ys[Math.floor(members.at(-1) / columns) + 1],
-    };
+    const [left, right] = [Math.min(...used), Math.max(...used) + 1];
+    const [top, bottom] = [
+      Math.floor(members[0] / columns),
+      Math.floor(members.at(-1) / columns) + 1,
+    ];
+    const isHollow = members.length < (right - left) * (bottom - top);
+    const cell = { left: xs[left], right: xs[right], top: ys[top], bottom: ys[bottom], isHollow };
     for (const square of members) squares[square] = cell;
     return cell;
   });
@@ -106,7 +108,56 @@ function gridOf(rules) {
     const [column, row] = [stepOf(xs, x), stepOf(ys, y)];
     return column < 0 || row < 0 ? undefined : squares[row * columns + column];
   };
-  return { left: xs[0], right: xs.at(-1), top: ys[0], bottom: ys.at(-1), cells, cellAt };
+  return { cells, cellAt };
+}
+
+export const holds = (outer, inner) =>
+  outer.left <= inner.left &&
+  outer.right >= inner.right &&
+  outer.top <= inner.top &&
+  outer.bottom >= inner.bottom;
+
+const boundsOf = (cells) => ({
+  left: Math.min(...cells.map(({ left }) => left)),
+  right: Math.max(...cells.map(({ right }) => right)),
+  top: Math.min(...cells.map(({ top }) => top)),
+  bottom: Math.max(...cells.map(({ bottom }) => bottom)),
+});
+
+/** Cells in reading order, parted wherever a gap runs across. */
+function stacksOf(cells) {
+  const stacks = [];
+  let bottom = -Infinity;
+  for (const cell of cells) {
+    if (cell.top > bottom) stacks.push([]);
+    stacks.at(-1).push(cell);
+    bottom = Math.max(bottom, cell.bottom);
+  }
+  return stacks;
+}
+
+/** A table in a cell touches the outer one where a page break cuts both. It is parted again. */
+function unnested({ cells, cellAt }) {
+  const inner = cells
+    .filter(({ isHollow }) => isHollow)
+    .flatMap((host) =>
+      stacksOf(cells.filter((cell) => !cell.isHollow && holds(host, cell)))
+        .filter(({ length }) => length >= LEAST_NESTED_CELLS)
+        .map((stack) => ({ host, stack })),
+    );
+  const hostOf = new Map(inner.flatMap(({ host, stack }) => stack.map((cell) => [cell, host])));
+  const partOf = (own, find) => ({
+    ...boundsOf(own),
+    cells: own,
+    cellAt: (x, y) => find(cellAt(x, y)),
+  });
+  return [
+    partOf(
+      cells.filter((cell) => !hostOf.has(cell)),
+      (cell) => hostOf.get(cell) ?? cell,
+    ),
+    ...inner.map(({ stack }) => partOf(stack, (cell) => stack.find((each) => each === cell))),
+  ];
 }
 
 const areaOf = ({ left, right, top, bottom }) => (right - left) * (bottom - top);
@@ -120,5 +171,6 @@ export function gridsOf(rules) {
   return touchingGroups(across, down)
     .map(gridOf)
     .filter((grid) => grid?.cells.length)
+    .flatMap(unnested)
     .sort((a, b) => areaOf(a) - areaOf(b));
 }

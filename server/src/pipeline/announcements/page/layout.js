@@ -1,7 +1,7 @@
 // Turns a page's glyphs and rules into blocks in reading order. A block is a line of text, or a
 // table, whose `cells` hold blocks of their own. A line knows the `margin` at which it would wrap.
 import { groupedBy } from '#core';
-import { gridsOf } from './grids.js';
+import { gridsOf, holds } from './grids.js';
 import { isBlank, linesOf, middleOf } from './lines.js';
 
 const GUTTER = 5;
@@ -25,12 +25,6 @@ function halvesOf({ width, height, glyphs, rules }) {
     rules: rules.filter(({ across, at, from }) => (across ? from : at) < middle === isLeft),
   }));
 }
-
-const holds = (outer, inner) =>
-  outer.left <= inner.left &&
-  outer.right >= inner.right &&
-  outer.top <= inner.top &&
-  outer.bottom >= inner.bottom;
 
 function cellAt(grids, x, y) {
   for (const grid of grids) {

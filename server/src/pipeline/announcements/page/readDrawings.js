@@ -15,7 +15,7 @@ const OPTIONS = {
   useSystemFonts: false,
   // Otherwise the outline of every glyph is worked out.
   disableFontFace: false,
-  verbosity: 0,
+  verbosity: 1,
 };
 
 /** Fewer Korean letters than this on the average page means a scan with a stamp or a cover. */
@@ -28,23 +28,41 @@ const explained = (cause) =>
       : `The PDF is corrupt: ${cause.message}`,
   );
 
+// pdf.js reads what it can of a damaged page and only warns. Half a page could give half a table.
+const DAMAGE =
+  /getOperatorList - ignoring errors|Invalid stream|Empty "\w+" stream|Unknown command/;
+let warnings = [];
+console.warn = (warning) => warnings.push(warning);
+
 async function drawingsOf(document) {
   const drawings = [];
   for (let number = 1; number <= document.numPages; number++) {
+    warnings = [];
     const page = await document.getPage(number);
     const operators = await page.getOperatorList({ annotationMode: AnnotationMode.DISABLE });
+    if (warnings.some((warning) => DAMAGE.test(warning)))
+      throw new Error(`page ${number} is damaged`);
     drawings.push(await drawingOf(page, operators));
     page.cleanup();
   }
   return drawings;
 }
 
+async function drawingsInFile(data, maxPages) {
+  const fail = (cause) => Promise.reject(explained(cause));
+  const task = getDocument({ data, ...OPTIONS });
+  try {
+    const document = await task.promise.catch(fail);
+    if (document.numPages > maxPages) throw new Error(`The PDF has over ${maxPages} pages`);
+    return await drawingsOf(document).catch(fail);
+  } finally {
+    await task.destroy();
+  }
+}
+
 /** Each page's glyphs and ruling lines. */
 export async function readDrawings(data, maxPages) {
-  const fail = (cause) => Promise.reject(explained(cause));
-  const document = await getDocument({ data, ...OPTIONS }).promise.catch(fail);
-  if (document.numPages > maxPages) throw new Error(`The PDF has over ${maxPages} pages`);
-  const drawings = await drawingsOf(document).catch(fail);
+  const drawings = await drawingsInFile(data, maxPages);
   const letters = drawings
     .flatMap(({ glyphs }) => glyphs)
     .filter(({ text }) => /[가-힣]/.test(text));

@@ -1,6 +1,6 @@
 // Flow charts and tables without ruling lines: stages side by side, each above its dates.
 import { sharesColumn } from '../document/tables.js';
-import { namesApplication, stagesIn } from './labels.js';
+import { namesAnyStage, stagesIn } from './labels.js';
 
 const LONGEST_PIECE = 44;
 const WIDEST_LEADING = 4;
@@ -23,10 +23,10 @@ function columnsOf(paragraphs) {
   return columns.map((column) => pieces.filter((piece) => sharesColumn(column, piece)));
 }
 
-function isStageColumn(pieces) {
+/** The words above a column's first date. */
+function headerOf(pieces) {
   const text = pieces.map((piece) => piece.text).join(' ');
-  const header = text.slice(0, Math.max(0, text.search(/\d\.|\d월/)));
-  return stagesIn(header).length > 0 || namesApplication(header);
+  return text.slice(0, Math.max(0, text.search(/\d\.|\d월/)));
 }
 
 /** The run grows up and down from a line of several pieces, while no line bridges two columns. */
@@ -54,8 +54,10 @@ export function readingRuns(paragraphs) {
   for (let at = 0; at < paragraphs.length; at++) {
     if (!isSpread(paragraphs[at]) || !fitsInChart(paragraphs[at])) continue;
     const { first, last, columns } = chartAround(paragraphs, at, taken);
-    if (columns.filter(isStageColumn).length >= 2) {
-      runs.push(paragraphs.slice(taken, first), ...columns);
+    if (columns.map(headerOf).filter(namesAnyStage).length >= 2) {
+      // Two boxes that stand too close together make one column, whose dates could be either's.
+      const apart = columns.filter((column) => stagesIn(headerOf(column)).length < 2);
+      runs.push(paragraphs.slice(taken, first), ...apart);
       taken = last + 1;
     }
     at = last;

@@ -1,25 +1,26 @@
 // What the words beside a date say about it: its stage, its channel, or that it is something else.
-import { squeezed } from '../document/text.js';
+import { distinct } from '#core';
 
-const lettersOf = (label) => squeezed(label).replace(/[^가-힣A-Za-z\d]/g, '');
+const lettersOf = (label) => label.replace(/[^가-힣A-Za-z\d]/g, '');
 
 // Each match is used up, so the 서류제출 in 서류제출대상자 발표 does not count as documents too.
 const STAGE_WORDS = [
   ['winnerAnnounce', /입주대상자(?:선정)?발표/g],
   ['shortlist', /(?:서류(?:제출|심사|접수)?)?대상자(?:선정|명단)?발표/g],
   ['winnerAnnounce', /(?:당첨|예비자|입주자|순번)[가-힣]{0,8}?발표/g],
-  ['documents', /서류(?:제출|접수)(?!대상)|서류(?:심사|검수)(?!대상)/g],
-  ['contract', /계약(?![금자서]|시(?!간))/g],
+  ['documents', /(?:자격(?:확인|검증))?서류(?:제출|접수|심사|검수)(?!대상)/g],
+  ['contract', /(?:공급|정당|임대차)?계약(?![금자서]|시(?!간)|(?:체결)?(?:이?전(?!자)|후))/g],
+  ['application', /(?:청약(?:신청|접수)|신청접수|청약(?=일|기간))(?![자금서])/g],
 ];
 /** These name an application only where nothing names another stage: documents are 접수 too. */
-const APPLICATION_WORDS = /청약|신청|접수|특별공급|일반공급|[123무]순위|임의공급|재공급/;
+const APPLICATION_WORDS = /청약|신청|접수|특별공급|일반공급|[123무]순위|임의공급|재공급/g;
 
-/** Dates that belong to no stage, or not to every winner. */
+/** Dates that belong to no stage. */
 const OTHER_MATTERS =
-  /공고일|^(?:입주자)?(?:모집)?공고$|입주(?!자|대상)|공개|열람|관람|점검|소명|부적격|보완|조회|문자|SMS|취소|변경|납부|입금|문의|상담|콜센터|발급|설치|연습|(?:추첨|배정|지정)(?:일[시정자]?)?$|사전(?:서류|접수|방문|검수|예약)|방문예약|선착순/;
+  /공고일|^(?:입주자)?(?:모집)?공고$|입주(?!자|대상)|공개|열람|관람|점검|소명|부적격|보완|조회|문자|SMS|취소|변경|납부|입금|환불|문의|상담|콜센터|발급|설치|연습|예약|(?:추첨|배정|지정)(?:일[시정자]?)?$/;
 /** Sections whose own 신청 and 계약 are not the home's. */
-const SIDE_DEALS = /옵션|선택품목|발코니|편의시설|대출|갱신|재계약|선착순/;
-const ONLY_FOR_RESERVES = /^(?!.*당첨자).*예비(?:입주|당첨)?자|^예비당첨자/;
+const SIDE_DEALS = /옵션|선택품목|발코니|편의시설|대출|갱신|재계약|선착순|분양전환계약/;
+const ONLY_FOR_RESERVES = /^(?!.*(?<!예비)당첨자).*예비(?:입주|당첨)?자/;
 
 const ONLINE = /인터넷|온라인|전자|모바일|PC|청약홈|청약Home|청약플러스/i;
 const IN_PERSON =
@@ -27,12 +28,12 @@ const IN_PERSON =
 const REFUSED_CHANNEL = /(?:현장|방문|우편|창구)[가-힣]{0,6}?(?:불가|않|없)/g;
 
 const PLAIN_WORDS = new RegExp(
-  `${ONLINE.source}|${IN_PERSON.source}|일[시정자]?|날짜|기[간한]|시간|운영|가능|발표|제출|체결|구분|등기|사업주체|당사|청약통장|가입|해당지역|기타지역|(?:정당)?당첨자|또는|[및은는내]`,
+  `${ONLINE.source}|${IN_PERSON.source}|일[시정자]?|날짜|기[간한]|시간|운영|가능|발표|제출|체결|구분|등기|분양|주택|사업주체|한국부동산원|당사|LH|SH|청약통장|가입|해당지역|기타지역|(?:정당)?당첨자|또는|[및은는내]`,
   'gi',
 );
 
-/** The stages that a label names, in the order it names them. */
-export function stagesIn(label) {
+/** The stages that a label names, in its order, and the `rest` of its letters. */
+function parsed(label) {
   let rest = lettersOf(label);
   const found = [];
   for (const [stage, words] of STAGE_WORDS) {
@@ -41,13 +42,18 @@ export function stagesIn(label) {
       return ' '.repeat(match.length);
     });
   }
-  return [...new Set(found.filter(Boolean))];
+  return { stages: distinct(found.filter(Boolean)), rest };
 }
 
-export const namesApplication = (label) => APPLICATION_WORDS.test(lettersOf(label));
+export const stagesIn = (label) => parsed(label).stages;
 
+export const namesApplication = (label) => lettersOf(label).search(APPLICATION_WORDS) >= 0;
+
+export const namesAnyStage = (label) => stagesIn(label).length > 0 || namesApplication(label);
+
+/** A remark in brackets does not change what a label is about. */
 export const namesOtherMatter = (label) =>
-  OTHER_MATTERS.test(lettersOf(label.replace(/\([^()]*문의\).*/, '')));
+  OTHER_MATTERS.test(lettersOf(label.replace(/(?<=[가-힣]\s?)\([^()]*\)/g, '')));
 
 export const namesSideDeal = (label) => SIDE_DEALS.test(lettersOf(label));
 
@@ -55,6 +61,16 @@ export const isOnlyForReserves = (label) => ONLY_FOR_RESERVES.test(lettersOf(lab
 
 /** Whether the label says only "date", "hours" or a channel, and so leaves the stage to others. */
 export const isPlain = (label) => !lettersOf(label).replace(PLAIN_WORDS, '');
+
+/** Whether the label is plain but for naming this stage, as 계약 시간 is for the contract. */
+export function saysOnly(stage, label) {
+  const { stages, rest } = parsed(label);
+  const others = stage === 'application' || stage === 'documents' ? APPLICATION_WORDS : '';
+  return (
+    stages.every((each) => each === stage) &&
+    isPlain(rest.replace(PLAIN_WORDS, '').replace(others, ''))
+  );
+}
 
 /** Whether running text ends as a label does, so that the date after it is what it names. */
 export const endsAsLabel = (label) =>

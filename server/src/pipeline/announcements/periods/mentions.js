@@ -5,6 +5,9 @@ import { markerLevel, squeezed } from '../document/text.js';
 const LABEL_REACH = 30;
 const LONGEST_LABEL_LINE = 24;
 const STACKED_LINES = 4;
+/** Hours that differ on one of the days cannot be stated as one window. */
+const EXCEPTION =
+  /(?:마지막 ?날?|마감일|최종일|첫 ?날|[토일]요일|주말|공휴일)[은는]?(?:의 경우)?[ :(]*$/;
 
 // A dash that opens a list item would read as "until".
 const asPrinted = ({ text }) => text.replace(/^[-–](?= ?\S)/, '•');
@@ -45,10 +48,12 @@ export function mentionsIn(paragraphs, nearDay) {
     // What trails the period before, on its line, is about that one.
     const from =
       earlier && earlier.end < start ? text.indexOf('\n', earlier.end) + 1 : earlier?.end;
+    const after = text.slice(end, Math.min(end + LABEL_REACH, periods[at + 1]?.index ?? Infinity));
     return {
       ...period,
+      hours: periods[at + 1] && EXCEPTION.test(after) ? null : period.hours,
       label: labelIn(text.slice(from, index), paragraphs, place),
-      after: text.slice(end, Math.min(end + LABEL_REACH, periods[at + 1]?.index ?? Infinity)),
+      after,
       node: paragraphs[place],
       place,
     };

@@ -3,7 +3,6 @@
 import {
   channelsIn,
   endsAsLabel,
-  isOnlyForReserves,
   isPlain,
   namesApplication,
   namesOtherMatter,
@@ -11,51 +10,61 @@ import {
   stagesIn,
 } from './labels.js';
 
-const ANNOUNCEMENTS = ['winnerAnnounce', 'shortlist'];
 /** After a lone date, these make it a deadline or a reference day. */
 const DEADLINE = /^[\s.)\]]*(?:까지|부터|이[전내]|전까지|현재|기준|의? ?우체국|소인|~)/;
-const IN_A_SENTENCE = /^[ .)\]]*(?!예정|시간)[가-힣「『]/;
+const IN_A_SENTENCE = /^[ .)\]]*(?!예정|시간)[가-힣「『]|^\s*이후/;
+const CALLED_A_DATE = /(?:일 ?[시정자]?|기 ?[간한]|발 ?표)[^가-힣]*$/;
+const TEXT_MESSAGE = /문자|SMS/;
 
-export const isAnnouncement = (stage) => ANNOUNCEMENTS.includes(stage);
+export const isAnnouncement = (stage) => stage === 'winnerAnnounce' || stage === 'shortlist';
+
+/** The 08:00 text message is not the announcement. */
+export const isAboutTextMessage = ({ label, after, headers }) =>
+  [label, ...headers, after.split(/[\n※]/)[0].slice(0, 14)].some((each) => TEXT_MESSAGE.test(each));
 
 function stagesUnder(headings, isApplication) {
   const heading = headings.find((each) => !isPlain(each)) ?? '';
   const stages = stagesIn(heading);
   if (isApplication) {
-    const isDocuments = stages.join() === 'documents' && !/청약|신청/.test(heading);
-    if (isDocuments) return stages;
+    if (stages.join() === 'documents' && !/청약|신청/.test(heading)) return stages;
     return namesOtherMatter(heading) && !namesApplication(heading) ? [] : ['application'];
   }
+  if (namesOtherMatter(heading) && !stages.some(isAnnouncement)) return [];
   if (stages.length) return stages.length === 1 ? stages : [];
-  const isUnderApplication = namesApplication(heading) && endsAsLabel(heading);
-  return isUnderApplication && !namesOtherMatter(heading) ? ['application'] : [];
+  return namesApplication(heading) && endsAsLabel(heading) ? ['application'] : [];
+}
+
+/** Null where the header leaves it to the next, as a title over the whole schedule does. */
+function stagesHeadedBy(header) {
+  const stages = stagesIn(header);
+  if (stages.some(isAnnouncement) && !stages.includes('application')) return stages.slice(0, 1);
+  if (namesOtherMatter(header)) return [];
+  const isTitle =
+    stages.length > 1 ? stages.includes('application') : /청약.*(?:및|[,·]).*계약/s.test(header);
+  return stages.length && !isTitle ? stages : null;
 }
 
 function namedStages({ label, headers, headings, hours }) {
-  if (namesOtherMatter(label) && !isAnnouncement(stagesIn(label).at(-1))) return [];
-  if (!isPlain(label) && !endsAsLabel(label)) return [];
   const own = stagesIn(label).slice(-1);
+  if (namesOtherMatter(label) && !own.some(isAnnouncement)) return [];
+  if (!isPlain(label) && !endsAsLabel(label)) return [];
   if (own.length) return own;
   if (!isPlain(label) && !namesApplication(label)) return [];
-  for (const header of headers) {
-    const stages = stagesIn(header);
-    if (namesOtherMatter(header) && !stages.some(isAnnouncement)) return [];
-    if (stages.length) return stages.some(isAnnouncement) ? stages.slice(0, 1) : stages;
-  }
+  const headed = headers.map(stagesHeadedBy).find(Boolean);
+  if (headed) return headed;
   const words = [label, ...headers];
   const isApplication = words.some(namesApplication);
   // Any date at all may stand under a heading, so it must be called one, or have hours.
-  const isCalledDate = words.some(
-    (each) => /(?:일 ?[시정자]?|기 ?[간한]|발 ?표)[^가-힣]*$/.test(each) && isPlain(each),
-  );
+  const isCalledDate = words.some((each) => CALLED_A_DATE.test(each) && isPlain(each));
   return isApplication || isCalledDate || hours ? stagesUnder(headings, isApplication) : [];
 }
 
-function suits(stage, { from, to, hours, time, after, label, headers }) {
-  if (from === to && !hours && DEADLINE.test(after) && !time) return false;
-  if (isAnnouncement(stage)) return from === to && !hours && !/문자|SMS/.test([label, ...headers]);
-  if (from === to && !hours && (time || IN_A_SENTENCE.test(after))) return false;
-  return stage === 'application' || ![label, ...headers].some(isOnlyForReserves);
+function suits(stage, mention) {
+  const { from, to, hours, time, after } = mention;
+  const isLoneDate = from === to && !hours;
+  if (isLoneDate && !time && DEADLINE.test(after)) return false;
+  if (isAnnouncement(stage)) return isLoneDate && !(time && isAboutTextMessage(mention));
+  return !isLoneDate || (!time && !IN_A_SENTENCE.test(after));
 }
 
 /** Usually one stage or none. A header such as 서류접수 및 계약체결 gives two. */

@@ -1,7 +1,7 @@
 // Reads the criteria of one printed score table. Anything not understood gives null: never a part.
-import { distinct, groupedBy } from '#core';
+import { groupedBy } from '#core';
 import { cellsLeftOf, cellsRightOf, rowsOf, sharesColumn } from '../document/tables.js';
-import { isNote, markerLevel, oneLine, squeezed, unmarked } from '../document/text.js';
+import { isNote, oneLine, squeezed, unmarked, withoutNotes } from '../document/text.js';
 
 const POINTS = String.raw`([-–−△+]?) ?(\d\d?) ?점`;
 const ONLY_POINTS = new RegExp(`^${POINTS}$`);
@@ -22,17 +22,11 @@ export function numberOf(text) {
   return number >= 1 && number <= 20 ? number : null;
 }
 
-/** A cell's paragraphs without its notes. A note runs on until the next list item. */
-export function statementsIn(nodes) {
-  let inNote = false;
-  return nodes.flatMap(({ text = '' }) => {
-    if (markerLevel(text) >= 0) inNote = isNote(text);
-    return inNote ? [] : [text];
-  });
-}
+export const statementsIn = (nodes) => withoutNotes(nodes).map(({ text }) => text);
 
+/** Without list markers, and without the marks that point to footnotes. */
 const wording = (texts) =>
-  oneLine(texts.map(unmarked).join(' ')).replace(/※|(?<=[가-힣])\d\)$/g, '');
+  oneLine(texts.map(unmarked).join(' ')).replace(/(?<=[가-힣])(?:※|\d\)$)/g, '');
 
 /** A short note on when a criterion counts changes the sum, so it stays in the label. */
 function labelOf({ nodes }) {
@@ -174,9 +168,7 @@ export function readScoreTable(table) {
   const criteria = Array.from(groupedBy(parts, ({ name }) => name).values(), (same) => ({
     number: same[0].number,
     label: same[0].label,
-    options: distinct(
-      same.flatMap(({ options }) => options.map((each) => JSON.stringify(each))),
-    ).map((each) => JSON.parse(each)),
+    options: same.flatMap(({ options }) => options),
   }));
   const isWorded = ({ label, options }) => label && options.every((option) => option.label);
   return { criteria: criteria.every(isWorded) ? criteria : null };

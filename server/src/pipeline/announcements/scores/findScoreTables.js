@@ -12,6 +12,7 @@ import {
 } from './criteria.js';
 
 const SCORING = /[배가감] ?점/;
+const SCORES_COUNT = /[배가]점 ?(?:표|항목|기준|합|[이의] ?높|순|→)/;
 const PENALTY = /[-–−△] ?\d\d? ?점/;
 const PICKED_BY_LOT =
   /추첨[^.]{0,30}(?:입주자|당첨자|예비자)[^.]{0,12}(?:선정|결정)|(?:입주자|당첨자)[^.]{0,20}선정[^.]{0,60}추첨/;
@@ -108,9 +109,9 @@ const lotteryTable = (title, { page }) => ({ title, lottery: true, page, criteri
 /** With no points anywhere, a notice that picks its tenants by lot. */
 function wholeLottery(nodes) {
   const paragraphs = nodes.filter(({ text }) => text);
-  if (paragraphs.some(({ text }) => mentionsPoints(text))) return [];
+  if (paragraphs.some(({ text }) => mentionsPoints(text) || SCORES_COUNT.test(text))) return [];
   const draws = paragraphs.filter(({ text }) => PICKED_BY_LOT.test(squeezed(text)));
-  const afterRank = draws.some(({ text }) => /순위/.test(text));
+  const afterRank = draws.some(({ text }) => /순위.{0,12}(?:경합|경쟁|→)/.test(text));
   return draws
     .slice(0, 1)
     .map((node) => lotteryTable(afterRank ? '같은 순위 안에서 추첨' : '추첨', node));

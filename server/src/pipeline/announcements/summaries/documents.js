@@ -1,15 +1,26 @@
 // When documents are due, and the lists of what to hand in.
-import { distinct } from '#core';
+import { distinct, groupedBy } from '#core';
 import { groupsOf } from '../document/groups.js';
-import { cellsAbove, cellsLeftOf, sharesColumn } from '../document/tables.js';
-import { isNote, markerLevel, oneLine, squeezed, unmarked } from '../document/text.js';
+import {
+  cellsAbove,
+  cellsBelow,
+  cellsLeftOf,
+  cellsRightOf,
+  sharesColumn,
+} from '../document/tables.js';
+import { markerLevel, oneLine, squeezed, unmarked, withoutNotes } from '../document/text.js';
 import { captionOf, itemsOf, joinedLabel, labelText } from './items.js';
 
-const DOCUMENTS_HEADER =
-  /^(?:[가-힣]{2}입증)?(?:해당|제출|구비|증빙|필요|신청)서류(?:및내용|명|\(.*\))?$/;
+const DOCUMENTS_HEADER = /^(?:해당|제출|구비|증빙|필요|신청)서류(?:및내용|명|\(.*\))?$/;
+const HOLDER_HEADER = /^발급(?:기준|대상)$/;
+const LIST_TITLE = /(?:서류|제출)(?:의 종류| ?안내)? ?(?:\(.*\)|[:：].*)?$/;
 const OTHER_OCCASION = /계약|현장|방문|대리|우편 ?청약/;
+const DOCUMENT_NAME = /(?:증명서|확인서|동의서|등본|초본|사본|각서)(?: ?\(.*\))?$/;
 const TICK = /^[O○〇◯●√✓∨v]$/i;
-const LONGEST_CONDITION = 60;
+const NEED = /^(?:필 ?수|추 ?가|선 ?택|해당자)/;
+const SEE_NOTICE = '공고문 참고';
+const LONGEST_NAME = 80;
+const LONGEST_SHARED = 20;
 
 function periodItems(periods) {
   const readings = periods.filter(({ stage }) => stage === 'documents');
@@ -23,18 +34,30 @@ function periodItems(periods) {
   return [{ label: '서류 제출 기간', value, page }];
 }
 
-/** The cell's list of documents, without the notes on how to get each. */
-function namesIn({ nodes }) {
-  const names = [];
-  let inNote = false;
-  for (const { text } of nodes.filter((node) => node.text)) {
-    const isMarked = markerLevel(text) >= 0;
-    if (isMarked) inNote = isNote(text);
-    if (inNote) continue;
-    if (isMarked || !names.length || text.startsWith('<')) names.push(unmarked(text));
-    else names.push(`${names.pop()} ${text}`);
+/** A cell's list items without the notes on them. An unmarked line continues the one before. */
+function listIn({ nodes }) {
+  const items = [];
+  for (const { text } of withoutNotes(nodes)) {
+    const level = markerLevel(text);
+    if (level < 0 && items.length && !/^[<[]/.test(text)) items.at(-1).text += ` ${text}`;
+    else items.push({ level, text: unmarked(text) });
   }
-  return names.map((name) => oneLine(name).replace(/,$/, ''));
+  return items.map(({ level, text }) => ({ level, text: oneLine(text).replace(/ ※.*|,$/, '') }));
+}
+
+/** Only a flat list of short names can be put on one line and keep its meaning. */
+function namesIn(cell) {
+  const items = listIn(cell);
+  const isFlat = items.every(
+    ({ level, text }) => level === items[0].level && text.length <= LONGEST_NAME,
+  );
+  if (isFlat) return items.map(({ text }) => text);
+  const [{ level, text }, ...rest] = items;
+  const isNamed =
+    DOCUMENT_NAME.test(text) &&
+    text.length <= LONGEST_NAME &&
+    rest.every((item) => item.level !== level);
+  return isNamed ? [text] : [SEE_NOTICE];
 }
 
 /** A tick stands for its column's header: 필수, or 추가 (해당자). */
@@ -42,58 +65,65 @@ function conditionsOf(table, cell) {
   const left = cellsLeftOf(table, cell).reverse();
   const ticks = left.filter(({ text }) => TICK.test(text));
   const needs = ticks.flatMap(
-    (tick) => cellsAbove(table, tick).find(({ text }) => !TICK.test(text)) ?? [],
+    (tick) => cellsAbove(table, tick).findLast(({ text }) => NEED.test(text)) ?? [],
   );
-  const who = left.filter((each) => !ticks.includes(each)).map((each) => namesIn(each).join(' '));
-  return [
-    ...who.map(labelText),
-    distinct(needs.map(({ text }) => labelText(text))).join('/'),
-  ].filter(Boolean);
+  const who = left
+    .filter((each) => !ticks.includes(each))
+    .map((each) =>
+      listIn(each)
+        .map(({ text }) => text)
+        .join(' '),
+    );
+  const need = distinct(needs.map(({ text }) => labelText(text))).join('/');
+  return [...who.map(labelText), need].filter(Boolean);
+}
+
+/** Whose document it is, where the table says and it is not simply the applicant's. */
+function holderOf(table, cell) {
+  const header = table.cells.find(
+    ({ text, top }) => top === table.top && HOLDER_HEADER.test(squeezed(text)),
+  );
+  const cells = header
+    ? cellsRightOf(table, cell).filter((each) => sharesColumn(each, header))
+    : [];
+  const holder = cells.map(({ text }) => labelText(text)).join(', ');
+  return holder && holder !== '본인' ? ` (${holder})` : '';
 }
 
 function listEntries(table) {
   const header = table.cells.find(
     ({ text, top }) => top === table.top && DOCUMENTS_HEADER.test(squeezed(text)),
   );
-  const caption = captionOf(table);
-  const title = (caption && /서류|제출/.test(caption) ? caption : table.headings[0])?.replace(
-    / ?[:：].*/,
-    '',
-  );
+  const title = [captionOf(table), ...table.headings]
+    .find((each) => LIST_TITLE.test(each))
+    ?.replace(/ ?[:：].*/, '');
   if (!header || OTHER_OCCASION.test(`${title} ${table.headings[0]}`)) return [];
-  const column = table.cells.filter(
-    (cell) => cell.text && cell.top >= header.bottom && sharesColumn(cell, header),
-  );
   // Under a header that spans several columns, the last one names the document.
-  return column
-    .filter((cell) => cell.right === header.right && cell.left >= header.left)
-    .flatMap((cell) => {
-      const conditions = conditionsOf(table, cell);
-      const [first] = conditions;
-      const isShared = first && first.length <= LONGEST_CONDITION / 4 && conditions.length > 1;
-      const names = namesIn(cell);
-      return names.length
-        ? {
-            label: joinedLabel([...groupsOf(table), title ?? '제출서류', isShared && first]),
-            condition: conditions.slice(isShared ? 1 : 0).join(' · '),
-            names,
-            page: cell.page,
-          }
-        : [];
+  return cellsBelow(table, header)
+    .filter(
+      (cell) => cell.right === header.right && cell.left >= header.left && listIn(cell).length,
+    )
+    .map((cell) => {
+      const [first, ...rest] = conditionsOf(table, cell);
+      const isShared = rest.length > 0 && first.length <= LONGEST_SHARED;
+      return {
+        label: joinedLabel([...groupsOf(table), title ?? '제출서류', isShared && first]),
+        condition: joinedLabel([!isShared && first, ...rest]),
+        names: namesIn(cell).join(' / ') + holderOf(table, cell),
+        page: cell.page,
+      };
     });
 }
 
-/** Documents that follow each other under one condition share a line. */
+/** Documents under one condition share a line. */
 function asLines(entries) {
-  const lines = [];
-  for (const { label, condition, names, page } of entries) {
-    const last = lines.at(-1);
-    const text = names.join(' / ');
-    if (condition && last?.condition === condition && last.label === label && last.page === page)
-      last.line += ` / ${text}`;
-    else lines.push({ label, condition, page, line: condition ? `[${condition}] ${text}` : text });
-  }
-  return lines;
+  const keyOf = (entry) =>
+    entry.condition ? `${entry.page} ${entry.label} ${entry.condition}` : entry;
+  return Array.from(groupedBy(entries, keyOf).values(), (same) => {
+    const [{ label, condition, page }] = same;
+    const names = distinct(same.map((entry) => entry.names)).join(' / ');
+    return { label, page, line: condition ? `[${condition}] ${names}` : names };
+  });
 }
 
 export const documentItems = (nodes, periods) => [

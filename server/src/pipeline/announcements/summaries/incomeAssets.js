@@ -1,15 +1,16 @@
 // Income and asset limits: the sentences that set them, and the tables of amounts.
-import { groupsOf } from '../document/groups.js';
+
 import { cellsAbove, cellsLeftOf, cellsRightOf } from '../document/tables.js';
 import { isNote, markerLevel, oneLine, squeezed, unmarked } from '../document/text.js';
-import { captionOf, isAside, itemsOf, joinedLabel, labelText, rowLabelsOf } from './items.js';
+import { isAside, itemsOf, joinedLabel, labelText, rowLabelsOf, scopeOf } from './items.js';
 
-const INCOME_LIMIT = /(?:월평균|중위)소득.*?\d(?:%|퍼센트).{0,3}(?:이하|초과)/;
-const WON = /\d(?:[억만천]+|,\d{3})원|\d억/;
+const INCOME_LIMIT = /(?:월평균|중위)소득.{0,40}?\d(?:%|퍼센트).{0,3}(?:이하|초과)/;
+const WON = /\d(?:[억만천백]+|,\d{3})원|\d억/;
 const ASSET = /자산|자동차|부동산/;
-const NO_LIMITS = /소득.{0,3}자산.{0,20}(?:관계없이|검증불필요|검증을하지않|심사를진행하지않)/;
-const FIGURE = /\d(?:%|퍼센트)|\d(?:[억만천]+|,\d{3})원/;
-const SECTION = /자격|소득|자산|계층|특별공급|일반공급|순위/;
+const NO_LIMITS = /소득.{0,3}자산.{0,20}(?:관계없이|검증불필요|심사를진행하지않)/;
+const SECTION = /자격|소득|자산|자동차|계층|특별공급|일반공급|순위/;
+const OTHER_SECTION = /서류|선정 ?방법$|갱신|재계약|임대 ?조건|소유/;
+const BARE_ROW = /^(?:소득|자산|비고|대상자|일반|기타(?:사항)?)$/;
 
 const AMOUNT =
   /^~?\d{1,3}(?:,\d{3}){2,}원?(?:이하|초과|~(?:[\d,]+원?)?)?$|^[\d,]+[만천]원(?:이하)?$/;
@@ -17,106 +18,111 @@ const SHARE = /^\d+%$/;
 const HOUSEHOLD = /^\d+인(?:가구|이하|이상)*(?:\(.*\))?$|^(?:.{0,20}출산)?없음/;
 const BARE_HEADER =
   /^(?:구분|기준|소득|소득금액|소득기준|월평균소득금액|소득및자산보유기준|비고|[-–])$/;
+const LONGEST_SERIES = 140;
+const LONGEST_ROW_LABEL = 30;
 
 const isAmount = ({ text }) => AMOUNT.test(squeezed(text));
 const isHousehold = ({ text }) => HOUSEHOLD.test(squeezed(text));
-const isLabel = (cell) =>
-  !isAmount(cell) && !BARE_HEADER.test(squeezed(cell.text)) && cell.text.length < 140;
+const isLabel = ({ text }) => !BARE_HEADER.test(squeezed(text)) && text.length < LONGEST_SERIES;
 
 function inSection(node) {
   const words = [...node.headings, ...rowLabelsOf(node)];
-  const isOther = words.some(
-    (word) => /서류|선정 ?방법$|갱신|재계약/.test(word) && !/자격/.test(word),
-  );
+  const isOther = words.some((word) => OTHER_SECTION.test(word) && !/자격|소득/.test(word));
   return !isAside(node) && !isOther && words.some((word) => SECTION.test(word));
 }
 
 /** The unbroken run of headers above an amount, outermost first. */
 function headersAbove(table, cell) {
-  const above = cellsAbove(table, cell);
-  const start = above.findIndex((each) => !isAmount(each) && !/^[-–]$/.test(each.text));
+  const above = cellsAbove(table, cell).filter(({ text }) => !/^[-–]$/.test(text));
+  const start = above.findIndex((each) => !/\d,\d{3}/.test(each.text));
   const end = above.findIndex((each, at) => at > start && isAmount(each));
-  return start < 0
-    ? []
-    : above
-        .slice(start, end < 0 ? undefined : end)
-        .filter(isLabel)
-        .reverse();
+  return start < 0 ? [] : above.slice(start, end < 0 ? undefined : end).reverse();
 }
 
+/** Household sizes head either the columns or the rows. The other headers name the series. */
 function amountEntry(table, cell) {
   const left = cellsLeftOf(table, cell).reverse();
-  const firstAmount = left.findIndex(isAmount);
-  const rows = left.slice(0, firstAmount < 0 ? undefined : firstAmount).filter(isLabel);
+  const firstAmount = left.findIndex(({ text }) => /\d,\d{3},\d{3}/.test(text));
+  const rows = left.slice(0, firstAmount < 0 ? undefined : firstAmount);
   const columns = headersAbove(table, cell);
-  const household = rows.findLast(isHousehold);
-  const key = household ?? columns.findLast(isHousehold);
-  if (!key) return [];
-  // Above a household size stands only the table's own title.
-  const series = [
-    ...rows,
-    ...(household ? columns : columns.filter(({ text }) => /자녀/.test(text))),
-  ];
+  const size = columns.findLast(isHousehold) ?? rows.findLast(isHousehold);
+  if (!size) return [];
+  const title = columns.slice(-2, -1).filter(({ text }) => /자녀 ?수/.test(text));
+  const series = [...rows, ...(rows.includes(size) ? columns : title)]
+    .filter((each) => each !== size && isLabel(each))
+    .map(({ text }) => labelText(text));
   const [next] = cellsRightOf(table, cell);
   const share = next && SHARE.test(next.text) ? ` (${next.text})` : '';
   const amount = oneLine(cell.text).replace(/(?<=,\d{3}) ?원?(?![,\d만천]| [만천])/g, '원');
+  const kind = !/월평균|자산|자동차/.test(series.join()) && '월평균소득';
   return {
-    series: series.filter((each) => each !== key).map(({ text }) => labelText(text)),
-    line: `${labelText(key.text)}: ${amount}${share}`,
+    label: joinedLabel([...scopeOf(table), kind, ...series]),
+    line: `${labelText(size.text)}: ${amount}${share}`,
     page: cell.page,
   };
 }
 
 function tableEntries(table) {
-  const text = table.cells.map((cell) => cell.text).join(' ');
-  if (!/소득|자산/.test(text) || /천 ?원\)|만 ?원\)/.test(text)) return [];
-  const outermost = table.places.at(-1)?.table ?? table;
-  const scope = [captionOf(outermost)].filter((caption) => /㎡/.test(caption ?? ''));
-  return table.cells
-    .filter(isAmount)
-    .flatMap((cell) => amountEntry(table, cell))
-    .map(({ series, ...entry }) => {
-      const kind = /소득|자산|자동차/.test(series.join()) ? null : '월평균소득';
-      return { ...entry, label: joinedLabel([...groupsOf(table), ...scope, kind, ...series]) };
-    });
+  const text = [...rowLabelsOf(table), ...table.cells.map((cell) => cell.text)].join(' ');
+  if (!/소득|자산/.test(text) || /[천만] ?원\)/.test(text) || !inSection(table)) return [];
+  return table.cells.filter(isAmount).flatMap((cell) => amountEntry(table, cell));
 }
 
 function kindOf(node) {
-  const text = squeezed(node.text);
+  const text = squeezed(node.text).replace(/「.*?」/g, '');
+  if (NO_LIMITS.test(text)) return '소득·자산 기준';
+  if (isNote(node.text) || /^[[(]?단,|1인당/.test(text) || AMOUNT.test(text)) return null;
   const income = INCOME_LIMIT.test(text);
-  const subject = ASSET.test(text) || rowLabelsOf(node).some((label) => ASSET.test(label));
-  const assets = subject && WON.test(text) && /이하|:/.test(text);
-  if ((income && assets) || NO_LIMITS.test(text)) return '소득·자산 기준';
+  const assets =
+    WON.test(text) &&
+    /이하|:/.test(text) &&
+    [text, ...rowLabelsOf(node)].some((each) => ASSET.test(each));
+  if (income && assets) return '소득·자산 기준';
   return (income && '소득 기준') || (assets && '자산 기준') || null;
 }
 
-/** A limit brings along the lines after it that qualify it with more figures. */
-function sentenceEntries(nodes) {
+/** A short cell with prose beside it only names its row. */
+function namesRow({ places: [place] }) {
+  const beside =
+    place && place.cell.text.length < LONGEST_ROW_LABEL && cellsRightOf(place.table, place.cell);
+  return (
+    Boolean(beside?.[0]?.text.length > LONGEST_ROW_LABEL) && !WON.test(squeezed(place.cell.text))
+  );
+}
+
+/** A limit brings along the notes and sub-items after it that vary it with more figures. */
+function sentenceEntries(paragraphs) {
   let open = null;
-  return nodes.flatMap((node) => {
-    const follows = open && node.before?.text === open.text && FIGURE.test(squeezed(node.text));
-    const qualifies =
-      follows && (isNote(node.text) || markerLevel(node.text) < 0 || /^[-–]/.test(node.text));
-    const kind = !isNote(node.text) && kindOf(node);
-    if (!qualifies && !kind) return [];
-    const rows = rowLabelsOf(node).filter(
-      (label) => !/^(?:소득|자산|비고|대상자|기타(?:사항)?)$/.test(label),
-    );
+  return paragraphs.flatMap((node) => {
+    const { text, page } = node;
+    const level = markerLevel(text);
+    const isVariant = level < 0 || isNote(text) || /^[-–]|자녀.*경우 ?:/.test(text);
+    if (
+      open &&
+      node.before?.text === open.last &&
+      isVariant &&
+      !(level === open.level && kindOf(node))
+    ) {
+      open.last = text;
+      const varies =
+        (WON.test(squeezed(text)) || /\d ?(?:%|퍼센트)/.test(text)) &&
+        !/1인당|산정|(?:경우|포함)$/.test(text);
+      return varies
+        ? { label: open.label, line: /^[-–•]/.test(text) ? `- ${unmarked(text)}` : text, page }
+        : [];
+    }
+    const kind = kindOf(node);
+    open = null;
+    if (!kind || !inSection(node) || namesRow(node)) return [];
+    const rows = rowLabelsOf(node).filter((label) => !BARE_ROW.test(squeezed(label)));
     const isNamed = rows.some((label) => ASSET.test(label));
-    const outermost = node.places.at(-1)?.table;
-    const scope = [outermost && captionOf(outermost)].filter((caption) => /㎡/.test(caption ?? ''));
-    const label = qualifies
-      ? open.label
-      : joinedLabel([...groupsOf(node), ...scope, ...rows, !isNamed && kind]);
-    open = { label, text: node.text };
-    return { label, line: isNote(node.text) ? node.text : unmarked(node.text), page: node.page };
+    open = { label: joinedLabel([...scopeOf(node), ...rows, !isNamed && kind]), last: text, level };
+    return { label: open.label, line: unmarked(text), page };
   });
 }
 
 export function incomeAssetItems(nodes) {
-  const [tables, paragraphs] = ['cells', 'text'].map((part) =>
-    nodes.filter((node) => node[part] && /\d|소득/.test(node.text ?? '0') && inSection(node)),
-  );
-  const sentences = sentenceEntries(paragraphs.filter(({ text }) => !AMOUNT.test(squeezed(text))));
-  return itemsOf([...sentences, ...tables.flatMap(tableEntries)]).sort((a, b) => a.page - b.page);
+  const sentences = sentenceEntries(nodes.filter(({ text }) => text));
+  const amounts = nodes.filter(({ cells }) => cells).flatMap(tableEntries);
+  return itemsOf([...sentences, ...amounts]).sort((a, b) => a.page - b.page);
 }

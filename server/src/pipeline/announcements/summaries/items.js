@@ -1,11 +1,11 @@
 // What the four tabs share: where a passage stands, and how its lines become an item.
 import { distinct, groupedBy } from '#core';
+import { groupsOf, namesGroup } from '../document/groups.js';
 import { cellsLeftOf } from '../document/tables.js';
 import { endsSentence, oneLine, squeezed, unmarked } from '../document/text.js';
 
 const LONGEST_LABEL = 45;
-const LONGEST_VALUE = 900;
-const MORE = '(나머지는 공고문 참고)';
+const LONGEST_VALUE = 1200;
 
 /** Sections that quote limits and amounts for another purpose than who may apply, and at what rent. */
 const ASIDES =
@@ -33,7 +33,16 @@ export const captionOf = ({ before }) =>
     ? unmarked(before.text)
     : null;
 
+/** Whom a passage is about: its groups, and the group or size of home in its table's caption. */
+export function scopeOf(node) {
+  const table = node.places.at(-1)?.table ?? (node.cells && node);
+  const caption = table && captionOf(table);
+  return [...groupsOf(node), caption && (/㎡/.test(caption) || namesGroup(caption)) && caption];
+}
+
 export const joinedLabel = (parts) => distinct(parts.filter(Boolean)).join(' · ');
+
+export const MORE = '(나머지는 공고문 참고)';
 
 /** Whole lines only, and it says so when some are left out. */
 function valueOf(lines) {
@@ -42,10 +51,13 @@ function valueOf(lines) {
   return [...kept, ...(kept.length < lines.length ? [MORE] : [])].join('\n');
 }
 
-/** Entries of `{label, line, page}` become one item for each label on each page. */
+/** Entries of `{label, line, page, part?}` become one item for each label and part on each page. */
 export const itemsOf = (entries) =>
-  Array.from(groupedBy(entries, ({ label, page }) => `${page} ${label}`).values(), (same) => ({
-    label: same[0].label,
-    value: valueOf(distinct(same.map(({ line }) => line))),
-    page: same[0].page,
-  }));
+  Array.from(
+    groupedBy(entries, ({ label, page, part }) => `${page} ${part} ${label}`).values(),
+    (same) => ({
+      label: same[0].label,
+      value: valueOf(distinct(same.map(({ line }) => line))),
+      page: same[0].page,
+    }),
+  );
