@@ -1,0 +1,65 @@
+import { runInThisContext } from 'node:vm';
+import { refreshInBackground } from '../../src/store/alerts';
+import { appWoke } from '../../src/store/events';
+import { settingsChanged } from '../../src/store/preferences';
+import { starComplex } from '../../src/store/watch';
+import { contentRoutes, memoryStorage, openTestStore } from '../testStore';
+
+// Jest's stand-ins look like Expo Go to the library, which would warn of push in every test file.
+jest.mock('expo-notifications/build/warnOfExpoGoPushUsage', () => ({ warnOfExpoGoPushUsage() {} }));
+
+/** Jest gives a test a copy of `process`, and only the real one moves the device's zone. */
+export function setDeviceZone(zone) {
+  const { env } = runInThisContext('process');
+  if (zone === undefined) delete env.TZ;
+  else env.TZ = zone;
+}
+
+/**
+ * The app's real store on a device whose time is `clock.now`, with a backend that serves `listings`.
+ * Each method resolves once the app has done all that follows from it.
+ */
+export async function installApp(clock, listings, overrides) {
+  const routes = contentRoutes(listings);
+  const device = { rows: memoryStorage(), files: memoryStorage(), routes, ...overrides };
+
+  async function launch() {
+    await app.quit();
+    app.store = (await openTestStore({ now: () => clock.now, ...device })).store;
+  }
+
+  const app = {
+    ...device,
+    select: (selector, ...args) => selector(app.store.getState(), ...args),
+    async dispatch(action) {
+      const result = await app.store.dispatch(action);
+      // Everything that follows is a chain of promises, so it is done by the next turn of the loop.
+      await new Promise(setImmediate);
+      return result;
+    },
+    async coldStart() {
+      await launch();
+      await app.dispatch(appWoke('start'));
+    },
+    foreground: () => app.dispatch(appWoke('foreground')),
+    async runInBackground() {
+      await launch();
+      return app.dispatch(refreshInBackground());
+    },
+    quit: () => app.store?.dispatch((dispatch, getState, { storage }) => storage.flush()),
+    star: (id) => app.dispatch(starComplex(id)),
+    /** Starts again with all of `listings` starred, which is far quicker than a tap on each. */
+    async starAll() {
+      await app.star(listings[0].complex.id);
+      await app.quit();
+      const stored = JSON.parse(device.rows.texts.get('aptcal.watch'));
+      const [star] = stored.state.items;
+      stored.state.items = listings.map(({ complex: { id } }) => ({ ...star, id, complexId: id }));
+      device.rows.texts.set('aptcal.watch', JSON.stringify(stored));
+      await app.coldStart();
+    },
+  };
+  await app.coldStart();
+  await app.dispatch(settingsChanged({ language: 'en', isOnboarded: true }));
+  return app;
+}
