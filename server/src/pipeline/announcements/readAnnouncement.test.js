@@ -75,14 +75,12 @@ test('any arrangement of a notice’s words gives well-formed findings', async (
     { weight: 5, arbitrary: fc.array(words, { maxLength: 2 }).map((each) => each.join('\n')) },
     fc.constantFrom('<', '^'),
   );
-  const rows = fc
-    .integer({ min: 1, max: 4 })
-    .chain((width) =>
-      fc.array(fc.array(cell, { minLength: width, maxLength: width }), {
-        minLength: 1,
-        maxLength: 4,
-      }),
-    );
+  const rows = fc.integer({ min: 1, max: 4 }).chain((width) =>
+    fc.array(fc.array(cell, { minLength: width, maxLength: width }), {
+      minLength: 1,
+      maxLength: 4,
+    }),
+  );
   const line = fc.array(words, { minLength: 1, maxLength: 5 }).map((each) => each.join(' '));
   const block = fc.oneof(
     line,

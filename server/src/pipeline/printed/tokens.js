@@ -33,7 +33,7 @@ const FORMS = [
   [
     'time',
     new RegExp(
-      String.raw`(?:(?<half>오전|오후|낮|밤)${S})?(?<hour>\d\d?)(?:${S}:${S}(?<minute>\d\d)(?::00(?:\+09:00)?)?(?!\d)(?:시(?!간))?|${S}시(?!간)(?:${S}(?:(?<spokenMinute>\d\d?)${S}분|(?<halfPast>반)(?!드)))?|(?=${S}[~-]${S}\d\d?${S}시(?!간)))(?:${S}(?<latinHalf>[AaPp])[Mm]\b)?`,
+      String.raw`(?:(?<half>오전|오후|낮|밤|[AaPp][Mm])${S})?(?<hour>\d\d?)(?:${S}:${S}(?<minute>\d\d)(?::00(?:\+09:00)?)?(?!\d)(?:시(?!간))?|${S}시(?!간)(?:${S}(?:(?<spokenMinute>\d\d?)${S}분|(?<halfPast>반)(?!드)))?|(?=${S}[~-]${S}\d\d?${S}시(?!간)))(?:${S}(?<latinHalf>[AaPp])[Mm]\b)?`,
       'y',
     ),
   ],
@@ -42,7 +42,8 @@ const FORMS = [
   ['date', date(String.raw`(?<day>\d\d?)(?=${S}(?:일(?!간)|\.?${S}\(${S}[${WEEKDAYS}]${S}\)))`)],
 ];
 
-const TOKEN_START = /(?<!\d)\d|'|오전|오후|정오|자정|[낮밤](?= ?\d)|[일월화수목금토](?=['\d])/g;
+const TOKEN_START =
+  /(?<!\d)\d|'|오전|오후|정오|자정|(?:[낮밤]|[AaPp][Mm])(?= ?\d)|[일월화수목금토](?=['\d])/g;
 
 function tokenAt(text, index) {
   for (const [kind, form] of FORMS) {

@@ -117,6 +117,8 @@ export const holds = (outer, inner) =>
   outer.top <= inner.top &&
   outer.bottom >= inner.bottom;
 
+const areaOf = ({ left, right, top, bottom }) => (right - left) * (bottom - top);
+
 const boundsOf = (cells) => ({
   left: Math.min(...cells.map(({ left }) => left)),
   right: Math.max(...cells.map(({ right }) => right)),
@@ -138,13 +140,16 @@ function stacksOf(cells) {
 
 /** A table in a cell touches the outer one where a page break cuts both. It is parted again. */
 function unnested({ cells, cellAt }) {
-  const inner = cells
-    .filter(({ isHollow }) => isHollow)
-    .flatMap((host) =>
-      stacksOf(cells.filter((cell) => !cell.isHollow && holds(host, cell)))
-        .filter(({ length }) => length >= LEAST_NESTED_CELLS)
-        .map((stack) => ({ host, stack })),
-    );
+  const hollow = cells.filter(({ isHollow }) => isHollow).sort((a, b) => areaOf(a) - areaOf(b));
+  const byHost = groupedBy(
+    cells,
+    (cell) => !cell.isHollow && hollow.find((host) => holds(host, cell)),
+  );
+  const inner = hollow.flatMap((host) =>
+    stacksOf(byHost.get(host) ?? [])
+      .filter(({ length }) => length >= LEAST_NESTED_CELLS)
+      .map((stack) => ({ host, stack })),
+  );
   const hostOf = new Map(inner.flatMap(({ host, stack }) => stack.map((cell) => [cell, host])));
   const partOf = (own, find) => ({
     ...boundsOf(own),
@@ -159,8 +164,6 @@ function unnested({ cells, cellAt }) {
     ...inner.map(({ stack }) => partOf(stack, (cell) => stack.find((each) => each === cell))),
   ];
 }
-
-const areaOf = ({ left, right, top, bottom }) => (right - left) * (bottom - top);
 
 /** Every grid, a lone box included, smallest first: a table comes before one that holds it. */
 export function gridsOf(rules) {

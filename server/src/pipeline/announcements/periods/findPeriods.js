@@ -6,7 +6,7 @@ import { withNested } from '../document/outline.js';
 import { cellsAbove, cellsLeftOf } from '../document/tables.js';
 import { squeezed } from '../document/text.js';
 import { readingRuns } from './charts.js';
-import { isOnlyForReserves, stagesIn } from './labels.js';
+import { isOnlyForReserves, namesAnyStage, stagesIn } from './labels.js';
 import { hoursAcrossCells, hoursBelow, hoursInNotes } from './looseHours.js';
 import { mentionsIn } from './mentions.js';
 import { channelOf, isAnnouncement, stagesOf } from './stages.js';
@@ -57,16 +57,26 @@ function readRun(paragraphs, { nearDay, headers, headings }) {
 
 const isHeader = ({ text }) => squeezed(text).length <= LONGEST_HEADER && !/\d[.:] ?\d/.test(text);
 
-function readTable(table, context) {
-  const staged = table.cells.filter(
-    (cell) => cell.top === table.top && isHeader(cell) && stagesIn(cell.text).length,
+/** Whether some row of headers, with no date in it, names two different stages. */
+function areStagesColumns({ cells }) {
+  return [...groupedBy(cells, ({ top }) => top).values()].some(
+    (row) =>
+      row.every(isHeader) &&
+      new Set(row.map(({ text }) => stagesIn(text)[0]).filter(Boolean)).size > 1,
   );
-  const hasStageColumns = new Set(staged.map(({ text }) => stagesIn(text).join())).size > 1;
+}
+
+function readTable(table, context) {
+  const hasStageColumns = areStagesColumns(table);
   const cells = table.cells
     .filter(({ text }) => /\d ?[.:월시/-]/.test(text))
     .map((cell) => {
       const [left, above] = [cellsLeftOf(table, cell), cellsAbove(table, cell)];
-      const own = (hasStageColumns ? [...above, ...left] : [...left, ...above]).filter(isHeader);
+      // Where stages are columns, the cells to the left are other stages' values.
+      const isLabel = (other) => !cellsAbove(table, other).some(({ text }) => namesAnyStage(text));
+      const own = (
+        hasStageColumns ? [...above, ...left.filter(isLabel)] : [...left, ...above]
+      ).filter(isHeader);
       const headers = [...own.map(({ text }) => text), ...context.headers];
       const headings = table.headings ?? context.headings;
       return { cell, ...readNodes(cell.nodes, { ...context, headings, headers }) };

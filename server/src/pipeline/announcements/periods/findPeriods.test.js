@@ -149,6 +149,26 @@ for (const [name, blocks, expected = STATED] of [
     ],
   ],
   [
+    'in a row that names a supply',
+    [
+      CONTRACT_HEADING,
+      table([
+        ['구분', '일시 및 장소'],
+        ['특별공급 및 일반공급 당첨자', `${DATES}\n10:00~16:00`],
+      ]),
+    ],
+  ],
+  [
+    'after a show house’s name',
+    [
+      table([
+        ['구분', '당첨자 발표', '계약체결'],
+        ['일정', '2027.03.23.(화)', DATES.replace('~', '\n~')],
+        ['방법', '개별 조회', '가람 센트럴 견본주택\n(10:00~16:00)'],
+      ]),
+    ],
+  ],
+  [
     'on a later line',
     [CONTRACT_HEADING, `- 일자 : ${DATES}`, '- 장소 : 견본주택', '- 시간 : 오전 10시 ~ 오후 4시'],
   ],

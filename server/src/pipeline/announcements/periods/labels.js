@@ -28,7 +28,7 @@ const IN_PERSON =
 const REFUSED_CHANNEL = /(?:현장|방문|우편|창구)[가-힣]{0,6}?(?:불가|않|없)/g;
 
 const PLAIN_WORDS = new RegExp(
-  `${ONLINE.source}|${IN_PERSON.source}|일[시정자]?|날짜|기[간한]|시간|운영|가능|발표|제출|체결|구분|등기|분양|주택|사업주체|한국부동산원|당사|LH|SH|청약통장|가입|해당지역|기타지역|(?:정당)?당첨자|또는|[및은는내]`,
+  `${ONLINE.source}|${IN_PERSON.source}|일[시정자]?|날짜|장소|기[간한]|시간|운영|가능|발표|제출|체결|구분|등기|분양|주택|사업주체|한국부동산원|당사|LH|SH|청약통장|가입|해당지역|기타지역|(?:정당)?당첨자|또는|[및은는내]`,
   'gi',
 );
 
@@ -72,9 +72,14 @@ export function saysOnly(stage, label) {
   );
 }
 
+/** A show house by its name, such as 가람 센트럴 견본주택. */
+export const isVenue = (label) =>
+  /^[^\d]{0,20}(?:견본주택|모델하우스|홍보관|전시관)(?:방문|현장|접수)*$/.test(lettersOf(label)) &&
+  !namesOtherMatter(label);
+
 /** Whether running text ends as a label does, so that the date after it is what it names. */
 export const endsAsLabel = (label) =>
-  /(?:(?:일[시정자]?|기[간한]|시간|발표|접수)[은는내]?|제출|신청|청약|계약|체결|공급|순위|지역)$/.test(
+  /(?:(?:일[시정자]?|기[간한]|시간|발표|접수)(?:[은는내]|및장소)?|제출|신청|청약|계약|체결|공급|순위|지역)$/.test(
     lettersOf(label.replace(/\([^()]*\)[^가-힣]*$/, '')),
   );
 

@@ -1,6 +1,6 @@
 // Hours printed apart from their dates: on a later line, in another cell, or in a note.
 import { sharesColumn, sharesRow } from '../document/tables.js';
-import { channelsIn, isPlain, namesOtherMatter, saysOnly, stagesIn } from './labels.js';
+import { channelsIn, isPlain, isVenue, namesOtherMatter, saysOnly, stagesIn } from './labels.js';
 import { channelOf, isAboutTextMessage, isAnnouncement } from './stages.js';
 
 const isLunch = ({ label, after }) =>
@@ -10,7 +10,12 @@ const isUntimed = ({ hours, time }) => !hours && !time;
 
 function areHoursOf(stage, mention) {
   const { label, headers, hours, time } = mention;
-  if (isLunch(mention) || !saysOnly(stage, label) || headers.some(namesOtherMatter)) return false;
+  if (
+    isLunch(mention) ||
+    !(saysOnly(stage, label) || isVenue(label)) ||
+    headers.some(namesOtherMatter)
+  )
+    return false;
   return isAnnouncement(stage) ? Boolean(time) && !isAboutTextMessage(mention) : Boolean(hours);
 }
 

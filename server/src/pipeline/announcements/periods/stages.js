@@ -13,7 +13,7 @@ import {
 /** After a lone date, these make it a deadline or a reference day. */
 const DEADLINE = /^[\s.)\]]*(?:까지|부터|이[전내]|전까지|현재|기준|의? ?우체국|소인|~)/;
 const IN_A_SENTENCE = /^[ .)\]]*(?!예정|시간)[가-힣「『]|^\s*이후/;
-const CALLED_A_DATE = /(?:일 ?[시정자]?|기 ?[간한]|발 ?표)[^가-힣]*$/;
+const CALLED_A_DATE = /(?:일 ?[시정자]?|기 ?[간한]|발 ?표)(?: ?및 ?(?:장소|시간))?[^가-힣]*$/;
 const TEXT_MESSAGE = /문자|SMS/;
 
 export const isAnnouncement = (stage) => stage === 'winnerAnnounce' || stage === 'shortlist';
@@ -22,11 +22,16 @@ export const isAnnouncement = (stage) => stage === 'winnerAnnounce' || stage ===
 export const isAboutTextMessage = ({ label, after, headers }) =>
   [label, ...headers, after.split(/[\n※]/)[0].slice(0, 14)].some((each) => TEXT_MESSAGE.test(each));
 
-function stagesUnder(headings, isApplication) {
+function stagesUnder(headings, words) {
   const heading = headings.find((each) => !isPlain(each)) ?? '';
   const stages = stagesIn(heading);
-  if (isApplication) {
-    if (stages.join() === 'documents' && !/청약|신청/.test(heading)) return stages;
+  if (words.some(namesApplication)) {
+    // 특별공급 heads rows in every stage's table, and 접수 in the documents' too.
+    const verbs =
+      stages.join() === 'documents' ? /청약|신청(?!대상|자)/ : /청약|신청(?!대상|자)|접수/;
+    if (stages.length && ![heading, ...words].some((each) => verbs.test(each))) {
+      return stages.length === 1 ? stages : [];
+    }
     return namesOtherMatter(heading) && !namesApplication(heading) ? [] : ['application'];
   }
   if (namesOtherMatter(heading) && !stages.some(isAnnouncement)) return [];
@@ -56,7 +61,7 @@ function namedStages({ label, headers, headings, hours }) {
   const isApplication = words.some(namesApplication);
   // Any date at all may stand under a heading, so it must be called one, or have hours.
   const isCalledDate = words.some((each) => CALLED_A_DATE.test(each) && isPlain(each));
-  return isApplication || isCalledDate || hours ? stagesUnder(headings, isApplication) : [];
+  return isApplication || isCalledDate || hours ? stagesUnder(headings, words) : [];
 }
 
 function suits(stage, mention) {

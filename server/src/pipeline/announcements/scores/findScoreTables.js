@@ -67,11 +67,13 @@ function wholeTable(first, tail) {
   return { criteria, used };
 }
 
-/** Numbers that skip, or start late, show that rows are missing. */
-function isComplete(criteria) {
+/** Numbers that skip, start late, or go on unread in or just after the table show missing rows. */
+function isComplete(criteria, printed) {
   const numbers = criteria.flatMap(({ number }) => number ?? []);
   const adds = criteria.some(({ options }) => options.some(({ points }) => points > 0));
-  return adds && numbers.every((number, at) => number === at + 1);
+  const lines = printed.flatMap((node) => (node ? textOf(node).split('\n') : []));
+  const goesOn = numbers.length > 0 && lines.some((line) => numberOf(line) === numbers.length + 1);
+  return adds && !goesOn && numbers.every((number, at) => number === at + 1);
 }
 
 function titleOf(table) {
@@ -89,7 +91,7 @@ function scoredTables(nodes) {
     if (!first) continue;
     const { criteria, used } = wholeTable(first, tailOf(nodes, at));
     used.forEach((each) => taken.add(each));
-    if (!criteria || !isComplete(criteria)) continue;
+    if (!criteria || !isComplete(criteria, [node, nodes[at + 1]])) continue;
     tables.push({
       title: titleOf(node),
       lottery: false,

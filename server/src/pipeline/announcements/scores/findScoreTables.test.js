@@ -104,6 +104,7 @@ for (const [name, ...pages] of [
   ],
   ['a row’s points are a formula', [table([HEADER, STAY, ['② 자녀', '미성년 자녀', '1명당 1점']])]],
   ['a number is skipped', [table([HEADER, STAY, ['③ 자녀', '2명', '2점']])]],
+  ['its last row lost its lines', [table([HEADER, STAY]), '② 자녀의 수   2명 이상']],
   ['its first rows are missing', [table([HEADER, CHILDREN])]],
   [
     'its second part cannot be read',

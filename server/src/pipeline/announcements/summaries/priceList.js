@@ -71,7 +71,7 @@ export function priceEntries(table) {
       line: [kinds.map(kindText).join(' '), prices.map(({ text }) => text).join(', ')]
         .filter(Boolean)
         .join(': '),
-      page: row.at(-1).page,
+      page: Math.max(...row.map(({ page }) => page)),
     };
   });
 }
