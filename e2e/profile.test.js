@@ -59,6 +59,29 @@ test('acceptance 5: with no account, "Eligible only" shows only unranked items',
   await shown(rows, 'Maybe');
 });
 
+test('a resident of another area gets their own 1st-priority day as the next turn', async () => {
+  const [complexes, schedule] = await Promise.all([read('/complexes'), read('/schedule')]);
+  const startOf = ({ id }, audience) =>
+    schedule.find((item) => item.id === `${id}:priority1:${audience}`)?.startAt;
+  const complex = complexes.find(
+    (one) => one.region === '서울' && startOf(one, 'local') < startOf(one, 'other'),
+  );
+  const page = await site.open('/search', {
+    at: `${startOf(complex, 'local').slice(0, 10)} 08:00`,
+  });
+  await page.getByRole('searchbox').fill(complex.name);
+  const rows = page.getByTestId('search-row');
+  await shown(rows, '1st priority · local');
+
+  await page.goto(`${site.server.url}/eligibility`);
+  const residence = { 'Province or metropolitan city': { option: '인천' } };
+  await completeCheck(page, { residence });
+  await page.goto(`${site.server.url}/search`);
+  await page.getByRole('searchbox').fill(complex.name);
+  await shown(rows, /1st priority · .*other areas/);
+  assert.equal(await rows.getByText('1st priority · local').count(), 0);
+});
+
 test('a wrong date is refused at its field, and typed answers survive going away', async () => {
   const page = await site.open('/settings');
   await press(page, 'Eligibility Check');

@@ -1,14 +1,19 @@
 import assert from 'node:assert/strict';
-import { after, before, describe, test } from 'node:test';
+import { after, describe, test } from 'node:test';
 import { startReplay, withoutRealData } from '../server/test/support/realData.js';
+import { makeTempDir, removeDir, runCommand } from '../server/test/support/server.js';
 import { button, sees } from './support/looking.js';
 import { useSite } from './support/site.js';
 
 describe('on the real announcements', { skip: withoutRealData }, () => {
-  let replay;
-  const site = useSite(async () => (replay = await startReplay()).env);
-  before(() => site.server.run(['import', '--from', '2020-01-01']));
-  after(() => replay.close());
+  let replay, dataDir;
+  const site = useSite(async () => {
+    [replay, dataDir] = await Promise.all([startReplay(), makeTempDir()]);
+    const env = { ...replay.env, DATA_DIR: dataDir };
+    await runCommand(['import', '--from', '2020-01-01'], env);
+    return env;
+  });
+  after(() => Promise.all([replay.close(), removeDir(dataDir)]));
 
   test('notice 2025000527 reads as announced, and its PDF adds the real hours', async () => {
     const page = await site.open('/complex/applyhome-2025000527', { at: '2025-11-01 12:00' });
@@ -49,7 +54,9 @@ describe('on the real announcements', { skip: withoutRealData }, () => {
     const seen = new Set();
     await page.mouse.move(200, 600);
     for (let step = 0; step < 45; step++) {
-      const names = await lines.evaluateAll((rows) => rows.map((row) => row.ariaLabel));
+      const names = await lines.evaluateAll((rows) =>
+        rows.map((row) => row.innerText + row.querySelector('[role=img]').ariaLabel),
+      );
       assert.ok(names.length < 45, `${names.length} lines are drawn at once`);
       names.forEach((name) => seen.add(name));
       await page.mouse.wheel(0, 500);

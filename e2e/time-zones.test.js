@@ -21,7 +21,7 @@ async function textIn(timezoneId) {
     at: '2049-03-12 08:00',
     timezoneId,
   });
-  await sees(page, 'Fri 12 Mar · 09:00', 'as Sat 4 Sep turns to Sun 5 Sep');
+  await sees(page, 'Fri 12 Mar 09:00', 'as Sat 4 Sep turns to Sun 5 Sep');
   const cards = [
     'stage-timeline',
     'next-turn',

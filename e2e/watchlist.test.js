@@ -7,6 +7,10 @@ const site = useTimetableSite();
 const NAMES = ['가온숲 1단지', '솔빛 행복주택'];
 
 const rows = (page) => page.getByTestId('watch-row');
+const names = (page) =>
+  rows(page)
+    .getByRole('button')
+    .filter({ hasText: /단지|주택/ });
 
 async function watchlistOfTwo(at) {
   const page = await site.open('/', { at });
@@ -23,21 +27,21 @@ test('an empty watchlist invites the user to star', async () => {
 });
 
 test('stars are sorted by their next event', async () => {
-  await listsInOrder(rows(await watchlistOfTwo('2049-01-06 13:00')), NAMES);
-  await listsInOrder(rows(await watchlistOfTwo('2049-01-07 13:00')), NAMES.toReversed());
+  await listsInOrder(names(await watchlistOfTwo('2049-01-06 13:00')), NAMES);
+  await listsInOrder(names(await watchlistOfTwo('2049-01-07 13:00')), NAMES.toReversed());
 });
 
 test('a swipe removes a star, and undo brings it back with its switches', async () => {
   const page = await watchlistOfTwo('2049-01-06 13:00');
   const gaon = rows(page).filter({ hasText: NAMES[0] });
-  await sees(gaon, 'Wed 6 Jan · 16:30');
+  await sees(gaon, 'Wed 6 Jan 16:30');
   await gaon.getByRole('switch', { name: 'Application end' }).click();
-  await gaon.getByText('Wed 6 Jan · 16:30').waitFor({ state: 'detached' });
+  await gaon.getByText('Wed 6 Jan 16:30').waitFor({ state: 'detached' });
   await swipe(gaon.getByText(NAMES[0]), -200);
-  await listsInOrder(rows(page), [NAMES[1]]);
+  await listsInOrder(names(page), [NAMES[1]]);
   assert.match(page.url(), /watchlist$/);
   await button(page, 'Undo').click();
-  await listsInOrder(rows(page), NAMES);
+  await listsInOrder(names(page), NAMES);
   await page.reload();
   assert.equal(await gaon.getByRole('switch', { name: 'Application end' }).isChecked(), false);
 });
@@ -51,7 +55,7 @@ test("two tabs keep each other's stars", async () => {
   await button(second, `Unstar ${NAMES[0]}`).waitFor();
   await button(second, `Star ${NAMES[1]}`).click();
   await first.goto(`${site.server.url}/watchlist`);
-  await listsInOrder(rows(first), NAMES);
+  await listsInOrder(names(first), NAMES);
 });
 
 test('a star that cannot be saved says so', async () => {

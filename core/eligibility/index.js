@@ -1,6 +1,6 @@
 export * from '../typed/index.js';
 export * from './answers.js';
-export { depositsFor, deriveRules } from './deriveRules.js';
+export { deriveRules } from './deriveRules.js';
 export * from './judge.js';
 export * from './questions.js';
 export { RESIDENCE_AUDIENCES } from './residence.js';

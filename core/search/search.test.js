@@ -75,8 +75,8 @@ test('every keystroke on the way to a name finds it', () => {
   );
 });
 
-test('the nearest turn comes first, and what has ended last', () => {
-  const starts = ['2026-03-02', '2027-02-01', null, '2026-06-01', '2027-01-11'];
+test('the nearest application comes first, and what has ended last', () => {
+  const starts = ['2026-03-02', '2027-02-01', null, '2026-06-01', '2027-01-11', '2026-12-28'];
   const entries = starts.map((day) =>
     toEntry(makeListing({ periods: day ? rankedPeriods(day) : [] })),
   );
@@ -85,6 +85,6 @@ test('the nearest turn comes first, and what has ended last', () => {
   );
   assert.deepEqual(
     ordered.map((entry) => entries.indexOf(entry)),
-    [4, 1, 2, 3, 0],
+    [4, 1, 5, 2, 3, 0],
   );
 });

@@ -21,17 +21,14 @@ const Head = styled(Touchable)(({ theme }) => ({
   gap: 8,
 }));
 
-const reasonText = (t, { key, amount }) =>
-  t(`profile.reason.${key}`, { amount: IN_WON.includes(key) ? formatWon(amount) : amount });
-
-function Reason({ reason }) {
+function Reason({ reason: { key, outcome, amount } }) {
   const { t } = useTranslation();
-  const { outcome } = reason;
+  const shownAmount = IN_WON.includes(key) ? formatWon(amount) : amount;
   return (
     <Row $top>
       <Icon {...MARKS[outcome]} />
       <Column $grow $gap={0}>
-        <Body>{reasonText(t, reason)}</Body>
+        <Body>{t(`profile.reason.${key}`, { amount: shownAmount })}</Body>
         {outcome !== 'note' && <Note>{t(`profile.outcome.${outcome}`)}</Note>}
       </Column>
     </Row>
@@ -50,14 +47,14 @@ export function StageVerdict({ label, verdict, reasons }) {
         <Row $wrap style={{ flex: 1 }}>
           <Strong>{label}</Strong>
           <VerdictPill verdict={verdict} />
+          {verdict === 'eligible' && met.length > 1 && (
+            <Note>{t('profile.card.allMet', { count: met.length })}</Note>
+          )}
         </Row>
         <Icon name={isUnfolded ? 'chevron-up' : 'chevron-down'} size={18} />
       </Head>
-      {!isUnfolded && verdict === 'eligible' && (
-        <Note>{met.map((reason) => reasonText(t, reason)).join(' · ')}</Note>
-      )}
       {reasons
-        .filter((reason) => isUnfolded || decides(reason))
+        .filter((reason) => isUnfolded || met.length === 1 || decides(reason))
         .map((reason, index) => (
           <Reason key={index} reason={reason} />
         ))}

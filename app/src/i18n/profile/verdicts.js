@@ -12,6 +12,7 @@ export default {
     },
     card: {
       title: '내 신청 자격',
+      allMet: '요건 {{count}}개 충족',
       asOfNotice: '모집공고일 {{day}} 기준',
       asOf: '모집공고일을 몰라 접수 첫날 {{day}} 기준',
       noHomeOnly: '무주택 세대만 신청할 수 있습니다. 거주지 요건을 확인하세요.',
@@ -65,6 +66,7 @@ export default {
     },
     card: {
       title: 'Can I apply?',
+      allMet: 'All {{count}} conditions met',
       asOfNotice: 'As of the notice date, {{day}}',
       asOf: 'As of the first application day, {{day}}: the notice date is not known',
       noHomeOnly: 'For households with no home only; check the residence rule.',

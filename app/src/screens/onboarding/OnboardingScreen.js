@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch } from 'react-redux';
 import styled from 'styled-components/native';
@@ -14,8 +15,10 @@ const PANELS = [
   { name: 'check', icon: 'checkmark-done-outline' },
 ];
 
+/** Of the screen's height. It brings the buttons down to the thumb. */
+const PANEL_SHARE = 0.68;
+
 const Panel = styled.View({
-  minHeight: 340,
   alignItems: 'center',
   justifyContent: 'center',
   gap: 14,
@@ -25,6 +28,7 @@ export function OnboardingScreen({ navigation }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { top } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const [step, setStep] = useState(0);
   const { name, icon } = PANELS[step];
   const next = () => setStep(step + 1);
@@ -50,7 +54,7 @@ export function OnboardingScreen({ navigation }) {
   return (
     <Page style={{ marginTop: top }}>
       <StepProgress step={step + 1} total={PANELS.length} />
-      <Panel aria-live="polite">
+      <Panel aria-live="polite" style={{ minHeight: height * PANEL_SHARE }}>
         <Icon name={icon} size={56} color="primary" />
         <Title $center>{t(`profile.onboarding.${name}.title`)}</Title>
         <Body $center>{t(`profile.onboarding.${name}.text`)}</Body>

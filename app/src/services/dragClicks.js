@@ -1,0 +1,2 @@
+// On a phone, a gesture cancels the press under it by itself.
+export {};
