@@ -1,7 +1,7 @@
 // 주민등록표 등본: the household's address and members. Relations are to the head.
 import { addMonths } from '../time/index.js';
 import { ADULT_MONTHS } from '../points/index.js';
-import { squeeze, tableLines } from './lines.js';
+import { tableLines } from './lines.js';
 import {
   birthDateIn,
   hasResidentNumber,
@@ -109,7 +109,7 @@ function currentAddress(lines) {
 function applicantAmong(members, lines) {
   if (members.length === 1) return 0;
   const line = lines.find(({ squeezed }) => squeezed.includes('신청인'));
-  const after = squeeze(line?.text ?? '').split(/신청인:?/)[1] ?? '';
+  const after = (line?.squeezed ?? '').split(/신청인:?/)[1] ?? '';
   const matches = members.filter(({ name }) => name && after.startsWith(name));
   return matches.length === 1 ? members.indexOf(matches[0]) : null;
 }
