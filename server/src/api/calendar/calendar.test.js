@@ -107,6 +107,8 @@ test('says which hours are assumed, and whom a window is for', async () => {
       ['A · Winners announced · hours not published', '02-01 00:00 to 02-02 00:00'],
     ],
   );
+  assert.deepEqual(events[1].alarms, ['01-17 09:00', '01-18 16:00']);
+  assert.deepEqual(events[2].alarms, ['01-19 09:00', '01-20 09:00', '01-20 16:00']);
   assert.match(
     events[0].description,
     /^May close as early as 2027-01-11 16:00.*\n.*10:00–16:00 is assumed/,
@@ -169,7 +171,7 @@ test('any name and group survives an independent parser, in lines of at most 75 
     const { body } = await get(ADDRESS);
     assert.deepEqual(
       parse(body).map(({ summary }) => summary),
-      [`${name} · 신청 (${audience}) · 시간 미공개`],
+      [`${name} · 신청 접수 (${audience}) · 시간 미공개`],
     );
     for (const line of body.split('\r\n'))
       assert.ok(Buffer.byteLength(line) <= 75 && !line.includes('\n'));

@@ -1,16 +1,17 @@
 import {
-  DAY,
-  HOUR,
+  UNRANKED_STAGES,
   closingDay,
   closingTime,
   distinct,
   eachDay,
+  groupedBy,
+  isPosting,
   kstDay,
   kstInstant,
   kstTime,
   missPenaltyOf,
-  segmentsOf,
   spansOn,
+  toEntry,
 } from '#core';
 
 const dayAndTime = (instant) => `${kstDay(instant)} ${kstTime(instant)}`;
@@ -21,28 +22,26 @@ const windowsOf = (segment) =>
     ? eachDay(segment.firstDay, segment.lastDay).flatMap((day) => spansOn(segment, day))
     : [{ start: segment.start, end: segment.end }];
 
-function stageLabel(complex, segment, words) {
-  const isElsewhere = segment.isApplication && complex.applySite !== 'applyhome';
-  const isEveryonesWindow = !segment.isSplit && !isElsewhere;
-  const audiences = isEveryonesWindow ? [] : segment.audiences;
+function stageLabel(complex, { stage, isApplication, isSplit, audiences, channel }, words) {
+  // What is applied for outside 청약홈 has no 1st priority in 청약홈's sense.
+  const isElsewhere =
+    isApplication && complex.applySite !== 'applyhome' && !UNRANKED_STAGES.includes(stage);
+  const nameOf = (audience) =>
+    Object.hasOwn(words.audiences, audience) ? words.audiences[audience] : audience;
   const qualifiers = [
-    ...audiences.map((name) =>
-      Object.hasOwn(words.audiences, name) ? words.audiences[name] : name,
-    ),
-    words.channels[segment.channel],
+    isElsewhere && stage !== 'priority1' && words.stages[stage],
+    ...(isSplit || isElsewhere ? audiences.map(nameOf) : []),
+    words.channels[channel],
   ].filter(Boolean);
-  const stage = isElsewhere ? words.application : words.stages[segment.stage];
-  return qualifiers.length ? `${stage} (${qualifiers.join(', ')})` : stage;
+  const name = words.stages[isElsewhere ? 'application' : stage];
+  return qualifiers.length ? `${name} (${qualifiers.join(', ')})` : name;
 }
-
-const postingNote = (start, isAssumed, words) =>
-  isAssumed ? words.assumedPosting : words.posted(dayAndTime(start));
 
 function notesOn(complex, segment, words) {
   const isAssumed = segment.hours === 'assumed';
-  if (segment.stage === 'winnerAnnounce') {
+  if (isPosting(segment)) {
     return [
-      postingNote(segment.start, isAssumed, words),
+      isAssumed ? words.assumedPosting : words.posted(dayAndTime(segment.start)),
       segment.smsAt && words.textMessage(kstTime(segment.smsAt)),
     ];
   }
@@ -56,44 +55,27 @@ function notesOn(complex, segment, words) {
   ];
 }
 
-function shortlistEvent({ id, shortlistAt, items }, words) {
-  const isAssumed = items[0].shortlistHours === 'assumed';
-  return {
-    key: `${id}:shortlist`,
-    start: shortlistAt,
-    end: shortlistAt + (isAssumed ? DAY : HOUR),
-    label: words.shortlist,
-    isAssumed,
-    notes: [postingNote(shortlistAt, isAssumed, words)],
-  };
-}
+/** A shortlist's alerts carry the id of the documents item that it travels on. */
+const isAbout = (segment, { scheduleItemId, eventType }) =>
+  segment.items.some(
+    ({ id }) => id === (eventType === 'shortlist' ? `${scheduleItemId}:shortlist` : scheduleItemId),
+  );
 
-/** The event that an alert is about: a day-before alert looks past the day on which it rings. */
-function eventFor(events, { fireAt, offset }) {
+/** The window that an alert warns of. A day-before alert looks past the day on which it rings. */
+function windowFor(windows, { fireAt, offset }) {
   const after = offset === 'dayBefore' ? kstInstant(kstDay(fireAt), '24:00') : fireAt;
-  return events.find(({ end }) => end > after);
+  return windows.find(({ end }) => end > after);
 }
 
-function segmentEvents(complex, segment, alerts, words) {
-  const shared = {
-    label: stageLabel(complex, segment, words),
-    isAssumed: segment.hours === 'assumed',
-    notes: notesOn(complex, segment, words).filter(Boolean),
-  };
-  const events = [
-    ...(segment.shortlistAt ? [shortlistEvent(segment, words)] : []),
+function timedEvents(segment, alerts) {
+  const windows = windowsOf(segment);
+  const own = alerts.filter((alert) => isAbout(segment, alert));
+  const alertsByWindow = groupedBy(own, (alert) => windowFor(windows, alert));
+  return windows.map((window, index) => ({
     // Numbered, not dated, so that a calendar moves the event when its date is corrected.
-    ...windowsOf(segment).map((span, index) => ({
-      key: `${segment.id}:${index + 1}`,
-      ...span,
-      ...shared,
-    })),
-  ];
-  const own = alerts.filter((alert) => segment.items.some(({ id }) => id === alert.scheduleItemId));
-  const placed = own.map((alert) => ({ fireAt: alert.fireAt, event: eventFor(events, alert) }));
-  return events.map((event) => ({
-    ...event,
-    alarms: distinct(placed.filter((alarm) => alarm.event === event).map(({ fireAt }) => fireAt)),
+    key: `${segment.id}:${index + 1}`,
+    ...window,
+    alarms: distinct(alertsByWindow.get(window)?.map(({ fireAt }) => fireAt)),
   }));
 }
 
@@ -105,12 +87,13 @@ export function eventsOf({ complex, items, alerts }, words) {
     words.statuses[complex.status],
     words.asOf(dayAndTime(Date.parse(complex.updatedAt))),
     complex.announcementUrl,
-  ].filter(Boolean);
-  return segmentsOf(items)
-    .flatMap((segment) => segmentEvents(complex, segment, alerts, words))
-    .map(({ label, isAssumed, notes, ...event }) => ({
-      ...event,
-      summary: [title, label, ...(isAssumed ? [words.assumed] : [])].join(' · '),
-      notes: [...notes, ...footer],
-    }));
+  ];
+  return toEntry({ complex, items }).segments.flatMap((segment) => {
+    const caveat = segment.hours === 'assumed' && words.assumed;
+    const summary = [title, stageLabel(complex, segment, words), caveat]
+      .filter(Boolean)
+      .join(' · ');
+    const notes = [...notesOn(complex, segment, words), ...footer].filter(Boolean);
+    return timedEvents(segment, alerts).map((event) => ({ ...event, summary, notes }));
+  });
 }
