@@ -6,27 +6,32 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider, useSelector } from 'react-redux';
 import { ThemeProvider } from 'styled-components/native';
 import { ToastHost } from './components/common';
+import { WordsContext } from './hooks/useWords';
 import { i18n } from './i18n';
+import './services/dragClicks';
 import { announceLanguage } from './services/pageLanguage';
 import { selectWords } from './store/preferences';
 import { darkTheme, lightTheme } from './theme';
 import './theme/fonts';
 
-function Language() {
-  const { language } = useSelector(selectWords);
+function Language({ children }) {
+  const words = useSelector(selectWords);
   useLayoutEffect(() => {
-    i18n.changeLanguage(language);
-    announceLanguage(language);
-  }, [language]);
-  return null;
+    i18n.changeLanguage(words.language);
+    announceLanguage(words.language);
+  }, [words]);
+  return (
+    <I18nextProvider i18n={i18n}>
+      <WordsContext value={words}>{children}</WordsContext>
+    </I18nextProvider>
+  );
 }
 
 export function AppProviders({ store, children }) {
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
   return (
     <Provider store={store}>
-      <I18nextProvider i18n={i18n}>
-        <Language />
+      <Language>
         <ThemeProvider theme={theme}>
           <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.page }}>
             <SafeAreaProvider>
@@ -36,7 +41,7 @@ export function AppProviders({ store, children }) {
             </SafeAreaProvider>
           </GestureHandlerRootView>
         </ThemeProvider>
-      </I18nextProvider>
+      </Language>
     </Provider>
   );
 }

@@ -5,7 +5,13 @@ export const STANDARD_HOURS = { open: '09:00', close: '17:30' };
 export const ASSUMED_HOURS = { open: '10:00', close: '16:00' };
 
 const TEXT_MESSAGE_TIME = '08:00';
-const OFFERS_WITH_MIDNIGHT_WINNERS = ['ranked', 'unranked', 'remaining', 'random'];
+const OFFERS_WITH_MIDNIGHT_WINNERS = [
+  'ranked',
+  'convertibleRental',
+  'unranked',
+  'remaining',
+  'random',
+];
 
 const interval = (start, end) => ({ start: kstIso(start), end: kstIso(end) });
 

@@ -25,7 +25,7 @@ export function missPenaltyOf({ offer, rules }) {
   }
   const years = printed ?? yearsByFlags(offer, rules);
   const accountSpent = offer === 'ranked' || offer === 'convertibleRental';
-  const priorityBarred = accountSpent || offer === 'remaining' || years > 0;
+  const priorityBarred = accountSpent || years > 0 || (offer === 'remaining' && years !== null);
   return {
     kind: priorityBarred ? 'restricted' : years === null ? 'unknown' : 'none',
     years,

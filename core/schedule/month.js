@@ -57,15 +57,18 @@ export const agendaOf = (entries, day, starredIds) =>
     return kind * 1000 + daysBetween(day, segment.lastDay);
   });
 
-const OVER = 100_000;
+const BAND = 100_000;
 
-/** A month's complexes by their next date in it. Those with none left follow, in order. */
+/**
+ * A month's complexes by their next date in it: those that can still be applied for, then those
+ * with only later stages left, then the rest.
+ */
 export const linesOf = (entries, month, today, starredIds) =>
-  ranked(entries, monthRange(month), starredIds, ({ firstDay, lastDay }) =>
-    lastDay < today
-      ? OVER + daysBetween(today, firstDay)
-      : daysBetween(today, firstDay >= today ? firstDay : lastDay),
-  );
+  ranked(entries, monthRange(month), starredIds, ({ firstDay, lastDay, isApplication }) => {
+    const isOver = lastDay < today;
+    const band = (isOver ? 2 : 0) + (isApplication ? 0 : 1);
+    return band * BAND + daysBetween(today, isOver || firstDay >= today ? firstDay : lastDay);
+  });
 
 /** A week's lanes: up to `limit` of the entries that cross it, and how many with a stage are left out. */
 export function lanesOf(entries, week, limit) {

@@ -1,30 +1,31 @@
 import { MAX_STARS } from '@aptcal/core';
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { showToast } from '../components/common';
 import { restoreStar, selectWatchItem, starComplex, unstarComplex } from '../store/watch';
 import { useStarFeedback } from './useStarFeedback';
+import { useWords } from './useWords';
 
-/** A complex's star. `star` resolves to whether it is starred now, and `unstar` offers an undo. */
+/** A complex's star. `star` says which alerts it brings, and `unstar` offers an undo. */
 export function useStar(complexId) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useDispatch();
   const watchItem = useSelector((state) => selectWatchItem(state, complexId));
   const tellOfAlerts = useStarFeedback();
 
+  /** Resolves to whether there was room for the star. */
+  async function add(thunk) {
+    const isAdded = (await dispatch(thunk)) !== false;
+    if (!isAdded) showToast(t('watchlist.full', { count: MAX_STARS }), { tone: 'danger' });
+    return isAdded;
+  }
+
   async function star() {
-    if (watchItem) return true;
-    if ((await dispatch(starComplex(complexId))) === false) {
-      showToast(t('watchlist.full', { count: MAX_STARS }), { tone: 'danger' });
-      return false;
-    }
-    tellOfAlerts(complexId);
-    return true;
+    if (!watchItem && (await add(starComplex(complexId)))) tellOfAlerts(complexId);
   }
 
   function unstar() {
     dispatch(unstarComplex(complexId));
-    const undo = { label: t('common.undo'), onPress: () => dispatch(restoreStar(watchItem)) };
+    const undo = { label: t('common.undo'), onPress: () => add(restoreStar(watchItem)) };
     showToast(t('watchlist.removed'), { action: undo });
   }
 

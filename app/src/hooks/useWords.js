@@ -1,5 +1,6 @@
-import { useTranslation } from 'react-i18next';
-import { wordsIn } from '../i18n/words';
+import { createContext, use } from 'react';
+
+export const WordsContext = createContext(null);
 
 /** `t` for strings and `format` for times, in the current language. */
-export const useWords = () => wordsIn(useTranslation().i18n.language);
+export const useWords = () => use(WordsContext);

@@ -26,15 +26,6 @@ export default {
     },
     sample: '예시 데이터',
     sampleNote: '실제 공고가 아닌 가상의 단지입니다.',
-    legend: {
-      special: '특 특별공급',
-      priority1: '1 1순위 · 접 신청 접수',
-      priority2: '2 2순위',
-      unranked: '무 무순위',
-      winnerAnnounce: '발 발표',
-      documents: '서 서류',
-      contract: '계 계약',
-    },
     storage: {
       unreadable: '저장된 정보를 읽지 못했습니다',
       unreadableHelp:
@@ -75,15 +66,6 @@ export default {
     },
     sample: 'Sample data',
     sampleNote: 'These complexes are invented.',
-    legend: {
-      special: 'S Special',
-      priority1: '1 1st priority · A Application',
-      priority2: '2 2nd priority',
-      unranked: 'U Unranked',
-      winnerAnnounce: 'W Winners',
-      documents: 'D Documents',
-      contract: 'C Contract',
-    },
     storage: {
       unreadable: "Couldn't read your saved data",
       unreadableHelp:

@@ -60,7 +60,7 @@ export default {
     overnightFrom: '{{time}} → 밤새 열림',
     allDay: '24시간 열림',
     winnerMidnight: '00:00 · 문자 08:00',
-    winnerAssumed: '당일 발표, 보통 16:00나 17:00 이후',
+    winnerAssumed: '당일 발표, 보통 16시나 17시 이후',
     hourUnknown: '시각 미공개',
     lastDay: '마지막 날',
     dayOff: '청약홈은 보통 휴일에 접수하지 않습니다',

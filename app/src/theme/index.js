@@ -10,12 +10,23 @@ const STAGE_FILLS = {
   contract: '#dc2626',
 };
 
-/** `fill` lies under white text, and `tint` under `text`. */
-function stageColors(texts, tintOpacity) {
+const channels = (hex) => [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16));
+
+/** Opaque, so that a rail does not show through a pale bar. */
+const blend = (color, ground, share) =>
+  `rgb(${channels(color).map((value, index) => Math.round(value * share + channels(ground)[index] * (1 - share)))})`;
+
+/** `fill` lies under white text, `tint` under `text`, and `pale` under the strong text colour. */
+function stageColors(texts, ground, tintShare) {
   const colors = Object.fromEntries(
     Object.entries(STAGE_FILLS).map(([stage, fill]) => [
       stage,
-      { fill, tint: fill + tintOpacity, text: texts[stage] ?? fill },
+      {
+        fill,
+        tint: blend(fill, ground, tintShare),
+        pale: blend(fill, ground, tintShare + 0.16),
+        text: texts[stage] ?? fill,
+      },
     ]),
   );
   const { unranked, winnerAnnounce } = colors;
@@ -56,7 +67,7 @@ export const lightTheme = {
     rail: '#cbd5e1',
     strong: '#0f172a',
     body: '#475569',
-    muted: '#64748b',
+    muted: '#5f6f86',
     danger: '#b91c1c',
     success: '#0f766e',
     star: '#d97706',
@@ -69,7 +80,11 @@ export const lightTheme = {
     warning: tone('#fffbeb', '#fde68a', '#92400e'),
     danger: tone('#fef2f2', '#fecaca', '#b91c1c'),
   },
-  stages: stageColors({ special: '#6d28d9', winnerAnnounce: '#92400e', contract: '#b91c1c' }, '1c'),
+  stages: stageColors(
+    { special: '#6d28d9', winnerAnnounce: '#92400e', contract: '#b91c1c' },
+    '#ffffff',
+    0.11,
+  ),
 };
 
 export const darkTheme = {
@@ -109,6 +124,7 @@ export const darkTheme = {
       documents: '#f9a8d4',
       contract: '#fca5a5',
     },
-    '4d',
+    '#162032',
+    0.3,
   ),
 };

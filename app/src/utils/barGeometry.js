@@ -7,6 +7,7 @@ import {
   distinct,
   kstDay,
   kstInstant,
+  minutesOf,
   overlaps,
 } from '@aptcal/core';
 
@@ -26,12 +27,14 @@ export function hourBar({ start, end }, day, hours) {
   return { left, width: hourPosition(end, day, hours) - left };
 }
 
-/** The whole hours around a daily window, so that its slots are wide enough to label. */
+const MARGIN_HOURS = 0.25;
+
+/** Just the hours of a daily window, so that its slots are wide enough to label. */
 export const hoursAround = (daily) =>
   daily
     ? {
-        first: Math.max(0, Number(daily.open.slice(0, 2)) - 1),
-        last: Math.min(24, Number(daily.close.slice(0, 2)) + 1),
+        first: minutesOf(daily.open) / 60 - MARGIN_HOURS,
+        last: minutesOf(daily.close) / 60 + MARGIN_HOURS,
       }
     : WHOLE_DAY;
 

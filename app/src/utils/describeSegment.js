@@ -1,5 +1,5 @@
 // A segment's times in words. Assumed hours are never written as if they were known.
-import { closingTime, isDayOff, isPosting, kstDay, kstTime, spansOn, stateAt } from '@aptcal/core';
+import { closingTime, distinct, isDayOff, isPosting, kstDay, kstTime, spansOn } from '@aptcal/core';
 import { stageLabel } from './stageLabel';
 
 function postingHours({ t }, segment) {
@@ -44,19 +44,24 @@ export const spokenLine = (words, complex, segments) =>
     .map((segment) => `${stageLabel(words.t, segment, complex)} ${whenLabel(words, segment)}`)
     .join('. ');
 
-/** How a segment stands on one of its days: ended, open now or to come. */
+function spanStatus(segment, span, now) {
+  if (segment.hours === 'assumed') return now < span.end ? 'today' : 'mayBeOpen';
+  return now < span.start ? 'toCome' : now < span.end ? 'openNow' : 'over';
+}
+
+/** How each of a day's slots stands: ended, open now or to come. */
 export function dayStatus({ t }, segment, day, now) {
   const today = kstDay(now);
-  const isAssumed = segment.hours === 'assumed';
   if (isPosting(segment)) {
     if (now < segment.start) return t('schedule.toCome');
-    return isAssumed && day === today ? t('schedule.today') : t('schedule.postedNow');
+    return t(
+      segment.hours === 'assumed' && day === today ? 'schedule.today' : 'schedule.postedNow',
+    );
   }
   if (day !== today) return t(day < today ? 'schedule.over' : 'schedule.toCome');
-  const state = stateAt(segment, now);
-  if (state === 'maybeOpen') return t('schedule.mayBeOpen');
-  if (state === 'open') return t(isAssumed ? 'schedule.today' : 'schedule.openNow');
-  return t(now < spansOn(segment, day).at(-1)?.end ? 'schedule.toCome' : 'schedule.over');
+  return distinct(spansOn(segment, day).map((span) => spanStatus(segment, span, now)))
+    .map((status) => t(`schedule.${status}`))
+    .join(' / ');
 }
 
 /** A caution to print under a day's bar, or null. */

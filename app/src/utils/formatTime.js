@@ -22,7 +22,8 @@ const partsOf = (text) => text.split('-').map(Number);
 /** The ways that `language` writes days, instants and durations. All of them are in KST. */
 export function timeFormats(language) {
   const words = CALENDAR_WORDS[language];
-  const day = (value) => words.day(...partsOf(value).slice(1), words.weekdays[weekdayOf(value)]);
+  const dayParts = (value) => [...partsOf(value).slice(1), words.weekdays[weekdayOf(value)]];
+  const day = (value) => words.day(...dayParts(value));
   const shortDay = (value) => words.shortDay(...partsOf(value).slice(1));
 
   /** Rounded down, so that it never promises more time than there is. */
@@ -41,6 +42,7 @@ export function timeFormats(language) {
     complexes: words.complexes,
     month: (value) => words.month(...partsOf(value)),
     day,
+    spokenDay: (value) => words.spokenDay(...dayParts(value)),
     shortDay,
     dayWithYear: (value) => words.withYear(value.slice(0, 4), day(value)),
     dayRange: (from, to) => (from === to ? day(from) : `${shortDay(from)} – ${shortDay(to)}`),

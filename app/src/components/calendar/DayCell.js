@@ -4,7 +4,7 @@ import { Pressable, Text } from 'react-native';
 import { themedStyles } from '../../theme/themedStyles';
 
 export const useGridStyles = themedStyles(({ colors, tones, font, touchTarget }) => ({
-  cell: { flex: 1, minHeight: touchTarget, alignItems: 'center', paddingTop: 2 },
+  cell: { flex: 1, minHeight: touchTarget, alignItems: 'center', paddingTop: 2, paddingBottom: 16 },
   pressed: { opacity: 0.6 },
   date: {
     minWidth: 26,
@@ -23,10 +23,8 @@ export const useGridStyles = themedStyles(({ colors, tones, font, touchTarget })
   saturday: { color: tones.info.text },
   today: { borderColor: colors.primary },
   selected: { backgroundColor: colors.primaryFill, color: colors.onFill },
-  count: { fontFamily: font, fontSize: 11, lineHeight: 14, fontWeight: '600', color: colors.link },
 }));
 
-/** A date, over how many complexes have a stage on it. */
 export const DayCell = memo(function DayCell({
   words,
   styles,
@@ -38,7 +36,7 @@ export const DayCell = memo(function DayCell({
 }) {
   const holiday = holidayName(day);
   const weekday = weekdayOf(day);
-  const spoken = [words.format.day(day), holiday, words.format.complexes(count)];
+  const spoken = [words.format.spokenDay(day), holiday, words.format.complexes(count)];
   return (
     <Pressable
       role="button"
@@ -59,11 +57,6 @@ export const DayCell = memo(function DayCell({
       >
         {Number(day.slice(8))}
       </Text>
-      {count > 0 && (
-        <Text maxFontSizeMultiplier={1.5} style={styles.count}>
-          {count}
-        </Text>
-      )}
     </Pressable>
   );
 });

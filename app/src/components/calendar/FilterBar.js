@@ -7,7 +7,7 @@ import {
   filtersCleared,
   selectFilters,
 } from '../../store/preferences';
-import { ActionButton, Chip, Column, Row, Sheet, Strong } from '../common';
+import { ActionButton, Chip, ChipRow, Column, Row, Sheet, Strong } from '../common';
 import { EligibleChip } from '../profile/EligibleChip';
 
 const GROUPS = Object.keys(FILTER_CHOICES);
@@ -37,7 +37,7 @@ function FilterSheet({ onClose }) {
       {GROUPS.map((group) => (
         <Column key={group} $gap={2} role="group" aria-label={t(`calendar.group.${group}`)}>
           <Strong>{t(`calendar.group.${group}`)}</Strong>
-          <Row $wrap $gap={6}>
+          <ChipRow>
             {FILTER_CHOICES[group].map((choice) => (
               <Chip
                 key={choice}
@@ -46,7 +46,7 @@ function FilterSheet({ onClose }) {
                 onPress={() => dispatch(filterToggled({ group, choice }))}
               />
             ))}
-          </Row>
+          </ChipRow>
         </Column>
       ))}
     </Sheet>
@@ -63,7 +63,7 @@ export function FilterBar({ children }) {
   );
   const summary = more.length ? `${first} +${more.length}` : first;
   return (
-    <Row $wrap $gap={6}>
+    <ChipRow>
       {children}
       <Chip
         role="button"
@@ -75,6 +75,6 @@ export function FilterBar({ children }) {
       />
       <EligibleChip />
       {isOpen && <FilterSheet onClose={() => setOpen(false)} />}
-    </Row>
+    </ChipRow>
   );
 }

@@ -1,4 +1,3 @@
-import { overlaps } from '@aptcal/core';
 import { memo } from 'react';
 import { Text, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -6,7 +5,6 @@ import { useNow } from '../../hooks/useNow';
 import { useTurnOf } from '../../hooks/useTurnOf';
 import { selectWatchItem } from '../../store/watch';
 import { themedStyles } from '../../theme/themedStyles';
-import { spokenLine } from '../../utils/describeSegment';
 import { describeTurn } from '../../utils/describeTurn';
 import { Touchable } from '../common';
 import { StageLine } from '../schedule/StageLine';
@@ -48,14 +46,8 @@ export const LineRow = memo(function LineRow({ words, entry, axis, onOpen }) {
   const isStarred = useSelector((state) => Boolean(selectWatchItem(state, complex.id)));
   const { label, countdown, isUrgent } = describeTurn(words, useTurnOf()(entry, now), entry, now);
   const turn = countdown ? `${label} · ${countdown}` : label;
-  const inMonth = entry.segments.filter((segment) => overlaps(segment, axis));
   return (
-    <Touchable
-      testID="line-row"
-      aria-label={`${complex.name}. ${turn}. ${spokenLine(words, complex, inMonth)}`}
-      style={styles.row}
-      onPress={() => onOpen(complex.id)}
-    >
+    <Touchable testID="line-row" style={styles.row} onPress={() => onOpen(complex.id)}>
       <View style={styles.heading}>
         <Text numberOfLines={1} style={styles.name}>
           {isStarred && <Text style={styles.star}>★ </Text>}

@@ -5,20 +5,11 @@ import { useStarredIdsOnce } from '../../hooks/useStarredIdsOnce';
 import { useWords } from '../../hooks/useWords';
 import { themedStyles } from '../../theme/themedStyles';
 import { evenAxis, percent } from '../../utils/barGeometry';
-import { Pill, usePageStyles } from '../common';
 import { ComplexList } from './ComplexList';
+import { Legend } from './Legend';
 import { LineRow, useLineStyles } from './LineRow';
 import { NothingScheduled } from './NothingScheduled';
 
-const LEGEND = [
-  'special',
-  'priority1',
-  'priority2',
-  'unranked',
-  'winnerAnnounce',
-  'documents',
-  'contract',
-];
 const RULER = 'ruler';
 const RULER_ROW = [0];
 
@@ -32,7 +23,6 @@ const useStyles = themedStyles(({ colors, font }) => {
     textAlign: 'center',
   };
   return {
-    legend: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
     ruler: { height: 14 },
     date: { ...date, color: colors.muted },
     today: { ...date, color: colors.link, fontWeight: '800' },
@@ -73,8 +63,6 @@ const typeOf = (item) => (item === RULER ? RULER : 'line');
 export function LinesView({ entries, month, today, top, onOpen }) {
   const words = useWords();
   const { t } = words;
-  const styles = useStyles();
-  const { column } = usePageStyles();
   const readStarredIds = useStarredIdsOnce();
   const axis = useMemo(() => evenAxis(monthRange(month)), [month]);
   const rows = useMemo(() => {
@@ -99,11 +87,7 @@ export function LinesView({ entries, month, today, top, onOpen }) {
       header={
         <>
           {top}
-          <View aria-hidden style={[column, styles.legend]}>
-            {LEGEND.map((stage) => (
-              <Pill key={stage} stage={stage} label={t(`calendar.legend.${stage}`)} />
-            ))}
-          </View>
+          <Legend />
         </>
       }
       empty={<NothingScheduled month={month} title={t('calendar.emptyMonth')} />}

@@ -2,10 +2,16 @@ import { countByDay, weeksOf } from '@aptcal/core';
 import { Fragment, useMemo } from 'react';
 import { Text, View } from 'react-native';
 import { themedStyles } from '../../theme/themedStyles';
+import { percent } from '../../utils/barGeometry';
 import { DayCell, useGridStyles } from './DayCell';
 import { WeekLanes } from './WeekLanes';
 
-const useStyles = themedStyles(({ colors, font, radius }) => ({
+const COUNT_WIDTH = 24;
+const COLUMN_CENTRES = Array.from({ length: 7 }, (_, column) => ({
+  left: percent((column + 0.5) / 7),
+}));
+
+const useStyles = themedStyles(({ colors, stages, font, radius }) => ({
   card: {
     paddingHorizontal: 4,
     paddingVertical: 8,
@@ -24,6 +30,23 @@ const useStyles = themedStyles(({ colors, font, radius }) => ({
     color: colors.muted,
   },
   blank: { flex: 1 },
+  // It lies over its day's button, whose spoken label holds the count.
+  count: {
+    position: 'absolute',
+    bottom: 1,
+    width: COUNT_WIDTH,
+    marginLeft: -COUNT_WIDTH / 2,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+    borderRadius: 7,
+    backgroundColor: stages.priority1.tint,
+    fontFamily: font,
+    fontSize: 10,
+    lineHeight: 14,
+    fontWeight: '600',
+    textAlign: 'center',
+    color: colors.link,
+  },
 }));
 
 export function MonthGrid({ words, month, entries, today, selectedDay, onSelect }) {
@@ -31,6 +54,7 @@ export function MonthGrid({ words, month, entries, today, selectedDay, onSelect 
   const cellStyles = useGridStyles();
   const weeks = useMemo(() => weeksOf(month), [month]);
   const counts = useMemo(() => countByDay(entries, month), [entries, month]);
+  const countOn = (day) => (day ? counts[Number(day.slice(8)) - 1] : 0);
   // Keys are positions, so that paging rewrites the cells and does not replace them.
   return (
     <View style={styles.card}>
@@ -51,7 +75,7 @@ export function MonthGrid({ words, month, entries, today, selectedDay, onSelect 
                   words={words}
                   styles={cellStyles}
                   day={day}
-                  count={counts[Number(day.slice(8)) - 1]}
+                  count={countOn(day)}
                   isToday={day === today}
                   isSelected={day === selectedDay}
                   onSelect={onSelect}
@@ -59,6 +83,19 @@ export function MonthGrid({ words, month, entries, today, selectedDay, onSelect 
               ) : (
                 <View key={column} style={styles.blank} />
               ),
+            )}
+            {week.days.map(
+              (day, column) =>
+                countOn(day) > 0 && (
+                  <Text
+                    key={column}
+                    aria-hidden
+                    maxFontSizeMultiplier={1.15}
+                    style={[styles.count, COLUMN_CENTRES[column]]}
+                  >
+                    {countOn(day)}
+                  </Text>
+                ),
             )}
           </View>
           <WeekLanes words={words} week={week} />

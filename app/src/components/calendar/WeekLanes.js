@@ -1,32 +1,23 @@
-import { lanesOf, overlaps } from '@aptcal/core';
+import { lanesOf } from '@aptcal/core';
 import { memo } from 'react';
-import { View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 import { useNow } from '../../hooks/useNow';
 import { selectStarredEntries } from '../../store/content';
 import { evenAxis } from '../../utils/barGeometry';
-import { spokenLine } from '../../utils/describeSegment';
 import { Note } from '../common';
 import { StageLine } from '../schedule/StageLine';
 
 const MOST_LANES = 3;
 
 const Lane = memo(function Lane({ words, entry, week }) {
-  const now = useNow();
-  const inWeek = entry.segments.filter((segment) => overlaps(segment, week));
   return (
-    <View
-      role="img"
-      aria-label={`${entry.complex.name}. ${spokenLine(words, entry.complex, inWeek)}`}
-    >
-      <StageLine
-        named
-        words={words}
-        entry={entry}
-        axis={evenAxis(week, week.sunday, 7)}
-        now={now}
-      />
-    </View>
+    <StageLine
+      named
+      words={words}
+      entry={entry}
+      axis={evenAxis(week, week.sunday, 7)}
+      now={useNow()}
+    />
   );
 });
 

@@ -36,3 +36,11 @@ export function Chip({ label, selected = false, icon, role = 'checkbox', ...prop
     </Target>
   );
 }
+
+/** Wraps chips. Their tall targets already space the rows. */
+export const ChipRow = styled.View({
+  flexDirection: 'row',
+  flexWrap: 'wrap',
+  alignItems: 'center',
+  columnGap: 6,
+});

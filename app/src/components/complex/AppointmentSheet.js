@@ -12,7 +12,7 @@ import { nanoid } from 'nanoid/non-secure';
 import { useState } from 'react';
 import { useProgress } from '../../hooks/useProgress';
 import { useWords } from '../../hooks/useWords';
-import { ActionButton, Body, Callout, Chip, Row, Sheet, TextField } from '../common';
+import { ActionButton, Body, Callout, Chip, ChipRow, Sheet, TextField } from '../common';
 
 function suggestedDay(segments, now) {
   const contract = contractDue(segments, now);
@@ -54,7 +54,7 @@ export function AppointmentSheet({ entry: { complex, segments }, now, onClose })
       onClose={onClose}
       footer={<ActionButton label={t('common.save')} onPress={save} />}
     >
-      <Row $wrap $gap={6} role="radiogroup" aria-label={t('complex.appointment.kind')}>
+      <ChipRow role="radiogroup" aria-label={t('complex.appointment.kind')}>
         {APPOINTMENT_KINDS.map((value) => (
           <Chip
             key={value}
@@ -64,7 +64,7 @@ export function AppointmentSheet({ entry: { complex, segments }, now, onClose })
             onPress={() => setKind(value)}
           />
         ))}
-      </Row>
+      </ChipRow>
       <TextField
         label={t('complex.appointment.day')}
         placeholder="YYYY.MM.DD"

@@ -10,6 +10,7 @@ import {
   Callout,
   Card,
   Chip,
+  ChipRow,
   Divider,
   Heading,
   Note,
@@ -93,7 +94,7 @@ export function ProgressCard({ entry: { complex, segments }, isStarred, now, onA
         <Heading>{t('complex.progress.title')}</Heading>
         <Note>{t('complex.progress.private')}</Note>
       </Row>
-      <Row $wrap $gap={6}>
+      <ChipRow>
         {STATUSES.map((status) => (
           <Chip
             key={status}
@@ -102,7 +103,7 @@ export function ProgressCard({ entry: { complex, segments }, isStarred, now, onA
             onPress={() => choose(status)}
           />
         ))}
-      </Row>
+      </ChipRow>
       {progress.status === 'applied' && windows.length > 1 && (
         <ActionButton
           kind="quiet"

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { useStar } from '../../hooks/useStar';
+import { useWords } from '../../hooks/useWords';
 import { IconButton } from '../common';
 
 export function StarButton({ complex, style }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { watchItem, star, unstar } = useStar(complex.id);
   return (
     <IconButton

@@ -9,6 +9,7 @@ import {
   Body,
   Card,
   Chip,
+  ChipRow,
   Column,
   Heading,
   Icon,
@@ -90,7 +91,7 @@ export function WinnerCard({ entry: { complex }, segment, isNextTurn, now }) {
         />
       )}
       {isOut && (
-        <Row $wrap $gap={6}>
+        <ChipRow>
           {RESULTS.map((status) => (
             <Chip
               key={status}
@@ -99,7 +100,7 @@ export function WinnerCard({ entry: { complex }, segment, isNextTurn, now }) {
               onPress={() => setStatus(status)}
             />
           ))}
-        </Row>
+        </ChipRow>
       )}
     </Card>
   );

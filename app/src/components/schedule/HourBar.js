@@ -1,4 +1,5 @@
 import { spansOn } from '@aptcal/core';
+import { memo } from 'react';
 import { Dimensions, Text, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { themedStyles } from '../../theme/themedStyles';
@@ -43,7 +44,7 @@ function fits(text, share) {
 export function HourBar({ words, segment, day, now, hours = WHOLE_DAY }) {
   const styles = useStyles();
   const { stages, colors } = useTheme();
-  const { fill, text } = stages[segment.stage];
+  const { fill, pale, text } = stages[segment.stage];
   const isAssumed = segment.hours === 'assumed';
   const bars = spansOn(segment, day).map((span) => ({
     ...hourBar(span, day, hours),
@@ -64,7 +65,7 @@ export function HourBar({ words, segment, day, now, hours = WHOLE_DAY }) {
           <View
             key={bar.left}
             testID="hour-bar"
-            style={[styles.bar, placed(bar), { backgroundColor: bar.isPale ? `${fill}40` : fill }]}
+            style={[styles.bar, placed(bar), { backgroundColor: bar.isPale ? pale : fill }]}
           >
             {isAssumed && <Hatch />}
           </View>
@@ -93,7 +94,7 @@ export function HourBar({ words, segment, day, now, hours = WHOLE_DAY }) {
 
 const TICKS = ['00', '06', '12', '18', '24'];
 
-export function HourTicks() {
+export const HourTicks = memo(function HourTicks() {
   const styles = useStyles();
   return (
     <View aria-hidden style={styles.ticks}>
@@ -104,4 +105,4 @@ export function HourTicks() {
       ))}
     </View>
   );
-}
+});

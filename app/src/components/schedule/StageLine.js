@@ -1,7 +1,9 @@
+import { overlaps } from '@aptcal/core';
 import { Text, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { themedStyles } from '../../theme/themedStyles';
 import { dayPosition, layOutLine, percent, placed, widestGap } from '../../utils/barGeometry';
+import { spokenLine } from '../../utils/describeSegment';
 import { stageKey } from '../../utils/stageLabel';
 
 const BAR_HEIGHT = 16;
@@ -34,17 +36,22 @@ const useStyles = themedStyles(({ colors, font }) => {
 
 /**
  * A complex as one line along a day `axis`, with a lettered bar for each stage. `named` writes
- * its name on the line too. It is a picture: whatever holds it gives the spoken label.
+ * its name on the line too.
  */
-export function StageLine({ words: { t }, entry, axis, now, named }) {
+export function StageLine({ words, entry, axis, now, named }) {
+  const { t } = words;
   const styles = useStyles();
   const { stages, colors } = useTheme();
   const { complex } = entry;
   const { rail, bars, rows } = layOutLine(entry, axis);
+  const spoken = spokenLine(
+    words,
+    complex,
+    entry.segments.filter((segment) => overlaps(segment, axis)),
+  );
   const nowAt = named ? null : dayPosition(now, axis);
   const gap = named && widestGap(bars);
-  const nameBar =
-    named && gap.width < NAMED_FROM && bars.reduce((a, b) => (b.width > a.width ? b : a));
+  const nameBar = named && bars.find(({ width }) => width > gap.width);
 
   function labelOf(bar) {
     const key = stageKey(bar.segment, complex);
@@ -54,7 +61,12 @@ export function StageLine({ words: { t }, entry, axis, now, named }) {
   }
 
   return (
-    <View aria-hidden style={{ height: rows * ROW_HEIGHT }}>
+    <View
+      accessible
+      role="img"
+      aria-label={named ? `${complex.name}. ${spoken}` : spoken}
+      style={{ height: rows * ROW_HEIGHT }}
+    >
       <View style={[styles.rail, placed(rail)]} />
       {nowAt !== null && <View style={[styles.now, { left: percent(nowAt) }]} />}
       {named && !nameBar && (
@@ -63,10 +75,10 @@ export function StageLine({ words: { t }, entry, axis, now, named }) {
         </Text>
       )}
       {bars.map((bar) => {
-        const { fill, text } = stages[bar.stage];
+        const { fill, tint, text } = stages[bar.stage];
         const look =
           now >= bar.over
-            ? { backgroundColor: `${fill}26`, color: text }
+            ? { backgroundColor: tint, color: text }
             : { backgroundColor: fill, color: colors.onFill };
         return (
           <Text

@@ -1,7 +1,7 @@
-import { addDays, monthOf, shiftMonth } from '@aptcal/core';
+import { monthOf, shiftMonth } from '@aptcal/core';
 import { useEffect, useMemo, useState } from 'react';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import styled from 'styled-components/native';
 import { CalendarHeader } from '../../components/calendar/CalendarHeader';
 import { CalendarTop } from '../../components/calendar/CalendarTop';
@@ -10,10 +10,8 @@ import { MonthView } from '../../components/calendar/MonthView';
 import { useToday } from '../../hooks/useNow';
 import { useOpenComplex } from '../../hooks/useOpenComplex';
 import { useVisibleEntries } from '../../hooks/useVisibleEntries';
-import { lookUpMonth } from '../../store/content';
+import { lookUpMonth, selectIsMonthCached } from '../../store/content';
 
-// The cache holds whatever ended in the last 60 days. Months that reach further back are fetched.
-const CACHED_DAYS = 55;
 const SWIPE_DISTANCE = 60;
 
 const Fill = styled.View({ flex: 1 });
@@ -48,9 +46,10 @@ export function CalendarScreen() {
   const swipe = useMemo(() => monthSwipe(page), [page]);
   const top = useMemo(() => <CalendarTop view={view} onChangeView={setView} />, [view]);
 
+  const isCached = useSelector((state) => selectIsMonthCached(state, month, today));
   useEffect(() => {
-    if (`${month}-01` < addDays(today, -CACHED_DAYS)) dispatch(lookUpMonth(month));
-  }, [dispatch, month, today]);
+    if (!isCached) dispatch(lookUpMonth(month));
+  }, [dispatch, month, isCached]);
 
   const shared = { entries, today, top, onOpen: openComplex };
   return (

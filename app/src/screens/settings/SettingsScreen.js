@@ -6,13 +6,13 @@ import {
   Body,
   Card,
   Chip,
+  ChipRow,
   Column,
   Divider,
   Heading,
   LinkRow,
   Note,
   Page,
-  Row,
   SwitchRow,
 } from '../../components/common';
 import { ProfileSettings } from '../../components/profile/ProfileSettings';
@@ -21,7 +21,7 @@ import { WINNER_ALERTS, selectSettings, settingsChanged } from '../../store/pref
 
 function Choices({ label, values, nameOf, value, onChange }) {
   return (
-    <Row $wrap $gap={6} role="radiogroup" aria-label={label}>
+    <ChipRow role="radiogroup" aria-label={label}>
       {values.map((choice) => (
         <Chip
           key={choice}
@@ -31,7 +31,7 @@ function Choices({ label, values, nameOf, value, onChange }) {
           onPress={() => onChange(choice)}
         />
       ))}
-    </Row>
+    </ChipRow>
   );
 }
 

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { AccountRow } from '../../components/account/AccountRow';
 import { AlertBanners } from '../../components/alerts/AlertBanners';
 import { ContentBanner } from '../../components/calendar/ContentBanner';
 import { ActionButton, EmptyState, usePageStyles } from '../../components/common';
@@ -12,18 +13,20 @@ import { useNow } from '../../hooks/useNow';
 import { useOpenComplex } from '../../hooks/useOpenComplex';
 import { useTurnOf } from '../../hooks/useTurnOf';
 import { selectStarredEntries } from '../../store/content';
-import { selectWatchItems } from '../../store/watch';
+import { selectIsSessionExpired, selectWatchItems } from '../../store/watch';
 
 const LAST = Number.MAX_SAFE_INTEGER;
 const NO_ANCHOR = { disabled: true };
 
 function Banners() {
   const { column } = usePageStyles();
+  const isSessionExpired = useSelector(selectIsSessionExpired);
   return (
     <View style={column}>
       <WonBanners />
       <ContentBanner />
       <AlertBanners />
+      {isSessionExpired && <AccountRow />}
     </View>
   );
 }

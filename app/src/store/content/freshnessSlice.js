@@ -1,3 +1,4 @@
+import { addDays, kstDay, kstInstant } from '@aptcal/core';
 import { createSlice } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 
@@ -18,3 +19,11 @@ export const freshnessSlice = createSlice({
 export const { freshnessChanged } = freshnessSlice.actions;
 
 export const selectFreshness = (state) => state.freshness;
+
+// The cache holds whatever ended within 60 days, by the backend's clock. This leaves a margin.
+const CACHED_DAYS = 55;
+
+export function selectIsMonthCached({ freshness }, month, today) {
+  const backendToday = kstDay(kstInstant(today) - (freshness.clockSkew ?? 0));
+  return `${month}-01` >= addDays(backendToday, -CACHED_DAYS);
+}

@@ -13,7 +13,7 @@ import {
   starredSlice,
 } from './starredSlice';
 
-export { selectFreshness } from './freshnessSlice';
+export { selectFreshness, selectIsMonthCached } from './freshnessSlice';
 export { selectLookupState } from './lookupsSlice';
 export * from './refresh';
 export * from './selectors';

@@ -5,7 +5,7 @@ import { contentArrived } from './contentSlice';
 import { freshnessChanged } from './freshnessSlice';
 import { listingsOfReply } from './listings';
 import { lookupChanged, selectLookupState } from './lookupsSlice';
-import { starredListingsArrived } from './starredSlice';
+import { starredListingsArrived, starredListingsDropped } from './starredSlice';
 
 const SLOW_AFTER_MS = 3000;
 const IDS_PER_REQUEST = 50;
@@ -61,6 +61,7 @@ export const refreshStarred =
     for (const { complex } of listings) {
       for (const from of complex.aliases.filter((alias) => ids.includes(alias))) {
         dispatch(complexMerged({ from, to: complex.id }));
+        dispatch(starredListingsDropped([from]));
       }
     }
     return null;

@@ -1,3 +1,4 @@
+import { shallowEqual } from 'react-redux';
 import { NewerFormatError, decode, encode } from './storedFormat';
 
 /**
@@ -9,7 +10,7 @@ export function createSliceVault(name, format, place, report) {
   const key = `aptcal.${name}`;
   const copyKey = `${key}.copy`;
   let isBlocked = true;
-  let savedText;
+  let saved;
   let latest;
   let writing = Promise.resolve();
 
@@ -18,7 +19,7 @@ export function createSliceVault(name, format, place, report) {
     let text;
     try {
       text = await place.read(source);
-      return { text, state: text === null ? undefined : decode(format, text) };
+      return { state: text === null ? undefined : decode(format, text) };
     } catch (error) {
       const isDamaged = text !== undefined && !(error instanceof NewerFormatError);
       return { failure: isDamaged ? 'damaged' : 'inaccessible' };
@@ -31,19 +32,19 @@ export function createSliceVault(name, format, place, report) {
     // The copy is written first, so it is never older than a main row that is damaged or gone.
     const isRecovered = copy.state && main.failure !== 'inaccessible';
     isBlocked = Boolean(main.failure || copy.failure) && !isRecovered && !format.disposable;
-    savedText = main.text;
+    saved = main.state;
     report(isBlocked ? 'unreadable' : null);
     return main.state ?? copy.state;
   }
 
   async function writeLatest() {
-    if (isBlocked || !latest) return;
-    const text = encode(format, latest);
-    if (text === savedText) return;
+    const state = latest;
+    if (isBlocked || !state || shallowEqual(state, saved)) return;
+    const text = encode(format, state);
     try {
       if (!format.disposable) await place.write(copyKey, text);
       await place.write(key, text);
-      savedText = text;
+      saved = state;
       report(null);
     } catch {
       // A cache that cannot be kept loses nothing: the next start fetches it again.

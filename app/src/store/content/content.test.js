@@ -1,0 +1,116 @@
+import { makeListing, rankedPeriods } from '@aptcal/core/testing';
+import { contentRoutes, memoryStorage, openTestStore } from '../../../test/testStore';
+import { progressChanged, selectProgress } from '../preferences';
+import { selectWatchItems, starComplex } from '../watch';
+import {
+  changeSeen,
+  lookUpMonth,
+  refreshContent,
+  selectEntries,
+  selectEntry,
+  selectFreshness,
+  selectLastSeen,
+  selectLookupState,
+  selectStarredEntries,
+} from './index';
+
+const ID = 'applyhome-1';
+
+async function starredDevice() {
+  const listings = [makeListing(), makeListing({ id: 'applyhome-2' })];
+  const routes = contentRoutes(listings);
+  const { store, services } = await openTestStore({ routes });
+  const refresh = () => store.dispatch(refreshContent());
+  await refresh();
+  await store.dispatch(starComplex(ID));
+  await refresh();
+  return {
+    store,
+    services,
+    listings,
+    routes,
+    refresh,
+    select: (selector, ...args) => selector(store.getState(), ...args),
+  };
+}
+
+test('a refresh with nothing new gets only 304s and keeps every entry', async () => {
+  const { routes, refresh, select } = await starredDevice();
+  const before = select(selectEntries);
+  const spies = Object.keys(routes).map((route) => jest.spyOn(routes, route));
+  await refresh();
+  expect(spies.flatMap(({ mock }) => mock.results.map(({ value }) => value.status))).toEqual([
+    304, 304, 304, 304,
+  ]);
+  expect(select(selectEntries)).toBe(before);
+});
+
+test.each([
+  ['network', () => Promise.reject(new Error('Offline'))],
+  ['refused', () => ({ status: 503 })],
+  ['malformed', () => ({ data: '<html>Sign in to this Wi-Fi</html>' })],
+  ['malformed', () => ({ data: [{ ...makeListing().items[0], endAt: 'soon' }] })],
+])(
+  'a %s failure of one route keeps the cache whole, until the next refresh',
+  async (problem, reply) => {
+    const { listings, routes, refresh, select } = await starredDevice();
+    const before = select(selectEntries);
+    const working = routes['GET /schedule'];
+    listings.push(makeListing({ id: 'applyhome-3' }));
+    routes['GET /schedule'] = reply;
+    await refresh();
+    expect(select(selectEntries)).toBe(before);
+    expect(select(selectFreshness).problem).toBe(problem);
+
+    routes['GET /schedule'] = working;
+    await refresh();
+    expect([select(selectEntries).length, select(selectFreshness).problem]).toEqual([3, null]);
+  },
+);
+
+test("a star's schedule outlives the cache, and an empty reply", async () => {
+  const { store, services, listings, refresh } = await starredDevice();
+  listings.length = 0;
+  await refresh();
+  await store.dispatch((dispatch, getState, { storage }) => storage.flush());
+  const files = memoryStorage(
+    [...services.files.texts].filter(([key]) => key !== 'aptcal.content'),
+  );
+  const restarted = await openTestStore({ rows: services.rows, files });
+  expect(selectStarredEntries(restarted.store.getState())[0].items).toEqual(makeListing().items);
+});
+
+test('changed times are held against what the user last saw, until seen or changed back', async () => {
+  const { store, listings, refresh, select } = await starredDevice();
+  const moveTo = (day) => ((listings[0] = makeListing({ periods: rankedPeriods(day) })), refresh());
+  await moveTo('2027-01-05');
+  await moveTo('2027-01-06');
+  expect(select(selectEntry, ID).days.from).toBe('2027-01-06');
+  expect(select(selectLastSeen)[ID]).toEqual(makeListing().items);
+  await moveTo('2027-01-04');
+  expect(select(selectLastSeen)).toEqual({});
+  await moveTo('2027-01-05');
+  store.dispatch(changeSeen(ID));
+  expect(select(selectLastSeen)).toEqual({});
+});
+
+test('a star and its progress follow a merge', async () => {
+  const { store, listings, refresh, select } = await starredDevice();
+  store.dispatch(progressChanged({ complexId: ID, status: 'won' }));
+  listings[0] = makeListing({ id: 'lh-9', aliases: [ID] });
+  await refresh();
+  expect(select(selectWatchItems).map(({ complexId }) => complexId)).toEqual(['lh-9']);
+  expect(select(selectProgress, 'lh-9').status).toBe('won');
+  expect(select(selectEntry, ID).complex.id).toBe('lh-9');
+  expect(select(selectEntries)).toHaveLength(2);
+});
+
+test('an older month that failed to load can be asked for again', async () => {
+  const routes = {};
+  const { store } = await openTestStore({ routes });
+  await store.dispatch(lookUpMonth('2020-06'));
+  expect(selectLookupState(store.getState(), '2020-06')).toBe('failed');
+  Object.assign(routes, contentRoutes([makeListing()]));
+  await store.dispatch(lookUpMonth('2020-06'));
+  expect(selectEntries(store.getState())).toHaveLength(1);
+});

@@ -1,0 +1,84 @@
+import { STAGES, addDays, monthRange, spansOn, toEntry } from '@aptcal/core';
+import { at, makeListing, rankedPeriods } from '@aptcal/core/testing';
+import fc from 'fast-check';
+import {
+  WHOLE_DAY,
+  dayPosition,
+  evenAxis,
+  foldedAxis,
+  hourBar,
+  layOutLine,
+  widestGap,
+} from './barGeometry';
+
+const JANUARY = evenAxis(monthRange('2027-01'));
+const entryOf = (periods) => toEntry(makeListing({ periods }));
+
+test('an hour bar sits at its real hours', () => {
+  const [span] = spansOn(
+    entryOf([{ stage: 'priority1', from: '2027-01-05' }]).segments[0],
+    '2027-01-05',
+  );
+  const { left, width } = hourBar(span, '2027-01-05', WHOLE_DAY);
+  expect([left * 24, width * 24]).toEqual([9, expect.closeTo(8.5)]);
+});
+
+test('neighbouring days of one stage make one bar', () => {
+  const { bars, rows } = layOutLine(entryOf(rankedPeriods('2027-01-04')), JANUARY);
+  expect(
+    bars.map(({ stage, left, width }) => [
+      stage,
+      Math.round(left * 31) + 1,
+      Math.round(width * 31),
+    ]),
+  ).toEqual([
+    ['special', 4, 1],
+    ['priority1', 5, 2],
+    ['priority2', 7, 1],
+    ['winnerAnnounce', 13, 1],
+    ['contract', 25, 3],
+  ]);
+  expect(rows).toBe(1);
+  expect(widestGap(bars).width * 31).toBeCloseTo(11);
+});
+
+test('bars stay on the track, never cover each other, and leave no stage out', () => {
+  const period = fc
+    .tuple(fc.constantFrom(...STAGES), fc.integer({ min: -10, max: 30 }), fc.nat(20))
+    .map(([stage, start, length]) => ({
+      stage,
+      from: addDays('2027-01-01', start),
+      to: addDays('2027-01-01', start + length),
+    }));
+  const holds = (periods) => {
+    const entry = entryOf(periods);
+    const { bars } = layOutLine(entry, JANUARY);
+    for (const bar of bars) {
+      expect(bar.left >= 0 && bar.width > 0 && bar.left + bar.width < 1.0001).toBe(true);
+      expect(
+        bars.filter(
+          (other) => other.row === bar.row && other.from <= bar.to && bar.from <= other.to,
+        ),
+      ).toEqual([bar]);
+    }
+    for (const { stage, firstDay, lastDay } of entry.segments.filter(
+      (segment) => segment.lastDay >= JANUARY.from,
+    )) {
+      expect(
+        bars.some((bar) => bar.stage === stage && bar.from <= firstDay && bar.to >= lastDay),
+      ).toBe(true);
+    }
+  };
+  fc.assert(fc.property(fc.array(period, { minLength: 1, maxLength: 8 }), holds), { seed: 3 });
+});
+
+test('a one-day stage stays visible beside a contract of 607 days', () => {
+  const entry = entryOf([
+    { stage: 'priority1', from: '2027-01-05' },
+    { stage: 'contract', from: '2027-02-01', to: addDays('2027-02-01', 606) },
+  ]);
+  const axis = foldedAxis(entry.segments);
+  expect(layOutLine(entry, axis).bars[0].width).toBeCloseTo(1 / 9);
+  expect(dayPosition(at('2027-01-05 12:00'), axis)).toBeCloseTo(1 / 18);
+  expect(dayPosition(at('2027-01-04 12:00'), axis)).toBeNull();
+});

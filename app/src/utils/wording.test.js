@@ -1,0 +1,100 @@
+import { NO_PROGRESS, nextTurn, toEntry } from '@aptcal/core';
+import { at, makeListing } from '@aptcal/core/testing';
+import { wordsIn } from '../i18n/words';
+import { describeDuty } from './describeDuty';
+import { dayNote, dayStatus, hoursLabel } from './describeSegment';
+import { describeTurn } from './describeTurn';
+import { formatWon } from './formatWon';
+import { stageLabel } from './stageLabel';
+
+const english = wordsIn('en');
+const ranked = toEntry(makeListing());
+const entryOf = (periods, fields) => toEntry(makeListing({ periods, ...fields }));
+
+beforeAll(() => jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(-540));
+
+function turnAt(time, entry = ranked, words = english) {
+  const now = at(`2027-01-${time}`);
+  const { label, when, countdown } = describeTurn(words, nextTurn(entry.segments, now), entry, now);
+  return [label, when, countdown].join(' | ');
+}
+
+test.each([
+  ['01 12:00', 'Special | opens Mon 4 Jan 09:00 | D-3'],
+  ['06 13:12', '1st priority · other areas | closes 17:30 | 4 h 18 m'],
+  ['11 13:00', 'Winners | posted Wed 13 Jan 00:00 | D-2'],
+  ['12 21:18', 'Winners | tonight at midnight | 2 h 42 m'],
+  ['13 00:00', 'Winners | Wed 13 Jan 00:00 | posted now'],
+  ['25 08:00', 'Contract | opens Mon 25 Jan | today'],
+  ['26 12:00', 'Contract | may close as early as Wed 27 Jan 16:00 | D-1'],
+  ['27 16:00', 'Contract | may still be open | Last day'],
+  ['28 00:00', 'Ended |  | '],
+])('the next turn on %s reads "%s"', (time, expected) => expect(turnAt(time)).toBe(expected));
+
+test('in Korean, and with no dates', () => {
+  expect(turnAt('06 13:12', ranked, wordsIn('ko'))).toBe(
+    '1순위 · 기타지역 | 17:30 마감 | 4시간 18분',
+  );
+  expect(turnAt('06 13:12', entryOf([]))).toBe('Dates not announced yet |  | ');
+});
+
+test('abroad, times say KST', () => {
+  Date.prototype.getTimezoneOffset.mockReturnValueOnce(480);
+  expect(turnAt('06 13:12')).toContain('closes 17:30 KST');
+});
+
+test('what is applied for elsewhere is an application, with its group', () => {
+  const { complex, segments } = entryOf(
+    [{ stage: 'special', audience: '신혼부부특별', from: '2027-01-05' }],
+    { applySite: 'lh' },
+  );
+  expect(stageLabel(english.t, segments[0], complex)).toBe('Application · 신혼부부특별');
+  expect(hoursLabel(english, segments[0])).toBe('usually 10:00–16:00');
+  expect(dayNote(english, segments[0], '2027-01-05')).toBe('Hours not published');
+});
+
+test('a day off on 청약홈 carries a caution', () => {
+  const [segment] = entryOf([
+    { stage: 'priority1', from: '2027-01-08', to: '2027-01-09' },
+  ]).segments;
+  expect(['2027-01-08', '2027-01-09'].map((day) => dayNote(english, segment, day))).toEqual([
+    null,
+    '청약홈 is usually closed on days off',
+  ]);
+});
+
+test('each slot of a day has its own status', () => {
+  const hours = { open: '10:00', close: '17:00', lunch: { start: '12:00', end: '13:00' } };
+  const [segment] = entryOf([{ stage: 'contract', from: '2027-01-25', hours }]).segments;
+  const statuses = ['09:00', '11:00', '12:30', '13:00', '17:00'].map((time) =>
+    dayStatus(english, segment, '2027-01-25', at(`2027-01-25 ${time}`)),
+  );
+  expect(statuses).toEqual([
+    'to come',
+    'open now / to come',
+    'ended / to come',
+    'ended / open now',
+    'ended',
+  ]);
+});
+
+test('a winner is given no hour that is only assumed, and is never told that they missed it', () => {
+  const dutyAt = (time) => describeDuty(english, ranked, NO_PROGRESS, at(`2027-01-${time}`));
+  expect(dutyAt('26 10:00')).toEqual({
+    title: 'Sign by Wed 27 Jan',
+    left: 'D-1',
+    text: 'Hours not published: it may close as early as 16:00.',
+  });
+  expect(dutyAt('27 18:00').text).toMatch(/may still be open/);
+  expect(dutyAt('28 00:00')).toMatchObject({
+    title: 'The contract period has ended',
+    text: expect.not.stringMatching(/miss/i),
+  });
+});
+
+test.each([
+  [850_000_000, '8억 5,000만 원'],
+  [16_000_000_000, '160억 원'],
+  [253_400, '25만 3,400 원'],
+  [0, '0 원'],
+])('%d won reads %s', (amount, text) => expect(formatWon(amount)).toBe(text));
