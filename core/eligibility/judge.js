@@ -1,9 +1,8 @@
 import { toApplicant } from './applicant.js';
 import { NOTE, UNSURE, reason } from './reasons.js';
 import { RESIDENCE_AUDIENCES, possibleAudiences } from './residence.js';
-import { isFor, stageVerdictsFor } from './stageVerdicts.js';
+import { stageVerdictsFor } from './stageVerdicts.js';
 
-const BEST_FIRST = ['eligible', 'check', 'maybe', 'no'];
 const DAY_UNSURE = reason('dayUnsure', NOTE);
 const NO_OWN_WINDOW = reason('ownWindow', UNSURE);
 
@@ -12,8 +11,9 @@ const isByResidence = (segment) => isOpenTo(segment, RESIDENCE_AUDIENCES);
 
 /** Which of a stage's windows the user's residence allows, and the reason to give, if any. */
 function windowsByResidence(context, segments) {
+  const { audiences } = segments[0];
   const isForAll =
-    segments.length === 1 && isOpenTo(segments[0], ['local']) && isOpenTo(segments[0], ['other']);
+    segments.length === 1 && audiences.includes('local') && audiences.includes('other');
   if (isForAll || !segments.some(isByResidence)) return { own: segments, remark: null };
   const possible = possibleAudiences(context, (name) =>
     segments.some((segment) => isOpenTo(segment, [name])),
@@ -36,15 +36,19 @@ function withRemark(decided, remark) {
 
 /** Calls `visit(segments, own, verdicts)` for each application stage, and returns the day judged. */
 function eachStage(applicant, { complex, segments }, visit) {
-  const applications = segments.filter(({ isApplication }) => isApplication);
-  if (!applications.length) return null;
-  const context = { applicant, complex, day: complex.noticeDate ?? applications[0].firstDay };
+  const stages = [];
+  for (const segment of segments) {
+    if (!segment.isApplication) continue;
+    const known = segment.isSplit && stages.find(([{ stage }]) => stage === segment.stage);
+    if (known) known.push(segment);
+    else stages.push([segment]);
+  }
+  if (!stages.length) return null;
+  const context = { applicant, complex, day: complex.noticeDate ?? stages[0][0].firstDay };
   const verdictsOf = stageVerdictsFor(context);
-  for (const first of applications) {
-    const ofStage = applications.filter(({ stage }) => stage === first.stage);
-    if (ofStage[0] !== first) continue;
+  for (const ofStage of stages) {
     const { own, remark } = windowsByResidence(context, ofStage);
-    const verdicts = verdictsOf(first.stage, ofStage);
+    const verdicts = verdictsOf(ofStage[0].stage, ofStage);
     visit(ofStage, own, remark ? verdicts.map((decided) => withRemark(decided, remark)) : verdicts);
   }
   return context.day;
@@ -62,13 +66,15 @@ export function explainVerdicts(profile, entry) {
 }
 
 /** The best verdict among the categories that the segment is for. */
-function verdictOfSegment(segment, verdicts) {
-  let best = Infinity;
+function verdictOfSegment({ items }, verdicts) {
+  if (!verdicts[0].category) return verdicts[0].verdict;
+  let best = null;
   for (const { category, verdict } of verdicts) {
-    if (!category || isFor(segment, category)) best = Math.min(best, BEST_FIRST.indexOf(verdict));
+    const isBetter = best === null || best === 'no' || verdict === 'eligible';
+    if (isBetter && items.some((item) => item.supplyCategory === category)) best = verdict;
   }
   // With none, it is a window of its own for a kind that the check doesn't ask about.
-  return best === Infinity ? 'maybe' : BEST_FIRST[best];
+  return best ?? 'maybe';
 }
 
 function withoutSegments(entry, dropped) {
@@ -105,7 +111,8 @@ export function createJudge(profile) {
     let judgement = known.get(entry);
     if (!judgement) {
       judgement = judgeEntry(applicant, entry);
-      known.set(entry, judgement).set(judgement.ownEntry, judgement);
+      known.set(entry, judgement);
+      if (judgement.ownEntry !== entry) known.set(judgement.ownEntry, judgement);
     }
     return judgement;
   };
@@ -127,10 +134,12 @@ export function sortOutEligible(entries, judge, now) {
   const passing = [];
   const withMaybes = [];
   for (const entry of entries) {
-    const standing = canStillApply(entry, now) ? standingAt(judge(entry), now) : 'no';
+    if (!canStillApply(entry, now)) continue;
+    const judgement = judge(entry);
+    const standing = standingAt(judgement, now);
     if (standing === 'no') continue;
     counts[standing] += 1;
-    const { ownEntry } = judge(entry);
+    const { ownEntry } = judgement;
     withMaybes.push(ownEntry);
     if (standing !== 'maybe') passing.push(ownEntry);
   }

@@ -17,9 +17,6 @@ const GROUP_TERMS = reason('groupTerms', UNSURE);
 /** Since 2025-06-10, 무순위 and 재공급 bar households that own a home. */
 export const barsOwners = ({ offer }) => offer === 'unranked' || offer === 'remaining';
 
-export const isFor = ({ items }, category) =>
-  items.some((item) => item.supplyCategory === category);
-
 const decided = (stage, reasons, category = null) => ({
   stage,
   category,
@@ -50,6 +47,18 @@ function rentalReasons(context) {
   return [adultReason(context), isStrict ? noHome : doubted(noHome), RENTAL_TERMS];
 }
 
+function specialVerdicts(reasonsOf, segments) {
+  const verdicts = [];
+  for (const { items } of segments) {
+    for (const { supplyCategory: category } of items) {
+      if (!SPECIAL_CATEGORIES.includes(category)) continue;
+      if (verdicts.some((known) => known.category === category)) continue;
+      verdicts.push(decided('special', reasonsOf(category), category));
+    }
+  }
+  return verdicts.length ? verdicts : [decided('special', reasonsOf(null))];
+}
+
 function accountVerdicts(context) {
   const { offer, applySite } = context.complex;
   const basics = basicReasons(context);
@@ -58,15 +67,8 @@ function accountVerdicts(context) {
   const firstPriority = firstPriorityReasons(context);
 
   return (stage, segments) => {
-    if (stage === 'special') {
-      const reasonsOf = specialReasonsFor(context, basics, firstPriority);
-      const offered = SPECIAL_CATEGORIES.filter((category) =>
-        segments.some((segment) => isFor(segment, category)),
-      );
-      return (offered.length ? offered : [null]).map((category) =>
-        decided(stage, reasonsOf(category), category),
-      );
-    }
+    if (stage === 'special')
+      return specialVerdicts(specialReasonsFor(context, basics, firstPriority), segments);
     // Elsewhere a window is for a group of the operator's own, not for 청약홈's 1st priority.
     if (applySite !== 'applyhome') return [decided(stage, [general, GROUP_TERMS])];
     return [decided(stage, stage === 'priority1' ? [general, firstPriority] : general)];

@@ -5,7 +5,7 @@ export const press = (scope, name) => scope.getByRole('button', { name, exact: t
 export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 
 /** One object for each question, from a field's label to text, a yes or no, or `{option}`. */
-export const ANSWERS = {
+const ANSWERS = {
   birth: { 'Date of birth': '1991.10.17' },
   residence: {
     'Province or metropolitan city': { option: '서울' },
