@@ -18,7 +18,7 @@ export function planAlerts({ watchItems, schedule, settings, progress, now }) {
   const instants = new Map();
   function instantOf(at) {
     let instant = instants.get(at);
-    if (!instant) instants.set(at, (instant = { at, iso: kstIso(at), alerts: [] }));
+    if (!instant) instants.set(at, (instant = { iso: kstIso(at), alerts: [] }));
     return instant;
   }
 
@@ -55,6 +55,7 @@ export function planAlerts({ watchItems, schedule, settings, progress, now }) {
     });
     for (const topic of topics) add(watchItem, topic);
   }
-  const inOrder = [...instants.values()].sort((a, b) => a.at - b.at);
-  return [].concat(...inOrder.map(({ alerts }) => alerts));
+  const plan = [];
+  for (const at of Float64Array.from(instants.keys()).sort()) plan.push(...instants.get(at).alerts);
+  return plan;
 }

@@ -148,6 +148,8 @@ describe.each(['ios', 'android'])('on %s', (os) => {
   test('a star whose schedule is lost keeps its alerts, beside new ones at the same instants', async () => {
     const listings = [oneDay('2027-01-05')];
     const { phone, app } = await starring(os, listings);
+    const appointments = [{ id: 'a', kind: 'draw', at: '2027-01-05T10:00:00+09:00' }];
+    await app.dispatch(progressChanged({ complexId: ID, appointments }));
     await app.quit();
     app.files.texts.clear();
     listings[0] = oneDay('2027-01-05', 'applyhome-2');

@@ -1,4 +1,8 @@
-import { at, makeListing, rankedPeriods } from '@aptcal/core/testing';
+import { DAY, NO_PROGRESS, STAGES, addDays, planAlerts, toEntry } from '@aptcal/core';
+import { at, makeWatchItem, makeListing, rankedPeriods } from '@aptcal/core/testing';
+import fc from 'fast-check';
+import { wordsIn } from '../../src/i18n/words';
+import { describeAlert } from '../../src/store/alerts';
 import { progressChanged, settingsChanged } from '../../src/store/preferences';
 import { installApp, setDeviceZone } from './installedApp';
 import { createTestNotifier } from './testNotifier';
@@ -147,4 +151,59 @@ test('the same words in five zones, with winners in the gap of a clock change', 
   }
   expect(offsets.size).toBe(5);
   expect([...texts]).toEqual([expect.stringContaining('Sun 5 Sep 00:00 KST')]);
+});
+
+test('any alert of any timetable reads as a whole sentence, then or days later', () => {
+  const period = fc
+    .record({
+      stage: fc.constantFrom(...STAGES),
+      from: fc.nat(9).map((days) => addDays('2027-01-05', days)),
+      length: fc.nat(3),
+      hours: fc.constantFrom(
+        undefined,
+        { open: '00:00', close: '24:00' },
+        { open: '08:00', close: '08:30', continuous: true },
+      ),
+      shortlist: fc.constantFrom(
+        undefined,
+        { day: '2027-01-04' },
+        { day: '2027-01-04', time: '00:00' },
+      ),
+    })
+    .map((drawn) => ({ ...drawn, to: addDays(drawn.from, drawn.length) }));
+  const given = fc.record({
+    periods: fc.array(period, { maxLength: 4 }),
+    applySite: fc.constantFrom('applyhome', 'lh'),
+    status: fc.constantFrom(null, 'won', 'reserve'),
+    language: fc.constantFrom('ko', 'en'),
+    isBrief: fc.boolean(),
+    daysLater: fc.nat(2),
+  });
+  const isWorded = fc.property(
+    given,
+    ({ periods, applySite, status, language, isBrief, daysLater }) => {
+      const entry = toEntry(makeListing({ periods, applySite }));
+      const progress = { ...NO_PROGRESS, status };
+      const plan = planAlerts({
+        watchItems: [makeWatchItem(ID)],
+        schedule: entry.items,
+        settings: { dayBeforeOn: true, atEndOn: true, winnerAlert: 'both' },
+        progress: { [ID]: progress },
+        now: 0,
+      });
+      for (const alert of plan) {
+        const asOf = Date.parse(alert.fireAt) + daysLater * DAY;
+        const { line, notes } = describeAlert(
+          wordsIn(language),
+          alert,
+          { entry, progress },
+          { asOf, isBrief },
+        );
+        expect([line, ...notes].join()).not.toMatch(
+          /undefined|null|NaN|false|\{\{|[a-z]\.[a-z]|: $/,
+        );
+      }
+    },
+  );
+  fc.assert(isWorded, { seed: 20270106, numRuns: 150 });
 });

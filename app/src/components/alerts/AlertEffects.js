@@ -29,7 +29,7 @@ function useNotifications() {
 
   // Only on the web, where the page itself may be all that is allowed to show an alert.
   const onShown = useEffectEvent((notification) =>
-    showToast(`${notification.title}\n${notification.body.split('\n')[0]}`, {
+    showToast(`${notification.title}\n${notification.parts[0]?.lines[0] ?? notification.body}`, {
       tone: 'info',
       action: { label: t('alerts.view'), onPress: () => open(notification) },
     }),

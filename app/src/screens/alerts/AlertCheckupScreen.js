@@ -31,7 +31,7 @@ import { refreshContent, selectFreshness } from '../../store/content';
 function Check({ name, isGood, text, children }) {
   const { t } = useWords();
   return (
-    <Card testID={`check-${name}`} $gap={6}>
+    <Card testID={`check-${name}`} $gap={8}>
       <Row $spread $wrap>
         <Heading>{t(`alerts.checkup.${name}.title`)}</Heading>
         <Pill
@@ -48,12 +48,18 @@ function Check({ name, isGood, text, children }) {
 function ArmedCheck() {
   const { t, format } = useWords();
   const now = useNow();
-  const { uncoveredFrom, failure } = useSelector(selectDelivery);
+  const { uncoveredFrom, failure, permission } = useSelector(selectDelivery);
   const coming = [...useSelector(selectArmedInstants)].filter((at) => at > now);
-  if (failure !== null) return <ArmingFailure />;
+  if (failure !== null && isAllowed(permission)) return <ArmingFailure />;
   const when = coming.length > 0 && format.instant(uncoveredFrom ?? coming.at(-1));
   const key = uncoveredFrom ? 'banner.covered' : `checkup.armed.${when ? 'all' : 'none'}`;
-  return <Check name="armed" isGood text={t(`alerts.${key}`, { when, count: coming.length })} />;
+  return (
+    <Check
+      name="armed"
+      isGood={isAllowed(permission)}
+      text={t(`alerts.${key}`, { when, count: coming.length })}
+    />
+  );
 }
 
 function ClockCheck() {

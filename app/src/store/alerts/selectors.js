@@ -19,10 +19,19 @@ import { selectAlertMemory, selectDelivery } from './slices';
 const TOLERATED_SKEW = 2 * MINUTE;
 const NONE = [];
 
+/** Even an appointment cannot be worded until its complex is known. */
+const selectKnownWatchItems = createSelector(
+  [selectWatchItems, selectStarredEntries],
+  (watchItems, entries) => {
+    const known = new Set(entries.map(({ complex }) => complex.id));
+    return watchItems.filter(({ complexId }) => known.has(complexId));
+  },
+);
+
 /** Past alerts too: it then changes only with its inputs, and each reader cuts it at its own now. */
 export const selectPlan = createSelector(
   [
-    selectWatchItems,
+    selectKnownWatchItems,
     selectStarredEntries,
     selectAllProgress,
     (state) => selectSettings(state).dayBeforeOn,

@@ -26,7 +26,7 @@ export const alertMemorySlice = createSlice({
 /**
  * What is known of delivery since the app started.
  * - `confirmed`: by id, the notifications that the phone accepted. The phone's own list is no
- *   proof, since it outlives a force-stop, which wipes the alarms.
+ *   proof, since it outlives a force-stop, which wipes the alarms. While `isInDoubt`, nor is this.
  * - `uncoveredFrom`: the first instant that did not fit. `failure`: why something was refused.
  */
 export const deliverySlice = createSlice({
@@ -34,6 +34,7 @@ export const deliverySlice = createSlice({
   initialState: {
     permission: null,
     confirmed: {},
+    isInDoubt: true,
     uncoveredFrom: null,
     failure: null,
     refreshesInBackground: false,

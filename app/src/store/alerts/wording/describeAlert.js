@@ -29,7 +29,7 @@ function phrasing({ t, format }, asOf, isBrief) {
   const when = (value, time) =>
     isBrief && value === today ? time : `${day(value)} ${clock(time)}`;
   const instant = (at) => when(kstDay(at), kstTime(at));
-  return { t, format, asOf, today, day, clock, when, instant };
+  return { t, format, isBrief, asOf, today, day, clock, when, instant };
 }
 
 function windowText({ t, asOf, today, day, clock, when }, segment) {
@@ -54,11 +54,13 @@ function windowText({ t, asOf, today, day, clock, when }, segment) {
   ];
 }
 
-function postingText({ t, format, asOf, today, day, clock, instant }, posting) {
+function postingText({ t, format, isBrief, asOf, today, day, clock, instant }, posting) {
   const { start, hours } = posting;
   if (hours === 'assumed') return t('alerts.line.postedSometime', { day: day(kstDay(start)) });
   if (isPostedAtMidnight(posting) && kstDay(start) === addDays(today, 1)) {
-    return t('alerts.line.tonight', { when: `${format.day(kstDay(start))} ${clock('00:00')}` });
+    return t(`alerts.line.${isBrief ? 'thatNight' : 'tonight'}`, {
+      when: `${format.day(kstDay(start))} ${clock('00:00')}`,
+    });
   }
   if (asOf === start) return `${t('alerts.line.postedNow')} (${instant(start)})`;
   return t('schedule.posted', { when: instant(start) });
