@@ -62,6 +62,8 @@ function specialVerdicts(reasonsOf, segments) {
 function accountVerdicts(context) {
   const { offer, applySite } = context.complex;
   const basics = basicReasons(context);
+  // Every stage needs these, so the rest would add nothing. Most of the country ends here.
+  if (verdictOf(basics) === 'no') return (stage) => [decided(stage, basics)];
   if (offer !== 'ranked') basics.push(RENTAL_TERMS);
   const general = [basics, nationalNoHome(context)];
   const firstPriority = firstPriorityReasons(context);
