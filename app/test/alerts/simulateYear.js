@@ -49,15 +49,18 @@ function judge(tally, owed, shown) {
 
 /**
  * Stars `starCount` of `notices` on `from`, then lives through `days`. Resolves to a tally.
+ * One absence in `longAbsenceIn` lasts 45 days, unless the app asks to be opened sooner.
  * The app is owed only what it could know: a correction counts once the app has run since.
  */
-export async function simulateYear({ os, notices, starCount, from, days, seed }) {
+export async function simulateYear({ os, notices, starCount, from, days, seed, ...options }) {
+  const { longAbsenceIn = 12, phoneFaults } = options;
   const { below, pick } = seededDice(seed);
   const waiting = [...notices];
   const draw = () => waiting.splice(below(waiting.length), 1)[0];
   const served = Array.from({ length: starCount }, draw);
   // Some seconds past the minute, as a person's taps are.
   const phone = startPhone(os, kstInstant(from) + 17_000);
+  Object.assign(phone, phoneFaults);
   const end = phone.now + days * DAY;
   const app = await installApp(phone, served);
   await app.starAll();
@@ -115,7 +118,7 @@ export async function simulateYear({ os, notices, starCount, from, days, seed })
     const owed = owedNow();
     const between = (start) => owed.filter(({ at }) => start < at && at <= phone.now);
     const left = phone.now;
-    const whim = left + (below(12) ? 1 + below(6 * 24 * 60) : 45 * 24 * 60) * MINUTE;
+    const whim = left + (below(longAbsenceIn) ? 1 + below(6 * 24 * 60) : 45 * 24 * 60) * MINUTE;
     const asked = phone.alarmOf('renewal') ?? Infinity;
     phone.advanceTo(Math.min(whim, asked + 17_000));
     const shown = phone.shown.splice(0);

@@ -51,7 +51,7 @@ export function PermissionBanner() {
     >
       {canAsk && <ActionButton label={t('alerts.banner.allow')} onPress={ask} />}
       {/* An iPhone lists an app's notifications in its settings only once the app has asked. */}
-      {status !== 'unsupported' && status !== 'undetermined' && (
+      {status !== 'unsupported' && (isWeb || status !== 'undetermined') && (
         <ActionButton
           role="link"
           kind="outlined"
