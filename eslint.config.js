@@ -11,7 +11,7 @@ const banImports = (...patterns) => ['error', { patterns: [...EVERYWHERE, ...pat
 
 const EVERYWHERE = [
   {
-    group: ['date-fns-tz'],
+    group: ['date-fns-tz', 'date-fns-tz/*'],
     allowImportNames: ['fromZonedTime'],
     message: "The rest of date-fns-tz is an hour off in the device's DST gap. Use core/time.",
   },

@@ -1,6 +1,6 @@
 // Instants are epoch milliseconds, days are `YYYY-MM-DD` and clock times are `HH:mm`, all in KST.
 // Nothing here reads the device's zone. Korea has kept +09:00 all year since 1988.
-import { fromZonedTime } from 'date-fns-tz';
+import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
