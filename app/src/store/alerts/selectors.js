@@ -29,7 +29,7 @@ const selectKnownWatchItems = createSelector(
 );
 
 /** Past alerts too: it then changes only with its inputs, and each reader cuts it at its own now. */
-export const selectPlan = createSelector(
+const selectPlan = createSelector(
   [
     selectKnownWatchItems,
     selectStarredEntries,
