@@ -3,8 +3,9 @@ import zlib from 'node:zlib';
 import { negotiate } from '@fastify/accept-negotiator';
 import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
+import { digestOf } from './content/snapshot.js';
 
-const CACHE_BYTES = 48 * 1024 * 1024;
+const CACHE_BYTES_PER_ENCODING = 16 * 1024 * 1024;
 const ENCODINGS = ['br', 'gzip'];
 
 const brotli = promisify(zlib.brotliCompress);
@@ -15,36 +16,46 @@ const ENCODERS = {
   identity: (body) => body,
 };
 
+/** Weak, because one tag stands for the body in every encoding. */
+export const etagOf = (text) => `W/"${digestOf(text)}"`;
+
 /**
- * Returns `send(request, reply, {digest, type, render})`. The digest names the body: it is the
- * ETag and the cache's key, so `render` runs only when no client or cache has that body.
+ * Returns `send(request, reply, {etag, type, render})`. The tag is also the cache's key, so `render`
+ * runs only when neither the client nor the cache has that body.
  */
 export function createCachedSender() {
   // Only so many large bodies are in memory while they are compressed.
   const inTurn = pLimit(2);
-  const bodies = new LRUCache({
-    max: 2000,
-    maxSize: CACHE_BYTES,
-    sizeCalculation: (body) => body.length,
-    ignoreFetchAbort: true,
-    fetchMethod: (_key, _stale, { context }) => inTurn(context.encode),
-  });
+  const cacheFor = (encode) =>
+    new LRUCache({
+      max: 1000,
+      maxSize: CACHE_BYTES_PER_ENCODING,
+      sizeCalculation: (body) => body.length,
+      ignoreFetchAbort: true,
+      fetchMethod: (_etag, _stale, { context }) =>
+        inTurn(async () => encode(await context.render())),
+    });
+  const caches = Object.fromEntries(
+    Object.entries(ENCODERS).map(([name, encode]) => [name, cacheFor(encode)]),
+  );
 
-  return function send({ headers }, reply, { digest, type, render }) {
-    reply.header('etag', `W/"${digest}"`);
-    reply.header('cache-control', 'no-cache');
-    reply.header('vary', 'accept-encoding');
-    if (headers['if-none-match']?.includes(digest)) return void reply.code(304).send();
+  return function send({ headers }, reply, answer) {
+    const { etag, type } = answer;
+    reply
+      .header('etag', etag)
+      .header('cache-control', 'no-cache')
+      .header('vary', 'accept-encoding');
+    // A client may send several tags, and may leave out the W/.
+    if (headers['if-none-match']?.includes(etag.slice(2))) return void reply.code(304).send();
 
     const encoding = negotiate(headers['accept-encoding'], ENCODINGS);
     function sendBody(body) {
       if (encoding) reply.header('content-encoding', encoding);
-      return reply.header('content-type', type).send(body);
+      return reply.type(type).send(body);
     }
-    const key = `${digest} ${encoding}`;
-    const cached = bodies.get(key);
+    const bodies = caches[encoding ?? 'identity'];
+    const cached = bodies.get(etag);
     if (cached) return void sendBody(cached);
-    const encode = async () => ENCODERS[encoding ?? 'identity'](await render());
-    return bodies.fetch(key, { context: { encode } }).then(sendBody);
+    return bodies.fetch(etag, { context: answer }).then(sendBody);
   };
 }

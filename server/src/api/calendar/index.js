@@ -2,8 +2,9 @@ import { setImmediate as letRequestsIn } from 'node:timers/promises';
 import ical, { foldLines } from 'ical-generator';
 import * as v from 'valibot';
 import { WATCH_EVENTS, planAlerts } from '#core';
+import { etagOf } from '../cachedReplies.js';
 import { ComplexIds, selectByIds } from '../content/selection.js';
-import { digestOf, recordsOf } from '../content/snapshot.js';
+import { recordsOf } from '../content/snapshot.js';
 import { ApiError } from '../errors.js';
 import { eventsOf } from './events.js';
 import { WORDS } from './words.js';
@@ -92,7 +93,7 @@ export async function calendarRoutes(app, { content, send }) {
     reply.header('content-disposition', `attachment; filename="${name}.ics"`);
     await send(request, reply, {
       type: 'text/calendar; charset=utf-8',
-      digest: digestOf(JSON.stringify([lang, events])),
+      etag: etagOf(JSON.stringify([lang, events])),
       render: () => render(events, WORDS[lang]),
     });
     return reply;

@@ -136,6 +136,14 @@ test('compresses as the client asks', async () => {
   }
 });
 
+test('a body too large for the cache is sent whole, to each who asks at once', async () => {
+  const name = 'x'.repeat(17 * 2 ** 20);
+  const { get } = await openApi(db, [makeListing({ name })]);
+  for (const response of await Promise.all([get('/complexes'), get('/complexes')])) {
+    assert.equal(response.json()[0].name.length, name.length);
+  }
+});
+
 test('a bad query is refused, naming its parameter', async () => {
   const { get } = await openApi(db, LISTINGS);
   const ids = (count) => Array.from({ length: count }, (_, index) => `applyhome-${2025e6 + index}`);

@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache';
 import { kstDay } from '#core';
+import { etagOf } from '../cachedReplies.js';
 import { ContentQuery, select } from './selection.js';
-import { digestOf } from './snapshot.js';
 
 const KINDS = ['complexes', 'schedule', 'benchmarks', 'past-results', 'summaries', 'score-tables'];
 const REMEMBERED_QUERIES = 200;
@@ -11,7 +11,7 @@ function arrayOf(entries, kind) {
   const parts = entries.map((entry) => entry.parts[kind]).filter(Boolean);
   return {
     type: 'application/json; charset=utf-8',
-    digest: digestOf(parts.map(({ digest }) => digest).join()),
+    etag: etagOf(parts.map(({ digest }) => digest).join()),
     render: () =>
       Buffer.concat([OPEN, ...parts.flatMap(({ json }) => [COMMA, json]).slice(1), CLOSE]),
   };
