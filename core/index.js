@@ -9,4 +9,5 @@ export * from './regions/index.js';
 export * from './schedule/index.js';
 export * from './search/index.js';
 export * from './time/index.js';
+export * from './typed/index.js';
 export * from './watch/index.js';

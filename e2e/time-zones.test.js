@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { ZONES } from '../core/testing/index.js';
 import { sees } from './support/looking.js';
 import { GAON, useTimetableSite } from './support/timetables.js';
 
@@ -37,7 +38,7 @@ test('every zone sees the same days and times, with "KST" added abroad', async (
   const withoutZone = (text) => text.replaceAll(' KST', '');
   const inSeoul = await textIn('Asia/Seoul');
   assert.match(inSeoul, /sign by Mon 8 Nov 17:00\n/);
-  for (const zone of ['UTC', 'America/Los_Angeles', 'America/Santiago', 'Pacific/Kiritimati']) {
+  for (const zone of ZONES.slice(1)) {
     const abroad = await textIn(zone);
     assert.match(abroad, /sign by Mon 8 Nov 17:00 KST\n/);
     assert.equal(withoutZone(abroad), withoutZone(inSeoul), zone);

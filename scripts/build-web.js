@@ -6,7 +6,13 @@ import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { ROOT, expo } from './tools.js';
 
 const SOURCES = ['app/src', 'app/public', 'app/assets', 'core'];
-const CONFIG = ['package-lock.json', 'app/index.js', 'app/app.json', 'app/babel.config.js'];
+const CONFIG = [
+  'package-lock.json',
+  'app/index.js',
+  'app/app.json',
+  'app/app.config.js',
+  'app/babel.config.js',
+];
 const COMPRESSIBLE = /\.(js|html|json|ttf|svg|css)$/;
 
 const output = path.resolve(process.env.WEB_ROOT ?? path.join(ROOT, 'app/dist'));

@@ -17,3 +17,5 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: sized(80),
   };
 });
+// Jest's stand-ins look like Expo Go to the library, which would warn of push in every test file.
+jest.mock('expo-notifications/build/warnOfExpoGoPushUsage', () => ({ warnOfExpoGoPushUsage() {} }));

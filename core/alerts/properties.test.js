@@ -11,7 +11,7 @@ import {
   armingWindow,
   planAlerts,
 } from '../index.js';
-import { at, makeListing, makeWatchItem, rankedPeriods } from '../testing/index.js';
+import { ZONES, at, makeListing, makeWatchItem, rankedPeriods } from '../testing/index.js';
 
 const START = at('2027-01-01');
 const BOTH_ON = { dayBeforeOn: true, atEndOn: true };
@@ -112,12 +112,11 @@ test('the arming window holds the soonest and the wins, and asks to be renewed i
 test('five time zones plan the same instants across their daylight-saving days', (t) => {
   const { TZ } = process.env;
   t.after(() => (TZ === undefined ? delete process.env.TZ : (process.env.TZ = TZ)));
-  const zones = 'Asia/Seoul UTC America/Los_Angeles America/Santiago Pacific/Kiritimati'.split(' ');
   // Los Angeles changes on the first and last, and Santiago on the two between.
   for (const change of ['2027-03-14', '2027-04-04', '2027-09-05', '2027-11-07']) {
     for (let daysBefore = 0; daysBefore < 25; daysBefore++) {
       const firstDay = addDays(change, -daysBefore);
-      const [first, ...others] = zones.map((zone) => {
+      const [first, ...others] = ZONES.map((zone) => {
         process.env.TZ = zone;
         const schedule = makeListing({ periods: rankedPeriods(firstDay) }).items;
         const watchItems = [makeWatchItem('applyhome-1')];

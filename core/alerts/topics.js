@@ -1,6 +1,7 @@
 // A topic is one thing to be alerted about: `{scheduleItemId, appointmentId?, moments, closes?,
 // until, isInsistent}`. `until` is when it stops mattering, and an insistent one ignores the two
 // global switches.
+import { isDuty } from '../records/index.js';
 import { isFinished, remainingSegments } from '../schedule/index.js';
 import { DAY, kstDay, kstInstant } from '../time/index.js';
 import {
@@ -13,8 +14,6 @@ import {
   winnerDutyMoments,
   winnerMoments,
 } from './alertTimes.js';
-
-const isDuty = ({ stage }) => stage === 'documents' || stage === 'contract';
 
 const endOfDay = (instant) => kstInstant(kstDay(instant)) + DAY;
 

@@ -1,6 +1,7 @@
+import { RESIDENCE_AUDIENCES } from '../records/index.js';
 import { toApplicant } from './applicant.js';
 import { NOTE, UNSURE, reason } from './reasons.js';
-import { RESIDENCE_AUDIENCES, possibleAudiences } from './residence.js';
+import { possibleAudiences } from './residence.js';
 import { stageVerdictsFor } from './stageVerdicts.js';
 
 const DAY_UNSURE = reason('dayUnsure', NOTE);

@@ -1,5 +1,5 @@
 // Who lives near enough to apply, and on which day (주택공급에 관한 규칙, Art. 4 and 19).
-import { NATIONWIDE, REGIONS } from '../records/index.js';
+import { NATIONWIDE, REGIONS, RESIDENCE_AUDIENCES } from '../records/index.js';
 import { cityOf } from '../regions/index.js';
 import { MET, SKIPPED, UNMET, UNSURE, reason } from './reasons.js';
 
@@ -13,8 +13,6 @@ const MAY_BE_NATIONWIDE = /세종|혁신|기업도시|산업단지|산단|도청
 
 /** A stay this long is taken to meet a residence period that the app could not read. */
 const AMPLE_STAY_MONTHS = 36;
-
-export const RESIDENCE_AUDIENCES = ['local', 'gyeonggi', 'other'];
 
 export function areaReason({ applicant, complex, day }) {
   const { residenceRegion, residenceSince } = applicant;

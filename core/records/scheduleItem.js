@@ -5,6 +5,17 @@ import { ComplexIdField, CountField, InstantField, TimeField } from './fields.js
 export const APPLICATION_STAGES = ['special', 'priority1', 'priority2', ...UNRANKED_STAGES];
 export const STAGES = [...APPLICATION_STAGES, 'winnerAnnounce', 'documents', 'contract'];
 
+/** 해당지역, 기타경기 and 기타지역. Any other audience is an operator's own name for a group. */
+export const RESIDENCE_AUDIENCES = ['local', 'gyeonggi', 'other'];
+
+export const isApplication = ({ stage }) => APPLICATION_STAGES.includes(stage);
+
+/** What a winner must turn up for. */
+export const isDuty = ({ stage }) => stage === 'documents' || stage === 'contract';
+
+/** Winners and shortlists are posted: they have no closing time to meet. */
+export const isPosting = ({ stage }) => stage === 'winnerAnnounce' || stage === 'shortlist';
+
 /** Where an interval's clock times came from. */
 const Hours = v.picklist(['standard', 'stated', 'assumed']);
 
@@ -21,7 +32,6 @@ export const ScheduleItemSchema = v.object({
   smsAt: v.nullable(InstantField),
   slots: v.array(v.object({ start: InstantField, end: InstantField })),
   hours: Hours,
-  // `local`, `gyeonggi`, `other`, or the operator's own name for a group.
   audience: v.nullable(v.string()),
   channel: v.nullable(v.picklist(['online', 'inPerson'])),
   // The announcement's page that the hours were read from.

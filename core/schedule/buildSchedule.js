@@ -1,4 +1,4 @@
-import { APPLICATION_STAGES, STAGES } from '../records/index.js';
+import { STAGES, isApplication } from '../records/index.js';
 import { DAY, HOUR, eachDay, kstInstant, kstIso } from '../time/index.js';
 
 export const STANDARD_HOURS = { open: '09:00', close: '17:30' };
@@ -25,8 +25,7 @@ function slotsOf({ from, to }, { open, close, continuous, lunch }) {
 }
 
 function windowFields(period, onApplyhome) {
-  const isApplication = APPLICATION_STAGES.includes(period.stage);
-  const isStandard = isApplication && onApplyhome;
+  const isStandard = isApplication(period) && onApplyhome;
   const hours = period.hours ?? (isStandard ? STANDARD_HOURS : ASSUMED_HOURS);
   const { shortlist } = period;
   return {
@@ -34,7 +33,7 @@ function windowFields(period, onApplyhome) {
     endAt: kstIso(kstInstant(period.to, hours.close)),
     dailyWindowStart: hours.continuous ? null : hours.open,
     dailyWindowEnd: hours.continuous ? null : hours.close,
-    slots: isApplication ? [] : slotsOf(period, hours),
+    slots: isApplication(period) ? [] : slotsOf(period, hours),
     hours: period.hours ? 'stated' : isStandard ? 'standard' : 'assumed',
     ...(shortlist && {
       shortlistAt: kstIso(kstInstant(shortlist.day, shortlist.time)),

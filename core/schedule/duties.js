@@ -1,7 +1,6 @@
+import { isDuty } from '../records/index.js';
 import { kstDay } from '../time/index.js';
 import { spansOn } from './segments.js';
-
-const isDuty = ({ stage }) => stage === 'documents' || stage === 'contract';
 
 /**
  * A winner's nearest deadline: `{at, segment}` for the end of documents or the contract, or

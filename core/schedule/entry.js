@@ -13,9 +13,6 @@ const shortlistOf = ({ id, complexId, audience, shortlistAt, shortlistHours }) =
   audience,
 });
 
-/** Winners and shortlists are posted: they have no closing time to meet. */
-export const isPosting = ({ stage }) => stage === 'winnerAnnounce' || stage === 'shortlist';
-
 /** A complex as the app works with it. `days` is `{from, to}`, or null if it has no dates yet. */
 export function toEntry({ complex, items }) {
   const shortlists = items.filter((item) => item.shortlistAt).map(shortlistOf);

@@ -1,6 +1,6 @@
 // Progress is what the user says of a starred complex. It stays on the device.
 import * as v from 'valibot';
-import { InstantField } from '../records/index.js';
+import { InstantField, isDuty } from '../records/index.js';
 
 export const APPOINTMENT_KINDS = ['contract', 'documents', 'draw'];
 
@@ -37,7 +37,7 @@ export function remainingSegments(segments, progress) {
   if (!progress) return segments;
   if (isFinished(progress)) return [];
   if (progress.status === 'won' || progress.status === 'reserve') {
-    return segments.filter(({ stage }) => stage === 'documents' || stage === 'contract');
+    return segments.filter(isDuty);
   }
   const entered = segments.filter(
     (segment) => progress.status === 'applied' && hasAppliedIn(segment, progress),

@@ -1,5 +1,5 @@
 import { distinct, groupedBy } from '../collections.js';
-import { APPLICATION_STAGES, STAGES } from '../records/index.js';
+import { STAGES, isApplication } from '../records/index.js';
 import { DAY, closingDay, kstDay, kstInstant } from '../time/index.js';
 
 const instantOrNull = (iso) => (iso ? Date.parse(iso) : null);
@@ -17,7 +17,7 @@ function toSegment(items) {
     id: item.id,
     complexId: item.complexId,
     stage: item.stage,
-    isApplication: APPLICATION_STAGES.includes(item.stage),
+    isApplication: isApplication(item),
     items,
     start,
     end,

@@ -1,6 +1,8 @@
 // Invented records for the tests and benchmarks of every workspace.
 import { addDays, buildSchedule, deriveRules, kstInstant } from '../index.js';
 
+export * from './profile.js';
+
 /** `at('2027-01-06 09:00')` is that KST instant. */
 export const at = (text) => kstInstant(...text.split(' '));
 
@@ -66,3 +68,12 @@ export const makeWatchItem = (complexId, fields) => ({
   source: 'app',
   ...fields,
 });
+
+/** Home, none, two with daylight saving (Santiago's skips midnight), and the furthest ahead. */
+export const ZONES = [
+  'Asia/Seoul',
+  'UTC',
+  'America/Los_Angeles',
+  'America/Santiago',
+  'Pacific/Kiritimati',
+];

@@ -1,15 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { ZONES } from '../testing/index.js';
 import * as time from './index.js';
 
-const ZONES = [
-  'Asia/Seoul',
-  'UTC',
-  'America/Los_Angeles',
-  'America/Santiago',
-  'Pacific/Kiritimati',
-];
 const seeded = { seed: 20270106, numRuns: 300 };
 const instants = fc
   .integer({ min: Date.UTC(2020, 0) / 1000, max: Date.UTC(2035, 0) / 1000 })

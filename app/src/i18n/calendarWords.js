@@ -13,7 +13,7 @@ export const CALENDAR_WORDS = {
     day: (month, date, weekday) => `${month}월 ${date}일(${weekday})`,
     // The date stands as a word of its own, so that voice control finds it by what it shows.
     spokenDay: (month, date, weekday) => `${month}월 ${date} 일 ${weekday}요일`,
-    shortDay: (month, date) => `${month}.${date}`,
+    shortDay: (month, date, weekday) => `${month}.${date}(${weekday})`,
     withYear: (year, day) => `${year}년 ${day}`,
     complexes: (count) => `${count}개 단지`,
     days: (count) => `${count}일`,

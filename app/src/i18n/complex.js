@@ -1,11 +1,12 @@
 export default {
   ko: {
     units: '{{count}}세대',
-    timesAreKst: '{{year}}년 · 모든 시각은 한국 시간입니다.',
+    timesAreKst: '{{year}}년 · 모두 한국 시간',
     nextTurn: '다음 차례',
     finishBeforeClosing: '{{site}}에서 마감 전에 모든 단계를 끝내야 접수됩니다.',
     announcementPage: '모집공고 {{page}}쪽',
     original: '모집공고 원문 보기',
+    originalShort: '공고 원문',
     noOriginal: '이 공고는 원문 링크가 없습니다. 사업주체에 확인하세요.',
     openInBrowser: '브라우저에서 열기',
     openInBrowserHelp: '연결 상태를 확인하거나 브라우저에서 열어 보세요.',
@@ -132,11 +133,12 @@ export default {
   en: {
     units: '{{count}} units',
     units_one: '1 unit',
-    timesAreKst: '{{year}} · All times are Korea Standard Time.',
+    timesAreKst: '{{year}} · All times are KST',
     nextTurn: 'Next turn',
     finishBeforeClosing: 'Finish every step on {{site}} before it closes.',
     announcementPage: 'From the announcement, p. {{page}}',
     original: 'Open the original announcement',
+    originalShort: 'Original',
     noOriginal: 'This announcement has no link. Check with the operator.',
     openInBrowser: 'Open in the browser',
     openInBrowserHelp: 'Check your connection, or open it in the browser.',

@@ -1,18 +1,8 @@
+import { STAGE_WORDS } from '@aptcal/core';
+
 export default {
   ko: {
-    stage: {
-      special: '특별공급',
-      priority1: '1순위',
-      priority2: '2순위',
-      unranked: '무순위',
-      remaining: '무순위 · 재공급',
-      random: '무순위 · 임의공급',
-      application: '신청 접수',
-      winnerAnnounce: '당첨자 발표',
-      shortlist: '서류 대상자 발표',
-      documents: '서류 제출',
-      contract: '계약',
-    },
+    ...STAGE_WORDS.ko,
     letter: {
       special: '특',
       priority1: '1',
@@ -26,9 +16,6 @@ export default {
       documents: '서',
       contract: '계',
     },
-    audience: { local: '해당지역', gyeonggi: '기타경기', other: '기타지역' },
-    moreAudiences: '{{first}} 외 {{count}}',
-    channel: { online: '전자', inPerson: '방문' },
     appointment: { contract: '계약 예약', documents: '서류 제출 예약', draw: '동·호수 추첨' },
     housingType: {
       privateApt: '민영 아파트',
@@ -78,19 +65,7 @@ export default {
     slots: '{{count}}개 시간대',
   },
   en: {
-    stage: {
-      special: 'Special',
-      priority1: '1st priority',
-      priority2: '2nd priority',
-      unranked: 'Unranked',
-      remaining: 'Unranked · remaining',
-      random: 'Unranked · random',
-      application: 'Application',
-      winnerAnnounce: 'Winners',
-      shortlist: 'Shortlist',
-      documents: 'Documents',
-      contract: 'Contract',
-    },
+    ...STAGE_WORDS.en,
     letter: {
       special: 'S',
       priority1: '1',
@@ -104,9 +79,6 @@ export default {
       documents: 'D',
       contract: 'C',
     },
-    audience: { local: 'local', gyeonggi: 'rest of Gyeonggi', other: 'other areas' },
-    moreAudiences: '{{first}} +{{count}}',
-    channel: { online: 'online', inPerson: 'in person' },
     appointment: {
       contract: 'Contract appointment',
       documents: 'Documents appointment',

@@ -1,3 +1,4 @@
+import { stageLabel } from '@aptcal/core';
 import { timeFormats } from '../utils/formatTime';
 import { LANGUAGES, i18n } from './index';
 
@@ -11,9 +12,14 @@ function translatorFor(language) {
 const WORDS = Object.fromEntries(
   LANGUAGES.map((language) => [
     language,
-    { language, t: translatorFor(language), format: timeFormats(language) },
+    {
+      language,
+      t: translatorFor(language),
+      format: timeFormats(language),
+      stageLabel: (segment, complex) => stageLabel(language, segment, complex),
+    },
   ]),
 );
 
-/** `{language, t, format}`, for code outside React too. */
+/** `{language, t, format, stageLabel}`, for code outside React too. */
 export const wordsIn = (language) => WORDS[language];

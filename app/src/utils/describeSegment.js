@@ -1,6 +1,5 @@
 // A segment's times in words. Assumed hours are never written as if they were known.
 import { closingTime, distinct, isDayOff, isPosting, kstDay, kstTime, spansOn } from '@aptcal/core';
-import { stageLabel } from './stageLabel';
 
 function postingHours({ t }, segment) {
   if (segment.hours === 'assumed') return t('schedule.winnerAssumed');
@@ -41,7 +40,7 @@ export const whenLabel = (words, segment) =>
 /** What a screen reader says of a complex's line. */
 export const spokenLine = (words, complex, segments) =>
   segments
-    .map((segment) => `${stageLabel(words.t, segment, complex)} ${whenLabel(words, segment)}`)
+    .map((segment) => `${words.stageLabel(segment, complex)} ${whenLabel(words, segment)}`)
     .join('. ');
 
 function spanStatus(segment, span, now) {

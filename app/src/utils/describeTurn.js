@@ -1,6 +1,5 @@
 import { closingTime, daysBetween, isPosting, kstDay, kstTime, winnerPhase } from '@aptcal/core';
 import { withZone } from './formatTime';
-import { stageLabel } from './stageLabel';
 
 function postingWords({ t, format }, segment, now) {
   const phase = winnerPhase(segment, now);
@@ -60,7 +59,7 @@ export function describeTurn(words, turn, { complex, days }, now) {
   const hasOpened = state !== 'upcoming';
   const describe = isPosting(segment) ? postingWords : hasOpened ? closingWords : openingWords;
   return {
-    label: stageLabel(words.t, segment, complex),
+    label: words.stageLabel(segment, complex),
     ...describe(words, segment, now),
     isUrgent: hasOpened && !isPosting(segment) && daysBetween(kstDay(now), segment.lastDay) === 0,
   };

@@ -24,7 +24,7 @@ export function timeFormats(language) {
   const words = CALENDAR_WORDS[language];
   const dayParts = (value) => [...partsOf(value).slice(1), words.weekdays[weekdayOf(value)]];
   const day = (value) => words.day(...dayParts(value));
-  const shortDay = (value) => words.shortDay(...partsOf(value).slice(1));
+  const shortDay = (value) => words.shortDay(...dayParts(value));
 
   /** Rounded down, so that it never promises more time than there is. */
   function duration(length) {

@@ -5,7 +5,6 @@ import { describeDuty } from './describeDuty';
 import { dayNote, dayStatus, hoursLabel } from './describeSegment';
 import { describeTurn } from './describeTurn';
 import { formatWon } from './formatWon';
-import { stageLabel } from './stageLabel';
 
 const english = wordsIn('en');
 const ranked = toEntry(makeListing());
@@ -48,7 +47,7 @@ test('what is applied for elsewhere is an application, with its group', () => {
     [{ stage: 'special', audience: '신혼부부특별', from: '2027-01-05' }],
     { applySite: 'lh' },
   );
-  expect(stageLabel(english.t, segments[0], complex)).toBe('Application · 신혼부부특별');
+  expect(english.stageLabel(segments[0], complex)).toBe('Application · 신혼부부특별');
   expect(hoursLabel(english, segments[0])).toBe('usually 10:00–16:00');
   expect(dayNote(english, segments[0], '2027-01-05')).toBe('Hours not published');
 });

@@ -5,9 +5,6 @@ import { settingsChanged } from '../../src/store/preferences';
 import { starComplex } from '../../src/store/watch';
 import { contentRoutes, memoryStorage, openTestStore } from '../testStore';
 
-// Jest's stand-ins look like Expo Go to the library, which would warn of push in every test file.
-jest.mock('expo-notifications/build/warnOfExpoGoPushUsage', () => ({ warnOfExpoGoPushUsage() {} }));
-
 /** Jest gives a test a copy of `process`, and only the real one moves the device's zone. */
 export function setDeviceZone(zone) {
   const { env } = runInThisContext('process');

@@ -1,19 +1,12 @@
 // A user lives with the app on a simulated phone, and the oracle judges what the phone shows.
 import { startPhone } from './simulatedPhone';
 import { DAY, HOUR, MINUTE, WATCH_EVENTS, kstInstant, kstIso } from '@aptcal/core';
+import { ZONES } from '@aptcal/core/testing';
 import { selectCatchUp } from '../../src/store/alerts';
 import { progressChanged, settingsChanged } from '../../src/store/preferences';
 import { setEnabledEvents, unstarComplex } from '../../src/store/watch';
 import { installApp, setDeviceZone } from './installedApp';
 import { owedAlerts } from './oracle';
-
-const ZONES = [
-  'Asia/Seoul',
-  'UTC',
-  'America/Los_Angeles',
-  'America/Santiago',
-  'Pacific/Kiritimati',
-];
 
 function seededDice(seed) {
   let state = seed;

@@ -1,5 +1,5 @@
 import { DAY, NO_PROGRESS, STAGES, addDays, planAlerts, toEntry } from '@aptcal/core';
-import { at, makeWatchItem, makeListing, rankedPeriods } from '@aptcal/core/testing';
+import { ZONES, at, makeWatchItem, makeListing, rankedPeriods } from '@aptcal/core/testing';
 import fc from 'fast-check';
 import { wordsIn } from '../../src/i18n/words';
 import { describeAlert } from '../../src/store/alerts';
@@ -137,13 +137,7 @@ test("“Didn't apply” is offered for one unanswered complex, once applying is
 test('the same words in five zones, with winners in the gap of a clock change', async () => {
   const offsets = new Set();
   const texts = new Set();
-  for (const zone of [
-    'Asia/Seoul',
-    'UTC',
-    'America/Los_Angeles',
-    'America/Santiago',
-    'Pacific/Kiritimati',
-  ]) {
+  for (const zone of ZONES) {
     setDeviceZone(zone);
     offsets.add(new Date(0).getTimezoneOffset());
     const shown = await notificationsOf([makeListing({ periods: rankedPeriods('2027-08-27') })]);

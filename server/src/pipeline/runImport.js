@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { eq } from 'drizzle-orm';
+import pLimit from 'p-limit';
 import { complexes } from '../db/schema/content.js';
 import { openSample } from '../sample/index.js';
 import { dealsSource } from './deals/index.js';
@@ -19,12 +20,6 @@ import { myhomeSources } from './sources/myhome/index.js';
 const FEEDS = [...applyhomeSources, lhSource, ...myhomeSources];
 /** These build on the complexes that the feeds have published. */
 const FOLLOWERS = [pdfFolderSource, pdfDownloadSource, dealsSource, resultsSource];
-
-/** Sources read side by side, and take turns to publish. */
-function createTurns() {
-  let last = Promise.resolve();
-  return (work) => (last = last.then(work, work));
-}
 
 const runAll = async (context, sources) =>
   (await Promise.all(sources.map((source) => runSource(context, source)))).filter(Boolean);
@@ -74,7 +69,8 @@ export async function runImport({ db, settings, now, from, complexId, report = (
     report,
     isSample: Boolean(sample),
     sampleEntries: sample?.entries,
-    inTurn: createTurns(),
+    // Sources read side by side, and take turns to publish.
+    inTurn: pLimit(1),
     portalFor: (source) =>
       createPortal({ db, now, source, limits, settings: portalSettings, send: sample?.send }),
   };

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { Text, View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { themedStyles } from '../../theme/themedStyles';
-import { placeLabel, stageLabel } from '../../utils/stageLabel';
+import { placeAndType } from '../../utils/placeLabel';
 import { Pill, Touchable } from '../common';
 import { StarButton } from '../complex/StarButton';
 import { VerdictBadge } from '../profile/VerdictBadge';
@@ -56,9 +56,7 @@ export const AgendaRow = memo(function AgendaRow({ words, entry, day, onOpen }) 
       <Touchable style={styles.card} onPress={() => onOpen(complex.id)}>
         <Text style={styles.name}>{complex.name}</Text>
         <View style={styles.facts}>
-          <Text style={styles.place}>
-            {`${placeLabel(complex)} · ${words.t(`schedule.housingType.${complex.housingType}`)}`}
-          </Text>
+          <Text style={styles.place}>{placeAndType(words.t, complex)}</Text>
           <VerdictBadge entry={entry} />
         </View>
         {segments.map((segment, index) => (
@@ -68,7 +66,7 @@ export const AgendaRow = memo(function AgendaRow({ words, entry, day, onOpen }) 
             segment={segment}
             day={day}
             now={now}
-            heading={<Pill stage={segment.stage} label={stageLabel(words.t, segment, complex)} />}
+            heading={<Pill stage={segment.stage} label={words.stageLabel(segment, complex)} />}
           />
         ))}
         <HourTicks />

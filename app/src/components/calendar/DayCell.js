@@ -1,30 +1,13 @@
 import { holidayName, weekdayOf } from '@aptcal/core';
 import { memo } from 'react';
-import { Pressable, Text } from 'react-native';
-import { themedStyles } from '../../theme/themedStyles';
+import { Text } from 'react-native';
 
-export const useGridStyles = themedStyles(({ colors, tones, font, touchTarget }) => ({
-  cell: { flex: 1, minHeight: touchTarget, alignItems: 'center', paddingTop: 2, paddingBottom: 16 },
-  pressed: { opacity: 0.6 },
-  date: {
-    minWidth: 26,
-    overflow: 'hidden',
-    borderRadius: 13,
-    borderWidth: 1.5,
-    borderColor: 'transparent',
-    fontFamily: font,
-    fontSize: 14,
-    lineHeight: 23,
-    fontWeight: '700',
-    textAlign: 'center',
-    color: colors.strong,
-  },
-  dayOff: { color: colors.danger },
-  saturday: { color: tones.info.text },
-  today: { borderColor: colors.primary },
-  selected: { backgroundColor: colors.primaryFill, color: colors.onFill },
-}));
+const SELECTED = { selected: true };
 
+/** Seven columns leave no room for larger text. The agenda below scales fully. */
+export const MOST_TEXT_SCALE = 1.15;
+
+/** A date as one pressable text: a Pressable around each of the 31 would cost a third of a month. */
 export const DayCell = memo(function DayCell({
   words,
   styles,
@@ -37,26 +20,20 @@ export const DayCell = memo(function DayCell({
   const holiday = holidayName(day);
   const weekday = weekdayOf(day);
   const spoken = [words.format.spokenDay(day), holiday, words.format.complexes(count)];
+  const ink =
+    holiday || weekday === 0 ? styles.dayOff : weekday === 6 ? styles.saturday : styles.workday;
   return (
-    <Pressable
+    <Text
       role="button"
       aria-label={spoken.filter(Boolean).join(', ')}
       aria-pressed={isSelected}
+      accessibilityState={isSelected ? SELECTED : undefined}
       aria-current={isToday ? 'date' : undefined}
+      maxFontSizeMultiplier={MOST_TEXT_SCALE}
+      style={isSelected ? styles.selected : ink}
       onPress={() => onSelect(day)}
-      style={({ pressed }) => [styles.cell, pressed && styles.pressed]}
     >
-      <Text
-        maxFontSizeMultiplier={1.5}
-        style={[
-          styles.date,
-          holiday || weekday === 0 ? styles.dayOff : weekday === 6 && styles.saturday,
-          isToday && styles.today,
-          isSelected && styles.selected,
-        ]}
-      >
-        {Number(day.slice(8))}
-      </Text>
-    </Pressable>
+      {Number(day.slice(8))}
+    </Text>
   );
 });

@@ -3,86 +3,100 @@ import { Fragment, useMemo } from 'react';
 import { Text, View } from 'react-native';
 import { themedStyles } from '../../theme/themedStyles';
 import { percent } from '../../utils/barGeometry';
-import { DayCell, useGridStyles } from './DayCell';
+import { DayCell, MOST_TEXT_SCALE } from './DayCell';
 import { WeekLanes } from './WeekLanes';
 
-const COUNT_WIDTH = 24;
-const COLUMN_CENTRES = Array.from({ length: 7 }, (_, column) => ({
-  left: percent((column + 0.5) / 7),
-}));
-
-const useStyles = themedStyles(({ colors, stages, font, radius }) => ({
-  card: {
-    paddingHorizontal: 4,
-    paddingVertical: 8,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: radius.card,
-    backgroundColor: colors.card,
-  },
-  week: { flexDirection: 'row' },
-  weekday: {
-    flex: 1,
-    fontFamily: font,
-    fontSize: 12,
-    lineHeight: 20,
-    textAlign: 'center',
-    color: colors.muted,
-  },
-  blank: { flex: 1 },
-  // It lies over its day's button, whose spoken label holds the count.
-  count: {
+const useStyles = themedStyles(({ colors, stages, tones, font, radius, touchTarget }) => {
+  const column = { width: percent(1 / 7), fontFamily: font, textAlign: 'center' };
+  const date = (color) => ({
+    ...column,
+    paddingBottom: touchTarget - 28,
+    fontSize: 14,
+    lineHeight: 28,
+    fontWeight: '700',
+    color,
+  });
+  // Marks lie behind or over a day's button, whose spoken label says the same.
+  const centred = (width) => ({
     position: 'absolute',
-    bottom: 1,
-    width: COUNT_WIDTH,
-    marginLeft: -COUNT_WIDTH / 2,
-    overflow: 'hidden',
+    width,
+    marginLeft: -width / 2,
     pointerEvents: 'none',
-    borderRadius: 7,
-    backgroundColor: stages.priority1.tint,
-    fontFamily: font,
-    fontSize: 10,
-    lineHeight: 14,
-    fontWeight: '600',
-    textAlign: 'center',
-    color: colors.link,
-  },
-}));
+  });
+  const disc = { ...centred(26), top: 1, height: 26, borderRadius: 13 };
+  return {
+    card: {
+      paddingHorizontal: 4,
+      paddingVertical: 8,
+      borderWidth: 1,
+      borderColor: colors.border,
+      borderRadius: radius.card,
+      backgroundColor: colors.card,
+    },
+    week: { flexDirection: 'row' },
+    firstWeek: { flexDirection: 'row', justifyContent: 'flex-end' },
+    weekday: { ...column, fontSize: 12, lineHeight: 20, color: colors.muted },
+    workday: date(colors.strong),
+    saturday: date(tones.info.text),
+    dayOff: date(colors.danger),
+    selected: date(colors.onFill),
+    todayRing: { ...disc, borderWidth: 1.5, borderColor: colors.primary },
+    selectedDisc: { ...disc, backgroundColor: colors.primaryFill },
+    count: {
+      ...centred(24),
+      bottom: 1,
+      overflow: 'hidden',
+      borderRadius: 7,
+      backgroundColor: stages.priority1.tint,
+      fontFamily: font,
+      fontSize: 10,
+      lineHeight: 14,
+      fontWeight: '600',
+      textAlign: 'center',
+      color: colors.link,
+    },
+  };
+});
 
+const CENTRES = Array.from({ length: 7 }, (_, column) => ({ left: percent((column + 0.5) / 7) }));
+
+/** Each day's date and how many complexes have a stage on it, with the stars' lines below. */
 export function MonthGrid({ words, month, entries, today, selectedDay, onSelect }) {
   const styles = useStyles();
-  const cellStyles = useGridStyles();
   const weeks = useMemo(() => weeksOf(month), [month]);
   const counts = useMemo(() => countByDay(entries, month), [entries, month]);
   const countOn = (day) => (day ? counts[Number(day.slice(8)) - 1] : 0);
+  const mark = (days, day, style) =>
+    days.includes(day) && <View style={[style, CENTRES[days.indexOf(day)]]} />;
   // Keys are positions, so that paging rewrites the cells and does not replace them.
   return (
     <View style={styles.card}>
       <View aria-hidden style={styles.week}>
         {words.format.weekdays.map((name) => (
-          <Text key={name} maxFontSizeMultiplier={1.5} style={styles.weekday}>
+          <Text key={name} maxFontSizeMultiplier={MOST_TEXT_SCALE} style={styles.weekday}>
             {name}
           </Text>
         ))}
       </View>
       {weeks.map((week, row) => (
         <Fragment key={row}>
-          <View style={styles.week}>
-            {week.days.map((day, column) =>
-              day ? (
-                <DayCell
-                  key={column}
-                  words={words}
-                  styles={cellStyles}
-                  day={day}
-                  count={countOn(day)}
-                  isToday={day === today}
-                  isSelected={day === selectedDay}
-                  onSelect={onSelect}
-                />
-              ) : (
-                <View key={column} style={styles.blank} />
-              ),
+          <View style={row ? styles.week : styles.firstWeek}>
+            {mark(week.days, today, styles.todayRing)}
+            {mark(week.days, selectedDay, styles.selectedDisc)}
+            {week.days.map(
+              (day, column) =>
+                day && (
+                  <DayCell
+                    key={column}
+                    words={words}
+                    styles={styles}
+                    day={day}
+                    count={countOn(day)}
+                    isToday={day === today}
+                    isSelected={day === selectedDay}
+                    onSelect={onSelect}
+                  />
+                ),
             )}
             {week.days.map(
               (day, column) =>
@@ -90,8 +104,8 @@ export function MonthGrid({ words, month, entries, today, selectedDay, onSelect 
                   <Text
                     key={column}
                     aria-hidden
-                    maxFontSizeMultiplier={1.15}
-                    style={[styles.count, COLUMN_CENTRES[column]]}
+                    maxFontSizeMultiplier={MOST_TEXT_SCALE}
+                    style={[styles.count, CENTRES[column]]}
                   >
                     {countOn(day)}
                   </Text>

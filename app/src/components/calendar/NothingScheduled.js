@@ -8,6 +8,7 @@ import {
 } from '../../store/content';
 import { filtersCleared, selectHasFilters } from '../../store/preferences';
 import { ActionButton, EmptyState } from '../common';
+import { NotLoaded } from './NotLoaded';
 
 /** Why a day or a month of the calendar is empty, and what to do about it. */
 export function NothingScheduled({ month, title }) {
@@ -22,15 +23,7 @@ export function NothingScheduled({ month, title }) {
   }
   if (lookup === 'failed' || !updatedAt) {
     const retry = () => dispatch(updatedAt ? lookUpMonth(month) : refreshContent());
-    return (
-      <EmptyState
-        icon="cloud-offline-outline"
-        title={t('calendar.notLoaded')}
-        text={t('calendar.notLoadedHelp')}
-      >
-        <ActionButton kind="outlined" label={t('common.retry')} onPress={retry} />
-      </EmptyState>
-    );
+    return <NotLoaded onRetry={retry} />;
   }
   if (!hasFilters) return <EmptyState icon="calendar-clear-outline" title={title} />;
   return (

@@ -1,24 +1,16 @@
-import { changesBetween, findWinnerClashes, isFinished } from '@aptcal/core';
-import { createSelector } from '@reduxjs/toolkit';
+import { changesBetween } from '@aptcal/core';
 import { useDispatch, useSelector } from 'react-redux';
 import { useToday } from '../../hooks/useNow';
 import { useWords } from '../../hooks/useWords';
-import { changeSeen, selectLastSeen, selectStarredEntries } from '../../store/content';
-import { selectAllProgress } from '../../store/preferences';
+import { selectStars } from '../../store/alerts';
+import { changeSeen, selectLastSeen } from '../../store/content';
 import { whenLabel } from '../../utils/describeSegment';
-import { stageLabel } from '../../utils/stageLabel';
 import { ActionButton, Body, Callout, Column } from '../common';
-
-const selectClashes = createSelector(
-  [selectStarredEntries, selectAllProgress],
-  (entries, progress) =>
-    findWinnerClashes(entries.filter(({ complex }) => !isFinished(progress[complex.id]))),
-);
 
 function ClashNotice({ complex }) {
   const { t, format } = useWords();
   const today = useToday();
-  const clash = useSelector(selectClashes).get(complex.id);
+  const clash = useSelector((state) => selectStars(state).get(complex.id)?.clash);
   if (!clash || clash.day <= today) return null;
   const names = clash.others.map(({ name }) => name).join(', ');
   return (
@@ -49,7 +41,7 @@ function ChangeNotice({ entry: { complex, items } }) {
       {changesBetween(lastSeen, items).map(({ before, after }) => (
         <Column key={`${before?.id} ${after?.id}`} $gap={0}>
           <Body $bold $tone="warning">
-            {stageLabel(t, after ?? before, complex)}
+            {words.stageLabel(after ?? before, complex)}
           </Body>
           <Body $tone="warning">
             {`${when(before, 'added')} → `}

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useProgress } from '../../hooks/useProgress';
 import { useWords } from '../../hooks/useWords';
 import { whenLabel } from '../../utils/describeSegment';
-import { stageLabel } from '../../utils/stageLabel';
 import {
   ActionButton,
   Body,
@@ -31,7 +30,7 @@ function WindowSwitches({ complex, windows, isOn, onChange }) {
   return windows.map((segment) => (
     <SwitchRow
       key={segment.id}
-      label={stageLabel(words.t, segment, complex)}
+      label={words.stageLabel(segment, complex)}
       hint={whenLabel(words, segment)}
       value={isOn(segment)}
       onChange={(value) => onChange(segment, value)}
@@ -64,7 +63,8 @@ function AppliedSheet({ complex, windows, progress, onSave, onClose }) {
 
 /** How far the user is with this complex, and which application windows are theirs. */
 export function ProgressCard({ entry: { complex, segments }, isStarred, now, onAddAppointment }) {
-  const { t } = useWords();
+  const words = useWords();
+  const { t } = words;
   const { progress, change, setStatus } = useProgress(complex.id);
   const [isChoosing, setChoosing] = useState(false);
   const windows = segments.filter((segment) => segment.isApplication);
@@ -109,7 +109,7 @@ export function ProgressCard({ entry: { complex, segments }, isStarred, now, onA
           kind="quiet"
           icon="create-outline"
           label={t('complex.progress.appliedIn', {
-            windows: entered.map((segment) => stageLabel(t, segment, complex)).join(', '),
+            windows: entered.map((segment) => words.stageLabel(segment, complex)).join(', '),
           })}
           onPress={() => setChoosing(true)}
         />

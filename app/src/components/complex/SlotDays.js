@@ -5,7 +5,6 @@ import { hoursAround } from '../../utils/barGeometry';
 import { ActionButton, Body, Column, Note, Pill, Row } from '../common';
 import { HourTicks } from '../schedule/HourBar';
 import { SegmentDay } from '../schedule/SegmentDay';
-import { stageLabel } from '../../utils/stageLabel';
 
 const FOLDED_FROM = 8;
 const DAYS_PER_UNFOLD = 30;
@@ -53,7 +52,7 @@ export function SlotDays({ complex, segment, now }) {
   return (
     <Column $gap={0}>
       <Row $spread $wrap>
-        <Pill stage={segment.stage} label={stageLabel(t, segment, complex)} />
+        <Pill stage={segment.stage} label={words.stageLabel(segment, complex)} />
         <Note>{isAssumed ? t('complex.slots.assumed') : source}</Note>
       </Row>
       {leading.map(draw)}

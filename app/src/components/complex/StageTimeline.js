@@ -1,10 +1,11 @@
 import { isPosting, slotsOf } from '@aptcal/core';
 import styled from 'styled-components/native';
+import { useOpenAnnouncement } from '../../hooks/useOpenAnnouncement';
 import { useWords } from '../../hooks/useWords';
 import { foldedAxis } from '../../utils/barGeometry';
 import { hoursLabel } from '../../utils/describeSegment';
-import { placeLabel, stageLabel } from '../../utils/stageLabel';
-import { Body, Card, Column, Note, Pill, Row, Title } from '../common';
+import { placeAndType } from '../../utils/placeLabel';
+import { ActionButton, Body, Card, Column, Note, Pill, Row, Title } from '../common';
 import { StageLine } from '../schedule/StageLine';
 
 const When = styled.View({ flexGrow: 1, flexShrink: 1, alignItems: 'flex-end' });
@@ -22,7 +23,7 @@ function StageRow({ complex, segment, now }) {
   return (
     <Row testID="stage-row" $top>
       <Row style={{ maxWidth: '48%' }}>
-        <Pill stage={segment.stage} label={stageLabel(t, segment, complex)} />
+        <Pill stage={segment.stage} label={words.stageLabel(segment, complex)} />
       </Row>
       <When>
         <Body $color={isOver ? 'muted' : 'strong'} $bold={!isOver}>
@@ -41,10 +42,10 @@ function StageRow({ complex, segment, now }) {
 export function StageTimeline({ entry, now }) {
   const words = useWords();
   const { t } = words;
+  const openAnnouncement = useOpenAnnouncement();
   const { complex, segments, days } = entry;
   const facts = [
-    placeLabel(complex),
-    t(`schedule.housingType.${complex.housingType}`),
+    placeAndType(t, complex),
     complex.units && t('complex.units', { count: complex.units }),
     complex.operator,
   ].filter(Boolean);
@@ -58,8 +59,19 @@ export function StageTimeline({ entry, now }) {
       {segments.map((segment) => (
         <StageRow key={segment.id} complex={complex} segment={segment} now={now} />
       ))}
-      {days && <Note>{t('complex.timesAreKst', { year: days.from.slice(0, 4) })}</Note>}
       {!days && complex.status !== 'cancelled' && <Body $bold>{t('schedule.noDates')}</Body>}
+      <Row $spread $wrap style={{ marginVertical: -8 }}>
+        <Note>{days && t('complex.timesAreKst', { year: days.from.slice(0, 4) })}</Note>
+        {complex.announcementUrl && (
+          <ActionButton
+            role="link"
+            kind="quiet"
+            label={t('complex.originalShort')}
+            onPress={() => openAnnouncement(complex)}
+            style={{ paddingHorizontal: 0 }}
+          />
+        )}
+      </Row>
     </Card>
   );
 }

@@ -1,8 +1,8 @@
+import { audienceName } from '@aptcal/core';
 import BigNumber from 'bignumber.js';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import styled from 'styled-components/native';
-import { audienceName } from '../../utils/stageLabel';
+import { useWords } from '../../hooks/useWords';
 import { Body, Column, Note, Strong } from '../common';
 import { signed, useFolded } from './parts';
 
@@ -23,10 +23,10 @@ const Cell = styled.View(({ $share, $first }) => ({
 }));
 const SHARES = { label: 5, rate: 4, cutoff: 2.6, mine: 2.4 };
 
-function namesOf(t, { label, year, supplyType, audience, noticeCount }) {
+function namesOf({ t, language }, { label, year, supplyType, audience, noticeCount }) {
   if (noticeCount) return [String(year), t('details.results.notices', { count: noticeCount })];
   const round = t([`details.results.group.${supplyType}`, `schedule.stage.${supplyType}`]);
-  return [label, [round, audience && audienceName(t, audience)].filter(Boolean).join(' · ')];
+  return [label, [round, audience && audienceName(language, audience)].filter(Boolean).join(' · ')];
 }
 
 function rateText(t, { competitionRate, shortfall }) {
@@ -48,8 +48,9 @@ function Mine({ points, cutoff }) {
 }
 
 function ResultLine({ result, columns, points }) {
-  const { t } = useTranslation();
-  const [name, hint] = namesOf(t, result);
+  const words = useWords();
+  const { t } = words;
+  const [name, hint] = namesOf(words, result);
   const cells = {
     label: (
       <>
@@ -78,7 +79,7 @@ function ResultLine({ result, columns, points }) {
 
 /** One notice's lines, or one area's years. `points` is the user's total, or null. */
 export function ResultsTable({ title, results, points }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [shown, foldButton] = useFolded(results, LINES_AT_FIRST);
   const hasCutoffs = results.some(({ cutoffPoints }) => cutoffPoints !== null);
   const columns = [

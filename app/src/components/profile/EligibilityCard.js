@@ -1,10 +1,9 @@
-import { barsOwners, explainVerdicts } from '@aptcal/core';
+import { barsOwners, explainVerdicts, stageKey } from '@aptcal/core';
 import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
 import { useSelector } from 'react-redux';
 import { useWords } from '../../hooks/useWords';
 import { selectProfile } from '../../store/profile';
-import { stageKey } from '../../utils/stageLabel';
 import { ActionButton, Body, Callout, Card, Divider, Heading, Note } from '../common';
 import { StageVerdict } from './StageVerdict';
 

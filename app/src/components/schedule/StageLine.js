@@ -1,10 +1,9 @@
-import { overlaps } from '@aptcal/core';
+import { overlaps, stageKey } from '@aptcal/core';
 import { Text, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { themedStyles } from '../../theme/themedStyles';
 import { dayPosition, layOutLine, percent, placed, widestGap } from '../../utils/barGeometry';
 import { spokenLine } from '../../utils/describeSegment';
-import { stageKey } from '../../utils/stageLabel';
 
 const BAR_HEIGHT = 16;
 const ROW_HEIGHT = BAR_HEIGHT + 2;

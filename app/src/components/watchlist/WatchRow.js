@@ -10,8 +10,7 @@ import { useTurnOf } from '../../hooks/useTurnOf';
 import { useWords } from '../../hooks/useWords';
 import { selectProgress } from '../../store/preferences';
 import { setEnabledEvents } from '../../store/watch';
-import { describeTurn } from '../../utils/describeTurn';
-import { placeLabel } from '../../utils/stageLabel';
+import { placeLabel } from '../../utils/placeLabel';
 import { UpcomingAlerts } from '../alerts/UpcomingAlerts';
 import {
   Body,
@@ -29,6 +28,7 @@ import {
 } from '../common';
 import { Notices } from '../complex/Notices';
 import { StarButton } from '../complex/StarButton';
+import { TurnSummary } from '../schedule/TurnSummary';
 
 const Behind = styled.View(({ theme }) => ({
   width: 110,
@@ -46,7 +46,6 @@ function Summary({ entry, watchItem }) {
   const { complex } = entry;
   const { status } = useSelector((state) => selectProgress(state, complex.id));
   const turn = useTurnOf()(entry, now);
-  const { label, when, countdown, isUrgent } = describeTurn(words, turn, entry, now);
   return (
     <Column $gap={4}>
       <Strong>{complex.name}</Strong>
@@ -55,17 +54,7 @@ function Summary({ entry, watchItem }) {
         {status && <Pill label={t(`complex.progress.status.${status}`)} />}
         {watchItem.source === 'web' && <Pill tone="success" label={t('watchlist.fromWeb')} />}
       </Row>
-      {turn ? (
-        <>
-          <Row $wrap>
-            <Pill stage={turn.segment.stage} label={label} />
-            <Strong $color={isUrgent ? 'danger' : 'link'}>{countdown}</Strong>
-          </Row>
-          <Body>{when}</Body>
-        </>
-      ) : (
-        !status && <Body>{label}</Body>
-      )}
+      {(turn || !status) && <TurnSummary words={words} entry={entry} turn={turn} now={now} />}
     </Column>
   );
 }

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import * as v from 'valibot';
+import { NotLoaded } from '../../components/calendar/NotLoaded';
 import { ActionButton, EmptyState } from '../../components/common';
 import { ComplexDetail } from '../../components/complex/ComplexDetail';
 import { StarButton } from '../../components/complex/StarButton';
@@ -40,21 +41,7 @@ export function ComplexScreen({ navigation, route: { params } }) {
   }, [complex, params.star]);
 
   if (entry) return <ComplexDetail key={complex.id} entry={entry} />;
-  if (lookup === 'failed') {
-    return (
-      <EmptyState
-        icon="cloud-offline-outline"
-        title={t('calendar.notLoaded')}
-        text={t('calendar.notLoadedHelp')}
-      >
-        <ActionButton
-          kind="outlined"
-          label={t('common.retry')}
-          onPress={() => dispatch(lookUpComplex(params.id))}
-        />
-      </EmptyState>
-    );
-  }
+  if (lookup === 'failed') return <NotLoaded onRetry={() => dispatch(lookUpComplex(params.id))} />;
   if (shouldLookUp && lookup !== 'loaded') return <EmptyState busy title={t('common.loading')} />;
   return (
     <EmptyState

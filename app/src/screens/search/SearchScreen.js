@@ -1,4 +1,4 @@
-import { LONGEST_QUERY, inOrderOfTurn, searchEntries } from '@aptcal/core';
+import { LONGEST_QUERY, groupedBy, inOrderOfTurn, searchEntries } from '@aptcal/core';
 import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { ComplexList } from '../../components/calendar/ComplexList';
@@ -27,11 +27,15 @@ export function SearchScreen() {
   const [typed, setTyped] = useState('');
   // The field answers at once, and the list follows.
   const query = useDeferredValue(typed);
-  const ordered = useMemo(
-    () => inOrderOfTurn(entries, (entry) => turnOf(entry, now)),
-    [entries, turnOf, now],
+  // Searched apart, so that a better match that has ended never comes before one that has not.
+  const liveThenEnded = useMemo(() => {
+    const ordered = inOrderOfTurn(entries, (entry) => turnOf(entry, now));
+    return [...groupedBy(ordered, (entry) => !turnOf(entry, now)).values()];
+  }, [entries, turnOf, now]);
+  const found = useMemo(
+    () => liveThenEnded.flatMap((group) => searchEntries(group, query)),
+    [liveThenEnded, query],
   );
-  const found = useMemo(() => searchEntries(ordered, query), [ordered, query]);
   useEffect(() => void list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
 
   const renderRow = useCallback(

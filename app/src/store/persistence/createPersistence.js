@@ -62,6 +62,7 @@ export function createPersistence(areas, services) {
     storage: {
       /** Resolves once every change so far has been written, or reported as unsaved. */
       flush: () => persistor.flush(),
+      erase: (name, emptyState) => vaults.get(name).erase(emptyState),
       retry: () => eachVault((vault, name) => (vault.isBlocked() ? reload(name) : vault.save())),
       abandonUnreadable: () => eachVault((vault) => vault.isBlocked() && vault.abandon()),
     },

@@ -9,6 +9,7 @@ import { NewerFormatError, decode, encode } from './storedFormat';
 export function createSliceVault(name, format, place, report) {
   const key = `aptcal.${name}`;
   const copyKey = `${key}.copy`;
+  const asideKey = `${key}.unreadable`;
   let isBlocked = true;
   let saved;
   let latest;
@@ -60,10 +61,20 @@ export function createSliceVault(name, format, place, report) {
   /** Gives up on what could not be read, keeping its text aside, and saves what is on screen. */
   async function abandon() {
     const text = await place.read(key).catch(() => null);
-    if (text) await place.write(`${key}.unreadable`, text);
+    if (text) await place.write(asideKey, text);
     isBlocked = false;
     await save();
   }
 
-  return { key, load, save, abandon, isBlocked: () => isBlocked };
+  /** Overwrites every trace with `state`, also those that could not be read. It rejects on failure. */
+  async function erase(state) {
+    await writing;
+    const text = encode(format, state);
+    await Promise.all([copyKey, key, asideKey].map((target) => place.write(target, text)));
+    isBlocked = false;
+    latest = saved = state;
+    report(null);
+  }
+
+  return { key, erase, load, save, abandon, isBlocked: () => isBlocked };
 }

@@ -1,6 +1,7 @@
 import { MAX_STARS, kstIso, replayOutbox } from '@aptcal/core';
 import { selectIsStorageUnreadable } from '../persistence/storageSlice';
 import { settingsChanged } from '../preferences';
+import { takingTurns } from '../takingTurns';
 import { problemOf } from './failures';
 import { selectOutbox, selectUserId } from './selectors';
 import { syncStatusChanged } from './syncSlice';
@@ -46,7 +47,7 @@ async function exchange(token, userId, { dispatch, getState, accountApi, storage
   return 'server';
 }
 
-const syncOnce = () => async (dispatch, getState, services) => {
+const syncOnce = async (dispatch, getState, services) => {
   const userId = syncingUser(getState());
   if (!userId) return;
   dispatch(syncStatusChanged({ isSyncing: true }));
@@ -65,21 +66,10 @@ const syncOnce = () => async (dispatch, getState, services) => {
   await services.storage.flush();
 };
 
-// For each store: the latest sync, and whether it has yet to start.
-const turns = new WeakMap();
+const syncInTurn = takingTurns(syncOnce);
 
 /**
  * Resolves once a sync that began after this call has ended. A failure shows in the sync status,
  * and loses nothing. One sync runs at a time, and the calls made meanwhile share the next.
  */
-export const syncWatchlist = () => (dispatch, getState) => {
-  const latest = turns.get(getState);
-  if (latest?.isWaiting) return latest.done;
-  const turn = { isWaiting: true };
-  turn.done = Promise.allSettled([latest?.done]).then(() => {
-    turn.isWaiting = false;
-    return dispatch(syncOnce());
-  });
-  turns.set(getState, turn);
-  return turn.done;
-};
+export const syncWatchlist = () => syncInTurn;

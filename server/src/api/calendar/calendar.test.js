@@ -45,7 +45,7 @@ test('has one event for each daily window, with the alerts as alarms', async () 
     [
       ['A · 1st priority', '01-11 09:00 to 01-11 17:30', ['01-10 09:00', '01-11 09:00']],
       ['A · 1st priority', '01-12 09:00 to 01-12 17:30', ['01-11 09:00', '01-12 16:30']],
-      ['A · Winners announced', '01-20 00:00 to 01-20 08:00', ['01-19 09:00', '01-20 00:00']],
+      ['A · Winners', '01-20 00:00 to 01-20 08:00', ['01-19 09:00', '01-20 00:00']],
     ],
   );
   assert.match(
@@ -73,9 +73,9 @@ test('a lunch break makes two slots, an overnight window one, and each warns', a
   assert.deepEqual(
     events.map(({ summary, when }) => [summary, when]),
     [
-      ['A · Contract (online)', '02-01 09:30 to 02-03 17:00'],
-      ['A · Contract (in person)', '02-04 09:30 to 02-04 12:00'],
-      ['A · Contract (in person)', '02-04 13:00 to 02-04 17:00'],
+      ['A · Contract · online', '02-01 09:30 to 02-03 17:00'],
+      ['A · Contract · in person', '02-04 09:30 to 02-04 12:00'],
+      ['A · Contract · in person', '02-04 13:00 to 02-04 17:00'],
     ],
   );
   assert.ok(events[2].alarms.includes('02-04 16:00'));
@@ -101,10 +101,10 @@ test('says which hours are assumed, and whom a window is for', async () => {
   assert.deepEqual(
     events.map(({ summary, when }) => [summary, when]),
     [
-      ['A · Application (청년) · hours not published', '01-11 10:00 to 01-11 16:00'],
-      ['A · Shortlist announced · hours not published', '01-18 00:00 to 01-19 00:00'],
+      ['A · Application · 청년 · hours not published', '01-11 10:00 to 01-11 16:00'],
+      ['A · Shortlist · hours not published', '01-18 00:00 to 01-19 00:00'],
       ['A · Documents', '01-20 10:00 to 01-20 17:00'],
-      ['A · Winners announced · hours not published', '02-01 00:00 to 02-02 00:00'],
+      ['A · Winners · hours not published', '02-01 00:00 to 02-02 00:00'],
     ],
   );
   assert.deepEqual(events[1].alarms, ['01-17 09:00', '01-18 16:00']);
@@ -121,7 +121,7 @@ test('a correction keeps every UID and raises SEQUENCE, and a cancellation keeps
   const original = parse(first.body);
   const uids = original.map(({ uid }) => uid);
   assert.equal(new Set(uids).size, 8);
-  assert.equal(original[1].summary, '가온숲 1단지 · 1순위 (해당지역)');
+  assert.equal(original[1].summary, '가온숲 1단지 · 1순위 · 해당지역');
   assert.equal((await get(ADDRESS, { 'if-none-match': first.headers.etag })).statusCode, 304);
 
   for (const [revision, status, expected] of [
@@ -171,7 +171,7 @@ test('any name and group survives an independent parser, in lines of at most 75 
     const { body } = await get(ADDRESS);
     assert.deepEqual(
       parse(body).map(({ summary }) => summary),
-      [`${name} · 신청 접수 (${audience}) · 시간 미공개`],
+      [`${name} · 신청 접수 · ${audience} · 시간 미공개`],
     );
     for (const line of body.split('\r\n'))
       assert.ok(Buffer.byteLength(line) <= 75 && !line.includes('\n'));

@@ -1,5 +1,4 @@
 import {
-  UNRANKED_STAGES,
   closingDay,
   closingTime,
   distinct,
@@ -11,6 +10,7 @@ import {
   kstTime,
   missPenaltyOf,
   spansOn,
+  stageLabel,
   toEntry,
 } from '#core';
 
@@ -21,21 +21,6 @@ const windowsOf = (segment) =>
   segment.daily
     ? eachDay(segment.firstDay, segment.lastDay).flatMap((day) => spansOn(segment, day))
     : [{ start: segment.start, end: segment.end }];
-
-function stageLabel(complex, { stage, isApplication, isSplit, audiences, channel }, words) {
-  // What is applied for outside 청약홈 has no 1st priority in 청약홈's sense.
-  const isElsewhere =
-    isApplication && complex.applySite !== 'applyhome' && !UNRANKED_STAGES.includes(stage);
-  const nameOf = (audience) =>
-    Object.hasOwn(words.audiences, audience) ? words.audiences[audience] : audience;
-  const qualifiers = [
-    isElsewhere && stage !== 'priority1' && words.stages[stage],
-    ...(isSplit || isElsewhere ? audiences.map(nameOf) : []),
-    words.channels[channel],
-  ].filter(Boolean);
-  const name = words.stages[isElsewhere ? 'application' : stage];
-  return qualifiers.length ? `${name} (${qualifiers.join(', ')})` : name;
-}
 
 function notesOn(complex, segment, words) {
   const isAssumed = segment.hours === 'assumed';
@@ -90,7 +75,7 @@ export function eventsOf({ complex, items, alerts }, words) {
   ];
   return toEntry({ complex, items }).segments.flatMap((segment) => {
     const caveat = segment.hours === 'assumed' && words.assumed;
-    const summary = [title, stageLabel(complex, segment, words), caveat]
+    const summary = [title, stageLabel(words.language, segment, complex), caveat]
       .filter(Boolean)
       .join(' · ');
     const notes = [...notesOn(complex, segment, words), ...footer].filter(Boolean);

@@ -7,7 +7,7 @@ import {
   ScoreTableSchema,
   SummarySchema,
   buildSchedule,
-  closingDay,
+  dayRangeOf,
   deriveRules,
   kstIso,
 } from '#core';
@@ -61,16 +61,6 @@ function rulesOf(facts, findings, entry) {
   });
 }
 
-function spanOf(schedule) {
-  if (schedule.length === 0) return { firstDay: null, lastDay: null };
-  const starts = schedule.flatMap(({ startAt, shortlistAt }) => [startAt, shortlistAt ?? startAt]);
-  const days = [
-    ...starts.map((instant) => instant.slice(0, 10)),
-    ...schedule.map(({ endAt }) => closingDay(Date.parse(endAt))),
-  ].sort();
-  return { firstDay: days[0], lastDay: days.at(-1) };
-}
-
 /**
  * What to publish for a complex, from its `notices`, its PDF's `findings` and the operator's
  * `entry`. The operator wins over the feeds, and the PDF only adds what neither has stated.
@@ -114,5 +104,6 @@ export function composeComplex({ id, notices, findings: allFindings, entry, now,
       complexId: id,
     })),
   });
-  return { id, ...publication, unitTypes: facts.unitTypes, ...spanOf(schedule) };
+  const { from: firstDay = null, to: lastDay = null } = dayRangeOf(schedule) ?? {};
+  return { id, ...publication, unitTypes: facts.unitTypes, firstDay, lastDay };
 }

@@ -1,7 +1,6 @@
 // One set of facts from all the versions and copies of a notice.
-import { distinct } from '#core';
+import { distinct, isApplication } from '#core';
 import { feedOf, versionsByFeed } from '../notices/versions.js';
-import { isApplication } from '../sources/periods.js';
 
 const familyOf = (period) => (isApplication(period) ? 'application' : period.stage);
 const isUnknown = (value) => value == null || value === '' || value.length === 0;

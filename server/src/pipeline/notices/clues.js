@@ -1,4 +1,5 @@
-import { envelopeOf, isApplication } from '../sources/periods.js';
+import { isApplication, isForRent } from '#core';
+import { envelopeOf } from '../sources/periods.js';
 
 // Words that the feeds add to an estate's name as they please. A bracket with a digit may name a block.
 const FILLER =
@@ -21,7 +22,7 @@ export function cluesOf(facts) {
     estates: names
       .map((each) => squeezed(each.replace(FILLER, '')))
       .filter((each) => each.length >= SHORTEST_NAME),
-    isRental: facts.offer.endsWith('Rental'),
+    isRental: isForRent(facts),
     noticeDate: facts.noticeDate,
     applications: envelopeOf(periods.filter(isApplication)),
     winnerDay: winners?.from ?? null,

@@ -1,11 +1,9 @@
 // Periods, in the shape that core's buildSchedule takes.
-import { APPLICATION_STAGES, daysBetween } from '#core';
+import { daysBetween, isApplication } from '#core';
 import { dayOf } from './cells.js';
 
 // The longest real period is 27 months. Beyond this a year is mistyped.
 const LONGEST_PERIOD_DAYS = 1500;
-
-export const isApplication = ({ stage }) => APPLICATION_STAGES.includes(stage);
 
 export function checkedRange(from, to) {
   if (to < from) throw new Error(`${from} to ${to} ends before it starts`);

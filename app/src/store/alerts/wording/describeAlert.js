@@ -12,13 +12,13 @@ import {
   spansOn,
   windowOf,
 } from '@aptcal/core';
-import { stageLabel } from '../../../utils/stageLabel';
 
 /**
  * How to write days and times for a reader at `asOf`. A notification always says KST, since the
  * phone may travel after it is set. A `brief` row stands beside its own date, so it leaves both out.
  */
-function phrasing({ t, format }, asOf, isBrief) {
+function phrasing(words, asOf, isBrief) {
+  const { t, format } = words;
   const today = kstDay(asOf);
   function day(value) {
     if (value === today && !isBrief) return t('alerts.when.today');
@@ -29,7 +29,7 @@ function phrasing({ t, format }, asOf, isBrief) {
   const when = (value, time) =>
     isBrief && value === today ? time : `${day(value)} ${clock(time)}`;
   const instant = (at) => when(kstDay(at), kstTime(at));
-  return { t, format, isBrief, asOf, today, day, clock, when, instant };
+  return { ...words, isBrief, asOf, today, day, clock, when, instant };
 }
 
 function windowText({ t, asOf, today, day, clock, when }, segment) {
@@ -84,7 +84,7 @@ export const namesOf = (t, [first, ...rest]) =>
 
 function describeWindow(say, segment, { entry: { complex, segments }, progress, clash }) {
   const { t } = say;
-  const label = stageLabel(t, segment, complex);
+  const label = say.stageLabel(segment, complex);
   const text = windowText(say, segment).filter(Boolean).join(', ');
   if (segment.isApplication) {
     const others = clash && namesOf(t, clash.others);
@@ -109,7 +109,7 @@ function describeWindow(say, segment, { entry: { complex, segments }, progress, 
 const DESCRIBERS = {
   window: describeWindow,
   winners: (say, segment, { entry }) => ({
-    label: stageLabel(say.t, segment, entry.complex),
+    label: say.stageLabel(segment, entry.complex),
     text: postingText(say, segment),
     notes: [textMessageNote(say, segment)],
   }),

@@ -1,5 +1,4 @@
 import { changesBetween, closingTime, kstTime, windowOf } from '@aptcal/core';
-import { stageLabel } from '../../../utils/stageLabel';
 
 /** "11 Jan – 13 Jan 10:00–17:00 KST". Hours that nobody published are left out. */
 function timesOf({ format }, segment) {
@@ -11,7 +10,7 @@ function timesOf({ format }, segment) {
 }
 
 function changeLine(words, complex, change) {
-  const label = stageLabel(words.t, change.after ?? change.before, complex);
+  const label = words.stageLabel(change.after ?? change.before, complex);
   const [before, after] = [change.before, change.after].map((side) => side && timesOf(words, side));
   const key = !before ? 'added' : !after ? 'withdrawn' : before === after ? 'slots' : 'moved';
   return words.t(`alerts.change.${key}`, { label, before, after });

@@ -1,3 +1,4 @@
+import { isForRent } from '#core';
 import { amountOf, dayOf, linkOf, numberOf, placeOf, sumOf, textOf } from '../cells.js';
 import { lhNoticeIn, siteOfLink, siteOfOperator } from '../operators.js';
 import { periodIn, rangeOf } from '../periods.js';
@@ -43,7 +44,7 @@ export function applyhomeFacts(kind, row, unorderedTypes) {
     announcementUrl,
     noticeDate: dayOf(row, 'RCRIT_PBLANC_DE'),
     units: numberOf(row.TOT_SUPLY_HSHLDCO),
-    unitTypes: types.map((type) => unitTypeOf(type, described.offer.endsWith('Rental'))),
+    unitTypes: types.map((type) => unitTypeOf(type, isForRent(described))),
     rules: {
       national,
       speculationZone: flagOf(row.SPECLT_RDN_EARTH_AT),

@@ -1,4 +1,4 @@
-import { distinct } from '#core';
+import { distinct, isApplication } from '#core';
 import {
   amountOf,
   dayOf,
@@ -10,7 +10,6 @@ import {
   sumOf,
   textOf,
 } from '../cells.js';
-import { isApplication } from '../periods.js';
 import { categoriesOfTitle, saleOfferOf, splitTitle } from '../titles.js';
 import { lhPeriods } from './periods.js';
 
