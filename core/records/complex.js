@@ -33,7 +33,7 @@ export const OFFERS = [
 const Flag = v.nullable(v.boolean());
 
 /** What eligibility and the contract-miss warning need. Null means that no source says. */
-export const RulesSchema = v.object({
+const RulesSchema = v.object({
   national: Flag, // 국민주택
   speculationZone: Flag, // 투기과열지구
   adjustmentZone: Flag, // 조정대상지역

@@ -1,8 +1,8 @@
 import { STAGES, isApplication } from '../records/index.js';
 import { DAY, HOUR, eachDay, kstInstant, kstIso } from '../time/index.js';
 
-export const STANDARD_HOURS = { open: '09:00', close: '17:30' };
-export const ASSUMED_HOURS = { open: '10:00', close: '16:00' };
+const STANDARD_HOURS = { open: '09:00', close: '17:30' };
+const ASSUMED_HOURS = { open: '10:00', close: '16:00' };
 
 const TEXT_MESSAGE_TIME = '08:00';
 const OFFERS_WITH_MIDNIGHT_WINNERS = [

@@ -6,7 +6,7 @@ import { RandomIdField, WATCH_EVENTS, WatchEventsField, WatchItemSchema } from '
 
 const Target = v.object({ id: RandomIdField, complexId: ComplexIdField });
 
-export const WatchChangeSchema = v.variant('type', [
+const WatchChangeSchema = v.variant('type', [
   v.object({ type: v.literal('star'), item: WatchItemSchema }),
   v.object({ type: v.literal('unstar'), item: Target }),
   v.object({

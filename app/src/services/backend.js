@@ -5,7 +5,7 @@ import { BACKEND_URL } from './backendUrl';
 const TIMEOUT_MS = 20_000;
 
 /** `kind` is `network` (no reply), `refused` (see `status` and `body`) or `malformed`. */
-export class BackendError extends Error {
+class BackendError extends Error {
   constructor(kind, response) {
     super(`The backend call failed: ${kind} ${response?.status ?? ''}`.trim());
     this.kind = kind;

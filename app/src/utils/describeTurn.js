@@ -19,7 +19,7 @@ function postingWords({ t, format }, segment, now) {
 }
 
 /** When a segment closes, in words that claim no more than is known. */
-export function closingWords({ t, format }, segment, now) {
+function closingWords({ t, format }, segment, now) {
   const isToday = segment.lastDay === kstDay(now);
   const when = isToday ? withZone(closingTime(segment.end)) : format.deadline(segment.end);
   if (segment.hours !== 'assumed') {

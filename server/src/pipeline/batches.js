@@ -1,5 +1,5 @@
 // PostgreSQL takes at most 65,535 values in a statement, and a short one blocks no reader for long.
-const BATCH_SIZE = 200;
+const BATCH_SIZE = 50;
 
 export const batchesOf = (values, size = BATCH_SIZE) =>
   Array.from({ length: Math.ceil(values.length / size) }, (_, index) =>

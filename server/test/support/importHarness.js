@@ -17,7 +17,7 @@ export const QUICK_LIMITS = { retryDelaysMs: [1, 1], minSitePauseMs: 0, feedWait
 const short = (instant) => instant.slice(5, 16).replace('T', ' ');
 
 /** A schedule as short lines, such as `priority1/local 03-12 09:00 → 03-12 17:30 standard`. */
-export const linesOf = (schedule) =>
+const linesOf = (schedule) =>
   schedule.map((item) => {
     const category = item.stage === 'special' && item.supplyCategory;
     const name = [item.stage, category, item.audience, item.channel].filter(Boolean).join('/');

@@ -1,4 +1,4 @@
-// What the pipeline keeps for itself. The API reads none of it.
+// What the pipeline keeps for itself. The API reads only `source_runs`, for /health.
 import {
   bigint,
   boolean,

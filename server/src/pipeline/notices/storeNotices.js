@@ -7,7 +7,8 @@ import { upsert } from '../upsert.js';
 import { assignComplexes } from './assignComplexes.js';
 import { cluesOf } from './clues.js';
 
-const COMPLEXES_PER_TRANSACTION = 100;
+// On the embedded database, a user's sync waits for the transaction in progress.
+const COMPLEXES_PER_TRANSACTION = 25;
 
 const datesOf = ({ periods }) =>
   distinct(

@@ -3,7 +3,7 @@ import { sumOf, textOf } from '../sources/cells.js';
 
 const AUDIENCE_ORDER = [null, 'local', 'gyeonggi', 'other'];
 
-export const isFirstRound = (supplyType) => supplyType === 'priority1' || supplyType === 'general';
+const isFirstRound = (supplyType) => supplyType === 'priority1' || supplyType === 'general';
 
 const orderOf = ({ type, supplyType, audience }) =>
   `${type} ${isFirstRound(supplyType) ? 0 : 1} ${supplyType} ${AUDIENCE_ORDER.indexOf(audience)}`;
