@@ -1,6 +1,5 @@
 import { FIELD_NAMES } from '@aptcal/core';
-import { at, makeListing, rankedPeriods } from '@aptcal/core/testing';
-import { NO_ACCOUNT, makeProfile } from '@aptcal/core/testing';
+import { at, makeListing, rankedPeriods, NO_ACCOUNT, makeProfile } from '@aptcal/core/testing';
 import { contentRoutes, memoryStorage, openTestStore } from '../../../test/testStore';
 import { refreshContent } from '../content';
 import { appWoke } from '../events';
