@@ -89,7 +89,7 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     await app.dispatch(unstarComplex('applyhome-1'));
     await app.dispatch(setEnabledEvents({ complexId: 'applyhome-2', enabledEvents: [] }));
     await app.dispatch(progressChanged({ complexId: 'applyhome-3', status: 'notApplied' }));
-    listings[3] = { ...listings[3], items: [] };
+    listings[3] = { complex: { ...listings[3].complex, status: 'cancelled' }, items: [] };
     await app.foreground();
     phone.advanceTo(at('2027-01-05 09:00'));
     expect(phone.shown.map(({ title }) => title)).toEqual(['단지1 and 9 more', '단지5 and 5 more']);

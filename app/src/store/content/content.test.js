@@ -80,6 +80,30 @@ test("a star's schedule outlives the cache, and an empty reply", async () => {
   expect(selectStarredEntries(restarted.store.getState())[0].items).toEqual(makeListing().items);
 });
 
+test('a star loses its dates only when its complex says that it changed', async () => {
+  const { listings, refresh, select } = await starredDevice();
+  listings[0] = makeListing({ periods: [] });
+  await refresh();
+  expect(select(selectEntry, ID).items).toEqual(makeListing().items);
+  listings[0] = makeListing({ periods: [], updatedAt: '2027-01-02T09:00:00+09:00' });
+  await refresh();
+  expect(select(selectEntry, ID).items).toEqual([]);
+});
+
+test('a refresh asked for during one that fails is still made', async () => {
+  const { routes, refresh, select } = await starredDevice();
+  const working = routes['GET /schedule'];
+  let reconnected;
+  routes['GET /schedule'] = async () => {
+    routes['GET /schedule'] = working;
+    reconnected = refresh();
+    throw new Error('Offline');
+  };
+  await refresh();
+  await reconnected;
+  expect(select(selectFreshness).problem).toBeNull();
+});
+
 test('changed times are held against what the user last saw, until seen or changed back', async () => {
   const { store, listings, refresh, select } = await starredDevice();
   const moveTo = (day) => ((listings[0] = makeListing({ periods: rankedPeriods(day) })), refresh());

@@ -1,5 +1,6 @@
 import { monthRange } from '@aptcal/core';
 import { complexMerged } from '../events';
+import { takingTurns } from '../takingTurns';
 import { selectWatchItems } from '../watch';
 import { contentArrived } from './contentSlice';
 import { freshnessChanged } from './freshnessSlice';
@@ -21,84 +22,83 @@ function problemOf(error) {
   return error.kind;
 }
 
-async function readStarred(contentApi, ids, starred) {
-  const complexId = ids.join();
-  const etags = starred.etags[complexId];
-  const kept = ids.map((id) => starred.listings[id]).filter(Boolean);
-  const known = etags && {
-    complexes: { etag: etags.complexes, records: kept.map(({ complex }) => complex) },
-    schedule: { etag: etags.schedule, records: kept.flatMap(({ items }) => items) },
+const ROUTES = ['complexes', 'schedule'];
+
+/** Resolves to the batch's new ETags and its listings, which are none if nothing has changed. */
+async function readStarred(contentApi, ids, knownEtags) {
+  const params = { complexId: ids.join() };
+  const etags = knownEtags[params.complexId];
+  const known = etags && Object.fromEntries(ROUTES.map((route) => [route, { etag: etags[route] }]));
+  let reply = await contentApi.read(params, known);
+  const unchanged = ROUTES.filter((route) => !reply[route].records);
+  if (unchanged.length === 1) reply = await contentApi.read(params);
+  return {
+    etags: [params.complexId, { complexes: reply.complexes.etag, schedule: reply.schedule.etag }],
+    listings: unchanged.length === ROUTES.length ? [] : listingsOfReply(reply),
   };
-  const reply = await contentApi.read({ complexId }, known);
-  const fresh = { complexes: reply.complexes.etag, schedule: reply.schedule.etag };
-  const isUnchanged =
-    known && ['complexes', 'schedule'].every((name) => reply[name].records === known[name].records);
-  return { listings: isUnchanged ? [] : listingsOfReply(reply), etags: [complexId, fresh] };
 }
+
+// In turns, so that an older reply never lands on a newer one.
+const refreshStarredInTurn = takingTurns(async (dispatch, getState, { contentApi }) => {
+  const ids = selectWatchItems(getState())
+    .map(({ complexId }) => complexId)
+    .sort();
+  let batches;
+  try {
+    batches = await Promise.all(
+      inBatches(ids).map((batch) => readStarred(contentApi, batch, getState().starred.etags)),
+    );
+  } catch (error) {
+    return problemOf(error);
+  }
+  const listings = batches.flatMap((batch) => batch.listings);
+  if (!listings.length) return null;
+  const etags = Object.fromEntries(batches.map((batch) => batch.etags));
+  dispatch(starredListingsArrived({ listings, etags }));
+  for (const { complex } of listings) {
+    for (const from of complex.aliases.filter((alias) => ids.includes(alias))) {
+      dispatch(complexMerged({ from, to: complex.id }));
+      dispatch(starredListingsDropped([from]));
+    }
+  }
+  return null;
+});
 
 /**
  * Re-reads every star by id, whatever its dates. A star that the backend leaves out keeps what it
  * had. Resolves to null, or to the problem that stopped it.
  */
-export const refreshStarred =
-  () =>
-  async (dispatch, getState, { contentApi }) => {
-    const ids = selectWatchItems(getState())
-      .map(({ complexId }) => complexId)
-      .sort();
-    let batches;
-    try {
-      batches = await Promise.all(
-        inBatches(ids).map((batch) => readStarred(contentApi, batch, getState().starred)),
-      );
-    } catch (error) {
-      return problemOf(error);
-    }
-    const listings = batches.flatMap((batch) => batch.listings);
-    if (!listings.length) return null;
-    const etags = Object.fromEntries(batches.map((batch) => batch.etags));
-    dispatch(starredListingsArrived({ listings, etags }));
-    for (const { complex } of listings) {
-      for (const from of complex.aliases.filter((alias) => ids.includes(alias))) {
-        dispatch(complexMerged({ from, to: complex.id }));
-        dispatch(starredListingsDropped([from]));
-      }
-    }
-    return null;
-  };
+export const refreshStarred = () => refreshStarredInTurn;
 
-const refreshCache =
-  () =>
-  async (dispatch, getState, { contentApi, now }) => {
-    const askedAt = now();
-    let reply;
-    try {
-      reply = await contentApi.read({}, getState().content);
-    } catch (error) {
-      return problemOf(error);
-    }
-    dispatch(contentArrived(reply));
-    const { serverTime } = reply.complexes;
-    if (serverTime) dispatch(freshnessChanged({ clockSkew: askedAt - serverTime }));
-    return null;
-  };
+async function refreshCache(dispatch, getState, { contentApi, now }) {
+  const askedAt = now();
+  let reply;
+  try {
+    reply = await contentApi.read({}, getState().content);
+  } catch (error) {
+    return problemOf(error);
+  }
+  dispatch(contentArrived(reply));
+  const { serverTime } = reply.complexes;
+  if (serverTime) dispatch(freshnessChanged({ clockSkew: askedAt - serverTime }));
+  return null;
+}
+
+const refreshAllInTurn = takingTurns(async (dispatch, getState, { now }) => {
+  dispatch(freshnessChanged({ isRefreshing: true }));
+  const slow = setTimeout(() => dispatch(freshnessChanged({ problem: 'slow' })), SLOW_AFTER_MS);
+  try {
+    const problems = await Promise.all([dispatch(refreshStarred()), dispatch(refreshCache)]);
+    const problem = problems.find(Boolean) ?? null;
+    dispatch(freshnessChanged(problem ? { problem } : { problem, updatedAt: now() }));
+  } finally {
+    clearTimeout(slow);
+    dispatch(freshnessChanged({ isRefreshing: false }));
+  }
+});
 
 /** Brings the cache and the stars up to date. A failure keeps both, and shows in `freshness`. */
-export const refreshContent =
-  () =>
-  async (dispatch, getState, { now }) => {
-    if (getState().freshness.isRefreshing) return;
-    dispatch(freshnessChanged({ isRefreshing: true }));
-    const slow = setTimeout(() => dispatch(freshnessChanged({ problem: 'slow' })), SLOW_AFTER_MS);
-    try {
-      const problems = await Promise.all([dispatch(refreshStarred()), dispatch(refreshCache())]);
-      const problem = problems.find(Boolean) ?? null;
-      dispatch(freshnessChanged(problem ? { problem } : { problem, updatedAt: now() }));
-    } finally {
-      clearTimeout(slow);
-      dispatch(freshnessChanged({ isRefreshing: false }));
-    }
-  };
+export const refreshContent = () => refreshAllInTurn;
 
 const lookUp =
   (key, params) =>

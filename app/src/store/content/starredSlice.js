@@ -13,6 +13,10 @@ export const StarredSchema = v.object({
   etags: v.record(v.string(), v.object({ complexes: Etag, schedule: Etag })),
 });
 
+/** A complex that has not changed cannot have lost its dates, so that reply must not end its alerts. */
+const isEmptyByMistake = ({ complex, items }, kept) =>
+  !items.length && complex.status !== 'cancelled' && complex.updatedAt === kept?.complex.updatedAt;
+
 /** Starred complexes, kept apart from the cache because the alerts are planned from them. */
 export const starredSlice = createSlice({
   name: 'starred',
@@ -21,6 +25,7 @@ export const starredSlice = createSlice({
     starredListingsArrived(starred, { payload: { listings, etags } }) {
       for (const listing of listings) {
         const { id } = listing.complex;
+        if (isEmptyByMistake(listing, starred.listings[id])) continue;
         const seen = starred.lastSeen[id] ?? starred.listings[id]?.items;
         if (seen && changesBetween(seen, listing.items).length) starred.lastSeen[id] = seen;
         else delete starred.lastSeen[id];
