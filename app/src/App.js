@@ -4,6 +4,7 @@ import { AppProviders } from './AppProviders';
 import { i18n } from './i18n';
 import { RootNavigator } from './navigation/RootNavigator';
 import { watchLifecycle } from './services/lifecycle';
+import { keepAppForOffline } from './services/offlineShell';
 import { openAppStore } from './store/appStore';
 import { appWoke } from './store/events';
 import { selectWords } from './store/preferences';
@@ -22,6 +23,7 @@ export default function App({ openStore = openAppStore }) {
     if (!store) return;
     const wake = (reason) => store.dispatch(appWoke(reason));
     wake('start');
+    keepAppForOffline();
     return watchLifecycle(wake);
   }, [store]);
 

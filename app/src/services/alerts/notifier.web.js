@@ -1,8 +1,8 @@
 // A page can notify only while it is open: waking a closed one takes a push service.
 import { HOUR, MINUTE } from '@aptcal/core';
 import { landingOf } from '../../utils/alertLanding';
+import { startWorker } from '../offlineShell.web';
 
-const WORKER = '/service-worker.js';
 const STATUSES = { default: 'undetermined', granted: 'granted', denied: 'denied' };
 
 // Both are missing outside HTTPS and localhost, and on an iPhone outside a home-screen app.
@@ -16,7 +16,7 @@ async function permission() {
 /** Chrome on Android can notify only through a service worker. */
 async function showInSystem(notification, declineLabel) {
   if ((await permission()).status !== 'granted') return;
-  await navigator.serviceWorker.register(WORKER);
+  await startWorker();
   const worker = await navigator.serviceWorker.ready;
   await worker.showNotification(notification.title, {
     body: notification.body,
