@@ -14,7 +14,7 @@ const rowsWith = (tx, column, values) =>
   tx.select().from(column.table).where(inArray(column, values));
 
 /** The layers of each id that is a complex. A PDF or an entry may be filed under any of its ids. */
-async function readLayers(tx, ids) {
+export async function readLayers(tx, ids) {
   const noticeRows = await rowsWith(tx, notices.complexId, ids);
   const allIds = [...ids, ...noticeRows.map(({ id }) => id)];
   const byComplex = (rows) => groupedBy(rows, ({ complexId }) => complexId);
@@ -27,9 +27,8 @@ async function readLayers(tx, ids) {
     const names = [id, ...own.map((notice) => notice.id).sort()];
     const entry = names.flatMap((name) => entriesOf.get(name) ?? [])[0]?.entry;
     const pdfs = names.flatMap((name) => pdfsOf.get(name) ?? []).filter(({ findings }) => findings);
-    const pdf = pdfs.find(({ origin }) => origin === 'folder') ?? pdfs[0];
     const exists = own.length > 0 || (entry && isManualId(id));
-    return exists ? { id, notices: own, findings: pdf?.findings, entry } : [];
+    return exists ? { id, notices: own, pdfs, entry } : [];
   });
 }
 

@@ -16,7 +16,7 @@ const FILE = '/ai/aia/getAtchmnfl.do';
 const ASSUMED = 'contract 04-01 10:00 → 04-03 16:00 assumed';
 const statedUntil = (close) => `contract 04-01 09:30 → 04-03 ${close} stated`;
 
-const announcement = (close) =>
+const announcement = (close, ...more) =>
   Buffer.from(
     toPdf([
       pageOf([
@@ -26,6 +26,7 @@ const announcement = (close) =>
         }),
         null,
         { 5: `■ 계약 체결 : 2030.04.01.(월) ~ 2030.04.03.(수) 09:30~${close}` },
+        ...more.flatMap((line) => [null, { 5: line }]),
       ]),
     ]),
   );
@@ -187,4 +188,36 @@ test("a PDF's hours are dropped when the feed's dates no longer agree with it", 
     [await contract(), asked(FILE).length],
     ['contract 04-08 10:00 → 04-10 16:00 assumed', 2],
   );
+});
+
+const REWIN = '■ 재당첨 제한 : 10년';
+const rewinYears = async () => (await importer.complex('applyhome-1')).record.rules.rewinYears;
+const MOVED = { CNTRCT_CNCLS_BGNDE: '2030-04-08', CNTRCT_CNCLS_ENDDE: '2030-04-10' };
+
+test("a saved PDF with another notice's dates gives nothing, and is reported", async () => {
+  offer();
+  portal.pages = {};
+  await save('notices/applyhome-1.pdf', announcement('16:30', REWIN));
+  await run();
+  assert.equal(await rewinYears(), 10);
+
+  portal.tables.getAPTLttotPblancDetail = [apartmentRow('1', MOVED)];
+  assert.match(problems(await run(), 'announcement-files'), /dates are not this complex's/);
+  assert.equal(await rewinYears(), null);
+});
+
+test('a saved PDF that shares only some dates gives hours there, but no rule', async () => {
+  offer();
+  const winners = '■ 당첨자 발표 : 2030.03.21.(목)';
+  await save('notices/applyhome-1.pdf', announcement('16:30', winners, REWIN));
+  await run();
+  assert.deepEqual([await contract(), await rewinYears()], [statedUntil('16:30'), null]);
+});
+
+test('a download keeps its rules when dates move, and outranks a saved PDF left behind', async () => {
+  offer(MOVED);
+  portal.pages[FILE] = { body: announcement('17:00', REWIN) };
+  await save('notices/applyhome-1.pdf', announcement('16:30'));
+  await run();
+  assert.equal(await rewinYears(), 10);
 });

@@ -14,6 +14,7 @@ import {
 import { applyFindings } from '../announcements/index.js';
 import { checked } from '../checked.js';
 import { RESULT_URLS } from '../sources/operators.js';
+import { findingsAmong, isMisfiled } from './choosePdf.js';
 import { composeSummaries } from './composeSummaries.js';
 import { mergeNotices } from './mergeNotices.js';
 import { withOperatorStages } from './operatorStages.js';
@@ -61,15 +62,22 @@ function rulesOf(facts, findings, entry) {
   });
 }
 
-/**
- * What to publish for a complex, from its `notices`, its PDF's `findings` and the operator's
- * `entry`. The operator wins over the feeds, and the PDF only adds what neither has stated.
- */
-export function composeComplex({ id, notices, findings: allFindings, entry, now, isSample }) {
-  const findings = entry?.usePdf === false ? null : allFindings;
+function knownOf({ id, notices, entry }) {
   const fromFeeds = notices.length > 0 ? mergeNotices(notices) : {};
   const facts = { ...NOTHING_KNOWN, ...fromFeeds, ...entry?.fields, id };
-  const stated = withOperatorStages(facts.periods, entry?.stages);
+  return { facts, stated: withOperatorStages(facts.periods, entry?.stages) };
+}
+
+export const misfiledPdfsOf = (layers) =>
+  layers.pdfs.filter((pdf) => isMisfiled(pdf, knownOf(layers).stated));
+
+/**
+ * What to publish for a complex, from its `notices`, its `pdfs` and the operator's
+ * `entry`. The operator wins over the feeds, and the PDF only adds what neither has stated.
+ */
+export function composeComplex({ id, notices, pdfs, entry, now, isSample }) {
+  const { facts, stated } = knownOf({ id, notices, entry });
+  const findings = entry?.usePdf === false ? null : findingsAmong(pdfs, stated);
   const isRemoved = ({ stage }) => entry?.stages?.[stage]?.length === 0;
   const periods = findings
     ? applyFindings(stated, findings).filter((each) => !isRemoved(each))

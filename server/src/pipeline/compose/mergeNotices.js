@@ -1,8 +1,8 @@
 // One set of facts from all the versions and copies of a notice.
 import { distinct, isApplication } from '#core';
 import { feedOf, versionsByFeed } from '../notices/versions.js';
+import { familyOf } from '../sources/periods.js';
 
-const familyOf = (period) => (isApplication(period) ? 'application' : period.stage);
 const isUnknown = (value) => value == null || value === '' || value.length === 0;
 
 /** Each field from the first of the objects that knows it. */

@@ -4,11 +4,15 @@ import { eq } from 'drizzle-orm';
 import { complexes } from '../../db/schema/content.js';
 import { announcements } from '../../db/schema/pipeline.js';
 import { MAX_PDF_BYTES } from '../announcements/index.js';
+import { misfiledPdfsOf } from '../compose/composeComplex.js';
 import { listFolder, readFileUpTo } from '../folders.js';
 import { resolveComplexId } from '../notices/lookUp.js';
+import { readLayers } from '../publishComplexes.js';
 import { publishPdf, versionOf } from './storeFindings.js';
 
 const origin = 'folder';
+const OTHER_DATES =
+  "Its dates are not this complex's, so it is not used. Is it the latest announcement?";
 
 export const pdfFolderSource = {
   name: 'announcement-files',
@@ -30,7 +34,10 @@ export const pdfFolderSource = {
       if (bytes instanceof Error) return bytes.message;
       const row = { complexId: id, origin, version: versionOf(bytes) };
       const isRead = !context.complexId && stored.get(id)?.version === row.version;
-      return isRead ? stored.get(id).problem : publishPdf(context, row, bytes);
+      const unreadable = isRead ? stored.get(id).problem : await publishPdf(context, row, bytes);
+      if (unreadable) return unreadable;
+      const misfiled = (await readLayers(db, [publishedId])).flatMap(misfiledPdfsOf);
+      return misfiled.some((pdf) => pdf.complexId === id) && OTHER_DATES;
     }
 
     const outcome = { rows: 0, rejected: [], warnings: [] };

@@ -27,6 +27,8 @@ export function rangeOf(row, fromField, toField = fromField) {
 /** A list of one period, or of none where there are no dates: no stage is made up. */
 export const periodIn = (range, fields) => (range ? [{ ...fields, ...range }] : []);
 
+export const familyOf = (period) => (isApplication(period) ? 'application' : period.stage);
+
 /** The first and last day of the periods, or null if there are none. */
 export function envelopeOf(periods) {
   if (periods.length === 0) return null;
@@ -58,7 +60,7 @@ export function orderWarnings(periods) {
   return [
     winners?.to < applications?.to && 'winners are announced before applications close',
     contract?.from < winners?.from && 'contracts start before winners are announced',
-    periods.some(({ shortlist, to }) => shortlist?.day > to) &&
+    periods.some(({ stage, shortlist, to }) => stage === 'documents' && shortlist?.day > to) &&
       'the shortlist comes after its document deadline',
   ].filter(Boolean);
 }
