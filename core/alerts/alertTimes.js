@@ -18,11 +18,14 @@ const atEnd = (eventType, at) => ({ eventType, offset: 'atEnd', at, needs: 'atEn
 const onTheDay = (eventType, at, needs) => ({ eventType, offset: 'onTheDay', at, needs });
 
 /** When a segment first opens and last closes. Its slots, then its daily hours, know best. */
-export function windowOf({ items: [{ slots }], daily, start, end, firstDay, lastDay }) {
-  if (slots?.length) {
-    const first = slots.reduce((a, b) => (b.start < a.start ? b : a));
-    const last = slots.reduce((a, b) => (b.end > a.end ? b : a));
-    return { opens: Date.parse(first.start), closes: Date.parse(last.end) };
+export function windowOf(segment) {
+  const { daily, start, end, firstDay, lastDay } = segment;
+  const slots = slotsOf(segment);
+  if (slots.length) {
+    return {
+      opens: Math.min(...slots.map((slot) => slot.start)),
+      closes: Math.max(...slots.map((slot) => slot.end)),
+    };
   }
   if (!daily) return { opens: start, closes: end };
   return {

@@ -37,6 +37,18 @@ describe('given only the fields of the published records', () => {
   const planOf = (schedule, now) =>
     planAlerts({ watchItems: [makeWatchItem(ID)], schedule, settings: BOTH_ON, now: at(now) });
 
+  test('slots count as instants, whatever zones they are written in', () => {
+    const slots = [
+      { start: '2027-01-27T10:00:00+09:00', end: '2027-01-27T12:00:00+09:00' },
+      { start: '2027-01-27T04:00:00Z', end: '2027-01-27T07:00:00Z' },
+    ];
+    const alerts = planOf(
+      [item('contract', '27T10:00', '27T16:00', { slots })],
+      '2027-01-01 00:00',
+    );
+    assert.equal(brief(alerts.at(-1)), '01-27 15:00 contractStart atEnd');
+  });
+
   test('a window that ends tomorrow alerts at 09:00 today and 16:30 tomorrow', () => {
     const schedule = [item('priority1', '10T09:00', '11T17:30', daily)];
     const ends = planOf(schedule, '2027-01-10 08:00').filter((a) => a.eventType === 'appEnd');

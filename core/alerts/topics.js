@@ -65,8 +65,8 @@ function winnerTopics(winners, contracts, winnerAlert) {
   }));
 }
 
-function shortlistTopics(duties) {
-  const lists = duties.filter(({ shortlistAt }) => shortlistAt !== null);
+function shortlistTopics(segments, duties) {
+  const lists = segments.filter(({ shortlistAt }) => shortlistAt !== null);
   return lists
     .filter((list) => list === lists.find((other) => other.shortlistAt === list.shortlistAt))
     .map((segment) => {
@@ -116,7 +116,7 @@ export function topicsOf({ segments, enabledEvents, progress, winnerAlert }) {
   const topics = applicationTopics(applications, enabledEvents);
   if (enabledEvents.includes('winner')) {
     topics.push(...winnerTopics(winners, contracts, winnerAlert));
-    if (!hasWon) topics.push(...shortlistTopics(duties));
+    if (!hasWon) topics.push(...shortlistTopics(remaining, duties));
   }
   if (enabledEvents.includes('contractStart')) {
     topics.push(...documentsHintTopics(segments, contracts, hasWon), ...dutyTopics(duties, hasWon));

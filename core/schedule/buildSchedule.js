@@ -27,7 +27,6 @@ function slotsOf({ from, to }, { open, close, continuous, lunch }) {
 function windowFields(period, onApplyhome) {
   const isStandard = isApplication(period) && onApplyhome;
   const hours = period.hours ?? (isStandard ? STANDARD_HOURS : ASSUMED_HOURS);
-  const { shortlist } = period;
   return {
     startAt: kstIso(kstInstant(period.from, hours.open)),
     endAt: kstIso(kstInstant(period.to, hours.close)),
@@ -35,10 +34,6 @@ function windowFields(period, onApplyhome) {
     dailyWindowEnd: hours.continuous ? null : hours.close,
     slots: isApplication(period) ? [] : slotsOf(period, hours),
     hours: period.hours ? 'stated' : isStandard ? 'standard' : 'assumed',
-    ...(shortlist && {
-      shortlistAt: kstIso(kstInstant(shortlist.day, shortlist.time)),
-      shortlistHours: shortlist.time ? 'stated' : 'assumed',
-    }),
   };
 }
 
@@ -54,6 +49,11 @@ function winnerFields({ from, time }, atMidnight) {
   };
 }
 
+const shortlistFields = (shortlist) => ({
+  shortlistAt: shortlist ? kstIso(kstInstant(shortlist.day, shortlist.time)) : null,
+  shortlistHours: shortlist ? (shortlist.time ? 'stated' : 'assumed') : null,
+});
+
 const defaultCategory = (stage) =>
   ['priority1', 'priority2'].includes(stage) ? 'general' : 'none';
 
@@ -63,7 +63,7 @@ const defaultCategory = (stage) =>
  * A period is `{stage, from, to?, supplyCategory?, audience?, channel?, page?}` with, where stated:
  * - `hours: {open, close, continuous?, lunch?: {start, end}}` for a window;
  * - `time` for the winner announcement;
- * - `shortlist: {day, time?}` for documents.
+ * - `shortlist: {day, time?}` for documents, or for the winners while those have no dates.
  *
  * An item's id never holds a date or time, so it survives a correction.
  */
@@ -71,6 +71,9 @@ export function buildSchedule({ id: complexId, offer, applySite }, periods) {
   const onApplyhome = applySite === 'applyhome';
   const atMidnight = onApplyhome && OFFERS_WITH_MIDNIGHT_WINNERS.includes(offer);
   const lacksDocuments = offer === 'ranked' && !periods.some(({ stage }) => stage === 'documents');
+  const isShortlistPlaced = periods.some(
+    ({ stage, shortlist }) => stage === 'documents' && shortlist,
+  );
   const uses = new Map();
 
   const items = periods.map((period) => {
@@ -93,8 +96,7 @@ export function buildSchedule({ id: complexId, offer, applySite }, periods) {
       audience,
       channel,
       page,
-      shortlistAt: null,
-      shortlistHours: null,
+      ...shortlistFields(isWinner && isShortlistPlaced ? null : period.shortlist),
       documentsExpected: isWinner && lacksDocuments,
       ...(isWinner
         ? winnerFields(period, atMidnight)

@@ -2,7 +2,7 @@ import { NATIONWIDE } from '../records/index.js';
 import { DAY, HOUR, kstIso } from '../time/index.js';
 import { dayRangeOf, segmentsOf } from './segments.js';
 
-/** A shortlist travels on its documents item, but is drawn as an announcement of its own. */
+/** A shortlist travels on its documents or winner item, but is drawn as an announcement of its own. */
 const shortlistOf = ({ id, complexId, audience, shortlistAt, shortlistHours }) => ({
   id: `${id}:shortlist`,
   complexId,

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY } from '#core';
-import { endAlertsOf, useImporter } from '../support/importHarness.js';
+import { alertsOf, endAlertsOf, useImporter } from '../support/importHarness.js';
 import { NOW, lhNotice, myhomeRow } from '../support/inventedRows.js';
 
 const importer = await useImporter();
@@ -245,4 +245,26 @@ test('a 마이홈 sale has its own ids and a lowest price, and no winner day on 
   assert.deepEqual(await importer.ids(), ['myhome-rental-7', 'myhome-sale-7']);
   const { record, schedule } = await complex('myhome-sale-7');
   assert.deepEqual([record.salePriceMin, record.salePriceMax, schedule.length], [2.1e8, null, 1]);
+});
+
+test('a shortlist with no document dates still alerts, and once when they become known', async () => {
+  const shortlistAlerts = async () =>
+    alertsOf(await complex('lh-1'), NOW)
+      .filter(({ eventType }) => eventType === 'shortlist')
+      .map(({ fireAt }) => fireAt.slice(5, 16));
+  portal.lh = [lhNotice('1', { schedule: { PPR_SBM_OPE_ANC_DT: '2030.03.15' } })];
+  await run();
+  assert.ok(!(await lines('lh-1')).some((line) => line.startsWith('documents')));
+  assert.deepEqual(await shortlistAlerts(), ['03-14T09:00', '03-15T16:00']);
+
+  const documents = '{ when: 2030.03.16 ~ 03.18, shortlist: 2030.03.15 17:00 }';
+  await importer.save('manual/a.yaml', `id: lh-1\nschedule: { documents: ${documents} }`);
+  await run();
+  assert.deepEqual(await shortlistAlerts(), ['03-14T09:00', '03-15T17:00']);
+});
+
+test('마이홈 may write an absent date as 0, and an id as a number', async () => {
+  portal.items.rsdtRcritNtcList = [myhomeRow(7, { przwnerPresnatnDe: 0, beforePblancId: 0 })];
+  await run();
+  assert.deepEqual(await lines('myhome-rental-7'), ['priority1 03-11 10:00 → 03-13 16:00 assumed']);
 });

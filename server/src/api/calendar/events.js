@@ -40,7 +40,7 @@ function notesOn(complex, segment, words) {
   ];
 }
 
-/** A shortlist's alerts carry the id of the documents item that it travels on. */
+/** A shortlist's alerts carry the id of the item that it travels on. */
 const isAbout = (segment, { scheduleItemId, eventType }) =>
   segment.items.some(
     ({ id }) => id === (eventType === 'shortlist' ? `${scheduleItemId}:shortlist` : scheduleItemId),

@@ -44,7 +44,7 @@ export function dayIn(text) {
 
 export function dayOf(row, field) {
   const text = textOf(row[field]);
-  if (text === '' || text === '-') return null;
+  if (['', '-', '0'].includes(text)) return null;
   const day = dayIn(text);
   if (!day) throw cellError(row, field, 'a date');
   return day;

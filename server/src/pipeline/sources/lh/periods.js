@@ -54,15 +54,24 @@ function groupFields(audience, isSale) {
   return { stage, audience };
 }
 
-function documentsOf(row) {
+function shortlistOf(row) {
   const day = dayOf(row, 'PPR_SBM_OPE_ANC_DT');
-  const beforeWinners = rangeOf(row, 'PPR_ACP_ST_DT', 'PPR_ACP_CLSG_DT');
-  const afterWinners = rangeOf(row, 'PZWR_PPR_SBM_ST_DT', 'PZWR_PPR_SBM_ED_DT');
-  return [
-    ...periodIn(beforeWinners, { stage: 'documents', ...(day && { shortlist: { day } }) }),
-    ...periodIn(afterWinners, { stage: 'documents' }),
-  ];
+  return day && { shortlist: { day } };
 }
+
+const shortlistDocuments = (row) => rangeOf(row, 'PPR_ACP_ST_DT', 'PPR_ACP_CLSG_DT');
+
+const documentsOf = (row) => [
+  ...periodIn(shortlistDocuments(row), { stage: 'documents', ...shortlistOf(row) }),
+  ...periodIn(rangeOf(row, 'PZWR_PPR_SBM_ST_DT', 'PZWR_PPR_SBM_ED_DT'), { stage: 'documents' }),
+];
+
+/** Where the document dates come only with the shortlist, its day is the one warning there is. */
+const winnersOf = (row) =>
+  periodIn(rangeOf(row, 'PZWR_ANC_DT'), {
+    stage: 'winnerAnnounce',
+    ...(!shortlistDocuments(row) && shortlistOf(row)),
+  });
 
 const groupOf = (row) => textOf(row.HS_SBSC_ACP_TRG_CD_NM);
 
@@ -84,7 +93,7 @@ export function lhPeriods(rows, { title, isSale }) {
       rows.filter((row) => !groupOf(row)),
     ),
     ...stageFrom(documentsOf),
-    ...stageFrom((row) => periodIn(rangeOf(row, 'PZWR_ANC_DT'), { stage: 'winnerAnnounce' })),
+    ...stageFrom(winnersOf),
     ...stageFrom((row) =>
       periodIn(rangeOf(row, 'CTRT_ST_DT', 'CTRT_ED_DT'), { stage: 'contract' }),
     ),
