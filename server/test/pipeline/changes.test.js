@@ -224,3 +224,19 @@ test('an LH or 마이홈 complex that is not stored yet can be read alone, with 
   await run({ complexId: 'myhome-sale-2' });
   assert.deepEqual([await ids(), await statusOf('lh-10')], [['lh-10', 'myhome-sale-2'], 'listed']);
 });
+
+test('a list that repeats a row may have skipped another, so it unlists nothing', async () => {
+  const serve = (...ids) => {
+    portal.tables.getAPTLttotPblancDetail = ids.map((id) => apartmentRow(id));
+    portal.lh = ids.map((id) => lhNotice(id));
+  };
+  const statuses = async () => (await importer.all()).map(({ record }) => record.status).join();
+  serve('1', '2');
+  await run();
+  serve('1', '1');
+  await run();
+  assert.equal(await statuses(), 'listed,listed,listed,listed');
+  serve('1');
+  await run();
+  assert.equal(await statuses(), 'listed,unlisted,listed,unlisted');
+});

@@ -1,5 +1,5 @@
 // The sales that need an estimate, and the district-months that each needs.
-import { and, eq, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import {
   dealPeriod,
   isForRent,
@@ -10,7 +10,7 @@ import {
   shiftMonth,
 } from '#core';
 import { complexes } from '../../db/schema/content.js';
-import { hasNotEnded } from '../notices/lookUp.js';
+import { isOpen } from '../notices/lookUp.js';
 import { servicesFor } from './services.js';
 
 function monthsUpTo(today) {
@@ -36,11 +36,10 @@ function monthsNeeded(complex, { codes }, months) {
  * `unmapped` could if their address were understood, and `others` are rentals or have no price.
  */
 export async function readSales({ db, complexId }, today) {
-  const isLive = and(hasNotEnded(today), sql`${complexes.record}->>'status' <> 'cancelled'`);
   const rows = await db
     .select({ complex: complexes.record, unitTypes: complexes.unitTypes })
     .from(complexes)
-    .where(complexId ? eq(complexes.id, complexId) : isLive)
+    .where(complexId ? eq(complexes.id, complexId) : isOpen(today))
     .orderBy(sql`${complexes.firstDay} < ${today}`, complexes.firstDay, complexes.id);
 
   const months = monthsUpTo(today);

@@ -44,8 +44,12 @@ function startReading(context, { name, prefix, stored, since }) {
     const missing = stored.filter(
       (row) => row.listed && row.noticeDate >= since && !ids.has(row.id),
     );
-    if (keys.length > 0 || missing.length === 0) return missing.map(({ id }) => id);
-    outcome.warnings.push(`The list was empty, though ${missing.length} of its notices are stored`);
+    // When rows change places between two pages, one comes twice and another is skipped.
+    const doubt = keys.length === 0 ? 'was empty' : ids.size < keys.length && 'repeated a row';
+    if (!doubt || missing.length === 0) return missing.map(({ id }) => id);
+    outcome.warnings.push(
+      `The list ${doubt}, so ${missing.length} notices that it lacks stay listed`,
+    );
     return [];
   }
 

@@ -1,4 +1,5 @@
 import { unescape } from 'node:querystring';
+import { isDeepStrictEqual } from 'node:util';
 import { kstDay } from '#core';
 import { PortalError, QuotaError } from './errors.js';
 import { createQuota } from './quota.js';
@@ -14,17 +15,23 @@ const LH_PAGE_SIZE = 100;
 const MAX_PAGES = 500;
 
 async function readAllPages(readPage) {
-  const { rows, total } = await readPage(1);
-  for (let page = 2; rows.length < total; page++) {
-    if (page > MAX_PAGES) throw new PortalError(`the list has more than ${MAX_PAGES} pages`);
-    const next = await readPage(page);
+  const first = await readPage(1);
+  const { total } = first;
+  const pages = [first.rows];
+  for (let count = first.rows.length; count < total; count += pages.at(-1).length) {
+    if (pages.length === MAX_PAGES)
+      throw new PortalError(`the list has more than ${MAX_PAGES} pages`);
+    const next = await readPage(pages.length + 1);
     // Rows that move between pages get skipped, and would then look withdrawn.
     if (next.total !== total || next.rows.length === 0) {
-      throw new PortalError(`the list changed or ended after ${rows.length} of ${total} rows`);
+      throw new PortalError(`the list changed or ended after ${count} of ${total} rows`);
     }
-    rows.push(...next.rows);
+    if (pages.some((rows) => isDeepStrictEqual(rows, next.rows))) {
+      throw new PortalError(`page ${pages.length + 1} of the list repeats an earlier one`);
+    }
+    pages.push(next.rows);
   }
-  return rows;
+  return pages.flat();
 }
 
 /**

@@ -60,6 +60,11 @@ test('a list that shrinks between pages is a failure, not a shorter list', async
   await assert.rejects(readTable(), /changed or ended after 1000 of 1500 rows/);
 });
 
+test('a page sent twice is a failure, since it stands in for rows that were never read', async () => {
+  answer({ body: JSON.stringify({ data: numbered(1000), matchCount: 2000 }) });
+  await assert.rejects(readTable(), /page 2 of the list repeats an earlier one/);
+});
+
 test('XML: 000 is success, values stay text, and one item is still a list', async () => {
   const item = '<item><code>0123</code><empty> </empty><name>A &amp; B</name></item>';
   answer({

@@ -1,4 +1,4 @@
-import { groupedBy } from '#core';
+import { distinct, groupedBy } from '#core';
 import { noticeSource } from '../../notices/noticeSource.js';
 import { idOf, textOf } from '../cells.js';
 import { applyhomeFacts } from './facts.js';
@@ -35,7 +35,7 @@ function applyhomeSource(kind) {
       const typeRows =
         numbers.length > MOST_NOTICES_READ_SINGLY
           ? await table(portal, 'Mdl')
-          : await readByNumber(portal, 'Mdl', numbers);
+          : await readByNumber(portal, 'Mdl', distinct(numbers));
       const types = groupedBy(typeRows, numberOfNotice);
       for (const [number, [row]] of groupedBy(rows, numberOfNotice)) {
         reading.add(number, () =>

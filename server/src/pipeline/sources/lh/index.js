@@ -36,7 +36,7 @@ async function readList(portal, since) {
     const range = { PAN_ST_DT: compactDay(since), PAN_ED_DT: FAR_FUTURE };
     rows.push(...(await portal.lhRows(LIST, { UPP_AIS_TP_CD, ...range })));
   }
-  return [...groupedBy(rows, keyOf).values()].map(([row]) => row);
+  return rows;
 }
 
 function wantedWithCorrections(rows, wantedKeys) {
@@ -101,10 +101,11 @@ export const lhSource = noticeSource({
   prefix: 'lh-',
   async read(context, reading) {
     const { portal, since, wantedKeys } = context;
-    const rows = await readList(portal, since);
+    const list = await readList(portal, since);
+    const rows = [...groupedBy(list, keyOf).values()].map(([row]) => row);
     const due = wantedKeys ? wantedWithCorrections(rows, wantedKeys) : dueRows(rows, context);
     const failure = await readNotices(portal, due, reading);
-    await reading.publish({ completeList: rows.map(keyOf) });
+    await reading.publish({ completeList: list.map(keyOf) });
     if (failure) throw failure;
   },
 });
