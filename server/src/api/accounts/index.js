@@ -17,7 +17,9 @@ async function signedInRoutes(app, { db, tokens }) {
   });
 
   await app.register(watchListRoutes, { db });
-  app.delete('/account', async ({ account }, reply) => {
+  // Many clients mark every request as JSON, and Fastify would refuse the empty body.
+  const onRequest = async ({ raw }) => void delete raw.headers['content-type'];
+  app.delete('/account', { onRequest }, async ({ account }, reply) => {
     await db.delete(accounts).where(eq(accounts.id, account.id));
     return reply.code(204).send();
   });

@@ -1,4 +1,5 @@
 import { MAX_STARS, RandomIdField, WatchItemSchema, distinct, kstIso } from '#core';
+import { parseISO } from 'date-fns/parseISO';
 import { and, eq } from 'drizzle-orm';
 import * as v from 'valibot';
 import { accounts } from '../../db/schema/accounts.js';
@@ -10,9 +11,9 @@ const BODY_LIMIT = 256 * 1024;
 
 const AnyInstant = v.pipe(
   v.string(),
-  v.isoTimestamp('Expected an ISO 8601 instant with its offset'),
-  v.transform(Date.parse),
-  v.check((instant) => instant >= 0 && instant < Date.UTC(9999), 'Expected a year from 1970'),
+  v.regex(/^[\d-]+T[\d:.]+(Z|[+-]\d\d(:?\d\d)?)$/, 'Expected an ISO 8601 instant with its offset'),
+  v.transform((text) => parseISO(text).getTime()),
+  v.check((instant) => instant >= 0 && instant < Date.UTC(9999), 'Expected a real time from 1970'),
   v.transform(kstIso),
 );
 

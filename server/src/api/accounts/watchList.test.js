@@ -140,7 +140,23 @@ test('the fifty latest writers keep their outbox numbers, which never go down', 
   assert.deepEqual([await applied('d0'), await applied('d1')], ['0', '7']);
 });
 
+test('createdAt may have any ISO 8601 offset, with or without seconds', async () => {
+  for (const createdAt of [
+    '2027-01-05T19:00-08:00',
+    '2027-01-06T12:00:00+09',
+    '2027-01-06T08:30:00+0530',
+  ]) {
+    const [saved] = (await user.save([starOn('a', { createdAt })])).json();
+    assert.equal(saved.createdAt, '2027-01-06T12:00:00+09:00');
+  }
+});
+
 const JSON_TEXT = { 'content-type': 'application/json' };
+
+test('a client that marks every request as JSON can delete its account', async () => {
+  assert.equal((await user.call('DELETE', '/account', JSON_TEXT)).statusCode, 204);
+});
+
 const BAD_WRITES = {
   'an object': [400, /^body: Expected an array/, { items: [] }],
   'no body': [400, /^body: Expected an array/, undefined],
@@ -154,6 +170,11 @@ const BAD_WRITES = {
   'an unknown event': [400, /^0\.enabledEvents\.0/, [starOn('a', { enabledEvents: ['x'] })]],
   'a NUL in an id': [400, /^0\.complexId/, [starOn('a', { complexId: 'manual-\0' })]],
   'a time with no zone': [400, /^0\.createdAt/, [starOn('a', { createdAt: '2027-01-06T12:00' })]],
+  'a day that does not exist': [
+    400,
+    /real time/,
+    [starOn('a', { createdAt: '2027-02-31T12:00:00Z' })],
+  ],
   'a number with no device': [400, /needs X-Device-Id/, [], { 'x-outbox-number': '1' }],
   'a bad number': [400, /^x-outbox-number/, [], { 'x-device-id': 'd', 'x-outbox-number': '-1' }],
 };

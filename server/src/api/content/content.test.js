@@ -44,6 +44,15 @@ test('by default leaves out only what ended over 60 days ago, by the KST day', a
   assert.deepEqual(names(await get('/complexes')), ['open', 'undated']);
 });
 
+test('a notice that never got dates leaves the default reply after a year', async () => {
+  const undated = makeListing({ id: 'manual-undated', periods: [], noticeDate: '2026-01-06' });
+  const { get, time } = await openApi(db, [undated]);
+  time.now = at('2027-01-06 23:59');
+  assert.deepEqual(names(await get('/complexes')), ['undated']);
+  time.now = at('2027-01-07 00:00');
+  assert.deepEqual(names(await get('/complexes')), []);
+});
+
 test('from and to select whole complexes that overlap, together or alone', async () => {
   const { get } = await openApi(db, LISTINGS);
   const day = fc.constantFrom('2020-06-01', '2020-06-30', '2026-11-01', '2027-01-04', '2027-02-02');

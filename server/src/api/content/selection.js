@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { MAX_STARS, addDays, distinct, isDay } from '#core';
+import { UNDATED_LIFE_DAYS } from '../../pipeline/notices/lookUp.js';
 
 const DAYS_KEPT_AFTER_END = 60;
 
@@ -35,5 +36,8 @@ export function select(snapshot, { complexId, from, to }, today) {
     );
   }
   const oldest = addDays(today, -DAYS_KEPT_AFTER_END);
-  return snapshot.entries.filter(({ lastDay }) => !lastDay || lastDay >= oldest);
+  const oldestUndated = addDays(today, -UNDATED_LIFE_DAYS);
+  return snapshot.entries.filter(({ lastDay, noticeDate }) =>
+    lastDay ? lastDay >= oldest : (noticeDate ?? today) >= oldestUndated,
+  );
 }

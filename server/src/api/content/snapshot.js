@@ -33,7 +33,8 @@ function entryOf(row, detailRows = []) {
     schedule: record.status === 'cancelled' ? null : items,
   };
   for (const { kind, records } of detailRows) parts[kind] = partOf(records);
-  return { id, stamp, firstDay, lastDay, revision, aliases: record.aliases, items, parts };
+  const { aliases, noticeDate } = record;
+  return { id, stamp, firstDay, lastDay, noticeDate, revision, aliases, items, parts };
 }
 
 // PostgreSQL changes a row's `xmin` whenever it is written. A complex's stamp joins those of its
