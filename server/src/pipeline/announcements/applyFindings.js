@@ -39,7 +39,14 @@ function statedTime(readings, day) {
 /** The readings with the period's dates, or else daily ones that cover each of its days. */
 function covering(readings, period) {
   const timed = readings.filter(({ hours }) => hours);
-  if (timed.some(hasDatesOf(period))) return timed.filter(hasDatesOf(period));
+  const whole = timed.filter(hasDatesOf(period));
+  // A day within the period may print hours of its own.
+  const isPart = (each) =>
+    whole.some(
+      ({ from, to, channel, hours }) =>
+        !hours.continuous && channel === each.channel && from <= each.from && each.to <= to,
+    );
+  if (whole.length) return [...whole, ...timed.filter(isPart)];
   const byDay = eachDay(period.from, lastDayOf(period)).map((day) =>
     timed.filter(({ from, to }) => from <= day && day <= to),
   );
@@ -123,11 +130,17 @@ function fitsBetween(periods, { from, to }) {
   });
 }
 
+/** Blocks with winner days and contracts of their own, of which only some print a document period. */
+function lacksSomeDocuments(readings) {
+  const countOf = (kind) => new Set(ofKind(readings, kind).map(datesOf)).size;
+  return Math.min(countOf('winnerAnnounce'), countOf('contract')) > countOf('documents');
+}
+
 function missingDocuments(periods, readings) {
   if (ofKind(periods, 'documents').length || !isSameNotice(periods, readings)) return [];
   const fitting = ofKind(readings, 'documents').filter((each) => fitsBetween(periods, each));
   const reading = agreed(fitting, datesOf);
-  return reading
+  return reading && !lacksSomeDocuments(readings)
     ? [{ stage: 'documents', from: reading.from, to: reading.to, page: reading.page }]
     : [];
 }

@@ -115,6 +115,7 @@ const NOTICES = {
     ],
     figures: [
       ['incomeAssets', 4, '3인: 5,338,881원'],
+      ['incomeAssets', 4, '1인 가구 20% 가산'],
       ['rent', 3, '보증금 9,340,000원, 월 임대료 80,040원'],
     ],
   },

@@ -2,28 +2,38 @@
 import { cellsBelow, cellsRightOf } from './document/tables.js';
 import { squeezed } from './document/text.js';
 
-const monthsIn = ([, count, unit]) => Number(count) * (unit === '년' ? 12 : 1);
+const monthsIn = ([, years = 0, months = 0]) => years * 12 + Number(months);
+
+const THIS_OFFER =
+  /^[^가-힣]*(?:금회|본|이번?)(?:(?:공급|모집|분양)[되하]는)?(?:공공|민영|분양|임대)*(?:주택|아파트)/;
+const EARLIER_WIN = /과거|기당첨|이미|받고있/;
 
 const REWIN = {
   label: /^재당첨제한(?:기간|여부)?$/,
   inCell(text) {
     const years = [...text.matchAll(/(?<![\d.])(\d\d?)년/g)];
     if (/^(?:없음|해당없음|미적용|비적용|해당사항없음)/.test(text)) return years.length ? null : 0;
-    return years.length === 1 && /^(?:적용\(?|당첨일로부터)?\d/.test(text)
+    return years.length === 1 && /^(?:적용\(?|당첨(?:자발표)?일로?부터)?\d/.test(text)
       ? Number(years[0][1])
       : null;
   },
   inSentence(text) {
     const labelled = text.match(/^[^가-힣]*재당첨제한(?:기간)?[:：](.*)/);
     if (labelled) return REWIN.inCell(labelled[1]);
-    if (!/^[^가-힣]*(?:금회|본|이)[가-힣]{0,8}(?:주택|아파트)/.test(text)) return null;
-    const bans = text.matchAll(/(\d\d?)년[’'”]?(?:간|동안)(?:다른분양주택|재당첨)/g);
-    const years = Array.from(bans, ([, count]) => Number(count));
+    if (!THIS_OFFER.test(text) || EARLIER_WIN.test(text)) return null;
+    const bans = text.matchAll(
+      /(\d\d?)년[’'”]?(?:간|동안)(?:다른분양주택|재당첨)|재당첨제한(?:기간)?\((\d\d?)년간?\)/g,
+    );
+    const years = Array.from(bans, ([, before, after]) => Number(before ?? after));
     return years.length === 1 ? years[0] : null;
   },
 };
 
-const STAY = /(\d\d?)(년|개월)이상/g;
+const STAY = /(?=\d)(?:(\d\d?)년)?(?:(\d\d?)개월)?이상/g;
+/** A sentence that names no place is quoting the law. */
+const LOCALS_FIRST = new RegExp(
+  `해당(?:주택건설)?지역\\D{1,20}[시군도]\\D{0,4}${STAY.source}(?:계속)?거주.{0,45}우선`,
+);
 
 const RESIDENCE = {
   label: /^해당(?:주택건설)?지역$/,
@@ -34,9 +44,7 @@ const RESIDENCE = {
     return /^[가-힣()·,]+거주자$/.test(text) ? 0 : null;
   },
   inSentence(text) {
-    const stay = text.match(
-      /해당(?:주택건설)?지역[^\d]{0,20}(\d\d?)(년|개월)이상(?:계속)?거주.{0,45}우선/,
-    );
+    const stay = text.match(LOCALS_FIRST);
     return stay && monthsIn(stay);
   },
 };
@@ -46,17 +54,20 @@ function inTable(table, { label, inCell }) {
   return table.cells
     .filter(({ text }) => label.test(squeezed(text)))
     .map((cell) => {
-      const read = (each) => each && inCell(squeezed(each.text));
-      const [below, further] = cellsBelow(table, cell).map(read);
-      // A column of values lists the law's cases, not this notice's.
-      const value = Number.isInteger(further)
-        ? null
-        : (below ?? read(cellsRightOf(table, cell)[0]));
-      return { value, page: cell.page };
+      const [below, beside] = [cellsBelow, cellsRightOf].map((neighbours) =>
+        neighbours(table, cell)
+          .map(({ text }) => squeezed(text))
+          .filter((text) => !/^당첨(?:자발표)?일$/.test(text))
+          .map(inCell),
+      );
+      const headsRow = /^\d+ ?%$/.test(cellsRightOf(table, cell)[0]?.text);
+      const [value, further] = !headsRow && Number.isInteger(below[0] ?? below[1]) ? below : beside;
+      // A run of values lists the law's cases, not this notice's.
+      return { value: Number.isInteger(further) ? null : value, page: cell.page };
     });
 }
 
-/** The summary box is believed before the prose, and readings that differ give nothing. */
+/** A box is believed before the prose, unless it says none. Readings that differ give nothing. */
 function findStated(nodes, subject, name) {
   const isRead = ({ value }) => Number.isInteger(value);
   const boxed = nodes.flatMap((node) => (node.cells ? inTable(node, subject) : [])).filter(isRead);
@@ -65,6 +76,7 @@ function findStated(nodes, subject, name) {
     .map(({ text, page }) => ({ value: subject.inSentence(squeezed(text)), page }))
     .filter(isRead);
   const [first, ...rest] = boxed.length ? boxed : inProse;
+  if (first?.value === 0 && inProse.some(({ value }) => value)) return null;
   if (!first || rest.some(({ value }) => value !== first.value)) return null;
   return { [name]: first.value, page: first.page };
 }

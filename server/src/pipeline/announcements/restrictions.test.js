@@ -31,6 +31,36 @@ for (const [name, blocks, years, months] of [
     ],
     10,
   ],
+  [
+    'years and months together',
+    [box('가람시 1년 6개월 이상 거주자', '당첨자 발표일로부터 10년')],
+    10,
+    18,
+  ],
+  ['a row that names its first day', [table([['재당첨제한', '당첨자 발표일', '10년']])], 10],
+  ['years in brackets', ['■ 본 아파트의 당첨자는 재당첨 제한(7년)을 적용받습니다.'], 7],
+  ['nothing from the law’s table, across', [table([['재당첨 제한 기간', '10년', '7년']])]],
+  [
+    'nothing from the row below',
+    [
+      table([
+        ['해당지역', '30%'],
+        ['경기도 6개월 이상 거주자', '20%'],
+      ]),
+    ],
+  ],
+  [
+    'nothing from a box that says none against a sentence',
+    [table([['재당첨 제한', '미적용']]), '■ 본 주택의 당첨자는 10년간 재당첨 제한을 받습니다.'],
+  ],
+  [
+    'nothing from sentences about other homes',
+    [
+      '■ 본 주택은 과거에 당첨되어 10년간 재당첨 제한을 받는 분도 청약할 수 있습니다.',
+      '■ 이전기관 주택에 당첨된 분은 5년간 다른 분양주택의 입주자로 선정될 수 없습니다.',
+      '■ 투기과열지구에서는 해당 주택건설지역에 2년 이상 거주한 자에게 우선공급합니다.',
+    ],
+  ],
   ['a labelled line', ['• 재당첨 제한 : 5년'], 5],
   [
     'sentences',

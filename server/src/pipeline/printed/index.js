@@ -1,7 +1,7 @@
 import { periodOf, phrasesOf } from './phrases.js';
 import { refuse } from './values.js';
 
-export { findPrintedPeriods } from './phrases.js';
+export { findPrintedPeriods, namesLunch } from './phrases.js';
 
 const LONGEST_VALUE = 200;
 /** Numbers that say nothing new beside a period. */

@@ -7,9 +7,9 @@ const LONGEST_PERIOD_DAYS = 3 * 366;
 const LONGEST_GAP = 40;
 
 const UNTIL = /^[ ./)]*(?:부터[ /]*~?|에서|~|-)[ /(]*$/;
-/** What may stand between a period's dates, its hours and its lunch break. */
+/** What may stand between a period's dates, its hours and its lunch break: 상담시간 may not. */
 const FILLER =
-  /[ ,.:;/()[\]※*·•▪T-]|까지|\d+ ?일간|[가-힣]{0,4} ?시간[은는]?|점심|중식|휴게|매일|평일|예정|기간 ?[중내]|(?:[토일]요일|[토일]|주말|공휴일|및|[ ,·/])+(?:제외|포함)|[단및]/g;
+  /[ ,.:;/()[\]※*·•▪T-]|까지|\d+ ?일간|(?:(?:계약|체결|접수|신청|청약|제출|방문|운영|가능) ?)*시간[은는]?|점심|중식|휴게|오[전후]|매일|평일|예정|기간 ?[중내]|(?:[토일]요일|[토일]|주말|공휴일|및|[ ,·/])+(?:제외|포함)|[단및]/g;
 const LUNCH_BEFORE = /점심|중식|휴게/;
 const LUNCH_AFTER = /^[ )]*(?:까지)?[은는]? ?(?:점심|중식|휴게|제외)/;
 
@@ -17,10 +17,19 @@ const LUNCH_AFTER = /^[ )]*(?:까지)?[은는]? ?(?:점심|중식|휴게|제외)
 function linkTo(token) {
   if (token.before.length > LONGEST_GAP) return '|';
   if (UNTIL.test(token.before)) return '~';
+  if (/[※•▪]/.test(token.before) && !LUNCH_BEFORE.test(token.before)) return '|';
   return token.before.replace(FILLER, '') ? '|' : ' ';
 }
 
-const isLunch = (start, end) => LUNCH_BEFORE.test(start.before) || LUNCH_AFTER.test(end.after);
+/** Whether the words around a range of hours make it a lunch break. */
+export const namesLunch = (before, after) => LUNCH_BEFORE.test(before) || LUNCH_AFTER.test(after);
+
+/** A second range of hours is the lunch break, or the afternoon after a morning's hours. */
+function aroundLunch(close, start, end) {
+  if (namesLunch(start.before, end.after)) return { lunch: { start, end } };
+  const isMorning = ['11', '12', '13'].includes(close.hour) || close.word === '정오';
+  return isMorning ? { close: end, lunch: { start: close, end: start } } : null;
+}
 
 // `D` is a date and `T` a time. The first shape that fits is taken.
 const SHAPES = [
@@ -45,13 +54,14 @@ function phraseAt(tokens, first) {
   const [shape, names] = SHAPES.find(([each]) => spelling.startsWith(each));
   const parts = Object.fromEntries(names.map((name, at) => [name, tokens[first + at]]));
   const [start, end] = tokens.slice(first + names.length, first + names.length + 2);
-  const hasLunch =
-    parts.close && /^[ ~]T~T/.test(spelling.slice(shape.length)) && isLunch(start, end);
+  const second = parts.close && /^[ ~]T~T/.test(spelling.slice(shape.length));
+  const broken = second && aroundLunch(parts.close, start, end);
   return {
+    lunch: null,
     ...parts,
-    lunch: hasLunch ? { start, end } : null,
+    ...broken,
     overnight: shape === 'D T~D T',
-    tokens: tokens.slice(first, first + names.length + (hasLunch ? 2 : 0)),
+    tokens: tokens.slice(first, first + names.length + (broken ? 2 : 0)),
   };
 }
 

@@ -6,7 +6,7 @@ import { withNested } from '../document/outline.js';
 import { cellsAbove, cellsLeftOf } from '../document/tables.js';
 import { squeezed } from '../document/text.js';
 import { readingRuns } from './charts.js';
-import { isOnlyForReserves, namesAnyStage, stagesIn } from './labels.js';
+import { isOnlyForReserves, isPlain, namesAnyStage, stagesIn } from './labels.js';
 import { hoursAcrossCells, hoursBelow, hoursInNotes } from './looseHours.js';
 import { mentionsIn } from './mentions.js';
 import { channelOf, isAnnouncement, stagesOf } from './stages.js';
@@ -32,13 +32,23 @@ function nearDayOf(nodes) {
 }
 
 function readingsOf(mention) {
-  const { from, to, hours, time, node, label, headers, headings } = mention;
+  const { from, to, hours, time, varies, node, label, headers, headings } = mention;
   const isForReserves = [label, ...headers, ...headings.slice(0, 1)].some(isOnlyForReserves);
   return stagesOf(mention).map((stage) => ({
     ...{ stage, channel: channelOf(mention, stage), from, to, hours, time, page: node.page },
-    forReserves: isForReserves && stage !== 'application' && !isAnnouncement(stage),
+    varies,
+    // Reserves apply and are announced with everyone else, but draw for their homes apart.
+    forReserves:
+      isForReserves && (isAnnouncement(stage) ? /배정/.test(label) : stage !== 'application'),
   }));
 }
+
+/** `- 장소 : 견본주택` may stand between dates and their hours, but a new heading may not. */
+const isWithinReach = (between) =>
+  between.length <= HOURS_REACH &&
+  !between
+    .slice(1)
+    .some(({ isHeading, text }) => isHeading && !/[:：]/.test(text) && !isPlain(text));
 
 /** A run's readings, and the `loose` hours in it that follow no date. */
 function readRun(paragraphs, { nearDay, headers, headings }) {
@@ -48,7 +58,7 @@ function readRun(paragraphs, { nearDay, headers, headings }) {
     const mention = { ...found, headers, headings: found.node.headings ?? headings };
     const last = groups.at(-1);
     if (mention.from) groups.push({ place: mention.place, dated: readingsOf(mention), added: [] });
-    else if (mention.place - last?.place <= HOURS_REACH)
+    else if (last && isWithinReach(paragraphs.slice(last.place, mention.place)))
       last.added.push(...hoursBelow(last, mention));
     else loose.push(mention);
   }
@@ -103,6 +113,16 @@ function readNodes(nodes, context) {
   };
 }
 
+/** A summary that repeats such hours without their exception is no truer. */
+function withoutVaryingHours(readings) {
+  const keyOf = ({ stage, from, to, hours }) =>
+    [stage, from, to, hours?.open, hours?.close, hours?.continuous].join();
+  const varying = new Set(readings.filter(({ varies }) => varies).map(keyOf));
+  return readings.map(({ varies, ...reading }) =>
+    varies || varying.has(keyOf(reading)) ? { ...reading, hours: null } : reading,
+  );
+}
+
 export function findPeriods(nodes) {
   const { readings, loose } = readNodes(nodes, {
     nearDay: nearDayOf(nodes),
@@ -119,7 +139,7 @@ export function findPeriods(nodes) {
   const kept = readings.flatMap(({ forReserves, ...reading }) =>
     forReserves && (forWinners.has(reading.stage) || !recruitsReserves) ? [] : reading,
   );
-  const all = [...kept, ...hoursInNotes(kept, loose)];
+  const all = withoutVaryingHours([...kept, ...hoursInNotes(kept, loose)]);
   const alike = groupedBy(all, (reading) => JSON.stringify({ ...reading, page: 0 }));
   return Array.from(alike.values(), ([first]) => first);
 }

@@ -7,7 +7,7 @@ const lettersOf = (label) => label.replace(/[^가-힣A-Za-z\d]/g, '');
 const STAGE_WORDS = [
   ['winnerAnnounce', /입주대상자(?:선정)?발표/g],
   ['shortlist', /(?:서류(?:제출|심사|접수)?)?대상자(?:선정|명단)?발표/g],
-  ['winnerAnnounce', /(?:당첨|예비자|입주자|순번)[가-힣]{0,8}?발표/g],
+  ['winnerAnnounce', /(?:당첨|예비자|입주자|순번)[가-힣]{0,8}?발표|당첨자공고/g],
   ['documents', /(?:자격(?:확인|검증))?서류(?:제출|접수|심사|검수)(?!대상)/g],
   ['contract', /(?:공급|정당|임대차)?계약(?![금자서]|시(?!간)|(?:체결)?(?:이?전(?!자)|후))/g],
   ['application', /(?:청약(?:신청|접수)|신청접수|청약(?=일|기간))(?![자금서])/g],
@@ -17,14 +17,20 @@ const APPLICATION_WORDS = /청약|신청|접수|특별공급|일반공급|[123�
 
 /** Dates that belong to no stage. */
 const OTHER_MATTERS =
-  /공고일|^(?:입주자)?(?:모집)?공고$|입주(?!자|대상)|공개|열람|관람|점검|소명|부적격|보완|조회|문자|SMS|취소|변경|납부|입금|환불|문의|상담|콜센터|발급|설치|연습|예약|(?:추첨|배정|지정)(?:일[시정자]?)?$/;
+  /공고일|^(?:입주자)?(?:모집)?공고$|입주(?!자|대상)|공개|열람|관람|점검|소명|부적격|보완|추가서류|조회|문자|SMS|취소|변경|납부|입금|환불|문의|상담|콜센터|발급|설치|연습|예약|(?:추첨|배정|지정)(?:일[시정자]?)?$/;
 /** Sections whose own 신청 and 계약 are not the home's. */
-const SIDE_DEALS = /옵션|선택품목|발코니|편의시설|대출|갱신|재계약|선착순|분양전환계약/;
-const ONLY_FOR_RESERVES = /^(?!.*(?<!예비)당첨자).*예비(?:입주|당첨)?자/;
+const SIDE_DEALS =
+  /옵션|선택품목|발코니|에어컨|가전|편의시설|대출|명의|갱신|재계약|선착순|분양전환계약/;
+/** A title may name the home's contract beside them. */
+const MAIN_DEAL = /^(?:아파트|주택)?(?:공급|분양|정당)계약(?:체결)?및/;
+const ONLY_FOR_RESERVES = /^(?!.*(?<!예비)당첨자).*예비(?:입주자|당첨자|자|순[번위])/;
+/** A correction prints the old schedule beside the new. */
+const SUPERSEDED = /^(?:당초|기존|종전|현행|(?:정정|변경|수정)전)(?:공고|일정|내용)*$/;
 
 const ONLINE = /인터넷|온라인|전자|모바일|PC|청약홈|청약Home|청약플러스/i;
-const IN_PERSON =
-  /현장|방문|서면|견본주택|모델하우스|홍보관|전시관|창구|은행|주민센터|복지센터|우편/;
+const VENUE = '(?:견본주택|모델하우스|홍보관|전시관|갤러리|분양(?:사무[실소]|센터))';
+const IN_PERSON = new RegExp(`${VENUE}|현장|방문|서면|창구|은행|주민센터|복지센터|우편`);
+const CANNOT_GO_ONLINE = /(?:인터넷|온라인)(?:사용|이용|청약|신청|접수)*[이가]?(?:불가|어려|곤란)/g;
 const REFUSED_CHANNEL = /(?:현장|방문|우편|창구)[가-힣]{0,6}?(?:불가|않|없)/g;
 
 const PLAIN_WORDS = new RegExp(
@@ -55,7 +61,12 @@ export const namesAnyStage = (label) => stagesIn(label).length > 0 || namesAppli
 export const namesOtherMatter = (label) =>
   OTHER_MATTERS.test(lettersOf(label.replace(/(?<=[가-힣]\s?)\([^()]*\)/g, '')));
 
-export const namesSideDeal = (label) => SIDE_DEALS.test(lettersOf(label));
+export const namesSideDeal = (label) =>
+  SIDE_DEALS.test(lettersOf(label)) && !MAIN_DEAL.test(lettersOf(label));
+
+export const isSuperseded = (label) => SUPERSEDED.test(lettersOf(label));
+
+export const namesOpeningHours = (label) => new RegExp(`${VENUE}운영`).test(lettersOf(label));
 
 export const isOnlyForReserves = (label) => ONLY_FOR_RESERVES.test(lettersOf(label));
 
@@ -74,17 +85,20 @@ export function saysOnly(stage, label) {
 
 /** A show house by its name, such as 가람 센트럴 견본주택. */
 export const isVenue = (label) =>
-  /^[^\d]{0,20}(?:견본주택|모델하우스|홍보관|전시관)(?:방문|현장|접수)*$/.test(lettersOf(label)) &&
+  new RegExp(`^\\D{0,20}${VENUE}(?:방문|현장|접수)*$`).test(lettersOf(label)) &&
   !namesOtherMatter(label);
 
 /** Whether running text ends as a label does, so that the date after it is what it names. */
 export const endsAsLabel = (label) =>
   /(?:(?:일[시정자]?|기[간한]|시간|발표|접수)(?:[은는내]|및장소)?|제출|신청|청약|계약|체결|공급|순위|지역)$/.test(
-    lettersOf(label.replace(/\([^()]*\)[^가-힣]*$/, '')),
+    lettersOf(label.replace(/(?<=[가-힣].*)\([^()]*\)[^가-힣]*$/, '')),
   );
 
 /** `online`, `inPerson`, both or neither. */
 export function channelsIn(label) {
-  const letters = lettersOf(label).replace(REFUSED_CHANNEL, '').replace('방문인터넷', '방문');
+  const letters = lettersOf(label)
+    .replace(REFUSED_CHANNEL, '')
+    .replace(CANNOT_GO_ONLINE, '방문')
+    .replace('방문인터넷', '방문');
   return [ONLINE.test(letters) && 'online', IN_PERSON.test(letters) && 'inPerson'].filter(Boolean);
 }

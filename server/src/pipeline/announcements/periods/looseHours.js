@@ -1,10 +1,24 @@
 // Hours printed apart from their dates: on a later line, in another cell, or in a note.
+import { namesLunch } from '../../printed/index.js';
 import { sharesColumn, sharesRow } from '../document/tables.js';
-import { channelsIn, isPlain, isVenue, namesOtherMatter, saysOnly, stagesIn } from './labels.js';
+import { endsSentence } from '../document/text.js';
+import {
+  channelsIn,
+  namesOpeningHours,
+  isPlain,
+  isVenue,
+  namesOtherMatter,
+  saysOnly,
+  stagesIn,
+} from './labels.js';
 import { channelOf, isAboutTextMessage, isAnnouncement } from './stages.js';
 
-const isLunch = ({ label, after }) =>
-  /점심|중식|휴게/.test(label) || /^[ )]*(?:제외|점심)/.test(after);
+const isLunch = ({ label, after, hours }) => !hours?.lunch && namesLunch(label, after);
+
+/** Outside a schedule's table: a show house's opening hours, or hours that open some sentence. */
+const isAside = ({ label, headers, node }) =>
+  !headers.length &&
+  (namesOpeningHours(label) || (!/[가-힣]/.test(label) && endsSentence(node.text)));
 
 const isUntimed = ({ hours, time }) => !hours && !time;
 
@@ -12,6 +26,7 @@ function areHoursOf(stage, mention) {
   const { label, headers, hours, time } = mention;
   if (
     isLunch(mention) ||
+    isAside(mention) ||
     !(saysOnly(stage, label) || isVenue(label)) ||
     headers.some(namesOtherMatter)
   )
@@ -28,6 +43,7 @@ const timedBy = (readings, mention) =>
       channel: channelOf({ ...mention, headings: [] }, reading.stage) ?? reading.channel,
       hours: mention.hours,
       time: mention.time,
+      varies: mention.varies,
       page: mention.node.page,
     }));
 

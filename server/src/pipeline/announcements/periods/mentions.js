@@ -7,7 +7,10 @@ const LONGEST_LABEL_LINE = 24;
 const STACKED_LINES = 4;
 /** Hours that differ on one of the days cannot be stated as one window. */
 const EXCEPTION =
-  /(?:마지막 ?날?|마감일|최종일|첫 ?날|[토일]요일|주말|공휴일)[은는]?(?:의 경우)?[ :(]*$/;
+  /^[^]{0,45}?(?:마지막 ?날?|마감일|최종일|첫 ?날|[토일]요일|토 ?[·,/] ?일|주말|공휴일|단, ?[\d. ]+\(.\)|\(.\)[은는])(?:(?!제외|포함|휴무)[^\d\n]){0,10}(?:\d\d? ?(?::|시(?!간))|오[전후]|단축)/;
+const EXCEPTION_REACH = 80;
+/** `old → new`, in a correction. */
+const REPLACED = /^[ .)]*[→⇒][ (]*$/;
 
 // A dash that opens a list item would read as "until".
 const asPrinted = ({ text }) => text.replace(/^[-–](?= ?\S)/, '•');
@@ -36,12 +39,15 @@ function labelIn(before, paragraphs, place) {
     .slice(-LABEL_REACH);
 }
 
-/** Each is a period with its `label`, the text `after` it, and the paragraph `node` it starts in. */
+/**
+ * Each is a period with its `label`, the text `after` it, the paragraph `node` it starts in, and
+ * whether its hours are said to differ on some day, as `varies`.
+ */
 export function mentionsIn(paragraphs, nearDay) {
   const text = paragraphs.map(asPrinted).join('\n');
   const periods = findPrintedPeriods(text, { nearDay });
   let [place, start] = [0, 0];
-  return periods.map(({ index, end, ...period }, at) => {
+  return periods.flatMap(({ index, end, ...period }, at) => {
     while (start + paragraphs[place].text.length < index)
       start += paragraphs[place++].text.length + 1;
     const earlier = periods[at - 1];
@@ -49,9 +55,11 @@ export function mentionsIn(paragraphs, nearDay) {
     const from =
       earlier && earlier.end < start ? text.indexOf('\n', earlier.end) + 1 : earlier?.end;
     const after = text.slice(end, Math.min(end + LABEL_REACH, periods[at + 1]?.index ?? Infinity));
+    if (periods[at + 1] && REPLACED.test(after)) return [];
+    const isDaily = period.hours?.continuous === false && (!period.from || period.from < period.to);
     return {
       ...period,
-      hours: periods[at + 1] && EXCEPTION.test(after) ? null : period.hours,
+      varies: isDaily && EXCEPTION.test(text.slice(end, end + EXCEPTION_REACH)),
       label: labelIn(text.slice(from, index), paragraphs, place),
       after,
       node: paragraphs[place],

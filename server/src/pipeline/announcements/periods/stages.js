@@ -4,6 +4,7 @@ import {
   channelsIn,
   endsAsLabel,
   isPlain,
+  isSuperseded,
   namesApplication,
   namesOtherMatter,
   namesSideDeal,
@@ -14,7 +15,9 @@ import {
 const DEADLINE = /^[\s.)\]]*(?:까지|부터|이[전내]|전까지|현재|기준|의? ?우체국|소인|~)/;
 const IN_A_SENTENCE = /^[ .)\]]*(?!예정|시간)[가-힣「『]|^\s*이후/;
 const CALLED_A_DATE = /(?:일 ?[시정자]?|기 ?[간한]|발 ?표)(?: ?및 ?(?:장소|시간))?[^가-힣]*$/;
-const TEXT_MESSAGE = /문자|SMS/;
+/** Those found ineligible hand in documents on days of their own. */
+const APPEAL = /소명|보완/;
+const TEXT_MESSAGE = /문자|SMS|메시지|알림/;
 
 export const isAnnouncement = (stage) => stage === 'winnerAnnounce' || stage === 'shortlist';
 
@@ -23,7 +26,7 @@ export const isAboutTextMessage = ({ label, after, headers }) =>
   [label, ...headers, after.split(/[\n※]/)[0].slice(0, 14)].some((each) => TEXT_MESSAGE.test(each));
 
 function stagesUnder(headings, words) {
-  const heading = headings.find((each) => !isPlain(each)) ?? '';
+  const heading = headings.find((each) => !isPlain(each) || stagesIn(each).length) ?? '';
   const stages = stagesIn(heading);
   if (words.some(namesApplication)) {
     // 특별공급 heads rows in every stage's table, and 접수 in the documents' too.
@@ -65,7 +68,15 @@ function namedStages({ label, headers, headings, hours }) {
 }
 
 function suits(stage, mention) {
-  const { from, to, hours, time, after } = mention;
+  const {
+    from,
+    to,
+    hours,
+    time,
+    after,
+    headings: [heading = ''],
+  } = mention;
+  if (stage === 'documents' && APPEAL.test(heading) && !stagesIn(heading).length) return false;
   const isLoneDate = from === to && !hours;
   if (isLoneDate && !time && DEADLINE.test(after)) return false;
   if (isAnnouncement(stage)) return isLoneDate && !(time && isAboutTextMessage(mention));
@@ -75,7 +86,8 @@ function suits(stage, mention) {
 /** Usually one stage or none. A header such as 서류접수 및 계약체결 gives two. */
 export function stagesOf(mention) {
   const { label, headers, headings } = mention;
-  if ([label, ...headers, ...headings.slice(0, 2)].some(namesSideDeal)) return [];
+  if ([label, ...headers, ...headings].some(namesSideDeal)) return [];
+  if ([...headers, ...headings.slice(0, 1)].some(isSuperseded)) return [];
   return namedStages(mention).filter((stage) => suits(stage, mention));
 }
 

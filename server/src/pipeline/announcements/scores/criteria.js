@@ -8,11 +8,19 @@ const ONLY_POINTS = new RegExp(`^${POINTS}$`);
 const ANY_POINTS = new RegExp(`${POINTS}(?![가-힣])`, 'g');
 const INLINE_OPTION = new RegExp(String.raw`([^]*?)(?:[:：] ?(?:각 )?|\()${POINTS}\)?`, 'g');
 const POINTS_HEADER = /^(?:배점|점수|[가감]점(?:점수)?)(?:\(점\))?$/;
-const CRITERION_HEADER = /^(?:배점|평가|가점)항목$/;
+const CRITERION_HEADER = /^(?:배점|평가|가점)(?:항목|기준)$/;
+/** Points for each child or year cannot be one choice. */
+const PER_UNIT = /[명인회년] ?(?:당|마다)(?![가-힣])/;
 const LONGEST_CONDITION = 32;
 const SOLE_OPTION = '해당함';
 
 const pointsOf = (sign, digits) => (/[-–−△]/.test(sign) ? -digits : Number(digits));
+
+const isPenalty = ({ label }) => /감 ?점/.test(label) && !/가.?[감점]/.test(label);
+
+/** A penalty is not always printed with its minus sign. */
+const deducted = (options) =>
+  options.map((option) => ({ ...option, points: -Math.abs(option.points) }));
 
 export const mentionsPoints = (text) => text.search(ANY_POINTS) >= 0;
 
@@ -136,8 +144,7 @@ function rowBesidePoints(row, header, table) {
       : null;
   }
   // The rows of a table of penalties are the steps of one penalty.
-  const penalties = options.map((option) => ({ ...option, points: -Math.abs(option.points) }));
-  return part(cellsLeftOf(table, header).slice(0, 1), penalties);
+  return part(cellsLeftOf(table, header).slice(0, 1), deducted(options));
 }
 
 function rowReaderFor(table, header) {
@@ -146,8 +153,9 @@ function rowReaderFor(table, header) {
   const points = header.findLast(({ text }) => POINTS_HEADER.test(squeezed(text)));
   // The application form repeats the table, with blanks for the clerk.
   const isForm = points && cellsRightOf(table, points).some(({ text }) => !/비 ?고/.test(text));
+  const isFolded = points && header.some((cell) => cell !== points && cell.text === points.text);
   if (points && header.length > 1)
-    return isForm ? null : (row) => rowBesidePoints(row, points, table);
+    return isForm || isFolded ? null : (row) => rowBesidePoints(row, points, table);
   return header.some(({ text }) => CRITERION_HEADER.test(squeezed(text))) ? inlineRow : null;
 }
 
@@ -168,8 +176,9 @@ export function readScoreTable(table) {
   const criteria = Array.from(groupedBy(parts, ({ name }) => name).values(), (same) => ({
     number: same[0].number,
     label: same[0].label,
-    options: same.flatMap(({ options }) => options),
+    options: same.flatMap(({ options }) => (isPenalty(same[0]) ? deducted(options) : options)),
   }));
-  const isWorded = ({ label, options }) => label && options.every((option) => option.label);
+  const isChoice = ({ label }) => label && !PER_UNIT.test(label) && !mentionsPoints(label);
+  const isWorded = ({ label, options }) => label && options.every(isChoice);
   return { criteria: criteria.every(isWorded) ? criteria : null };
 }

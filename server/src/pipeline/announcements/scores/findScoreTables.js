@@ -2,7 +2,7 @@
 import { distinct } from '#core';
 import { groupsOf, shortHeading } from '../document/groups.js';
 import { cellsLeftOf } from '../document/tables.js';
-import { markerLevel, squeezed } from '../document/text.js';
+import { isNote, markerLevel, squeezed, unmarked } from '../document/text.js';
 import {
   inlineCriterion,
   mentionsPoints,
@@ -13,7 +13,10 @@ import {
 
 const SCORING = /[배가감] ?점/;
 const SCORES_COUNT = /[배가]점 ?(?:표|항목|기준|합|[이의] ?높|순|→)/;
-const PENALTY = /[-–−△] ?\d\d? ?점/;
+const PENALTY = /[-–−△] ?\d\d? ?점|\d ?점.{0,3}(?:감점|차감)|감점.{0,30}\d ?점/;
+const SUPPLEMENT = /감 ?점|(?:추가|별도) ?[가배]점/;
+const AWARD = /[:：] ?(?:각 )?\d\d? ?점$/;
+const HOMES_BY_LOT = /동.?호수?[^.,]{0,12}추첨/g;
 const PICKED_BY_LOT =
   /추첨[^.]{0,30}(?:입주자|당첨자|예비자)[^.]{0,12}(?:선정|결정)|(?:입주자|당첨자)[^.]{0,20}선정[^.]{0,60}추첨/;
 
@@ -25,7 +28,7 @@ const nextNumber = (criteria) => (criteria.findLast(({ number }) => number)?.num
 function tailOf(nodes, start) {
   const depth = nodes[start].headings.length;
   const ends = (node) =>
-    node.isHeading && node.headings.length < depth && !/감 ?점/.test(node.text);
+    node.isHeading && node.headings.length < depth && !SUPPLEMENT.test(node.text);
   const end = nodes.findIndex((node, at) => at > start && ends(node));
   return nodes.slice(start + 1, end < 0 ? undefined : end);
 }
@@ -38,6 +41,23 @@ function criterionAt(tail, at) {
   return { nodes, criterion: inlineCriterion(statementsIn(nodes)) };
 }
 
+/** By its numbering or, with none, by following at once, or as a supplement, with other criteria. */
+const continues = (criteria, more, isNext) =>
+  more[0].number
+    ? more[0].number === nextNumber(criteria)
+    : isNext && !more.some(({ label }) => criteria.some((each) => each.label === label));
+
+/** The line above a table of penalties may say whom they are for. */
+const captioned = (penalties, { before }) =>
+  penalties.length === 1 && /감 ?점.*[:：]/.test(before?.text ?? '')
+    ? [{ ...penalties[0], label: unmarked(before.text) }]
+    : penalties;
+
+const isUnread = ({ text }, criteria) =>
+  PENALTY.test(text)
+    ? !criteria.some(({ options }) => options.some(({ points }) => points < 0))
+    : AWARD.test(text) && !isNote(text);
+
 /** A table may go on in numbered paragraphs, in a second table, or in a table of penalties. */
 function wholeTable(first, tail) {
   let criteria = first;
@@ -47,9 +67,10 @@ function wholeTable(first, tail) {
     if (node.cells) {
       const more = readScoreTable(node)?.criteria;
       const isPenalty = more?.every(({ options }) => options.every(({ points }) => points < 0));
-      if (more && !isPenalty && more[0].number !== nextNumber(criteria)) break;
+      const isNext = at === 0 || SUPPLEMENT.test(node.before?.text);
+      if (more && !isPenalty && !continues(criteria, more, isNext)) break;
       if (!more && mentionsPoints(textOf(node))) return { criteria: null, used };
-      criteria = [...criteria, ...(more ?? [])];
+      criteria = [...criteria, ...(isPenalty ? captioned(more, node) : (more ?? []))];
       used.add(node);
     } else if (numberOf(node.text) === nextNumber(criteria) && nextNumber(criteria) > 1) {
       const { nodes, criterion } = criterionAt(tail, at);
@@ -57,10 +78,7 @@ function wholeTable(first, tail) {
         return { criteria: null, used };
       criteria = [...criteria, ...(criterion ? [criterion] : [])];
       nodes.forEach((each) => used.add(each));
-    } else if (
-      PENALTY.test(node.text) &&
-      !criteria.some(({ options }) => options.some(({ points }) => points < 0))
-    ) {
+    } else if (isUnread(node, criteria)) {
       return { criteria: null, used };
     }
   }
@@ -112,7 +130,9 @@ const lotteryTable = (title, { page }) => ({ title, lottery: true, page, criteri
 function wholeLottery(nodes) {
   const paragraphs = nodes.filter(({ text }) => text);
   if (paragraphs.some(({ text }) => mentionsPoints(text) || SCORES_COUNT.test(text))) return [];
-  const draws = paragraphs.filter(({ text }) => PICKED_BY_LOT.test(squeezed(text)));
+  const draws = paragraphs.filter(({ text }) =>
+    PICKED_BY_LOT.test(squeezed(text).replace(HOMES_BY_LOT, '')),
+  );
   const afterRank = draws.some(({ text }) => /순위.{0,12}(?:경합|경쟁|→)/.test(text));
   return draws
     .slice(0, 1)

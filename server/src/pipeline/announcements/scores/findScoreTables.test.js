@@ -103,6 +103,19 @@ for (const [name, ...pages] of [
     [table([HEADER, STAY, ['② 자녀', '가. 1명\n나. 2명\n다. 3명', '1점\n2점']])],
   ],
   ['a row’s points are a formula', [table([HEADER, STAY, ['② 자녀', '미성년 자녀', '1명당 1점']])]],
+  ['points are for each child', [table([HEADER, STAY, ['② 자녀', '1명당', '2점']])]],
+  ['its column holds only the most', [table([HEADER, ['나이', '50세 3점, 40세 2점', '3']])]],
+  [
+    'a row holds two options',
+    [
+      table([
+        ['구분', '기준', '점수', '기준', '점수'],
+        ['나이', '60세', '5', '50세', '3'],
+      ]),
+    ],
+  ],
+  ['more points follow it unnumbered', [table([HEADER, STAY]), '• 제조업 근로자 : 3점']],
+  ['a penalty is put in words', [table([HEADER, STAY]), '※ 계약한 적이 있으면 5점을 감점합니다.']],
   ['a number is skipped', [table([HEADER, STAY, ['③ 자녀', '2명', '2점']])]],
   ['its last row lost its lines', [table([HEADER, STAY]), '② 자녀의 수   2명 이상']],
   ['its first rows are missing', [table([HEADER, CHILDREN])]],
@@ -119,10 +132,39 @@ for (const [name, ...pages] of [
   test(`gives no table when ${name}`, async () => assert.deepEqual(await tablesIn(...pages), []));
 }
 
+test('a penalty subtracts without a minus sign, and says whom it is for', async () => {
+  const inRow = table([HEADER, STAY, ['② 과거 계약(감점)', '1년 이내', '5점']]);
+  assert.deepEqual(await tablesIn([inRow]), [
+    ['배점 기준', READ[0], '과거 계약(감점): 1년 이내=-5'],
+  ]);
+  const below = table([
+    ['기준', '감점'],
+    ['3년 이내', '-10점'],
+  ]);
+  assert.deepEqual(await tablesIn([table([HEADER, STAY]), '▶ 감점 : 장기전세 계약자', below]), [
+    ['배점 기준', READ[0], '감점 : 장기전세 계약자: 3년 이내=-10'],
+  ]);
+});
+
+test('a table that goes on unnumbered under its repeated header is one table', async () => {
+  const [age, family] = ['나이', '가족'].map((name) =>
+    table([
+      ['구분', '3점', '1점'],
+      [name, '많음', '적음'],
+    ]),
+  );
+  for (const between of [[], ['■ 추가 가점']]) {
+    assert.deepEqual(await tablesIn(['■ 배점 기준', age, ...between, family]), [
+      ['배점 기준', '나이: 많음=3, 적음=1', '가족: 많음=3, 적음=1'],
+    ]);
+  }
+});
+
 test('says when tenants are picked by lottery, and only then', async () => {
   assert.deepEqual(await tablesIn(['• 무작위 추첨으로 입주자를 선정합니다.']), [
     ['추첨 (lottery)'],
   ]);
+  assert.deepEqual(await tablesIn(['• 입주자는 접수순으로 선정하며, 동·호수는 추첨합니다.']), []);
   assert.deepEqual(await tablesIn(['• 동과 호는 추첨으로 배정합니다.']), []);
   assert.deepEqual(await tablesIn(['• 배점(최고 9점)이 같으면 추첨으로 입주자를 선정합니다.']), []);
   assert.deepEqual(

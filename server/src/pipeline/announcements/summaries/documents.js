@@ -11,7 +11,8 @@ import {
 import { markerLevel, oneLine, squeezed, unmarked, withoutNotes } from '../document/text.js';
 import { captionOf, itemsOf, joinedLabel, labelText } from './items.js';
 
-const DOCUMENTS_HEADER = /^(?:해당|제출|구비|증빙|필요|신청)서류(?:및내용|명|\(.*\))?$/;
+const DOCUMENTS_HEADER =
+  /^(?:(?:해당|제출|구비|증빙|필요|신청)서류(?:및내용|명|목록|\(.*\))?|서류(?:명|목록))$/;
 const HOLDER_HEADER = /^발급(?:기준|대상)$/;
 const LIST_TITLE = /(?:서류|제출)(?:의 종류| ?안내)? ?(?:\(.*\)|[:：].*)?$/;
 const OTHER_OCCASION = /계약|현장|방문|대리|우편 ?청약/;
@@ -90,6 +91,14 @@ function holderOf(table, cell) {
   return holder && holder !== '본인' ? ` (${holder})` : '';
 }
 
+/** A list that does not say who hands a document in may say so in the remark beside it. */
+function provisoOf(table, cell) {
+  const [remark] = cellsRightOf(table, cell);
+  const [{ text = '' } = {}] = remark ? withoutNotes(remark.nodes) : [];
+  if (/^해당자/.test(unmarked(text))) return ' (해당자만)';
+  return /경우|한하여|한함/.test(text) ? ` (조건은 ${SEE_NOTICE})` : '';
+}
+
 function listEntries(table) {
   const header = table.cells.find(
     ({ text, top }) => top === table.top && DOCUMENTS_HEADER.test(squeezed(text)),
@@ -106,10 +115,14 @@ function listEntries(table) {
     .map((cell) => {
       const [first, ...rest] = conditionsOf(table, cell);
       const isShared = rest.length > 0 && first.length <= LONGEST_SHARED;
+      const saysWho = first || /해당|추가|필수|전원|공통/.test(title);
       return {
         label: joinedLabel([...groupsOf(table), title ?? '제출서류', isShared && first]),
         condition: joinedLabel([!isShared && first, ...rest]),
-        names: namesIn(cell).join(' / ') + holderOf(table, cell),
+        names:
+          namesIn(cell).join(' / ') +
+          holderOf(table, cell) +
+          (saysWho ? '' : provisoOf(table, cell)),
         page: cell.page,
       };
     });

@@ -8,6 +8,7 @@ const INCOME_LIMIT = /(?:월평균|중위)소득.{0,40}?\d(?:%|퍼센트).{0,3}(
 const WON = /\d(?:[억만천백]+|,\d{3})원|\d억/;
 const ASSET = /자산|자동차|부동산/;
 const NO_LIMITS = /소득.{0,3}자산.{0,20}(?:관계없이|검증불필요|심사를진행하지않)/;
+const RAISED = /\d%p?가산$/;
 const SECTION = /자격|소득|자산|자동차|계층|특별공급|일반공급|순위/;
 const OTHER_SECTION = /서류|선정 ?방법$|갱신|재계약|임대 ?조건|소유/;
 const BARE_ROW = /^(?:소득|자산|비고|대상자|일반|기타(?:사항)?)$/;
@@ -68,10 +69,25 @@ function tableEntries(table) {
   return table.cells.filter(isAmount).flatMap((cell) => amountEntry(table, cell));
 }
 
+/** `자동차 | 45,420천원 이하`: the one amount in its row, for every household. */
+function isSoleLimit({ places: [place] }) {
+  if (!place) return false;
+  const [left, right, above] = [cellsLeftOf, cellsRightOf, cellsAbove].map((neighbours) =>
+    neighbours(place.table, place.cell),
+  );
+  return ASSET.test(left[0]?.text) && !right.some(isAmount) && !above.some(isHousehold);
+}
+
 function kindOf(node) {
   const text = squeezed(node.text).replace(/「.*?」/g, '');
   if (NO_LIMITS.test(text)) return '소득·자산 기준';
-  if (isNote(node.text) || /^[[(]?단,|1인당/.test(text) || AMOUNT.test(text)) return null;
+  if (
+    isNote(node.text) ||
+    /^[[(]?단,|1인당/.test(text) ||
+    (AMOUNT.test(text) && !isSoleLimit(node))
+  )
+    return null;
+  if (RAISED.test(text)) return node.headings[0]?.match(/(?:소득|자산) ?기준 ?가산/)?.[0] ?? null;
   const income = INCOME_LIMIT.test(text);
   const assets =
     WON.test(text) &&
@@ -101,7 +117,7 @@ function sentenceEntries(paragraphs) {
       open &&
       node.before?.text === open.last &&
       isVariant &&
-      !(level === open.level && kindOf(node))
+      !(level === open.level && (kindOf(node) || (level >= 0 && ASSET.test(text))))
     ) {
       open.last = text;
       const varies =

@@ -75,6 +75,87 @@ test('an amount whose unit is not printed is not guessed', async () => {
   );
 });
 
+const PRICED = ['공급형별', '임대보증금', '월임대료'];
+const CHEAP = '보증금 2,500,000원, 월 임대료 50,000원';
+const DEAR = '보증금 9,000,000원, 월 임대료 90,000원';
+
+for (const [name, caption, rows, lines] of [
+  [
+    'for groups side by side',
+    '(단위 : 원)',
+    [
+      ['주택형', '가군', '<', '나군', '<'],
+      ['^', '보증금', '임대료', '보증금', '임대료'],
+      ['26A', '2,500,000', '50,000', '9,000,000', '90,000'],
+    ],
+    [`26A 가군: ${CHEAP}\n26A 나군: ${DEAR}`],
+  ],
+  [
+    'for income bands',
+    '(단위 : 원)',
+    [
+      ['구간', ...PRICED],
+      ['1구간', '26A', '2,500,000', '50,000'],
+      ['2구간', '^', '9,000,000', '90,000'],
+    ],
+    [`1구간 26A: ${CHEAP}\n2구간 26A: ${DEAR}`],
+  ],
+  [
+    'are left out when rows cannot be told apart',
+    '(단위 : 원)',
+    [
+      ['향', ...PRICED],
+      ['북', '26A', '2,500,000', '50,000'],
+      ['남', '^', '9,000,000', '90,000'],
+    ],
+    [],
+  ],
+  ['are left out under two units', '(단위 : 천원, 원)', [PRICED, ['26A', '25,000', '152,000']], []],
+  [
+    'are left out when one is too small for won',
+    '공급 대상',
+    [PRICED, ['59A', '1,250,000', '850']],
+    [],
+  ],
+]) {
+  test(`rents ${name}`, async () => {
+    const items = await tab('rent', RENTAL, caption, table(rows));
+    assert.deepEqual(
+      items.map(([, value]) => value),
+      lines,
+    );
+  });
+}
+
+test('an asset limit is read from a bare amount, and never filed under income', async () => {
+  const items = await tab(
+    'incomeAssets',
+    RENTAL,
+    '■ 신청자격',
+    '- 월평균소득의 100% 이하일 것',
+    '- 본인의 자산이 기준을 충족할 것',
+    '(총자산 25,000만원 이하)',
+    table([['자동차', '45,420천원 이하']]),
+  );
+  assert.deepEqual(items, [
+    ['소득 기준', '월평균소득의 100% 이하일 것'],
+    ['자산 기준', '(총자산 25,000만원 이하)'],
+    ['자동차', '45,420천원 이하'],
+  ]);
+});
+
+test('a document that only some hand in does not read as everyone’s', async () => {
+  const rows = [
+    ['서류명', '비고'],
+    ['주민등록표등본', '전부 표기'],
+    ['임신진단서', '해당자만 제출'],
+    ['외국인등록증', '배우자가 외국인인 경우'],
+  ];
+  assert.deepEqual(await tab('documents', RENTAL, '■ 제출서류', table(rows)), [
+    ['제출서류', '주민등록표등본\n임신진단서 (해당자만)\n외국인등록증 (조건은 공고문 참고)'],
+  ]);
+});
+
 test('a special supply’s conditions come from its own row', async () => {
   const rows = [
     ['대상자', '■ 혼인한 지 7년이 지나지 않은 무주택 세대\n※ 혼인일은 신고일로 봅니다.'],
