@@ -75,3 +75,9 @@ for (const [name, device] of [
     assert.deepEqual(faults, {});
   });
 }
+
+test('the space bar ticks a choice, once', async () => {
+  const page = await site.open('/complex/manual-gaon', { at: '2049-01-14 12:00' });
+  await page.getByRole('checkbox', { name: 'Reserve' }).press('Space');
+  await page.getByRole('checkbox', { name: 'Reserve', checked: true }).waitFor();
+});

@@ -38,6 +38,7 @@ export function TabsNavigator({ navigation }) {
         tabBarActiveTintColor: colors.link,
         tabBarInactiveTintColor: colors.muted,
         tabBarStyle: { height: BAR_HEIGHT + bottom },
+        tabBarAllowFontScaling: false,
         tabBarLabelStyle: { fontSize: 11, lineHeight: 16 },
         tabBarIcon: ({ focused, color, size }) => (
           <Ionicons

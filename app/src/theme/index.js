@@ -16,6 +16,8 @@ const channels = (hex) => [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 
 const blend = (color, ground, share) =>
   `rgb(${channels(color).map((value, index) => Math.round(value * share + channels(ground)[index] * (1 - share)))})`;
 
+const PALE_SHARE = 0.3;
+
 /** `fill` lies under white text, `tint` under `text`, and `pale` under the strong text colour. */
 function stageColors(texts, ground, tintShare) {
   const colors = Object.fromEntries(
@@ -24,7 +26,7 @@ function stageColors(texts, ground, tintShare) {
       {
         fill,
         tint: blend(fill, ground, tintShare),
-        pale: blend(fill, ground, tintShare + 0.16),
+        pale: blend(texts[stage] ?? fill, ground, PALE_SHARE),
         text: texts[stage] ?? fill,
       },
     ]),
@@ -70,6 +72,7 @@ export const lightTheme = {
     muted: '#5f6f86',
     danger: '#b91c1c',
     success: '#0f766e',
+    saturday: '#1d4ed8',
     star: '#d97706',
     scrim: '#0f172a80',
   },
@@ -104,6 +107,7 @@ export const darkTheme = {
     muted: '#9aa9be',
     danger: '#fca5a5',
     success: '#5eead4',
+    saturday: '#60a5fa',
     star: '#fbbf24',
     scrim: '#000000a0',
   },

@@ -18,10 +18,18 @@ const TodayButton = styled(Touchable)(({ theme }) => ({
   justifyContent: 'center',
 }));
 
+// The header never scrolls away, so at full scale it would take half of a small screen.
+const MOST_SCALE = 1.2;
+
 function Clock() {
   const { format } = useWords();
   const now = useNow();
-  return <Body $color="onFill">{`${format.day(kstDay(now))} · ${kstTime(now)} KST`}</Body>;
+  return (
+    <Body
+      $color="onFill"
+      maxFontSizeMultiplier={MOST_SCALE}
+    >{`${format.day(kstDay(now))} · ${kstTime(now)} KST`}</Body>
+  );
 }
 
 export function CalendarHeader({ month, onPage, onToday }) {
@@ -33,7 +41,7 @@ export function CalendarHeader({ month, onPage, onToday }) {
       {isFocused && <StatusBar barStyle="light-content" />}
       <Row $gap={0}>
         <Column $grow $gap={0}>
-          <Title $color="onFill" aria-live="polite">
+          <Title $color="onFill" maxFontSizeMultiplier={MOST_SCALE} aria-live="polite">
             {format.month(month)}
           </Title>
           <Clock />
@@ -45,7 +53,7 @@ export function CalendarHeader({ month, onPage, onToday }) {
           onPress={() => onPage(-1)}
         />
         <TodayButton onPress={onToday}>
-          <Body $color="onFill" $bold>
+          <Body $color="onFill" $bold maxFontSizeMultiplier={MOST_SCALE}>
             {t('calendar.today')}
           </Body>
         </TodayButton>

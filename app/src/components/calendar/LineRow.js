@@ -10,7 +10,7 @@ import { Touchable } from '../common';
 import { StageLine } from '../schedule/StageLine';
 
 export const useLineStyles = themedStyles(({ colors, font, gutter, pageWidth }) => {
-  const turn = { maxWidth: '50%', fontFamily: font, fontSize: 12, color: colors.muted };
+  const turn = { flexShrink: 1, fontFamily: font, fontSize: 12, color: colors.muted };
   return {
     row: {
       width: '100%',
@@ -23,9 +23,17 @@ export const useLineStyles = themedStyles(({ colors, font, gutter, pageWidth }) 
       borderColor: colors.border,
       backgroundColor: colors.card,
     },
-    heading: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+    // The turn goes under a long name, or any at a large text size, so that neither is cut short.
+    heading: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      justifyContent: 'flex-end',
+      columnGap: 8,
+    },
     name: {
-      flex: 1,
+      flexGrow: 1,
+      flexShrink: 1,
       fontFamily: font,
       fontSize: 14,
       lineHeight: 20,

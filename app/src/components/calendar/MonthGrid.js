@@ -6,7 +6,7 @@ import { percent } from '../../utils/barGeometry';
 import { DayCell, MOST_TEXT_SCALE } from './DayCell';
 import { WeekLanes } from './WeekLanes';
 
-const useStyles = themedStyles(({ colors, stages, tones, font, radius, touchTarget }) => {
+const useStyles = themedStyles(({ colors, stages, font, radius, touchTarget }) => {
   const column = { width: percent(1 / 7), fontFamily: font, textAlign: 'center' };
   const date = (color) => ({
     ...column,
@@ -37,7 +37,7 @@ const useStyles = themedStyles(({ colors, stages, tones, font, radius, touchTarg
     firstWeek: { flexDirection: 'row', justifyContent: 'flex-end' },
     weekday: { ...column, fontSize: 12, lineHeight: 20, color: colors.muted },
     workday: date(colors.strong),
-    saturday: date(tones.info.text),
+    saturday: date(colors.saturday),
     dayOff: date(colors.danger),
     selected: date(colors.onFill),
     todayRing: { ...disc, borderWidth: 1.5, borderColor: colors.primary },

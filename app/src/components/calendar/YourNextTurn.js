@@ -40,7 +40,7 @@ export function YourNextTurn() {
   return (
     <Touchable testID="your-next-turn" onPress={() => openComplex(complex.id)}>
       <Lifted>
-        <Row $spread>
+        <Row $spread $wrap style={{ rowGap: 0 }}>
           <Note>{words.t('calendar.nextTurn')}</Note>
           <Strong $color={isUrgent ? 'danger' : 'link'}>{countdown}</Strong>
         </Row>

@@ -11,8 +11,8 @@ export function SegmentPicker({ options, value, onChange, style }) {
       selectedIndex={options.findIndex((option) => option.value === value)}
       onChange={({ nativeEvent }) => onChange(options[nativeEvent.selectedSegmentIndex].value)}
       appearance={isDark ? 'dark' : 'light'}
-      backgroundColor={colors.border}
-      tintColor={colors.card}
+      backgroundColor={isDark ? colors.card : colors.border}
+      tintColor={isDark ? colors.rail : colors.card}
       fontStyle={fontStyle}
       activeFontStyle={{ ...fontStyle, fontWeight: '700', color: colors.strong }}
       style={[{ height: touchTarget }, style]}

@@ -54,13 +54,15 @@ export function HourBar({ words, segment, day, now, hours = WHOLE_DAY }) {
   const nowAt = hourPosition(now, day, hours);
   const areInside = bars.every(({ label, width }) => fits(label, width));
   const together = bars.map(({ label }) => label).join(', ');
-  const gap = widestGap(bars);
+  const hasNow = nowAt >= 0 && nowAt < 1;
+  // The line for now must not strike through the hours.
+  const gap = widestGap(hasNow ? [...bars, { left: nowAt, width: 0 }] : bars);
   const isBeside = !areInside && fits(together, gap.width);
 
   return (
     <>
       <View style={styles.track}>
-        {nowAt >= 0 && nowAt < 1 && <View style={[styles.now, { left: percent(nowAt) }]} />}
+        {hasNow && <View style={[styles.now, { left: percent(nowAt) }]} />}
         {bars.map((bar) => (
           <View
             key={bar.left}

@@ -28,7 +28,8 @@ const useStyles = themedStyles(({ colors, font }) => {
     },
     bar: { ...text, borderRadius: 4, overflow: 'hidden' },
     name: { ...text, color: colors.body, fontWeight: '600' },
-    nameGround: { backgroundColor: colors.card },
+    // Static, or on the web it would cover the ellipsis of a long name.
+    nameGround: { position: 'static', backgroundColor: colors.card },
     now: { position: 'absolute', top: -3, bottom: -1, width: 2, backgroundColor: colors.strong },
   };
 });
@@ -70,7 +71,7 @@ export function StageLine({ words, entry, axis, now, named }) {
       {nowAt !== null && <View style={[styles.now, { left: percent(nowAt) }]} />}
       {named && !nameBar && (
         <Text numberOfLines={1} maxFontSizeMultiplier={1.2} style={[styles.name, placed(gap)]}>
-          <Text style={styles.nameGround}>{` ${complex.name} `}</Text>
+          <Text style={styles.nameGround}>{`\u00a0${complex.name}\u00a0`}</Text>
         </Text>
       )}
       {bars.map((bar) => {
