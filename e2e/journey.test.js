@@ -4,7 +4,8 @@ import { moveClockTo } from './support/browser.js';
 import { button, openTab, sees } from './support/looking.js';
 import { DASOM, GAON, SOLBIT, useTimetableSite } from './support/timetables.js';
 
-const site = useTimetableSite();
+const CANCELLED = { ...GAON, id: 'manual-cancelled', status: 'cancelled' };
+const site = useTimetableSite([GAON, DASOM, SOLBIT, CANCELLED]);
 
 const answer = (page, name) => page.getByRole('checkbox', { name, exact: true }).click();
 
@@ -63,7 +64,13 @@ test('star, apply, winner night, Won, each contract day, signed', async () => {
   await sees(card('winner-card'), 'Did you win?');
 
   await button(page, 'I won').click();
-  await sees(card('won-warning'), 'Hand in documents by Tue 19 Jan 17:00', /^6 days [89] h left$/);
+  await sees(
+    card('won-warning'),
+    'Hand in documents by Tue 19 Jan 17:00',
+    'The contract deadline is Wed 27 Jan 17:00.',
+    'you count as a winner',
+    /^6 days [89] h left$/,
+  );
   for (const day of ['25', '26', '27']) {
     assert.match((await notifiedAt(`${day} 09:00`)).text, /cancels the win/);
     await sees(card('won-warning'), 'Sign by Wed 27 Jan 17:00');
@@ -72,7 +79,7 @@ test('star, apply, winner night, Won, each contract day, signed', async () => {
       card('contract-slots')
         .getByTestId('slot-day')
         .nth(day - 25),
-      'ended / open now',
+      'open now',
     );
   }
   assert.match((await notifiedAt('27 16:00')).text, /17:00/);
@@ -127,6 +134,17 @@ test('a long contract is folded, and missing dates are said to be missing', asyn
   await page.goto(`${site.server.url}/complex/manual-solbit`);
   await sees(page.getByTestId('contract-slots'), 'Dates not announced yet');
   await sees(page.getByTestId('contract-warning'), 'does not restrict winning again');
+});
+
+test("after closing time, the next turn shows tomorrow's hours", async () => {
+  const page = await site.open('/complex/manual-dasom', { at: '2049-01-10 17:30' });
+  await sees(page.getByTestId('next-turn'), /^Mon 11 Jan$/, 'Last day · to come');
+});
+
+test('a cancelled announcement promises no contract', async () => {
+  const page = await site.open('/complex/manual-cancelled', { at: '2049-01-02 12:00' });
+  await sees(page, 'This announcement was cancelled');
+  assert.equal(await page.getByTestId(/contract-warning|contract-slots|progress/).count(), 0);
 });
 
 test('two stars with one winner date are warned of, until one is ruled out', async () => {

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { ZONES } from '../core/testing/index.js';
+import { moveClockTo } from './support/browser.js';
 import { sees } from './support/looking.js';
 import { GAON, useTimetableSite } from './support/timetables.js';
 
@@ -43,4 +44,14 @@ test('every zone sees the same days and times, with "KST" added abroad', async (
     assert.match(abroad, /sign by Mon 8 Nov 17:00 KST\n/);
     assert.equal(withoutZone(abroad), withoutZone(inSeoul), zone);
   }
+});
+
+test('abroad, winner night and the slots say whose midnight and hours they mean', async () => {
+  const page = await site.open('/complex/manual-gaon', {
+    at: '2049-09-04 21:00',
+    timezoneId: 'America/Los_Angeles',
+  });
+  await sees(page, 'Winners, tonight at midnight KST', 'Contract slots KST');
+  await moveClockTo(page, '2049-09-05 00:01');
+  await sees(page, 'Posted now, a text follows at 08:00 KST');
 });

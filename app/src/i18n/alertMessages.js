@@ -10,7 +10,7 @@ export default {
       tonight: '오늘 밤 자정({{when}}) 발표',
       thatNight: '그날 밤 자정({{when}}) 발표',
       postedNow: '지금 발표됐습니다',
-      postedSometime: '{{day}} 발표, 보통 16:00나 17:00 이후',
+      postedSometime: '{{day}} 발표, 보통 16시나 17시 이후',
       documentsHint: '보통 계약 전에 서류를 내야 합니다. 모집공고에서 기간을 확인하세요',
       hint: '{{text}}',
       ifWon: '당첨됐다면 {{text}}',

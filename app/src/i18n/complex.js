@@ -1,7 +1,7 @@
 export default {
   ko: {
     units: '{{count}}세대',
-    timesAreKst: '{{year}}년 · 모두 한국 시간',
+    timesAreKst: '{{years}}년 · 모두 한국 시간',
     nextTurn: '다음 차례',
     finishBeforeClosing: '{{site}}에서 마감 전에 모든 단계를 끝내야 접수됩니다.',
     announcementPage: '모집공고 {{page}}쪽',
@@ -35,16 +35,17 @@ export default {
     winner: {
       title: {
         ahead: '당첨자 발표',
-        tonight: '오늘 밤 자정 발표',
+        tonight: '{{tonight}} 발표',
         today: '오늘 당첨자 발표',
         posted: '지금 발표되었습니다',
-        postedWithText: '지금 발표되었습니다. 문자는 08:00에 옵니다',
+        postedWithText: '지금 발표되었습니다. 문자는 {{text}}에 옵니다',
         past: '당첨되셨나요?',
       },
       posting: {
         standard: '{{eve}}에서 {{day}}로 넘어가는 {{time}} 발표입니다.',
         stated: '{{day}} {{time}} 발표입니다.',
         assumed: '{{day}} 중 발표입니다. 시각은 공개되지 않았고, 보통 16시나 17시 이후입니다.',
+        past: '발표일은 {{day}}이었습니다.',
       },
       textFollows:
         '08:00 문자는 수신을 신청한 당첨자와 예비입주자에게만 갑니다. 문자가 없어도 꼭 조회하세요.',
@@ -83,6 +84,7 @@ export default {
       unknown:
         '계약 기간을 놓치면 당첨이 취소되고 재당첨이 제한될 수 있습니다. 모집공고를 확인하세요.',
       none: '계약 기간을 놓치면 당첨이 취소됩니다. 이 유형은 법에 따른 재당첨 제한이 없습니다.',
+      stillAWinner: '계약하지 않아도 당첨자로 관리됩니다.',
       accountSpent: '청약통장은 사용한 것으로 처리됩니다',
       rewin: '재당첨 제한 {{count}}년',
       rewinUntil: '재당첨 제한 {{count}}년, {{year}}년까지',
@@ -96,22 +98,25 @@ export default {
     duty: {
       contract: '{{when}}까지 계약하세요',
       documents: '{{when}}까지 서류를 내세요',
+      signBy: '계약 기한은 {{when}}입니다.',
       left: '{{time}} 남음',
       lastDay: '오늘이 마지막 날',
       mayClose: '시간이 공개되지 않았습니다. 빠르면 {{time}}에 마감할 수 있습니다.',
-      mayBeOpen: '시간이 공개되지 않아 아직 열려 있을 수 있습니다. 지금 사업주체에 전화하세요.',
+      mayBeOpen: '시간이 공개되지 않아 아직 진행 중일 수 있습니다. 지금 사업주체에 전화하세요.',
       documentsExpected: '보통 계약 전에 서류를 내야 합니다. 제출 기간을 모집공고에서 확인하세요.',
       over: '계약 기간이 끝났습니다',
       overHelp:
         '계약하셨다면 이 단지에서 ‘계약했어요’를 눌러 주세요. 아직이라면 지금 사업주체에 전화해 방법이 있는지 물어보세요.',
       noDates: '계약 일정 미발표',
       noDatesHelp: '사업주체의 안내를 받으면 ‘내 예약 추가’로 등록해 두세요.',
+      cancelled: '당첨된 단지의 공고가 취소되었습니다',
+      cancelledHelp: '당첨이 어떻게 되는지 사업주체에 확인하세요.',
       signed: '계약했어요',
     },
     slots: {
       contract: '계약 시간대',
       documents: '서류 제출 시간대',
-      documentsNote: '서류를 내지 않아도 당첨을 잃을 수 있습니다.',
+      documentsNote: '서류를 내지 않는 경우에도 당첨이 취소될 수 있습니다.',
       stated: '공고에 나온 시간',
       assumed: '시간 미공개. 모집공고를 확인하세요.',
       moreDays: '{{count}}일 더 보기',
@@ -133,7 +138,7 @@ export default {
   en: {
     units: '{{count}} units',
     units_one: '1 unit',
-    timesAreKst: '{{year}} · All times are KST',
+    timesAreKst: '{{years}} · All times are KST',
     nextTurn: 'Next turn',
     finishBeforeClosing: 'Finish every step on {{site}} before it closes.',
     announcementPage: 'From the announcement, p. {{page}}',
@@ -163,16 +168,17 @@ export default {
     winner: {
       title: {
         ahead: 'Winners',
-        tonight: 'Winners, tonight at midnight',
+        tonight: 'Winners, {{tonight}}',
         today: 'Winners, today',
         posted: 'Posted now',
-        postedWithText: 'Posted now, a text follows at 08:00',
+        postedWithText: 'Posted now, a text follows at {{text}}',
         past: 'Did you win?',
       },
       posting: {
         standard: 'Posted at {{time}}, as {{eve}} turns to {{day}}.',
         stated: 'Posted on {{day}} at {{time}}.',
         assumed: 'Posted on {{day}}. The hour is not published: usually after 16:00 or 17:00.',
+        past: 'The winner day was {{day}}.',
       },
       textFollows:
         'The 08:00 text goes only to winners and reserves who opted in. No text? Check anyway.',
@@ -211,6 +217,7 @@ export default {
       unknown:
         'Missing the contract period cancels the win and may restrict winning again: check the announcement.',
       none: 'Missing the contract period cancels the win. By law, this kind of offer does not restrict winning again.',
+      stillAWinner: 'Even unsigned, you count as a winner:',
       accountSpent: 'your subscription account is used up',
       rewin: 'winning again is restricted for {{count}} years',
       rewin_one: 'winning again is restricted for 1 year',
@@ -226,6 +233,7 @@ export default {
     duty: {
       contract: 'Sign by {{when}}',
       documents: 'Hand in documents by {{when}}',
+      signBy: 'The contract deadline is {{when}}.',
       left: '{{time}} left',
       lastDay: 'Today is the last day',
       mayClose: 'Hours not published: it may close as early as {{time}}.',
@@ -237,6 +245,8 @@ export default {
         'If you signed, tap "I have signed" on this complex. If not, call the operator now and ask what can still be done.',
       noDates: 'Contract dates not announced yet',
       noDatesHelp: 'When the operator gives you a time, add it with "Set my appointment".',
+      cancelled: 'The announcement you won was cancelled',
+      cancelledHelp: 'Ask the operator what happens to your win.',
       signed: 'I have signed',
     },
     slots: {

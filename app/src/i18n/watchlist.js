@@ -8,7 +8,7 @@ export default {
     fromWeb: '웹에서 추가',
     unknown: '{{id}}의 일정을 아직 받지 못해 알림이 없습니다. 연결되면 다시 불러옵니다.',
     empty: '관심 단지가 없습니다',
-    emptyHelp: '단지에 별을 누르면 접수, 발표, 계약 알림을 보내 드려요.',
+    emptyHelp: '단지의 별을 누르면 접수, 발표, 계약 알림을 보내 드려요.',
     browse: '캘린더 둘러보기',
     event: {
       appStart: '접수 시작',

@@ -2,9 +2,11 @@ import { closingTime, contractDue, kstDay, nextDuty } from '@aptcal/core';
 import { withZone } from './formatTime';
 
 /** "Wed 27 Jan 17:00", or only the day where the hours were not published. */
-export function deadlineLabel({ t, format }, segment) {
+export function deadlineLabel({ t, format }, segment, now) {
   const when =
-    segment.hours === 'assumed' ? format.day(segment.lastDay) : format.deadline(segment.end);
+    segment.hours === 'assumed'
+      ? format.dayFrom(kstDay(now), segment.lastDay)
+      : format.deadline(segment.end, now);
   return segment.channel ? `${when} (${t(`schedule.channel.${segment.channel}`)})` : when;
 }
 
@@ -23,19 +25,25 @@ function timeLeft({ t, format }, { at, segment }, now) {
 }
 
 /** What a winner must do next, as `{title, left, text}`. It never says that they missed anything. */
-export function describeDuty(words, { segments }, progress, now) {
+export function describeDuty(words, { complex, segments }, progress, now) {
   const { t, format } = words;
   const duty = nextDuty(segments, progress, now);
+  const contract = contractDue(segments, now);
   if (!duty) {
-    const state = contractDue(segments, now) ? 'over' : 'noDates';
+    const state = complex.status === 'cancelled' ? 'cancelled' : contract ? 'over' : 'noDates';
     return { title: t(`complex.duty.${state}`), left: null, text: t(`complex.duty.${state}Help`) };
   }
   const { segment, appointment, at } = duty;
+  // A nearer duty must not hide the deadline that the warning is about.
+  const signBy =
+    segment?.stage !== 'contract' &&
+    now < contract?.over &&
+    t('complex.duty.signBy', { when: deadlineLabel(words, contract, now) });
   return {
     title: segment
-      ? t(`complex.duty.${segment.stage}`, { when: deadlineLabel(words, segment) })
+      ? t(`complex.duty.${segment.stage}`, { when: deadlineLabel(words, segment, now) })
       : `${t(`schedule.appointment.${appointment.kind}`)}: ${format.instant(at)}`,
     left: timeLeft(words, duty, now),
-    text: segment && assumedCaution(words, segment, now),
+    text: [segment && assumedCaution(words, segment, now), signBy].filter(Boolean).join(' '),
   };
 }

@@ -1,5 +1,5 @@
 // A segment's times in words. Assumed hours are never written as if they were known.
-import { closingTime, distinct, isDayOff, isPosting, kstDay, kstTime, spansOn } from '@aptcal/core';
+import { closingTime, isDayOff, isPosting, kstDay, kstTime, spansOn } from '@aptcal/core';
 
 function postingHours({ t }, segment) {
   if (segment.hours === 'assumed') return t('schedule.winnerAssumed');
@@ -43,24 +43,22 @@ export const spokenLine = (words, complex, segments) =>
     .map((segment) => `${words.stageLabel(segment, complex)} ${whenLabel(words, segment)}`)
     .join('. ');
 
-function spanStatus(segment, span, now) {
-  if (segment.hours === 'assumed') return now < span.end ? 'today' : 'mayBeOpen';
-  return now < span.start ? 'toCome' : now < span.end ? 'openNow' : 'over';
-}
-
-/** How each of a day's slots stands: ended, open now or to come. */
+/** How a day's slots stand: to come, open now, on a break between two, or ended. */
 export function dayStatus({ t }, segment, day, now) {
   const today = kstDay(now);
   if (isPosting(segment)) {
     if (now < segment.start) return t('schedule.toCome');
-    return t(
-      segment.hours === 'assumed' && day === today ? 'schedule.today' : 'schedule.postedNow',
-    );
+    if (now >= segment.over) return t('schedule.wasPosted');
+    return t(segment.hours === 'assumed' ? 'schedule.today' : 'schedule.postedNow');
   }
   if (day !== today) return t(day < today ? 'schedule.over' : 'schedule.toCome');
-  return distinct(spansOn(segment, day).map((span) => spanStatus(segment, span, now)))
-    .map((status) => t(`schedule.${status}`))
-    .join(' / ');
+  const spans = spansOn(segment, day);
+  const next = spans.find(({ end }) => now < end);
+  if (segment.hours === 'assumed') return t(next ? 'schedule.today' : 'schedule.mayBeOpen');
+  if (!next) return t('schedule.over');
+  if (now >= next.start) return t('schedule.openNow');
+  if (next === spans[0]) return t('schedule.toCome');
+  return t('schedule.onBreak', { time: kstTime(next.start) });
 }
 
 /** A caution to print under a day's bar, or null. */

@@ -21,7 +21,7 @@ function postingWords({ t, format }, segment, now) {
 /** When a segment closes, in words that claim no more than is known. */
 function closingWords({ t, format }, segment, now) {
   const isToday = segment.lastDay === kstDay(now);
-  const when = isToday ? withZone(closingTime(segment.end)) : format.deadline(segment.end);
+  const when = isToday ? withZone(closingTime(segment.end)) : format.deadline(segment.end, now);
   if (segment.hours !== 'assumed') {
     return {
       when: t('schedule.closes', { when }),

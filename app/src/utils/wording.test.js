@@ -62,19 +62,47 @@ test('a day off on 청약홈 carries a caution', () => {
   ]);
 });
 
-test('each slot of a day has its own status', () => {
+test('a day with a lunch break says when it opens again', () => {
   const hours = { open: '10:00', close: '17:00', lunch: { start: '12:00', end: '13:00' } };
   const [segment] = entryOf([{ stage: 'contract', from: '2027-01-25', hours }]).segments;
   const statuses = ['09:00', '11:00', '12:30', '13:00', '17:00'].map((time) =>
     dayStatus(english, segment, '2027-01-25', at(`2027-01-25 ${time}`)),
   );
-  expect(statuses).toEqual([
-    'to come',
-    'open now / to come',
-    'ended / to come',
-    'ended / open now',
-    'ended',
-  ]);
+  expect(statuses).toEqual(['to come', 'open now', 'break until 13:00', 'open now', 'ended']);
+});
+
+test('winners are "posted now" only until the text goes out', () => {
+  const winners = ranked.segments.find(({ stage }) => stage === 'winnerAnnounce');
+  const statuses = ['12 23:59', '13 00:00', '13 08:00', '20 12:00'].map((time) =>
+    dayStatus(english, winners, '2027-01-13', at(`2027-01-${time}`)),
+  );
+  expect(statuses).toEqual(['to come', 'posted now', 'posted', 'posted']);
+});
+
+test('a period that ends in another year says which', () => {
+  const entry = entryOf([{ stage: 'contract', from: '2027-01-25', to: '2028-01-28' }]);
+  const titleAt = (time) => describeDuty(english, entry, NO_PROGRESS, at(time)).title;
+  expect(titleAt('2027-01-26 10:00')).toBe('Sign by Fri 28 Jan 2028');
+  expect(titleAt('2027-12-26 10:00')).toBe('Sign by Fri 28 Jan');
+  expect(turnAt('26 10:00', entry)).toContain('Fri 28 Jan 2028 16:00');
+  expect(['en', 'ko'].map((id) => wordsIn(id).format.dayRange('2026-11-12', '2027-11-04'))).toEqual(
+    ['12 Nov 2026 – 4 Nov 2027', '2026.11.12(목) – 2027.11.4(목)'],
+  );
+});
+
+test('a nearer duty still names the contract deadline', () => {
+  const appointments = [{ id: 'a', kind: 'draw', at: '2027-01-20T11:00:00+09:00' }];
+  expect(describeDuty(english, ranked, { appointments }, at('2027-01-20 04:00'))).toEqual({
+    title: 'Unit draw: Wed 20 Jan 11:00',
+    left: '7 h left',
+    text: 'The contract deadline is Wed 27 Jan.',
+  });
+});
+
+test('a win in a cancelled announcement is not told to wait for dates', () => {
+  const entry = entryOf([], { status: 'cancelled' });
+  const { title } = describeDuty(english, entry, NO_PROGRESS, at('2027-01-20 04:00'));
+  expect(title).toBe('The announcement you won was cancelled');
 });
 
 test('a winner is given no hour that is only assumed, and is never told that they missed it', () => {

@@ -38,6 +38,7 @@ export function ComplexDetail({ entry }) {
   const [isBooking, setBooking] = useState(false);
   const page = useRef(null);
   const hasWon = progress.status === 'won';
+  const isCancelled = complex.status === 'cancelled';
   const winner = awaitedWinner(entry, progress, now);
   const isWinnerNext = Boolean(winner) && turn?.segment === winner;
   const book = () => setBooking(true);
@@ -47,10 +48,13 @@ export function ComplexDetail({ entry }) {
     if (hasWon) page.current.scrollTo({ y: 0 });
   }, [hasWon]);
 
-  const slots = <SlotsCard entry={entry} now={now} onAddAppointment={book} />;
+  const slots = (!isCancelled || progress.appointments.length > 0) && (
+    <SlotsCard entry={entry} now={now} onAddAppointment={book} />
+  );
   const winnerCard = winner && (
     <WinnerCard entry={entry} segment={winner} isNextTurn={isWinnerNext} now={now} />
   );
+  // The midnight alert lands here, so the way to the result goes above the stages that are over.
   const isResultOut = winner && now >= winner.start;
   return (
     <Page ref={page}>
@@ -58,12 +62,14 @@ export function ComplexDetail({ entry }) {
       <ContentBanner />
       <Notices entry={entry} />
       {hasWon && slots}
-      <StageTimeline entry={entry} now={now} />
       {isResultOut && winnerCard}
+      <StageTimeline entry={entry} now={now} />
       {turn && !isWinnerNext && !hasWon && <NextTurnCard entry={entry} turn={turn} now={now} />}
       {!isResultOut && winnerCard}
-      <ProgressCard entry={entry} isStarred={isStarred} now={now} onAddAppointment={book} />
-      {!hasWon && <ContractWarning entry={entry} now={now} />}
+      {(!isCancelled || progress.status) && (
+        <ProgressCard entry={entry} isStarred={isStarred} now={now} onAddAppointment={book} />
+      )}
+      {!hasWon && !isCancelled && <ContractWarning entry={entry} now={now} />}
       {!hasWon && slots}
       {isStarred && <UpcomingAlerts complexId={complex.id} />}
       <OpenInApp complexId={complex.id} />

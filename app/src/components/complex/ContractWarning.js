@@ -1,4 +1,4 @@
-import { contractDue } from '@aptcal/core';
+import { contractDue, kstDay } from '@aptcal/core';
 import { useProgress } from '../../hooks/useProgress';
 import { useWords } from '../../hooks/useWords';
 import { assumedCaution, deadlineLabel, describeDuty } from '../../utils/describeDuty';
@@ -17,7 +17,7 @@ export function ContractWarning({ entry, now }) {
       tone="warning"
       title={
         isAhead
-          ? t('complex.miss.title', { when: deadlineLabel(words, contract) })
+          ? t('complex.miss.title', { when: deadlineLabel(words, contract, now) })
           : t('complex.miss.titleUndated')
       }
       text={isAhead && assumedCaution(words, contract, now)}
@@ -33,12 +33,14 @@ export function WonWarning({ entry, now }) {
   const { t } = words;
   const { progress, setStatus } = useProgress(entry.complex.id);
   const { title, left, text } = describeDuty(words, entry, progress, now);
-  const lacksDocuments =
-    entry.items.some((item) => item.documentsExpected) &&
-    now < contractDue(entry.segments, now)?.start;
+  // Signing ends every alert, so its button stays quiet until any contract day has come.
+  const firstContract = entry.segments.find(({ stage }) => stage === 'contract');
+  const isEarly = kstDay(now) < firstContract?.firstDay;
+  const lacksDocuments = isEarly && entry.items.some((item) => item.documentsExpected);
   return (
-    <Callout testID="won-warning" tone="danger" title={title} text={text}>
+    <Callout testID="won-warning" tone="danger" title={title}>
       {left && <Strong style={{ fontSize: 20, lineHeight: 26 }}>{left}</Strong>}
+      {text ? <Body $tone="danger">{text}</Body> : null}
       {lacksDocuments && (
         <Body $bold $tone="danger">
           {t('complex.duty.documentsExpected')}
@@ -46,7 +48,7 @@ export function WonWarning({ entry, now }) {
       )}
       <MissCosts entry={entry} tone="danger" />
       <ActionButton
-        kind="danger"
+        kind={isEarly ? 'outlined' : 'danger'}
         label={t('complex.duty.signed')}
         onPress={() => setStatus('signed')}
       />

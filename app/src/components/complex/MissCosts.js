@@ -29,6 +29,11 @@ export function MissCosts({ entry: { complex, segments }, tone }) {
   return (
     <Column $gap={4}>
       <Body $tone={tone}>{t(`complex.miss.${penalty.kind}`)}</Body>
+      {penalty.accountSpent && (
+        <Body $bold $tone={tone}>
+          {t('complex.miss.stillAWinner')}
+        </Body>
+      )}
       {costs.map((cost) => (
         <Row key={cost} $top $gap={6}>
           <Body aria-hidden $tone={tone} style={{ flexShrink: 0 }}>

@@ -1,9 +1,16 @@
-import { kstDay } from '@aptcal/core';
+import { addDays, kstDay, spansOn } from '@aptcal/core';
 import { useWords } from '../../hooks/useWords';
 import { describeTurn } from '../../utils/describeTurn';
 import { Body, Card, Column, Heading, Note, Row, Strong } from '../common';
 import { HourTicks } from '../schedule/HourBar';
 import { SegmentDay } from '../schedule/SegmentDay';
+
+function nextOpenDay(segment, now) {
+  if (now < segment.start) return segment.firstDay;
+  const today = kstDay(now);
+  const hasClosed = segment.hours !== 'assumed' && now >= spansOn(segment, today).at(-1)?.end;
+  return hasClosed ? addDays(today, 1) : today;
+}
 
 /** The user's next stage, with the hours of its next day. */
 export function NextTurnCard({ entry, turn, now }) {
@@ -11,7 +18,7 @@ export function NextTurnCard({ entry, turn, now }) {
   const { t, format } = words;
   const { segment } = turn;
   const { label, when, countdown, isUrgent } = describeTurn(words, turn, entry, now);
-  const day = now < segment.start ? segment.firstDay : kstDay(now);
+  const day = nextOpenDay(segment, now);
   return (
     <Card testID="next-turn" $tone="info" $gap={4}>
       <Note $color="body">{t('complex.nextTurn')}</Note>

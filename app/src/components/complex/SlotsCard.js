@@ -1,6 +1,7 @@
+import { isOutsidePeriod } from '@aptcal/core';
 import { useProgress } from '../../hooks/useProgress';
 import { useWords } from '../../hooks/useWords';
-import { isOutsidePeriod } from '@aptcal/core';
+import { withZone } from '../../utils/formatTime';
 import {
   ActionButton,
   Body,
@@ -61,13 +62,13 @@ export function SlotsCard({ entry, now, onAddAppointment }) {
     <>
       {documents.length > 0 && (
         <Card testID="document-slots">
-          <Heading>{t('complex.slots.documents')}</Heading>
+          <Heading>{withZone(t('complex.slots.documents'))}</Heading>
           {documents.map(daysOf)}
           <Note>{t('complex.slots.documentsNote')}</Note>
         </Card>
       )}
       <Card testID="contract-slots" $gap={12}>
-        <Heading>{t('complex.slots.contract')}</Heading>
+        <Heading>{withZone(t('complex.slots.contract'))}</Heading>
         {contracts.length ? contracts.map(daysOf) : <Body>{t('schedule.noDates')}</Body>}
         <Appointments entry={entry} />
         <ActionButton

@@ -1,5 +1,4 @@
-import { isPosting, slotsOf } from '@aptcal/core';
-import styled from 'styled-components/native';
+import { distinct, isPosting, slotsOf } from '@aptcal/core';
 import { useOpenAnnouncement } from '../../hooks/useOpenAnnouncement';
 import { useWords } from '../../hooks/useWords';
 import { foldedAxis } from '../../utils/barGeometry';
@@ -8,7 +7,7 @@ import { placeAndType } from '../../utils/placeLabel';
 import { ActionButton, Body, Card, Column, Note, Pill, Row, Title } from '../common';
 import { StageLine } from '../schedule/StageLine';
 
-const When = styled.View({ flexGrow: 1, flexShrink: 1, alignItems: 'flex-end' });
+const RIGHT = { textAlign: 'right' };
 
 function StageRow({ complex, segment, now }) {
   const words = useWords();
@@ -18,23 +17,26 @@ function StageRow({ complex, segment, now }) {
   const details = [
     hoursLabel(words, segment),
     segment.hours === 'assumed' && !isPosting(segment) && t('schedule.notPublished'),
-    segment.stage === 'contract' && t('schedule.slots', { count: slotCount }),
+    !segment.daily &&
+      !isPosting(segment) &&
+      segment.firstDay !== segment.lastDay &&
+      t('schedule.overnight'),
+    segment.stage === 'contract' && segment.daily && t('schedule.slots', { count: slotCount }),
   ].filter(Boolean);
   return (
-    <Row testID="stage-row" $top>
-      <Row style={{ maxWidth: '48%' }}>
+    <Column testID="stage-row" $gap={0}>
+      {/* The days go under a long label, or under any at a large text size. */}
+      <Row $wrap style={{ rowGap: 2 }}>
         <Pill stage={segment.stage} label={words.stageLabel(segment, complex)} />
-      </Row>
-      <When>
-        <Body $color={isOver ? 'muted' : 'strong'} $bold={!isOver}>
+        <Body $color={isOver ? 'muted' : 'strong'} $bold={!isOver} style={[RIGHT, { flexGrow: 1 }]}>
           {format.dayRange(segment.firstDay, segment.lastDay)}
-          {isOver && ` · ${t('schedule.over')}`}
+          {isOver && ` · ${t(isPosting(segment) ? 'schedule.wasPosted' : 'schedule.over')}`}
         </Body>
-        <Note $color={isOver ? 'muted' : 'body'} style={{ textAlign: 'right' }}>
-          {details.join(' · ')}
-        </Note>
-      </When>
-    </Row>
+      </Row>
+      <Note $color={isOver ? 'muted' : 'body'} style={RIGHT}>
+        {details.join(' · ')}
+      </Note>
+    </Column>
   );
 }
 
@@ -49,6 +51,7 @@ export function StageTimeline({ entry, now }) {
     complex.units && t('complex.units', { count: complex.units }),
     complex.operator,
   ].filter(Boolean);
+  const years = days && distinct([days.from.slice(0, 4), days.to.slice(0, 4)]).join('–');
   return (
     <Card testID="stage-timeline">
       <Column $gap={2}>
@@ -61,7 +64,7 @@ export function StageTimeline({ entry, now }) {
       ))}
       {!days && complex.status !== 'cancelled' && <Body $bold>{t('schedule.noDates')}</Body>}
       <Row $spread $wrap style={{ marginVertical: -8 }}>
-        <Note>{days && t('complex.timesAreKst', { year: days.from.slice(0, 4) })}</Note>
+        <Note>{days && t('complex.timesAreKst', { years })}</Note>
         {complex.announcementUrl && (
           <ActionButton
             role="link"

@@ -33,18 +33,21 @@ function LiveCountdown({ to }) {
 }
 
 /** When the result is posted. At 00:00 it names both days, since people misread which night that is. */
-function postingText({ t, format }, segment) {
+function postingText({ t, format }, segment, phase) {
   const day = format.day(segment.firstDay);
-  return t(`complex.winner.posting.${segment.hours}`, {
+  return t(`complex.winner.posting.${phase === 'past' ? phase : segment.hours}`, {
     day,
     eve: format.day(addDays(segment.firstDay, -1)),
     time: withZone(kstTime(segment.start)),
   });
 }
 
-function titleKey(phase, segment) {
-  if (phase === 'posted' && segment.hours === 'standard') return 'postedWithText';
-  return phase;
+function titleText({ t }, { smsAt, hours }, phase) {
+  const key = phase === 'posted' && hours === 'standard' ? 'postedWithText' : phase;
+  return t(`complex.winner.title.${key}`, {
+    tonight: withZone(t('schedule.tonight')),
+    text: smsAt && withZone(kstTime(smsAt)),
+  });
 }
 
 /** The winner announcement, which changes with the clock. See `winnerPhase`. */
@@ -61,13 +64,13 @@ export function WinnerCard({ entry: { complex }, segment, isNextTurn, now }) {
       <Column $gap={4}>
         {isNextTurn && <Note $color="body">{t('complex.nextTurn')}</Note>}
         <Row $spread $wrap>
-          <Heading>{t(`complex.winner.title.${titleKey(phase, segment)}`)}</Heading>
+          <Heading>{titleText(words, segment, phase)}</Heading>
           {phase === 'tonight' && <LiveCountdown to={segment.start} />}
           {phase === 'ahead' && (
             <Strong $color="link">{format.countdown(now, segment.start)}</Strong>
           )}
         </Row>
-        <Body>{postingText(words, segment)}</Body>
+        <Body>{postingText(words, segment, phase)}</Body>
       </Column>
       {phase !== 'past' && (
         <Column $gap={0}>

@@ -96,7 +96,7 @@ export default {
       newborn: 'A child aged up to 2, or one on the way',
       otherSpecial: "This notice's own terms for special supply",
       incomeLimits: 'Income and asset limits apply',
-      incomeTax: 'Income tax must have been paid in 5 years',
+      incomeTax: 'You must have paid income tax for 5 years or more',
       rentalTerms: "This rental's income, asset and residence terms",
       groupTerms: "The terms for this window's group",
       noAccountNeeded: 'No account needed',
