@@ -7,8 +7,9 @@ import { runImport } from '../pipeline/index.js';
 const { settings, job, port } = workerData;
 const report = (text) => parentPort.postMessage({ text });
 
+const { from, complexId, isAlone } = job;
 const importInto = (db) =>
-  runImport({ db, settings, now: Date.now(), from: job.from, complexId: job.complexId, report });
+  runImport({ db, settings, now: Date.now(), from, complexId, isAlone, report });
 
 async function onEmbedded() {
   const { connectEmbedded } = await import('../db/embeddedClient.js');

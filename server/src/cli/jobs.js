@@ -48,7 +48,11 @@ export async function runAlone(job, settings) {
   const database = await openDatabase(settings);
   try {
     const runImport = createImporter({ database, settings }).run;
-    return await runJob(job, { db: database.db, settings, runImport }, console.log);
+    return await runJob(
+      { ...job, isAlone: true },
+      { db: database.db, settings, runImport },
+      console.log,
+    );
   } finally {
     await database.close();
   }

@@ -65,6 +65,6 @@ export const publishComplexes = ({ db, now, isSample }, ids, changeLayers) =>
     }
     if (changed.length + dropped.length > 0) await raiseContentVersion(tx);
     const recordsOf = (field) => new Map(composed.map((row) => [row.id, row[field]]));
-    await publishDetails(tx, 'summaries', recordsOf('summaries'));
-    await publishDetails(tx, 'score-tables', recordsOf('scoreTables'));
+    await publishDetails(tx, 'summaries', recordsOf('summaries'), ids.length);
+    await publishDetails(tx, 'score-tables', recordsOf('scoreTables'), ids.length);
   });

@@ -8,10 +8,10 @@ import { batchesOf } from './batches.js';
  * Publishes one kind of detail from a Map of complex id to records, writing only what changed.
  * An empty array withdraws a complex's records. Complexes not in the Map keep theirs.
  */
-export async function publishDetails(db, kind, recordsByComplexId) {
+export async function publishDetails(db, kind, recordsByComplexId, batchSize) {
   const among = (ids) => and(eq(details.kind, kind), inArray(details.complexId, ids));
 
-  for (const ids of batchesOf([...recordsByComplexId.keys()])) {
+  for (const ids of batchesOf([...recordsByComplexId.keys()], batchSize)) {
     const rows = await db.select().from(details).where(among(ids));
     const stored = new Map(rows.map(({ complexId, records }) => [complexId, records]));
     const changed = ids

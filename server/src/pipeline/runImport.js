@@ -21,6 +21,9 @@ const FEEDS = [...applyhomeSources, lhSource, ...myhomeSources];
 /** These build on the complexes that the feeds have published. */
 const FOLLOWERS = [pdfFolderSource, pdfDownloadSource, dealsSource, resultsSource];
 
+// On the embedded database, a user's sync waits for the transaction in progress.
+const COMPLEXES_PER_TRANSACTION = { whileServing: 25, alone: 200 };
+
 const runAll = async (context, sources) =>
   (await Promise.all(sources.map((source) => runSource(context, source)))).filter(Boolean);
 
@@ -57,8 +60,18 @@ async function importOne(context, askedId) {
 /**
  * One import: of notices announced since `from`, of one complex, or of whatever is due.
  * With no key, an invented portal answers. `limits` overrides the portal client's waits and sizes.
+ * `isAlone` says that this process answers no requests.
  */
-export async function runImport({ db, settings, now, from, complexId, report = () => {}, limits }) {
+export async function runImport({
+  db,
+  settings,
+  now,
+  from,
+  complexId,
+  report = () => {},
+  limits,
+  isAlone,
+}) {
   const sample = settings.portalServiceKey ? null : await openSample({ db, now });
   const portalSettings = sample ? { portalServiceKey: 'no key' } : settings;
   const context = {
@@ -69,6 +82,7 @@ export async function runImport({ db, settings, now, from, complexId, report = (
     report,
     isSample: Boolean(sample),
     sampleEntries: sample?.entries,
+    complexesPerTransaction: COMPLEXES_PER_TRANSACTION[isAlone ? 'alone' : 'whileServing'],
     // Sources read side by side, and take turns to publish.
     inTurn: pLimit(1),
     portalFor: (source) =>

@@ -7,9 +7,6 @@ import { upsert } from '../upsert.js';
 import { assignComplexes } from './assignComplexes.js';
 import { cluesOf } from './clues.js';
 
-// On the embedded database, a user's sync waits for the transaction in progress.
-const COMPLEXES_PER_TRANSACTION = 25;
-
 const datesOf = ({ periods }) =>
   distinct(
     periods.map(({ stage, from, to, hours }) =>
@@ -76,7 +73,7 @@ export async function storeNotices(context, { source, read, unlistedIds }) {
     ({ id, facts, complexId }) => facts || unlistedIds.has(id) || complexId !== complexIds.get(id),
   );
   const byComplex = [...groupedBy(touched, ({ id }) => complexIds.get(id)).values()];
-  for (const batch of batchesOf(byComplex, COMPLEXES_PER_TRANSACTION)) {
+  for (const batch of batchesOf(byComplex, context.complexesPerTransaction)) {
     const formerIds = batch.flat().flatMap(({ complexId }) => complexId ?? []);
     const rows = batch.flat().map((row) => ({ ...row, complexId: complexIds.get(row.id) }));
     const ids = distinct([...rows.map(({ complexId }) => complexId), ...formerIds]);

@@ -37,7 +37,12 @@ export const resultsSource = {
     const today = kstDay(context.now);
     const { errors, ...outcome } = await refreshResults(context, today);
     const all = await readComplexes(context.db, today);
-    await publishDetails(context.db, 'past-results', pastResultsOf(all));
+    await publishDetails(
+      context.db,
+      'past-results',
+      pastResultsOf(all),
+      context.complexesPerTransaction,
+    );
     if (errors.length > 0) throw errors[0];
     return { rows: sumOf(all.map(({ result }) => result?.lines.length)), ...outcome };
   },
