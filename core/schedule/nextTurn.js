@@ -1,4 +1,14 @@
+import { isPosting } from '../records/index.js';
 import { stateAt } from './segments.js';
+
+const dueAt = (segment, now) => (now < segment.start ? segment.start : segment.end);
+
+/** An application can close on the very day of its result, and must be finished first. */
+const awaitsApplication = (posting, segments, now) =>
+  isPosting(posting) &&
+  segments.some(
+    (other) => other.isApplication && now < other.over && other.lastDay <= posting.firstDay,
+  );
 
 /**
  * The stage that needs the user soonest, as `{segment, state, at}`, or null when all are over.
@@ -6,10 +16,10 @@ import { stateAt } from './segments.js';
  */
 export function nextTurn(segments, now) {
   let segment;
-  let at = Infinity;
   for (const candidate of segments) {
-    const due = now < candidate.start ? candidate.start : candidate.end;
-    if (now < candidate.over && due < at) [segment, at] = [candidate, due];
+    const isSooner = !segment || dueAt(candidate, now) < dueAt(segment, now);
+    if (now < candidate.over && isSooner && !awaitsApplication(candidate, segments, now))
+      segment = candidate;
   }
-  return segment ? { segment, state: stateAt(segment, now), at } : null;
+  return segment ? { segment, state: stateAt(segment, now), at: dueAt(segment, now) } : null;
 }

@@ -31,6 +31,15 @@ test('the next turn moves on as each stage closes', () => {
   assert.equal(turnAt('28 00:00'), null);
 });
 
+test('an open application comes before a result that is posted on its closing day', () => {
+  const periods = [
+    { stage: 'priority1', from: '2027-01-04', to: '2027-03-04' },
+    { stage: 'winnerAnnounce', from: '2027-03-04' },
+  ];
+  const entry = toEntry(makeListing({ applySite: 'lh', periods }));
+  assert.equal(nextTurn(entry.segments, at('2027-01-06 12:00')).segment.stage, 'priority1');
+});
+
 test('a general entry ends the other general windows, and a special one does not', () => {
   assert.deepEqual(remaining(appliedIn('priority1:local')), [
     'special:newlywed',

@@ -59,6 +59,7 @@ test('a month is complete on its anniversary', () => {
 });
 
 test('days off are weekends and public holidays, and an unknown year has only weekends', () => {
+  assert.equal(time.holidayName('2027-01-01'), '신정');
   assert.match(time.holidayName('2027-02-09'), /대체공휴일/);
   assert.deepEqual(time.eachDay('2027-02-05', '2027-02-10').map(time.isDayOff), [
     false,

@@ -16,12 +16,11 @@ const useStyles = themedStyles(({ colors, stages, font, radius, touchTarget }) =
     fontWeight: '700',
     color,
   });
-  // Marks lie behind or over a day's button, whose spoken label says the same.
+  // Marks lie behind a day's button, whose spoken label says the same.
   const centred = (width) => ({
     position: 'absolute',
     width,
     marginLeft: -width / 2,
-    pointerEvents: 'none',
   });
   const disc = { ...centred(26), top: 1, height: 26, borderRadius: 13 };
   return {
@@ -85,6 +84,19 @@ export function MonthGrid({ words, month, entries, today, selectedDay, onSelect 
             {mark(week.days, selectedDay, styles.selectedDisc)}
             {week.days.map(
               (day, column) =>
+                countOn(day) > 0 && (
+                  <Text
+                    key={column}
+                    aria-hidden
+                    maxFontSizeMultiplier={MOST_TEXT_SCALE}
+                    style={[styles.count, CENTRES[column]]}
+                  >
+                    {countOn(day)}
+                  </Text>
+                ),
+            )}
+            {week.days.map(
+              (day, column) =>
                 day && (
                   <DayCell
                     key={column}
@@ -96,19 +108,6 @@ export function MonthGrid({ words, month, entries, today, selectedDay, onSelect 
                     isSelected={day === selectedDay}
                     onSelect={onSelect}
                   />
-                ),
-            )}
-            {week.days.map(
-              (day, column) =>
-                countOn(day) > 0 && (
-                  <Text
-                    key={column}
-                    aria-hidden
-                    maxFontSizeMultiplier={MOST_TEXT_SCALE}
-                    style={[styles.count, CENTRES[column]]}
-                  >
-                    {countOn(day)}
-                  </Text>
                 ),
             )}
           </View>

@@ -1,4 +1,6 @@
-import { ScrollView } from 'react-native';
+import { HeaderHeightContext } from '@react-navigation/elements';
+import { use } from 'react';
+import { KeyboardAvoidingView, Platform, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../../theme/themedStyles';
 
@@ -12,13 +14,21 @@ export function Page({ children, ...props }) {
   const { column } = usePageStyles();
   const { bottom } = useSafeAreaInsets();
   return (
-    <ScrollView
-      automaticallyAdjustKeyboardInsets
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[column, { paddingBottom: bottom + 24 }]}
-      {...props}
+    // Android no longer shrinks an edge-to-edge window for the keyboard. iOS insets the scroll view.
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={Platform.OS === 'android'}
+      keyboardVerticalOffset={use(HeaderHeightContext) ?? 0}
+      style={{ flex: 1 }}
     >
-      {children}
-    </ScrollView>
+      <ScrollView
+        automaticallyAdjustKeyboardInsets
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[column, { paddingBottom: bottom + 24 }]}
+        {...props}
+      >
+        {children}
+      </ScrollView>
+    </KeyboardAvoidingView>
   );
 }
