@@ -24,6 +24,10 @@ function statedHours(readings) {
   const timed = readings.filter(({ hours }) => hours);
   // A summary often repeats the hours without their lunch break.
   const withLunch = timed.filter(({ hours }) => hours.lunch);
+  // But one day's break says nothing of another day.
+  const hasBreak = (day) => withLunch.some(({ from, to }) => from <= day && day <= to);
+  if (withLunch.length && !timed.every(({ from, to }) => eachDay(from, to).every(hasBreak)))
+    return undefined;
   const reading =
     agreed(timed, ({ hours }) => `${hours.open} ${hours.close} ${hours.continuous}`) &&
     agreed(withLunch.length ? withLunch : timed, ({ hours }) => JSON.stringify(hours.lunch));

@@ -3,4 +3,4 @@ export { MAX_PDF_BYTES } from './limits.js';
 export { readAnnouncement } from './readAnnouncement.js';
 
 /** Raise it when the reader finds something else in the same file: stored findings are re-read. */
-export const READER_VERSION = 3;
+export const READER_VERSION = 4;

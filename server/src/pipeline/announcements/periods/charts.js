@@ -12,7 +12,9 @@ const fitsInChart = ({ lines }) =>
 
 function columnsOf(paragraphs) {
   const pieces = paragraphs.flatMap(({ lines }) =>
-    lines.flatMap((line) => line.pieces.map((piece) => ({ ...piece, page: line.page }))),
+    lines.flatMap((line) =>
+      line.pieces.map((piece) => ({ ...piece, page: line.page, top: line.top })),
+    ),
   );
   const columns = [];
   for (const piece of pieces.toSorted((a, b) => a.left - b.left)) {

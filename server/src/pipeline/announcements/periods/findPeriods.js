@@ -6,10 +6,11 @@ import { withNested } from '../document/outline.js';
 import { cellsAbove, cellsLeftOf } from '../document/tables.js';
 import { squeezed } from '../document/text.js';
 import { readingRuns } from './charts.js';
+import { wordsAbove, wordsBeside } from './columns.js';
 import { isOnlyForReserves, isPlain, namesAnyStage, stagesIn } from './labels.js';
 import { hoursAcrossCells, hoursBelow, hoursInNotes } from './looseHours.js';
 import { mentionsIn } from './mentions.js';
-import { channelOf, isAnnouncement, stagesOf } from './stages.js';
+import { channelOf, headsOtherMatter, isAnnouncement, stagesOf } from './stages.js';
 
 const LONGEST_HEADER = 40;
 /** How many paragraphs below its dates a period's hours may stand. */
@@ -50,14 +51,24 @@ const isWithinReach = (between) =>
     .slice(1)
     .some(({ isHeading, text }) => isHeading && !/[:：]/.test(text) && !isPlain(text));
 
+/** In a table without vertical lines, any words above or beside a value may be its header. */
+function ownMentions(run, around, nearDay) {
+  return mentionsIn(run, nearDay).flatMap((mention) => {
+    const { from, place, column, lastPlace } = mention;
+    if (wordsAbove(run, place, column).some(headsOtherMatter)) return [];
+    if (!wordsBeside(around, run[lastPlace], column).some(headsOtherMatter)) return mention;
+    return from ? { ...mention, hours: null, time: null } : [];
+  });
+}
+
 /** A run's readings, and the `loose` hours in it that follow no date. */
-function readRun(paragraphs, { nearDay, headers, headings }) {
+function readRun(paragraphs, around, { nearDay, headers, headings }) {
   const groups = [];
   const loose = [];
-  for (const found of mentionsIn(paragraphs, nearDay)) {
+  for (const found of ownMentions(paragraphs, around, nearDay)) {
     const mention = { ...found, headers, headings: found.node.headings ?? headings };
     const last = groups.at(-1);
-    if (mention.from) groups.push({ place: mention.place, dated: readingsOf(mention), added: [] });
+    if (mention.from) groups.push({ ...mention, dated: readingsOf(mention), added: [] });
     else if (last && isWithinReach(paragraphs.slice(last.place, mention.place)))
       last.added.push(...hoursBelow(last, mention));
     else loose.push(mention);
@@ -103,7 +114,7 @@ function readNodes(nodes, context) {
       paragraphs.push(node);
       continue;
     }
-    parts.push(...readingRuns(paragraphs).map((run) => readRun(run, context)));
+    parts.push(...readingRuns(paragraphs).map((run) => readRun(run, paragraphs, context)));
     paragraphs = [];
     if (node) parts.push(readTable(node, context));
   }

@@ -49,6 +49,13 @@ for (const [name, blocks, dates = SALE] of [
     'hours that one day departs from',
     [`${CONTRACT} 10:00~17:00`, '■ 계약일 : 2027.04.07.(수) 10:00~14:00'],
   ],
+  [
+    'hours with a lunch break on one day only',
+    [
+      '■ 계약기간 : 2027.04.05.(월) ~ 04.06.(화) 10:00~16:00',
+      '■ 계약일 : 2027.04.07.(수) 10:00~16:00 (점심시간 12:00~13:00)',
+    ],
+  ],
   ['hours struck out by an arrow', [`${CONTRACT} 10:00~17:00 → 10:00~15:00`]],
   [
     'a correction’s old column',

@@ -65,10 +65,11 @@ function withLunch(readings, { label, hours: lunch }) {
 }
 
 /**
- * For hours just below the `dated` readings, which take a second set only for another channel.
- * A lunch break goes to the hours `added` to them since, too.
+ * For hours just below the `dated` readings, in their column. They take a second set only for
+ * another channel. A lunch break goes to the hours `added` to them since, too.
  */
-export function hoursBelow({ dated, added }, mention) {
+export function hoursBelow({ dated, added, column }, mention) {
+  if (!sharesColumn(column, mention.column)) return [];
   if (isLunch(mention)) return withLunch([...dated, ...added], mention);
   return timedBy(channelsIn(mention.label).length ? dated : dated.filter(isUntimed), mention);
 }

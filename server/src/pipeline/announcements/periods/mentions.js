@@ -1,6 +1,7 @@
 // Finds each printed period in a run of paragraphs, with the words just before and after it.
 import { findPrintedPeriods } from '../../printed/index.js';
 import { markerLevel, squeezed } from '../document/text.js';
+import { columnAt, withWalls } from './columns.js';
 
 const LABEL_REACH = 30;
 const LONGEST_LABEL_LINE = 24;
@@ -40,12 +41,12 @@ function labelIn(before, paragraphs, place) {
 }
 
 /**
- * Each is a period with its `label`, the text `after` it, the paragraph `node` it starts in, and
- * whether its hours are said to differ on some day, as `varies`.
+ * Each is a period with its `label`, the text `after` it, the paragraph `node` and the `column`
+ * it starts in, and whether its hours are said to differ on some day, as `varies`.
  */
 export function mentionsIn(paragraphs, nearDay) {
   const text = paragraphs.map(asPrinted).join('\n');
-  const periods = findPrintedPeriods(text, { nearDay });
+  const periods = findPrintedPeriods(withWalls(text, paragraphs), { nearDay });
   let [place, start] = [0, 0];
   return periods.flatMap(({ index, end, ...period }, at) => {
     while (start + paragraphs[place].text.length < index)
@@ -64,6 +65,8 @@ export function mentionsIn(paragraphs, nearDay) {
       after,
       node: paragraphs[place],
       place,
+      lastPlace: place + text.slice(index, end).trimEnd().split('\n').length - 1,
+      column: columnAt(paragraphs[place], index - start),
     };
   });
 }

@@ -52,6 +52,10 @@ function stagesHeadedBy(header) {
   return stages.length && !isTitle ? stages : null;
 }
 
+/** Whether a header, alone, says that what stands under it belongs to no stage. */
+export const headsOtherMatter = (header) =>
+  namesSideDeal(header) || isSuperseded(header) || stagesHeadedBy(header)?.length === 0;
+
 function namedStages({ label, headers, headings, hours }) {
   const own = stagesIn(label).slice(-1);
   if (namesOtherMatter(label) && !own.some(isAnnouncement)) return [];
