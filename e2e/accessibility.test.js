@@ -27,7 +27,7 @@ async function faultsOn(page) {
   await page.evaluate(axe.source);
   return page.evaluate(async () => {
     const { violations } = await window.axe.run({ resultTypes: ['violations'] });
-    const overflowing = [...document.querySelectorAll('[dir="auto"]')]
+    const overflowing = [...document.querySelectorAll('#root div:not(:has(div)), #root button')]
       .filter((text) => text.innerText && text.getBoundingClientRect().right > innerWidth + 1)
       .map((text) => `off screen: ${text.innerText}`);
     return violations

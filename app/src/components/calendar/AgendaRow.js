@@ -1,10 +1,9 @@
 import { overlaps } from '@aptcal/core';
 import { memo } from 'react';
-import { Text, View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { themedStyles } from '../../theme/themedStyles';
 import { placeAndType } from '../../utils/placeLabel';
-import { Pill, Touchable } from '../common';
+import { LightText, LightView, Pill, Touchable } from '../common';
 import { StarButton } from '../complex/StarButton';
 import { VerdictBadge } from '../profile/VerdictBadge';
 import { HourTicks } from '../schedule/HourBar';
@@ -52,13 +51,13 @@ export const AgendaRow = memo(function AgendaRow({ words, entry, day, onOpen }) 
   const { complex } = entry;
   const segments = entry.segments.filter((segment) => overlaps(segment, { from: day, to: day }));
   return (
-    <View testID="agenda-row" style={styles.row}>
+    <LightView testID="agenda-row" style={styles.row}>
       <Touchable style={styles.card} onPress={() => onOpen(complex.id)}>
-        <Text style={styles.name}>{complex.name}</Text>
-        <View style={styles.facts}>
-          <Text style={styles.place}>{placeAndType(words.t, complex)}</Text>
+        <LightText style={styles.name}>{complex.name}</LightText>
+        <LightView style={styles.facts}>
+          <LightText style={styles.place}>{placeAndType(words.t, complex)}</LightText>
           <VerdictBadge entry={entry} />
-        </View>
+        </LightView>
         {segments.map((segment, index) => (
           <SegmentDay
             key={index}
@@ -72,6 +71,6 @@ export const AgendaRow = memo(function AgendaRow({ words, entry, day, onOpen }) 
         <HourTicks />
       </Touchable>
       <StarButton complex={complex} style={styles.star} />
-    </View>
+    </LightView>
   );
 });

@@ -1,12 +1,12 @@
 import { memo } from 'react';
-import { Text, View } from 'react-native';
+import { Text } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useNow } from '../../hooks/useNow';
 import { useTurnOf } from '../../hooks/useTurnOf';
 import { selectWatchItem } from '../../store/watch';
 import { themedStyles } from '../../theme/themedStyles';
 import { describeTurn } from '../../utils/describeTurn';
-import { Touchable } from '../common';
+import { LightText, LightView, Touchable } from '../common';
 import { StageLine } from '../schedule/StageLine';
 
 export const useLineStyles = themedStyles(({ colors, font, gutter, pageWidth }) => {
@@ -56,15 +56,15 @@ export const LineRow = memo(function LineRow({ words, entry, axis, onOpen }) {
   const turn = countdown ? `${label} · ${countdown}` : label;
   return (
     <Touchable testID="line-row" style={styles.row} onPress={() => onOpen(complex.id)}>
-      <View style={styles.heading}>
+      <LightView style={styles.heading}>
         <Text numberOfLines={1} style={styles.name}>
           {isStarred && <Text style={styles.star}>★ </Text>}
           {complex.name}
         </Text>
-        <Text numberOfLines={1} style={isUrgent ? styles.urgent : styles.turn}>
+        <LightText numberOfLines={1} style={isUrgent ? styles.urgent : styles.turn}>
           {turn}
-        </Text>
-      </View>
+        </LightText>
+      </LightView>
       <StageLine words={words} entry={entry} axis={axis} now={now} />
     </Touchable>
   );

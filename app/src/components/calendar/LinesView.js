@@ -1,6 +1,5 @@
 import { addDays, eachDay, linesOf, monthRange, weekdayOf } from '@aptcal/core';
 import { useCallback, useMemo } from 'react';
-import { Text, View } from 'react-native';
 import { useStarredIdsOnce } from '../../hooks/useStarredIdsOnce';
 import { useWords } from '../../hooks/useWords';
 import { themedStyles } from '../../theme/themedStyles';
@@ -9,6 +8,7 @@ import { ComplexList } from './ComplexList';
 import { Legend } from './Legend';
 import { LineRow, useLineStyles } from './LineRow';
 import { NothingScheduled } from './NothingScheduled';
+import { LightText, LightView } from '../common';
 
 const RULER = 'ruler';
 const RULER_ROW = [0];
@@ -38,10 +38,10 @@ function DayRuler({ axis, today }) {
     (day) => day === today || (weekdayOf(day) === 0 && !isNearToday(day)),
   );
   return (
-    <View aria-hidden style={row}>
-      <View style={styles.ruler}>
+    <LightView aria-hidden style={row}>
+      <LightView style={styles.ruler}>
         {marked.map((day) => (
-          <Text
+          <LightText
             key={day}
             maxFontSizeMultiplier={1.2}
             style={[
@@ -50,10 +50,10 @@ function DayRuler({ axis, today }) {
             ]}
           >
             {Number(day.slice(8))}
-          </Text>
+          </LightText>
         ))}
-      </View>
-    </View>
+      </LightView>
+    </LightView>
   );
 }
 

@@ -1,10 +1,10 @@
 import { countByDay, weeksOf } from '@aptcal/core';
 import { Fragment, useMemo } from 'react';
-import { Text, View } from 'react-native';
 import { themedStyles } from '../../theme/themedStyles';
 import { percent } from '../../utils/barGeometry';
 import { DayCell, MOST_TEXT_SCALE } from './DayCell';
 import { WeekLanes } from './WeekLanes';
+import { LightText, LightView } from '../common';
 
 const useStyles = themedStyles(({ colors, stages, font, radius, touchTarget }) => {
   const column = { width: percent(1 / 7), fontFamily: font, textAlign: 'center' };
@@ -66,33 +66,33 @@ export function MonthGrid({ words, month, entries, today, selectedDay, onSelect 
   const counts = useMemo(() => countByDay(entries, month), [entries, month]);
   const countOn = (day) => (day ? counts[Number(day.slice(8)) - 1] : 0);
   const mark = (days, day, style) =>
-    days.includes(day) && <View style={[style, CENTRES[days.indexOf(day)]]} />;
+    days.includes(day) && <LightView style={[style, CENTRES[days.indexOf(day)]]} />;
   // Keys are positions, so that paging rewrites the cells and does not replace them.
   return (
-    <View style={styles.card}>
-      <View aria-hidden style={styles.week}>
+    <LightView style={styles.card}>
+      <LightView aria-hidden style={styles.week}>
         {words.format.weekdays.map((name) => (
-          <Text key={name} maxFontSizeMultiplier={MOST_TEXT_SCALE} style={styles.weekday}>
+          <LightText key={name} maxFontSizeMultiplier={MOST_TEXT_SCALE} style={styles.weekday}>
             {name}
-          </Text>
+          </LightText>
         ))}
-      </View>
+      </LightView>
       {weeks.map((week, row) => (
         <Fragment key={row}>
-          <View style={row ? styles.week : styles.firstWeek}>
+          <LightView style={row ? styles.week : styles.firstWeek}>
             {mark(week.days, today, styles.todayRing)}
             {mark(week.days, selectedDay, styles.selectedDisc)}
             {week.days.map(
               (day, column) =>
                 countOn(day) > 0 && (
-                  <Text
+                  <LightText
                     key={column}
                     aria-hidden
                     maxFontSizeMultiplier={MOST_TEXT_SCALE}
                     style={[styles.count, CENTRES[column]]}
                   >
                     {countOn(day)}
-                  </Text>
+                  </LightText>
                 ),
             )}
             {week.days.map(
@@ -110,10 +110,10 @@ export function MonthGrid({ words, month, entries, today, selectedDay, onSelect 
                   />
                 ),
             )}
-          </View>
+          </LightView>
           <WeekLanes words={words} week={week} />
         </Fragment>
       ))}
-    </View>
+    </LightView>
   );
 }

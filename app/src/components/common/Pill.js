@@ -1,6 +1,6 @@
-import { Text } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { themedStyles } from '../../theme/themedStyles';
+import { LightText } from './Light';
 
 const useStyles = themedStyles(({ font }) => ({
   pill: {
@@ -23,5 +23,5 @@ export function Pill({ label, stage, tone = 'info' }) {
   const colors = stage
     ? { backgroundColor: stages[stage].tint, color: stages[stage].text }
     : { backgroundColor: tones[tone].fill, color: tones[tone].text };
-  return <Text style={[styles.pill, colors]}>{label}</Text>;
+  return <LightText style={[styles.pill, colors]}>{label}</LightText>;
 }

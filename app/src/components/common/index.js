@@ -5,6 +5,7 @@ export * from './EmptyState';
 export * from './Icon';
 export * from './IconButton';
 export * from './Layout';
+export * from './Light';
 export * from './ListRows';
 export * from './Page';
 export * from './Pill';

@@ -1,6 +1,6 @@
 import { spansOn } from '@aptcal/core';
 import { memo } from 'react';
-import { Dimensions, Text, View } from 'react-native';
+import { Dimensions } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { themedStyles } from '../../theme/themedStyles';
 import {
@@ -13,6 +13,7 @@ import {
 } from '../../utils/barGeometry';
 import { spanLabel } from '../../utils/describeSegment';
 import { Hatch } from './Hatch';
+import { LightText, LightView } from '../common';
 
 const useStyles = themedStyles(({ colors, font }) => {
   const label = { fontFamily: font, fontSize: 12, fontWeight: '700' };
@@ -61,20 +62,20 @@ export function HourBar({ words, segment, day, now, hours = WHOLE_DAY }) {
 
   return (
     <>
-      <View style={styles.track}>
-        {hasNow && <View style={[styles.now, { left: percent(nowAt) }]} />}
+      <LightView style={styles.track}>
+        {hasNow && <LightView style={[styles.now, { left: percent(nowAt) }]} />}
         {bars.map((bar) => (
-          <View
+          <LightView
             key={bar.left}
             testID="hour-bar"
             style={[styles.bar, placed(bar), { backgroundColor: bar.isPale ? pale : fill }]}
           >
             {isAssumed && <Hatch />}
-          </View>
+          </LightView>
         ))}
         {areInside &&
           bars.map((bar) => (
-            <Text
+            <LightText
               key={bar.label}
               style={[
                 styles.onTrack,
@@ -83,12 +84,14 @@ export function HourBar({ words, segment, day, now, hours = WHOLE_DAY }) {
               ]}
             >
               {bar.label}
-            </Text>
+            </LightText>
           ))}
-        {isBeside && <Text style={[styles.onTrack, placed(gap), { color: text }]}>{together}</Text>}
-      </View>
+        {isBeside && (
+          <LightText style={[styles.onTrack, placed(gap), { color: text }]}>{together}</LightText>
+        )}
+      </LightView>
       {!areInside && !isBeside && (
-        <Text style={[styles.underTrack, { color: text }]}>{together}</Text>
+        <LightText style={[styles.underTrack, { color: text }]}>{together}</LightText>
       )}
     </>
   );
@@ -99,12 +102,12 @@ const TICKS = ['00', '06', '12', '18', '24'];
 export const HourTicks = memo(function HourTicks() {
   const styles = useStyles();
   return (
-    <View aria-hidden style={styles.ticks}>
+    <LightView aria-hidden style={styles.ticks}>
       {TICKS.map((tick) => (
-        <Text key={tick} style={styles.tick}>
+        <LightText key={tick} style={styles.tick}>
           {tick}
-        </Text>
+        </LightText>
       ))}
-    </View>
+    </LightView>
   );
 });

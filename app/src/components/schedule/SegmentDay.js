@@ -1,8 +1,8 @@
 import { isPosting } from '@aptcal/core';
-import { Text, View } from 'react-native';
 import { themedStyles } from '../../theme/themedStyles';
 import { dayNote, dayStatus } from '../../utils/describeSegment';
 import { HourBar } from './HourBar';
+import { LightText, LightView } from '../common';
 
 const useStyles = themedStyles(({ colors, font }) => {
   const note = { fontFamily: font, fontSize: 12, lineHeight: 17, color: colors.muted };
@@ -32,12 +32,12 @@ export function SegmentDay({ words, segment, day, now, hours, heading, hideNote 
   ];
   return (
     <>
-      <View style={styles.heading}>
+      <LightView style={styles.heading}>
         {heading}
-        <Text style={isLastDay && now < segment.over ? styles.lastDay : styles.note}>
+        <LightText style={isLastDay && now < segment.over ? styles.lastDay : styles.note}>
           {status.filter(Boolean).join(' · ')}
-        </Text>
-      </View>
+        </LightText>
+      </LightView>
       <HourBar words={words} segment={segment} day={day} now={now} hours={hours} />
     </>
   );

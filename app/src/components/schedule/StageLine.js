@@ -1,9 +1,10 @@
 import { overlaps, stageKey } from '@aptcal/core';
-import { Text, View } from 'react-native';
+import { Text } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { themedStyles } from '../../theme/themedStyles';
 import { dayPosition, layOutLine, percent, placed, widestGap } from '../../utils/barGeometry';
 import { spokenLine } from '../../utils/describeSegment';
+import { LightText, LightView } from '../common';
 
 const BAR_HEIGHT = 16;
 const ROW_HEIGHT = BAR_HEIGHT + 2;
@@ -55,20 +56,19 @@ export function StageLine({ words, entry, axis, now, named }) {
 
   function labelOf(bar) {
     const key = stageKey(bar.segment, complex);
-    const letter = t(`schedule.letter.${key}`);
-    if (bar === nameBar) return `${letter} ${complex.name}`;
-    return bar.width >= NAMED_FROM ? t(`schedule.stage.${key}`) : letter;
+    if (bar === nameBar) return `${t(`schedule.stage.${key}`)} · ${complex.name}`;
+    return t(`schedule.${bar.width >= NAMED_FROM ? 'stage' : 'letter'}.${key}`);
   }
 
   return (
-    <View
+    <LightView
       accessible
       role="img"
       aria-label={named ? `${complex.name}. ${spoken}` : spoken}
       style={{ height: rows * ROW_HEIGHT }}
     >
-      <View style={[styles.rail, placed(rail)]} />
-      {nowAt !== null && <View style={[styles.now, { left: percent(nowAt) }]} />}
+      <LightView style={[styles.rail, placed(rail)]} />
+      {nowAt !== null && <LightView style={[styles.now, { left: percent(nowAt) }]} />}
       {named && !nameBar && (
         <Text numberOfLines={1} maxFontSizeMultiplier={1.2} style={[styles.name, placed(gap)]}>
           <Text style={styles.nameGround}>{`\u00a0${complex.name}\u00a0`}</Text>
@@ -81,7 +81,7 @@ export function StageLine({ words, entry, axis, now, named }) {
             ? { backgroundColor: tint, color: text }
             : { backgroundColor: fill, color: colors.onFill };
         return (
-          <Text
+          <LightText
             key={bar.segment.id}
             numberOfLines={1}
             ellipsizeMode="clip"
@@ -89,9 +89,9 @@ export function StageLine({ words, entry, axis, now, named }) {
             style={[styles.bar, { ...placed(bar), ...look, top: bar.row * ROW_HEIGHT }]}
           >
             {labelOf(bar)}
-          </Text>
+          </LightText>
         );
       })}
-    </View>
+    </LightView>
   );
 }

@@ -1,20 +1,15 @@
 // Joins what a PDF prints to what is known of its complex. Any doubt leaves a period as it was.
-import { APPLICATION_STAGES, daysBetween, eachDay } from '#core';
+import { daysBetween, eachDay } from '#core';
+import { envelopeOf, familyOf } from '../sources/periods.js';
 
 const CHANNELS = ['online', 'inPerson'];
 /** Further apart than this, the second period is another round of contracts. */
 const DAYS_BETWEEN_CHANNELS = 7;
 
-const kindOf = ({ stage }) => (APPLICATION_STAGES.includes(stage) ? 'application' : stage);
 const lastDayOf = ({ from, to }) => to ?? from;
 const datesOf = (period) => `${period.from} ${lastDayOf(period)}`;
 const hasDatesOf = (period) => (other) => datesOf(other) === datesOf(period);
-const ofKind = (periods, kind) => periods.filter((period) => kindOf(period) === kind);
-
-const envelopeOf = (periods) => ({
-  from: periods.map(({ from }) => from).sort()[0],
-  to: periods.map(lastDayOf).sort().at(-1),
-});
+const ofKind = (periods, kind) => periods.filter((period) => familyOf(period) === kind);
 
 /** The first reading, if all of them agree on `valueOf`. */
 const agreed = (readings, valueOf) =>
@@ -114,12 +109,12 @@ function agreementOf(periods, readings) {
 /** No stage's dates differ, and two match, or the only one that is known. */
 function isSameNotice(periods, readings) {
   const agreement = agreementOf(periods, readings);
-  const kindsKnown = new Set(periods.map(kindOf)).size;
+  const kindsKnown = new Set(periods.map(familyOf)).size;
   return agreement.every(Boolean) && agreement.length >= Math.min(2, kindsKnown || 1);
 }
 
 /** Many notices share a winner day, so one matching stage among others that differ is chance. */
-function isAnotherNotice(periods, readings) {
+export function isAnotherNotice(periods, readings) {
   const agreement = agreementOf(periods, readings);
   return agreement.filter(Boolean).length < agreement.length / 2;
 }
@@ -127,7 +122,7 @@ function isAnotherNotice(periods, readings) {
 /** After the applications, before the contract ends, and on one side of the winner day. */
 function fitsBetween(periods, { from, to }) {
   return periods.every((period) => {
-    const kind = kindOf(period);
+    const kind = familyOf(period);
     if (kind === 'application') return from > lastDayOf(period);
     if (kind === 'winnerAnnounce') return from >= period.from || to <= period.from;
     return from <= period.from && to <= lastDayOf(period);
@@ -166,7 +161,7 @@ function shortlistOf(documents, periods, readings) {
 }
 
 function withHours(period, periods, readings) {
-  const kind = kindOf(period);
+  const kind = familyOf(period);
   const printed = ofKind(readings, kind);
   if (period.hours || period.time) return [period];
   if (kind === 'winnerAnnounce') return [{ ...period, ...statedTime(printed, period.from) }];

@@ -1,4 +1,4 @@
-export { applyFindings } from './applyFindings.js';
+export { applyFindings, isAnotherNotice } from './applyFindings.js';
 export { MAX_PDF_BYTES } from './limits.js';
 export { readAnnouncement } from './readAnnouncement.js';
 

@@ -1,11 +1,10 @@
 // A download came by the notice's own link. A file in the folder has only its name to say whose it
 // is, so its dates must bear that out: another notice's 재당첨 years would make a wrong warning.
 import { groupedBy } from '#core';
-import { applyFindings } from '../announcements/index.js';
+import { isAnotherNotice } from '../announcements/index.js';
 import { familyOf } from '../sources/periods.js';
 
-/** `applyFindings` hands back the very same periods when the PDF prints other dates for them. */
-const contradicts = ({ findings }, periods) => applyFindings(periods, findings) === periods;
+const contradicts = ({ findings }, periods) => isAnotherNotice(periods, findings.periods);
 
 const isDropped = ({ origin }) => origin === 'folder';
 

@@ -32,7 +32,7 @@ export const familyOf = (period) => (isApplication(period) ? 'application' : per
 /** The first and last day of the periods, or null if there are none. */
 export function envelopeOf(periods) {
   if (periods.length === 0) return null;
-  const days = periods.flatMap(({ from, to }) => [from, to]).sort();
+  const days = periods.flatMap(({ from, to }) => [from, to ?? from]).sort();
   return { from: days[0], to: days.at(-1) };
 }
 
