@@ -101,7 +101,7 @@ function agreementOf(periods, readings) {
     const [known, printed] = [ofKind(periods, kind), ofKind(readings, kind)];
     if (!known.length || !printed.length) return [];
     const channels = printed.filter(({ channel }) => channel);
-    const candidates = [...printed, envelopeOf(printed), envelopeOf(channels)];
+    const candidates = [...printed, envelopeOf(printed), envelopeOf(channels)].filter(Boolean);
     return [[...known, envelopeOf(known)].some((period) => candidates.some(hasDatesOf(period)))];
   });
 }
