@@ -43,7 +43,7 @@ CREATE TABLE "details" (
 	"kind" text NOT NULL,
 	"complex_id" text NOT NULL,
 	"records" jsonb NOT NULL,
-	CONSTRAINT "details_kind_complex_id_pk" PRIMARY KEY("kind","complex_id")
+	CONSTRAINT "details_complex_id_kind_pk" PRIMARY KEY("complex_id","kind")
 );
 --> statement-breakpoint
 CREATE TABLE "deal_months" (

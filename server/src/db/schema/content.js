@@ -23,7 +23,7 @@ export const details = pgTable(
     complexId: text('complex_id').notNull(),
     records: jsonb('records').notNull(),
   },
-  (table) => [primaryKey({ columns: [table.kind, table.complexId] })],
+  (table) => [primaryKey({ columns: [table.complexId, table.kind] })],
 );
 
 /** One row. It rises with every publication, which tells each replica to reload. */

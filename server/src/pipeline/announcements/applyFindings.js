@@ -147,7 +147,7 @@ function missingDocuments(periods, readings) {
 function shortlistOf(documents, periods, readings) {
   if (documents.shortlist?.time) return null;
   const printed = ofKind(readings, 'shortlist');
-  const applied = envelopeOf(ofKind(periods, 'application')).to ?? '';
+  const applied = envelopeOf(ofKind(periods, 'application'))?.to ?? '';
   const isPrinted = ofKind(readings, 'documents').some(hasDatesOf(documents));
   const fitting = printed.filter(
     ({ from }) => isPrinted && applied <= from && from <= documents.from,
