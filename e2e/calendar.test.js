@@ -58,6 +58,12 @@ test('overnight windows, winners and lunch breaks are drawn at their real hours'
   }
 });
 
+test("a row's name starts at its left edge", async () => {
+  const page = await site.open('/', WEDNESDAY);
+  const name = agenda(page).getByText('가온숲 1단지');
+  assert.match(await name.evaluate((text) => getComputedStyle(text).textAlign), /start|left/);
+});
+
 test('a star gives a lane and the next turn, which move on with the clock and past midnight', async () => {
   const page = await site.open('/', WEDNESDAY);
   await button(page, 'Star 가온숲 1단지').click();

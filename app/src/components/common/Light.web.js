@@ -5,7 +5,8 @@ const box = { position: 'relative', boxSizing: 'border-box', borderStyle: 'solid
 
 const styles = StyleSheet.create({
   view: { ...box, display: 'flex', flexDirection: 'column', flexShrink: 0, minWidth: 0 },
-  text: { ...box, overflowWrap: 'break-word' },
+  // A button would otherwise centre the text inside it.
+  text: { ...box, overflowWrap: 'break-word', textAlign: 'start' },
   clip: { maxWidth: '100%', overflow: 'hidden', whiteSpace: 'nowrap' },
   tail: { maxWidth: '100%', overflow: 'hidden', whiteSpace: 'nowrap', textOverflow: 'ellipsis' },
 });
