@@ -12,6 +12,7 @@ const CONFIG = [
   'app/app.json',
   'app/app.config.js',
   'app/babel.config.js',
+  'app/metro.config.js',
 ];
 const COMPRESSIBLE = /\.(js|html|json|ttf|svg|css)$/;
 
