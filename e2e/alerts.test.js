@@ -6,20 +6,34 @@ import { button, openTab, sees } from './support/looking.js';
 import { useTimetableSite } from './support/timetables.js';
 
 const site = useTimetableSite();
-const ALLOWED = { permissions: ['notifications'] };
+
+/** Runs in the page: counts the notifications that the browser has finished showing. */
+function countShown() {
+  const { prototype } = ServiceWorkerRegistration;
+  const show = prototype.showNotification;
+  window.shownCount = 0;
+  prototype.showNotification = function (...args) {
+    return show.apply(this, args).then(() => void window.shownCount++);
+  };
+}
+
+const ALLOWED = {
+  permissions: ['notifications'],
+  prepare: (page) => page.addInitScript(countShown),
+};
 
 const upcoming = async (page) =>
   (await page.getByTestId('upcoming-alert').allInnerTexts()).map((text) => text.split(/\n+/));
 
-/** What the browser's own notification centre holds, once it holds `count`. */
-const inTray = (page, count) =>
-  eventually(async () => {
-    const shown = await page.evaluate(async () => {
-      const all = await (await navigator.serviceWorker.ready).getNotifications();
-      return all.map(({ title, body }) => `${title} | ${body}`);
-    });
-    return shown.length >= count && shown;
+/** The browser's own notification centre. It is read only after `count` were shown, never during. */
+async function inTray(page, count) {
+  await eventually(() => page.evaluate((least) => window.shownCount >= least, count));
+  await page.waitForTimeout(500);
+  return page.evaluate(async () => {
+    const all = await (await navigator.serviceWorker.ready).getNotifications();
+    return all.map(({ title, body }) => `${title} | ${body}`);
   });
+}
 
 /** The tray is outside the page, so the tap is handed to the service worker as the browser would. */
 const tapNewest = (page, action = '') =>
