@@ -1,12 +1,9 @@
 import { useCallback } from 'react';
 import { useStore } from 'react-redux';
-import { selectWatchItems } from '../store/watch';
+import { selectStarredIds } from '../store/watch';
 
 /** Reads the stars without following them, so that a row does not jump away as it is starred. */
 export function useStarredIdsOnce() {
   const store = useStore();
-  return useCallback(
-    () => new Set(selectWatchItems(store.getState()).map(({ complexId }) => complexId)),
-    [store],
-  );
+  return useCallback(() => new Set(selectStarredIds(store.getState())), [store]);
 }

@@ -1,6 +1,6 @@
 import { appWoke } from '../events';
 import { selectIsStorageUnreadable } from '../persistence/storageSlice';
-import { selectWatchItems } from '../watch';
+import { selectStarredIds, selectWatchItems } from '../watch';
 import { ContentSchema, contentSlice } from './contentSlice';
 import { FreshnessSchema, freshnessSlice } from './freshnessSlice';
 import { lookupsSlice } from './lookupsSlice';
@@ -19,12 +19,10 @@ export * from './refresh';
 export * from './selectors';
 export { changeSeen, selectLastSeen } from './starredSlice';
 
-const starredIds = (state) => selectWatchItems(state).map(({ complexId }) => complexId);
-
 /** A new star keeps what is on screen at once, so that it has alerts even when offline. */
 function keepNewStars({ dispatch, getState }) {
   const state = getState();
-  const missing = starredIds(state).filter((id) => !state.starred.listings[id]);
+  const missing = selectStarredIds(state).filter((id) => !state.starred.listings[id]);
   const listings = missing.map((id) => selectListing(state, id)).filter(Boolean);
   if (listings.length) dispatch(starredListingsArrived({ listings }));
   return missing.length > 0;
@@ -33,7 +31,7 @@ function keepNewStars({ dispatch, getState }) {
 /** Left until the next wake, so that an undo finds its schedule still there. */
 function dropOldStars({ dispatch, getState }) {
   const state = getState();
-  const wanted = new Set(starredIds(state));
+  const wanted = new Set(selectStarredIds(state));
   const unwanted = Object.keys(state.starred.listings).filter((id) => !wanted.has(id));
   if (unwanted.length && !selectIsStorageUnreadable(state))
     dispatch(starredListingsDropped(unwanted));

@@ -1,7 +1,7 @@
 import { monthRange } from '@aptcal/core';
 import { complexMerged } from '../events';
 import { takingTurns } from '../takingTurns';
-import { selectWatchItems } from '../watch';
+import { selectStarredIds } from '../watch';
 import { contentArrived } from './contentSlice';
 import { freshnessChanged } from './freshnessSlice';
 import { listingsOfReply } from './listings';
@@ -40,9 +40,7 @@ async function readStarred(contentApi, ids, knownEtags) {
 
 // In turns, so that an older reply never lands on a newer one.
 const refreshStarredInTurn = takingTurns(async (dispatch, getState, { contentApi }) => {
-  const ids = selectWatchItems(getState())
-    .map(({ complexId }) => complexId)
-    .sort();
+  const ids = [...selectStarredIds(getState())].sort();
   let batches;
   try {
     batches = await Promise.all(

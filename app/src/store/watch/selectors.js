@@ -17,6 +17,8 @@ const selectByComplex = createSelector([selectStoredItems], (items) => {
 
 export const selectWatchItems = createSelector([selectByComplex], (stars) => [...stars.values()]);
 
+export const selectStarredIds = createSelector([selectByComplex], (stars) => [...stars.keys()]);
+
 export const selectWatchItem = (state, complexId) => selectByComplex(state).get(complexId);
 
 /** Null for a guest. */

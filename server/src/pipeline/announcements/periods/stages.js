@@ -1,5 +1,6 @@
 // Decides which stage a printed period belongs to, from its label, its table's headers and the
 // headings above it, in that order.
+import { isPosting } from '#core';
 import {
   channelsIn,
   endsAsLabel,
@@ -19,7 +20,7 @@ const CALLED_A_DATE = /(?:일 ?[시정자]?|기 ?[간한]|발 ?표)(?: ?및 ?(?:
 const APPEAL = /소명|보완/;
 const TEXT_MESSAGE = /문자|SMS|메시지|알림/;
 
-export const isAnnouncement = (stage) => stage === 'winnerAnnounce' || stage === 'shortlist';
+export const isAnnouncement = (stage) => isPosting({ stage });
 
 /** The 08:00 text message is not the announcement. */
 export const isAboutTextMessage = ({ label, after, headers }) =>
