@@ -3,6 +3,7 @@ import importX from 'eslint-plugin-import-x';
 import react from 'eslint-plugin-react';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
+import { SERVER_LAYERS } from './server/layers.js';
 
 const TESTS = ['**/*.test.js', 'app/test/**'];
 
@@ -82,6 +83,11 @@ export default [
     languageOptions: { globals: globals.browser },
   },
   { files: ['server/**'], rules: { 'no-restricted-imports': banImports(NOT_THE_APP) } },
+  {
+    files: ['server/src/**'],
+    ignores: TESTS,
+    rules: { 'import-x/no-restricted-paths': ['error', { zones: SERVER_LAYERS }] },
+  },
   {
     files: ['core/**', 'app/src/**'],
     ignores: TESTS,

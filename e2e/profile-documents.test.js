@@ -5,8 +5,8 @@ import {
   ABSTRACT,
   FAMILY,
   RANK,
-  householdOf,
-  pageOf,
+  inventedHousehold,
+  inventedPage,
   toPdf,
 } from '../core/testing/certificates.js';
 import { answer, field, press, storedText } from './support/profile.js';
@@ -81,7 +81,7 @@ test('acceptance 6: certificates fill the fields, and no request carries profile
   assert.ok(!hasReader());
   await importAll(
     page,
-    [ABSTRACT, householdOf(FAMILY), RANK].map((pages) => toPdf(pages)),
+    [ABSTRACT, inventedHousehold(FAMILY), RANK].map((pages) => toPdf(pages)),
   );
   assert.ok(hasReader());
   await answer(page, { 'Recognised payments': '84' });
@@ -166,7 +166,7 @@ test('acceptance 7: a PNG renamed to PDF is refused, and so is each other wrong 
       'another document',
     ],
     [valid.slice(0, 200), UNREADABLE, 'damaged'],
-    [toPdf(Array(21).fill(pageOf([]))), UNREADABLE, 'too long'],
+    [toPdf(Array(21).fill(inventedPage([]))), UNREADABLE, 'too long'],
     [Buffer.concat([valid], 10 * 1024 * 1024 + 1), UNREADABLE, 'larger than 10 MB'],
     [toPdf(RANK, { isEncrypted: true }), 'Remove the password and try again', 'without a password'],
   ]) {

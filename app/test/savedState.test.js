@@ -5,7 +5,7 @@ import path from 'node:path';
 import { kstIso } from '@aptcal/core';
 import { at, makeProfile } from '@aptcal/core/testing';
 import { reconcileAlerts } from '../src/store/alerts';
-import { selectEntries, selectLastSeen } from '../src/store/content';
+import { selectTimelines, selectLastSeen } from '../src/store/content';
 import { selectDetails, selectScoreChoices } from '../src/store/details';
 import { selectIsStorageUnreadable } from '../src/store/persistence/storageSlice';
 import { selectFilters, selectProgress, selectSettings } from '../src/store/preferences';
@@ -53,7 +53,7 @@ test.each(FILES)('a device saved as %s opens whole, with the same alerts', async
   });
   expect(selectProfile(state)).toEqual(makeProfile());
   expect(selectScoreChoices(state, ID)).toEqual({ residence: 1 });
-  expect(selectEntries(state)).toHaveLength(1);
+  expect(selectTimelines(state)).toHaveLength(1);
   expect(Object.keys(selectLastSeen(state))).toEqual([ID]);
   expect(JSON.stringify(selectDetails(state, ID))).toContain('주민등록표 등본');
 

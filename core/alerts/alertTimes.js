@@ -6,12 +6,12 @@ import { DAY, HOUR, addDays, closingDay, eachDay, kstDay, kstInstant } from '../
 
 const DAYS_AT_EACH_END = 3;
 
-const morningOf = (day) => kstInstant(day) + 9 * HOUR;
+const nineOClock = (day) => kstInstant(day) + 9 * HOUR;
 
 const dayBefore = (eventType, day) => ({
   eventType,
   offset: 'dayBefore',
-  at: morningOf(day) - DAY,
+  at: nineOClock(day) - DAY,
   needs: 'dayBeforeOn',
 });
 const atEnd = (eventType, at) => ({ eventType, offset: 'atEnd', at, needs: 'atEndOn' });
@@ -38,7 +38,7 @@ export function applicationMoments({ hours }, { opens, closes }) {
   const firstDay = kstDay(opens);
   return [
     dayBefore('appStart', firstDay),
-    atEnd('appStart', hours === 'assumed' ? morningOf(firstDay) : opens),
+    atEnd('appStart', hours === 'assumed' ? nineOClock(firstDay) : opens),
     dayBefore('appEnd', closingDay(closes)),
     atEnd('appEnd', closes - HOUR),
   ];
@@ -47,7 +47,7 @@ export function applicationMoments({ hours }, { opens, closes }) {
 /** For documents or a contract. An hour is too little to turn up, so the last day starts with one. */
 export function dutyMoments({ stage }, { opens, closes }) {
   const eventType = stage === 'contract' ? 'contractStart' : 'documents';
-  const lastMorning = morningOf(closingDay(closes));
+  const lastMorning = nineOClock(closingDay(closes));
   return [
     dayBefore(eventType, kstDay(opens)),
     ...(lastMorning < closes - HOUR ? [onTheDay(`${stage}LastDay`, lastMorning, 'atEndOn')] : []),
@@ -68,7 +68,7 @@ export function winnerDutyMoments(segment) {
     .slice(0, -1)
     .map((day) => {
       const closes = spansOn(segment, day).at(-1)?.end ?? Infinity;
-      return onTheDay(`${segment.stage}Day`, Math.min(morningOf(day), closes - HOUR));
+      return onTheDay(`${segment.stage}Day`, Math.min(nineOClock(day), closes - HOUR));
     });
 }
 
@@ -103,7 +103,7 @@ export const documentsHintMoments = ({ firstDay }) => [
   {
     eventType: 'documentsHint',
     offset: 'dayAfter',
-    at: morningOf(addDays(firstDay, 1)),
+    at: nineOClock(addDays(firstDay, 1)),
     needs: 'dayBeforeOn',
   },
 ];

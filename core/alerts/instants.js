@@ -47,7 +47,7 @@ export function inOrderOfNeed(alerts, progress, day) {
  * `deadline` may break through a Focus mode, `normal` respects it, and `silent` makes no sound.
  * Midnight wakes nobody who has not said that they applied, unless something is about to close.
  */
-function urgencyOf(at, alerts, progress) {
+function chooseUrgency(at, alerts, progress) {
   const day = kstDay(at);
   if (alerts.some(isLastCall)) return 'deadline';
   if (at !== kstInstant(day)) {
@@ -66,7 +66,7 @@ export const groupByInstant = (plan, progress) =>
       return {
         at,
         alerts: inOrderOfNeed(alerts, progress, kstDay(at)),
-        urgency: urgencyOf(at, alerts, progress),
+        urgency: chooseUrgency(at, alerts, progress),
         hasWin: alerts.some(({ complexId }) => progress[complexId]?.status === 'won'),
       };
     },

@@ -1,6 +1,6 @@
-import { segmentsOf } from '../schedule/index.js';
+import { toSegments } from '../schedule/index.js';
 import { kstIso } from '../time/index.js';
-import { topicsOf } from './topics.js';
+import { listTopics } from './topics.js';
 
 function itemsByComplex(watchItems, schedule) {
   const items = new Map(watchItems.map(({ complexId }) => [complexId, []]));
@@ -47,8 +47,8 @@ export function planAlerts({ watchItems, schedule, settings, progress, now }) {
   }
 
   for (const watchItem of watchItems) {
-    const topics = topicsOf({
-      segments: segmentsOf(items.get(watchItem.complexId)),
+    const topics = listTopics({
+      segments: toSegments(items.get(watchItem.complexId)),
       enabledEvents: watchItem.enabledEvents,
       progress: progress?.[watchItem.complexId],
       winnerAlert: settings.winnerAlert,

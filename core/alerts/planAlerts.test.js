@@ -240,7 +240,7 @@ describe('progress and switches', () => {
   const BOTH_OFF = { dayBeforeOn: false, atEndOn: false };
   const appointments = [{ id: 'a', kind: 'draw', at: '2027-02-03T14:30:00+09:00' }];
 
-  test('a general entry silences the later general windows, and a special one does not', () => {
+  test('a general application silences the later general windows, and a special one does not', () => {
     assert.deepEqual(closingDays(applied('priority1:local')), ['04']);
     assert.deepEqual(closingDays(applied('special:newlywed')), ['05', '06', '07']);
     assert.deepEqual(closingDays({ mutedItemIds: [`${ID}:priority1:other`] }), ['04', '05', '07']);

@@ -104,7 +104,7 @@ function appointmentTopic({ id, at }) {
 }
 
 /** Everything that one starred complex can alert about, given its event switches and progress. */
-export function topicsOf({ segments, enabledEvents, progress, winnerAlert }) {
+export function listTopics({ segments, enabledEvents, progress, winnerAlert }) {
   if (isFinished(progress)) return [];
   const hasWon = progress?.status === 'won';
   const remaining = remainingSegments(segments, progress);

@@ -1,10 +1,10 @@
 // 주민등록표 초본: one person, and the addresses that they have had, oldest first.
-import { squeeze, tableLines, textOf } from './lines.js';
+import { squeeze, tableLines, joinWords } from './lines.js';
 import {
   birthDateIn,
   daysIn,
   hasResidentNumber,
-  placeOf,
+  readPlace,
   residenceValues,
   startsWithProvince,
   withoutRowNumber,
@@ -23,20 +23,20 @@ const isEnd = ({ squeezed }) => /이하여백|병역사항/.test(squeezed);
 const isFootnote = ({ top, text }) => top >= FOOTER_TOP && /^[※*◆]|니다\.?$/.test(text);
 
 /** What a line holds left of its dates, the dates, and where they end. */
-function columnsOf({ cells }) {
+function findColumns({ cells }) {
   const dated = cells.filter(({ text }) => !text.startsWith('[') && daysIn(text).length);
-  const text = withoutRowNumber(textOf(cells));
+  const text = withoutRowNumber(joinWords(cells));
   return {
     address: text.split(/\d{4} ?[-./년] ?\d\d? ?[-./월]/)[0].trim(),
-    days: daysIn(textOf(dated)),
+    days: daysIn(joinWords(dated)),
   };
 }
 
 /** Cells are centred in their row, so the address, the dates and the number start on any line. */
-function rowsOf(lines) {
+function readRows(lines) {
   const rows = [];
   for (const line of lines) {
-    const { address, days } = columnsOf(line);
+    const { address, days } = findColumns(line);
     const opensAddress = startsWithProvince(address) || address.startsWith('[');
     let row = rows.at(-1);
     const hasItsDates = row?.days.length > 1 || (row?.days.length && REASON.test(row.squeezed));
@@ -56,7 +56,7 @@ function withPlaces(rows) {
   let place = null;
   return rows.map((row) => {
     const isNote = !row.address || row.address.startsWith('[');
-    if (!isNote) place = placeOf(row.address, place?.region);
+    if (!isNote) place = readPlace(row.address, place?.region);
     // Of the day it happened and the day it was reported, the later never overstates a stay.
     return { ...row, place, isNote, day: row.days.sort().at(-1) };
   });
@@ -85,7 +85,7 @@ function isHouseholdHead(rows) {
       .flatMap(({ words }) => words)
       .filter(({ text }) => /^\d{4}[-./년]/.test(text));
     const left = Math.max(...dateWords.map(({ end }) => end));
-    const column = lines.map(({ words }) => textOf(words.filter(({ x }) => x >= left)));
+    const column = lines.map(({ words }) => joinWords(words.filter(({ x }) => x >= left)));
     const text = squeeze(column.join(''));
     if (text.includes('본인')) return true;
     if (OTHER_RELATION.test(text)) return false;
@@ -98,7 +98,7 @@ export function readAbstract(pages, today) {
   const numbered = pages[0].find(({ text }) => hasResidentNumber(text));
   const birthDate = numbered && birthDateIn(numbered.text, today);
   const lines = tableLines(pages, isHead, isEnd).filter((line) => !isFootnote(line));
-  const rows = withPlaces(rowsOf(lines));
+  const rows = withPlaces(readRows(lines));
   const current = rows.at(-1);
   if (!current?.place || STRUCK_OFF.test(current.squeezed)) return { values: { birthDate } };
 

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import * as v from 'valibot';
 import { ProfileSchema, readCertificate } from '../index.js';
-import { ABSTRACT, FAMILY, RANK, householdOf } from '../testing/certificates.js';
+import { ABSTRACT, FAMILY, RANK, inventedHousehold } from '../testing/certificates.js';
 
 const read = (pages) => readCertificate(pages, '2027-01-06');
 
@@ -18,13 +18,13 @@ test('the order of the pieces, and text cut into single letters, change nothing'
       width: widths[index],
     }));
   };
-  for (const [page] of [ABSTRACT, householdOf(FAMILY), RANK]) {
+  for (const [page] of [ABSTRACT, inventedHousehold(FAMILY), RANK]) {
     assert.deepEqual(read([{ ...page, pieces: page.pieces.flatMap(cut).reverse() }]), read([page]));
   }
 });
 
 test('fuzz: a mangled certificate gives a failure or sound values, and never throws', () => {
-  const originals = [ABSTRACT, householdOf(FAMILY), RANK].map(([page]) => page);
+  const originals = [ABSTRACT, inventedHousehold(FAMILY), RANK].map(([page]) => page);
   const anyText = fc.oneof(
     fc.constantFrom(...originals.flatMap(({ pieces }) => pieces.map(({ text }) => text))),
     fc.string({ unit: 'binary', maxLength: 12 }),

@@ -5,7 +5,7 @@ import { tableLines } from './lines.js';
 import {
   birthDateIn,
   hasResidentNumber,
-  placeOf,
+  readPlace,
   residenceValues,
   startsWithProvince,
   withoutRowNumber,
@@ -54,7 +54,7 @@ function toMember(lines) {
 }
 
 /** The number stands under the name, or beside it, so it ends a member. */
-function membersOf(pages) {
+function readMembers(pages) {
   const members = [];
   let pending = [];
   for (const line of tableLines(pages, isMembersHead, isEnd)) {
@@ -78,7 +78,7 @@ function childValues(members, parentBirthDate, today) {
   return minors.length ? { childrenCount: minors.length, youngestBornAt: minors.at(-1) } : null;
 }
 
-function valuesOf(member, members, today) {
+function memberAnswers(member, members, today) {
   const birthDate = birthDateIn(member.numberLine, today);
   const isOfCouple = member.role === 'head' || member.role === 'spouse';
   return {
@@ -115,13 +115,13 @@ function applicantAmong(members, lines) {
 }
 
 export function readHousehold(pages, today) {
-  const members = membersOf(pages);
+  const members = readMembers(pages);
   const address = currentAddress(pages.flat());
   return {
-    values: { ...(address && residenceValues(placeOf(address))) },
+    values: { ...(address && residenceValues(readPlace(address))) },
     people: members.map((member) => ({
       name: member.name,
-      values: valuesOf(member, members, today),
+      values: memberAnswers(member, members, today),
     })),
     applicant: applicantAmong(members, pages[0]),
     caveats: ['registerIsPartial'],

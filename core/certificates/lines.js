@@ -7,11 +7,11 @@ const SAME_CELL = 0.8;
 const LONGEST_PIECE = 300;
 
 /** Hangul is about twice as wide as digits and marks. */
-const advanceOf = (text) => text.length + text.replace(/[ -~]/g, '').length;
+const textWidth = (text) => text.length + text.replace(/[ -~]/g, '').length;
 
-function wordsOf({ text, x, width, height }) {
+function splitWords({ text, x, width, height }) {
   const clean = text.slice(0, LONGEST_PIECE).replaceAll('\0', ' ').normalize('NFKC');
-  const at = (index) => x + (width * advanceOf(clean.slice(0, index))) / advanceOf(clean);
+  const at = (index) => x + (width * textWidth(clean.slice(0, index))) / textWidth(clean);
   return Array.from(clean.matchAll(/\S+/g), ({ 0: word, index }) => ({
     text: word,
     x: at(index),
@@ -34,19 +34,19 @@ function joined(parts, belongsTo, glue) {
 
 const isNear = (share) => (last, next) => next.x - last.end < share * next.height;
 
-export const textOf = (words) => words.map(({ text }) => text).join(' ');
+export const joinWords = (words) => words.map(({ text }) => text).join(' ');
 
 /** Titles and labels are printed with spaces between their letters. */
 export const squeeze = (text) => text.replaceAll(' ', '');
 
 function toLine(pieces, top) {
-  const parts = pieces.flatMap(wordsOf).sort((a, b) => a.x - b.x);
+  const parts = pieces.flatMap(splitWords).sort((a, b) => a.x - b.x);
   const words = joined(
     parts,
     (last, next) => !next.followsSpace && isNear(SAME_WORD)(last, next),
     '',
   );
-  const text = textOf(words);
+  const text = joinWords(words);
   return {
     top,
     words,
@@ -57,7 +57,7 @@ function toLine(pieces, top) {
 }
 
 /** A page's lines, as `{top, words, cells, text, squeezed}`. `top` is a share of the page's height. */
-export function linesOf({ height, pieces }) {
+export function toLines({ height, pieces }) {
   const rows = [];
   for (const piece of [...pieces].sort((a, b) => a.y - b.y)) {
     const row = rows.at(-1);

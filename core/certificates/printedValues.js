@@ -1,5 +1,5 @@
 import { REGIONS } from '../records/index.js';
-import { cityOf, locateAddress, regionOf, spellingsOf } from '../regions/index.js';
+import { localCity, locateAddress, findRegion, regionSpellings } from '../regions/index.js';
 import { addMonths, isDay } from '../time/index.js';
 import { parseTypedDay } from '../typed/index.js';
 
@@ -27,17 +27,17 @@ export function birthDateIn(text, today, bornAfter) {
 
 export const withoutRowNumber = (text) => text.replace(/^\d{1,3}\.? /, '');
 
-const PROVINCES = REGIONS.flatMap(spellingsOf);
+const PROVINCES = REGIONS.flatMap(regionSpellings);
 
 /** A short name counts only as a word: 경남아파트 is not in 경남. */
 export const startsWithProvince = (text) =>
   PROVINCES.some((name) => text.startsWith(REGIONS.includes(name) ? `${name} ` : name));
 
 /** `{region, city}` of an address, or null. `city` is the region itself for a metropolitan one. */
-export function placeOf(address, regionHint) {
+export function readPlace(address, regionHint) {
   const located = locateAddress(address, regionHint);
-  const region = located?.region ?? regionOf(address.split(' ')[0]);
-  return region ? { region, city: cityOf(region, located?.district) } : null;
+  const region = located?.region ?? findRegion(address.split(' ')[0]);
+  return region ? { region, city: localCity(region, located?.district) } : null;
 }
 
 export const residenceValues = (place) =>

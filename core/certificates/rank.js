@@ -54,13 +54,13 @@ function below(label, line, next) {
 
 export function readRank(pages, today) {
   const lines = pages.flat();
-  const entries = lines.flatMap((line, index) =>
+  const timelines = lines.flatMap((line, index) =>
     labelsIn(line).map((label) => ({ ...label, line, next: lines[index + 1] })),
   );
   function valueAt(names, parse) {
     for (const name of names) {
-      for (const entry of entries.filter((other) => other.name === name)) {
-        const value = parse(entry.beside || below(entry, entry.line, entry.next));
+      for (const timeline of timelines.filter((other) => other.name === name)) {
+        const value = parse(timeline.beside || below(timeline, timeline.line, timeline.next));
         if (value !== null) return value;
       }
     }

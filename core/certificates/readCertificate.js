@@ -1,6 +1,6 @@
 import { readAbstract } from './abstract.js';
 import { readHousehold } from './household.js';
-import { linesOf } from './lines.js';
+import { toLines } from './lines.js';
 import { readRank } from './rank.js';
 
 export const CERTIFICATE_LIMITS = {
@@ -20,7 +20,7 @@ const RANK_TITLE = /(순위|가입|순위\(가입\)|가입\(순위\))(확인서|
 const READERS = { abstract: readAbstract, household: readHousehold, rank: readRank };
 
 /** By its title, since an announcement names all three in its running text. */
-function kindOf(firstPage) {
+function detectKind(firstPage) {
   const top = firstPage.filter((line) => line.top <= TITLE_AREA).map(({ squeezed }) => squeezed);
   const isTitled = (name) =>
     top.some((text) =>
@@ -43,9 +43,9 @@ const given = (values) =>
  * is the index of the one who asked for it, or null.
  */
 export function readCertificate(pdfPages, today) {
-  const pages = pdfPages.map(linesOf);
+  const pages = pdfPages.map(toLines);
   const text = pages.flatMap((lines) => lines.map(({ squeezed }) => squeezed)).join('');
-  const kind = kindOf(pages[0] ?? []);
+  const kind = detectKind(pages[0] ?? []);
   if (!kind) {
     const isBare =
       text.replace(/[^가-힣]/g, '').length < FEWEST_HANGUL &&

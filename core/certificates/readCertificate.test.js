@@ -5,16 +5,16 @@ import {
   END,
   FAMILY,
   RANK,
-  abstractOf,
+  inventedAbstract,
   abstractRows,
   abstractTop,
-  householdOf,
-  pageOf,
+  inventedHousehold,
+  inventedPage,
 } from '../testing/certificates.js';
 import { combineCertificates, readCertificate } from './index.js';
 
 const read = (pages) => readCertificate(pages, '2027-01-06');
-const valuesOf = (...files) => combineCertificates(files.map(read)).values;
+const memberAnswers = (...files) => combineCertificates(files.map(read)).values;
 const SEOUL = '서울특별시 마포구 가상로 2';
 const SUWON = '경기도 수원시 팔달구 가상로 1';
 
@@ -27,17 +27,17 @@ describe('초본', () => {
   };
 
   test('a move within the city does not restart the stay', () => {
-    assert.deepEqual(valuesOf(ABSTRACT), expected);
+    assert.deepEqual(memberAnswers(ABSTRACT), expected);
     assert.deepEqual(read(ABSTRACT).caveats, []);
   });
 
   test('cells centred in their rows, with stacked dates, a note and a second page', () => {
     const pages = [
-      pageOf([
+      inventedPage([
         ...abstractTop(),
         ...abstractRows([[SUWON, '1991-10-20', '출생등록', '홍판서의 자녀']]),
       ]),
-      pageOf([
+      inventedPage([
         ...abstractTop(),
         { 11: '서울특별시 마포구 가상로 2,', 60: '2018.04.20' },
         { 6: '2', 11: '경남아파트 3동', 60: '2018.04.23', 80: '홍길동의' },
@@ -48,7 +48,7 @@ describe('초본', () => {
         { 11: '대구광역시 병무청', 60: '2021-01-01' },
       ]),
     ];
-    assert.deepEqual(valuesOf(pages), expected);
+    assert.deepEqual(memberAnswers(pages), expected);
   });
 
   const stays = {
@@ -87,7 +87,7 @@ describe('초본', () => {
   };
   for (const [name, [[since, region, city], ...rows]] of Object.entries(stays)) {
     test(`the stay after ${name}`, () => {
-      const values = valuesOf(abstractOf(rows));
+      const values = memberAnswers(inventedAbstract(rows));
       assert.deepEqual(
         [values.residenceSince, values.residenceRegion, values.residenceCity],
         [since, region, city],
@@ -96,16 +96,18 @@ describe('초본', () => {
   }
 
   test('says when the history may be cut short, and leaves out a head that is not printed', () => {
-    const { values, caveats } = read(abstractOf([[SEOUL, '2022-06-10', '전입', '']]));
+    const { values, caveats } = read(inventedAbstract([[SEOUL, '2022-06-10', '전입', '']]));
     assert.deepEqual([values.isHouseholdHead, caveats], [undefined, ['stayMayBeLonger']]);
     assert.equal(
-      valuesOf(abstractOf([[SEOUL, '2022-06-10', '전입', '홍판서의 자녀']])).isHouseholdHead,
+      memberAnswers(inventedAbstract([[SEOUL, '2022-06-10', '전입', '홍판서의 자녀']]))
+        .isHouseholdHead,
       false,
     );
   });
 
   test('a masked century is filled only when one alone is possible', () => {
-    const born = (number) => valuesOf(abstractOf([[SEOUL, '2022-06-10']], number)).birthDate;
+    const born = (number) =>
+      memberAnswers(inventedAbstract([[SEOUL, '2022-06-10']], number)).birthDate;
     const numbers = [
       '900105-*******',
       '050105-*******',
@@ -128,12 +130,12 @@ describe('등본', () => {
   const family = { ...home, married: true, childrenCount: 1, youngestBornAt: '2023-08-09' };
 
   test('the head, and the spouse', () => {
-    assert.deepEqual(valuesOf(householdOf(FAMILY)), {
+    assert.deepEqual(memberAnswers(inventedHousehold(FAMILY)), {
       ...family,
       birthDate: '1991-10-17',
       isHouseholdHead: true,
     });
-    assert.deepEqual(valuesOf(householdOf(FAMILY, { applicant: '심청' })), {
+    assert.deepEqual(memberAnswers(inventedHousehold(FAMILY, { applicant: '심청' })), {
       ...family,
       birthDate: '1993-03-02',
       isHouseholdHead: false,
@@ -147,20 +149,25 @@ describe('등본', () => {
       ['자녀', '홍길동', '911017-1******'],
       ['자녀', '홍막내', '100101-3******'],
     ];
-    assert.deepEqual(valuesOf(householdOf(members)), {
+    assert.deepEqual(memberAnswers(inventedHousehold(members)), {
       ...home,
       birthDate: '1991-10-17',
       isHouseholdHead: false,
     });
-    assert.equal(valuesOf(householdOf(members, { applicant: '홍판서' })).childrenCount, 1);
+    assert.equal(
+      memberAnswers(inventedHousehold(members, { applicant: '홍판서' })).childrenCount,
+      1,
+    );
   });
 
   test('children are not counted from 세대원, and living alone is not "unmarried"', () => {
     for (const relation of ['세대원', '배우자의 자녀']) {
-      const values = valuesOf(householdOf([...FAMILY, [relation, '홍나래', '250101-4******']]));
+      const values = memberAnswers(
+        inventedHousehold([...FAMILY, [relation, '홍나래', '250101-4******']]),
+      );
       assert.deepEqual([values.married, values.childrenCount], [true, undefined]);
     }
-    assert.deepEqual(valuesOf(householdOf(FAMILY.slice(0, 1), { address: SUWON })), {
+    assert.deepEqual(memberAnswers(inventedHousehold(FAMILY.slice(0, 1), { address: SUWON })), {
       residenceRegion: '경기',
       residenceCity: '수원시',
       birthDate: '1991-10-17',
@@ -169,7 +176,7 @@ describe('등본', () => {
   });
 
   test('asks who the user is when the applicant is not a member', () => {
-    const certificate = read(householdOf(FAMILY, { applicant: '변학도' }));
+    const certificate = read(inventedHousehold(FAMILY, { applicant: '변학도' }));
     assert.deepEqual(
       certificate.people.map(({ name }) => name),
       ['홍길동', '심청', '홍가온'],
@@ -183,7 +190,7 @@ describe('등본', () => {
 
   test('a layout with one line for each member, and past addresses', () => {
     const pages = [
-      pageOf([
+      inventedPage([
         { 35: '주민등록표(등본)' },
         { 5: '신청인', 15: '손오공(1991.10.17)' },
         { 5: '번호', 25: '주소' },
@@ -194,7 +201,7 @@ describe('등본', () => {
         { 6: '2', 12: '자', 25: '손오반', 45: '230809 - *******' },
       ]),
     ];
-    assert.deepEqual(valuesOf(pages), {
+    assert.deepEqual(memberAnswers(pages), {
       residenceRegion: '경기',
       residenceCity: '수원시',
       birthDate: '1991-10-17',
@@ -216,53 +223,56 @@ describe('순위확인서', () => {
   const title = { 30: '주택청약종합저축 가입(순위)증명서' };
 
   test('values beside their labels, with 순위기산일 before 가입일', () =>
-    assert.deepEqual(valuesOf(RANK), account));
+    assert.deepEqual(memberAnswers(RANK), account));
 
   test('values under their labels, one of them empty', () => {
-    const page = pageOf([
+    const page = inventedPage([
       title,
       { 8: '주민등록번호 : 911017-1234567' },
       { 8: '가입일자', 25: '순위기산일', 42: '순위', 55: '납입인정회차', 75: '납입인정금액(원)' },
       { 7: '2019.11.27', 42: '1순위', 59: '83', 77: '15,370,000' },
     ]);
-    assert.deepEqual(valuesOf([page]), account);
+    assert.deepEqual(memberAnswers([page]), account);
   });
 
   test('an amount in a larger unit is left out, and so is an empty cell', () => {
-    const page = pageOf([
+    const page = inventedPage([
       title,
       { 8: '가입일', 25: '2019-11-27' },
       { 8: '납입인정회차' },
       { 8: '예치금액(만원)', 25: '1,537' },
     ]);
-    assert.deepEqual(valuesOf([page]), { hasAccount: true, accountOpenedAt: '2019-11-27' });
+    assert.deepEqual(memberAnswers([page]), { hasAccount: true, accountOpenedAt: '2019-11-27' });
   });
 });
 
 test('several files add up, and those of different people are noticed', () => {
   const { values, mixesPeople } = combineCertificates(
-    [ABSTRACT, householdOf(FAMILY), RANK].map(read),
+    [ABSTRACT, inventedHousehold(FAMILY), RANK].map(read),
   );
   assert.deepEqual(
     [values.residenceSince, values.childrenCount, values.depositCount, mixesPeople],
     ['2018-04-23', 1, 83, false],
   );
   assert.ok(
-    combineCertificates([ABSTRACT, householdOf(FAMILY, { applicant: '심청' })].map(read))
+    combineCertificates([ABSTRACT, inventedHousehold(FAMILY, { applicant: '심청' })].map(read))
       .mixesPeople,
   );
   assert.equal(
-    valuesOf(ABSTRACT, householdOf(FAMILY, { address: SUWON })).residenceSince,
+    memberAnswers(ABSTRACT, inventedHousehold(FAMILY, { address: SUWON })).residenceSince,
     undefined,
   );
 });
 
 test('of a resident number only the birth date is kept', () => {
-  assert.doesNotMatch(JSON.stringify([ABSTRACT, householdOf(FAMILY)].map(read)), /911017|234567/);
+  assert.doesNotMatch(
+    JSON.stringify([ABSTRACT, inventedHousehold(FAMILY)].map(read)),
+    /911017|234567/,
+  );
 });
 
 test('names the cause when a file is not a certificate', () => {
-  const failureOf = (...lines) => read([pageOf(lines)]).failure;
+  const failureOf = (...lines) => read([inventedPage(lines)]).failure;
   assert.equal(failureOf(), 'picture');
   assert.equal(
     failureOf({ 5: '27. 1. 5. 오후 2:10', 50: '정부24' }, { 5: 'about:blank', 90: '1/3' }),

@@ -1,5 +1,5 @@
 // Between a form's answers, which are text and choices, and the profile's values.
-import { citiesOf } from '../regions/index.js';
+import { citiesIn } from '../regions/index.js';
 import { kstDay, kstIso } from '../time/index.js';
 import { parseTypedCount, parseTypedDay, parseTypedWon } from '../typed/index.js';
 import { FIELD_NAMES, PROFILE_FIELDS } from './questions.js';
@@ -21,7 +21,7 @@ export function toAnswers(values) {
 function readField({ kind, most, isAfterBirth }, answer, earlier, today) {
   if (answer === null || String(answer).trim() === '') return { value: null };
   if (kind === 'city') {
-    return { value: citiesOf(earlier.residenceRegion).includes(answer) ? answer : null };
+    return { value: citiesIn(earlier.residenceRegion).includes(answer) ? answer : null };
   }
   if (!PARSERS[kind]) return { value: answer };
   const value = PARSERS[kind](answer);
@@ -32,7 +32,7 @@ function readField({ kind, most, isAfterBirth }, answer, earlier, today) {
 }
 
 const isAsked = ({ kind, isAsked: follows }, earlier) =>
-  kind === 'city' ? citiesOf(earlier.residenceRegion).length > 0 : (follows?.(earlier) ?? true);
+  kind === 'city' ? citiesIn(earlier.residenceRegion).length > 0 : (follows?.(earlier) ?? true);
 
 /**
  * `{profile, errors, asked}`. `asked` names the fields that apply, given the other answers; the

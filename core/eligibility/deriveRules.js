@@ -16,12 +16,13 @@ export function depositsFor(areaM2) {
   return Object.fromEntries(Object.entries(amounts).map(([place, sum]) => [place, sum * 10_000]));
 }
 
-export const unregulatedClassOf = (region) => (CAPITAL_AREA.includes(region) ? 'capital' : 'other');
+export const unregulatedAreaClass = (region) =>
+  CAPITAL_AREA.includes(region) ? 'capital' : 'other';
 
-function areaClassOf(region, speculationZone, adjustmentZone) {
+function classifyArea(region, speculationZone, adjustmentZone) {
   if (speculationZone || adjustmentZone) return 'regulated';
   if (speculationZone === null || adjustmentZone === null) return null;
-  return unregulatedClassOf(region);
+  return unregulatedAreaClass(region);
 }
 
 /** A complex's `rules`, from the facts that its sources give. A fact left out is unknown. */
@@ -39,7 +40,7 @@ export function deriveRules(
     rewinPage = null,
   } = {},
 ) {
-  const areaClass = areaClassOf(region, speculationZone, adjustmentZone);
+  const areaClass = classifyArea(region, speculationZone, adjustmentZone);
   const needsAccount = ACCOUNT_OFFERS.includes(offer);
   const accountMonths = needsAccount && areaClass ? FIRST_PRIORITY_MONTHS[areaClass] : null;
   const needsDeposit = needsAccount && national === false && floorAreas.length > 0;

@@ -46,19 +46,19 @@ function eachStage(applicant, { complex, segments }, visit) {
   }
   if (!stages.length) return null;
   const context = { applicant, complex, day: complex.noticeDate ?? stages[0][0].firstDay };
-  const verdictsOf = stageVerdictsFor(context);
+  const judgeStages = stageVerdictsFor(context);
   for (const ofStage of stages) {
     const { own, remark } = windowsByResidence(context, ofStage);
-    const verdicts = verdictsOf(ofStage[0].stage, ofStage);
+    const verdicts = judgeStages(ofStage[0].stage, ofStage);
     visit(ofStage, own, remark ? verdicts.map((decided) => withRemark(decided, remark)) : verdicts);
   }
   return context.day;
 }
 
 /** `{day, stages}`: the date that the verdicts hold for, and `{stage, category, verdict, reasons}` records. */
-export function explainVerdicts(profile, entry) {
+export function explainVerdicts(profile, timeline) {
   const stages = [];
-  const day = eachStage(toApplicant(profile), entry, (segments, own, verdicts) =>
+  const day = eachStage(toApplicant(profile), timeline, (segments, own, verdicts) =>
     stages.push(
       ...verdicts.map((decided) => ({ ...decided, reasons: decided.reasons.flat(Infinity) })),
     ),
@@ -78,18 +78,18 @@ function verdictOfSegment({ items }, verdicts) {
   return best ?? 'maybe';
 }
 
-function withoutSegments(entry, dropped) {
-  const segments = entry.segments.filter((segment) => !dropped.includes(segment));
+function withoutSegments(timeline, dropped) {
+  const segments = timeline.segments.filter((segment) => !dropped.includes(segment));
   const to = segments.reduce((last, { lastDay }) => (lastDay > last ? lastDay : last), '');
-  return { ...entry, segments, days: { from: segments[0].firstDay, to } };
+  return { ...timeline, segments, days: { from: segments[0].firstDay, to } };
 }
 
-function judgeEntry(applicant, entry) {
+function judgeTimeline(applicant, timeline) {
   // Until when a window of each verdict is open or still to come.
-  const judgement = { eligible: 0, check: 0, maybe: 0, ownEntry: entry };
-  if (entry.complex.status === 'cancelled') return judgement;
+  const judgement = { eligible: 0, check: 0, maybe: 0, ownTimeline: timeline };
+  if (timeline.complex.status === 'cancelled') return judgement;
   const dropped = [];
-  eachStage(applicant, entry, (segments, own, verdicts) => {
+  eachStage(applicant, timeline, (segments, own, verdicts) => {
     for (const segment of segments) {
       const verdict = own.includes(segment) ? verdictOfSegment(segment, verdicts) : 'no';
       if (verdict === 'no') dropped.push(segment);
@@ -97,23 +97,23 @@ function judgeEntry(applicant, entry) {
     }
   });
   if (dropped.length && standingAt(judgement, 0) !== 'no')
-    judgement.ownEntry = withoutSegments(entry, dropped);
+    judgement.ownTimeline = withoutSegments(timeline, dropped);
   return judgement;
 }
 
 /**
- * A function from an entry to its judgement for this profile, worked out once. `standingAt` reads
- * it. Its `ownEntry` is the entry without the windows that aren't the user's, or whole if none is.
+ * A function from a timeline to its judgement for this profile, worked out once. `standingAt` reads
+ * it. Its `ownTimeline` is the timeline without the windows that aren't the user's, or whole if none is.
  */
 export function createJudge(profile) {
   const applicant = toApplicant(profile);
   const known = new WeakMap();
-  return (entry) => {
-    let judgement = known.get(entry);
+  return (timeline) => {
+    let judgement = known.get(timeline);
     if (!judgement) {
-      judgement = judgeEntry(applicant, entry);
-      known.set(entry, judgement);
-      if (judgement.ownEntry !== entry) known.set(judgement.ownEntry, judgement);
+      judgement = judgeTimeline(applicant, timeline);
+      known.set(timeline, judgement);
+      if (judgement.ownTimeline !== timeline) known.set(judgement.ownTimeline, judgement);
     }
     return judgement;
   };
@@ -129,28 +129,28 @@ export function standingAt({ eligible, check, maybe }, now) {
 const canStillApply = ({ segments }, now) =>
   segments.some(({ isApplication, over }) => isApplication && now < over);
 
-/** The user's own entries as `{passing, withMaybes}`, in order, and `counts` by verdict. */
-export function sortOutEligible(entries, judge, now) {
+/** The user's own timelines as `{passing, withMaybes}`, in order, and `counts` by verdict. */
+export function sortOutEligible(timelines, judge, now) {
   const counts = { eligible: 0, check: 0, maybe: 0 };
   const passing = [];
   const withMaybes = [];
-  for (const entry of entries) {
-    if (!canStillApply(entry, now)) continue;
-    const judgement = judge(entry);
+  for (const timeline of timelines) {
+    if (!canStillApply(timeline, now)) continue;
+    const judgement = judge(timeline);
     const standing = standingAt(judgement, now);
     if (standing === 'no') continue;
     counts[standing] += 1;
-    const { ownEntry } = judgement;
-    withMaybes.push(ownEntry);
-    if (standing !== 'maybe') passing.push(ownEntry);
+    const { ownTimeline } = judgement;
+    withMaybes.push(ownTimeline);
+    if (standing !== 'maybe') passing.push(ownTimeline);
   }
   return { passing, withMaybes, counts };
 }
 
 /** When an application window last closed. Standings are the same then as they are `now`. */
-export function lastClosing(entries, now) {
+export function lastClosing(timelines, now) {
   let last = 0;
-  for (const { segments } of entries) {
+  for (const { segments } of timelines) {
     for (const { isApplication, over } of segments) {
       if (isApplication && over <= now && over > last) last = over;
     }

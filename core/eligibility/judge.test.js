@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import fc from 'fast-check';
-import { nextTurn, toEntry } from '../schedule/index.js';
+import { nextTurn, toTimeline } from '../schedule/index.js';
 import { at, makeListing } from '../testing/index.js';
 import { NO_ACCOUNT, SILENT_PROFILE, makeProfile } from '../testing/profile.js';
 import {
@@ -16,18 +16,18 @@ import {
 } from './index.js';
 
 const NOW = at('2027-01-03 12:00');
-const entryOf = (fields) => toEntry(makeListing(fields));
+const timelineFor = (fields) => toTimeline(makeListing(fields));
 const offer = (name, stage, fields) =>
-  entryOf({ name, offer: name, periods: [{ stage, from: '2027-01-08' }], ...fields });
+  timelineFor({ name, offer: name, periods: [{ stage, from: '2027-01-08' }], ...fields });
 const OFFERS = [
-  entryOf({ name: 'ranked' }),
+  timelineFor({ name: 'ranked' }),
   offer('unranked', 'unranked'),
   offer('remaining', 'remaining'),
   offer('random', 'random'),
   offer('officetel', 'unranked'),
   offer('publicRental', 'priority1', { applySite: 'lh', housingType: 'publicRental' }),
 ];
-const namesOf = (entries) => entries.map(({ complex }) => complex.name);
+const namesOf = (timelines) => timelines.map(({ complex }) => complex.name);
 const sortOut = (answers, now = NOW) =>
   sortOutEligible(OFFERS, createJudge(makeProfile(answers)), now);
 
@@ -59,12 +59,12 @@ describe('the filter', () => {
     assert.ok(!namesOf(sortOut({}, at('2027-01-07 17:30')).passing).includes('ranked'));
     assert.equal(lastClosing(OFFERS, at('2027-01-08 12:00')), at('2027-01-07 17:30'));
     assert.equal(
-      standingAt(createJudge(makeProfile())(entryOf({ status: 'cancelled' })), NOW),
+      standingAt(createJudge(makeProfile())(timelineFor({ status: 'cancelled' })), NOW),
       'no',
     );
   });
 
-  test('only the "no" stages are hidden, and the entry keeps its identity', () => {
+  test('only the "no" stages are hidden, and the timeline keeps its identity', () => {
     const judge = createJudge(
       makeProfile({ married: false, marriedAt: null, isHouseholdHead: false }),
     );
@@ -85,14 +85,14 @@ describe('the 1st-priority day', () => {
     audience,
     from: `2027-01-0${5 + day}`,
   }));
-  const seoul = (residenceMonths) => entryOf({ rules: { residenceMonths } });
+  const seoul = (residenceMonths) => timelineFor({ rules: { residenceMonths } });
   const suwon = (residenceMonths) =>
-    entryOf({ region: '경기', district: '수원시 영통구', periods, rules: { residenceMonths } });
+    timelineFor({ region: '경기', district: '수원시 영통구', periods, rules: { residenceMonths } });
   const gyeonggi = (residenceCity, more) => ({ residenceRegion: '경기', residenceCity, ...more });
   const recent = { residenceSince: '2026-01-01' };
 
   // prettier-ignore
-  for (const [name, entry, answers, expected] of [
+  for (const [name, timeline, answers, expected] of [
     ['two years to the day', seoul(24), { residenceSince: '2024-12-24' }, 'local'],
     ['a day short', seoul(24), { residenceSince: '2024-12-25' }, 'other'],
     ['a neighbour', seoul(null), gyeonggi('수원시'), 'other'],
@@ -109,14 +109,14 @@ describe('the 1st-priority day', () => {
     ['Seoul, for 경기', suwon(12), {}, 'other'],
   ]) {
     test(`${name}: ${expected}`, () => {
-      const { segments } = createJudge(makeProfile(answers))(entry).ownEntry;
+      const { segments } = createJudge(makeProfile(answers))(timeline).ownTimeline;
       assert.equal(segments.flatMap(({ audiences }) => audiences).join(' '), expected);
     });
   }
 
   test('is the next turn, and both days being possible still reads eligible', () => {
-    const { ownEntry } = createJudge(makeProfile(gyeonggi('수원시')))(seoul(24));
-    assert.equal(nextTurn(ownEntry.segments, at('2027-01-04 18:00')).at, at('2027-01-06 09:00'));
+    const { ownTimeline } = createJudge(makeProfile(gyeonggi('수원시')))(seoul(24));
+    assert.equal(nextTurn(ownTimeline.segments, at('2027-01-04 18:00')).at, at('2027-01-06 09:00'));
     const { verdict, reasons } = explainVerdicts(makeProfile(recent), seoul(null)).stages[1];
     assert.deepEqual([verdict, reasons.at(-1).key], ['eligible', 'dayUnsure']);
   });
@@ -143,16 +143,16 @@ test('skipping more answers never turns a verdict into "no", and each has a reas
     supplyCategory,
     from: '2027-01-08',
   }));
-  const entries = [
+  const timelines = [
     ...OFFERS,
-    entryOf({ periods }),
-    entryOf({ periods, rules: { national: true } }),
+    timelineFor({ periods }),
+    timelineFor({ periods, rules: { national: true } }),
   ];
   const stagesFor = (typed) =>
-    entries.flatMap((entry) =>
-      explainVerdicts(readAnswers(typed, NOW).profile, entry).stages.map((one) => ({
+    timelines.flatMap((timeline) =>
+      explainVerdicts(readAnswers(typed, NOW).profile, timeline).stages.map((one) => ({
         ...one,
-        entry,
+        timeline,
       })),
     );
   fc.assert(
@@ -163,10 +163,10 @@ test('skipping more answers never turns a verdict into "no", and each has a reas
         ...typed,
         ...Object.fromEntries(skipped.map((name) => [name, null])),
       });
-      for (const { entry, stage, category, verdict, reasons } of partial) {
+      for (const { timeline, stage, category, verdict, reasons } of partial) {
         assert.ok(reasons.length);
         const isSame = (one) =>
-          one.entry === entry &&
+          one.timeline === timeline &&
           one.stage === stage &&
           (!category || !one.category || one.category === category);
         if (verdict === 'no') assert.ok(full.filter(isSame).every((one) => one.verdict === 'no'));

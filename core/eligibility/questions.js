@@ -39,7 +39,7 @@ export const PROFILE_FIELDS = {
 export const FIELD_NAMES = Object.keys(PROFILE_FIELDS);
 export const QUESTIONS = [...new Set(FIELD_NAMES.map((name) => PROFILE_FIELDS[name].question))];
 
-export const fieldsOf = (question) =>
+export const questionFields = (question) =>
   FIELD_NAMES.filter((name) => PROFILE_FIELDS[name].question === question);
 
 const STORED_AS = {

@@ -1,8 +1,8 @@
 // The tests for offers that need an account. Each takes `{applicant, complex, day}`.
 import { ADULT_MONTHS } from '../points/index.js';
 import { ownsHomeOn } from './applicant.js';
-import { FIRST_PRIORITY_MONTHS, depositsFor, unregulatedClassOf } from './deriveRules.js';
-import { doubted, not, outcomeOf, reason, reasonBetween } from './reasons.js';
+import { FIRST_PRIORITY_MONTHS, depositsFor, unregulatedAreaClass } from './deriveRules.js';
+import { doubted, not, toOutcome, reason, reasonBetween } from './reasons.js';
 import { areaReason } from './residence.js';
 
 const NONE = [];
@@ -33,10 +33,10 @@ function where(flag, tests) {
 const isRegulated = ({ areaClass }) => areaClass && areaClass === 'regulated';
 
 export const noHomeReason = ({ applicant, day }) =>
-  reason('noHome', outcomeOf(not(ownsHomeOn(applicant, day))));
+  reason('noHome', toOutcome(not(ownsHomeOn(applicant, day))));
 
 export function adultReason({ applicant, day }) {
-  const adult = reason('adult', outcomeOf(applicant.hasReached('birthDate', ADULT_MONTHS, day)));
+  const adult = reason('adult', toOutcome(applicant.hasReached('birthDate', ADULT_MONTHS, day)));
   // A minor who heads a household and raises children or siblings may apply.
   return applicant.isHouseholdHead === false ? adult : doubted(adult);
 }
@@ -54,12 +54,12 @@ export function basicReasons(context) {
   const reasons = [
     adultReason(context),
     areaReason(context),
-    reason('account', outcomeOf(hasAccount)),
+    reason('account', toOutcome(hasAccount)),
   ];
   if (national !== false || isRegulated(complex.rules) !== false) {
     // How long a win restricts depends on the home that was won, which the check doesn't ask.
     reasons.push(
-      doubted(reason('noRewin', outcomeOf(hasNoWinWithin(context, LONGEST_REWIN_MONTHS)))),
+      doubted(reason('noRewin', toOutcome(hasNoWinWithin(context, LONGEST_REWIN_MONTHS)))),
     );
   }
   return reasons;
@@ -95,16 +95,16 @@ function regulatedReasons(context) {
   const { applicant, complex } = context;
   const hasSeveral = applicant.householdOwnsHome && applicant.ownsSeveralHomes;
   return [
-    reason('head', outcomeOf(applicant.isHouseholdHead)),
-    reason('noRecentWin', outcomeOf(hasNoWinWithin(context, WIN_BAR_MONTHS))),
-    complex.rules.national ? NONE : reason('fewerThanTwoHomes', outcomeOf(not(hasSeveral))),
+    reason('head', toOutcome(applicant.isHouseholdHead)),
+    reason('noRecentWin', toOutcome(hasNoWinWithin(context, WIN_BAR_MONTHS))),
+    complex.rules.national ? NONE : reason('fewerThanTwoHomes', toOutcome(not(hasSeveral))),
   ];
 }
 
 /** What 1st priority asks beyond the basics. */
 export function firstPriorityReasons(context) {
   const { region, rules } = context.complex;
-  const low = rules.accountMonths ?? FIRST_PRIORITY_MONTHS[unregulatedClassOf(region)];
+  const low = rules.accountMonths ?? FIRST_PRIORITY_MONTHS[unregulatedAreaClass(region)];
   const high = rules.accountMonths ?? FIRST_PRIORITY_MONTHS.regulated;
   return [
     savingsReasons(context, low, high),

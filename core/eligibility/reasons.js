@@ -12,7 +12,7 @@ export const NOTE = 'note';
 export const reason = (key, outcome, amount) => ({ key, outcome, amount });
 
 /** From true, false, or null for an answer that was skipped. */
-export const outcomeOf = (holds) => (holds === null ? SKIPPED : holds ? MET : UNMET);
+export const toOutcome = (holds) => (holds === null ? SKIPPED : holds ? MET : UNMET);
 
 export const not = (flag) => (flag === null ? null : !flag);
 
@@ -22,16 +22,16 @@ export const doubted = (tested) =>
 
 /** For a threshold known only to lie between `low` and `high`. `reaches` may give null. */
 export function reasonBetween(key, low, high, reaches) {
-  const outcome = outcomeOf(reaches(high));
+  const outcome = toOutcome(reaches(high));
   if (outcome !== UNMET || low === high) return reason(key, outcome, high);
   return reaches(low) ? reason(key, UNSURE, high) : reason(key, UNMET, low);
 }
 
 /** Stages share most of their tests, so lists of reasons nest instead of being copied. */
-export function verdictOf(reasons) {
+export function combineReasons(reasons) {
   let verdict = 'eligible';
   for (const part of reasons) {
-    const own = Array.isArray(part) ? verdictOf(part) : verdictOfOutcome(part.outcome);
+    const own = Array.isArray(part) ? combineReasons(part) : verdictOfOutcome(part.outcome);
     if (own === 'no') return own;
     if (own === 'maybe') verdict = own;
   }

@@ -1,6 +1,6 @@
 // Who lives near enough to apply, and on which day (주택공급에 관한 규칙, Art. 4 and 19).
 import { NATIONWIDE, REGIONS, RESIDENCE_AUDIENCES } from '../records/index.js';
-import { cityOf } from '../regions/index.js';
+import { localCity } from '../regions/index.js';
 import { MET, SKIPPED, UNMET, UNSURE, reason } from './reasons.js';
 
 const BLOCS = ['서울 인천 경기', '대전 세종 충남', '광주 전남', '대구 경북', '부산 울산 경남'];
@@ -34,16 +34,16 @@ function hasStayed({ applicant, complex, day }) {
 
 const localCities = new Map();
 
-function localCityOf({ region, district }) {
+function complexCity({ region, district }) {
   const place = region + district;
-  if (!localCities.has(place)) localCities.set(place, cityOf(region, district));
+  if (!localCities.has(place)) localCities.set(place, localCity(region, district));
   return localCities.get(place);
 }
 
 function isLocal(context) {
   const { applicant, complex } = context;
   if (applicant.residenceRegion !== complex.region) return false;
-  const site = localCityOf(complex);
+  const site = complexCity(complex);
   const home = site === complex.region ? site : applicant.residenceCity;
   if (site && home && site !== home) return false;
   const stayed = hasStayed(context);

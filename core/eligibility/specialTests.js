@@ -1,6 +1,6 @@
 // The four kinds of special supply that the check asks about (Art. 35-3, 40, 41 and 43).
 import { atLeast, noHomeReason, savingsReasons } from './rankedTests.js';
-import { MET, NOTE, SKIPPED, UNMET, UNSURE, doubted, not, outcomeOf, reason } from './reasons.js';
+import { MET, NOTE, SKIPPED, UNMET, UNSURE, doubted, not, toOutcome, reason } from './reasons.js';
 
 const SPECIAL_ACCOUNT_MONTHS = 6;
 const NEWLYWED_MONTHS = 7 * 12;
@@ -22,26 +22,26 @@ function newlywedReason({ applicant, complex, day }) {
   if (married === false || marriedAt > day) {
     return complex.rules.national === false ? reason('newlywed', UNMET) : reason('engaged', UNSURE);
   }
-  return reason('newlywed', outcomeOf(isWithin(applicant, 'marriedAt', NEWLYWED_MONTHS, day)));
+  return reason('newlywed', toOutcome(isWithin(applicant, 'marriedAt', NEWLYWED_MONTHS, day)));
 }
 
 function firstTimeReasons({ applicant, complex }) {
   const { householdOwnsHome, everOwnedHome, married, dependants, depositTotal } = applicant;
   const { national, floorAreas } = complex.rules;
-  const reasons = [reason('neverOwned', outcomeOf(not(householdOwnsHome || everOwnedHome)))];
+  const reasons = [reason('neverOwned', toOutcome(not(householdOwnsHome || everOwnedHome)))];
   if (national && applicant.hasAccount !== false) {
     const hasSaved = atLeast(depositTotal)(FIRST_TIME_SAVINGS);
-    reasons.push(reason('saved', outcomeOf(hasSaved), FIRST_TIME_SAVINGS));
+    reasons.push(reason('saved', toOutcome(hasSaved), FIRST_TIME_SAVINGS));
   }
   if (floorAreas[0] > LARGEST_FOR_ONE_M2) {
-    reasons.push(reason('notAlone', outcomeOf(married || atLeast(dependants)(1))));
+    reasons.push(reason('notAlone', toOutcome(married || atLeast(dependants)(1))));
   }
   return reasons;
 }
 
 function multiChildReason({ applicant: { childrenCount, isExpecting } }) {
   if (childrenCount === null) return reason('twoChildren', SKIPPED);
-  return reason('twoChildren', outcomeOf(childrenCount === 1 ? isExpecting : childrenCount > 1));
+  return reason('twoChildren', toOutcome(childrenCount === 1 ? isExpecting : childrenCount > 1));
 }
 
 function newbornReason({ applicant, day }) {
@@ -55,7 +55,7 @@ function newbornReason({ applicant, day }) {
 export function specialReasonsFor(context, basics, firstPriority) {
   const shared = [basics, noHomeReason(context)];
   // It can be won once, and the check doesn't ask what kind a past win was.
-  shared.push(doubted(reason('noSpecialWin', outcomeOf(not(context.applicant.hasWon)))));
+  shared.push(doubted(reason('noSpecialWin', toOutcome(not(context.applicant.hasWon)))));
   const savings = savingsReasons(context, SPECIAL_ACCOUNT_MONTHS);
 
   return (category) => {

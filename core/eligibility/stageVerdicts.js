@@ -7,7 +7,7 @@ import {
   nationalNoHome,
   noHomeReason,
 } from './rankedTests.js';
-import { MET, UNSURE, doubted, reason, verdictOf } from './reasons.js';
+import { MET, UNSURE, doubted, reason, combineReasons } from './reasons.js';
 import { specialReasonsFor } from './specialTests.js';
 
 const NO_ACCOUNT_NEEDED = reason('noAccountNeeded', MET);
@@ -20,7 +20,7 @@ export const barsOwners = ({ offer }) => offer === 'unranked' || offer === 'rema
 const decided = (stage, reasons, category = null) => ({
   stage,
   category,
-  verdict: verdictOf(reasons),
+  verdict: combineReasons(reasons),
   reasons,
 });
 
@@ -28,7 +28,7 @@ const decided = (stage, reasons, category = null) => ({
 function unrankedVerdict(context, stage) {
   const reasons = [NO_ACCOUNT_NEEDED];
   if (barsOwners(context.complex)) reasons.push(noHomeReason(context));
-  const verdict = verdictOf(reasons) === 'eligible' ? 'eligible' : 'check';
+  const verdict = combineReasons(reasons) === 'eligible' ? 'eligible' : 'check';
   return { stage, category: null, verdict, reasons };
 }
 
@@ -63,7 +63,7 @@ function accountVerdicts(context) {
   const { offer, applySite } = context.complex;
   const basics = basicReasons(context);
   // Every stage needs these, so the rest would add nothing. Most of the country ends here.
-  if (verdictOf(basics) === 'no') return (stage) => [decided(stage, basics)];
+  if (combineReasons(basics) === 'no') return (stage) => [decided(stage, basics)];
   if (offer !== 'ranked') basics.push(RENTAL_TERMS);
   const general = [basics, nationalNoHome(context)];
   const firstPriority = firstPriorityReasons(context);

@@ -1,7 +1,7 @@
 // Each threshold, on both sides of its boundary. The notice date is 2026-12-24.
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { toEntry } from '../schedule/index.js';
+import { toTimeline } from '../schedule/index.js';
 import { makeListing } from '../testing/index.js';
 import { NO_ACCOUNT, makeProfile } from '../testing/profile.js';
 import { SPECIAL_CATEGORIES } from '../records/index.js';
@@ -30,7 +30,7 @@ const twoChildren = { childrenCount: 2 };
 function verdictFor(target, site, answers) {
   const { stages } = explainVerdicts(
     makeProfile(answers),
-    toEntry(makeListing({ ...site, periods })),
+    toTimeline(makeListing({ ...site, periods })),
   );
   return stages.find(({ stage, category }) => (category ?? stage) === target).verdict;
 }

@@ -35,7 +35,7 @@ const withMostUnits = (groups) =>
  * The size with the most units, and the midpoint price of the types near it; null with no priced
  * type. 84A and 84B are one size, and the larger in number gives it its exact area.
  */
-export function mainSaleOf(unitTypes) {
+export function pickMainSale(unitTypes) {
   const priced = unitTypes.filter(({ areaM2, price }) => areaM2 > 0 && price > 0);
   const size = withMostUnits([...groupedBy(priced, ({ areaM2 }) => Math.floor(areaM2)).values()]);
   if (!size) return null;
@@ -52,7 +52,7 @@ export const isInDong = (deal, dong) =>
     `${deal.dong} `.startsWith(`${name} `),
   );
 
-function scopesOf(name, { region, district, dong }, deals) {
+function comparisonScopes(name, { region, district, dong }, deals) {
   const key = complexNameKey(name);
   const inDong = deals.filter((deal) => isInDong(deal, dong));
   const candidates = key.length > LONGEST_COMMON_NAME ? deals : inDong;
@@ -67,7 +67,7 @@ function scopesOf(name, { region, district, dong }, deals) {
 }
 
 /** The closest place first, then the closest size, then the latest. Ties never hang on input order. */
-function nearestOf(deals, scopes, areaM2) {
+function nearestDeals(deals, scopes, areaM2) {
   const sets = scopes.map((scope) => new Set(scope.deals));
   const remoteness = (deal) => sets.findIndex((set) => set.has(deal));
   const sizeGap = (deal) => Math.round(Math.abs(deal.areaM2 - areaM2));
@@ -84,22 +84,22 @@ function nearestOf(deals, scopes, areaM2) {
 }
 
 /**
- * A sale's PriceBenchmark records. `sale` is from `mainSaleOf`, `place` from `locateAddress`, and
+ * A sale's PriceBenchmark records. `sale` is from `pickMainSale`, `place` from `locateAddress`, and
  * `deals` are its district's, uncancelled: `{name, dong, day, areaM2, price, floor, presale}`.
  */
-export function benchmarksOf({ complex, sale, place, deals, source, today }) {
+export function compareWithDeals({ complex, sale, place, deals, source, today }) {
   const period = dealPeriod(today);
   const comparable = similarIn(deals, sale.saleAreaM2).filter(
     ({ day }) => day >= period.periodStart && day <= period.periodEnd,
   );
-  const scopes = scopesOf(complex.name, place, comparable);
+  const scopes = comparisonScopes(complex.name, place, comparable);
   const enough = scopes.find((scope) => scope.deals.length >= MIN_DEALS);
   const { deals: used, ...scope } = enough ?? scopes.at(-1);
   const medianPrice = enough ? Math.round(medianOf(used.map(({ price }) => price))) : null;
   const estimatedGain = enough ? new BigNumber(sale.salePrice).minus(medianPrice).toNumber() : null;
   const comparison = { ...sale, ...scope, ...period, medianPrice, dealCount: used.length };
 
-  return nearestOf(used, scopes, sale.saleAreaM2).map((deal) => ({
+  return nearestDeals(used, scopes, sale.saleAreaM2).map((deal) => ({
     complexId: complex.id,
     compareName: deal.name,
     dealPrice: deal.price,

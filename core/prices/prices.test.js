@@ -5,11 +5,11 @@ import * as v from 'valibot';
 import {
   BenchmarkSchema,
   NO_OPTION,
-  benchmarksOf,
+  compareWithDeals,
   complexNameKey,
   criterionKey,
-  mainSaleOf,
-  rentalScoreOf,
+  pickMainSale,
+  sumRentalScore,
 } from './index.js';
 
 const type = (areaM2, units, price) => ({ areaM2, units, price });
@@ -28,7 +28,7 @@ const three = (price, fields) => [price - 1, price, price + 9].map((each) => dea
 const compare = (deals, { name = '가온숲 1단지(무순위 2차)', dong = '가상동' } = {}) =>
   v.parse(
     v.array(BenchmarkSchema),
-    benchmarksOf({
+    compareWithDeals({
       complex: { id: 'applyhome-1', name },
       sale: { saleAreaM2: 84.99, salePrice: 800 },
       place: { region: '서울', district: '서초구', dong },
@@ -51,9 +51,9 @@ test('the sale price is the midpoint of the types near the size with the most un
     type(95, 5, 2000),
     type(120, 999, null),
   ];
-  assert.deepEqual(mainSaleOf(types), { saleAreaM2: 84.99, salePrice: 800 });
-  assert.equal(mainSaleOf([type(84, 9, null), type(null, 9, 100)]), null);
-  assert.equal(mainSaleOf([type(84, 1, 16e9), type(85, 1, 15e9)]).salePrice, 15.5e9);
+  assert.deepEqual(pickMainSale(types), { saleAreaM2: 84.99, salePrice: 800 });
+  assert.equal(pickMainSale([type(84, 9, null), type(null, 9, 100)]), null);
+  assert.equal(pickMainSale([type(84, 1, 16e9), type(85, 1, 15e9)]).salePrice, 15.5e9);
 });
 
 test('the gain is the sale price minus the median, so cheaper is negative', () => {
@@ -129,10 +129,10 @@ test('a rental score is the sum of the chosen options, and forgets a changed cri
   const choices = Object.fromEntries(
     [1, 0, NO_OPTION].map((choice, index) => [criterionKey(table, table.criteria[index]), choice]),
   );
-  assert.deepEqual(rentalScoreOf(table, choices), { total: -2, unanswered: 1 });
+  assert.deepEqual(sumRentalScore(table, choices), { total: -2, unanswered: 1 });
   const corrected = { ...table, criteria: table.criteria.with(0, criterion('a', 1, 2, 3)) };
-  assert.deepEqual(rentalScoreOf(corrected, choices), { total: -5, unanswered: 2 });
-  assert.deepEqual(rentalScoreOf({ ...table, title: '우선' }, choices), {
+  assert.deepEqual(sumRentalScore(corrected, choices), { total: -5, unanswered: 2 });
+  assert.deepEqual(sumRentalScore({ ...table, title: '우선' }, choices), {
     total: 0,
     unanswered: 4,
   });

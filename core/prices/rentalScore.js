@@ -9,7 +9,7 @@ export const criterionKey = (table, { key, label, options }) =>
   JSON.stringify([table.title, key, label, options.map((option) => [option.label, option.points])]);
 
 /** `choices` holds an option's index, or NO_OPTION, under each answered criterion's key. */
-export function rentalScoreOf(table, choices) {
+export function sumRentalScore(table, choices) {
   const score = { total: 0, unanswered: 0 };
   for (const criterion of table.criteria) {
     const choice = choices[criterionKey(table, criterion)];

@@ -52,13 +52,13 @@ const ENTRY = /^(?:(\D+)\/)?(\D*)(\d{3})(?:<(\d{5}))?$/;
 
 /** Each has its `name`, its `city` (the 시, 군 or metropolitan 구) and the `ward` (구) in that city. */
 export const DISTRICTS = Object.entries(TABLE).flatMap(([region, text]) => {
-  const [prefix, ...entries] = text.split(/\s+/);
-  return entries.map((entry) => {
-    const [, parent, own, suffix, codeBeforeMerger] = ENTRY.exec(entry);
+  const [prefix, ...pairs] = text.split(/\s+/);
+  return pairs.map((timeline) => {
+    const [, parent, own, suffix, codeBeforeMerger] = ENTRY.exec(timeline);
     const [city, ward] = parent ? [parent, own] : [own, null];
     const name = ward ? `${city} ${ward}` : city;
     return { region, name, city, ward, code: prefix + suffix, codeBeforeMerger };
   });
 });
 
-export const districtsOf = (region) => DISTRICTS.filter((district) => district.region === region);
+export const districtsIn = (region) => DISTRICTS.filter((district) => district.region === region);

@@ -1,3 +1,3 @@
-export { locateAddress, regionOf } from './locateAddress.js';
-export { citiesOf, cityOf, spellingsOf } from './provinces.js';
-export { retiredCodesOf } from './reforms.js';
+export { locateAddress, findRegion } from './locateAddress.js';
+export { citiesIn, localCity, regionSpellings } from './provinces.js';
+export { retiredCodesCovering } from './reforms.js';

@@ -1,7 +1,7 @@
 import { distinct, groupedBy } from '../collections.js';
 import { REGIONS } from '../records/complex.js';
-import { DISTRICTS, districtsOf } from './districts.js';
-import { isMetropolitan, spellingsOf } from './provinces.js';
+import { DISTRICTS, districtsIn } from './districts.js';
+import { isMetropolitan, regionSpellings } from './provinces.js';
 import { FORMER_DISTRICTS, successorHolding } from './reforms.js';
 
 const LONGEST_ADDRESS = 300;
@@ -20,12 +20,12 @@ const tidied = (text) =>
     .normalize('NFKC')
     .replace(/\s+/g, ' ')
     .trim();
-const stemOf = (name) => name.slice(0, -1);
+const withoutSuffix = (name) => name.slice(0, -1);
 
 /** What an address can call a part of each region: a city, a metropolitan 구, or a former one. */
 const PLACES = new Map(
   REGIONS.map((region) => {
-    const districts = districtsOf(region);
+    const districts = districtsIn(region);
     const current = [...groupedBy(districts, ({ city }) => city)].filter(([name]) => name);
     const former = FORMER_DISTRICTS.filter((old) => old.region === region).map((old) => [
       old.name,
@@ -59,7 +59,7 @@ function indexOfShortName(text, region) {
 /** The regions that the text names, in the order named. */
 function regionsNamed(text) {
   const mentions = REGIONS.flatMap((region) =>
-    spellingsOf(region).map((name) => ({
+    regionSpellings(region).map((name) => ({
       region,
       at: name === region ? indexOfShortName(text, region) : indexOfWord(text, name),
     })),
@@ -70,7 +70,7 @@ function regionsNamed(text) {
 function findPlace(text, region, wordOf) {
   const found = PLACES.get(region).flatMap((place) => {
     const word = wordOf(place.name);
-    const at = word ? indexOfWord(text, word, spellingsOf(region)) : -1;
+    const at = word ? indexOfWord(text, word, regionSpellings(region)) : -1;
     return at < 0 ? [] : { ...place, at, rest: text.slice(at + word.length) };
   });
   return earliest(found);
@@ -81,7 +81,7 @@ const byFullName = (text, region) => findPlace(text, region, (name) => name);
 /** 오산세교2지구 is in 오산시, but 오산동 and 오산로 are not, and a region's own name says nothing. */
 function byStem(text, region) {
   const usable = (stem) => stem.length > 1 && !stem.startsWith(region) && stem;
-  const place = findPlace(text, region, (name) => usable(stemOf(name)));
+  const place = findPlace(text, region, (name) => usable(withoutSuffix(name)));
   return place && !/^[가-힣]?\d*(?:[동읍면리로길]|대로)(?![가-힣])/.test(place.rest) ? place : null;
 }
 
@@ -110,8 +110,8 @@ function byNearName(text, region) {
 /** A metropolitan city with no 구. The merged name stands for two regions, and so for neither. */
 function wholeCity(text, [region, ...others]) {
   if (!isMetropolitan(region) || others.length > 0) return null;
-  const rest = text.slice(spellingsOf(region).find((name) => text.startsWith(name))?.length);
-  return { region, name: '', parts: districtsOf(region), rest };
+  const rest = text.slice(regionSpellings(region).find((name) => text.startsWith(name))?.length);
+  return { region, name: '', parts: districtsIn(region), rest };
 }
 
 /** The first dong in the text, in the land ministry's form: 반포동, 태평로3가, 배방읍 세교리. */
@@ -140,7 +140,8 @@ function narrowed(place, text) {
   };
 }
 
-const firstOf = (regions, find, text) => regions.map((region) => find(text, region)).find(Boolean);
+const firstFound = (regions, find, text) =>
+  regions.map((region) => find(text, region)).find(Boolean);
 
 /**
  * Where a free-text address is: `{ region, district, codes, dong }`, or null. `codes` are today's
@@ -151,10 +152,10 @@ export function locateAddress(address, regionHint) {
   const named = regionsNamed(text);
   const regions = distinct([...named, ...regionsNamed(tidied(regionHint))]);
   const place =
-    firstOf(regions, byFullName, text) ??
+    firstFound(regions, byFullName, text) ??
     byUniqueName(text) ??
-    firstOf(regions, byStem, text) ??
-    firstOf(regions, byNearName, text) ??
+    firstFound(regions, byStem, text) ??
+    firstFound(regions, byNearName, text) ??
     // A hint alone says too little, except for 세종, which is one district.
     wholeCity(
       text,
@@ -164,9 +165,9 @@ export function locateAddress(address, regionHint) {
 }
 
 /** One of REGIONS for any old or new spelling. 전남광주통합특별시 needs its district after it. */
-export function regionOf(name) {
+export function findRegion(name) {
   const text = tidied(name);
   const named = regionsNamed(text);
   const isMerged = text.startsWith('전남광주');
-  return (isMerged ? firstOf(['광주', '전남'], byFullName, text)?.region : named[0]) ?? null;
+  return (isMerged ? firstFound(['광주', '전남'], byFullName, text)?.region : named[0]) ?? null;
 }

@@ -1,5 +1,5 @@
 import { distinct } from '../collections.js';
-import { districtsOf } from './districts.js';
+import { districtsIn } from './districts.js';
 
 const MERGED = '전남광주통합특별시';
 
@@ -28,14 +28,15 @@ const METROPOLITAN = ['서울', '인천', '부산', '대구', '광주', '대전'
 export const isMetropolitan = (region) => METROPOLITAN.includes(region);
 
 /** Every name a region has gone by: the current one first, the short one last. */
-export const spellingsOf = (region) => (FULL_NAMES[region] ? [...FULL_NAMES[region], region] : []);
+export const regionSpellings = (region) =>
+  FULL_NAMES[region] ? [...FULL_NAMES[region], region] : [];
 
 /** The 시 and 군 that one can be resident in. A metropolitan city counts as a whole. */
-export const citiesOf = (region) =>
-  isMetropolitan(region) ? [] : distinct(districtsOf(region).map(({ city }) => city));
+export const citiesIn = (region) =>
+  isMetropolitan(region) ? [] : distinct(districtsIn(region).map(({ city }) => city));
 
 /** The unit whose residents are local (해당지역), or null if the district doesn't say. */
-export function cityOf(region, district) {
+export function localCity(region, district) {
   if (isMetropolitan(region)) return region;
-  return citiesOf(region).find((city) => district?.startsWith(city)) ?? null;
+  return citiesIn(region).find((city) => district?.startsWith(city)) ?? null;
 }

@@ -57,5 +57,5 @@ const RETIRED_CODES = [
 ].map(([code, retiredIn, successors]) => ({ code, retiredIn, successors }));
 
 /** The retired codes that covered any of these: `{ code, retiredIn: 'YYYY-MM', successors }`. */
-export const retiredCodesOf = (codes) =>
+export const retiredCodesCovering = (codes) =>
   RETIRED_CODES.filter(({ successors }) => successors.some((code) => codes.includes(code)));

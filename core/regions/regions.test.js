@@ -3,7 +3,14 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { REGIONS } from '../index.js';
 import { DISTRICTS } from './districts.js';
-import { citiesOf, cityOf, locateAddress, regionOf, retiredCodesOf, spellingsOf } from './index.js';
+import {
+  citiesIn,
+  localCity,
+  locateAddress,
+  findRegion,
+  retiredCodesCovering,
+  regionSpellings,
+} from './index.js';
 
 function located(address, hint) {
   const place = locateAddress(address, hint);
@@ -13,7 +20,7 @@ function located(address, hint) {
 test('every district is found under each name of its region, with or without spaces', () => {
   assert.equal(new Set(DISTRICTS.map(({ code }) => code)).size, 256);
   for (const { region, name, code } of DISTRICTS.filter((district) => district.name)) {
-    for (const province of spellingsOf(region)) {
+    for (const province of regionSpellings(region)) {
       const address = `${province} ${name} 가상동 12`;
       for (const text of [address, address.replaceAll(' ', ''), address.normalize('NFD')]) {
         assert.equal(located(text), `${region}|${name}|${code}|가상동`, text);
@@ -101,22 +108,23 @@ test('regions by any spelling, the merged one by its district', () => {
       '전남광주통합특별시 여수시',
       '전남광주통합특별시',
       '전국',
-    ].map(regionOf),
+    ].map(findRegion),
     ['강원', '전북', '서울', '광주', '전남', null, null],
   );
-  for (const region of REGIONS) assert.equal(regionOf(region), region);
+  for (const region of REGIONS) assert.equal(findRegion(region), region);
 });
 
 test('the unit whose residents are local', () => {
-  assert.equal(cityOf('부산', '기장군'), '부산');
-  assert.equal(cityOf('경기', '수원시 장안구'), '수원시');
-  assert.equal(cityOf('경기', ''), null);
-  assert.deepEqual(citiesOf('제주'), ['제주시', '서귀포시']);
-  assert.deepEqual(citiesOf('서울'), []);
+  assert.equal(localCity('부산', '기장군'), '부산');
+  assert.equal(localCity('경기', '수원시 장안구'), '수원시');
+  assert.equal(localCity('경기', ''), null);
+  assert.deepEqual(citiesIn('제주'), ['제주시', '서귀포시']);
+  assert.deepEqual(citiesIn('서울'), []);
 });
 
 test('retired codes are not a swap of prefixes', () => {
-  const retired = (code) => retiredCodesOf([code]).map((old) => `${old.code} ${old.retiredIn}`);
+  const retired = (code) =>
+    retiredCodesCovering([code]).map((old) => `${old.code} ${old.retiredIn}`);
   assert.deepEqual(retired('12270'), ['29155 2026-07']);
   assert.deepEqual(retired('28125'), ['28110 2026-07', '28140 2026-07']);
   assert.deepEqual(retired('11650'), []);

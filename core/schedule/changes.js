@@ -1,4 +1,4 @@
-import { segmentsOf } from './segments.js';
+import { toSegments } from './segments.js';
 
 const timesOf = (item) =>
   JSON.stringify([item.startAt, item.endAt, item.dailyWindowEnd, item.shortlistAt, item.slots]);
@@ -19,7 +19,7 @@ export function changesBetween(oldItems, newItems) {
     );
   };
   const holding = (items, changed) =>
-    segmentsOf(items).filter((segment) => segment.items.some((item) => changed.includes(item)));
+    toSegments(items).filter((segment) => segment.items.some((item) => changed.includes(item)));
 
   const left = holding(oldItems, differing(oldItems, newItems));
   const moved = holding(newItems, differing(newItems, oldItems)).map((after) => {

@@ -10,13 +10,13 @@ import {
   kstTime,
   spansOn,
   stateAt,
-  toEntry,
+  toTimeline,
   winnerPhase,
 } from '../index.js';
 import { at, makeListing, rankedPeriods } from '../testing/index.js';
 
 const only = (period, complex) =>
-  toEntry(makeListing({ ...complex, periods: [period] })).segments[0];
+  toTimeline(makeListing({ ...complex, periods: [period] })).segments[0];
 const hoursOn = (segment, day) =>
   spansOn(segment, day).map(({ start, end }) => `${kstTime(start)}-${closingTime(end)}`);
 const LH = { applySite: 'lh', offer: 'publicRental' };
@@ -96,7 +96,7 @@ test('audiences with the same times are one segment, and those with their own ar
     ['other', '06'],
   ].map(([audience, day]) => ({ stage: 'priority1', audience, from: `2027-01-${day}` }));
   const summary = (some) =>
-    toEntry(makeListing({ periods: some })).segments.map(({ audiences, isSplit }) => [
+    toTimeline(makeListing({ periods: some })).segments.map(({ audiences, isSplit }) => [
       audiences,
       isSplit,
     ]);
@@ -108,7 +108,7 @@ test('audiences with the same times are one segment, and those with their own ar
 });
 
 test('a shortlist is drawn as a posting before its documents', () => {
-  const { segments, days } = toEntry(
+  const { segments, days } = toTimeline(
     makeListing({
       ...LH,
       periods: [{ stage: 'documents', ...THREE_DAYS, shortlist: { day: '2027-01-05' } }],

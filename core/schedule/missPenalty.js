@@ -18,7 +18,7 @@ function yearsByFlags(offer, { speculationZone, adjustmentZone, priceCapped }) {
  * - `kind`: `restricted`, `unknown` (it may restrict), or `none`.
  * - `years` of 재당첨 제한: 0 for none, null if unknown. `page` is set when they were printed.
  */
-export function missPenaltyOf({ offer, rules }) {
+export function workOutMissPenalty({ offer, rules }) {
   const printed = rules.rewinYears;
   if (NO_RESTRICTION.includes(offer) && !printed) {
     return { kind: 'none', years: 0, page: null, accountSpent: false, priorityBarred: false };

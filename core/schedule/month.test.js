@@ -4,24 +4,24 @@ import fc from 'fast-check';
 import {
   STAGES,
   addDays,
-  agendaOf,
+  orderAgenda,
   countByDay,
   eachDay,
-  lanesOf,
-  linesOf,
+  pickLanes,
+  orderLines,
   matchesFilters,
   spansOn,
-  toEntry,
-  weeksOf,
+  toTimeline,
+  monthWeeks,
 } from '../index.js';
 import { makeComplex, makeListing, rankedPeriods } from '../testing/index.js';
 
 const starting = (day, id) =>
-  toEntry(makeListing({ id: `applyhome-${id}`, periods: rankedPeriods(day) }));
-const ids = (entries) => entries.map(({ complex }) => complex.id.slice(10)).join('');
+  toTimeline(makeListing({ id: `applyhome-${id}`, periods: rankedPeriods(day) }));
+const ids = (timelines) => timelines.map(({ complex }) => complex.id.slice(10)).join('');
 
 test('weeks start on Sunday and hold each day once', () => {
-  const weeks = weeksOf('2027-01');
+  const weeks = monthWeeks('2027-01');
   assert.deepEqual(weeks[0].days, [null, null, null, null, null, '2027-01-01', '2027-01-02']);
   assert.deepEqual(
     weeks.flatMap(({ days }) => days).filter(Boolean),
@@ -41,18 +41,18 @@ test("a day's count is its agenda, which is every complex with a bar that day", 
     to: addDays('2027-01-01', start + length),
   });
   const agrees = (complexes) => {
-    const entries = complexes.map((periods) =>
-      toEntry(makeListing({ periods: periods.map(toPeriod) })),
+    const timelines = complexes.map((periods) =>
+      toTimeline(makeListing({ periods: periods.map(toPeriod) })),
     );
     const days = eachDay('2027-01-01', '2027-01-31');
     const drawn = days.map(
       (day) =>
-        entries.filter(({ segments }) => segments.some((segment) => spansOn(segment, day).length))
+        timelines.filter(({ segments }) => segments.some((segment) => spansOn(segment, day).length))
           .length,
     );
-    assert.deepEqual(countByDay(entries, '2027-01'), drawn);
+    assert.deepEqual(countByDay(timelines, '2027-01'), drawn);
     assert.deepEqual(
-      days.map((day) => agendaOf(entries, day, new Set()).length),
+      days.map((day) => orderAgenda(timelines, day, new Set()).length),
       drawn,
     );
   };
@@ -63,26 +63,26 @@ test("a day's count is its agenda, which is every complex with a bar that day", 
 });
 
 test('stars come first, then what can still be applied for', () => {
-  const entries = [
+  const timelines = [
     starting('2026-12-16', 'c'),
     starting('2026-12-28', 'w'),
     starting('2027-01-11', 'l'),
     starting('2027-01-04', 'a'),
   ];
-  assert.equal(ids(agendaOf(entries, '2027-01-06', new Set())), 'awc');
-  assert.equal(ids(agendaOf(entries, '2027-01-06', new Set(['applyhome-c']))), 'caw');
-  assert.equal(ids(linesOf(entries, '2027-01', '2027-01-06', new Set())), 'alcw');
+  assert.equal(ids(orderAgenda(timelines, '2027-01-06', new Set())), 'awc');
+  assert.equal(ids(orderAgenda(timelines, '2027-01-06', new Set(['applyhome-c']))), 'caw');
+  assert.equal(ids(orderLines(timelines, '2027-01', '2027-01-06', new Set())), 'alcw');
 });
 
 test('a week has three lanes, given first to stars with a stage in it', () => {
-  const entries = [
+  const timelines = [
     starting('2026-12-24', 'w'),
     ...['a', 'b', 'c', 'd'].map((id) => starting('2027-01-04', id)),
   ];
-  const week = weeksOf('2027-01')[1];
-  const { lanes, hidden } = lanesOf(entries, week, 3);
+  const week = monthWeeks('2027-01')[1];
+  const { lanes, hidden } = pickLanes(timelines, week, 3);
   assert.deepEqual([ids(lanes), hidden], ['abc', 1]);
-  assert.equal(ids(lanesOf(entries.slice(0, 2), week, 3).lanes), 'aw');
+  assert.equal(ids(pickLanes(timelines.slice(0, 2), week, 3).lanes), 'aw');
 });
 
 test('filters match any choice of each group, and a nationwide offer is in every region', () => {

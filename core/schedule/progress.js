@@ -30,8 +30,8 @@ export const hasAppliedIn = (segment, progress) =>
 const isGeneral = (segment) => segment.isApplication && segment.stage !== 'special';
 
 /**
- * The segments that still concern the user. Two general entries void both, so one closes the
- * other general windows, while a special entry leaves them open.
+ * The segments that still concern the user. Two general applications void both, so one closes the
+ * other general windows, while a special application leaves them open.
  */
 export function remainingSegments(segments, progress) {
   if (!progress) return segments;
@@ -42,11 +42,11 @@ export function remainingSegments(segments, progress) {
   const entered = segments.filter(
     (segment) => progress.status === 'applied' && hasAppliedIn(segment, progress),
   );
-  const hasGeneralEntry = entered.some(isGeneral);
+  const hasAppliedInGeneral = entered.some(isGeneral);
   return segments.filter(
     (segment) =>
       !isMuted(segment, progress) &&
       !entered.includes(segment) &&
-      !(hasGeneralEntry && isGeneral(segment)),
+      !(hasAppliedInGeneral && isGeneral(segment)),
   );
 }

@@ -43,7 +43,7 @@ function toSegment(items) {
  * become one segment. `isSplit` says that the stage has other times too, so a label must name
  * the segment's audiences.
  */
-export function segmentsOf(items) {
+export function toSegments(items) {
   const segments = Array.from(groupedBy(items, timesOf).values(), toSegment);
   for (const segment of segments) {
     segment.isSplit = segments.some((other) => other !== segment && other.stage === segment.stage);
@@ -90,7 +90,7 @@ export function stateAt(segment, now) {
 }
 
 /** The first and last day of a complex's items, or null when it has no dates yet. */
-export function dayRangeOf(items) {
+export function coveredDays(items) {
   if (!items.length) return null;
   const starts = items.flatMap((item) => [item.startAt, item.shortlistAt ?? item.startAt]);
   return {

@@ -6,15 +6,15 @@ import {
   findWinnerClashes,
   isOutsidePeriod,
   kstIso,
-  missPenaltyOf,
+  workOutMissPenalty,
   nextDuty,
   nextTurn,
   remainingSegments,
-  toEntry,
+  toTimeline,
 } from '../index.js';
 import { at, makeComplex, makeListing, rankedPeriods } from '../testing/index.js';
 
-const { segments, items } = toEntry(makeListing());
+const { segments, items } = toTimeline(makeListing());
 const shortId = (segment) => segment?.id.replace('applyhome-1:', '') ?? null;
 const remaining = (progress) =>
   remainingSegments(segments, { ...NO_PROGRESS, ...progress }).map(shortId);
@@ -36,11 +36,11 @@ test('an open application comes before a result that is posted on its closing da
     { stage: 'priority1', from: '2027-01-04', to: '2027-03-04' },
     { stage: 'winnerAnnounce', from: '2027-03-04' },
   ];
-  const entry = toEntry(makeListing({ applySite: 'lh', periods }));
-  assert.equal(nextTurn(entry.segments, at('2027-01-06 12:00')).segment.stage, 'priority1');
+  const timeline = toTimeline(makeListing({ applySite: 'lh', periods }));
+  assert.equal(nextTurn(timeline.segments, at('2027-01-06 12:00')).segment.stage, 'priority1');
 });
 
-test('a general entry ends the other general windows, and a special one does not', () => {
+test('a general application ends the other general windows, and a special one does not', () => {
   assert.deepEqual(remaining(appliedIn('priority1:local')), [
     'special:newlywed',
     'winnerAnnounce',
@@ -64,12 +64,12 @@ test("a winner's nearest duty is documents, then their appointment, then the con
     ...rankedPeriods('2027-01-04'),
     { stage: 'documents', from: '2027-01-16', to: '2027-01-20' },
   ];
-  const entry = toEntry(makeListing({ periods }));
+  const timeline = toTimeline(makeListing({ periods }));
   const progress = {
     appointments: [{ id: 'a', kind: 'contract', at: '2027-01-26T11:00:00+09:00' }],
   };
   const duties = ['13 09:00', '21 00:00', '26 11:00', '28 00:00'].map((time) => {
-    const duty = nextDuty(entry.segments, progress, at(`2027-01-${time}`));
+    const duty = nextDuty(timeline.segments, progress, at(`2027-01-${time}`));
     return duty && (duty.segment?.stage ?? duty.appointment.id);
   });
   assert.deepEqual(duties, ['documents', 'a', 'contract', null]);
@@ -77,7 +77,7 @@ test("a winner's nearest duty is documents, then their appointment, then the con
 
 test('an appointment is outside the period only by what is really known', () => {
   const hours = { open: '10:00', close: '17:00', lunch: { start: '12:00', end: '13:00' } };
-  const stated = toEntry(
+  const stated = toTimeline(
     makeListing({ periods: [{ stage: 'contract', from: '2027-01-25', hours }] }),
   ).segments;
   const outside = (some, time, kind = 'contract') =>
@@ -116,18 +116,21 @@ for (const [offer, rules, kind, years] of [
   ['publicRental', UNKNOWN, 'none', 0],
 ]) {
   test(`missing a ${offer} contract with ${JSON.stringify(rules)} is ${kind}, ${years} years`, () => {
-    const penalty = missPenaltyOf(makeComplex({ offer, rules }));
+    const penalty = workOutMissPenalty(makeComplex({ offer, rules }));
     assert.deepEqual([penalty.kind, penalty.years], [kind, years]);
   });
 }
 
 test('ranked complexes clash on a shared winner date, and officetels do not', () => {
-  const entries = [{}, {}, { offer: 'officetel' }, { periods: rankedPeriods('2027-01-05') }].map(
-    (fields, index) => toEntry(makeListing({ id: `applyhome-${index}`, ...fields })),
+  const timelines = [{}, {}, { offer: 'officetel' }, { periods: rankedPeriods('2027-01-05') }].map(
+    (fields, index) => toTimeline(makeListing({ id: `applyhome-${index}`, ...fields })),
   );
-  const clashes = findWinnerClashes(entries);
+  const clashes = findWinnerClashes(timelines);
   assert.deepEqual([...clashes.keys()], ['applyhome-0', 'applyhome-1']);
-  assert.deepEqual(clashes.get('applyhome-0'), { day: '2027-01-13', others: [entries[1].complex] });
+  assert.deepEqual(clashes.get('applyhome-0'), {
+    day: '2027-01-13',
+    others: [timelines[1].complex],
+  });
 });
 
 test('changes pair old with new, and name what was added or withdrawn', () => {

@@ -1,6 +1,6 @@
 import { groupedBy } from '../collections.js';
 
-/** The offers in which two entries with one winner date can void each other. */
+/** The offers in which two applications with one winner date can void each other. */
 const EXCLUSIVE_OFFERS = ['ranked', 'remaining', 'convertibleRental'];
 
 // A 무순위 counts only in a regulated area, and its feed does not say whether it is in one.
@@ -9,11 +9,11 @@ const isExclusive = ({ offer, rules }) =>
   (offer === 'unranked' && (rules.areaClass ?? 'regulated') === 'regulated');
 
 /**
- * Among `entries` (`{complex, segments}`), those that share a winner date with another.
+ * Among `timelines` (`{complex, segments}`), those that share a winner date with another.
  * Returns a Map from complex id to `{day, others}`, where `others` are complexes.
  */
-export function findWinnerClashes(entries) {
-  const draws = entries
+export function findWinnerClashes(timelines) {
+  const draws = timelines
     .filter(({ complex }) => isExclusive(complex))
     .flatMap(({ complex, segments }) =>
       segments

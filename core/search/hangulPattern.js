@@ -37,7 +37,7 @@ function unfinished(syllable) {
 }
 
 /** A pattern for each word of the query. Folding leaves nothing that a pattern reads as syntax. */
-export function patternsOf(query) {
+export function wordPatterns(query) {
   // A keyboard joins ㄹ and ㅁ into ㄻ.
   const words = query
     .replace(CLUSTERS, disassemble)

@@ -1,2 +1,2 @@
-export * from './searchEntries.js';
+export * from './searchTimelines.js';
 export * from './inOrderOfTurn.js';

@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { assemble, disassemble } from 'es-hangul';
 import fc from 'fast-check';
-import { nextTurn, toEntry } from '../schedule/index.js';
+import { nextTurn, toTimeline } from '../schedule/index.js';
 import { at, makeListing, rankedPeriods } from '../testing/index.js';
-import { inOrderOfTurn, searchEntries } from './index.js';
+import { inOrderOfTurn, searchTimelines } from './index.js';
 
 const ENTRIES = [
   ['래미안 가온숲', '서울', '서초구'],
@@ -13,12 +13,12 @@ const ENTRIES = [
   ['서울숲 가온', '경기', '광주시'],
   ['첨단 누리', '광주', '북구'],
   ['바다 누리', '전남', '여수시'],
-].map(([name, region, district]) => toEntry(makeListing({ name, region, district })));
+].map(([name, region, district]) => toTimeline(makeListing({ name, region, district })));
 
 function finds(indexes, ...queries) {
   for (const query of queries) {
     assert.deepEqual(
-      searchEntries(ENTRIES, query).map((entry) => ENTRIES.indexOf(entry)),
+      searchTimelines(ENTRIES, query).map((timeline) => ENTRIES.indexOf(timeline)),
       indexes,
       query,
     );
@@ -54,7 +54,7 @@ test('a region by any of its names, with or without a district', () => {
 test('a name comes before a place', () => finds([3, 0], '서울'));
 
 test('an empty query keeps the list, and pattern syntax is only text', () => {
-  assert.equal(searchEntries(ENTRIES, '  '), ENTRIES);
+  assert.equal(searchTimelines(ENTRIES, '  '), ENTRIES);
   finds([], '.*', '[', '\\', '없는단지', '가'.repeat(100_000));
 });
 
@@ -64,11 +64,11 @@ test('every keystroke on the way to a name finds it', () => {
     .map((code) => String.fromCharCode(code));
   fc.assert(
     fc.property(fc.string({ unit: syllable, minLength: 1, maxLength: 4 }), (name) => {
-      const entries = [toEntry(makeListing({ name }))];
+      const timelines = [toTimeline(makeListing({ name }))];
       const keys = [...disassemble(name)];
       keys.forEach((key, index) => {
         const typed = assemble(keys.slice(0, index + 1));
-        assert.equal(searchEntries(entries, typed).length, 1, typed);
+        assert.equal(searchTimelines(timelines, typed).length, 1, typed);
       });
     }),
     { seed: 5, numRuns: 200 },
@@ -77,14 +77,14 @@ test('every keystroke on the way to a name finds it', () => {
 
 test('the nearest application comes first, and what has ended last', () => {
   const starts = ['2026-03-02', '2027-02-01', null, '2026-06-01', '2027-01-11', '2026-12-28'];
-  const entries = starts.map((day) =>
-    toEntry(makeListing({ periods: day ? rankedPeriods(day) : [] })),
+  const timelines = starts.map((day) =>
+    toTimeline(makeListing({ periods: day ? rankedPeriods(day) : [] })),
   );
-  const ordered = inOrderOfTurn(entries, ({ segments }) =>
+  const ordered = inOrderOfTurn(timelines, ({ segments }) =>
     nextTurn(segments, at('2027-01-06 09:00')),
   );
   assert.deepEqual(
-    ordered.map((entry) => entries.indexOf(entry)),
+    ordered.map((timeline) => timelines.indexOf(timeline)),
     [4, 1, 5, 2, 3, 0],
   );
 });

@@ -8,7 +8,7 @@ const widthOf = (text) =>
   [...text].reduce((sum, letter) => sum + (letter < '\x7f' ? 0.5 : 1), 0) * SIZE;
 
 /** A page from lines of `{x: text}`, with x in percent of its width. Null leaves a line empty. */
-export const pageOf = (lines) => ({
+export const inventedPage = (lines) => ({
   height: HEIGHT,
   pieces: lines.flatMap((line, row) =>
     Object.entries(line ?? {}).map(([x, text]) => ({
@@ -41,22 +41,22 @@ export const abstractRows = (rows) =>
     { 11: '101동 101호', 62: reason, 80: '거주자' },
   ]);
 
-export const abstractOf = (rows, number) => [
-  pageOf([...abstractTop(number), ...abstractRows(rows), END]),
+export const inventedAbstract = (rows, number) => [
+  inventedPage([...abstractTop(number), ...abstractRows(rows), END]),
 ];
 
-export const ABSTRACT = abstractOf([
+export const ABSTRACT = inventedAbstract([
   ['경기도 수원시 팔달구 가상로 1', '1991-10-20', '출생등록', '홍판서의 자녀'],
   ['서울특별시 마포구 가상로 2', '2018-04-23'],
   ['서울특별시 은평구 가상로 3', '2022-06-10'],
 ]);
 
 /** Members are `[relation, name, resident number]`. */
-export const householdOf = (
+export const inventedHousehold = (
   members,
   { applicant = '홍길동', address = '서울특별시 은평구 가상로 3' } = {},
 ) => [
-  pageOf([
+  inventedPage([
     { 38: '주 민 등 록 표', 62: '이 등본은 세대별 주민등록표의 원본 내용과' },
     { 41: '( 등 본 )', 62: '틀림없음을 증명합니다.' },
     { 62: '담당자 : 성춘향' },
@@ -88,7 +88,7 @@ export const FAMILY = [
 ];
 
 export const RANK = [
-  pageOf([
+  inventedPage([
     { 35: '청약통장 순위(가입)확인서' },
     null,
     { 8: '성 명', 25: '홍길동', 52: '생년월일', 70: '1991.10.17' },

@@ -22,19 +22,21 @@ function remembering(convert) {
   };
 }
 
-const midnightOf = remembering((day) => fromZonedTime(`${day}T00:00:00`, '+09:00').getTime());
+const dayStart = remembering((day) => fromZonedTime(`${day}T00:00:00`, '+09:00').getTime());
 const dayByNumber = remembering((number) => new Date(number * DAY).toISOString().slice(0, 10));
 const twoDigits = (number) => String(number).padStart(2, '0');
 
-export const minutesOf = (time) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
+export const minutesSinceMidnight = (time) =>
+  Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
 
 /** The instant of a KST day and time. `24:00` is the end of that day. */
-export const kstInstant = (day, time) => midnightOf(day) + (time ? minutesOf(time) * MINUTE : 0);
+export const kstInstant = (day, time) =>
+  dayStart(day) + (time ? minutesSinceMidnight(time) * MINUTE : 0);
 
 export const kstDay = (instant) => dayByNumber(Math.floor((instant + OFFSET) / DAY));
 
 export function kstTime(instant) {
-  const minutes = Math.floor((instant - midnightOf(kstDay(instant))) / MINUTE);
+  const minutes = Math.floor((instant - dayStart(kstDay(instant))) / MINUTE);
   return `${twoDigits(Math.floor(minutes / 60))}:${twoDigits(minutes % 60)}`;
 }
 

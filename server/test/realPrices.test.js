@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { after, before, describe, test } from 'node:test';
-import { locateAddress, retiredCodesOf } from '#core';
+import { locateAddress, retiredCodesCovering } from '#core';
 import { at } from '../../core/testing/index.js';
 import { complexes } from '../src/db/schema/content.js';
 import { readDealMonth } from '../src/pipeline/deals/services.js';
@@ -93,7 +93,7 @@ describe('on the real data', { skip: withoutRealData }, () => {
       assert.deepEqual(locateAddress(`${province} ${name}`).codes, [prefix + suffix]);
     }
     for (const [old, current] of cellsOf('regions/old-to-new-2026-07.csv')) {
-      assert.equal(retiredCodesOf([current])[0].code, old);
+      assert.equal(retiredCodesCovering([current])[0].code, old);
     }
   });
 

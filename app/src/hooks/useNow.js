@@ -5,7 +5,7 @@ import { AppState } from 'react-native';
 const clocks = new Map();
 
 /** One timer for each step, which fires on the step's boundary and when the app comes back. */
-function clockOf(step) {
+function createClock(step) {
   const listeners = new Set();
   let timer;
   let appState;
@@ -33,7 +33,7 @@ function clockOf(step) {
 }
 
 function useClock(step, read) {
-  if (!clocks.has(step)) clocks.set(step, clockOf(step));
+  if (!clocks.has(step)) clocks.set(step, createClock(step));
   return useSyncExternalStore(clocks.get(step), read);
 }
 

@@ -1,7 +1,7 @@
 import { distinct, kstIso } from '@aptcal/core';
 import { useStore } from 'react-redux';
 import { showToast } from '../components/common';
-import { describeAlert, prepareForAlerts, selectPlanOf, selectStars } from '../store/alerts';
+import { describeAlert, prepareForAlerts, selectComplexPlan, selectStars } from '../store/alerts';
 import { selectSettings, selectWords } from '../store/preferences';
 
 function remainingAlertsText(state, complexId, now) {
@@ -9,7 +9,7 @@ function remainingAlertsText(state, complexId, now) {
   const { t, format } = words;
   const star = selectStars(state).get(complexId);
   const present = kstIso(now);
-  const alerts = selectPlanOf(state, complexId).filter(({ fireAt }) => fireAt > present);
+  const alerts = selectComplexPlan(state, complexId).filter(({ fireAt }) => fireAt > present);
   if (alerts.length) {
     const stages = alerts.map((alert) => describeAlert(words, alert, star, { asOf: now }).stage);
     return t('alerts.star.remaining', {
@@ -20,7 +20,7 @@ function remainingAlertsText(state, complexId, now) {
   }
   const { dayBeforeOn, atEndOn } = selectSettings(state);
   if (!dayBeforeOn && !atEndOn) return t('alerts.star.switchedOff');
-  const awaitsDates = !star?.entry.days && star?.entry.complex.status !== 'cancelled';
+  const awaitsDates = !star?.timeline.days && star?.timeline.complex.status !== 'cancelled';
   return t(awaitsDates ? 'alerts.star.noDates' : 'alerts.star.none');
 }
 

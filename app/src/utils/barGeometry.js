@@ -7,7 +7,7 @@ import {
   distinct,
   kstDay,
   kstInstant,
-  minutesOf,
+  minutesSinceMidnight,
   overlaps,
 } from '@aptcal/core';
 
@@ -33,8 +33,8 @@ const MARGIN_HOURS = 0.25;
 export const hoursAround = (daily) =>
   daily
     ? {
-        first: minutesOf(daily.open) / 60 - MARGIN_HOURS,
-        last: minutesOf(daily.close) / 60 + MARGIN_HOURS,
+        first: minutesSinceMidnight(daily.open) / 60 - MARGIN_HOURS,
+        last: minutesSinceMidnight(daily.close) / 60 + MARGIN_HOURS,
       }
     : WHOLE_DAY;
 

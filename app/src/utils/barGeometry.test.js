@@ -1,4 +1,4 @@
-import { STAGES, addDays, monthRange, spansOn, toEntry } from '@aptcal/core';
+import { STAGES, addDays, monthRange, spansOn, toTimeline } from '@aptcal/core';
 import { at, makeListing, rankedPeriods } from '@aptcal/core/testing';
 import fc from 'fast-check';
 import {
@@ -12,11 +12,11 @@ import {
 } from './barGeometry';
 
 const JANUARY = evenAxis(monthRange('2027-01'));
-const entryOf = (periods) => toEntry(makeListing({ periods }));
+const timelineFor = (periods) => toTimeline(makeListing({ periods }));
 
 test('an hour bar sits at its real hours', () => {
   const [span] = spansOn(
-    entryOf([{ stage: 'priority1', from: '2027-01-05' }]).segments[0],
+    timelineFor([{ stage: 'priority1', from: '2027-01-05' }]).segments[0],
     '2027-01-05',
   );
   const { left, width } = hourBar(span, '2027-01-05', WHOLE_DAY);
@@ -24,7 +24,7 @@ test('an hour bar sits at its real hours', () => {
 });
 
 test('neighbouring days of one stage make one bar', () => {
-  const { bars, rows } = layOutLine(entryOf(rankedPeriods('2027-01-04')), JANUARY);
+  const { bars, rows } = layOutLine(timelineFor(rankedPeriods('2027-01-04')), JANUARY);
   expect(
     bars.map(({ stage, left, width }) => [
       stage,
@@ -51,8 +51,8 @@ test('bars stay on the track, never cover each other, and leave no stage out', (
       to: addDays('2027-01-01', start + length),
     }));
   const holds = (periods) => {
-    const entry = entryOf(periods);
-    const { bars } = layOutLine(entry, JANUARY);
+    const timeline = timelineFor(periods);
+    const { bars } = layOutLine(timeline, JANUARY);
     for (const bar of bars) {
       expect(bar.left >= 0 && bar.width > 0 && bar.left + bar.width < 1.0001).toBe(true);
       expect(
@@ -61,7 +61,7 @@ test('bars stay on the track, never cover each other, and leave no stage out', (
         ),
       ).toEqual([bar]);
     }
-    for (const { stage, firstDay, lastDay } of entry.segments.filter(
+    for (const { stage, firstDay, lastDay } of timeline.segments.filter(
       (segment) => segment.lastDay >= JANUARY.from,
     )) {
       expect(
@@ -73,12 +73,12 @@ test('bars stay on the track, never cover each other, and leave no stage out', (
 });
 
 test('a one-day stage stays visible beside a contract of 607 days', () => {
-  const entry = entryOf([
+  const timeline = timelineFor([
     { stage: 'priority1', from: '2027-01-05' },
     { stage: 'contract', from: '2027-02-01', to: addDays('2027-02-01', 606) },
   ]);
-  const axis = foldedAxis(entry.segments);
-  expect(layOutLine(entry, axis).bars[0].width).toBeCloseTo(1 / 9);
+  const axis = foldedAxis(timeline.segments);
+  expect(layOutLine(timeline, axis).bars[0].width).toBeCloseTo(1 / 9);
   expect(dayPosition(at('2027-01-05 12:00'), axis)).toBeCloseTo(1 / 18);
   expect(dayPosition(at('2027-01-04 12:00'), axis)).toBeNull();
 });

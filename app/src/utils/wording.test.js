@@ -1,4 +1,4 @@
-import { NO_PROGRESS, nextTurn, toEntry } from '@aptcal/core';
+import { NO_PROGRESS, nextTurn, toTimeline } from '@aptcal/core';
 import { at, makeListing } from '@aptcal/core/testing';
 import { wordsIn } from '../i18n/words';
 import { describeDuty } from './describeDuty';
@@ -7,14 +7,19 @@ import { describeTurn } from './describeTurn';
 import { formatWon } from './formatWon';
 
 const english = wordsIn('en');
-const ranked = toEntry(makeListing());
-const entryOf = (periods, fields) => toEntry(makeListing({ periods, ...fields }));
+const ranked = toTimeline(makeListing());
+const timelineFor = (periods, fields) => toTimeline(makeListing({ periods, ...fields }));
 
 beforeAll(() => jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(-540));
 
-function turnAt(time, entry = ranked, words = english) {
+function turnAt(time, timeline = ranked, words = english) {
   const now = at(`2027-01-${time}`);
-  const { label, when, countdown } = describeTurn(words, nextTurn(entry.segments, now), entry, now);
+  const { label, when, countdown } = describeTurn(
+    words,
+    nextTurn(timeline.segments, now),
+    timeline,
+    now,
+  );
   return [label, when, countdown].join(' | ');
 }
 
@@ -34,7 +39,7 @@ test('in Korean, and with no dates', () => {
   expect(turnAt('06 13:12', ranked, wordsIn('ko'))).toBe(
     '1순위 · 기타지역 | 17:30 마감 | 4시간 18분',
   );
-  expect(turnAt('06 13:12', entryOf([]))).toBe('Dates not announced yet |  | ');
+  expect(turnAt('06 13:12', timelineFor([]))).toBe('Dates not announced yet |  | ');
 });
 
 test('abroad, times say KST', () => {
@@ -43,7 +48,7 @@ test('abroad, times say KST', () => {
 });
 
 test('what is applied for elsewhere is an application, with its group', () => {
-  const { complex, segments } = entryOf(
+  const { complex, segments } = timelineFor(
     [{ stage: 'special', audience: '신혼부부특별', from: '2027-01-05' }],
     { applySite: 'lh' },
   );
@@ -53,7 +58,7 @@ test('what is applied for elsewhere is an application, with its group', () => {
 });
 
 test('a day off on 청약홈 carries a caution', () => {
-  const [segment] = entryOf([
+  const [segment] = timelineFor([
     { stage: 'priority1', from: '2027-01-08', to: '2027-01-09' },
   ]).segments;
   expect(['2027-01-08', '2027-01-09'].map((day) => dayNote(english, segment, day))).toEqual([
@@ -64,7 +69,7 @@ test('a day off on 청약홈 carries a caution', () => {
 
 test('a day with a lunch break says when it opens again', () => {
   const hours = { open: '10:00', close: '17:00', lunch: { start: '12:00', end: '13:00' } };
-  const [segment] = entryOf([{ stage: 'contract', from: '2027-01-25', hours }]).segments;
+  const [segment] = timelineFor([{ stage: 'contract', from: '2027-01-25', hours }]).segments;
   const statuses = ['09:00', '11:00', '12:30', '13:00', '17:00'].map((time) =>
     dayStatus(english, segment, '2027-01-25', at(`2027-01-25 ${time}`)),
   );
@@ -80,11 +85,11 @@ test('winners are "posted now" only until the text goes out', () => {
 });
 
 test('a period that ends in another year says which', () => {
-  const entry = entryOf([{ stage: 'contract', from: '2027-01-25', to: '2028-01-28' }]);
-  const titleAt = (time) => describeDuty(english, entry, NO_PROGRESS, at(time)).title;
+  const timeline = timelineFor([{ stage: 'contract', from: '2027-01-25', to: '2028-01-28' }]);
+  const titleAt = (time) => describeDuty(english, timeline, NO_PROGRESS, at(time)).title;
   expect(titleAt('2027-01-26 10:00')).toBe('Sign by Fri 28 Jan 2028');
   expect(titleAt('2027-12-26 10:00')).toBe('Sign by Fri 28 Jan');
-  expect(turnAt('26 10:00', entry)).toContain('Fri 28 Jan 2028 16:00');
+  expect(turnAt('26 10:00', timeline)).toContain('Fri 28 Jan 2028 16:00');
   expect(['en', 'ko'].map((id) => wordsIn(id).format.dayRange('2026-11-12', '2027-11-04'))).toEqual(
     ['12 Nov 2026 – 4 Nov 2027', '2026.11.12(목) – 2027.11.4(목)'],
   );
@@ -100,8 +105,8 @@ test('a nearer duty still names the contract deadline', () => {
 });
 
 test('a win in a cancelled announcement is not told to wait for dates', () => {
-  const entry = entryOf([], { status: 'cancelled' });
-  const { title } = describeDuty(english, entry, NO_PROGRESS, at('2027-01-20 04:00'));
+  const timeline = timelineFor([], { status: 'cancelled' });
+  const { title } = describeDuty(english, timeline, NO_PROGRESS, at('2027-01-20 04:00'));
   expect(title).toBe('The announcement you won was cancelled');
 });
 

@@ -1,4 +1,4 @@
-import { DAY, NO_PROGRESS, STAGES, addDays, planAlerts, toEntry } from '@aptcal/core';
+import { DAY, NO_PROGRESS, STAGES, addDays, planAlerts, toTimeline } from '@aptcal/core';
 import { ZONES, at, makeWatchItem, makeListing, rankedPeriods } from '@aptcal/core/testing';
 import fc from 'fast-check';
 import { wordsIn } from '../../src/i18n/words';
@@ -176,11 +176,11 @@ test('any alert of any timetable reads as a whole sentence, then or days later',
   const isWorded = fc.property(
     given,
     ({ periods, applySite, status, language, isBrief, daysLater }) => {
-      const entry = toEntry(makeListing({ periods, applySite }));
+      const timeline = toTimeline(makeListing({ periods, applySite }));
       const progress = { ...NO_PROGRESS, status };
       const plan = planAlerts({
         watchItems: [makeWatchItem(ID)],
-        schedule: entry.items,
+        schedule: timeline.items,
         settings: { dayBeforeOn: true, atEndOn: true, winnerAlert: 'both' },
         progress: { [ID]: progress },
         now: 0,
@@ -190,7 +190,7 @@ test('any alert of any timetable reads as a whole sentence, then or days later',
         const { line, notes } = describeAlert(
           wordsIn(language),
           alert,
-          { entry, progress },
+          { timeline, progress },
           { asOf, isBrief },
         );
         expect([line, ...notes].join()).not.toMatch(

@@ -1,5 +1,5 @@
 // The invented notices on offer. Each is tied to a fixed day, so no import moves its dates.
-import { addDays, daysBetween, eachDay, regionOf } from '#core';
+import { addDays, daysBetween, eachDay, findRegion } from '#core';
 import { DAILY_NOTICES, WEEKLY_NOTICES } from './templates.js';
 
 const A_MONDAY = '2001-01-01';
@@ -20,7 +20,7 @@ function noticeOn(anchor, template, { serial, turn, noticeLead }) {
     key,
     id: (prefix ?? 'applyhome-') + key,
     name: template.title.replace('{name}', NAMES[(turn + serial * 3) % NAMES.length]),
-    region: regionOf(template.place),
+    region: findRegion(template.place),
     address: `${template.place} 9999번지 일원`,
     link: `https://example.com/sample/${key}`,
     noticeDate: addDays(anchor, -noticeLead),

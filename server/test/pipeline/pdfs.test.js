@@ -3,7 +3,7 @@ import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { test } from 'node:test';
 import { DAY, HOUR } from '#core';
-import { pageOf, toPdf } from '../../../core/testing/certificates.js';
+import { inventedPage, toPdf } from '../../../core/testing/certificates.js';
 import { MAX_PDF_BYTES } from '../../src/pipeline/announcements/index.js';
 import { useImporter } from '../support/importHarness.js';
 import { NOW, apartmentRow, lhNotice } from '../support/inventedRows.js';
@@ -19,7 +19,7 @@ const statedUntil = (close) => `contract 04-01 09:30 → 04-03 ${close} stated`;
 const announcement = (close, ...more) =>
   Buffer.from(
     toPdf([
-      pageOf([
+      inventedPage([
         { 5: '입주자 모집공고' },
         ...Array(8).fill({
           5: '※ 이 공고문은 시험을 위해 지어낸 것이며 실제 주택과 관계가 없습니다.',

@@ -1,6 +1,6 @@
 // The app in this process, on a test database that the test fills by hand.
 import { eq } from 'drizzle-orm';
-import { dayRangeOf } from '#core';
+import { coveredDays } from '#core';
 import { at } from '../../../core/testing/index.js';
 import { buildApp } from '../../src/api/app.js';
 import { openContent } from '../../src/api/content/store.js';
@@ -9,7 +9,7 @@ import { complexes, details } from '../../src/db/schema/content.js';
 import { readSettings } from '../../src/settings.js';
 
 export function rowOf({ complex, items, revision = 0 }) {
-  const range = dayRangeOf(items);
+  const range = coveredDays(items);
   return {
     id: complex.id,
     record: complex,

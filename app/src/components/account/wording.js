@@ -1,5 +1,5 @@
 import { MINUTE } from '@aptcal/core';
-import { problemOf } from '../../store/watch';
+import { classifyFailure } from '../../store/watch';
 
 const REFUSALS = {
   code_not_sent: 'network',
@@ -16,7 +16,7 @@ export const waitText = ({ t, format }, seconds) =>
     : format.duration(Math.ceil(seconds / 60) * MINUTE);
 
 export function failureText(words, error) {
-  const reason = REFUSALS[error.body?.error] ?? problemOf(error);
+  const reason = REFUSALS[error.body?.error] ?? classifyFailure(error);
   const seconds = error.body?.retryAfterSeconds;
   return words.t(`account.failures.${reason}`, { wait: seconds && waitText(words, seconds) });
 }

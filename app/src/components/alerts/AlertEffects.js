@@ -8,7 +8,7 @@ import {
   listenToNotifications,
   selectDelivery,
 } from '../../store/alerts';
-import { landingOf } from '../../utils/alertLanding';
+import { whereTapLeads } from '../../utils/alertLanding';
 import { ActionButton, Sheet, showToast } from '../common';
 import { BatteryHelp } from './BatteryHelp';
 
@@ -16,7 +16,7 @@ function useNotifications() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const open = (notification) => navigation.navigate(...landingOf(notification).route);
+  const open = (notification) => navigation.navigate(...whereTapLeads(notification).route);
 
   const onTap = useEffectEvent(({ notification, isDecline }) => {
     const declined = isDecline && dispatch(declineComplex(notification.parts[0].complexId));

@@ -11,7 +11,7 @@ import {
   markAlertsSeen,
   selectArmedInstants,
   selectPermission,
-  selectPlanOf,
+  selectComplexPlan,
   selectStars,
 } from '../../store/alerts';
 import { ActionButton, Body, Card, Column, Heading, Icon, Note, Row } from '../common';
@@ -75,7 +75,7 @@ function SeenOnFocus({ complexId }) {
 export function UpcomingAlerts({ complexId, compact = false }) {
   const { t } = useWords();
   const present = kstIso(useNow());
-  const plan = useSelector((state) => selectPlanOf(state, complexId));
+  const plan = useSelector((state) => selectComplexPlan(state, complexId));
   const star = useSelector((state) => selectStars(state).get(complexId));
   const armed = useSelector(selectArmedInstants);
   // By id, because a list hands this row on to another complex as it scrolls.

@@ -45,18 +45,18 @@ const useStyles = themedStyles(({ colors, font, gutter, radius, touchTarget, pag
 }));
 
 /** A complex on one day: each of its stages as a bar at its real hours. */
-export const AgendaRow = memo(function AgendaRow({ words, entry, day, onOpen }) {
+export const AgendaRow = memo(function AgendaRow({ words, timeline, day, onOpen }) {
   const styles = useStyles();
   const now = useNow();
-  const { complex } = entry;
-  const segments = entry.segments.filter((segment) => overlaps(segment, { from: day, to: day }));
+  const { complex } = timeline;
+  const segments = timeline.segments.filter((segment) => overlaps(segment, { from: day, to: day }));
   return (
     <LightView testID="agenda-row" style={styles.row}>
       <Touchable style={styles.card} onPress={() => onOpen(complex.id)}>
         <LightText style={styles.name}>{complex.name}</LightText>
         <LightView style={styles.facts}>
           <LightText style={styles.place}>{placeAndType(words.t, complex)}</LightText>
-          <VerdictBadge entry={entry} />
+          <VerdictBadge timeline={timeline} />
         </LightView>
         {segments.map((segment, index) => (
           <SegmentDay

@@ -1,10 +1,10 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { useWords } from '../../hooks/useWords';
-import { refreshContent, selectEntries, selectFreshness } from '../../store/content';
+import { refreshContent, selectTimelines, selectFreshness } from '../../store/content';
 import { Callout, Note, Pill, Row, Touchable } from '../common';
 import { StorageBanner } from './StorageBanner';
 
-const selectIsSample = (state) => selectEntries(state).some(({ complex }) => complex.sample);
+const selectIsSample = (state) => selectTimelines(state).some(({ complex }) => complex.sample);
 
 /** Says when what is on screen is old, invented, or not being saved. */
 export function ContentBanner() {

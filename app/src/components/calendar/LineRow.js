@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { Text } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useNow } from '../../hooks/useNow';
-import { useTurnOf } from '../../hooks/useTurnOf';
+import { useFindTurn } from '../../hooks/useFindTurn';
 import { selectWatchItem } from '../../store/watch';
 import { themedStyles } from '../../theme/themedStyles';
 import { describeTurn } from '../../utils/describeTurn';
@@ -47,12 +47,17 @@ export const useLineStyles = themedStyles(({ colors, font, gutter, pageWidth }) 
 });
 
 /** A complex's name and next turn, over its line through the month. */
-export const LineRow = memo(function LineRow({ words, entry, axis, onOpen }) {
+export const LineRow = memo(function LineRow({ words, timeline, axis, onOpen }) {
   const styles = useLineStyles();
   const now = useNow();
-  const { complex } = entry;
+  const { complex } = timeline;
   const isStarred = useSelector((state) => Boolean(selectWatchItem(state, complex.id)));
-  const { label, countdown, isUrgent } = describeTurn(words, useTurnOf()(entry, now), entry, now);
+  const { label, countdown, isUrgent } = describeTurn(
+    words,
+    useFindTurn()(timeline, now),
+    timeline,
+    now,
+  );
   const turn = countdown ? `${label} · ${countdown}` : label;
   return (
     <Touchable testID="line-row" style={styles.row} onPress={() => onOpen(complex.id)}>
@@ -65,7 +70,7 @@ export const LineRow = memo(function LineRow({ words, entry, axis, onOpen }) {
           {turn}
         </LightText>
       </LightView>
-      <StageLine words={words} entry={entry} axis={axis} now={now} />
+      <StageLine words={words} timeline={timeline} axis={axis} now={now} />
     </Touchable>
   );
 });

@@ -1,4 +1,4 @@
-import { addDays, eachDay, linesOf, monthRange, weekdayOf } from '@aptcal/core';
+import { addDays, eachDay, orderLines, monthRange, weekdayOf } from '@aptcal/core';
 import { useCallback, useMemo } from 'react';
 import { useStarredIdsOnce } from '../../hooks/useStarredIdsOnce';
 import { useWords } from '../../hooks/useWords';
@@ -60,21 +60,21 @@ function DayRuler({ axis, today }) {
 const typeOf = (item) => (item === RULER ? RULER : 'line');
 
 /** Every complex of the month as one named line. `top` scrolls with them. */
-export function LinesView({ entries, month, today, top, onOpen }) {
+export function LinesView({ timelines, month, today, top, onOpen }) {
   const words = useWords();
   const { t } = words;
   const readStarredIds = useStarredIdsOnce();
   const axis = useMemo(() => evenAxis(monthRange(month)), [month]);
   const rows = useMemo(() => {
-    const lines = linesOf(entries, month, today, readStarredIds());
+    const lines = orderLines(timelines, month, today, readStarredIds());
     return lines.length ? [RULER, ...lines] : lines;
-  }, [entries, month, today, readStarredIds]);
+  }, [timelines, month, today, readStarredIds]);
   const renderItem = useCallback(
     ({ item }) =>
       item === RULER ? (
         <DayRuler axis={axis} today={today} />
       ) : (
-        <LineRow words={words} entry={item} axis={axis} onOpen={onOpen} />
+        <LineRow words={words} timeline={item} axis={axis} onOpen={onOpen} />
       ),
     [words, axis, today, onOpen],
   );

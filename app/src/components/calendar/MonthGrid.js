@@ -1,4 +1,4 @@
-import { countByDay, weeksOf } from '@aptcal/core';
+import { countByDay, monthWeeks } from '@aptcal/core';
 import { Fragment, useMemo } from 'react';
 import { themedStyles } from '../../theme/themedStyles';
 import { percent } from '../../utils/barGeometry';
@@ -60,10 +60,10 @@ const useStyles = themedStyles(({ colors, stages, font, radius, touchTarget }) =
 const CENTRES = Array.from({ length: 7 }, (_, column) => ({ left: percent((column + 0.5) / 7) }));
 
 /** Each day's date and how many complexes have a stage on it, with the stars' lines below. */
-export function MonthGrid({ words, month, entries, today, selectedDay, onSelect }) {
+export function MonthGrid({ words, month, timelines, today, selectedDay, onSelect }) {
   const styles = useStyles();
-  const weeks = useMemo(() => weeksOf(month), [month]);
-  const counts = useMemo(() => countByDay(entries, month), [entries, month]);
+  const weeks = useMemo(() => monthWeeks(month), [month]);
+  const counts = useMemo(() => countByDay(timelines, month), [timelines, month]);
   const countOn = (day) => (day ? counts[Number(day.slice(8)) - 1] : 0);
   const mark = (days, day, style) =>
     days.includes(day) && <LightView style={[style, CENTRES[days.indexOf(day)]]} />;

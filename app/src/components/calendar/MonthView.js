@@ -1,4 +1,4 @@
-import { agendaOf, holidayName, monthOf } from '@aptcal/core';
+import { orderAgenda, holidayName, monthOf } from '@aptcal/core';
 import { useCallback, useMemo } from 'react';
 import { ScrollView, View, useWindowDimensions } from 'react-native';
 import { useTheme } from 'styled-components/native';
@@ -24,7 +24,7 @@ const useStyles = themedStyles(({ pageWidth }) => ({
 }));
 
 /** The month of `day` over that day's agenda, or beside it on a wide screen. `top` scrolls with it. */
-export function MonthView({ entries, day, today, top, onSelectDay, onOpen }) {
+export function MonthView({ timelines, day, today, top, onSelectDay, onOpen }) {
   const words = useWords();
   const styles = useStyles();
   const { column } = usePageStyles();
@@ -32,11 +32,11 @@ export function MonthView({ entries, day, today, top, onSelectDay, onOpen }) {
   const month = monthOf(day);
   const readStarredIds = useStarredIdsOnce();
   const agenda = useMemo(
-    () => agendaOf(entries, day, readStarredIds()),
-    [entries, day, readStarredIds],
+    () => orderAgenda(timelines, day, readStarredIds()),
+    [timelines, day, readStarredIds],
   );
   const renderItem = useCallback(
-    ({ item }) => <AgendaRow words={words} entry={item} day={day} onOpen={onOpen} />,
+    ({ item }) => <AgendaRow words={words} timeline={item} day={day} onOpen={onOpen} />,
     [words, day, onOpen],
   );
 
@@ -44,7 +44,7 @@ export function MonthView({ entries, day, today, top, onSelectDay, onOpen }) {
     <MonthGrid
       words={words}
       month={month}
-      entries={entries}
+      timelines={timelines}
       today={today}
       selectedDay={day}
       onSelect={onSelectDay}

@@ -2,9 +2,9 @@ import { useSelector } from 'react-redux';
 import styled from 'styled-components/native';
 import { useNow } from '../../hooks/useNow';
 import { useOpenComplex } from '../../hooks/useOpenComplex';
-import { useTurnOf } from '../../hooks/useTurnOf';
+import { useFindTurn } from '../../hooks/useFindTurn';
 import { useWords } from '../../hooks/useWords';
-import { selectStarredEntries } from '../../store/content';
+import { selectStarredTimelines } from '../../store/content';
 import { describeTurn } from '../../utils/describeTurn';
 import { Body, Card, Note, Row, Strong, Touchable } from '../common';
 
@@ -14,11 +14,11 @@ const Lifted = styled(Card)({ gap: 2, padding: '10px 14px', boxShadow: '0 3px 10
 export function YourNextTurn() {
   const words = useWords();
   const now = useNow();
-  const turnOf = useTurnOf();
+  const findTurn = useFindTurn();
   const openComplex = useOpenComplex();
-  const starred = useSelector(selectStarredEntries);
+  const starred = useSelector(selectStarredTimelines);
   const [soonest] = starred
-    .map((entry) => ({ entry, turn: turnOf(entry, now) }))
+    .map((timeline) => ({ timeline, turn: findTurn(timeline, now) }))
     .filter(({ turn }) => turn)
     .sort((a, b) => a.turn.at - b.turn.at);
 
@@ -30,11 +30,11 @@ export function YourNextTurn() {
       </Lifted>
     );
   }
-  const { complex } = soonest.entry;
+  const { complex } = soonest.timeline;
   const { label, when, countdown, isUrgent } = describeTurn(
     words,
     soonest.turn,
-    soonest.entry,
+    soonest.timeline,
     now,
   );
   return (

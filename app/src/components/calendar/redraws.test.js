@@ -17,10 +17,10 @@ jest.mock('@aptcal/core', () => {
   return { ...core, holidayName: (day) => (mockRedrawn.days.push(day), core.holidayName(day)) };
 });
 jest.mock('../profile/VerdictBadge', () => ({
-  VerdictBadge: ({ entry }) => void mockRedrawn.rows.push(entry.complex.name),
+  VerdictBadge: ({ timeline }) => void mockRedrawn.rows.push(timeline.complex.name),
 }));
 jest.mock('../schedule/StageLine', () => ({
-  StageLine: ({ entry }) => void mockRedrawn.lanes.push(entry.complex.name),
+  StageLine: ({ timeline }) => void mockRedrawn.lanes.push(timeline.complex.name),
 }));
 
 const Stack = createNativeStackNavigator();

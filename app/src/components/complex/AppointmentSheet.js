@@ -21,7 +21,7 @@ function suggestedDay(segments, now) {
 }
 
 /** Adds a time that the operator gave the user alone. Any future time will do. */
-export function AppointmentSheet({ entry: { complex, segments }, now, onClose }) {
+export function AppointmentSheet({ timeline: { complex, segments }, now, onClose }) {
   const { t, format } = useWords();
   const { progress, change } = useProgress(complex.id);
   const [kind, setKind] = useState('contract');

@@ -2,7 +2,7 @@ import { isFinished } from '@aptcal/core';
 import { useEffect, useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { useNow } from '../../hooks/useNow';
-import { useTurnOf } from '../../hooks/useTurnOf';
+import { useFindTurn } from '../../hooks/useFindTurn';
 import { selectProgress } from '../../store/preferences';
 import { selectWatchItem } from '../../store/watch';
 import { OpenInApp } from '../account/OpenInApp';
@@ -29,17 +29,17 @@ function awaitedWinner({ segments }, progress, now) {
   return winners.find(({ over }) => now < over) ?? (hasMore ? winners.at(-1) : null);
 }
 
-export function ComplexDetail({ entry }) {
-  const { complex } = entry;
+export function ComplexDetail({ timeline }) {
+  const { complex } = timeline;
   const now = useNow();
   const progress = useSelector((state) => selectProgress(state, complex.id));
   const isStarred = useSelector((state) => Boolean(selectWatchItem(state, complex.id)));
-  const turn = useTurnOf()(entry, now);
+  const turn = useFindTurn()(timeline, now);
   const [isBooking, setBooking] = useState(false);
   const page = useRef(null);
   const hasWon = progress.status === 'won';
   const isCancelled = complex.status === 'cancelled';
-  const winner = awaitedWinner(entry, progress, now);
+  const winner = awaitedWinner(timeline, progress, now);
   const isWinnerNext = Boolean(winner) && turn?.segment === winner;
   const book = () => setBooking(true);
 
@@ -49,34 +49,38 @@ export function ComplexDetail({ entry }) {
   }, [hasWon]);
 
   const slots = (!isCancelled || progress.appointments.length > 0) && (
-    <SlotsCard entry={entry} now={now} onAddAppointment={book} />
+    <SlotsCard timeline={timeline} now={now} onAddAppointment={book} />
   );
   const winnerCard = winner && (
-    <WinnerCard entry={entry} segment={winner} isNextTurn={isWinnerNext} now={now} />
+    <WinnerCard timeline={timeline} segment={winner} isNextTurn={isWinnerNext} now={now} />
   );
   // The midnight alert lands here, so the way to the result goes above the stages that are over.
   const isResultOut = winner && now >= winner.start;
   return (
     <Page ref={page}>
-      {hasWon && <WonWarning entry={entry} now={now} />}
+      {hasWon && <WonWarning timeline={timeline} now={now} />}
       <ContentBanner />
-      <Notices entry={entry} />
+      <Notices timeline={timeline} />
       {hasWon && slots}
       {isResultOut && winnerCard}
-      <StageTimeline entry={entry} now={now} />
-      {turn && !isWinnerNext && !hasWon && <NextTurnCard entry={entry} turn={turn} now={now} />}
+      <StageTimeline timeline={timeline} now={now} />
+      {turn && !isWinnerNext && !hasWon && (
+        <NextTurnCard timeline={timeline} turn={turn} now={now} />
+      )}
       {!isResultOut && winnerCard}
       {(!isCancelled || progress.status) && (
-        <ProgressCard entry={entry} isStarred={isStarred} now={now} onAddAppointment={book} />
+        <ProgressCard timeline={timeline} isStarred={isStarred} now={now} onAddAppointment={book} />
       )}
-      {!hasWon && !isCancelled && <ContractWarning entry={entry} now={now} />}
+      {!hasWon && !isCancelled && <ContractWarning timeline={timeline} now={now} />}
       {!hasWon && slots}
       {isStarred && <UpcomingAlerts complexId={complex.id} />}
       <OpenInApp complexId={complex.id} />
-      <EligibilityCard entry={entry} />
+      <EligibilityCard timeline={timeline} />
       <DetailCards complex={complex} />
-      <SourceLinks entry={entry} />
-      {isBooking && <AppointmentSheet entry={entry} now={now} onClose={() => setBooking(false)} />}
+      <SourceLinks timeline={timeline} />
+      {isBooking && (
+        <AppointmentSheet timeline={timeline} now={now} onClose={() => setBooking(false)} />
+      )}
     </Page>
   );
 }

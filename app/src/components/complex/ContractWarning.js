@@ -6,10 +6,10 @@ import { ActionButton, Body, Callout, Strong } from '../common';
 import { MissCosts } from './MissCosts';
 
 /** The contract-miss warning before a win. */
-export function ContractWarning({ entry, now }) {
+export function ContractWarning({ timeline, now }) {
   const words = useWords();
   const { t } = words;
-  const contract = contractDue(entry.segments, now);
+  const contract = contractDue(timeline.segments, now);
   const isAhead = contract && now < contract.over;
   return (
     <Callout
@@ -22,21 +22,21 @@ export function ContractWarning({ entry, now }) {
       }
       text={isAhead && assumedCaution(words, contract, now)}
     >
-      <MissCosts entry={entry} tone="warning" />
+      <MissCosts timeline={timeline} tone="warning" />
     </Callout>
   );
 }
 
 /** The warning after "Won". It counts down to the nearest duty until the user has signed. */
-export function WonWarning({ entry, now }) {
+export function WonWarning({ timeline, now }) {
   const words = useWords();
   const { t } = words;
-  const { progress, setStatus } = useProgress(entry.complex.id);
-  const { title, left, text } = describeDuty(words, entry, progress, now);
+  const { progress, setStatus } = useProgress(timeline.complex.id);
+  const { title, left, text } = describeDuty(words, timeline, progress, now);
   // Signing ends every alert, so its button stays quiet until any contract day has come.
-  const firstContract = entry.segments.find(({ stage }) => stage === 'contract');
+  const firstContract = timeline.segments.find(({ stage }) => stage === 'contract');
   const isEarly = kstDay(now) < firstContract?.firstDay;
-  const lacksDocuments = isEarly && entry.items.some((item) => item.documentsExpected);
+  const lacksDocuments = isEarly && timeline.items.some((item) => item.documentsExpected);
   return (
     <Callout testID="won-warning" tone="danger" title={title}>
       {left && <Strong style={{ fontSize: 20, lineHeight: 26 }}>{left}</Strong>}
@@ -46,7 +46,7 @@ export function WonWarning({ entry, now }) {
           {t('complex.duty.documentsExpected')}
         </Body>
       )}
-      <MissCosts entry={entry} tone="danger" />
+      <MissCosts timeline={timeline} tone="danger" />
       <ActionButton
         kind={isEarly ? 'outlined' : 'danger'}
         label={t('complex.duty.signed')}

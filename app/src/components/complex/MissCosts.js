@@ -1,4 +1,4 @@
-import { missPenaltyOf } from '@aptcal/core';
+import { workOutMissPenalty } from '@aptcal/core';
 import { useTranslation } from 'react-i18next';
 import { Body, Column, Note, Row } from '../common';
 
@@ -13,9 +13,9 @@ function rewinCost(t, { years, kind }, winnerDay) {
 }
 
 /** What missing the contract costs for this kind of offer, and the law that says so. */
-export function MissCosts({ entry: { complex, segments }, tone }) {
+export function MissCosts({ timeline: { complex, segments }, tone }) {
   const { t } = useTranslation();
-  const penalty = missPenaltyOf(complex);
+  const penalty = workOutMissPenalty(complex);
   const winnerDay = segments.find(({ stage }) => stage === 'winnerAnnounce')?.firstDay;
   const costs = [
     penalty.accountSpent && t('complex.miss.accountSpent'),

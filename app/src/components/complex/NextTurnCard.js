@@ -13,11 +13,11 @@ function nextOpenDay(segment, now) {
 }
 
 /** The user's next stage, with the hours of its next day. */
-export function NextTurnCard({ entry, turn, now }) {
+export function NextTurnCard({ timeline, turn, now }) {
   const words = useWords();
   const { t, format } = words;
   const { segment } = turn;
-  const { label, when, countdown, isUrgent } = describeTurn(words, turn, entry, now);
+  const { label, when, countdown, isUrgent } = describeTurn(words, turn, timeline, now);
   const day = nextOpenDay(segment, now);
   return (
     <Card testID="next-turn" $tone="info" $gap={4}>
@@ -40,7 +40,7 @@ export function NextTurnCard({ entry, turn, now }) {
       {segment.isApplication && (
         <Note $color="body">
           {t('complex.finishBeforeClosing', {
-            site: t(`schedule.site.${entry.complex.applySite}`),
+            site: t(`schedule.site.${timeline.complex.applySite}`),
           })}
         </Note>
       )}

@@ -23,7 +23,7 @@ function ClashNotice({ complex }) {
   );
 }
 
-function ChangeNotice({ entry: { complex, items } }) {
+function ChangeNotice({ timeline: { complex, items } }) {
   const words = useWords();
   const { t } = words;
   const dispatch = useDispatch();
@@ -61,9 +61,9 @@ function ChangeNotice({ entry: { complex, items } }) {
 }
 
 /** What the user must know before trusting a complex's times: its status, changes and clashes. */
-export function Notices({ entry }) {
+export function Notices({ timeline }) {
   const { t } = useWords();
-  const { complex } = entry;
+  const { complex } = timeline;
   const { status } = complex;
   return (
     <>
@@ -74,7 +74,7 @@ export function Notices({ entry }) {
           text={t(`complex.status.${status}Help`)}
         />
       )}
-      <ChangeNotice entry={entry} />
+      <ChangeNotice timeline={timeline} />
       <ClashNotice complex={complex} />
     </>
   );

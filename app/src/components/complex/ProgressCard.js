@@ -62,7 +62,12 @@ function AppliedSheet({ complex, windows, progress, onSave, onClose }) {
 }
 
 /** How far the user is with this complex, and which application windows are theirs. */
-export function ProgressCard({ entry: { complex, segments }, isStarred, now, onAddAppointment }) {
+export function ProgressCard({
+  timeline: { complex, segments },
+  isStarred,
+  now,
+  onAddAppointment,
+}) {
   const words = useWords();
   const { t } = words;
   const { progress, change, setStatus } = useProgress(complex.id);

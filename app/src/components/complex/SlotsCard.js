@@ -15,7 +15,7 @@ import {
 } from '../common';
 import { SlotDays } from './SlotDays';
 
-function Appointments({ entry: { complex, segments } }) {
+function Appointments({ timeline: { complex, segments } }) {
   const { t, format } = useWords();
   const { progress, change } = useProgress(complex.id);
   const { appointments } = progress;
@@ -50,9 +50,9 @@ function Appointments({ entry: { complex, segments } }) {
 }
 
 /** The contract's slots, the document days until they are over, and the user's own appointments. */
-export function SlotsCard({ entry, now, onAddAppointment }) {
+export function SlotsCard({ timeline, now, onAddAppointment }) {
   const { t } = useWords();
-  const { complex, segments } = entry;
+  const { complex, segments } = timeline;
   const documents = segments.filter(({ stage, over }) => stage === 'documents' && now < over);
   const contracts = segments.filter(({ stage }) => stage === 'contract');
   const daysOf = (segment) => (
@@ -70,7 +70,7 @@ export function SlotsCard({ entry, now, onAddAppointment }) {
       <Card testID="contract-slots" $gap={12}>
         <Heading>{withZone(t('complex.slots.contract'))}</Heading>
         {contracts.length ? contracts.map(daysOf) : <Body>{t('schedule.noDates')}</Body>}
-        <Appointments entry={entry} />
+        <Appointments timeline={timeline} />
         <ActionButton
           kind="outlined"
           label={t('complex.appointment.add')}

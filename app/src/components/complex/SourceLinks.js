@@ -4,7 +4,7 @@ import { useOpenAnnouncement } from '../../hooks/useOpenAnnouncement';
 import { Card, LinkRow, Note } from '../common';
 
 /** The foot of the detail: the original announcement, the calendar file and the disclaimer. */
-export function SourceLinks({ entry: { complex, days } }) {
+export function SourceLinks({ timeline: { complex, days } }) {
   const { t } = useTranslation();
   const openAnnouncement = useOpenAnnouncement();
   const openCalendarFile = useCalendarFile();

@@ -41,11 +41,11 @@ function StageRow({ complex, segment, now }) {
 }
 
 /** What the complex is, and every stage with its days and hours. */
-export function StageTimeline({ entry, now }) {
+export function StageTimeline({ timeline, now }) {
   const words = useWords();
   const { t } = words;
   const openAnnouncement = useOpenAnnouncement();
-  const { complex, segments, days } = entry;
+  const { complex, segments, days } = timeline;
   const facts = [
     placeAndType(t, complex),
     complex.units && t('complex.units', { count: complex.units }),
@@ -58,7 +58,9 @@ export function StageTimeline({ entry, now }) {
         <Title style={{ fontSize: 20, lineHeight: 27 }}>{complex.name}</Title>
         <Body $color="muted">{facts.join(' · ')}</Body>
       </Column>
-      {days && <StageLine words={words} entry={entry} axis={foldedAxis(segments)} now={now} />}
+      {days && (
+        <StageLine words={words} timeline={timeline} axis={foldedAxis(segments)} now={now} />
+      )}
       {segments.map((segment) => (
         <StageRow key={segment.id} complex={complex} segment={segment} now={now} />
       ))}

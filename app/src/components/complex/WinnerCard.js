@@ -51,7 +51,7 @@ function titleText({ t }, { smsAt, hours }, phase) {
 }
 
 /** The winner announcement, which changes with the clock. See `winnerPhase`. */
-export function WinnerCard({ entry: { complex }, segment, isNextTurn, now }) {
+export function WinnerCard({ timeline: { complex }, segment, isNextTurn, now }) {
   const words = useWords();
   const { t, format } = words;
   const openLink = useOpenLink();

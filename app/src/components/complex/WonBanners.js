@@ -1,20 +1,20 @@
-import { missPenaltyOf } from '@aptcal/core';
+import { workOutMissPenalty } from '@aptcal/core';
 import { shallowEqual, useSelector } from 'react-redux';
 import { useNow } from '../../hooks/useNow';
 import { useOpenComplex } from '../../hooks/useOpenComplex';
 import { useWords } from '../../hooks/useWords';
-import { selectStarredEntries } from '../../store/content';
+import { selectStarredTimelines } from '../../store/content';
 import { selectProgress } from '../../store/preferences';
 import { describeDuty } from '../../utils/describeDuty';
 import { Body, Callout, Touchable } from '../common';
 
-function WonBanner({ entry }) {
+function WonBanner({ timeline }) {
   const words = useWords();
   const now = useNow();
   const openComplex = useOpenComplex();
-  const { complex } = entry;
+  const { complex } = timeline;
   const progress = useSelector((state) => selectProgress(state, complex.id));
-  const { title, left, text } = describeDuty(words, entry, progress, now);
+  const { title, left, text } = describeDuty(words, timeline, progress, now);
   return (
     <Touchable testID="won-banner" onPress={() => openComplex(complex.id)}>
       <Callout
@@ -24,7 +24,7 @@ function WonBanner({ entry }) {
         $gap={4}
       >
         <Body $tone="danger">
-          {[text, left && words.t(`complex.miss.${missPenaltyOf(complex).kind}`)]
+          {[text, left && words.t(`complex.miss.${workOutMissPenalty(complex).kind}`)]
             .filter(Boolean)
             .join(' ')}
         </Body>
@@ -33,13 +33,13 @@ function WonBanner({ entry }) {
   );
 }
 
-const selectWonEntries = (state) =>
-  selectStarredEntries(state).filter(
+const selectWonTimelines = (state) =>
+  selectStarredTimelines(state).filter(
     ({ complex }) => selectProgress(state, complex.id).status === 'won',
   );
 
 /** The contract-miss warning of each won complex, for the top of a list. */
 export function WonBanners() {
-  const won = useSelector(selectWonEntries, shallowEqual);
-  return won.map((entry) => <WonBanner key={entry.complex.id} entry={entry} />);
+  const won = useSelector(selectWonTimelines, shallowEqual);
+  return won.map((timeline) => <WonBanner key={timeline.complex.id} timeline={timeline} />);
 }

@@ -1,4 +1,4 @@
-import { criterionKey, rentalScoreOf } from '@aptcal/core';
+import { criterionKey, sumRentalScore } from '@aptcal/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
@@ -22,7 +22,7 @@ const keysOf = (table) => table.criteria.map((criterion) => criterionKey(table, 
 
 function ScoreForm({ table, choices, onChoose }) {
   const { t } = useTranslation();
-  const { total, unanswered } = rentalScoreOf(table, choices);
+  const { total, unanswered } = sumRentalScore(table, choices);
   return (
     <>
       {keysOf(table).map((key, index) => (

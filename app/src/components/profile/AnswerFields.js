@@ -1,4 +1,4 @@
-import { PROFILE_FIELDS, REGIONS, citiesOf } from '@aptcal/core';
+import { PROFILE_FIELDS, REGIONS, citiesIn } from '@aptcal/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatWon } from '../../utils/formatWon';
@@ -24,7 +24,7 @@ function AnswerField({ name, answer, reading, showsError, onChange }) {
 
   if (kind === 'flag') return <YesNoField {...{ label, hint, onChange }} value={answer} />;
   if (!TYPED[kind]) {
-    const options = toOptions(kind === 'region' ? REGIONS : citiesOf(profile.residenceRegion));
+    const options = toOptions(kind === 'region' ? REGIONS : citiesIn(profile.residenceRegion));
     return <ChoiceField {...{ label, hint, options, onChange }} value={profile[name]} />;
   }
   return (

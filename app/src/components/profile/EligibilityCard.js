@@ -14,9 +14,9 @@ function labelOf(t, { stage, category }, complex) {
   return category ? `${name} · ${t(`schedule.supplyType.${category}`)}` : name;
 }
 
-function Verdicts({ profile, entry }) {
-  const { complex } = entry;
-  const { day, stages } = explainVerdicts(profile, entry);
+function Verdicts({ profile, timeline }) {
+  const { complex } = timeline;
+  const { day, stages } = explainVerdicts(profile, timeline);
   const { t, format } = useWords();
   return (
     <>
@@ -40,11 +40,11 @@ function Verdicts({ profile, entry }) {
   );
 }
 
-export function EligibilityCard({ entry }) {
+export function EligibilityCard({ timeline }) {
   const { t } = useWords();
   const navigation = useNavigation();
   const profile = useSelector(selectProfile);
-  const { complex, segments } = entry;
+  const { complex, segments } = timeline;
   const ownersNote = barsOwners(complex) && (
     <Callout tone="warning" text={t('profile.card.noHomeOnly')} />
   );
@@ -54,7 +54,7 @@ export function EligibilityCard({ entry }) {
       <Heading>{t('profile.card.title')}</Heading>
       {ownersNote}
       {profile ? (
-        <Verdicts profile={profile} entry={entry} />
+        <Verdicts profile={profile} timeline={timeline} />
       ) : (
         <Body>{t('profile.invitation')}</Body>
       )}

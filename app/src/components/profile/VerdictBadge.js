@@ -10,7 +10,7 @@ function Standing({ judgement }) {
 }
 
 /** Shown while the user can still apply. */
-export function VerdictBadge({ entry }) {
+export function VerdictBadge({ timeline }) {
   const judge = useSelector(selectJudge);
-  return judge && <Standing judgement={judge(entry)} />;
+  return judge && <Standing judgement={judge(timeline)} />;
 }

@@ -39,16 +39,16 @@ const useStyles = themedStyles(({ colors, font }) => {
  * A complex as one line along a day `axis`, with a lettered bar for each stage. `named` writes
  * its name on the line too.
  */
-export function StageLine({ words, entry, axis, now, named }) {
+export function StageLine({ words, timeline, axis, now, named }) {
   const { t } = words;
   const styles = useStyles();
   const { stages, colors } = useTheme();
-  const { complex } = entry;
-  const { rail, bars, rows } = layOutLine(entry, axis);
+  const { complex } = timeline;
+  const { rail, bars, rows } = layOutLine(timeline, axis);
   const spoken = spokenLine(
     words,
     complex,
-    entry.segments.filter((segment) => overlaps(segment, axis)),
+    timeline.segments.filter((segment) => overlaps(segment, axis)),
   );
   const nowAt = named ? null : dayPosition(now, axis);
   const gap = named && widestGap(bars);

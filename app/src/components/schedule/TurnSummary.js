@@ -2,8 +2,8 @@ import { describeTurn } from '../../utils/describeTurn';
 import { Body, Pill, Row, Strong } from '../common';
 
 /** A list row's next stage with its countdown and time, or why it has none. */
-export function TurnSummary({ words, entry, turn, now }) {
-  const { label, when, countdown, isUrgent } = describeTurn(words, turn, entry, now);
+export function TurnSummary({ words, timeline, turn, now }) {
+  const { label, when, countdown, isUrgent } = describeTurn(words, turn, timeline, now);
   if (!turn) return <Body>{label}</Body>;
   return (
     <>

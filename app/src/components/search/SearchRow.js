@@ -14,11 +14,11 @@ const useStyles = themedStyles(({ gutter, touchTarget }) => ({
   star: { position: 'absolute', top: 3, right: gutter + 2 },
 }));
 
-export const SearchRow = memo(function SearchRow({ words, entry, turnOf, onOpen }) {
+export const SearchRow = memo(function SearchRow({ words, timeline, findTurn, onOpen }) {
   const styles = useStyles();
   const { column } = usePageStyles();
   const now = useNow();
-  const { complex } = entry;
+  const { complex } = timeline;
   return (
     <View testID="search-row" style={[column, styles.row]}>
       <Touchable onPress={() => onOpen(complex.id)}>
@@ -26,9 +26,9 @@ export const SearchRow = memo(function SearchRow({ words, entry, turnOf, onOpen 
           <Strong style={styles.name}>{complex.name}</Strong>
           <Row $wrap>
             <Note>{placeAndType(words.t, complex)}</Note>
-            <VerdictBadge entry={entry} />
+            <VerdictBadge timeline={timeline} />
           </Row>
-          <TurnSummary words={words} entry={entry} turn={turnOf(entry, now)} now={now} />
+          <TurnSummary words={words} timeline={timeline} turn={findTurn(timeline, now)} now={now} />
         </Card>
       </Touchable>
       <StarButton complex={complex} style={styles.star} />

@@ -6,7 +6,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import styled from 'styled-components/native';
 import { useNow } from '../../hooks/useNow';
 import { useStar } from '../../hooks/useStar';
-import { useTurnOf } from '../../hooks/useTurnOf';
+import { useFindTurn } from '../../hooks/useFindTurn';
 import { useWords } from '../../hooks/useWords';
 import { selectProgress } from '../../store/preferences';
 import { setEnabledEvents } from '../../store/watch';
@@ -39,13 +39,13 @@ const Behind = styled.View(({ theme }) => ({
 }));
 const SwitchCell = styled.View({ flexGrow: 1, flexBasis: 130 });
 
-function Summary({ entry, watchItem }) {
+function Summary({ timeline, watchItem }) {
   const words = useWords();
   const { t } = words;
   const now = useNow();
-  const { complex } = entry;
+  const { complex } = timeline;
   const { status } = useSelector((state) => selectProgress(state, complex.id));
-  const turn = useTurnOf()(entry, now);
+  const turn = useFindTurn()(timeline, now);
   return (
     <Column $gap={4}>
       <Strong>{complex.name}</Strong>
@@ -54,7 +54,7 @@ function Summary({ entry, watchItem }) {
         {status && <Pill label={t(`complex.progress.status.${status}`)} />}
         {watchItem.source === 'web' && <Pill tone="success" label={t('watchlist.fromWeb')} />}
       </Row>
-      {(turn || !status) && <TurnSummary words={words} entry={entry} turn={turn} now={now} />}
+      {(turn || !status) && <TurnSummary words={words} timeline={timeline} turn={turn} now={now} />}
     </Column>
   );
 }
@@ -83,8 +83,8 @@ function EventSwitches({ watchItem: { complexId, enabledEvents } }) {
   );
 }
 
-/** A star with its switches. `entry` is missing until a star from another device has been fetched. */
-export const WatchRow = memo(function WatchRow({ watchItem, entry, onOpen }) {
+/** A star with its switches. `timeline` is missing until a star from another device has been fetched. */
+export const WatchRow = memo(function WatchRow({ watchItem, timeline, onOpen }) {
   const { t } = useWords();
   const { column } = usePageStyles();
   const { complexId } = watchItem;
@@ -108,18 +108,18 @@ export const WatchRow = memo(function WatchRow({ watchItem, entry, onOpen }) {
         <Card $gap={8}>
           <Row $top $gap={0}>
             <Touchable style={{ flex: 1 }} onPress={() => onOpen(complexId)}>
-              {entry ? (
-                <Summary entry={entry} watchItem={watchItem} />
+              {timeline ? (
+                <Summary timeline={timeline} watchItem={watchItem} />
               ) : (
                 <Body>{t('watchlist.unknown', { id: complexId })}</Body>
               )}
             </Touchable>
             <StarButton
-              complex={entry?.complex ?? { id: complexId, name: complexId }}
+              complex={timeline?.complex ?? { id: complexId, name: complexId }}
               style={{ margin: -10, marginLeft: 0 }}
             />
           </Row>
-          {entry && <Notices entry={entry} />}
+          {timeline && <Notices timeline={timeline} />}
           <Divider />
           <EventSwitches watchItem={watchItem} />
           <UpcomingAlerts compact complexId={complexId} />

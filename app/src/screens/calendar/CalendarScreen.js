@@ -9,7 +9,7 @@ import { LinesView } from '../../components/calendar/LinesView';
 import { MonthView } from '../../components/calendar/MonthView';
 import { useToday } from '../../hooks/useNow';
 import { useOpenComplex } from '../../hooks/useOpenComplex';
-import { useVisibleEntries } from '../../hooks/useVisibleEntries';
+import { useVisibleTimelines } from '../../hooks/useVisibleTimelines';
 import { lookUpMonth, selectIsMonthCached } from '../../store/content';
 
 const SWIPE_DISTANCE = 60;
@@ -28,7 +28,7 @@ const monthSwipe = (page) =>
 export function CalendarScreen() {
   const dispatch = useDispatch();
   const today = useToday();
-  const entries = useVisibleEntries();
+  const timelines = useVisibleTimelines();
   const openComplex = useOpenComplex();
   const [view, setView] = useState('month');
   // Null follows today, so that an open calendar moves on at midnight.
@@ -51,7 +51,7 @@ export function CalendarScreen() {
     if (!isCached) dispatch(lookUpMonth(month));
   }, [dispatch, month, isCached]);
 
-  const shared = { entries, today, top, onOpen: openComplex };
+  const shared = { timelines, today, top, onOpen: openComplex };
   return (
     <Fill>
       <CalendarHeader month={month} onPage={page} onToday={() => chooseDay(null)} />

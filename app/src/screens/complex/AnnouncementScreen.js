@@ -4,7 +4,7 @@ import { WebView } from 'react-native-webview';
 import { useSelector } from 'react-redux';
 import { EmptyState, IconButton } from '../../components/common';
 import { useOpenLink } from '../../hooks/useOpenLink';
-import { selectEntry } from '../../store/content';
+import { selectTimeline } from '../../store/content';
 
 // The list lets every address through to the check, because WebView hands any other to the system.
 const ALL_ADDRESSES = ['*'];
@@ -25,7 +25,9 @@ function OpenInBrowser({ url }) {
 /** The issuer's own page. Its attachments and certificate sign-in need the browser, a tap away. */
 export function AnnouncementScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const url = useSelector((state) => selectEntry(state, route.params.id)?.complex.announcementUrl);
+  const url = useSelector(
+    (state) => selectTimeline(state, route.params.id)?.complex.announcementUrl,
+  );
 
   useLayoutEffect(() => {
     navigation.setOptions({ headerRight: () => url && <OpenInBrowser url={url} /> });

@@ -8,16 +8,16 @@ import { ActionButton, EmptyState } from '../../components/common';
 import { ComplexDetail } from '../../components/complex/ComplexDetail';
 import { StarButton } from '../../components/complex/StarButton';
 import { useStar } from '../../hooks/useStar';
-import { lookUpComplex, selectEntry, selectLookupState } from '../../store/content';
+import { lookUpComplex, selectTimeline, selectLookupState } from '../../store/content';
 
 export function ComplexScreen({ navigation, route: { params } }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const entry = useSelector((state) => selectEntry(state, params.id));
+  const timeline = useSelector((state) => selectTimeline(state, params.id));
   const lookup = useSelector((state) => selectLookupState(state, params.id));
-  const complex = entry?.complex;
+  const complex = timeline?.complex;
   const { star } = useStar(complex?.id);
-  const shouldLookUp = !entry && v.is(ComplexIdField, params.id);
+  const shouldLookUp = !timeline && v.is(ComplexIdField, params.id);
 
   useEffect(() => {
     if (shouldLookUp) dispatch(lookUpComplex(params.id));
@@ -40,7 +40,7 @@ export function ComplexScreen({ navigation, route: { params } }) {
     if (complex && params.star) takeHandover();
   }, [complex, params.star]);
 
-  if (entry) return <ComplexDetail key={complex.id} entry={entry} />;
+  if (timeline) return <ComplexDetail key={complex.id} timeline={timeline} />;
   if (lookup === 'failed') return <NotLoaded onRetry={() => dispatch(lookUpComplex(params.id))} />;
   if (shouldLookUp && lookup !== 'loaded') return <EmptyState busy title={t('common.loading')} />;
   return (

@@ -1,4 +1,4 @@
-import { FIELD_NAMES, PROFILE_FIELDS, QUESTIONS, fieldsOf, readAnswers } from '@aptcal/core';
+import { FIELD_NAMES, PROFILE_FIELDS, QUESTIONS, questionFields, readAnswers } from '@aptcal/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
@@ -19,7 +19,7 @@ export function EligibilityScreen({ navigation }) {
   if (isDone && hasProfile) return <CheckResult onChangeAnswers={() => setPlace({ step: 0 })} />;
 
   const question = QUESTIONS[step];
-  const names = fieldsOf(question);
+  const names = questionFields(question);
   const isLast = step === QUESTIONS.length - 1;
   const isAnswered = names.some((name) => (answers[name] ?? '') !== '');
 

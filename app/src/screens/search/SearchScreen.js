@@ -1,4 +1,4 @@
-import { LONGEST_QUERY, groupedBy, inOrderOfTurn, searchEntries } from '@aptcal/core';
+import { LONGEST_QUERY, groupedBy, inOrderOfTurn, searchTimelines } from '@aptcal/core';
 import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { ComplexList } from '../../components/calendar/ComplexList';
@@ -9,8 +9,8 @@ import { Note, TextField, usePageStyles } from '../../components/common';
 import { SearchRow } from '../../components/search/SearchRow';
 import { useNow } from '../../hooks/useNow';
 import { useOpenComplex } from '../../hooks/useOpenComplex';
-import { useTurnOf } from '../../hooks/useTurnOf';
-import { useVisibleEntries } from '../../hooks/useVisibleEntries';
+import { useFindTurn } from '../../hooks/useFindTurn';
+import { useVisibleTimelines } from '../../hooks/useVisibleTimelines';
 import { useWords } from '../../hooks/useWords';
 
 const keyOf = ({ complex }) => complex.id;
@@ -21,26 +21,26 @@ export function SearchScreen() {
   const { column } = usePageStyles();
   const list = useRef(null);
   const now = useNow();
-  const entries = useVisibleEntries();
-  const turnOf = useTurnOf();
+  const timelines = useVisibleTimelines();
+  const findTurn = useFindTurn();
   const open = useOpenComplex();
   const [typed, setTyped] = useState('');
   // The field answers at once, and the list follows.
   const query = useDeferredValue(typed);
   // Searched apart, so that a better match that has ended never comes before one that has not.
   const liveThenEnded = useMemo(() => {
-    const ordered = inOrderOfTurn(entries, (entry) => turnOf(entry, now));
-    return [...groupedBy(ordered, (entry) => !turnOf(entry, now)).values()];
-  }, [entries, turnOf, now]);
+    const ordered = inOrderOfTurn(timelines, (timeline) => findTurn(timeline, now));
+    return [...groupedBy(ordered, (timeline) => !findTurn(timeline, now)).values()];
+  }, [timelines, findTurn, now]);
   const found = useMemo(
-    () => liveThenEnded.flatMap((group) => searchEntries(group, query)),
+    () => liveThenEnded.flatMap((group) => searchTimelines(group, query)),
     [liveThenEnded, query],
   );
   useEffect(() => void list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
 
   const renderRow = useCallback(
-    ({ item }) => <SearchRow words={words} entry={item} turnOf={turnOf} onOpen={open} />,
-    [words, turnOf, open],
+    ({ item }) => <SearchRow words={words} timeline={item} findTurn={findTurn} onOpen={open} />,
+    [words, findTurn, open],
   );
 
   return (

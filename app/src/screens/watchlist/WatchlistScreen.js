@@ -11,8 +11,8 @@ import { WonBanners } from '../../components/complex/WonBanners';
 import { WatchRow } from '../../components/watchlist/WatchRow';
 import { useNow } from '../../hooks/useNow';
 import { useOpenComplex } from '../../hooks/useOpenComplex';
-import { useTurnOf } from '../../hooks/useTurnOf';
-import { selectStarredEntries } from '../../store/content';
+import { useFindTurn } from '../../hooks/useFindTurn';
+import { selectStarredTimelines } from '../../store/content';
 import { selectIsSessionExpired, selectWatchItems } from '../../store/watch';
 
 const LAST = Number.MAX_SAFE_INTEGER;
@@ -34,27 +34,27 @@ function Banners() {
 export function WatchlistScreen({ navigation }) {
   const { t } = useTranslation();
   const now = useNow();
-  const turnOf = useTurnOf();
+  const findTurn = useFindTurn();
   const openComplex = useOpenComplex();
   const watchItems = useSelector(selectWatchItems);
-  const entries = useSelector(selectStarredEntries);
+  const timelines = useSelector(selectStarredTimelines);
 
   const rows = useMemo(() => {
-    const entryOf = new Map(entries.map((entry) => [entry.complex.id, entry]));
+    const timelineFor = new Map(timelines.map((timeline) => [timeline.complex.id, timeline]));
     return watchItems
       .map((watchItem) => {
-        const entry = entryOf.get(watchItem.complexId);
-        return { watchItem, entry, at: (entry && turnOf(entry, now)?.at) ?? LAST };
+        const timeline = timelineFor.get(watchItem.complexId);
+        return { watchItem, timeline, at: (timeline && findTurn(timeline, now)?.at) ?? LAST };
       })
       .sort((a, b) => a.at - b.at);
-  }, [watchItems, entries, turnOf, now]);
+  }, [watchItems, timelines, findTurn, now]);
 
   return (
     <FlashList
       data={rows}
       keyExtractor={({ watchItem }) => watchItem.complexId}
       renderItem={({ item }) => (
-        <WatchRow watchItem={item.watchItem} entry={item.entry} onOpen={openComplex} />
+        <WatchRow watchItem={item.watchItem} timeline={item.timeline} onOpen={openComplex} />
       )}
       maintainVisibleContentPosition={NO_ANCHOR}
       ListHeaderComponent={Banners}

@@ -2,13 +2,13 @@ import * as Keychain from 'react-native-keychain';
 import { tokenVault } from './tokenVault';
 
 jest.mock('react-native-keychain', () => {
-  const entries = new Map();
+  const saved = new Map();
   return {
     ...jest.requireActual('react-native-keychain/src/enums'),
-    getGenericPassword: async ({ service }) => entries.get(service) ?? false,
-    resetGenericPassword: async ({ service }) => entries.delete(service),
+    getGenericPassword: async ({ service }) => saved.get(service) ?? false,
+    resetGenericPassword: async ({ service }) => saved.delete(service),
     setGenericPassword: jest.fn(async (username, password, { service }) =>
-      entries.set(service, { username, password }),
+      saved.set(service, { username, password }),
     ),
   };
 });

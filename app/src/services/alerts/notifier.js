@@ -17,7 +17,7 @@ const CHANNELS = {
 const isAndroid = () => Platform.OS === 'android';
 
 /** iOS forgets a trigger's instant, so each request carries the whole of our own record. */
-function notificationOf({ identifier, content }) {
+function readNotification({ identifier, content }) {
   const { record } = content.data ?? {};
   const { title, body } = content;
   return { at: null, parts: [], ...(record && JSON.parse(record)), id: identifier, title, body };
@@ -28,20 +28,20 @@ Notifications.setNotificationHandler({
   handleNotification: async ({ request }) => ({
     shouldShowBanner: true,
     shouldShowList: true,
-    shouldPlaySound: notificationOf(request).urgency !== 'silent',
+    shouldPlaySound: readNotification(request).urgency !== 'silent',
     shouldSetBadge: false,
   }),
 });
 
 /** A trigger with no `type` fires at once, and a date given as text is passed on unconverted. */
-const triggerOf = ({ at, urgency: channelId }) =>
+const toTrigger = ({ at, urgency: channelId }) =>
   at === null ? { channelId } : { type: SchedulableTriggerInputTypes.DATE, date: at, channelId };
 
 function schedule(notification) {
   const { id, title, body, ...record } = notification;
   return Notifications.scheduleNotificationAsync({
     identifier: id,
-    trigger: triggerOf(notification),
+    trigger: toTrigger(notification),
     content: {
       title,
       body,
@@ -90,7 +90,7 @@ function listen({ onTap }) {
     lastTap = tap;
     Notifications.clearLastNotificationResponse();
     const isDecline = actionIdentifier === DECLINE;
-    onTap({ notification: notificationOf(notification.request), isDecline });
+    onTap({ notification: readNotification(notification.request), isDecline });
     // Android leaves a notification in the tray after one of its buttons.
     if (isDecline) return Notifications.dismissNotificationAsync(notification.request.identifier);
   }
@@ -103,7 +103,7 @@ export const createNotifier = () => ({
   prepare,
   schedule,
   cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
-  list: async () => (await Notifications.getAllScheduledNotificationsAsync()).map(notificationOf),
+  list: async () => (await Notifications.getAllScheduledNotificationsAsync()).map(readNotification),
   permission: async () => describePermission(await Notifications.getPermissionsAsync()),
   requestPermission: async () => describePermission(await Notifications.requestPermissionsAsync()),
   listen,

@@ -1,6 +1,6 @@
 // A page can notify only while it is open: waking a closed one takes a push service.
 import { HOUR, MINUTE } from '@aptcal/core';
-import { landingOf } from '../../utils/alertLanding';
+import { whereTapLeads } from '../../utils/alertLanding';
 import { startWorker } from '../offlineShell.web';
 
 const STATUSES = { default: 'undetermined', granted: 'granted', denied: 'denied' };
@@ -25,7 +25,7 @@ async function showInSystem(notification, declineLabel) {
     silent: notification.urgency === 'silent',
     requireInteraction: notification.urgency === 'deadline',
     actions: notification.canDecline ? [{ action: 'decline', title: declineLabel }] : [],
-    data: { notification, path: landingOf(notification).path },
+    data: { notification, path: whereTapLeads(notification).path },
   });
 }
 

@@ -13,7 +13,7 @@ const mockDisk = new Map();
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
 jest.mock('expo-file-system', () => {
-  class Entry {
+  class Child {
     constructor(...parts) {
       this.uri = parts.join('/');
       this.name = parts.at(-1);
@@ -25,10 +25,10 @@ jest.mock('expo-file-system', () => {
     }
     bytes = async () => mockDisk.get(this.uri);
     delete = () => this.paths().forEach((path) => mockDisk.delete(path));
-    list = () => this.paths().map((path) => new Entry(this.uri, path.split('/')[2]));
+    list = () => this.paths().map((path) => new Child(this.uri, path.split('/')[2]));
   }
   const Paths = { cache: 'app/cache', document: { parentDirectory: 'app' } };
-  return { File: Entry, Directory: Entry, Paths };
+  return { File: Child, Directory: Child, Paths };
 });
 
 afterEach(() => {

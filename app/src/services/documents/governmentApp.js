@@ -7,5 +7,5 @@ const STORE_PAGE = Platform.select({
   default: 'https://play.google.com/store/apps/details?id=kr.go.minwon.m',
 });
 
-/** 정부24, or its store page. Trying the scheme needs no entry in the manifest, as asking would. */
+/** 정부24, or its store page. Trying the scheme needs no line in the manifest, as asking would. */
 export const openGovernmentApp = () => openURL(APP).catch(() => openURL(STORE_PAGE));

@@ -64,7 +64,7 @@ export const declineComplex = (complexId) => (dispatch, getState) => {
   if (!star || selectProgress(getState(), complexId).status !== null) return null;
   dispatch(progressChanged({ complexId, status: 'notApplied' }));
   return {
-    name: star.entry.complex.name,
+    name: star.timeline.complex.name,
     undo: () => dispatch(progressChanged({ complexId, status: null })),
   };
 };

@@ -11,11 +11,11 @@ function changedParts(words, before, after, now) {
   const earlierOf = ({ id, aliases }) =>
     [id, ...aliases].map((known) => before.get(known)).find(Boolean);
   return [...after.values()]
-    .filter(({ entry, progress }) => earlierOf(entry.complex) && !isFinished(progress))
-    .map(({ entry }) => ({
-      complexId: entry.complex.id,
-      name: entry.complex.name,
-      lines: describeChange(words, earlierOf(entry.complex).entry, entry, now),
+    .filter(({ timeline, progress }) => earlierOf(timeline.complex) && !isFinished(progress))
+    .map(({ timeline }) => ({
+      complexId: timeline.complex.id,
+      name: timeline.complex.name,
+      lines: describeChange(words, earlierOf(timeline.complex).timeline, timeline, now),
       notes: [],
     }))
     .filter(({ lines }) => lines.length);

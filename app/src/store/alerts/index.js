@@ -1,4 +1,4 @@
-import { selectStarredEntries } from '../content';
+import { selectStarredTimelines } from '../content';
 import { appWoke } from '../events';
 import { selectIsStorageUnreadable } from '../persistence/storageSlice';
 import { progressChanged, selectAllProgress, selectSettings } from '../preferences';
@@ -17,7 +17,7 @@ export { partsOf } from './wording/notifications';
 
 const PLANNED_FROM = [
   selectWatchItems,
-  selectStarredEntries,
+  selectStarredTimelines,
   selectAllProgress,
   selectSettings,
   selectIsStorageUnreadable,

@@ -10,7 +10,7 @@ import {
 } from '@aptcal/core';
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
-import { selectFreshness, selectStarredEntries } from '../content';
+import { selectFreshness, selectStarredTimelines } from '../content';
 import { selectAllProgress, selectSettings } from '../preferences';
 import { selectWatchItems } from '../watch';
 import { selectAlertMemory, selectDelivery } from './slices';
@@ -21,9 +21,9 @@ const NONE = [];
 
 /** Even an appointment cannot be worded until its complex is known. */
 const selectKnownWatchItems = createSelector(
-  [selectWatchItems, selectStarredEntries],
-  (watchItems, entries) => {
-    const known = new Set(entries.map(({ complex }) => complex.id));
+  [selectWatchItems, selectStarredTimelines],
+  (watchItems, timelines) => {
+    const known = new Set(timelines.map(({ complex }) => complex.id));
     return watchItems.filter(({ complexId }) => known.has(complexId));
   },
 );
@@ -32,16 +32,16 @@ const selectKnownWatchItems = createSelector(
 const selectPlan = createSelector(
   [
     selectKnownWatchItems,
-    selectStarredEntries,
+    selectStarredTimelines,
     selectAllProgress,
     (state) => selectSettings(state).dayBeforeOn,
     (state) => selectSettings(state).atEndOn,
     (state) => selectSettings(state).winnerAlert,
   ],
-  (watchItems, entries, progress, dayBeforeOn, atEndOn, winnerAlert) =>
+  (watchItems, timelines, progress, dayBeforeOn, atEndOn, winnerAlert) =>
     planAlerts({
       watchItems,
-      schedule: entries.flatMap(({ items }) => items),
+      schedule: timelines.flatMap(({ items }) => items),
       settings: { dayBeforeOn, atEndOn, winnerAlert },
       progress,
       now: 0,
@@ -54,19 +54,20 @@ const selectPlanByComplex = createSelector([selectPlan], (plan) =>
   groupedBy(plan, ({ complexId }) => complexId),
 );
 
-export const selectPlanOf = (state, complexId) => selectPlanByComplex(state).get(complexId) ?? NONE;
+export const selectComplexPlan = (state, complexId) =>
+  selectPlanByComplex(state).get(complexId) ?? NONE;
 
-/** By complex id, for each star whose schedule is known: `{entry, progress, clash}`. */
+/** By complex id, for each star whose schedule is known: `{timeline, progress, clash}`. */
 export const selectStars = createSelector(
-  [selectStarredEntries, selectAllProgress],
-  (entries, progress) => {
+  [selectStarredTimelines, selectAllProgress],
+  (timelines, progress) => {
     const clashes = findWinnerClashes(
-      entries.filter(({ complex }) => !isFinished(progress[complex.id])),
+      timelines.filter(({ complex }) => !isFinished(progress[complex.id])),
     );
     return new Map(
-      entries.map((entry) => {
-        const { id } = entry.complex;
-        return [id, { entry, progress: progress[id] ?? NO_PROGRESS, clash: clashes.get(id) }];
+      timelines.map((timeline) => {
+        const { id } = timeline.complex;
+        return [id, { timeline, progress: progress[id] ?? NO_PROGRESS, clash: clashes.get(id) }];
       }),
     );
   },

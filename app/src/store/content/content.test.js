@@ -6,12 +6,12 @@ import {
   changeSeen,
   lookUpMonth,
   refreshContent,
-  selectEntries,
-  selectEntry,
+  selectTimelines,
+  selectTimeline,
   selectFreshness,
   selectLastSeen,
   selectLookupState,
-  selectStarredEntries,
+  selectStarredTimelines,
 } from './index';
 
 const ID = 'applyhome-1';
@@ -34,15 +34,15 @@ async function starredDevice() {
   };
 }
 
-test('a refresh with nothing new gets only 304s and keeps every entry', async () => {
+test('a refresh with nothing new gets only 304s and keeps every timeline', async () => {
   const { routes, refresh, select } = await starredDevice();
-  const before = select(selectEntries);
+  const before = select(selectTimelines);
   const spies = Object.keys(routes).map((route) => jest.spyOn(routes, route));
   await refresh();
   expect(spies.flatMap(({ mock }) => mock.results.map(({ value }) => value.status))).toEqual([
     304, 304, 304, 304,
   ]);
-  expect(select(selectEntries)).toBe(before);
+  expect(select(selectTimelines)).toBe(before);
 });
 
 test.each([
@@ -54,17 +54,17 @@ test.each([
   'a %s failure of one route keeps the cache whole, until the next refresh',
   async (problem, reply) => {
     const { listings, routes, refresh, select } = await starredDevice();
-    const before = select(selectEntries);
+    const before = select(selectTimelines);
     const working = routes['GET /schedule'];
     listings.push(makeListing({ id: 'applyhome-3' }));
     routes['GET /schedule'] = reply;
     await refresh();
-    expect(select(selectEntries)).toBe(before);
+    expect(select(selectTimelines)).toBe(before);
     expect(select(selectFreshness).problem).toBe(problem);
 
     routes['GET /schedule'] = working;
     await refresh();
-    expect([select(selectEntries).length, select(selectFreshness).problem]).toEqual([3, null]);
+    expect([select(selectTimelines).length, select(selectFreshness).problem]).toEqual([3, null]);
   },
 );
 
@@ -77,17 +77,17 @@ test("a star's schedule outlives the cache, and an empty reply", async () => {
     [...services.files.texts].filter(([key]) => key !== 'aptcal.content'),
   );
   const restarted = await openTestStore({ rows: services.rows, files });
-  expect(selectStarredEntries(restarted.store.getState())[0].items).toEqual(makeListing().items);
+  expect(selectStarredTimelines(restarted.store.getState())[0].items).toEqual(makeListing().items);
 });
 
 test('a star loses its dates only when its complex says that it changed', async () => {
   const { listings, refresh, select } = await starredDevice();
   listings[0] = makeListing({ periods: [] });
   await refresh();
-  expect(select(selectEntry, ID).items).toEqual(makeListing().items);
+  expect(select(selectTimeline, ID).items).toEqual(makeListing().items);
   listings[0] = makeListing({ periods: [], updatedAt: '2027-01-02T09:00:00+09:00' });
   await refresh();
-  expect(select(selectEntry, ID).items).toEqual([]);
+  expect(select(selectTimeline, ID).items).toEqual([]);
 });
 
 test('a refresh asked for during one that fails is still made', async () => {
@@ -109,7 +109,7 @@ test('changed times are held against what the user last saw, until seen or chang
   const moveTo = (day) => ((listings[0] = makeListing({ periods: rankedPeriods(day) })), refresh());
   await moveTo('2027-01-05');
   await moveTo('2027-01-06');
-  expect(select(selectEntry, ID).days.from).toBe('2027-01-06');
+  expect(select(selectTimeline, ID).days.from).toBe('2027-01-06');
   expect(select(selectLastSeen)[ID]).toEqual(makeListing().items);
   await moveTo('2027-01-04');
   expect(select(selectLastSeen)).toEqual({});
@@ -125,8 +125,8 @@ test('a star and its progress follow a merge', async () => {
   await refresh();
   expect(select(selectWatchItems).map(({ complexId }) => complexId)).toEqual(['lh-9']);
   expect(select(selectProgress, 'lh-9').status).toBe('won');
-  expect(select(selectEntry, ID).complex.id).toBe('lh-9');
-  expect(select(selectEntries)).toHaveLength(2);
+  expect(select(selectTimeline, ID).complex.id).toBe('lh-9');
+  expect(select(selectTimelines)).toHaveLength(2);
 });
 
 test('an older month that failed to load can be asked for again', async () => {
@@ -136,5 +136,5 @@ test('an older month that failed to load can be asked for again', async () => {
   expect(selectLookupState(store.getState(), '2020-06')).toBe('failed');
   Object.assign(routes, contentRoutes([makeListing()]));
   await store.dispatch(lookUpMonth('2020-06'));
-  expect(selectEntries(store.getState())).toHaveLength(1);
+  expect(selectTimelines(store.getState())).toHaveLength(1);
 });

@@ -17,7 +17,7 @@ const inBatches = (ids) =>
   );
 
 /** Only the backend's failures are expected. Anything else is a fault, and is thrown on. */
-function problemOf(error) {
+function classifyFailure(error) {
   if (!error.kind) throw error;
   return error.kind;
 }
@@ -47,7 +47,7 @@ const refreshStarredInTurn = takingTurns(async (dispatch, getState, { contentApi
       inBatches(ids).map((batch) => readStarred(contentApi, batch, getState().starred.etags)),
     );
   } catch (error) {
-    return problemOf(error);
+    return classifyFailure(error);
   }
   const listings = batches.flatMap((batch) => batch.listings);
   if (!listings.length) return null;
@@ -74,7 +74,7 @@ async function refreshCache(dispatch, getState, { contentApi, now }) {
   try {
     reply = await contentApi.read({}, getState().content);
   } catch (error) {
-    return problemOf(error);
+    return classifyFailure(error);
   }
   dispatch(contentArrived(reply));
   const { serverTime } = reply.complexes;
@@ -107,7 +107,7 @@ const lookUp =
       const listings = listingsOfReply(await contentApi.read(params));
       dispatch(lookupChanged({ key, state: 'loaded', listings }));
     } catch (error) {
-      dispatch(lookupChanged({ key, state: problemOf(error) && 'failed' }));
+      dispatch(lookupChanged({ key, state: classifyFailure(error) && 'failed' }));
     }
   };
 

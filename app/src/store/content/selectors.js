@@ -1,12 +1,12 @@
-import { toEntry } from '@aptcal/core';
+import { toTimeline } from '@aptcal/core';
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { selectWatchItems } from '../watch';
 import { toListings } from './listings';
 
-// An entry is a listing with its segments and days. The same listing gives the same entry, so a
+// A timeline is a listing with its segments and days. The same listing gives the same timeline, so a
 // row redraws only when its own complex changes.
-const entryOf = weakMapMemoize(toEntry);
+const timelineFor = weakMapMemoize(toTimeline);
 
 const selectCachedListings = createSelector(
   [(state) => state.content.complexes.records, (state) => state.content.schedule.records],
@@ -39,9 +39,9 @@ const selectListings = createSelector(
 const keepingEqualLists = { memoizeOptions: { resultEqualityCheck: shallowEqual } };
 
 /** Every complex that the app knows of. */
-export const selectEntries = createSelector(
+export const selectTimelines = createSelector(
   [selectListings],
-  (listings) => Array.from(listings.values(), (listing) => entryOf(listing)),
+  (listings) => Array.from(listings.values(), (listing) => timelineFor(listing)),
   keepingEqualLists,
 );
 
@@ -54,17 +54,17 @@ export function selectListing(state, complexId) {
   );
 }
 
-export function selectEntry(state, complexId) {
+export function selectTimeline(state, complexId) {
   const listing = selectListing(state, complexId);
-  return listing && entryOf(listing);
+  return listing && timelineFor(listing);
 }
 
 /** The starred complexes whose schedule is known. A star from another device may not be, yet. */
-export const selectStarredEntries = createSelector(
+export const selectStarredTimelines = createSelector(
   [selectWatchItems, selectListings],
   (watchItems, listings) =>
     watchItems
       .filter(({ complexId }) => listings.has(complexId))
-      .map(({ complexId }) => entryOf(listings.get(complexId))),
+      .map(({ complexId }) => timelineFor(listings.get(complexId))),
   keepingEqualLists,
 );

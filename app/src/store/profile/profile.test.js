@@ -11,7 +11,7 @@ import {
   profileSaved,
   selectAnswers,
   selectProfile,
-  selectVisibleEntries,
+  selectVisibleTimelines,
 } from '.';
 
 const BIRTH_DATE = makeProfile().birthDate;
@@ -71,7 +71,7 @@ describe('storage', () => {
   });
 });
 
-test('the visible entries are worked out again only when a window closes or the profile changes', async () => {
+test('the visible timelines are worked out again only when a window closes or the profile changes', async () => {
   const listings = [
     makeListing({ id: 'applyhome-1' }),
     makeListing({ id: 'applyhome-2', periods: rankedPeriods('2027-01-11') }),
@@ -86,7 +86,7 @@ test('the visible entries are worked out again only when a window closes or the 
     now: () => at('2027-01-07 09:00'),
   });
   await store.dispatch(refreshContent());
-  const visibleAt = (time) => selectVisibleEntries(store.getState(), at(`2027-01-07 ${time}`));
+  const visibleAt = (time) => selectVisibleTimelines(store.getState(), at(`2027-01-07 ${time}`));
   store.dispatch(filtersChanged({ eligibleOnly: true }));
   expect(visibleAt('09:00')).toHaveLength(3);
 

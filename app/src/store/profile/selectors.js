@@ -1,6 +1,6 @@
 import { createJudge, lastClosing, matchesFilters, sortOutEligible, toAnswers } from '@aptcal/core';
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { selectEntries } from '../content';
+import { selectTimelines } from '../content';
 import { selectFilters } from '../preferences';
 import { selectDraft, selectProfile } from './profileSlice';
 
@@ -26,13 +26,13 @@ export const selectIsEligibleOnly = (state) =>
 
 const selectMatching = createLatestSelector(
   [
-    selectEntries,
+    selectTimelines,
     ...['regions', 'housingTypes', 'supplyTypes'].map(
       (group) => (state) => selectFilters(state)[group],
     ),
   ],
-  (entries, regions, housingTypes, supplyTypes) =>
-    entries.filter(({ complex }) =>
+  (timelines, regions, housingTypes, supplyTypes) =>
+    timelines.filter(({ complex }) =>
       matchesFilters(complex, { regions, housingTypes, supplyTypes }),
     ),
 );
@@ -45,7 +45,7 @@ export const selectEligible = createLatestSelector(
   sortOutEligible,
 );
 
-export function selectVisibleEntries(state, now) {
+export function selectVisibleTimelines(state, now) {
   if (!selectIsEligibleOnly(state)) return selectMatching(state);
   const { passing, withMaybes } = selectEligible(state, now);
   return selectFilters(state).showMaybes ? withMaybes : passing;

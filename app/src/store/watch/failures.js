@@ -4,7 +4,7 @@ export function keychainFailure(cause) {
 }
 
 /** `network`, `keychain` or `server`. An error with no `kind` is a fault, and is thrown on. */
-export function problemOf(error) {
+export function classifyFailure(error) {
   if (!error.kind) throw error;
   return ['network', 'keychain'].includes(error.kind) ? error.kind : 'server';
 }

@@ -15,7 +15,7 @@ import {
   watchSlice,
 } from './watchSlice';
 
-export { problemOf } from './failures';
+export { classifyFailure } from './failures';
 export * from './selectors';
 export * from './session';
 export * from './stars';

@@ -2,7 +2,7 @@ import { MAX_STARS, kstIso, replayOutbox } from '@aptcal/core';
 import { selectIsStorageUnreadable } from '../persistence/storageSlice';
 import { settingsChanged } from '../preferences';
 import { takingTurns } from '../takingTurns';
-import { problemOf } from './failures';
+import { classifyFailure } from './failures';
 import { selectOutbox, selectUserId } from './selectors';
 import { syncStatusChanged } from './syncSlice';
 import { withToken } from './token';
@@ -56,7 +56,7 @@ const syncOnce = async (dispatch, getState, services) => {
     const context = { ...services, dispatch, getState };
     await dispatch(withToken(async (token) => (problem = await exchange(token, userId, context))));
   } catch (error) {
-    problem = problemOf(error);
+    problem = classifyFailure(error);
   } finally {
     dispatch(syncStatusChanged({ isSyncing: false }));
   }

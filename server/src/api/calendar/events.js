@@ -8,10 +8,10 @@ import {
   kstDay,
   kstInstant,
   kstTime,
-  missPenaltyOf,
+  workOutMissPenalty,
   spansOn,
   stageLabel,
-  toEntry,
+  toTimeline,
 } from '#core';
 
 const dayAndTime = (instant) => `${kstDay(instant)} ${kstTime(instant)}`;
@@ -36,7 +36,7 @@ function notesOn(complex, segment, words) {
     isAssumed ? words.mayClose(deadline) : words.closes(deadline),
     isAssumed && words.assumedWindow(kstTime(segment.start), closingTime(segment.end)),
     isContract && words.contractWarning,
-    isContract && words.penalties[missPenaltyOf(complex).kind],
+    isContract && words.penalties[workOutMissPenalty(complex).kind],
   ];
 }
 
@@ -73,7 +73,7 @@ export function eventsOf({ complex, items, alerts }, words) {
     words.asOf(dayAndTime(Date.parse(complex.updatedAt))),
     complex.announcementUrl,
   ];
-  return toEntry({ complex, items }).segments.flatMap((segment) => {
+  return toTimeline({ complex, items }).segments.flatMap((segment) => {
     const caveat = segment.hours === 'assumed' && words.assumed;
     const summary = [title, stageLabel(words.language, segment, complex), caveat]
       .filter(Boolean)

@@ -7,7 +7,7 @@ import {
   ScoreTableSchema,
   SummarySchema,
   buildSchedule,
-  dayRangeOf,
+  coveredDays,
   deriveRules,
   kstIso,
 } from '#core';
@@ -112,6 +112,6 @@ export function composeComplex({ id, notices, pdfs, entry, now, isSample }) {
       complexId: id,
     })),
   });
-  const { from: firstDay = null, to: lastDay = null } = dayRangeOf(schedule) ?? {};
+  const { from: firstDay = null, to: lastDay = null } = coveredDays(schedule) ?? {};
   return { id, ...publication, unitTypes: facts.unitTypes, firstDay, lastDay };
 }

@@ -1,5 +1,5 @@
 import { and, inArray } from 'drizzle-orm';
-import { distinct, groupedBy, isInDong, retiredCodesOf } from '#core';
+import { distinct, groupedBy, isInDong, retiredCodesCovering } from '#core';
 import { dealMonths } from '../../db/schema/market.js';
 import { PRESALE_RIGHTS } from './services.js';
 
@@ -26,7 +26,7 @@ export async function readDistrictDeals(db, { needs, place }) {
   const current = dealsIn(rows.filter(({ code }) => place.codes.includes(code)));
   const dongs = new Set(current.map(({ dong }) => dong));
 
-  const retired = retiredCodesOf(place.codes).flatMap(({ code, successors }) => {
+  const retired = retiredCodesCovering(place.codes).flatMap(({ code, successors }) => {
     const deals = dealsIn(rows.filter((row) => row.code === code));
     // Of a district that was split, only the dongs known to be in this part count.
     const isWhole = successors.every((next) => place.codes.includes(next));

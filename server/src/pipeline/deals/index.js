@@ -1,4 +1,4 @@
-import { benchmarksOf, groupedBy, kstDay } from '#core';
+import { compareWithDeals, groupedBy, kstDay } from '#core';
 import { PortalError } from '../portal/index.js';
 import { publishDetails } from '../publishDetails.js';
 import { readDistrictDeals } from './districtDeals.js';
@@ -20,7 +20,7 @@ async function publishBenchmarks(db, sales, today) {
     const deals = await readDistrictDeals(db, neighbours[0]);
     for (const sale of neighbours) {
       const source = sale.complex.sample ? SAMPLE_SOURCE : SOURCE;
-      records.set(sale.complex.id, benchmarksOf({ ...sale, deals, source, today }));
+      records.set(sale.complex.id, compareWithDeals({ ...sale, deals, source, today }));
     }
   }
   await publishDetails(db, 'benchmarks', records);

@@ -4,9 +4,9 @@ import {
   dealPeriod,
   isForRent,
   locateAddress,
-  mainSaleOf,
+  pickMainSale,
   monthOf,
-  retiredCodesOf,
+  retiredCodesCovering,
   shiftMonth,
 } from '#core';
 import { complexes } from '../../db/schema/content.js';
@@ -21,7 +21,7 @@ function monthsUpTo(today) {
 
 /** Whether past months move to a district's new code is not known, so both are asked. */
 function monthsNeeded(complex, { codes }, months) {
-  const everyCode = [...codes.map((code) => ({ code })), ...retiredCodesOf(codes)];
+  const everyCode = [...codes.map((code) => ({ code })), ...retiredCodesCovering(codes)];
   return servicesFor(complex).flatMap((service) =>
     everyCode.flatMap(({ code, retiredIn }) =>
       months
@@ -45,7 +45,7 @@ export async function readSales({ db, complexId }, today) {
   const months = monthsUpTo(today);
   const found = { sales: [], unmapped: [], others: [] };
   for (const { complex, unitTypes } of rows) {
-    const sale = !isForRent(complex) && mainSaleOf(unitTypes);
+    const sale = !isForRent(complex) && pickMainSale(unitTypes);
     // The district is a fallback: an operator can correct it, and some feeds give nothing more.
     const place =
       locateAddress(complex.address, complex.region) ??

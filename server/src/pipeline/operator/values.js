@@ -1,6 +1,6 @@
 // The operator's values. YAML gives them all as text, so that `10:00` and `2027.10` stay as typed.
 import * as v from 'valibot';
-import { NATIONWIDE, WebLinkField, regionOf } from '#core';
+import { NATIONWIDE, WebLinkField, findRegion } from '#core';
 import { parsePrintedPeriod } from '../printed/index.js';
 import { textOf } from '../sources/cells.js';
 
@@ -71,7 +71,7 @@ export const Flag = reading('true or false', (text) =>
   YES.test(text) ? true : NO.test(text) ? false : null,
 );
 export const Region = reading('a province, or 전국', (text) =>
-  text === NATIONWIDE ? text : regionOf(text),
+  text === NATIONWIDE ? text : findRegion(text),
 );
 export const Link = v.pipe(Text, WebLinkField);
 

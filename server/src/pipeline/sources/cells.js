@@ -1,5 +1,5 @@
 // The values in a feed's row. What cannot be read throws, naming its field.
-import { NATIONWIDE, isDay, locateAddress, regionOf } from '#core';
+import { NATIONWIDE, isDay, locateAddress, findRegion } from '#core';
 
 /** One line of text. PostgreSQL's JSON takes no control characters or half surrogates. */
 export const textOf = (value) =>
@@ -58,7 +58,7 @@ export function linkOf(value) {
 }
 
 export function placeOf(address, regionName) {
-  const named = regionOf(textOf(regionName));
+  const named = findRegion(textOf(regionName));
   const located = address ? locateAddress(address, named) : null;
   return {
     region: named ?? located?.region ?? NATIONWIDE,

@@ -8,7 +8,7 @@ import {
   isPostedAtMidnight,
   kstDay,
   kstTime,
-  missPenaltyOf,
+  workOutMissPenalty,
   spansOn,
   windowOf,
 } from '@aptcal/core';
@@ -74,7 +74,7 @@ function textMessageNote({ t, asOf }, { smsAt, start }) {
 }
 
 function penaltyNote(t, complex) {
-  const { kind, years } = missPenaltyOf(complex);
+  const { kind, years } = workOutMissPenalty(complex);
   return years ? t('alerts.note.restrictedYears', { count: years }) : t(`alerts.note.${kind}`);
 }
 
@@ -82,7 +82,7 @@ function penaltyNote(t, complex) {
 export const namesOf = (t, [first, ...rest]) =>
   rest.length ? t('alerts.several', { first: first.name, count: rest.length }) : first.name;
 
-function describeWindow(say, segment, { entry: { complex, segments }, progress, clash }) {
+function describeWindow(say, segment, { timeline: { complex, segments }, progress, clash }) {
   const { t } = say;
   const label = say.stageLabel(segment, complex);
   const text = windowText(say, segment).filter(Boolean).join(', ');
@@ -108,8 +108,8 @@ function describeWindow(say, segment, { entry: { complex, segments }, progress, 
 
 const DESCRIBERS = {
   window: describeWindow,
-  winners: (say, segment, { entry }) => ({
-    label: say.stageLabel(segment, entry.complex),
+  winners: (say, segment, { timeline }) => ({
+    label: say.stageLabel(segment, timeline.complex),
     text: postingText(say, segment),
     notes: [textMessageNote(say, segment)],
   }),
@@ -121,24 +121,24 @@ const DESCRIBERS = {
     text: t('alerts.line.documentsHint'),
     condition: progress.status === 'won' ? 'hint' : 'ifWon',
   }),
-  appointment({ t, instant }, segment, { entry, progress }, alert) {
+  appointment({ t, instant }, segment, { timeline, progress }, alert) {
     const { kind, at } = progress.appointments.find(({ id }) => id === alert.appointmentId);
     return {
       label: t(`schedule.appointment.${kind}`),
       text: instant(Date.parse(at)),
-      notes: [kind === 'contract' && penaltyNote(t, entry.complex)],
+      notes: [kind === 'contract' && penaltyNote(t, timeline.complex)],
     };
   },
 };
 
 /**
- * `{line, notes, stage}` for an alert, as it reads at `asOf`. `star` is `{entry, progress, clash}`.
+ * `{line, notes, stage}` for an alert, as it reads at `asOf`. `star` is `{timeline, progress, clash}`.
  * It never holds anything from the profile.
  */
 export function describeAlert(words, alert, star, { asOf, isBrief = false }) {
   const { t } = words;
   const kind = alertKind(alert);
-  const segment = star.entry.segments.find(({ id }) => id === alert.scheduleItemId);
+  const segment = star.timeline.segments.find(({ id }) => id === alert.scheduleItemId);
   const say = phrasing(words, asOf, isBrief);
   const { label, text, condition, notes = [] } = DESCRIBERS[kind](say, segment, star, alert);
   const line = label ? t('alerts.line.labelled', { label, text }) : text;

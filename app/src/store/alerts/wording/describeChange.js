@@ -16,7 +16,7 @@ function changeLine(words, complex, change) {
   return words.t(`alerts.change.${key}`, { label, before, after });
 }
 
-/** What differs between two versions of a starred entry, as lines. Changes to the past are left out. */
+/** What differs between two versions of a starred timeline, as lines. Changes to the past are left out. */
 export function describeChange(words, before, after, now) {
   const { status } = after.complex;
   const turned = (value) => status === value && before.complex.status !== value;

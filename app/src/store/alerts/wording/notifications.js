@@ -17,7 +17,7 @@ export const partsOf = (words, alerts, stars, asOf) =>
       const described = own.map((alert) => describeAlert(words, alert, star, { asOf }));
       return {
         complexId,
-        name: star.entry.complex.name,
+        name: star.timeline.complex.name,
         lines: described.map(({ line }) => line),
         notes: distinct(described.flatMap(({ notes }) => notes)),
       };

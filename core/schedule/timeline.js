@@ -1,6 +1,6 @@
 import { NATIONWIDE } from '../records/index.js';
 import { DAY, HOUR, kstIso } from '../time/index.js';
-import { dayRangeOf, segmentsOf } from './segments.js';
+import { coveredDays, toSegments } from './segments.js';
 
 /** A shortlist travels on its documents or winner item, but is drawn as an announcement of its own. */
 const shortlistOf = ({ id, complexId, audience, shortlistAt, shortlistHours }) => ({
@@ -14,10 +14,10 @@ const shortlistOf = ({ id, complexId, audience, shortlistAt, shortlistHours }) =
 });
 
 /** A complex as the app works with it. `days` is `{from, to}`, or null if it has no dates yet. */
-export function toEntry({ complex, items }) {
+export function toTimeline({ complex, items }) {
   const shortlists = items.filter((item) => item.shortlistAt).map(shortlistOf);
-  const segments = segmentsOf([...items, ...shortlists]);
-  return { complex, items, segments, days: dayRangeOf(items) };
+  const segments = toSegments([...items, ...shortlists]);
+  return { complex, items, segments, days: coveredDays(items) };
 }
 
 const allows = (chosen, isMatch) => !chosen.length || chosen.some(isMatch);

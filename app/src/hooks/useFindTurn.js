@@ -4,13 +4,13 @@ import { useSelector } from 'react-redux';
 import { selectAllProgress } from '../store/preferences';
 import { useOwnSegments } from './useOwnSegments';
 
-/** `(entry, now)` → the user's next turn in that complex, by their profile and progress, or null. */
-export function useTurnOf() {
+/** `(timeline, now)` → the user's next turn in that complex, by their profile and progress, or null. */
+export function useFindTurn() {
   const ownSegments = useOwnSegments();
   const progress = useSelector(selectAllProgress);
   return useCallback(
-    (entry, now) =>
-      nextTurn(remainingSegments(ownSegments(entry), progress[entry.complex.id]), now),
+    (timeline, now) =>
+      nextTurn(remainingSegments(ownSegments(timeline), progress[timeline.complex.id]), now),
     [ownSegments, progress],
   );
 }

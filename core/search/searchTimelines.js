@@ -1,6 +1,6 @@
 import { NATIONWIDE } from '../records/index.js';
-import { spellingsOf } from '../regions/index.js';
-import { fold, patternsOf } from './hangulPattern.js';
+import { regionSpellings } from '../regions/index.js';
+import { fold, wordPatterns } from './hangulPattern.js';
 
 export const LONGEST_QUERY = 60;
 
@@ -10,16 +10,16 @@ const MERGED_START = '전남광';
 const names = new WeakMap();
 const places = new Map();
 
-function nameOf(complex) {
+function foldedName(complex) {
   if (!names.has(complex)) names.set(complex, fold(complex.name));
   return names.get(complex);
 }
 
 /** The district under every name that its region has had. */
-function placeOf({ region, district }, withMerged) {
+function foldedPlace({ region, district }, withMerged) {
   const key = `${region} ${district} ${withMerged}`;
   if (!places.has(key)) {
-    const spellings = (region === NATIONWIDE ? [region] : spellingsOf(region)).filter(
+    const spellings = (region === NATIONWIDE ? [region] : regionSpellings(region)).filter(
       (spelling) => withMerged || !spelling.startsWith(MERGED_START),
     );
     places.set(key, spellings.map((spelling) => fold(spelling + district)).join(' '));
@@ -28,22 +28,22 @@ function placeOf({ region, district }, withMerged) {
 }
 
 /**
- * The entries in whose name or place every word of the query is found. Those with all of them in
+ * The timelines in whose name or place every word of the query is found. Those with all of them in
  * the name come first, and otherwise the order is kept.
  */
-export function searchEntries(entries, query) {
-  if (!query.trim()) return entries;
-  const patterns = patternsOf(query.slice(0, LONGEST_QUERY));
+export function searchTimelines(timelines, query) {
+  if (!query.trim()) return timelines;
+  const patterns = wordPatterns(query.slice(0, LONGEST_QUERY));
   if (!patterns.length) return [];
   const withMerged = fold(query).includes(MERGED_START);
   const byName = [];
   const byPlace = [];
-  for (const entry of entries) {
-    const name = nameOf(entry.complex);
+  for (const timeline of timelines) {
+    const name = foldedName(timeline.complex);
     const missing = patterns.filter((pattern) => !pattern.test(name));
-    if (!missing.length) byName.push(entry);
-    else if (missing.every((pattern) => pattern.test(placeOf(entry.complex, withMerged)))) {
-      byPlace.push(entry);
+    if (!missing.length) byName.push(timeline);
+    else if (missing.every((pattern) => pattern.test(foldedPlace(timeline.complex, withMerged)))) {
+      byPlace.push(timeline);
     }
   }
   return byName.concat(byPlace);
