@@ -4,8 +4,8 @@ import { createBackend } from '../src/services/backend';
 import { createStore } from '../src/store/createStore';
 
 /** Stands in for the device's rows or files. It outlives a store, as they outlive the app. */
-export function memoryStorage(timelines = []) {
-  const texts = new Map(timelines);
+export function memoryStorage(saved = []) {
+  const texts = new Map(saved);
   return {
     texts,
     read: async (key) => texts.get(key) ?? null,

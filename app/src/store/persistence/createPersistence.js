@@ -21,7 +21,7 @@ export function createPersistence(areas, services) {
       key: name,
       // However slow the load is, waiting is better than starting empty.
       timeout: 0,
-      whitelist: Object.keys(format.schema.timelines),
+      whitelist: Object.keys(format.schema.entries),
       serialize: false,
       deserialize: false,
       stateReconciler: (stored, original, current) => ({ ...current, ...stored }),
