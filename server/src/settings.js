@@ -1,5 +1,6 @@
 import { isIP } from 'node:net';
 import path from 'node:path';
+import validVersion from 'semver/functions/valid.js';
 import * as v from 'valibot';
 import { OperatorError } from './errors.js';
 
@@ -33,6 +34,11 @@ const Folder = v.pipe(
   v.transform((folder) => path.resolve(folder)),
 );
 
+const Version = v.pipe(
+  v.string(),
+  v.check((text) => validVersion(text) !== null, 'a version such as 2.0.0'),
+);
+
 const listed = (text) => text.split(',').map((part) => part.trim());
 
 function isNetwork(text) {
@@ -64,6 +70,7 @@ const Environment = v.object({
   SMS_WEBHOOK_URL: v.optional(WebAddress),
   SMS_WEBHOOK_SECRET: v.optional(v.string()),
   TRUST_PROXY: v.optional(Proxies, 'false'),
+  MIN_APP_VERSION: v.optional(Version),
 });
 
 /** A blank value counts as unset. An error never quotes a value, since it may hold a password. */
@@ -90,5 +97,6 @@ export function readSettings(env) {
     smsWebhookUrl: output.SMS_WEBHOOK_URL,
     smsWebhookSecret: output.SMS_WEBHOOK_SECRET,
     trustedProxies: output.TRUST_PROXY,
+    minAppVersion: output.MIN_APP_VERSION,
   };
 }

@@ -33,6 +33,7 @@ test('every bad setting is named at once, and no value is quoted', () => {
     IMPORT_INTERVAL_SECONDS: '1h',
     SMS_WEBHOOK_URL: 'http://',
     TRUST_PROXY: '10.0.0.0/33',
+    MIN_APP_VERSION: '2',
   };
   assert.throws(
     () => readSettings(env),

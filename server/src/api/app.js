@@ -1,6 +1,7 @@
 import cors from '@fastify/cors';
 import Fastify from 'fastify';
 import { accountRoutes } from './accounts/index.js';
+import { refuseOldApps } from './appVersion.js';
 import { createCachedSender } from './cachedReplies.js';
 import { calendarRoutes } from './calendar/index.js';
 import { contentRoutes } from './content/index.js';
@@ -45,17 +46,23 @@ export async function buildApp({ db, clock, settings, sendSms, content, isReady 
   });
   await app.register(cors, CORS);
 
+  const registerForApps = (parent, routes, options) =>
+    parent.register(async (scope) => {
+      refuseOldApps(scope, settings.minAppVersion);
+      await scope.register(routes, options);
+    });
+
   await app.register(async (published) => {
     // An empty list now would replace what an app has cached.
     published.addHook('onRequest', (_request, _reply, done) =>
       done(isReady() ? null : unavailable('not_ready', 'The first import is still running.')),
     );
     const options = { content, clock, send: createCachedSender() };
-    await published.register(contentRoutes, options);
+    await registerForApps(published, contentRoutes, options);
     await published.register(calendarRoutes, options);
     await published.register(healthRoutes, { content, settings });
   });
-  await app.register(accountRoutes, { db, clock, settings, sendSms });
+  await registerForApps(app, accountRoutes, { db, clock, settings, sendSms });
   await app.register(webRoutes, { root: settings.webRoot });
   return app;
 }

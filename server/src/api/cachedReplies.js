@@ -41,10 +41,11 @@ export function createCachedSender() {
 
   return function send({ headers }, reply, answer) {
     const { etag, type } = answer;
+    const vary = reply.getHeader('vary');
     reply
       .header('etag', etag)
       .header('cache-control', 'no-cache')
-      .header('vary', 'accept-encoding');
+      .header('vary', vary ? `${vary}, accept-encoding` : 'accept-encoding');
     // A client may send several tags, and may leave out the W/.
     if (headers['if-none-match']?.includes(etag.slice(2))) return void reply.code(304).send();
 
