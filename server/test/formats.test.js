@@ -10,7 +10,7 @@ import * as core from '#core';
 import { buildApp } from '../src/api/app.js';
 import { migrate, readMigrations } from '../src/db/migrate.js';
 import { readStatus } from '../src/pipeline/index.js';
-import { publishComplexes } from '../src/pipeline/publishComplexes.js';
+import { publishComplexes } from '../src/pipeline/publish/publishComplexes.js';
 import { readSettings } from '../src/settings.js';
 import { openEmptyDatabase } from './support/database.js';
 

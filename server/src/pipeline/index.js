@@ -1,2 +1,2 @@
-export { runImport } from './runImport.js';
-export { readStatus } from './status.js';
+export { runImport } from './run/runImport.js';
+export { readStatus } from './run/status.js';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY, HOUR } from '#core';
-import { compactDay } from '../../src/pipeline/sources/cells.js';
+import { compactDay } from '../../src/pipeline/read/facts/cells.js';
 import { endAlertsOf, useImporter } from '../support/importHarness.js';
 import { NOW, apartmentRow, offerRow, unitTypeRow } from '../support/inventedRows.js';
 

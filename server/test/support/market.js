@@ -6,7 +6,7 @@ import { at, makeListing } from '../../../core/testing/index.js';
 import { complexes, details } from '../../src/db/schema/content.js';
 import { dealMonths, noticeResults } from '../../src/db/schema/market.js';
 import { notices, portalCalls } from '../../src/db/schema/pipeline.js';
-import { createPortal } from '../../src/pipeline/portal/index.js';
+import { createPortal } from '../../src/pipeline/read/portal/index.js';
 import { rowOf } from './api.js';
 
 const SCHEMAS = { benchmarks: BenchmarkSchema, 'past-results': PastResultSchema };

@@ -9,7 +9,7 @@ import { openApi, publish } from '../../../test/support/api.js';
 import { openTestDatabase } from '../../../test/support/database.js';
 import { raiseContentVersion } from '../../db/contentVersion.js';
 import { complexes } from '../../db/schema/content.js';
-import { publishDetails } from '../../pipeline/publishDetails.js';
+import { publishDetails } from '../../pipeline/publish/publishDetails.js';
 import { readSnapshot } from './snapshot.js';
 
 const { db, close } = await openTestDatabase();

@@ -4,7 +4,7 @@ import { getTableColumns, inArray, sql } from 'drizzle-orm';
 import { groupedBy } from '#core';
 import { readContentVersion } from '../../db/contentVersion.js';
 import { complexes, details } from '../../db/schema/content.js';
-import { batchesOf } from '../../pipeline/batches.js';
+import { batchesOf } from '../../batches.js';
 
 // Small enough that handling one never keeps a request waiting.
 const PAGE_SIZE = 50;

@@ -11,13 +11,13 @@ import {
   deriveRules,
   kstIso,
 } from '#core';
-import { applyFindings } from '../announcements/index.js';
-import { checked } from '../checked.js';
-import { RESULT_URLS } from '../sources/operators.js';
-import { findingsAmong, isMisfiled } from './choosePdf.js';
+import { checked } from '../store/checked.js';
+import { RESULT_URLS } from '../read/facts/issuers.js';
+import { applyFindings } from './applyFindings.js';
+import { findingsAmong, isMisfiled } from './chooseFindings.js';
 import { composeSummaries } from './composeSummaries.js';
 import { mergeNotices } from './mergeNotices.js';
-import { withOperatorStages } from './operatorStages.js';
+import { withOperatorStages } from './entryStages.js';
 
 const PublicationSchema = v.object({
   record: ComplexSchema,

@@ -1,5 +1,5 @@
 import { SUMMARY_CATEGORIES } from '#core';
-import { envelopeOf } from '../sources/periods.js';
+import { envelopeOf } from '../read/facts/periods.js';
 
 /** Each tab comes whole from the first layer that has it. `layers` are lists of `{category, items}`. */
 export function composeSummaries(complexId, layers, periods) {

@@ -1,7 +1,7 @@
 // One set of facts from all the versions and copies of a notice.
 import { distinct, isApplication } from '#core';
-import { feedOf, versionsByFeed } from '../notices/versions.js';
-import { familyOf } from '../sources/periods.js';
+import { feedOf, versionsByFeed } from '../store/notices/versions.js';
+import { familyOf } from '../read/facts/periods.js';
 
 const isUnknown = (value) => value == null || value === '' || value.length === 0;
 

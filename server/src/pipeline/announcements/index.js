@@ -1,6 +1,0 @@
-export { applyFindings, isAnotherNotice } from './applyFindings.js';
-export { MAX_PDF_BYTES } from './limits.js';
-export { readAnnouncement } from './readAnnouncement.js';
-
-/** Raise it when the reader finds something else in the same file: stored findings are re-read. */
-export const READER_VERSION = 4;

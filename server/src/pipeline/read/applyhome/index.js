@@ -1,0 +1,50 @@
+import { distinct, groupedBy } from '#core';
+import { noticeSource } from '../../run/feeds.js';
+import { idOf, textOf } from '../facts/cells.js';
+import { applyhomeFacts } from './facts.js';
+import { APPLYHOME_KINDS } from './kinds.js';
+
+// The whole table of unit types takes 14 calls.
+const MOST_NOTICES_READ_SINGLY = 14;
+
+const numberOfNotice = (row) => textOf(row?.HOUSE_MANAGE_NO);
+
+function applyhomeSource(kind) {
+  const table = (portal, part, conditions) =>
+    portal.odcloudRows(
+      `ApplyhomeInfoDetailSvc/v1/get${kind.operation}LttotPblanc${part}`,
+      conditions,
+    );
+
+  async function readByNumber(portal, part, numbers) {
+    const rows = [];
+    for (const number of numbers) {
+      rows.push(...(await table(portal, part, { 'HOUSE_MANAGE_NO::EQ': number })));
+    }
+    return rows;
+  }
+
+  return noticeSource({
+    name: `applyhome-${kind.name}`,
+    prefix: 'applyhome-',
+    async read({ portal, since, wantedKeys }, reading) {
+      const rows = wantedKeys
+        ? await readByNumber(portal, 'Detail', wantedKeys)
+        : await table(portal, 'Detail', { 'RCRIT_PBLANC_DE::GTE': kind.spellDay(since) });
+      const numbers = rows.map(numberOfNotice);
+      const typeRows =
+        numbers.length > MOST_NOTICES_READ_SINGLY
+          ? await table(portal, 'Mdl')
+          : await readByNumber(portal, 'Mdl', distinct(numbers));
+      const types = groupedBy(typeRows, numberOfNotice);
+      for (const [number, [row]] of groupedBy(rows, numberOfNotice)) {
+        reading.add(number, () =>
+          applyhomeFacts(kind, row, types.get(idOf(row, 'HOUSE_MANAGE_NO')) ?? []),
+        );
+      }
+      await reading.publish({ completeList: numbers });
+    },
+  });
+}
+
+export const applyhomeSources = APPLYHOME_KINDS.map(applyhomeSource);

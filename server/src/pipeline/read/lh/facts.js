@@ -1,0 +1,130 @@
+import { distinct, isApplication } from '#core';
+import {
+  amountOf,
+  dayOf,
+  idOf,
+  leastOf,
+  linkOf,
+  numberOf,
+  placeOf,
+  sumOf,
+  textOf,
+} from '../facts/cells.js';
+import { categoriesOfTitle, saleOfferOf, splitTitle } from '../facts/titles.js';
+import { lhPeriods } from './periods.js';
+
+// UPP_AIS_TP_CD, AIS_TP_CD and SPL_INF_TP_CD values.
+const SALE_CATEGORIES = ['05', '39'];
+const NEWLYWED_CATEGORY = '39';
+const HAPPY_HOUSING_TYPES = ['10', '42'];
+const CONVERTED_SALE_SHAPE = '051';
+const CONVERTIBLE_RENTAL_SHAPE = '060';
+
+const LARGEST_NATIONAL_M2 = 85;
+
+const won = (amount) => `${amount.toLocaleString('ko-KR')}원`;
+
+export const lhStateOf = (row) => {
+  const status = textOf(row.PAN_SS);
+  if (status.includes('취소') || splitTitle(textOf(row.PAN_NM)).isCancellation) return 'cancelled';
+  // It is the replaced notice that carries this mark, not its correction.
+  return status === '정정공고중' ? 'corrected' : 'listed';
+};
+
+function kindOf(row, title) {
+  if (HAPPY_HOUSING_TYPES.includes(row.AIS_TP_CD)) {
+    return { housingType: 'happyHousing', offer: 'publicRental' };
+  }
+  if (!SALE_CATEGORIES.includes(row.UPP_AIS_TP_CD)) {
+    const isConvertible = row.SPL_INF_TP_CD === CONVERTIBLE_RENTAL_SHAPE;
+    return {
+      housingType: 'publicRental',
+      offer: isConvertible ? 'convertibleRental' : 'publicRental',
+    };
+  }
+  const offer = saleOfferOf(title);
+  const isLeftover = offer === 'ranked' && row.SPL_INF_TP_CD === CONVERTED_SALE_SHAPE;
+  return { housingType: 'publicApt', offer: isLeftover ? 'unranked' : offer };
+}
+
+function homeOf(row, isSale) {
+  return {
+    name: textOf(row.HTY_NM ?? row.HTY_NNA),
+    areaM2: numberOf(row.RSDN_DDO_AR ?? row.DDO_AR),
+    units: numberOf(row.SIL_HSH_CNT ?? row.NOW_HSH_CNT) ?? 0,
+    // In a converted sale, the deposit's column holds the price.
+    price: isSale ? amountOf(row.SIL_AMT ?? row.LS_GMY) : null,
+    deposit: isSale ? null : amountOf(row.LS_GMY),
+    monthly: amountOf(row.MM_RFE ?? row.RFE),
+  };
+}
+
+function summariesOf({ dsEtcInfo: [terms = {}] = [], dsEtcList = [] }, homes) {
+  const rents = homes
+    .filter(({ deposit, monthly }) => deposit && monthly)
+    .map(({ name, deposit, monthly }) => [name, `보증금 ${won(deposit)}, 월 ${won(monthly)}`]);
+  const pairs = {
+    rent: [['임대조건', terms.LSC_CTS], ['임대기간', terms.LSTR_CTS], ...rents],
+    specialEligibility: dsEtcList
+      .map((row) => [row.PAN_ETC_INF_CD_NM, row.ETC_CTS])
+      .filter(([label]) => /자격|순위/.test(label)),
+  };
+  return Object.entries(pairs).map(([category, items]) => ({
+    category,
+    items: items
+      .map(([label, value]) => ({ label: textOf(label), value: textOf(value), page: null }))
+      .filter(({ value }) => value),
+  }));
+}
+
+function pdfOf(attachments = []) {
+  const file = attachments.find((row) => /공고문\(PDF/i.test(textOf(row.SL_PAN_AHFL_DS_CD_NM)));
+  return linkOf(file?.AHFL_URL) && { file: linkOf(file.AHFL_URL) };
+}
+
+/** From a notice's row in the list, and the blocks of its detail and supply replies. */
+export function lhFacts(row, detail, supply) {
+  idOf(row, 'PAN_ID');
+  const { name, isAmendment } = splitTitle(textOf(row.PAN_NM));
+  const kind = kindOf(row, name);
+  const isSale = kind.housingType === 'publicApt';
+  const periods = lhPeriods(detail.dsSplScdl ?? [], { title: name, isSale });
+  const stages = distinct(periods.filter(isApplication).map(({ stage }) => stage));
+  const supplyRows = [...(supply.dsList01 ?? []), ...(supply.dsList02 ?? [])];
+  const homes = supplyRows.map((each) => homeOf(each, isSale));
+  const rent = {
+    deposit: leastOf(homes.map(({ deposit }) => deposit)),
+    monthly: leastOf(homes.map(({ monthly }) => monthly)),
+  };
+  const estates = detail.dsSbd ?? [];
+  const addresses = estates.map((each) =>
+    textOf(
+      `${each.LCT_ARA_ADR ?? each.LGDN_ADR ?? ''} ${each.LCT_ARA_DTL_ADR ?? each.LGDN_DTL_ADR ?? ''}`,
+    ),
+  );
+  const usesAccount = kind.offer !== 'publicRental' && homes.length > 0;
+  const isSmall = homes.every(({ areaM2 }) => areaM2 && areaM2 <= LARGEST_NATIONAL_M2);
+  return {
+    ...kind,
+    ...(kind.offer === 'ranked' && stages.join() === 'unranked' && { offer: 'unranked' }),
+    // A notice for several estates has no one address.
+    ...placeOf(distinct(addresses).length === 1 ? addresses[0] : '', row.CNP_CD_NM),
+    name,
+    estateNames: distinct(supplyRows.map((each) => textOf(each.BZDT_NM ?? each.SBD_LGO_NM))),
+    operator: '한국토지주택공사',
+    applySite: 'lh',
+    announcementUrl: linkOf(row.DTL_URL),
+    noticeDate: dayOf(row, 'PAN_NT_ST_DT'),
+    units: sumOf(homes.map(({ units }) => units)) || null,
+    unitTypes: homes.map(({ deposit, monthly, ...unitType }) => unitType),
+    rent: rent.deposit || rent.monthly ? rent : null,
+    categories: row.UPP_AIS_TP_CD === NEWLYWED_CATEGORY ? ['newlywed'] : categoriesOfTitle(name),
+    rules: { national: usesAccount && isSmall ? true : null },
+    periods,
+    summaries: summariesOf(detail, homes),
+    pdf: pdfOf(detail.dsAhflInfo),
+    state: lhStateOf(row),
+    isAmendment,
+    series: `lh ${row.UPP_AIS_TP_CD} ${textOf(row.CNP_CD_NM)}`,
+  };
+}

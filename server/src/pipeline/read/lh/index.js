@@ -1,0 +1,111 @@
+import { groupedBy } from '#core';
+import { batchesOf } from '../../../batches.js';
+import { noticeSource } from '../../run/feeds.js';
+import { PortalError, QuotaError } from '../portal/index.js';
+import { compactDay, textOf } from '../facts/cells.js';
+import { splitTitle } from '../facts/titles.js';
+import { lhFacts, lhStateOf } from './facts.js';
+
+const LIST = 'B552555/lhLeaseNoticeInfo1/lhLeaseNoticeInfo1';
+const DETAIL = 'B552555/lhLeaseNoticeDtlInfo1/getLeaseNoticeDtlInfo1';
+const SUPPLY = 'B552555/lhLeaseNoticeSplInfo1/getLeaseNoticeSplInfo1';
+const NOTICE_CODES = [
+  'PAN_ID',
+  'SPL_INF_TP_CD',
+  'CCR_CNNT_SYS_DS_CD',
+  'UPP_AIS_TP_CD',
+  'AIS_TP_CD',
+];
+
+// Sales, rentals, housing welfare and 신혼희망타운. The others are land and shops.
+const HOUSING_CATEGORIES = ['05', '06', '13', '39'];
+// The list wants both ends of a range.
+const FAR_FUTURE = '20991231';
+// At one import an hour, this leaves a quarter of the day's 10,000 calls for new notices.
+const MOST_REREADS = 300;
+const NOTICES_AT_ONCE = 4;
+const NOTICES_PER_PUBLICATION = 100;
+const MOST_FAILURES_IN_A_ROW = 8;
+
+const keyOf = (row) => textOf(row?.PAN_ID);
+const titleOf = (row) => splitTitle(textOf(row?.PAN_NM));
+
+async function readList(portal, since) {
+  const rows = [];
+  for (const UPP_AIS_TP_CD of HOUSING_CATEGORIES) {
+    const range = { PAN_ST_DT: compactDay(since), PAN_ED_DT: FAR_FUTURE };
+    rows.push(...(await portal.lhRows(LIST, { UPP_AIS_TP_CD, ...range })));
+  }
+  return rows;
+}
+
+function wantedWithCorrections(rows, wantedKeys) {
+  const isWanted = (row) => wantedKeys.includes(keyOf(row));
+  const names = rows.filter(isWanted).map((row) => titleOf(row).name);
+  return rows.filter(
+    (row) => isWanted(row) || (titleOf(row).isAmendment && names.includes(titleOf(row).name)),
+  );
+}
+
+/** Each notice costs two calls, so: new and changed ones, newest first, then the longest unread. */
+function dueRows(rows, { stored, from }) {
+  const storedOf = (row) => stored.get(keyOf(row));
+  const isNews = (row) => !storedOf(row)?.listed || storedOf(row).state !== lhStateOf(row);
+  const rereads = rows
+    .filter((row) => !isNews(row) && (from || storedOf(row).isLive))
+    .sort((a, b) => storedOf(a).lastReadAt - storedOf(b).lastReadAt);
+  return [
+    ...rows
+      .filter(isNews)
+      .sort((a, b) => textOf(b.PAN_NT_ST_DT).localeCompare(textOf(a.PAN_NT_ST_DT))),
+    ...(from ? rereads : rereads.slice(0, MOST_REREADS)),
+  ];
+}
+
+/** Resolves to the portal's error, if there was one: the other notices are still worth reading. */
+async function readNotice(portal, row, reading) {
+  const codes = Object.fromEntries(
+    NOTICE_CODES.map((name) => [name, textOf(row[name])]).filter(([, code]) => code),
+  );
+  try {
+    const [detail, supply] = [
+      await portal.lhBlocks(DETAIL, codes),
+      await portal.lhBlocks(SUPPLY, codes),
+    ];
+    reading.add(keyOf(row), () => lhFacts(row, detail, supply));
+    return null;
+  } catch (error) {
+    if (!(error instanceof PortalError)) throw error;
+    return error;
+  }
+}
+
+async function readNotices(portal, rows, reading) {
+  let failure = null;
+  let failuresInARow = 0;
+  for (const [index, batch] of batchesOf(rows, NOTICES_AT_ONCE).entries()) {
+    const errors = await Promise.all(batch.map((row) => readNotice(portal, row, reading)));
+    for (const error of errors) {
+      failure = error ?? failure;
+      failuresInARow = error ? failuresInARow + 1 : 0;
+      if (error instanceof QuotaError || failuresInARow === MOST_FAILURES_IN_A_ROW) return error;
+    }
+    if (((index + 1) * NOTICES_AT_ONCE) % NOTICES_PER_PUBLICATION === 0)
+      await reading.publish({ isPartial: true });
+  }
+  return failure;
+}
+
+export const lhSource = noticeSource({
+  name: 'lh',
+  prefix: 'lh-',
+  async read(context, reading) {
+    const { portal, since, wantedKeys } = context;
+    const list = await readList(portal, since);
+    const rows = [...groupedBy(list, keyOf).values()].map(([row]) => row);
+    const due = wantedKeys ? wantedWithCorrections(rows, wantedKeys) : dueRows(rows, context);
+    const failure = await readNotices(portal, due, reading);
+    await reading.publish({ completeList: list.map(keyOf) });
+    if (failure) throw failure;
+  },
+});

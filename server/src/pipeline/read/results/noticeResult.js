@@ -1,0 +1,47 @@
+import { groupedBy } from '#core';
+import { sumOf, textOf } from '../facts/cells.js';
+
+const AUDIENCE_ORDER = [null, 'local', 'gyeonggi', 'other'];
+
+const isFirstRound = (supplyType) => supplyType === 'priority1' || supplyType === 'general';
+
+const orderOf = ({ type, supplyType, audience }) =>
+  `${type} ${isFirstRound(supplyType) ? 0 : 1} ${supplyType} ${AUDIENCE_ORDER.indexOf(audience)}`;
+
+/** `084.9961A` reads 84.99A. */
+const labelOf = (type) => type.replace(/^0+/, '').replace(/(\.\d\d)\d+/, '$1');
+
+/**
+ * One notice's result, from `[readRow, rows]` for each of its tables. A line is `[label,
+ * supplyType, audience, rate, shortfall, cutoff]`. Throws if a row cannot be read.
+ */
+export function noticeResultOf(tables) {
+  const parts = tables.flatMap(([readRow, rows]) =>
+    rows.flatMap((row) =>
+      [readRow(row)].flat().map((part) => ({ ...part, type: textOf(row.HOUSE_TY) })),
+    ),
+  );
+  const entries = [...groupedBy(parts, orderOf)]
+    .sort(([a], [b]) => (a < b ? -1 : 1))
+    .map(([, same]) => Object.assign({ rate: null, shortfall: null, cutoff: null }, ...same));
+
+  const firstRound = entries.filter(({ supplyType }) => isFirstRound(supplyType));
+  // A type's units repeat on each of its rows, and already hold what special supply left unfilled.
+  const unitsOfType = [...groupedBy(firstRound, ({ type }) => type).values()].map((same) =>
+    Math.max(...same.map(({ units }) => units ?? 0)),
+  );
+  return {
+    lines: entries
+      .filter(({ rate, shortfall, cutoff }) => rate || shortfall || cutoff)
+      .map((one) => [
+        labelOf(one.type),
+        one.supplyType,
+        one.audience,
+        one.rate,
+        one.shortfall,
+        one.cutoff,
+      ]),
+    units: sumOf(unitsOfType),
+    applicants: sumOf(firstRound.map(({ applicants }) => applicants)),
+  };
+}

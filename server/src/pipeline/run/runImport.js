@@ -1,0 +1,96 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { eq } from 'drizzle-orm';
+import pLimit from 'p-limit';
+import { complexes } from '../../db/schema/content.js';
+import { openSample } from '../../sample/index.js';
+import { dealsSource } from './deals.js';
+import { resolveComplexId } from '../store/complexes.js';
+import { operatorSource } from './entries.js';
+import { readEntryWarnings } from './entryWarnings.js';
+import { pdfDownloadSource } from './announcementDownloads.js';
+import { pdfFolderSource } from './announcementFolder.js';
+import { createPortal } from '../read/portal/index.js';
+import { DEFAULT_LIMITS } from '../read/portal/transport.js';
+import { resultsSource } from './results.js';
+import { runSource } from './runSource.js';
+import { applyhomeSources } from '../read/applyhome/index.js';
+import { lhSource } from '../read/lh/index.js';
+import { myhomeSources } from '../read/myhome/index.js';
+
+const FEEDS = [...applyhomeSources, lhSource, ...myhomeSources];
+/** These build on the complexes that the feeds have published. */
+const FOLLOWERS = [pdfFolderSource, pdfDownloadSource, dealsSource, resultsSource];
+
+// On the embedded database, a user's sync waits for the transaction in progress.
+const COMPLEXES_PER_TRANSACTION = { whileServing: 25, alone: 200 };
+
+const runAll = async (context, sources) =>
+  (await Promise.all(sources.map((source) => runSource(context, source)))).filter(Boolean);
+
+async function settlesWithin(promise, milliseconds) {
+  const timer = new AbortController();
+  const late = sleep(milliseconds, false, { signal: timer.signal });
+  return Promise.race([promise.then(() => true), late]).finally(() => timer.abort());
+}
+
+/** A slow feed holds nobody up: the followers start without it, and run again once it is done. */
+async function importAll(context, feedWaitMs) {
+  const notices = runAll(context, [operatorSource, ...FEEDS]);
+  if (!(await settlesWithin(notices, feedWaitMs))) {
+    await Promise.all([notices, runAll(context, FOLLOWERS)]);
+  }
+  return [...(await notices), ...(await runAll(context, FOLLOWERS))];
+}
+
+async function importOne(context, askedId) {
+  const { db, report } = context;
+  const forComplex = async () => ({ ...context, complexId: await resolveComplexId(db, askedId) });
+  const feeds = await runAll(await forComplex(), FEEDS);
+  // The feeds may have shown that it is part of another complex.
+  const resolved = await forComplex();
+  const read = [...feeds, ...(await runAll(resolved, [operatorSource]))];
+  if ((await db.$count(complexes, eq(complexes.id, resolved.complexId))) > 0) {
+    return [...read, ...(await runAll(resolved, FOLLOWERS))];
+  }
+  const error = `No source gave a complex with the id ${askedId}`;
+  report(error);
+  return [...read, { name: askedId, ok: false, rows: 0, rejected: [], error }];
+}
+
+/**
+ * One import: of notices announced since `from`, of one complex, or of whatever is due.
+ * With no key, an invented portal answers. `limits` overrides the portal client's waits and sizes.
+ * `isAlone` says that this process answers no requests.
+ */
+export async function runImport({
+  db,
+  settings,
+  now,
+  from,
+  complexId,
+  report = () => {},
+  limits,
+  isAlone,
+}) {
+  const sample = settings.portalServiceKey ? null : await openSample({ db, now });
+  const portalSettings = sample ? { portalServiceKey: 'no key' } : settings;
+  const context = {
+    db,
+    settings,
+    now,
+    from,
+    report,
+    isSample: Boolean(sample),
+    sampleEntries: sample?.entries,
+    complexesPerTransaction: COMPLEXES_PER_TRANSACTION[isAlone ? 'alone' : 'whileServing'],
+    // Sources read side by side, and take turns to publish.
+    inTurn: pLimit(1),
+    portalFor: (source) =>
+      createPortal({ db, now, source, limits, settings: portalSettings, send: sample?.send }),
+  };
+  const sources = complexId
+    ? await importOne(context, complexId)
+    : await importAll(context, limits?.feedWaitMs ?? DEFAULT_LIMITS.feedWaitMs);
+  for (const warning of await readEntryWarnings(db, now)) report(`warning: ${warning}`);
+  return { ok: sources.every(({ ok }) => ok), sources };
+}

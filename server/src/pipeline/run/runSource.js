@@ -1,0 +1,62 @@
+import { eq } from 'drizzle-orm';
+import { kstDay, kstIso } from '#core';
+import { sourceRuns } from '../../db/schema/pipeline.js';
+import { causeOf } from '../../errors.js';
+import { textOf } from '../read/facts/cells.js';
+import { upsert } from '../store/upsert.js';
+
+const MOST_REMARKS_KEPT = 200;
+const MOST_REMARKS_PRINTED = 20;
+
+function recordOf({ now, from }, name, { rows, rejected, warnings }) {
+  return {
+    name,
+    lastAttemptAt: kstIso(now),
+    lastSuccessAt: kstIso(now),
+    // A range that the operator chose may leave a gap before it.
+    ...(!from && { readThrough: kstDay(now) }),
+    rows,
+    rejected: rejected
+      .slice(0, MOST_REMARKS_KEPT)
+      .map(({ id, reason }) => ({ id: textOf(id), reason: textOf(reason) })),
+    warnings: warnings.slice(0, MOST_REMARKS_KEPT).map(textOf),
+    error: null,
+  };
+}
+
+function printOutcome(report, name, { rows, rejected, warnings }) {
+  report(`${name}: ${rows} rows, ${rejected.length} set aside`);
+  const remarks = [
+    ...rejected.map(({ id, reason }) => `set aside ${id}: ${reason}`),
+    ...warnings.map((warning) => `warning: ${warning}`),
+  ];
+  for (const remark of remarks.slice(0, MOST_REMARKS_PRINTED)) report(`  ${textOf(remark)}`);
+  if (remarks.length > MOST_REMARKS_PRINTED) report('  `aptcal status` lists more');
+}
+
+/**
+ * Runs one source and records how it went. Its failure is its own: this rejects only if the
+ * database does. Resolves to null if the source has nothing to do with the one complex asked for.
+ */
+export async function runSource(context, { name, read }) {
+  const { db, now, complexId, report } = context;
+  // Reading one complex says nothing about how fresh the source is.
+  const record = (run) => complexId || upsert(db, sourceRuns, sourceRuns.name, [run]);
+  const [last] = await db.select().from(sourceRuns).where(eq(sourceRuns.name, name));
+  try {
+    const outcome = await read({
+      ...context,
+      portal: context.portalFor(name),
+      readThrough: last?.readThrough,
+    });
+    if (!outcome) return null;
+    await record(recordOf(context, name, outcome));
+    printOutcome(report, name, outcome);
+    return { name, ok: true, rows: outcome.rows, rejected: outcome.rejected, error: null };
+  } catch (cause) {
+    const error = textOf(causeOf(cause));
+    await record({ name, lastAttemptAt: kstIso(now), error });
+    report(`${name}: failed: ${error}`);
+    return { name, ok: false, rows: 0, rejected: [], error };
+  }
+}

@@ -1,0 +1,16 @@
+import { getTableColumns, sql } from 'drizzle-orm';
+import { batchesOf } from '../../batches.js';
+
+/** Inserts the rows. Where one with the same `key` columns exists, sets the columns given. */
+export async function upsert(db, table, key, rows) {
+  const columns = getTableColumns(table);
+  for (const batch of batchesOf(rows)) {
+    const set = Object.fromEntries(
+      Object.keys(batch[0]).map((name) => [
+        name,
+        sql`excluded.${sql.identifier(columns[name].name)}`,
+      ]),
+    );
+    await db.insert(table).values(batch).onConflictDoUpdate({ target: key, set });
+  }
+}

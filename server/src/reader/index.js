@@ -1,0 +1,6 @@
+export { MAX_PDF_BYTES } from './limits.js';
+export { parsePrintedPeriod } from './printed/index.js';
+export { readAnnouncement } from './readAnnouncement.js';
+
+/** Raise it when the reader finds something else in the same file: stored findings are re-read. */
+export const READER_VERSION = 4;

@@ -1,0 +1,32 @@
+import { findingsOf } from '../extractFindings.js';
+import { LIMITS } from '../limits.js';
+import { readDrawings } from '../page/readDrawings.js';
+import { pdfOf } from './inventedPdf.js';
+
+/** An invented PDF's findings, read on this thread to spare each test a worker's start. */
+export const findingsIn = async (pages, options) =>
+  findingsOf(await readDrawings(new Uint8Array(pdfOf(pages, options)), LIMITS.pages));
+
+/** A period on one line, such as `contract online 2026-12-15~2026-12-16 10:00-16:00`. */
+export function described({ stage, channel, from, to, hours, time, shortlist }) {
+  const window = hours && `${hours.open}${hours.continuous ? '→' : '-'}${hours.close}`;
+  return [
+    stage,
+    channel,
+    to && to !== from ? `${from}~${to}` : from,
+    window ?? time,
+    hours?.lunch && `lunch ${hours.lunch.start}-${hours.lunch.end}`,
+    shortlist && ['shortlist', shortlist.day, shortlist.time].filter(Boolean).join(' '),
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+/** Periods with dates only, from `{stage: 'from~to'}`. */
+export const knownDates = (dates) =>
+  Object.entries(dates).flatMap(([stage, ranges]) =>
+    [ranges].flat().map((range) => {
+      const [from, to = from] = range.split('~');
+      return { stage, from, to };
+    }),
+  );
