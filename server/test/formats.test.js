@@ -93,7 +93,7 @@ for (const file of readdirSync(FOLDER)) {
     );
 
     // The saved notices, findings and operator's entries still give the saved times.
-    await publishComplexes({ db, now, isSample: true }, ids, () => {});
+    await db.transaction((tx) => publishComplexes(tx, ids, { now, isSample: true }));
     const timesOf = ({ schedule }) =>
       schedule.map(({ id, startAt, endAt }) => [id, startAt, endAt]);
     const { rows } = await db.execute('select schedule from complexes');

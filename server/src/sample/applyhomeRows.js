@@ -1,5 +1,5 @@
 // Invented notices as the rows of 청약홈's tables.
-import { compactDay } from '../pipeline/read/facts/cells.js';
+import { compactDay } from './wire.js';
 
 const KINDS = {
   apartment: { operation: 'APT', codes: { HOUSE_SECD: '01', RENT_SECD: '0' } },

@@ -1,5 +1,5 @@
 // Invented notices as the rows of LH's and 마이홈's replies.
-import { compactDay } from '../pipeline/read/facts/cells.js';
+import { compactDay } from './wire.js';
 
 const MANWON = 10_000;
 const MONTHLY_RENT_PER_M2 = 5500;

@@ -19,12 +19,12 @@ export async function publishedFor(db, kind, complexId) {
   return v.parse(v.array(SCHEMAS[kind]), row?.records ?? []);
 }
 
-/** Empties the database, then holds a complex for each entry: `makeListing`'s fields, `unitTypes` and `source`. */
-export async function holdOnly(db, entries) {
+/** Empties the database, then holds a complex for each of `described`: `makeListing`'s fields, `unitTypes` and `source`. */
+export async function holdOnly(db, described) {
   for (const table of [complexes, details, dealMonths, noticeResults, notices, portalCalls]) {
     await db.delete(table);
   }
-  for (const { unitTypes = [], source = 'applyhome-apartments', ...fields } of entries) {
+  for (const { unitTypes = [], source = 'applyhome-apartments', ...fields } of described) {
     const row = { ...rowOf(makeListing(fields)), unitTypes };
     await db.insert(complexes).values(row);
     await db.insert(notices).values({
@@ -53,7 +53,7 @@ export async function readSource(db, source, answer, { day = '2027-01-06', compl
     send: async (url) => answer(urls[urls.push(new URL(url)) - 1]),
   });
   const outcome = await source
-    .read({ db, portal, now, complexId, report() {} })
+    .run({ db, portal, now, complexId, report() {} })
     .catch((error) => ({ error }));
   return { ...outcome, urls };
 }

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { MAX_STARS, addDays, distinct, isDay } from '#core';
-import { UNDATED_LIFE_DAYS } from '../../pipeline/store/complexes.js';
+import { UNDATED_LIFE_DAYS } from '../../db/schema/content.js';
 
 const DAYS_KEPT_AFTER_END = 60;
 

@@ -1,6 +1,9 @@
 // What the pipeline publishes and the API serves.
 import { date, integer, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 
+/** A complex that never got dates ends this long after its notice. */
+export const UNDATED_LIFE_DAYS = 365;
+
 /** A complex and its schedule share a row, so that neither is ever served without the other. */
 export const complexes = pgTable('complexes', {
   id: text('id').primaryKey(),
@@ -13,6 +16,8 @@ export const complexes = pgTable('complexes', {
   lastDay: date('last_day'),
   // Rises whenever the schedule or the status changes.
   revision: integer('revision').notNull(),
+  // The pipeline's COMPOSITION_VERSION when this row was last composed.
+  compositionVersion: integer('composition_version').notNull().default(1),
 });
 
 /** A complex's records for one route: `benchmarks`, `past-results`, `summaries` or `score-tables`. */

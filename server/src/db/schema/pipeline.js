@@ -32,8 +32,8 @@ export const notices = pgTable(
   (table) => [index('notices_by_complex').on(table.complexId)],
 );
 
-/** What was read from a complex's PDF. `origin` is `download` or `folder`. */
-export const announcements = pgTable(
+/** What the reader found in a complex's announcement. `origin` is `download` or `folder`. */
+export const findings = pgTable(
   'announcements',
   {
     complexId: text('complex_id').notNull(),
@@ -42,7 +42,8 @@ export const announcements = pgTable(
     version: text('version'),
     // Names the day and the notice's dates when its page was last asked for a link.
     lastCheck: text('last_check'),
-    findings: jsonb('findings'),
+    // Null until a file has been read.
+    content: jsonb('findings'),
     problem: text('problem'),
   },
   (table) => [primaryKey({ columns: [table.complexId, table.origin] })],

@@ -1,4 +1,4 @@
-// Joins what a PDF prints to what is known of its complex. Any doubt leaves a period as it was.
+// Joins what an announcement prints to what is known of its complex. Any doubt leaves a period as it was.
 import { daysBetween, eachDay } from '#core';
 import { envelopeOf, familyOf } from '../read/facts/periods.js';
 
@@ -95,7 +95,7 @@ function contractsByChannel(period, readings) {
   });
 }
 
-/** For each kind of stage that both have, whether the PDF prints the complex's dates. */
+/** For each kind of stage that both have, whether the announcement prints the complex's dates. */
 function agreementOf(periods, readings) {
   return ['application', 'winnerAnnounce', 'contract'].flatMap((kind) => {
     const [known, printed] = [ofKind(periods, kind), ofKind(readings, kind)];
@@ -107,14 +107,14 @@ function agreementOf(periods, readings) {
 }
 
 /** No stage's dates differ, and two match, or the only one that is known. */
-function isSameNotice(periods, readings) {
+function isSameOffer(periods, readings) {
   const agreement = agreementOf(periods, readings);
   const kindsKnown = new Set(periods.map(familyOf)).size;
   return agreement.every(Boolean) && agreement.length >= Math.min(2, kindsKnown || 1);
 }
 
-/** Many notices share a winner day, so one matching stage among others that differ is chance. */
-export function isAnotherNotice(periods, readings) {
+/** Many offers share a winner day, so one matching stage among others that differ is chance. */
+export function isAnotherOffer(periods, readings) {
   const agreement = agreementOf(periods, readings);
   return agreement.filter(Boolean).length < agreement.length / 2;
 }
@@ -136,7 +136,7 @@ function lacksSomeDocuments(readings) {
 }
 
 function missingDocuments(periods, readings) {
-  if (ofKind(periods, 'documents').length || !isSameNotice(periods, readings)) return [];
+  if (ofKind(periods, 'documents').length || !isSameOffer(periods, readings)) return [];
   const fitting = ofKind(readings, 'documents').filter((each) => fitsBetween(periods, each));
   const reading = agreed(fitting, datesOf);
   return reading && !lacksSomeDocuments(readings)
@@ -173,7 +173,7 @@ function withHours(period, periods, readings) {
 
 /** A complex's periods, as `buildSchedule` takes them, with what its announcement adds. */
 export function applyFindings(periods, { periods: readings }) {
-  if (isAnotherNotice(periods, readings)) return periods;
+  if (isAnotherOffer(periods, readings)) return periods;
   return [...periods, ...missingDocuments(periods, readings)]
     .flatMap((period) => withHours(period, periods, readings))
     .map((period) =>

@@ -1,21 +1,22 @@
 // A download came by the notice's own link. A file in the folder has only its name to say whose it
-// is, so its dates must bear that out: another notice's 재당첨 years would make a wrong warning.
+// is, so its dates must bear that out: another offer's 재당첨 years would make a wrong warning.
 import { groupedBy } from '#core';
 import { familyOf } from '../read/facts/periods.js';
-import { isAnotherNotice } from './applyFindings.js';
+import { isAnotherOffer } from './applyFindings.js';
 
-const contradicts = ({ findings }, periods) => isAnotherNotice(periods, findings.periods);
+const contradicts = ({ findings }, periods) => isAnotherOffer(periods, findings.periods);
 
 const isDropped = ({ origin }) => origin === 'folder';
 
-export const isMisfiled = (pdf, periods) => isDropped(pdf) && contradicts(pdf, periods);
+export const isMisfiled = (announcement, periods) =>
+  isDropped(announcement) && contradicts(announcement, periods);
 
-/** What to take from a complex's `pdfs`, given its known `periods`. The operator's file wins. */
-export function findingsAmong(pdfs, periods) {
-  const own = pdfs.filter((pdf) => !isMisfiled(pdf, periods));
+/** What to take from a complex's `announcements`, given its known `periods`. The operator's file wins. */
+export function chooseFindings(announcements, periods) {
+  const own = announcements.filter((each) => !isMisfiled(each, periods));
   const dropped = own.find(isDropped);
   if (!dropped) return own[0]?.findings;
-  // Most notices share two of their dates with another, so the rules need every stage to agree.
+  // Most offers share two of their dates with another, so the rules need every stage to agree.
   const stages = [...groupedBy(periods, familyOf).values()];
   return stages.some((ofStage) => contradicts(dropped, ofStage))
     ? { ...dropped.findings, rewin: null, residence: null }

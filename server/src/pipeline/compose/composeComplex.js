@@ -12,12 +12,14 @@ import {
   kstIso,
 } from '#core';
 import { checked } from '../store/checked.js';
-import { RESULT_URLS } from '../read/facts/issuers.js';
 import { applyFindings } from './applyFindings.js';
-import { findingsAmong, isMisfiled } from './chooseFindings.js';
+import { chooseFindings, isMisfiled } from './chooseFindings.js';
 import { composeSummaries } from './composeSummaries.js';
 import { mergeNotices } from './mergeNotices.js';
-import { withOperatorStages } from './entryStages.js';
+import { withEntryStages } from './entryStages.js';
+
+/** Raise it when the same layers would compose differently: stored complexes are composed again. */
+export const COMPOSITION_VERSION = 2;
 
 const PublicationSchema = v.object({
   record: ComplexSchema,
@@ -25,6 +27,14 @@ const PublicationSchema = v.object({
   summaries: v.array(SummarySchema),
   scoreTables: v.array(ScoreTableSchema),
 });
+
+/** Where an applicant looks up their own result. */
+const RESULT_URLS = {
+  applyhome: 'https://www.applyhome.co.kr/',
+  lh: 'https://apply.lh.or.kr/',
+  sh: 'https://www.i-sh.co.kr/app/',
+  gh: 'https://apply.gh.or.kr/',
+};
 
 const NOTHING_KNOWN = {
   district: '',
@@ -65,19 +75,20 @@ function rulesOf(facts, findings, entry) {
 function knownOf({ id, notices, entry }) {
   const fromFeeds = notices.length > 0 ? mergeNotices(notices) : {};
   const facts = { ...NOTHING_KNOWN, ...fromFeeds, ...entry?.fields, id };
-  return { facts, stated: withOperatorStages(facts.periods, entry?.stages) };
+  return { facts, stated: withEntryStages(facts.periods, entry?.stages) };
 }
 
-export const misfiledPdfsOf = (layers) =>
-  layers.pdfs.filter((pdf) => isMisfiled(pdf, knownOf(layers).stated));
+/** The announcements in the operator's folder whose dates are not this complex's. */
+export const findMisfiled = (layers) =>
+  layers.announcements.filter((each) => isMisfiled(each, knownOf(layers).stated));
 
 /**
- * What to publish for a complex, from its `notices`, its `pdfs` and the operator's
- * `entry`. The operator wins over the feeds, and the PDF only adds what neither has stated.
+ * What to publish for a complex, from its `notices`, its `announcements` and the operator's
+ * `entry`. The operator wins over the feeds, and findings only add what neither has stated.
  */
-export function composeComplex({ id, notices, pdfs, entry, now, isSample }) {
+export function composeComplex({ id, notices, announcements, entry, now, isSample }) {
   const { facts, stated } = knownOf({ id, notices, entry });
-  const findings = entry?.usePdf === false ? null : findingsAmong(pdfs, stated);
+  const findings = entry?.usePdf === false ? null : chooseFindings(announcements, stated);
   const isRemoved = ({ stage }) => entry?.stages?.[stage]?.length === 0;
   const periods = findings
     ? applyFindings(stated, findings).filter((each) => !isRemoved(each))

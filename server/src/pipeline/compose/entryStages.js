@@ -1,4 +1,5 @@
 import { distinct } from '#core';
+import { envelopeOf } from '../read/facts/periods.js';
 
 const ofStage = (periods, stage) => periods.filter((period) => period.stage === stage);
 
@@ -22,12 +23,23 @@ function onOwnDates(given, fromFeed) {
   );
 }
 
-export const isHoursOnly = (given) => given.length > 0 && !given[0].from;
+const isHoursOnly = (given) => given.length > 0 && !given[0].from;
 
-/** The feed's periods with the operator's `stages`, each of which replaces that stage. */
-export const withOperatorStages = (periods, stages = {}) => [
+/** The feed's periods with an entry's `stages`, each of which replaces that stage. */
+export const withEntryStages = (periods, stages = {}) => [
   ...periods.filter(({ stage }) => !stages[stage]),
   ...Object.entries(stages).flatMap(([stage, given]) =>
     (isHoursOnly(given) ? onFeedDates : onOwnDates)(given, ofStage(periods, stage)),
   ),
 ];
+
+/** The entry wins, so a feed that has since been corrected would otherwise go unnoticed. */
+export function describeDisagreements(stages, periods) {
+  return Object.entries(stages).flatMap(([stage, given]) => {
+    const fed = envelopeOf(ofStage(periods, stage));
+    if (isHoursOnly(given)) return fed ? [] : `schedule.${stage} has hours but no known dates`;
+    const own = envelopeOf(given);
+    if (!fed || !own || (fed.from === own.from && fed.to === own.to)) return [];
+    return `schedule.${stage} overrides the feed, which says ${fed.from} to ${fed.to}`;
+  });
+}

@@ -1,41 +1,16 @@
 import { isDeepStrictEqual } from 'node:util';
-import { inArray } from 'drizzle-orm';
-import { groupedBy } from '#core';
+import { desc, inArray, lt } from 'drizzle-orm';
 import { raiseContentVersion } from '../../db/contentVersion.js';
 import { complexes, details } from '../../db/schema/content.js';
-import { announcements, manualEntries, notices } from '../../db/schema/pipeline.js';
-import { composeComplex } from '../compose/composeComplex.js';
+import { COMPOSITION_VERSION, composeComplex } from '../compose/composeComplex.js';
+import { loadLayers } from '../store/layers.js';
+import { selectAmong, upsert } from '../store/queries.js';
 import { publishDetails } from './publishDetails.js';
-import { upsert } from '../store/upsert.js';
-
-export const isManualId = (id) => id.startsWith('manual-');
-
-const rowsWith = (tx, column, values) =>
-  tx.select().from(column.table).where(inArray(column, values));
-
-/** The layers of each id that is a complex. A PDF or an entry may be filed under any of its ids. */
-export async function readLayers(tx, ids) {
-  const noticeRows = await rowsWith(tx, notices.complexId, ids);
-  const allIds = [...ids, ...noticeRows.map(({ id }) => id)];
-  const byComplex = (rows) => groupedBy(rows, ({ complexId }) => complexId);
-  const noticesOf = byComplex(noticeRows);
-  const pdfsOf = byComplex(await rowsWith(tx, announcements.complexId, allIds));
-  const entriesOf = byComplex(await rowsWith(tx, manualEntries.complexId, allIds));
-
-  return ids.flatMap((id) => {
-    const own = noticesOf.get(id) ?? [];
-    const names = [id, ...own.map((notice) => notice.id).sort()];
-    const entry = names.flatMap((name) => entriesOf.get(name) ?? [])[0]?.entry;
-    const pdfs = names.flatMap((name) => pdfsOf.get(name) ?? []).filter(({ findings }) => findings);
-    const exists = own.length > 0 || (entry && isManualId(id));
-    return exists ? { id, notices: own, pdfs, entry } : [];
-  });
-}
 
 /** The row to write, or none if the stored one says the same. */
 function changedRow({ summaries, scoreTables, ...row }, stored) {
   if (!stored) return { ...row, revision: 1 };
-  const { revision, ...old } = stored;
+  const { revision, compositionVersion, ...old } = stored;
   const record = { ...row.record, updatedAt: old.record.updatedAt };
   if (isDeepStrictEqual({ ...row, record }, old)) return [];
   const isSameEvent =
@@ -43,28 +18,76 @@ function changedRow({ summaries, scoreTables, ...row }, stored) {
   return { ...row, revision: isSameEvent ? revision : revision + 1 };
 }
 
-/**
- * Runs `changeLayers(tx)` and publishes the complexes afresh, in one transaction, so that no
- * half-imported complex is ever served. An id that is no longer a complex is withdrawn.
- * Call it within `context.inTurn`.
- */
-export const publishComplexes = ({ db, now, isSample }, ids, changeLayers) =>
-  db.transaction(async (tx) => {
-    await changeLayers(tx);
-    const composed = (await readLayers(tx, ids)).map((layers) =>
-      composeComplex({ ...layers, now, isSample }),
-    );
-    const stored = new Map((await rowsWith(tx, complexes.id, ids)).map((row) => [row.id, row]));
-    const changed = composed.flatMap((row) => changedRow(row, stored.get(row.id)));
-    const dropped = [...stored.keys()].filter((id) => !composed.some((row) => row.id === id));
+async function writeComplexes(tx, composed) {
+  const ids = composed.map(({ id }) => id);
+  const stored = new Map((await selectAmong(tx, complexes.id, ids)).map((row) => [row.id, row]));
+  const stamp = { compositionVersion: COMPOSITION_VERSION };
+  const outdated = ids.filter((id) => stored.get(id)?.compositionVersion < COMPOSITION_VERSION);
+  if (outdated.length > 0)
+    await tx.update(complexes).set(stamp).where(inArray(complexes.id, outdated));
 
-    await upsert(tx, complexes, complexes.id, changed);
-    if (dropped.length > 0) {
-      await tx.delete(complexes).where(inArray(complexes.id, dropped));
-      await tx.delete(details).where(inArray(details.complexId, dropped));
+  const changed = composed.flatMap((row) => changedRow(row, stored.get(row.id)));
+  await upsert(
+    tx,
+    complexes,
+    complexes.id,
+    changed.map((row) => ({ ...row, ...stamp })),
+  );
+  if (changed.length > 0) await raiseContentVersion(tx);
+
+  const byId = (field) => new Map(composed.map((row) => [row.id, row[field]]));
+  await publishDetails(tx, 'summaries', byId('summaries'), ids.length);
+  await publishDetails(tx, 'score-tables', byId('scoreTables'), ids.length);
+}
+
+async function withdrawComplexes(tx, ids) {
+  if (ids.length === 0) return;
+  const gone = await tx
+    .delete(complexes)
+    .where(inArray(complexes.id, ids))
+    .returning({ id: complexes.id });
+  await tx.delete(details).where(inArray(details.complexId, ids));
+  if (gone.length > 0) await raiseContentVersion(tx);
+}
+
+/**
+ * Publishes the complexes from their stored layers, and withdraws an id that is no longer one.
+ * Call it in the transaction that changed a layer, so that no half-imported complex is served.
+ */
+export async function publishComplexes(tx, ids, { now, isSample }) {
+  const composed = (await loadLayers(tx, ids)).map((layers) =>
+    composeComplex({ ...layers, now, isSample }),
+  );
+  await writeComplexes(tx, composed);
+  await withdrawComplexes(
+    tx,
+    ids.filter((id) => !composed.some((row) => row.id === id)),
+  );
+}
+
+/** The complexes that an earlier version composed. Those that end last come first. */
+export async function loadOutdatedIds(db) {
+  const rows = await db
+    .select({ id: complexes.id })
+    .from(complexes)
+    .where(lt(complexes.compositionVersion, COMPOSITION_VERSION))
+    .orderBy(desc(complexes.lastDay), complexes.id);
+  return rows.map(({ id }) => id);
+}
+
+/**
+ * Publishes complexes whose layers have not changed, so it withdraws none. One that cannot be
+ * composed stays as it is, and is among the `{id, reason}` that this resolves to.
+ */
+export async function republishComplexes(tx, ids, { now, isSample }) {
+  const [composed, failures] = [[], []];
+  for (const layers of await loadLayers(tx, ids)) {
+    try {
+      composed.push(composeComplex({ ...layers, now, isSample }));
+    } catch (error) {
+      failures.push({ id: layers.id, reason: error.message });
     }
-    if (changed.length + dropped.length > 0) await raiseContentVersion(tx);
-    const recordsOf = (field) => new Map(composed.map((row) => [row.id, row[field]]));
-    await publishDetails(tx, 'summaries', recordsOf('summaries'), ids.length);
-    await publishDetails(tx, 'score-tables', recordsOf('scoreTables'), ids.length);
-  });
+  }
+  await writeComplexes(tx, composed);
+  return failures;
+}

@@ -1,25 +1,26 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { eq } from 'drizzle-orm';
 import pLimit from 'p-limit';
-import { complexes } from '../../db/schema/content.js';
 import { openSample } from '../../sample/index.js';
-import { dealsSource } from './deals.js';
-import { resolveComplexId } from '../store/complexes.js';
-import { operatorSource } from './entries.js';
-import { readEntryWarnings } from './entryWarnings.js';
-import { pdfDownloadSource } from './announcementDownloads.js';
-import { pdfFolderSource } from './announcementFolder.js';
 import { createPortal } from '../read/portal/index.js';
 import { DEFAULT_LIMITS } from '../read/portal/transport.js';
+import { isPublished, resolveComplexId } from '../store/complexes.js';
+import { announcementDownloadsSource } from './announcementDownloads.js';
+import { announcementFolderSource } from './announcementFolder.js';
+import { dealsSource } from './deals.js';
+import { entriesSource } from './entries.js';
+import { findEntryWarnings } from './entryWarnings.js';
+import { feedSources } from './feeds.js';
+import { recomposeOutdated } from './recompose.js';
 import { resultsSource } from './results.js';
 import { runSource } from './runSource.js';
-import { applyhomeSources } from '../read/applyhome/index.js';
-import { lhSource } from '../read/lh/index.js';
-import { myhomeSources } from '../read/myhome/index.js';
 
-const FEEDS = [...applyhomeSources, lhSource, ...myhomeSources];
 /** These build on the complexes that the feeds have published. */
-const FOLLOWERS = [pdfFolderSource, pdfDownloadSource, dealsSource, resultsSource];
+const FOLLOWERS = [
+  announcementFolderSource,
+  announcementDownloadsSource,
+  dealsSource,
+  resultsSource,
+];
 
 // On the embedded database, a user's sync waits for the transaction in progress.
 const COMPLEXES_PER_TRANSACTION = { whileServing: 25, alone: 200 };
@@ -35,7 +36,8 @@ async function settlesWithin(promise, milliseconds) {
 
 /** A slow feed holds nobody up: the followers start without it, and run again once it is done. */
 async function importAll(context, feedWaitMs) {
-  const notices = runAll(context, [operatorSource, ...FEEDS]);
+  await recomposeOutdated(context);
+  const notices = runAll(context, [entriesSource, ...feedSources]);
   if (!(await settlesWithin(notices, feedWaitMs))) {
     await Promise.all([notices, runAll(context, FOLLOWERS)]);
   }
@@ -45,11 +47,11 @@ async function importAll(context, feedWaitMs) {
 async function importOne(context, askedId) {
   const { db, report } = context;
   const forComplex = async () => ({ ...context, complexId: await resolveComplexId(db, askedId) });
-  const feeds = await runAll(await forComplex(), FEEDS);
+  const feeds = await runAll(await forComplex(), feedSources);
   // The feeds may have shown that it is part of another complex.
   const resolved = await forComplex();
-  const read = [...feeds, ...(await runAll(resolved, [operatorSource]))];
-  if ((await db.$count(complexes, eq(complexes.id, resolved.complexId))) > 0) {
+  const read = [...feeds, ...(await runAll(resolved, [entriesSource]))];
+  if (await isPublished(db, resolved.complexId)) {
     return [...read, ...(await runAll(resolved, FOLLOWERS))];
   }
   const error = `No source gave a complex with the id ${askedId}`;
@@ -91,6 +93,6 @@ export async function runImport({
   const sources = complexId
     ? await importOne(context, complexId)
     : await importAll(context, limits?.feedWaitMs ?? DEFAULT_LIMITS.feedWaitMs);
-  for (const warning of await readEntryWarnings(db, now)) report(`warning: ${warning}`);
+  for (const warning of await findEntryWarnings(db, now)) report(`warning: ${warning}`);
   return { ok: sources.every(({ ok }) => ok), sources };
 }

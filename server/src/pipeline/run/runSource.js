@@ -1,14 +1,12 @@
-import { eq } from 'drizzle-orm';
 import { kstDay, kstIso } from '#core';
-import { sourceRuns } from '../../db/schema/pipeline.js';
 import { causeOf } from '../../errors.js';
 import { textOf } from '../read/facts/cells.js';
-import { upsert } from '../store/upsert.js';
+import { loadRun, storeRun } from '../store/sourceRuns.js';
 
 const MOST_REMARKS_KEPT = 200;
 const MOST_REMARKS_PRINTED = 20;
 
-function recordOf({ now, from }, name, { rows, rejected, warnings }) {
+function successfulRun({ now, from }, name, { rows, rejected, warnings }) {
   return {
     name,
     lastAttemptAt: kstIso(now),
@@ -35,22 +33,24 @@ function printOutcome(report, name, { rows, rejected, warnings }) {
 }
 
 /**
- * Runs one source and records how it went. Its failure is its own: this rejects only if the
- * database does. Resolves to null if the source has nothing to do with the one complex asked for.
+ * Runs one source, whose `run(context)` takes it through the four steps and resolves to
+ * `{rows, rejected, warnings}`, and records how it went.
+ * Its failure is its own: this rejects only if the database does. Resolves to null if the source
+ * has nothing to do with the one complex asked for.
  */
-export async function runSource(context, { name, read }) {
+export async function runSource(context, { name, run }) {
   const { db, now, complexId, report } = context;
   // Reading one complex says nothing about how fresh the source is.
-  const record = (run) => complexId || upsert(db, sourceRuns, sourceRuns.name, [run]);
-  const [last] = await db.select().from(sourceRuns).where(eq(sourceRuns.name, name));
+  const record = (row) => complexId || storeRun(db, row);
+  const last = await loadRun(db, name);
   try {
-    const outcome = await read({
+    const outcome = await run({
       ...context,
       portal: context.portalFor(name),
       readThrough: last?.readThrough,
     });
     if (!outcome) return null;
-    await record(recordOf(context, name, outcome));
+    await record(successfulRun(context, name, outcome));
     printOutcome(report, name, outcome);
     return { name, ok: true, rows: outcome.rows, rejected: outcome.rejected, error: null };
   } catch (cause) {

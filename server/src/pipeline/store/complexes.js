@@ -1,10 +1,8 @@
+// Which complexes exist and are still running, which decides what is worth reading.
 import { and, eq, gte, isNull, or, sql } from 'drizzle-orm';
 import { addDays } from '#core';
-import { complexes } from '../../db/schema/content.js';
+import { UNDATED_LIFE_DAYS, complexes } from '../../db/schema/content.js';
 import { notices } from '../../db/schema/pipeline.js';
-
-// A notice that never got dates is given up after this long.
-export const UNDATED_LIFE_DAYS = 365;
 
 /** The condition that a row of `complexes` has not ended. */
 export const hasNotEnded = (today) =>
@@ -25,3 +23,5 @@ export async function resolveComplexId(db, id) {
   const [row] = await db.select({ id: notices.complexId }).from(notices).where(eq(notices.id, id));
   return row?.id ?? id;
 }
+
+export const isPublished = async (db, id) => (await db.$count(complexes, eq(complexes.id, id))) > 0;

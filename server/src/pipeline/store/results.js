@@ -1,23 +1,17 @@
-// Brings the stored results of 청약홈's notices up to date.
+// The competition rates and cut-offs of 청약홈's notices.
 import { and, eq, gte, inArray, isNull, lt, lte, or, sql } from 'drizzle-orm';
-import { groupedBy } from '#core';
 import { complexes } from '../../db/schema/content.js';
 import { noticeResults } from '../../db/schema/market.js';
 import { notices } from '../../db/schema/pipeline.js';
-import { PortalError } from '../read/portal/index.js';
-import { textOf } from '../read/facts/cells.js';
-import { upsert } from './upsert.js';
-import { noticeResultOf } from '../read/results/noticeResult.js';
 import { RESULT_TABLES } from '../read/results/tables.js';
+import { upsert } from './queries.js';
 
 // The portal lags 청약홈's own site, so a notice is asked about daily until well after its end.
 const SETTLING_DAYS = 30;
-// The largest table takes some 55 calls when read whole.
-const MOST_NOTICES_READ_SINGLY = 40;
+const FIELDS = ['name', 'region', 'district', 'offer', 'noticeDate'];
 
-const numberOfNotice = ({ id }) => id.slice('applyhome-'.length);
-
-function readDueNotices({ db, complexId }, today) {
+/** The notices whose results are due to be read, or just those of `complexId`. */
+export function loadDueNotices(db, today, complexId) {
   const { readOn, lines } = noticeResults;
   const isUnsettled = gte(sql`${complexes.lastDay} + ${sql.raw(String(SETTLING_DAYS))}`, readOn);
   const isDue = and(
@@ -37,50 +31,35 @@ function readDueNotices({ db, complexId }, today) {
     );
 }
 
-async function readTable(portal, operation, numbers) {
-  const read = (conditions) =>
-    portal.odcloudRows(`ApplyhomeInfoCmpetRtSvc/v1/${operation}`, conditions);
-  const pages = [];
-  if (numbers.length > MOST_NOTICES_READ_SINGLY) pages.push(await read());
-  else for (const number of numbers) pages.push(await read({ 'HOUSE_MANAGE_NO::EQ': number }));
-  return groupedBy(pages.flat(), (row) => textOf(row?.HOUSE_MANAGE_NO));
+/** Stores the `result` of each due notice, and resolves to its warnings. */
+export async function storeResults(db, read, today) {
+  const hasEmptied = ({ result, hasLines }) => hasLines && result.lines.length === 0;
+  const rows = read
+    .filter((notice) => !hasEmptied(notice))
+    .map(({ id, result }) => ({ noticeId: id, ...result, readOn: today }));
+  await upsert(db, noticeResults, noticeResults.noticeId, rows);
+  return read
+    .filter(hasEmptied)
+    .map(({ id }) => `${id}: its results came back empty; the stored ones are kept`);
 }
 
-async function refreshKind({ db, portal }, due, today, outcome) {
-  const tables = [];
-  for (const [operation, readRow] of Object.entries(RESULT_TABLES[due[0].source])) {
-    tables.push([readRow, await readTable(portal, operation, due.map(numberOfNotice))]);
-  }
-  const results = [];
-  for (const notice of due) {
-    const own = tables.map(([readRow, rows]) => [readRow, rows.get(numberOfNotice(notice)) ?? []]);
-    try {
-      const result = noticeResultOf(own);
-      if (result.lines.length > 0 || !notice.hasLines) {
-        results.push({ noticeId: notice.id, ...result, readOn: today });
-      } else {
-        outcome.warnings.push(
-          `${notice.id}: its results came back empty; the stored ones are kept`,
-        );
-      }
-    } catch (error) {
-      outcome.rejected.push({ id: notice.id, reason: error.message });
-    }
-  }
-  await upsert(db, noticeResults, noticeResults.noticeId, results);
-}
-
-/** Resolves to `{rejected, warnings, errors}`. One kind of notice failing does not stop the rest. */
-export async function refreshResults(context, today) {
-  const outcome = { rejected: [], warnings: [], errors: [] };
-  const due = await readDueNotices(context, today);
-  for (const sameKind of groupedBy(due, ({ source }) => source).values()) {
-    try {
-      await refreshKind(context, sameKind, today, outcome);
-    } catch (error) {
-      if (!(error instanceof PortalError)) throw error;
-      outcome.errors.push(error);
-    }
-  }
-  return outcome;
+/** Every complex, with its `year` and, if it has one, its `result`. */
+export async function loadComplexResults(db, today) {
+  const { lines, units, applicants } = noticeResults;
+  const results = await db
+    .select({ id: notices.complexId, lines, units, applicants })
+    .from(noticeResults)
+    .innerJoin(notices, eq(notices.id, noticeResults.noticeId))
+    .where(sql`${lines} <> '[]'::jsonb`)
+    .orderBy(notices.id);
+  const resultsById = new Map(results.map(({ id, ...result }) => [id, result]));
+  const columns = FIELDS.map((field) => [field, sql`${complexes.record}->>${field}::text`]);
+  const rows = await db
+    .select({ id: complexes.id, ...Object.fromEntries(columns) })
+    .from(complexes);
+  return rows.map((row) => ({
+    ...row,
+    year: Number((row.noticeDate ?? today).slice(0, 4)),
+    result: resultsById.get(row.id),
+  }));
 }

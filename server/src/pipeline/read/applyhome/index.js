@@ -1,15 +1,16 @@
 import { distinct, groupedBy } from '#core';
-import { noticeSource } from '../../run/feeds.js';
 import { idOf, textOf } from '../facts/cells.js';
+import { parseNotice } from '../facts/notice.js';
 import { applyhomeFacts } from './facts.js';
 import { APPLYHOME_KINDS } from './kinds.js';
 
+const PREFIX = 'applyhome-';
 // The whole table of unit types takes 14 calls.
 const MOST_NOTICES_READ_SINGLY = 14;
 
 const numberOfNotice = (row) => textOf(row?.HOUSE_MANAGE_NO);
 
-function applyhomeSource(kind) {
+function applyhomeFeed(kind) {
   const table = (portal, part, conditions) =>
     portal.odcloudRows(
       `ApplyhomeInfoDetailSvc/v1/get${kind.operation}LttotPblanc${part}`,
@@ -24,10 +25,10 @@ function applyhomeSource(kind) {
     return rows;
   }
 
-  return noticeSource({
+  return {
     name: `applyhome-${kind.name}`,
-    prefix: 'applyhome-',
-    async read({ portal, since, wantedKeys }, reading) {
+    prefix: PREFIX,
+    async *read({ portal, since, wantedKeys }) {
       const rows = wantedKeys
         ? await readByNumber(portal, 'Detail', wantedKeys)
         : await table(portal, 'Detail', { 'RCRIT_PBLANC_DE::GTE': kind.spellDay(since) });
@@ -37,14 +38,14 @@ function applyhomeSource(kind) {
           ? await table(portal, 'Mdl')
           : await readByNumber(portal, 'Mdl', distinct(numbers));
       const types = groupedBy(typeRows, numberOfNotice);
-      for (const [number, [row]] of groupedBy(rows, numberOfNotice)) {
-        reading.add(number, () =>
+      const notices = Array.from(groupedBy(rows, numberOfNotice), ([number, [row]]) =>
+        parseNotice(PREFIX + number, () =>
           applyhomeFacts(kind, row, types.get(idOf(row, 'HOUSE_MANAGE_NO')) ?? []),
-        );
-      }
-      await reading.publish({ completeList: numbers });
+        ),
+      );
+      yield { notices, listedKeys: numbers };
     },
-  });
+  };
 }
 
-export const applyhomeSources = APPLYHOME_KINDS.map(applyhomeSource);
+export const applyhomeFeeds = APPLYHOME_KINDS.map(applyhomeFeed);

@@ -1,20 +1,29 @@
-const ANCHOR =
-  /<a\s[^<>]{0,500}?href\s*=\s*["']([^"'<>]{1,500})["'][^<>]{0,500}>(.{0,300}?)<\/a>/gis;
+import { parse } from 'node-html-parser';
+
+const MAX_PAGE_BYTES = 2 * 2 ** 20;
 
 /**
  * The announcement's link on a 청약홈 notice page, or null. It must carry the notice's own number.
  * A correction is preferred, and the last of several.
  */
-export function pdfLinkIn(html, pageUrl, noticeNumber) {
-  const links = [...html.matchAll(ANCHOR)]
-    .map(([, href, label]) => ({ href: href.replaceAll('&amp;', '&'), label }))
+export function findLinkInPage(html, pageUrl, noticeNumber) {
+  const links = parse(html)
+    .getElementsByTagName('a')
+    .map((anchor) => ({ href: anchor.getAttribute('href'), label: anchor.innerHTML }))
     .filter(
       ({ href, label }) =>
-        href.includes('getAtchmnfl.do') && label.includes('공고') && URL.canParse(href, pageUrl),
+        href?.includes('getAtchmnfl.do') && label.includes('공고') && URL.canParse(href, pageUrl),
     )
     .map(({ href, label }) => ({ url: new URL(href, pageUrl), label }))
     .filter(({ url }) =>
       ['houseManageNo', 'pblancNo'].every((name) => url.searchParams.get(name) === noticeNumber),
     );
   return (links.findLast(({ label }) => label.includes('정정')) ?? links[0])?.url.href ?? null;
+}
+
+/** The link to a notice's announcement, from its facts or else from its page. */
+export async function readAnnouncementLink({ id, facts: { pdf } }, download) {
+  if (pdf.file) return pdf.file;
+  const { body, url } = await download(pdf.page, MAX_PAGE_BYTES);
+  return findLinkInPage(body.toString(), url, id.slice(id.indexOf('-') + 1));
 }

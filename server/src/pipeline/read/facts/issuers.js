@@ -5,14 +5,6 @@ const CORPORATIONS = [
   { site: 'other', name: /주택관리공단/ },
 ];
 
-/** Where an applicant looks up their own result. */
-export const RESULT_URLS = {
-  applyhome: 'https://www.applyhome.co.kr/',
-  lh: 'https://apply.lh.or.kr/',
-  sh: 'https://www.i-sh.co.kr/app/',
-  gh: 'https://apply.gh.or.kr/',
-};
-
 export const isUnderHost = (hostname, host) => `.${hostname}`.endsWith(`.${host}`);
 
 /** The housing corporation whose own site this is, if any. */

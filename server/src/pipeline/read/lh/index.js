@@ -1,11 +1,12 @@
 import { groupedBy } from '#core';
 import { batchesOf } from '../../../batches.js';
-import { noticeSource } from '../../run/feeds.js';
-import { PortalError, QuotaError } from '../portal/index.js';
 import { compactDay, textOf } from '../facts/cells.js';
+import { parseNotice } from '../facts/notice.js';
 import { splitTitle } from '../facts/titles.js';
+import { PortalError, QuotaError } from '../portal/index.js';
 import { lhFacts, lhStateOf } from './facts.js';
 
+const PREFIX = 'lh-';
 const LIST = 'B552555/lhLeaseNoticeInfo1/lhLeaseNoticeInfo1';
 const DETAIL = 'B552555/lhLeaseNoticeDtlInfo1/getLeaseNoticeDtlInfo1';
 const SUPPLY = 'B552555/lhLeaseNoticeSplInfo1/getLeaseNoticeSplInfo1';
@@ -24,7 +25,7 @@ const FAR_FUTURE = '20991231';
 // At one import an hour, this leaves a quarter of the day's 10,000 calls for new notices.
 const MOST_REREADS = 300;
 const NOTICES_AT_ONCE = 4;
-const NOTICES_PER_PUBLICATION = 100;
+const NOTICES_PER_YIELD = 100;
 const MOST_FAILURES_IN_A_ROW = 8;
 
 const keyOf = (row) => textOf(row?.PAN_ID);
@@ -62,8 +63,8 @@ function dueRows(rows, { stored, from }) {
   ];
 }
 
-/** Resolves to the portal's error, if there was one: the other notices are still worth reading. */
-async function readNotice(portal, row, reading) {
+/** `{notice}`, or the portal's `{error}`: the other notices are still worth reading. */
+async function readNotice(portal, row) {
   const codes = Object.fromEntries(
     NOTICE_CODES.map((name) => [name, textOf(row[name])]).filter(([, code]) => code),
   );
@@ -72,40 +73,46 @@ async function readNotice(portal, row, reading) {
       await portal.lhBlocks(DETAIL, codes),
       await portal.lhBlocks(SUPPLY, codes),
     ];
-    reading.add(keyOf(row), () => lhFacts(row, detail, supply));
-    return null;
+    return { notice: parseNotice(PREFIX + keyOf(row), () => lhFacts(row, detail, supply)) };
   } catch (error) {
     if (!(error instanceof PortalError)) throw error;
-    return error;
+    return { error };
   }
 }
 
-async function readNotices(portal, rows, reading) {
+/** Yields each full hundred, and returns the remaining `notices` with the last `failure`. */
+async function* readNotices(portal, rows) {
+  const notices = [];
   let failure = null;
   let failuresInARow = 0;
   for (const [index, batch] of batchesOf(rows, NOTICES_AT_ONCE).entries()) {
-    const errors = await Promise.all(batch.map((row) => readNotice(portal, row, reading)));
-    for (const error of errors) {
+    const replies = await Promise.all(batch.map((row) => readNotice(portal, row)));
+    notices.push(...replies.flatMap(({ notice }) => notice ?? []));
+    for (const { error } of replies) {
       failure = error ?? failure;
       failuresInARow = error ? failuresInARow + 1 : 0;
-      if (error instanceof QuotaError || failuresInARow === MOST_FAILURES_IN_A_ROW) return error;
+      if (error instanceof QuotaError || failuresInARow === MOST_FAILURES_IN_A_ROW) {
+        return { notices, failure };
+      }
     }
-    if (((index + 1) * NOTICES_AT_ONCE) % NOTICES_PER_PUBLICATION === 0)
-      await reading.publish({ isPartial: true });
+    if (((index + 1) * NOTICES_AT_ONCE) % NOTICES_PER_YIELD === 0) {
+      yield { notices: notices.splice(0), isPartial: true };
+    }
   }
-  return failure;
+  return { notices, failure };
 }
 
-export const lhSource = noticeSource({
+export const lhFeed = {
   name: 'lh',
-  prefix: 'lh-',
-  async read(context, reading) {
-    const { portal, since, wantedKeys } = context;
+  prefix: PREFIX,
+  async *read({ portal, since, from, stored, wantedKeys }) {
     const list = await readList(portal, since);
     const rows = [...groupedBy(list, keyOf).values()].map(([row]) => row);
-    const due = wantedKeys ? wantedWithCorrections(rows, wantedKeys) : dueRows(rows, context);
-    const failure = await readNotices(portal, due, reading);
-    await reading.publish({ completeList: list.map(keyOf) });
+    const due = wantedKeys
+      ? wantedWithCorrections(rows, wantedKeys)
+      : dueRows(rows, { stored, from });
+    const { notices, failure } = yield* readNotices(portal, due);
+    yield { notices, listedKeys: list.map(keyOf) };
     if (failure) throw failure;
   },
-});
+};

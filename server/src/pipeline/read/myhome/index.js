@@ -1,27 +1,32 @@
 import { groupedBy } from '#core';
-import { noticeSource } from '../../run/feeds.js';
 import { textOf } from '../facts/cells.js';
+import { parseNotice } from '../facts/notice.js';
 import { myhomeFacts } from './facts.js';
 
-function myhomeSource(kind, operation) {
+function myhomeFeed(kind, operation) {
   const prefix = `myhome-${kind}-`;
-  return noticeSource({
+  return {
     name: `myhome-${kind}`,
     prefix,
     // The feed holds only current notices: it has no range, and a missing one has just ended.
-    async read({ portal, wantedKeys }, reading) {
+    async *read({ portal, wantedKeys }) {
       const rows = await portal.itemRows(`1613000/HWSPR02/${operation}`);
+      const notices = [];
       for (const [key, ofNotice] of groupedBy(rows, (row) => textOf(row?.pblancId))) {
         const keys = [key, textOf(ofNotice[0]?.beforePblancId)];
         if (wantedKeys && !keys.some((each) => wantedKeys.includes(each))) continue;
-        reading.add(key, () => myhomeFacts(ofNotice, { prefix, isSale: kind === 'sale' }));
+        notices.push(
+          parseNotice(prefix + key, () =>
+            myhomeFacts(ofNotice, { prefix, isSale: kind === 'sale' }),
+          ),
+        );
       }
-      await reading.publish();
+      yield { notices };
     },
-  });
+  };
 }
 
-export const myhomeSources = [
-  myhomeSource('rental', 'rsdtRcritNtcList'),
-  myhomeSource('sale', 'ltRsdtRcritNtcList'),
+export const myhomeFeeds = [
+  myhomeFeed('rental', 'rsdtRcritNtcList'),
+  myhomeFeed('sale', 'ltRsdtRcritNtcList'),
 ];

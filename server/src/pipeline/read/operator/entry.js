@@ -9,7 +9,6 @@ import {
   SUPPLY_TYPES,
   addDays,
 } from '#core';
-import { isManualId } from '../../publish/publishComplexes.js';
 import { placeOf } from '../facts/cells.js';
 import { siteOfLink, siteOfOperator } from '../facts/issuers.js';
 import { scheduleSchema } from './schedule.js';
@@ -43,6 +42,9 @@ const USUAL_OFFERS = {
   publicRental: 'publicRental',
   happyHousing: 'publicRental',
 };
+
+/** Whether the id is of a complex that an entry adds, and that no feed describes. */
+export const isManualId = (id) => id.startsWith('manual-');
 
 const withDefaults = (schema, defaults) =>
   v.pipe(

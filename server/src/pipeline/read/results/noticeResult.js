@@ -21,17 +21,17 @@ export function noticeResultOf(tables) {
       [readRow(row)].flat().map((part) => ({ ...part, type: textOf(row.HOUSE_TY) })),
     ),
   );
-  const entries = [...groupedBy(parts, orderOf)]
+  const outcomes = [...groupedBy(parts, orderOf)]
     .sort(([a], [b]) => (a < b ? -1 : 1))
     .map(([, same]) => Object.assign({ rate: null, shortfall: null, cutoff: null }, ...same));
 
-  const firstRound = entries.filter(({ supplyType }) => isFirstRound(supplyType));
+  const firstRound = outcomes.filter(({ supplyType }) => isFirstRound(supplyType));
   // A type's units repeat on each of its rows, and already hold what special supply left unfilled.
   const unitsOfType = [...groupedBy(firstRound, ({ type }) => type).values()].map((same) =>
     Math.max(...same.map(({ units }) => units ?? 0)),
   );
   return {
-    lines: entries
+    lines: outcomes
       .filter(({ rate, shortfall, cutoff }) => rate || shortfall || cutoff)
       .map((one) => [
         labelOf(one.type),

@@ -1,4 +1,4 @@
-// 청약홈's tables of results. Each row becomes entries: a unit type in one round, for one audience.
+// 청약홈's tables of results. Each row becomes outcomes: a unit type in one round, for one audience.
 import { cellError, numberOf, textOf } from '../facts/cells.js';
 
 const MOST_POINTS = 84;

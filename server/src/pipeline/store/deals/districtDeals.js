@@ -17,7 +17,7 @@ function without(deals, others) {
 }
 
 /** The stored deals of a sale's district, each once, whether under today's code or a retired one. */
-export async function readDistrictDeals(db, { needs, place }) {
+export async function loadDistrictDeals(db, { needs, place }) {
   const among = (field) => inArray(dealMonths[field], distinct(needs.map((need) => need[field])));
   const rows = await db
     .select()

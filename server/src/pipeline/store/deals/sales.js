@@ -1,41 +1,15 @@
 // The sales that need an estimate, and the district-months that each needs.
 import { eq, sql } from 'drizzle-orm';
-import {
-  dealPeriod,
-  isForRent,
-  locateAddress,
-  pickMainSale,
-  monthOf,
-  retiredCodesCovering,
-  shiftMonth,
-} from '#core';
+import { isForRent, locateAddress, pickMainSale } from '#core';
 import { complexes } from '../../../db/schema/content.js';
+import { monthsNeeded, monthsUpTo } from '../../read/deals/months.js';
 import { isOpen } from '../complexes.js';
-import { servicesFor } from '../../read/deals/services.js';
-
-function monthsUpTo(today) {
-  const months = [monthOf(dealPeriod(today).periodStart)];
-  while (months.at(-1) < monthOf(today)) months.push(shiftMonth(months.at(-1), 1));
-  return months;
-}
-
-/** Whether past months move to a district's new code is not known, so both are asked. */
-function monthsNeeded(complex, { codes }, months) {
-  const everyCode = [...codes.map((code) => ({ code })), ...retiredCodesCovering(codes)];
-  return servicesFor(complex).flatMap((service) =>
-    everyCode.flatMap(({ code, retiredIn }) =>
-      months
-        .filter((month) => !retiredIn || month <= retiredIn)
-        .map((month) => ({ service, code, month, isRetired: Boolean(retiredIn) })),
-    ),
-  );
-}
 
 /**
  * The complexes that have not ended, soonest first, or just `complexId`. `sales` can be compared,
  * `unmapped` could if their address were understood, and `others` are rentals or have no price.
  */
-export async function readSales({ db, complexId }, today) {
+export async function loadSales(db, today, complexId) {
   const rows = await db
     .select({ complex: complexes.record, unitTypes: complexes.unitTypes })
     .from(complexes)

@@ -1,7 +1,7 @@
 // Decides which notices are one complex. A duplicate is better than a wrong merge, so each link
 // needs firm evidence and exactly one candidate.
 import { addDays, groupedBy } from '#core';
-import { UNDATED_LIFE_DAYS } from '../complexes.js';
+import { UNDATED_LIFE_DAYS } from '../../../db/schema/content.js';
 import { byAge, byFeed, feedOf } from './versions.js';
 
 class Groups {
@@ -48,13 +48,13 @@ function joinCorrections(notices, groups, isKnown) {
 
 /** Two feeds' notices with the same estate name and winner day, and overlapping applications. */
 function joinCopies(notices, groups) {
-  const entries = notices
+  const keyed = notices
     .filter(({ clues }) => clues.winnerDay && clues.applications)
     .flatMap((notice) => {
       const { estates, winnerDay, isRental } = notice.clues;
       return estates.map((estate) => ({ notice, key: `${winnerDay} ${isRental} ${estate}` }));
     });
-  for (const alike of groupedBy(entries, ({ key }) => key).values()) {
+  for (const alike of groupedBy(keyed, ({ key }) => key).values()) {
     const copies = alike.map(({ notice }) => notice);
     const feeds = [...groupedBy(copies, feedOf).values()];
     if (feeds.length < 2 || !feeds.every((ofFeed) => groups.areOne(ofFeed))) continue;

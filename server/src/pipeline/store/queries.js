@@ -1,5 +1,9 @@
-import { getTableColumns, sql } from 'drizzle-orm';
+import { getTableColumns, inArray, sql } from 'drizzle-orm';
 import { batchesOf } from '../../batches.js';
+
+/** The rows of the column's table in which it has one of the values. */
+export const selectAmong = (db, column, values) =>
+  db.select().from(column.table).where(inArray(column, values));
 
 /** Inserts the rows. Where one with the same `key` columns exists, sets the columns given. */
 export async function upsert(db, table, key, rows) {

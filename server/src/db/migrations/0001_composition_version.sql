@@ -1,0 +1,1 @@
+ALTER TABLE "complexes" ADD COLUMN "composition_version" integer DEFAULT 1 NOT NULL;
