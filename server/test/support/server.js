@@ -5,9 +5,12 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { ON_PINNED_CLOCK } from './pinnedClock.js';
 
 const BIN = path.resolve(import.meta.dirname, '../../bin/aptcal.js');
 const PATIENCE_MS = 120_000;
+// Benchmarks start servers here too, and measure them as shipped, on the real clock.
+const NODE_FLAGS = process.argv[1].endsWith('.test.js') ? [ON_PINNED_CLOCK] : [];
 
 const running = new Set();
 process.on('exit', () => running.forEach((child) => child.kill('SIGKILL')));
@@ -31,7 +34,9 @@ export async function eventually(look) {
  */
 export function launch(args, env, bin = BIN) {
   const { PATH, TZ } = process.env;
-  const child = spawn(process.execPath, [bin, ...args], { env: { PATH, TZ, PORT: '0', ...env } });
+  const child = spawn(process.execPath, [...NODE_FLAGS, bin, ...args], {
+    env: { PATH, TZ, PORT: '0', ...env },
+  });
   running.add(child);
   let output = '';
   for (const stream of [child.stdout, child.stderr]) {
