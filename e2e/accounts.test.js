@@ -10,7 +10,7 @@ const complexes = async () => (await fetch(`${site.server.url}/complexes`)).json
 
 let serial = 0;
 const newNumber = () => phoneNumber(++serial);
-const idsOf = (...list) => list.map(({ id }) => id).sort();
+const sortedIds = (...list) => list.map(({ id }) => id).sort();
 const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
 const go = (page, path) => page.goto(site.server.url + path);
 
@@ -91,7 +91,7 @@ test('check 8: two guest stars and the account’s one make three', async () => 
   await star(page, b);
   await signIn(page, phone);
   await assertWatchlist(page, [a, b, c]);
-  assert.deepEqual(await account.ids(), idsOf(a, b, c));
+  assert.deepEqual(await account.ids(), sortedIds(a, b, c));
 });
 
 test('check 9: a star made offline is saved, and syncs on reconnecting', async () => {

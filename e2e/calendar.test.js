@@ -9,7 +9,7 @@ const WEDNESDAY = { at: '2049-01-06 13:12' };
 const CONTENT = /\/(complexes|schedule)(\?|$)/;
 
 const agenda = (page) => page.getByTestId('agenda-row');
-const rowOf = (page, name) => agenda(page).filter({ hasText: name });
+const agendaRow = (page, name) => agenda(page).filter({ hasText: name });
 const chooseDay = (page, day) => button(page, new RegExp(`^${day},`)).click();
 
 /** The hours that a row's bars cover, measured on screen against their 24-hour track. */
@@ -28,7 +28,7 @@ test('acceptance 1: a 1st priority on the 10th and 11th shows 09:00–17:30 on b
   for (const day of ['Sun 10 Jan', 'Mon 11 Jan']) {
     await chooseDay(page, day);
     await page.getByRole('heading', { name: day }).waitFor();
-    const row = rowOf(page, '다솜 센트럴');
+    const row = agendaRow(page, '다솜 센트럴');
     await sees(row, '1st priority', '09:00–17:30');
     assert.deepEqual(await drawnHours(row), [[9, 17.5]]);
     assert.equal(/usually closed on days off/.test(await row.innerText()), day === 'Sun 10 Jan');
@@ -53,8 +53,8 @@ test('overnight windows, winners and lunch breaks are drawn at their real hours'
     ],
   ]) {
     await chooseDay(page, day);
-    await sees(rowOf(page, name), text);
-    assert.deepEqual(await drawnHours(rowOf(page, name)), hours);
+    await sees(agendaRow(page, name), text);
+    assert.deepEqual(await drawnHours(agendaRow(page, name)), hours);
   }
 });
 
@@ -85,7 +85,7 @@ test('months page by button and by swipe, and Today comes back', async () => {
   const shows = (name) => page.getByRole('heading', { name }).waitFor();
   await button(page, 'Next month').click();
   await shows('February 2049');
-  await sees(rowOf(page, '다솜 센트럴'), 'usually 10:00–16:00', 'Hours not published');
+  await sees(agendaRow(page, '다솜 센트럴'), 'usually 10:00–16:00', 'Hours not published');
   await swipe(button(page, /^Wed 17 Feb/), -200);
   await shows('March 2049');
   await shows('Mon 1 Mar');

@@ -4,15 +4,15 @@ import { field, press } from './support/profile.js';
 import { useSite } from './support/site.js';
 
 const site = useSite();
-const calendarOf = (page) => page.getByRole('checkbox', { name: 'Eligible only' });
+const eligibleOnlyChip = (page) => page.getByRole('checkbox', { name: 'Eligible only' });
 
 test('the three panels can be skipped, and are shown once', async () => {
   const page = await site.open('/', { isOnboarded: false });
   await page.getByText('not run by a public body').waitFor();
   for (const name of ['Next', 'Skip', 'Skip']) await press(page, name);
-  await calendarOf(page).waitFor();
+  await eligibleOnlyChip(page).waitFor();
   await page.reload();
-  await calendarOf(page).waitFor();
+  await eligibleOnlyChip(page).waitFor();
 });
 
 test('"Allow notifications" asks, and "Start check" opens the check over the calendar', async () => {
@@ -25,7 +25,7 @@ test('"Allow notifications" asks, and "Start check" opens the check over the cal
   await field(page, 'Date of birth').waitFor();
   assert.ok(await page.evaluate(() => window.wasAsked));
   await page.getByLabel(/back/i).first().click();
-  await calendarOf(page).waitFor();
+  await eligibleOnlyChip(page).waitFor();
 });
 
 test('a link reaches its complex before the onboarding', async () => {

@@ -34,7 +34,7 @@ async function printed(html) {
   return pdf;
 }
 
-const tableOf = (...rows) =>
+const htmlTable = (...rows) =>
   `<table border=1>${rows.map((cells) => `<tr>${cells.map((cell) => `<td>${cell}`).join('')}`).join('')}</table>`;
 const titled = (title) => `<h1 style="text-align:center;letter-spacing:.5em">${title}</h1>`;
 
@@ -114,8 +114,8 @@ test('acceptance 6: certificates fill the fields, and no request carries profile
 test('tables laid out by a browser are read too', async () => {
   const files = [
     titled('주민등록표<br>(초본)') +
-      tableOf(['성명(한자)', '홍길동', '주민등록번호', '911017-1234567']) +
-      tableOf(
+      htmlTable(['성명(한자)', '홍길동', '주민등록번호', '911017-1234567']) +
+      htmlTable(
         ['번호', '주 소', '발생일 / 신고일<br>변동사유', '세대주및관계<br>등록상태'],
         [1, '강원도 춘천시 가상로 1', '1991-10-20<br>출생등록', '홍판서의 자녀<br>거주자'],
         [
@@ -126,11 +126,11 @@ test('tables laid out by a browser are read too', async () => {
         ],
       ),
     `${titled('주민등록표(등본)')}<p>신청인: 홍길동` +
-      tableOf(
+      htmlTable(
         ['주 소', '발생일'],
         ['현주소 : 서울특별시 마포구 가상로 2,<br>101동 101호', '2018-04-23'],
       ) +
-      tableOf(
+      htmlTable(
         ['번호', '세대주<br>관계', '성명(한자)<br>주민등록번호', '등록상태'],
         ...FAMILY.map(([relation, name, number], index) => [
           index + 1,
@@ -140,7 +140,7 @@ test('tables laid out by a browser are read too', async () => {
         ]),
       ),
     titled('청약통장 순위확인서') +
-      tableOf(
+      htmlTable(
         ['저축종류', '가입일', '납입인정회차', '납입인정금액'],
         ['종합저축', '2019. 11. 27.', '83', '15,370,000'],
       ),

@@ -2,6 +2,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { UNRANKED_STAGES, groupedBy } from '../core/index.js';
+import { pinnedNow } from '../server/test/support/pinnedClock.js';
 import { answer, completeCheck, field, press, storedText } from './support/profile.js';
 import { useSite } from './support/site.js';
 
@@ -44,11 +45,11 @@ test('acceptance 5: with no account, "Eligible only" shows only unranked items',
   assert.equal(texts.length, count);
   for (const text of texts) assert.match(text, /Eligible\s+Unranked/);
 
-  const itemsOf = groupedBy(await read('/schedule'), ({ complexId }) => complexId);
+  const itemsByComplex = groupedBy(await read('/schedule'), ({ complexId }) => complexId);
   const isOpen = ({ stage, endAt }) =>
-    UNRANKED_STAGES.includes(stage) && Date.parse(endAt) > Date.now();
+    UNRANKED_STAGES.includes(stage) && Date.parse(endAt) > pinnedNow();
   for (const { id, name, status } of await read('/complexes')) {
-    if (status === 'cancelled' || !itemsOf.get(id)?.some(isOpen)) continue;
+    if (status === 'cancelled' || !itemsByComplex.get(id)?.some(isOpen)) continue;
     assert.ok(
       texts.some((text) => text.startsWith(name)),
       name,
@@ -61,13 +62,14 @@ test('acceptance 5: with no account, "Eligible only" shows only unranked items',
 
 test('a resident of another area gets their own 1st-priority day as the next turn', async () => {
   const [complexes, schedule] = await Promise.all([read('/complexes'), read('/schedule')]);
-  const startOf = ({ id }, audience) =>
+  const firstPriorityStart = ({ id }, audience) =>
     schedule.find((item) => item.id === `${id}:priority1:${audience}`)?.startAt;
   const complex = complexes.find(
-    (one) => one.region === '서울' && startOf(one, 'local') < startOf(one, 'other'),
+    (one) =>
+      one.region === '서울' && firstPriorityStart(one, 'local') < firstPriorityStart(one, 'other'),
   );
   const page = await site.open('/search', {
-    at: `${startOf(complex, 'local').slice(0, 10)} 08:00`,
+    at: `${firstPriorityStart(complex, 'local').slice(0, 10)} 08:00`,
   });
   await page.getByRole('searchbox').fill(complex.name);
   const rows = page.getByTestId('search-row');

@@ -6,18 +6,21 @@ import { useSite } from './support/site.js';
 
 const site = useSite();
 const readComplexes = async () => (await fetch(`${site.server.url}/complexes`)).json();
-const rowsOf = (page) => page.getByTestId('search-row');
+const searchRows = (page) => page.getByTestId('search-row');
 
 test('finds a complex by its initial consonants while offline, and opens it', async () => {
   const { name } = (await readComplexes()).find((complex) => /^[가-힣 ]+$/.test(complex.name));
   const page = await site.open('/search');
-  await rowsOf(page).first().waitFor();
-  assert.match(await rowsOf(page).first().innerText(), /D-\d|\d ?(h|min)|today|Last day|posted/);
+  await searchRows(page).first().waitFor();
+  assert.match(
+    await searchRows(page).first().innerText(),
+    /D-\d|\d ?(h|min)|today|Last day|posted/,
+  );
   await page.context().setOffline(true);
   await page.getByRole('searchbox').fill('없는단지');
   await page.getByText('No complex found').waitFor();
   await page.getByRole('searchbox').fill(getChoseong(name));
-  await rowsOf(page).getByText(name, { exact: true }).first().click();
+  await searchRows(page).getByText(name, { exact: true }).first().click();
   await page.waitForURL(/\/complex\//);
 });
 

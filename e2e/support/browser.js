@@ -31,14 +31,14 @@ function skipOnboarding() {
 
 /**
  * Opens `url` as a new device: an English phone in Seoul that is past the onboarding, unless the
- * options say otherwise. `at` (`'2027-01-06 09:00'`, in KST) starts its clock there, and
- * `prepare(page)` runs before the first load. Other options go to Playwright's context.
- * `page.errors` collects uncaught errors.
+ * options say otherwise. `at` (`'2027-01-06 09:00'`, in KST) starts its clock there, as does
+ * `now` in epoch milliseconds. `prepare(page)` runs before the first load. Other options go to
+ * Playwright's context. `page.errors` collects uncaught errors.
  */
 export async function openDevice(
   browser,
   url,
-  { at, isOnboarded = true, prepare, ...options } = {},
+  { at, now, isOnboarded = true, prepare, ...options } = {},
 ) {
   const context = await browser.newContext({
     viewport: PHONE,
@@ -47,7 +47,8 @@ export async function openDevice(
     ...options,
   });
   if (isOnboarded) await context.addInitScript(skipOnboarding);
-  if (at) await context.clock.install({ time: kstInstant(...at.split(' ')) });
+  const time = at ? kstInstant(...at.split(' ')) : now;
+  if (time) await context.clock.install({ time });
   const page = await context.newPage();
   page.errors = [];
   page.on('pageerror', (error) => page.errors.push(error));

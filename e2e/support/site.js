@@ -1,18 +1,23 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, before } from 'node:test';
+import { pinnedNow } from '../../server/test/support/pinnedClock.js';
 import { startServer } from '../../server/test/support/server.js';
 import { launchBrowser, openDevice } from './browser.js';
 
 /**
  * Gives a test file the real server and a browser. `settings()` may resolve to the server's
  * settings; with none, it serves the sample data. `site.open(path, options)` opens a new device
- * (see `openDevice`), which is closed after the test and must have thrown no error.
+ * (see `openDevice`), which is closed after the test and must have thrown no error. The server is
+ * on the pinned clock, and so is each device that is not opened `at` another time.
  */
 export function useSite(settings = () => ({})) {
   const pages = [];
   const site = {
     async open(path = '/', options) {
-      const page = await openDevice(site.browser, site.server.url + path, options);
+      const page = await openDevice(site.browser, site.server.url + path, {
+        now: pinnedNow(),
+        ...options,
+      });
       pages.push(page);
       return page;
     },

@@ -1,5 +1,5 @@
 // Invented complexes for the calendar tests, given to the server as an operator's file.
-// 2049 has the weekdays of 2027, and is far from the sample data, which is dated around today.
+// 2049 has the weekdays of 2027, and is far from the sample data, which is dated around the pinned clock.
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { after } from 'node:test';
