@@ -5,8 +5,10 @@ import { readdirSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import path from 'node:path';
 import { after, test } from 'node:test';
+import { MINUTE } from '#core';
 import { openEmbedded } from '../src/db/embedded.js';
-import { etagOf, getJson } from './support/client.js';
+import { fetchEtag, getJson } from './support/client.js';
+import { pinnedNow } from './support/pinnedClock.js';
 import {
   eventually,
   launch,
@@ -90,11 +92,11 @@ test('with no server, commands started together take turns', async () => {
 test('a running server takes over import and status, and a crash leaves no lock', async (t) => {
   const server = await startServer({ env });
   t.after(server.kill);
-  const etag = await etagOf(server, '/schedule');
+  const etag = await fetchEtag(server, '/schedule');
 
   const imported = await server.run(['import']);
   assert.equal(imported.code, 0, imported.output);
-  assert.equal(await etagOf(server, '/schedule'), etag);
+  assert.equal(await fetchEtag(server, '/schedule'), etag);
   const { output } = await server.run(['status']);
   assert.match(output, /^Sample data/);
   assert.match(
@@ -113,7 +115,18 @@ test('a running server takes over import and status, and a crash leaves no lock'
   await server.kill();
   const restarted = await startServer({ env });
   t.after(restarted.stop);
-  assert.equal(await etagOf(restarted, '/schedule'), etag);
+  assert.equal(await fetchEtag(restarted, '/schedule'), etag);
+});
+
+test("a test's server, its import thread and its replies are all on the pinned clock", async (t) => {
+  const server = await startServer({ env });
+  t.after(server.stop);
+  await server.run(['import']);
+  const response = await fetch(`${server.url}/health`);
+  const { sources } = await response.json();
+  for (const time of [response.headers.get('date'), sources[0].lastAttemptAt]) {
+    assert.ok(Math.abs(Date.parse(time) - pinnedNow()) < 10 * MINUTE, time);
+  }
 });
 
 test('imports again on the timer', async (t) => {

@@ -2,26 +2,29 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { readdirSync, statSync } from 'node:fs';
-import { createServer, request } from 'node:http';
+import { request } from 'node:http';
 import path from 'node:path';
 import { after, test } from 'node:test';
-import { groupedBy } from '#core';
+import { addDays, daysBetween, groupedBy, isDay, kstDay } from '#core';
 import {
   assertKillLosesNoWrite,
-  etagOf,
+  fetchEtag,
   getJson,
   putStars,
   readStars,
   signIn,
   starsUpTo,
 } from './support/client.js';
-import { startReplay, withoutRealData } from './support/realData.js';
+import { startInventedPortal } from './support/inventedPortal.js';
+import { apartmentRow, unitTypeRow } from './support/inventedRows.js';
+import { pinnedNow } from './support/pinnedClock.js';
 import { eventually, makeTempDir, removeDir, startServer } from './support/server.js';
 
 const DATA_DIR = await makeTempDir();
 after(() => removeDir(DATA_DIR));
 
-const FULL_IMPORT = ['import', '--from', '2020-01-01'];
+const NOTICE_COUNT = 2600;
+const FULL_IMPORT = ['import', '--from', '2000-01-01'];
 const EVERYTHING = '?from=2000-01-01';
 
 /** It grows as rows are written, which shows that an import is in the middle of its work. */
@@ -38,24 +41,27 @@ async function serve(t, env) {
   return server;
 }
 
-/** Passes calls on to the replay, unless `portal.misbehave(response)` is set. */
-async function startFicklePortal(t) {
-  const replay = await startReplay();
-  const portal = {};
-  const proxy = createServer((incoming, response) => {
-    if (portal.misbehave) return portal.misbehave(response);
-    request(replay.url + incoming.url, (reply) =>
-      reply.pipe(response.writeHead(reply.statusCode, reply.headers)),
-    )
-      .on('error', () => response.destroy())
-      .end();
-  });
-  await once(proxy.listen(0, '127.0.0.1'), 'listening');
-  t.after(() => {
-    proxy.close().closeAllConnections();
-    replay.close();
-  });
-  portal.env = { ...replay.env, PORTAL_BASE_URL: `http://127.0.0.1:${proxy.address().port}` };
+/** An apartment notice whose dates keep their distances, announced `daysAgo`. */
+function noticeAnnounced(daysAgo, number) {
+  const row = apartmentRow(number);
+  const shift = daysBetween(row.RCRIT_PBLANC_DE, kstDay(pinnedNow())) - daysAgo;
+  const moved = ([name, value]) => [name, isDay(value) ? addDays(value, shift) : value];
+  return Object.fromEntries(Object.entries(row).map(moved));
+}
+
+/**
+ * Years of notices, one a day. Most are older than an ordinary import looks, so a full import has
+ * enough left to write that it can be caught in the middle.
+ */
+async function startBusyPortal(t) {
+  const portal = await startInventedPortal();
+  t.after(portal.close);
+  const numbers = Array.from({ length: NOTICE_COUNT }, (_, index) => String(2e9 + index));
+  portal.tables = {
+    getAPTLttotPblancDetail: numbers.map((number, index) => noticeAnnounced(60 + index, number)),
+    getAPTLttotPblancMdl: numbers.map((number) => unitTypeRow(number)),
+  };
+  portal.env = { PORTAL_BASE_URL: portal.url, PORTAL_SERVICE_KEY: 'made-up-key' };
   return portal;
 }
 
@@ -116,116 +122,101 @@ test('on SIGTERM a PUT under way is finished and kept', async (t) => {
   assert.deepEqual((await readStars(await serve(t), user)).stars, starsUpTo(1));
 });
 
-test(
-  'a kill in the middle of an import leaves only whole complexes',
-  { skip: withoutRealData },
-  async (t) => {
-    const portal = await startFicklePortal(t);
-    const server = await serve(t, portal.env);
-    await eventually(() => server.output().includes('Import finished'));
-    const countOn = async (one) => (await getJson(one, '/health')).complexes;
-    const before = await countOn(server);
-    const bytesBefore = tableBytes();
+test('a kill in the middle of an import leaves only whole complexes', async (t) => {
+  const portal = await startBusyPortal(t);
+  const server = await serve(t, portal.env);
+  await eventually(() => server.output().includes('Import finished'));
+  const countOn = async (one) => (await getJson(one, '/health')).complexes;
+  const before = await countOn(server);
+  const bytesBefore = tableBytes();
 
-    const interrupted = server.run(FULL_IMPORT);
-    await eventually(() => tableBytes() > bytesBefore + 3e6);
-    await server.kill();
-    assert.equal((await interrupted).code, 1);
-    assert.match((await interrupted).output, /The server stopped before the job was done/);
+  const interrupted = server.run(FULL_IMPORT);
+  await eventually(() => tableBytes() > bytesBefore + 3e6);
+  await server.kill();
+  assert.equal((await interrupted).code, 1);
+  assert.match((await interrupted).output, /The server stopped before the job was done/);
 
-    portal.misbehave = (response) => response.writeHead(401).end('Unauthorized');
-    const restarted = await serve(t, portal.env);
-    const schedules = async () =>
-      groupedBy(await getJson(restarted, `/schedule${EVERYTHING}`), ({ complexId }) => complexId);
-    const partial = await getJson(restarted, `/complexes${EVERYTHING}`);
-    const partialSchedules = await schedules();
-    assert.ok((await countOn(restarted)) > before);
+  portal.fault = () => ({ status: 401, body: 'Unauthorized' });
+  const restarted = await serve(t, portal.env);
+  const schedules = async () =>
+    groupedBy(await getJson(restarted, `/schedule${EVERYTHING}`), ({ complexId }) => complexId);
+  const partial = await getJson(restarted, `/complexes${EVERYTHING}`);
+  const partialSchedules = await schedules();
+  assert.ok((await countOn(restarted)) > before);
 
-    portal.misbehave = null;
-    assert.equal((await restarted.run(FULL_IMPORT)).code, 0);
-    const whole = await getJson(restarted, `/complexes${EVERYTHING}`);
-    const wholeSchedules = await schedules();
-    assert.ok(whole.length > 2594);
-    for (const complex of partial) {
-      assert.deepEqual(
-        complex,
-        whole.find(({ id }) => id === complex.id),
-      );
-      assert.deepEqual(partialSchedules.get(complex.id), wholeSchedules.get(complex.id));
-    }
-  },
-);
-
-test(
-  'a failing portal is reported, and takes nothing away',
-  { skip: withoutRealData },
-  async (t) => {
-    const portal = await startFicklePortal(t);
-    const server = await serve(t, portal.env);
-    assert.equal((await server.run(['import'])).code, 0);
-    const served = () =>
-      Promise.all(['/complexes', '/schedule'].map((route) => etagOf(server, route + EVERYTHING)));
-    const before = await served();
-    const areAllFresh = async () =>
-      (await getJson(server, '/health')).sources.every(({ ok }) => ok);
-
-    async function assertSurvives(misbehave, message) {
-      portal.misbehave = misbehave;
-      const { code, output } = await server.run(['import']);
-      assert.equal(code, 1, output);
-      assert.match(output, message);
-      assert.match((await server.run(['status'])).output, message);
-      assert.deepEqual(await served(), before);
-      assert.equal(await areAllFresh(), false);
-    }
-
-    await t.test('a reply cut short', () =>
-      assertSurvives((response) => {
-        response
-          .writeHead(200, { 'content-length': 9000 })
-          .write('{"data":[', () => response.destroy());
-      }, /the connection failed/),
+  portal.fault = null;
+  assert.equal((await restarted.run(FULL_IMPORT)).code, 0);
+  const whole = await getJson(restarted, `/complexes${EVERYTHING}`);
+  const wholeSchedules = await schedules();
+  assert.equal(whole.length, NOTICE_COUNT);
+  assert.ok(partial.length < whole.length);
+  for (const complex of partial) {
+    assert.deepEqual(
+      complex,
+      whole.find(({ id }) => id === complex.id),
     );
-    await t.test('a page of HTML', () =>
-      assertSurvives(
-        (response) => response.end('<!DOCTYPE html><html><body>점검 중</body></html>'),
-        /HTML|web page/,
-      ),
-    );
-    await t.test('recovery', async () => {
-      portal.misbehave = null;
-      assert.equal((await server.run(['import'])).code, 0);
-      assert.equal(await areAllFresh(), true);
-    });
-  },
-);
+    assert.deepEqual(partialSchedules.get(complex.id), wholeSchedules.get(complex.id));
+  }
+});
 
-test(
-  'a hanging portal holds up neither requests nor a shutdown',
-  { skip: withoutRealData },
-  async (t) => {
-    const portal = await startFicklePortal(t);
-    const called = new Promise((resolve) => (portal.misbehave = resolve));
-    const server = await serve(t, portal.env);
-    await called;
-    assert.ok((await getJson(server, `/complexes${EVERYTHING}`)).length > 2594);
-    assert.equal((await server.run(['status'])).code, 0);
-    const { code, output } = await server.stop();
-    assert.equal(code, 0);
-    assert.match(output, /The import was stopped/);
-  },
-);
+test('a failing portal is reported, and takes nothing away', async (t) => {
+  const portal = await startBusyPortal(t);
+  const server = await serve(t, portal.env);
+  assert.equal((await server.run(['import'])).code, 0);
+  const served = () =>
+    Promise.all(['/complexes', '/schedule'].map((route) => fetchEtag(server, route + EVERYTHING)));
+  const before = await served();
+  const areAllFresh = async () => (await getJson(server, '/health')).sources.every(({ ok }) => ok);
 
-test(
-  'a used-up quota is reported, and takes nothing away',
-  { skip: withoutRealData },
-  async (t) => {
-    const portal = await startFicklePortal(t);
-    portal.misbehave = (response) => response.writeHead(429).end('API token quota exceeded');
-    const server = await serve(t, portal.env);
+  async function assertSurvives(fault, message) {
+    portal.fault = fault;
     const { code, output } = await server.run(['import']);
-    assert.equal(code, 1);
-    assert.match(output, /failed: .*quota/);
-    assert.ok((await getJson(server, `/complexes${EVERYTHING}`)).length > 2594);
-  },
-);
+    assert.equal(code, 1, output);
+    assert.match(output, message);
+    assert.match((await server.run(['status'])).output, message);
+    assert.deepEqual(await served(), before);
+    assert.equal(await areAllFresh(), false);
+  }
+
+  await t.test('a reply cut short', () =>
+    assertSurvives((_url, response) => {
+      response
+        .writeHead(200, { 'content-length': 9000 })
+        .write('{"data":[', () => response.destroy());
+      return true;
+    }, /the connection failed/),
+  );
+  await t.test('a page of HTML', () =>
+    assertSurvives(
+      () => ({ body: '<!DOCTYPE html><html><body>점검 중</body></html>' }),
+      /HTML|web page/,
+    ),
+  );
+  await t.test('recovery', async () => {
+    portal.fault = null;
+    assert.equal((await server.run(['import'])).code, 0);
+    assert.equal(await areAllFresh(), true);
+  });
+});
+
+test('a hanging portal holds up neither requests nor a shutdown', async (t) => {
+  const portal = await startBusyPortal(t);
+  portal.fault = () => true;
+  const server = await serve(t, portal.env);
+  await eventually(() => portal.requests.length);
+  assert.equal((await getJson(server, `/complexes${EVERYTHING}`)).length, NOTICE_COUNT);
+  assert.equal((await server.run(['status'])).code, 0);
+  const { code, output } = await server.stop();
+  assert.equal(code, 0);
+  assert.match(output, /The import was stopped/);
+});
+
+test('a used-up quota is reported, and takes nothing away', async (t) => {
+  const portal = await startBusyPortal(t);
+  portal.fault = () => ({ status: 429, body: 'API token quota exceeded' });
+  const server = await serve(t, portal.env);
+  const { code, output } = await server.run(['import']);
+  assert.equal(code, 1);
+  assert.match(output, /failed: .*quota/);
+  assert.equal((await getJson(server, `/complexes${EVERYTHING}`)).length, NOTICE_COUNT);
+});

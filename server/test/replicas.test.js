@@ -7,7 +7,7 @@ import { connectPostgres } from '../src/db/postgres.js';
 import {
   askForCode,
   assertKillLosesNoWrite,
-  etagOf,
+  fetchEtag,
   getJson,
   putStars,
   readStars,
@@ -51,7 +51,7 @@ describe('replicas on PostgreSQL', { skip: withoutPostgres }, () => {
 
   test('what one imports, both serve under one ETag', async (t) => {
     const [one, other] = await startPair(t);
-    const first = await etagOf(one, '/schedule');
+    const first = await fetchEtag(one, '/schedule');
     await mkdir(path.join(one.dataDir, 'manual'), { recursive: true });
     await writeFile(path.join(one.dataDir, 'manual/added.yaml'), MANUAL_FILE);
     const { code, output } = await one.run(['import']);
@@ -60,8 +60,8 @@ describe('replicas on PostgreSQL', { skip: withoutPostgres }, () => {
     const hasIt = async (server) =>
       (await getJson(server, `/complexes?complexId=${MANUAL_ID}`)).length;
     await eventually(async () => (await hasIt(one)) && hasIt(other));
-    assert.notEqual(await etagOf(one, '/schedule'), first);
-    assert.equal(await etagOf(one, '/schedule'), await etagOf(other, '/schedule'));
+    assert.notEqual(await fetchEtag(one, '/schedule'), first);
+    assert.equal(await fetchEtag(one, '/schedule'), await fetchEtag(other, '/schedule'));
   });
 
   test('while another process imports, a replica leaves it to that one and a command waits', async (t) => {

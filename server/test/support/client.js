@@ -7,7 +7,7 @@ const MOST_WRITES = 200;
 
 export const getJson = async ({ url }, route) => (await fetch(url + route)).json();
 
-export const etagOf = async ({ url }, route) =>
+export const fetchEtag = async ({ url }, route) =>
   (await fetch(url + route, { method: 'HEAD' })).headers.get('etag');
 
 const sendJson = (method, address, body, headers) =>

@@ -11,7 +11,7 @@ async function signedInRoutes(app, { db, tokens }) {
   app.decorateRequest('account', null);
   // Before the body is read. Looking the account up is what ends a deleted account's tokens.
   app.addHook('onRequest', async (request) => {
-    const userId = await tokens.userIdOf(request);
+    const userId = await tokens.verifyUserId(request);
     [request.account] = await db.select().from(accounts).where(eq(accounts.id, userId));
     if (!request.account) throw notSignedIn();
   });

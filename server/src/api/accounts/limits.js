@@ -35,7 +35,7 @@ const REFUSALS = {
 };
 
 /** One IPv6 customer holds a whole /64. */
-export function networkOf(address) {
+export function toCustomerNetwork(address) {
   if (!ipaddr.isValid(address)) return address;
   const parsed = ipaddr.process(address);
   return parsed.kind() === 'ipv4' ? parsed.toString() : parsed.parts.slice(0, 4).join(':');

@@ -4,7 +4,7 @@ import { and, eq, gt } from 'drizzle-orm';
 import * as v from 'valibot';
 import { accounts, signInCodes } from '../../db/schema/accounts.js';
 import { ApiError } from '../errors.js';
-import { RESEND_AFTER, deleteLapsed, forgive, networkOf, spend } from './limits.js';
+import { RESEND_AFTER, deleteLapsed, forgive, toCustomerNetwork, spend } from './limits.js';
 
 const CODE_LIFE = 5 * MINUTE;
 
@@ -32,9 +32,9 @@ async function accountIdFor(db, phoneHash) {
 }
 
 export async function signInRoutes(app, { db, clock, hash, delivery, tokens }) {
-  const hashesOf = ({ body, ip }) => ({
+  const hashCaller = ({ body, ip }) => ({
     number: hash('number', body.phone),
-    address: hash('address', networkOf(ip)),
+    address: hash('address', toCustomerNetwork(ip)),
   });
 
   app.addHook('preHandler', async () => {
@@ -43,7 +43,7 @@ export async function signInRoutes(app, { db, clock, hash, delivery, tokens }) {
   });
 
   app.post('/auth/code', taking({ phone: PhoneField }), async (request) => {
-    const { number, address } = hashesOf(request);
+    const { number, address } = hashCaller(request);
     // A failed send still counts: a hook that timed out may have sent the text.
     await spend(db, 'send', { number, address, everyone: 'everyone' }, clock());
     const code = randomCode();
@@ -57,7 +57,7 @@ export async function signInRoutes(app, { db, clock, hash, delivery, tokens }) {
   });
 
   app.post('/auth/verify', taking({ phone: PhoneField, code: CodeField }), async (request) => {
-    const { number, address } = hashesOf(request);
+    const { number, address } = hashCaller(request);
     const isLive = and(eq(signInCodes.phoneHash, number), gt(signInCodes.expiresAt, clock()));
     const hasCode = (await db.$count(signInCodes, isLive)) > 0;
     // Counted before comparing, so that guesses sent together cannot outrun the limit. With no

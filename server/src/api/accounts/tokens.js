@@ -20,7 +20,7 @@ export async function openTokens(app, { secret, clock }) {
   return {
     issue: (sub) => app.jwt.sign({ sub, exp: Math.floor((clock() + TOKEN_LIFE) / 1000) }),
 
-    async userIdOf(request) {
+    async verifyUserId(request) {
       const claims = await request.jwtVerify().catch(() => null);
       if (!(claims?.exp * 1000 > clock())) throw notSignedIn();
       return claims.sub;

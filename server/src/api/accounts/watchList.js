@@ -49,7 +49,7 @@ const SyncHeaders = v.pipe(
   ),
 );
 
-const etagOf = ({ revision }) => `"${revision}"`;
+const revisionTag = ({ revision }) => `"${revision}"`;
 
 const appliedFor = ({ devices }, deviceId) =>
   devices.find(({ id }) => id === deviceId)?.applied ?? 0;
@@ -62,7 +62,7 @@ function checkPrecondition({ headers, account }) {
     throw new ApiError(428, 'if_match_required', 'Send the ETag of GET /watch as If-Match.');
   }
   // A proxy that compresses the reply marks its ETag as weak.
-  if (headers['if-match'].replace(/^W\//, '') !== etagOf(account)) throw staleList();
+  if (headers['if-match'].replace(/^W\//, '') !== revisionTag(account)) throw staleList();
 }
 
 function devicesAfter({ headers, account }) {
@@ -74,7 +74,7 @@ function devicesAfter({ headers, account }) {
 }
 
 function listReply(request, reply, account) {
-  reply.header('etag', etagOf(account));
+  reply.header('etag', revisionTag(account));
   reply.header('x-outbox-applied', appliedFor(account, request.headers['x-device-id']));
   return account.stars.map((star) => ({ ...star, userId: account.id }));
 }

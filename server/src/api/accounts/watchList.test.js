@@ -24,7 +24,7 @@ beforeEach(async () => {
   await user.save([starOn('mine')]);
 });
 
-const starsOf = async (someone) => (await someone.read()).json();
+const readStars = async (someone) => (await someone.read()).json();
 const manyStars = (count) => Array.from({ length: count }, (_, at) => starOn(at));
 
 async function assertRefusedEverywhere(token) {
@@ -46,7 +46,7 @@ test('of writes built on one revision, exactly one is taken', async () => {
   );
   assert.deepEqual(statusCounts(replies), { 200: 1, 412: 11 });
   const taken = replies.find(({ statusCode }) => statusCode === 200);
-  assert.deepEqual(await starsOf(user), taken.json());
+  assert.deepEqual(await readStars(user), taken.json());
 });
 
 test('a weakened ETag is taken, and a wildcard is not', async () => {
@@ -56,7 +56,7 @@ test('a weakened ETag is taken, and a wildcard is not', async () => {
 });
 
 test('no route lets one user read or change another’s list', async () => {
-  const before = await starsOf(user);
+  const before = await readStars(user);
   const other = await api.signIn(phoneNumber(2));
   const device = { 'x-device-id': 'shared-phone' };
   assert.deepEqual((await other.call('GET', `/watch?userId=${user.userId}`)).json(), []);
@@ -105,7 +105,7 @@ test('deleting an account removes its stars, and its tokens never work again', a
   assert.doesNotMatch(await dumpAccountTables(db), new RegExp(`manual-mine|${user.userId}`));
 
   const returning = await api.signIn(phoneNumber(1));
-  assert.deepEqual(await starsOf(returning), []);
+  assert.deepEqual(await readStars(returning), []);
   await assertRefusedEverywhere(user.token);
 });
 
@@ -116,7 +116,7 @@ test('only a star’s own fields are kept, with its time in KST', async () => {
     depositTotal: 3_000_000,
   });
   await user.save([sent]);
-  assert.deepEqual(await starsOf(user), [
+  assert.deepEqual(await readStars(user), [
     starOn('a', {
       userId: user.userId,
       enabledEvents: ['winner'],
