@@ -86,6 +86,19 @@ describe("pdf.js under Expo's polyfills", () => {
     expect(globals()).toEqual(before);
   });
 
+  test("asks of structuredClone only what Expo's can do on a phone", async () => {
+    require('./pdfPages');
+    const clone = jest.spyOn(globalThis, 'structuredClone');
+    const bytes = toPdf(RANK);
+    const { pages } = await extract(bytes);
+    expect(readCertificate(pages, '2027-01-06').values.depositCount).toBe(83);
+    expect(clone).toHaveBeenCalled();
+    // It throws on null options, and takes seconds to copy a large file.
+    expect(clone.mock.calls.filter((call) => call.length > 1)).toEqual([]);
+    const copiesFile = ([message]) => message.data?.data?.length === bytes.length;
+    expect(clone.mock.calls.filter(copiesFile)).toEqual([]);
+  });
+
   test('stops at its limits', async () => {
     expect(await extract(toPdf(RANK), { pieces: 3 })).toEqual({ failure: 'tooLong' });
     expect(await extract(toPdf(Array(20).fill(RANK[0])), { ms: 0 })).toEqual({

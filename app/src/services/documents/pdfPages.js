@@ -1,5 +1,6 @@
 // pdf.js on the app's own thread: Hermes has no workers. Nothing here makes a request.
 /* global KOREAN_CMAPS -- put in by babel.config.js */
+import { openWorkerPort } from './pdfWorkerPort';
 
 const CMAPS = KOREAN_CMAPS;
 
@@ -20,24 +21,18 @@ function loadPdfjs() {
   };
   // The legacy build's polyfills replace these for the whole app, with far slower ones.
   const { parse, stringify } = JSON;
-  globalThis.pdfjsWorker = require('pdfjs-dist/legacy/build/pdf.worker.mjs');
-  const library = require('pdfjs-dist/legacy/build/pdf.mjs');
+  const { WorkerMessageHandler } = require('pdfjs-dist/legacy/build/pdf.worker.mjs');
+  const pdfjs = require('pdfjs-dist/legacy/build/pdf.mjs');
   Object.assign(JSON, { parse, stringify });
-  return library;
+  return { pdfjs, WorkerMessageHandler };
 }
 
-const pdfjs = loadPdfjs();
+const { pdfjs, WorkerMessageHandler } = loadPdfjs();
 
-/** Expo's structuredClone throws on null options, which hangs pdf.js, and copies bytes slowly. */
-async function withTolerantClone(work) {
-  const original = globalThis.structuredClone;
-  globalThis.structuredClone = (value, options) =>
-    options?.transfer ? value : original(value, options ?? undefined);
-  try {
-    return await work();
-  } finally {
-    globalThis.structuredClone = original;
-  }
+function startWorker() {
+  const port = openWorkerPort();
+  WorkerMessageHandler.initializeFromPort(port);
+  return new pdfjs.PDFWorker({ port, verbosity: 0 });
 }
 
 function toPiece({ str, transform, width }, viewport) {
@@ -73,27 +68,29 @@ async function readPages(task, limits) {
 }
 
 /** `{pages}` for `readCertificate`, or `{failure}`: `encrypted`, `tooLong`, `tooSlow` or `damaged`. */
-export const extractPages = (data, limits) =>
-  withTolerantClone(async () => {
-    const task = pdfjs.getDocument({
-      data,
-      BinaryDataFactory: BundledCMaps,
-      useWorkerFetch: false,
-      useWasm: false,
-      disableFontFace: true,
-      useSystemFonts: false,
-      verbosity: 0,
-    });
-    // For when pdf.js waits for something that never comes.
-    const deadline = Promise.withResolvers();
-    const timer = setTimeout(deadline.resolve, limits.ms, { failure: 'tooSlow' });
-    try {
-      return await Promise.race([readPages(task, limits), deadline.promise]);
-    } catch (error) {
-      // The error's own text may quote the file, so only its kind goes on.
-      return { failure: error.name === 'PasswordException' ? 'encrypted' : 'damaged' };
-    } finally {
-      clearTimeout(timer);
-      await task.destroy();
-    }
+export async function extractPages(data, limits) {
+  const worker = startWorker();
+  const task = pdfjs.getDocument({
+    data,
+    worker,
+    BinaryDataFactory: BundledCMaps,
+    useWorkerFetch: false,
+    useWasm: false,
+    disableFontFace: true,
+    useSystemFonts: false,
+    verbosity: 0,
   });
+  // For when pdf.js waits for something that never comes.
+  const deadline = Promise.withResolvers();
+  const timer = setTimeout(deadline.resolve, limits.ms, { failure: 'tooSlow' });
+  try {
+    return await Promise.race([readPages(task, limits), deadline.promise]);
+  } catch (error) {
+    // The error's own text may quote the file, so only its kind goes on.
+    return { failure: error.name === 'PasswordException' ? 'encrypted' : 'damaged' };
+  } finally {
+    clearTimeout(timer);
+    await task.destroy();
+    worker.destroy();
+  }
+}
