@@ -178,10 +178,10 @@ test('a changed announcement shows old → new until it is seen', async () => {
   const schedule = { ...SOLBIT.schedule, priority1: '2049.1.5 10:00 ~ 1.6 14:00' };
   await site.publish([GAON, DASOM, { ...SOLBIT, schedule }]);
   await page.reload();
-  const notice = page.getByTestId('times-changed');
-  await sees(notice, '5 Jan – 7 Jan 10:00 → 16:00', '5 Jan – 6 Jan 10:00 → 14:00');
+  const banner = page.getByTestId('times-changed');
+  await sees(banner, '5 Jan – 7 Jan 10:00 → 16:00', '5 Jan – 6 Jan 10:00 → 14:00');
   await sees(page, 'Wed 6 Jan 13:00');
   assert.equal(await page.getByText('Thu 7 Jan 15:00').count(), 0);
-  await button(notice, 'Got it').click();
-  await notice.waitFor({ state: 'detached' });
+  await button(banner, 'Got it').click();
+  await banner.waitFor({ state: 'detached' });
 });

@@ -21,8 +21,8 @@ const stampFile = path.join(output, '.sources');
 
 const filesIn = (folder) =>
   readdirSync(folder, { recursive: true, withFileTypes: true })
-    .filter((entry) => entry.isFile())
-    .map((entry) => path.join(entry.parentPath, entry.name));
+    .filter((child) => child.isFile())
+    .map((file) => path.join(file.parentPath, file.name));
 
 function fingerprint() {
   const files = [

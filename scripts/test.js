@@ -2,7 +2,7 @@
 import { readdirSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
-import { ROOT, installed, run } from './tools.js';
+import { ROOT, installed, run, runTogether } from './tools.js';
 
 const node = (args, options) => run(process.execPath, args, options);
 
@@ -16,18 +16,20 @@ function nodeTests(folder) {
   node(['--test', '--test-reporter=spec', `--test-concurrency=${CONCURRENCY}`, ...files]);
 }
 
+// The steps in `first` have no time limits to miss, so those of all suites run side by side.
 const SUITES = {
-  lint() {
-    node([installed('eslint/bin/eslint.js'), '.']);
-    node([installed('prettier/bin/prettier.cjs'), '--check', '.']);
+  lint: {
+    first: [
+      [installed('eslint/bin/eslint.js'), '.'],
+      [installed('prettier/bin/prettier.cjs'), '--check', '.'],
+    ],
   },
-  core: () => nodeTests('core'),
-  server: () => nodeTests('server'),
-  app: () => node([installed('jest/bin/jest.js')], { cwd: path.join(ROOT, 'app') }),
-  browser() {
-    node(['scripts/install-browser.js']);
-    node(['scripts/build-web.js']);
-    nodeTests('e2e');
+  core: { test: () => nodeTests('core') },
+  server: { test: () => nodeTests('server') },
+  app: { test: () => node([installed('jest/bin/jest.js')], { cwd: path.join(ROOT, 'app') }) },
+  browser: {
+    first: [['scripts/install-browser.js'], ['scripts/build-web.js']],
+    test: () => nodeTests('e2e'),
   },
 };
 
@@ -37,7 +39,12 @@ if (unknown) {
   console.error(`There is no suite "${unknown}". Choose from ${Object.keys(SUITES).join(', ')}.`);
   process.exit(2);
 }
-for (const name of names) {
+
+const starting = names.filter((name) => SUITES[name].first);
+if (starting.length) console.log(`\n== first steps: ${starting.join(', ')} ==`);
+await runTogether(starting.flatMap((name) => SUITES[name].first));
+
+for (const name of names.filter((each) => SUITES[each].test)) {
   console.log(`\n== ${name} ==`);
-  SUITES[name]();
+  SUITES[name].test();
 }

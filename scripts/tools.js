@@ -1,4 +1,4 @@
-import { spawnSync } from 'node:child_process';
+import { execFile, spawnSync } from 'node:child_process';
 import path from 'node:path';
 
 export const ROOT = path.resolve(import.meta.dirname, '..');
@@ -8,6 +8,18 @@ export function run(command, args, options) {
   const { status, error } = spawnSync(command, args, { cwd: ROOT, stdio: 'inherit', ...options });
   if (error) throw error;
   if (status !== 0) process.exit(status ?? 1);
+}
+
+/** Runs Node scripts side by side, printing each one's output whole. Any failure ends this process. */
+export async function runTogether(scripts) {
+  const runOne = (args) =>
+    new Promise((resolve) => {
+      execFile(process.execPath, args, { cwd: ROOT, maxBuffer: Infinity }, (error, out, err) => {
+        process.stdout.write(out + err, () => resolve(!error));
+      });
+    });
+  const passes = await Promise.all(scripts.map(runOne));
+  if (passes.includes(false)) process.exit(1);
 }
 
 export const installed = (file) => path.join(ROOT, 'node_modules', file);
