@@ -28,7 +28,7 @@ export const SERVER_LAYERS = [
     message: 'A step imports only from those before it: read, store, compose, publish.',
   })),
   {
-    target: `${SRC}/pipeline/read/!(portal)/**`,
+    target: inSrc('pipeline/read/*.js', 'pipeline/read/!(portal)/**'),
     from: `${SRC}/db`,
     message: 'Reading leaves the database to store. Only the portal client counts its calls there.',
   },

@@ -1,21 +1,30 @@
 // What people type into a field. Each parser gives the value, or null when it isn't one.
-import { isDay } from '../time/index.js';
+import {
+  GROUPED_DIGITS,
+  MONTH_MARK,
+  YEAR_MARK,
+  dayFromParts,
+  hourInHalfOfDay,
+  timeFromParts,
+} from './grammar.js';
+
+export * from './grammar.js';
 
 const LONGEST = 40;
 
 /** NFKC turns full-width digits and marks into plain ones, and composes Hangul. */
 const tidy = (text) => (text.length > LONGEST ? '' : text.normalize('NFKC').trim().toLowerCase());
-const twoDigits = (digits) => String(digits).padStart(2, '0');
 
 const PACKED_DAY = /^(\d{4})(\d\d)(\d\d)$/;
-const SPACED_DAY = /^(\d{4})\s*[-./년\s]\s*(\d\d?)\s*[-./월\s]\s*(\d\d?)\s*[.일]?$/;
+const SPACED_DAY = new RegExp(
+  String.raw`^(\d{4})\s*(?:${YEAR_MARK}|\s)\s*(\d\d?)\s*(?:${MONTH_MARK}|\s)\s*(\d\d?)\s*[.일]?$`,
+);
 
 /** `1990.1.5`, `19900105` or `1990년 1월 5일` as `1990-01-05`. A century is never guessed. */
 export function parseTypedDay(text) {
   const typed = tidy(text);
   const parts = PACKED_DAY.exec(typed) ?? SPACED_DAY.exec(typed);
-  const day = parts && `${parts[1]}-${twoDigits(parts[2])}-${twoDigits(parts[3])}`;
-  return day && isDay(day) ? day : null;
+  return parts && dayFromParts(...parts.slice(1));
 }
 
 const HALF_OF_DAY = /^(오전|오후)|([ap])\.?m\.?$/;
@@ -27,24 +36,23 @@ export function parseTypedTime(text) {
   const half = HALF_OF_DAY.exec(typed)?.slice(1).find(Boolean);
   const parts = CLOCK.exec(typed.replace(HALF_OF_DAY, '').trim());
   if (!parts) return null;
-  let hour = Number(parts[1]);
-  const minute = parts[5] ? 30 : Number(parts[2] ?? parts[3] ?? parts[4] ?? 0);
-  if (half === '오후' || half === 'p') hour += hour < 12 ? 12 : 0;
-  else if (half) hour = hour > 12 ? NaN : hour % 12;
-  return hour < 24 && minute < 60 ? `${twoDigits(hour)}:${twoDigits(minute)}` : null;
+  const typedHour = Number(parts[1]);
+  const hour = half ? hourInHalfOfDay(typedHour, half === '오후' || half === 'p') : typedHour;
+  if (hour === null || hour > 23) return null;
+  return timeFromParts(hour, parts[2] ?? parts[3] ?? parts[4], parts[5]);
 }
 
-const NUMBER = String.raw`(?:\d{1,3}(?:,\d{3})+|\d+)(?:\.\d+)?`;
+const NUMBER = String.raw`${GROUPED_DIGITS}(?:\.\d+)?`;
 const SMALL_SUM = new RegExp(
   `^(?:(${NUMBER}|)천)?(?:(${NUMBER}|)백)?(?:(${NUMBER}|)십)?(${NUMBER})?$`,
 );
 const LARGE_SUM = /^(?:([^억만]*)억)?(?:([^억만]*)만)?([^억만]*)$/;
 
 /** A unit that is absent counts 0, and one with no number before it (천만) counts 1. */
-const sumByUnits = (parts, units, valueOf) =>
+const sumByUnits = (parts, units, parse) =>
   units.reduce((sum, unit, index) => {
     const part = parts[index + 1];
-    return part === undefined ? sum : sum + (part === '' ? 1 : valueOf(part)) * unit;
+    return part === undefined ? sum : sum + (part === '' ? 1 : parse(part)) * unit;
   }, 0);
 
 function smallSum(text) {

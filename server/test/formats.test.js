@@ -4,15 +4,22 @@ import assert from 'node:assert/strict';
 import { readFileSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import * as v from 'valibot';
 import * as core from '#core';
 import { buildApp } from '../src/api/app.js';
 import { migrate, readMigrations } from '../src/db/migrate.js';
-import { readStatus } from '../src/pipeline/index.js';
+import { complexes } from '../src/db/schema/content.js';
+import { findings, notices } from '../src/db/schema/pipeline.js';
+import { COMPOSITION_VERSION } from '../src/pipeline/compose/composeComplex.js';
+import { readStatus, runImport } from '../src/pipeline/index.js';
 import { publishComplexes } from '../src/pipeline/publish/publishComplexes.js';
+import { FactsSchema } from '../src/pipeline/read/facts/schema.js';
+import { FindingsSchema } from '../src/reader/index.js';
 import { readSettings } from '../src/settings.js';
 import { openEmptyDatabase } from './support/database.js';
+import { startInventedPortal } from './support/inventedPortal.js';
+import { makeTempDir, removeDir } from './support/server.js';
 
 const FOLDER = path.join(import.meta.dirname, 'formats');
 const SCHEMAS = {
@@ -49,14 +56,20 @@ async function restore(db, tables) {
   }
 }
 
+/** The saved database, migrated. `change` may edit its rows first. */
+async function openSaved(t, file, change) {
+  const { savedAt, phone, tables } = JSON.parse(readFileSync(path.join(FOLDER, file)));
+  change?.(tables);
+  const { db, close } = await openEmptyDatabase();
+  t.after(close);
+  await restore(db, tables);
+  await migrate(db);
+  return { db, now: Date.parse(savedAt), phone, tables };
+}
+
 for (const file of readdirSync(FOLDER)) {
   test(`a database of format ${path.basename(file, '.json')} opens whole`, async (t) => {
-    const { savedAt, phone, tables } = JSON.parse(readFileSync(path.join(FOLDER, file)));
-    const now = Date.parse(savedAt);
-    const { db, close } = await openEmptyDatabase();
-    t.after(close);
-    await restore(db, tables);
-    await migrate(db);
+    const { db, now, phone, tables } = await openSaved(t, file);
 
     for (const [name, rows] of Object.entries(tables)) {
       assert.equal(await db.$count(sql.identifier(name)), rows.length, name);
@@ -92,6 +105,9 @@ for (const file of readdirSync(FOLDER)) {
       tables.accounts[0].stars.map((star) => ({ ...star, userId })),
     );
 
+    for (const { facts } of await db.select().from(notices)) v.parse(FactsSchema, facts);
+    for (const { content } of await db.select().from(findings)) v.parse(FindingsSchema, content);
+
     // The saved notices, findings and operator's entries still give the saved times.
     await db.transaction((tx) => publishComplexes(tx, ids, { now, isSample: true }));
     const timesOf = ({ schedule }) =>
@@ -100,3 +116,59 @@ for (const file of readdirSync(FOLDER)) {
     assert.deepEqual(new Set(rows.map(timesOf)), new Set(tables.complexes.map(timesOf)));
   });
 }
+
+const [SALE, RENTAL] = ['applyhome-9270108000', 'lh-9261228003'];
+
+/** Release 1.0's database as a real installation's, with the sale's contract composed otherwise. */
+async function upgradeWithPortalDown(t, change) {
+  const { db, now } = await openSaved(t, '1.json', (tables) => {
+    for (const { record } of tables.complexes) record.sample = false;
+    tables.complexes.find(({ id }) => id === SALE).schedule.pop();
+    change?.(tables);
+  });
+  const [portal, dataDir] = await Promise.all([startInventedPortal(), makeTempDir()]);
+  t.after(() => Promise.all([portal.close(), removeDir(dataDir)]));
+  portal.fault = () => ({ status: 503 });
+  return {
+    complex: async (id) => (await db.select().from(complexes).where(eq(complexes.id, id)))[0],
+    /** Resolves to what the import printed. */
+    async run() {
+      const printed = [];
+      const { ok } = await runImport({
+        db,
+        now: now + core.HOUR,
+        settings: { portalServiceKey: 'a key', portalBaseUrl: portal.url, dataDir },
+        limits: { retryDelaysMs: [], minSitePauseMs: 0 },
+        report: (line) => printed.push(line),
+      });
+      assert.equal(ok, false);
+      return printed.join('\n');
+    },
+  };
+}
+
+test('after an upgrade, stored complexes are composed again once, with the portal down', async (t) => {
+  const { complex, run } = await upgradeWithPortalDown(t);
+  const [sale, rental] = [await complex(SALE), await complex(RENTAL)];
+  assert.match(await run(), /Composing 2 stored complexes again/);
+
+  const { schedule, revision } = await complex(SALE);
+  assert.deepEqual(schedule.slice(0, -1), sale.schedule);
+  assert.equal(schedule.at(-1).endAt, '2027-01-12T17:00:00+09:00');
+  assert.equal(revision, sale.revision + 1);
+  // What comes out the same keeps its revision and its `updatedAt`.
+  assert.deepEqual(await complex(RENTAL), { ...rental, compositionVersion: COMPOSITION_VERSION });
+  assert.doesNotMatch(await run(), /Composing/);
+});
+
+test('a complex that cannot be composed again is kept, and holds up no other', async (t) => {
+  const { complex, run } = await upgradeWithPortalDown(t, (tables) => {
+    tables.notices.find(({ id }) => id === RENTAL).facts.housingType = 'castle';
+  });
+  const rental = await complex(RENTAL);
+  const warning = new RegExp(`${RENTAL} stays as it was: record.housingType`);
+  assert.match(await run(), warning);
+  assert.deepEqual(await complex(RENTAL), rental);
+  assert.equal((await complex(SALE)).schedule.at(-1).stage, 'contract');
+  assert.match(await run(), warning);
+});

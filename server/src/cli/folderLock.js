@@ -52,7 +52,7 @@ async function findRival(ownFile) {
   return null;
 }
 
-async function greetingOf(socket, line) {
+async function awaitGreeting(socket, line) {
   const timer = setTimeout(() => socket.destroy(), GREETING_TIMEOUT_MS);
   const greeting = await line.receive();
   clearTimeout(timer);
@@ -84,7 +84,7 @@ async function attempt(command, onCall) {
   release();
   if (!rival) return null;
   const line = lineTo(rival);
-  const holder = await greetingOf(rival, line);
+  const holder = await awaitGreeting(rival, line);
   return holder && { holder, line };
 }
 

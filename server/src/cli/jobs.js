@@ -29,7 +29,7 @@ async function showStatus({ db, settings }, print) {
   return 0;
 }
 
-export function summaryOf({ ok, sources }) {
+export function describeImport({ ok, sources }) {
   if (ok) return 'Import finished: every source was read.';
   const failed = sources.filter((source) => !source.ok).map(({ name }) => name);
   return `Import failed for ${failed.join(', ')}. What was read before is kept.`;
@@ -39,7 +39,7 @@ export function summaryOf({ ok, sources }) {
 export async function runJob(job, { db, settings, runImport }, print) {
   if (job.command === 'status') return showStatus({ db, settings }, print);
   const result = await runImport(job, print);
-  print(summaryOf(result));
+  print(describeImport(result));
   return result.ok ? 0 : 1;
 }
 

@@ -8,7 +8,7 @@ import { OperatorError, describeError } from '../errors.js';
 import { lockFolder } from './folderLock.js';
 import { takeOver } from './handOver.js';
 import { createImporter } from './importer.js';
-import { runJob, summaryOf } from './jobs.js';
+import { runJob, describeImport } from './jobs.js';
 
 const POLL_MS = 500;
 const GRACE_MS = 5000;
@@ -64,7 +64,7 @@ async function serveFrom(database, settings, acceptJobs) {
   async function importNow() {
     try {
       const result = await runImport({ isScheduled: true }, console.log);
-      if (result) console.log(summaryOf(result));
+      if (result) console.log(describeImport(result));
     } catch (error) {
       console.error(describeError(error));
     }

@@ -1,5 +1,5 @@
-import { outlineOf, withNested } from './document/outline.js';
-import { layoutOf } from './page/layout.js';
+import { buildOutline, withNested } from './document/outline.js';
+import { layOutPages } from './page/layout.js';
 import { findPeriods } from './periods/findPeriods.js';
 import { findResidence, findRewin } from './restrictions.js';
 import { findScoreTables } from './scores/findScoreTables.js';
@@ -9,7 +9,7 @@ import { rentItems } from './summaries/rent.js';
 import { eligibilityItems } from './summaries/specialEligibility.js';
 
 /** A sale has score tables too, for special supply, but they are not a rental score. */
-function isRentalNotice(nodes) {
+function isAboutRental(nodes) {
   const text = nodes.map((node) => node.text ?? '').join(' ');
   const count = (words) => text.match(words)?.length ?? 0;
   return (
@@ -18,10 +18,10 @@ function isRentalNotice(nodes) {
   );
 }
 
-export function findingsOf(drawings) {
-  const outline = outlineOf(layoutOf(drawings));
+export function extractFindings(drawings) {
+  const outline = buildOutline(layOutPages(drawings));
   const nodes = withNested(outline);
-  const isRental = isRentalNotice(nodes);
+  const isRental = isAboutRental(nodes);
   const periods = findPeriods(outline);
   const tabs = {
     incomeAssets: incomeAssetItems(nodes),

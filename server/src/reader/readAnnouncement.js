@@ -38,7 +38,7 @@ function findInWorker(data, limits) {
 }
 
 /**
- * What an announcement's PDF states: `{periods, rewin, residence, summaries, scoreTables}`.
+ * An announcement's findings, as `FindingsSchema` declares them.
  * Rejects, naming the cause, for a file that cannot be read or that passes a limit.
  */
 export async function readAnnouncement(bytes, limits = {}) {

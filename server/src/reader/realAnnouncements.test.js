@@ -1,4 +1,4 @@
-// The expected values are model-labelled: read from the rendered pages of twelve real notices.
+// The expected values are model-labelled: read from the rendered pages of twelve real announcements.
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { describe, test } from 'node:test';
@@ -12,7 +12,7 @@ const LOTTERY = 'lottery';
 
 // `schedules` pair the dates that a feed or an operator would give with what the PDF makes of them.
 // A score table is its page, then each criterion's points. `figures` are [tab, page, text].
-const NOTICES = {
+const ANNOUNCEMENTS = {
   'apt-banpo-2025-10-31': {
     schedules: [
       [
@@ -257,7 +257,7 @@ const pointsOf = ({ lottery, page, criteria }) =>
     : `${page}: ${criteria.map(({ options }) => options.map(({ points }) => points).join(' ')).join(' / ')}`;
 
 describe('real announcements', { skip: withoutRealData, concurrency: 2 }, () => {
-  for (const [name, expected] of Object.entries(NOTICES)) {
+  for (const [name, expected] of Object.entries(ANNOUNCEMENTS)) {
     test(name, async () => {
       const findings = await readAnnouncement(await readFile(realDataPath(`notices/${name}.pdf`)));
       for (const [dates, schedule] of expected.schedules) {
@@ -278,8 +278,10 @@ describe('real announcements', { skip: withoutRealData, concurrency: 2 }, () => 
         );
       }
 
-      // Another notice's PDF, put under this complex by mistake, must change nothing.
-      for (const [, other] of Object.entries(NOTICES).filter(([otherName]) => otherName !== name)) {
+      // Another announcement's PDF, put under this complex by mistake, must change nothing.
+      for (const [, other] of Object.entries(ANNOUNCEMENTS).filter(
+        ([otherName]) => otherName !== name,
+      )) {
         const known = knownDates(other.schedules[0][0]);
         assert.deepEqual(applyFindings(known, findings), known);
       }

@@ -62,7 +62,7 @@ function inTable(table, { label, inCell }) {
       );
       const headsRow = /^\d+ ?%$/.test(cellsRightOf(table, cell)[0]?.text);
       const [value, further] = !headsRow && Number.isInteger(below[0] ?? below[1]) ? below : beside;
-      // A run of values lists the law's cases, not this notice's.
+      // A run of values lists the law's cases, not this announcement's.
       return { value: Number.isInteger(further) ? null : value, page: cell.page };
     });
 }

@@ -11,7 +11,7 @@ const KINDS = {
   random: { operation: 'OPT', codes: { HOUSE_SECD: '11' }, spell: compactDay },
 };
 
-const idsOf = ({ key }) => ({ HOUSE_MANAGE_NO: key, PBLANC_NO: key });
+const idCells = ({ key }) => ({ HOUSE_MANAGE_NO: key, PBLANC_NO: key });
 
 function rankedFields({ days, region, isRegulated, isNational }) {
   const rank = (number, area, [from, to]) => ({
@@ -41,7 +41,7 @@ function detailRow(notice) {
   const { codes, spell = (day) => day } = KINDS[notice.feed];
   const { apply, winners, contract } = notice.days;
   return {
-    ...idsOf(notice),
+    ...idCells(notice),
     ...codes,
     HOUSE_NM: notice.name,
     SUBSCRPT_AREA_CODE_NM: notice.region,
@@ -74,7 +74,7 @@ function specialUnits(units, { isNational }) {
 
 const unitTypeRows = (notice) =>
   notice.homes.map(([area, units, price], index) => ({
-    ...idsOf(notice),
+    ...idCells(notice),
     MODEL_NO: `0${index + 1}`,
     SUPLY_HSHLDCO: units,
     ...(['UrbtyOfctl', 'PblPvtRent'].includes(KINDS[notice.feed].operation)

@@ -14,7 +14,7 @@ const ID_PREFIXES = { lh: 'lh-', myhome: 'myhome-rental-', manual: 'manual-sampl
 function noticeOn(anchor, template, { serial, turn, noticeLead }) {
   const key = `9${anchor.replaceAll('-', '').slice(2)}${String(serial).padStart(3, '0')}`;
   const prefix = Object.entries(ID_PREFIXES).find(([feed]) => template.feed.startsWith(feed))?.[1];
-  const rangeOf = (offsets) => [0, -1].map((end) => addDays(anchor, [offsets].flat().at(end)));
+  const datedRange = (offsets) => [0, -1].map((end) => addDays(anchor, [offsets].flat().at(end)));
   return {
     ...template,
     key,
@@ -25,7 +25,7 @@ function noticeOn(anchor, template, { serial, turn, noticeLead }) {
     link: `https://example.com/sample/${key}`,
     noticeDate: addDays(anchor, -noticeLead),
     days: Object.fromEntries(
-      Object.entries(template.days).map(([name, offsets]) => [name, rangeOf(offsets)]),
+      Object.entries(template.days).map(([name, offsets]) => [name, datedRange(offsets)]),
     ),
   };
 }
@@ -47,7 +47,7 @@ function dailyNoticeOn(day) {
 
 /** Every notice from shortly before `since` to some weeks after `today`. `days` holds `[from, to]`. */
 export function sampleNotices({ since, today }) {
-  const daysOf = ({ daysBack, daysAhead }) =>
+  const anchorDays = ({ daysBack, daysAhead }) =>
     eachDay(addDays(since, -daysBack), addDays(today, daysAhead));
-  return [...daysOf(WEEKLY).flatMap(weeklyNoticesOn), ...daysOf(DAILY).map(dailyNoticeOn)];
+  return [...anchorDays(WEEKLY).flatMap(weeklyNoticesOn), ...anchorDays(DAILY).map(dailyNoticeOn)];
 }

@@ -8,12 +8,12 @@ const OPERATIONS = {
   random: 'getOPTLttotPblancCmpet',
 };
 
-const outcomeOf = (units, applicants) => ({
+const inventOutcome = (units, applicants) => ({
   REQ_CNT: String(applicants),
   CMPET_RATE: applicants < units ? `(△${units - applicants})` : (applicants / units).toFixed(2),
 });
 
-function rowsOf({ key, feed, homes, isRegulated, isNational }) {
+function tableRows({ key, feed, homes, isRegulated, isNational }) {
   return homes.flatMap(([area, allUnits], index) => {
     const units = feed === 'apartment' ? allUnits / 2 : allUnits;
     // Outside regulated areas the middle type falls short.
@@ -22,7 +22,7 @@ function rowsOf({ key, feed, homes, isRegulated, isNational }) {
       HOUSE_MANAGE_NO: key,
       HOUSE_TY: `${area.toFixed(4)}A`,
       SUPLY_HSHLDCO: units,
-      ...outcomeOf(units, Math.round(units * demand) + (key % 5)),
+      ...inventOutcome(units, Math.round(units * demand) + (key % 5)),
     };
     if (feed !== 'apartment') return OPERATIONS[feed] ? [[OPERATIONS[feed], row]] : [];
     const local = { ...row, RESIDE_SECD: '01', SUBSCRPT_RANK_CODE: 1 };
@@ -40,6 +40,6 @@ export function sampleResultTables(notices, today) {
   // From the eve of winners, so that a new installation has some cut-offs on any day.
   const tomorrow = addDays(today, 1);
   const decided = notices.filter(({ homes, days }) => homes && days.winners?.[0] <= tomorrow);
-  for (const [operation, row] of decided.flatMap(rowsOf)) (tables[operation] ??= []).push(row);
+  for (const [operation, row] of decided.flatMap(tableRows)) (tables[operation] ??= []).push(row);
   return tables;
 }

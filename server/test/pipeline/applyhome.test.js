@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY, HOUR } from '#core';
 import { compactDay } from '../../src/pipeline/read/facts/cells.js';
-import { endAlertsOf, useImporter } from '../support/importHarness.js';
+import { closingAlertTimes, useImporter } from '../support/importHarness.js';
 import { NOW, apartmentRow, offerRow, unitTypeRow } from '../support/inventedRows.js';
 
 const importer = await useImporter();
@@ -234,7 +234,7 @@ test('"today" is Korea\'s: a one-day offer is live until KST midnight, and alert
   ];
   const earlyThatDay = Date.parse('2030-03-04T15:30:00Z');
   await run({ now: earlyThatDay });
-  assert.deepEqual(endAlertsOf(await complex('applyhome-1'), earlyThatDay), ['03-05 16:30']);
+  assert.deepEqual(closingAlertTimes(await complex('applyhome-1'), earlyThatDay), ['03-05 16:30']);
   const openAt = async (instant) =>
     (await importer.status(Date.parse(instant))).missingAnnouncements.length;
   assert.deepEqual(

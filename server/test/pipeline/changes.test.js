@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY } from '#core';
-import { endAlertsOf, useImporter } from '../support/importHarness.js';
+import { closingAlertTimes, useImporter } from '../support/importHarness.js';
 import { NOW, apartmentRow, lhNotice, myhomeRow, unitTypeRow } from '../support/inventedRows.js';
 
 const importer = await useImporter();
@@ -23,7 +23,7 @@ const statusOf = async (id) => (await complex(id)).record.status;
 test('an LH correction keeps the id, so a star survives and its alerts move', async () => {
   portal.lh = [original('10')];
   await run();
-  assert.deepEqual(endAlertsOf(await complex('lh-10'), NOW), ['03-13 15:00']);
+  assert.deepEqual(closingAlertTimes(await complex('lh-10'), NOW), ['03-13 15:00']);
 
   portal.lh = [replaced('10')];
   await run({ now: NOW + DAY });
@@ -38,7 +38,7 @@ test('an LH correction keeps the id, so a star survives and its alerts move', as
     ['listed', TITLE, ['lh-11'], 3],
   );
   assert.match(row.record.announcementUrl, /panId=11/);
-  assert.deepEqual(endAlertsOf(row, NOW), ['03-15 16:00']);
+  assert.deepEqual(closingAlertTimes(row, NOW), ['03-15 16:00']);
 });
 
 test('a chain of corrections met in one import is one complex, under the first id', async () => {

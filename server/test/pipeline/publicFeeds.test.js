@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY } from '#core';
-import { alertsOf, endAlertsOf, useImporter } from '../support/importHarness.js';
+import { planEveryAlert, closingAlertTimes, useImporter } from '../support/importHarness.js';
 import { NOW, lhNotice, myhomeRow } from '../support/inventedRows.js';
 
 const importer = await useImporter();
@@ -27,7 +27,7 @@ test('an LH window starts when applications do, not at posting, and stays open o
   const row = await complex('lh-1');
   assert.equal((await lines('lh-1'))[0], 'priority1 03-11 10:00 → 03-13 16:00 stated');
   assert.deepEqual([row.schedule[0].dailyWindowStart, row.record.noticeDate], [null, '2030-02-25']);
-  assert.deepEqual(endAlertsOf(row, NOW), ['03-13 15:00']);
+  assert.deepEqual(closingAlertTimes(row, NOW), ['03-13 15:00']);
 });
 
 test('every housing category of LH is read, and land and shops are not', async () => {
@@ -249,7 +249,7 @@ test('a 마이홈 sale has its own ids and a lowest price, and no winner day on 
 
 test('a shortlist with no document dates still alerts, and once when they become known', async () => {
   const shortlistAlerts = async () =>
-    alertsOf(await complex('lh-1'), NOW)
+    planEveryAlert(await complex('lh-1'), NOW)
       .filter(({ eventType }) => eventType === 'shortlist')
       .map(({ fireAt }) => fireAt.slice(5, 16));
   portal.lh = [lhNotice('1', { schedule: { PPR_SBM_OPE_ANC_DT: '2030.03.15' } })];

@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { APPLICATION_STAGES, HOUR, closingDay, distinct } from '#core';
-import { alertsOf, endAlertsOf, useImporter } from '../support/importHarness.js';
+import { planEveryAlert, closingAlertTimes, useImporter } from '../support/importHarness.js';
 import { startReplay, withoutRealData as skip } from '../support/realData.js';
 
 const importer = await useImporter();
@@ -77,10 +77,10 @@ test('the full import', { skip }, async () => {
     (await importer.lines('lh-0000061188'))[0],
     'priority1/무순위 11-10 10:00 → 11-11 16:00 stated',
   );
-  assert.deepEqual(endAlertsOf(byId.get('lh-0000061188'), 0), ['11-11 15:00']);
+  assert.deepEqual(closingAlertTimes(byId.get('lh-0000061188'), 0), ['11-11 15:00']);
 
   for (const row of content[1]) {
-    const endAlerts = alertsOf(row, 0).filter(({ eventType }) => eventType === 'appEnd');
+    const endAlerts = planEveryAlert(row, 0).filter(({ eventType }) => eventType === 'appEnd');
     const windows = row.schedule.filter(({ stage }) => APPLICATION_STAGES.includes(stage));
     for (const { scheduleItemId, fireAt } of endAlerts) {
       assert.ok(fireAt < windows.find(({ id }) => id === scheduleItemId).endAt, scheduleItemId);

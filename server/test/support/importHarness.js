@@ -17,7 +17,7 @@ export const QUICK_LIMITS = { retryDelaysMs: [1, 1], minSitePauseMs: 0, feedWait
 const short = (instant) => instant.slice(5, 16).replace('T', ' ');
 
 /** A schedule as short lines, such as `priority1/local 03-12 09:00 → 03-12 17:30 standard`. */
-const linesOf = (schedule) =>
+const describeSchedule = (schedule) =>
   schedule.map((item) => {
     const category = item.stage === 'special' && item.supplyCategory;
     const name = [item.stage, category, item.audience, item.channel].filter(Boolean).join('/');
@@ -25,7 +25,7 @@ const linesOf = (schedule) =>
   });
 
 /** The alerts of a star with everything switched on. */
-export const alertsOf = ({ id, schedule }, now) =>
+export const planEveryAlert = ({ id, schedule }, now) =>
   planAlerts({
     watchItems: [
       {
@@ -39,9 +39,9 @@ export const alertsOf = ({ id, schedule }, now) =>
     now,
   });
 
-export const endAlertsOf = (row, now) =>
+export const closingAlertTimes = (row, now) =>
   distinct(
-    alertsOf(row, now)
+    planEveryAlert(row, now)
       .filter(({ eventType, offset }) => eventType === 'appEnd' && offset === 'atEnd')
       .map(({ fireAt }) => short(fireAt)),
   );
@@ -78,7 +78,7 @@ export async function useImporter() {
     all,
     complex,
     ids: async () => (await all()).map(({ id }) => id),
-    lines: async (id) => linesOf((await complex(id)).schedule),
+    lines: async (id) => describeSchedule((await complex(id)).schedule),
     details: async (kind, id) =>
       (await allDetails()).find((row) => row.kind === kind && row.complexId === id)?.records,
     /** Everything that the API serves. */

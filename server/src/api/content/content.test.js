@@ -188,7 +188,7 @@ test('reading only the changes gives the same snapshot as reading everything', a
     snapshot = await readSnapshot(db, snapshot);
     assert.deepEqual(snapshot, await readSnapshot(db));
     const { entries } = await readSnapshot(db, snapshot);
-    assert.ok(entries.every((entry, index) => entry === snapshot.entries[index]));
+    assert.ok(entries.every((bundle, index) => bundle === snapshot.entries[index]));
   });
   await fc.assert(property, { seed: 1, numRuns: 30 });
 });

@@ -7,8 +7,8 @@ const KINDS = ['complexes', 'schedule', 'benchmarks', 'past-results', 'summaries
 const REMEMBERED_QUERIES = 200;
 const [OPEN, COMMA, CLOSE] = ['[', ',', ']'].map((text) => Buffer.from(text));
 
-function arrayOf(entries, kind) {
-  const parts = entries.map((entry) => entry.parts[kind]).filter(Boolean);
+function joinReply(bundles, kind) {
+  const parts = bundles.map((bundle) => bundle.parts[kind]).filter(Boolean);
   return {
     type: 'application/json; charset=utf-8',
     etag: etagOf(parts.map(({ digest }) => digest).join()),
@@ -29,7 +29,7 @@ export async function contentRoutes(app, { content, clock, send }) {
       answeredFor = { snapshot, today };
     }
     let answer = answers.get(url);
-    if (!answer) answers.set(url, (answer = arrayOf(select(snapshot, query, today), kind)));
+    if (!answer) answers.set(url, (answer = joinReply(select(snapshot, query, today), kind)));
     return answer;
   }
 

@@ -4,7 +4,7 @@ import { getTableColumns, inArray, sql } from 'drizzle-orm';
 import { groupedBy } from '#core';
 import { readContentVersion } from '../../db/contentVersion.js';
 import { complexes, details } from '../../db/schema/content.js';
-import { batchesOf } from '../../batches.js';
+import { inBatches } from '../../batches.js';
 
 // Small enough that handling one never keeps a request waiting.
 const PAGE_SIZE = 50;
@@ -13,7 +13,7 @@ const CONSISTENT_READ = { isolationLevel: 'repeatable read', accessMode: 'read o
 export const digestOf = (data) => hash('sha1', data, 'base64url');
 
 /** Records as JSON without the brackets, ready to be joined to other complexes' records. */
-function partOf(records) {
+function serialise(records) {
   if (!records.length) return null;
   const json = Buffer.from(JSON.stringify(records).slice(1, -1));
   return { json, digest: digestOf(json) };
@@ -21,18 +21,19 @@ function partOf(records) {
 
 export const recordsOf = (part) => (part ? JSON.parse(`[${part.json}]`) : []);
 
-function entryOf(row, detailRows = []) {
+/** All that is served of one complex. */
+function toBundle(row, detailRows = []) {
   const { id, record, schedule, firstDay, lastDay, revision } = row;
   const stamp = [row, ...detailRows]
     .map((each) => each.stamp)
     .sort()
     .join();
-  const items = partOf(schedule);
+  const items = serialise(schedule);
   const parts = {
-    complexes: partOf([record]),
+    complexes: serialise([record]),
     schedule: record.status === 'cancelled' ? null : items,
   };
-  for (const { kind, records } of detailRows) parts[kind] = partOf(records);
+  for (const { kind, records } of detailRows) parts[kind] = serialise(records);
   const { aliases, noticeDate } = record;
   return { id, stamp, firstDay, lastDay, noticeDate, revision, aliases, items, parts };
 }
@@ -55,24 +56,24 @@ async function readStamps(db) {
   return new Map(rows[0].lines?.split('\n').map((line) => line.split(' ')));
 }
 
-async function readEntries(db, ids) {
-  const rowsOf = (table, key, stamp) =>
+async function readBundles(db, ids) {
+  const selectStamped = (table, key, stamp) =>
     db
       .select({ ...getTableColumns(table), stamp })
       .from(table)
       .where(inArray(key, ids));
-  const rows = await rowsOf(complexes, complexes.id, complexStamp);
-  const detailRows = await rowsOf(details, details.complexId, detailStamp);
+  const rows = await selectStamped(complexes, complexes.id, complexStamp);
+  const detailRows = await selectStamped(details, details.complexId, detailStamp);
   const detailsById = groupedBy(detailRows, ({ complexId }) => complexId);
-  return rows.map((row) => entryOf(row, detailsById.get(row.id)));
+  return rows.map((row) => toBundle(row, detailsById.get(row.id)));
 }
 
-function snapshotOf(version, ids, known) {
+function indexSnapshot(version, ids, known) {
   // Sorted here, since two databases may collate differently and their ETags must agree.
-  const entries = ids.sort().map((id) => known.get(id));
-  const byId = new Map(entries.map((entry) => [entry.id, entry]));
-  const byAlias = new Map(entries.flatMap((entry) => entry.aliases.map((id) => [id, entry])));
-  return { version, entries, byId, byAlias };
+  const bundles = ids.sort().map((id) => known.get(id));
+  const byId = new Map(bundles.map((bundle) => [bundle.id, bundle]));
+  const byAlias = new Map(bundles.flatMap((bundle) => bundle.aliases.map((id) => [id, bundle])));
+  return { version, entries: bundles, byId, byAlias };
 }
 
 /**
@@ -83,8 +84,8 @@ function snapshotOf(version, ids, known) {
 export async function readSnapshot(db, previous) {
   const known = new Map(previous?.byId);
   async function learn(client, ids) {
-    for (const page of batchesOf(ids, PAGE_SIZE)) {
-      for (const entry of await readEntries(client, page)) known.set(entry.id, entry);
+    for (const page of inBatches(ids, PAGE_SIZE)) {
+      for (const bundle of await readBundles(client, page)) known.set(bundle.id, bundle);
     }
   }
   async function attempt(tx) {
@@ -98,7 +99,7 @@ export async function readSnapshot(db, previous) {
 
   for (;;) {
     const { backlog, ids, version } = await db.transaction(attempt, CONSISTENT_READ);
-    if (!backlog) return snapshotOf(version, ids, known);
+    if (!backlog) return indexSnapshot(version, ids, known);
     await learn(db, backlog);
   }
 }

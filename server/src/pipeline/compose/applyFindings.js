@@ -1,15 +1,15 @@
 // Joins what an announcement prints to what is known of its complex. Any doubt leaves a period as it was.
 import { daysBetween, eachDay } from '#core';
-import { envelopeOf, familyOf } from '../read/facts/periods.js';
+import { overallRange, stageFamily } from '../read/facts/periods.js';
 
 const CHANNELS = ['online', 'inPerson'];
 /** Further apart than this, the second period is another round of contracts. */
 const DAYS_BETWEEN_CHANNELS = 7;
 
 const lastDayOf = ({ from, to }) => to ?? from;
-const datesOf = (period) => `${period.from} ${lastDayOf(period)}`;
-const hasDatesOf = (period) => (other) => datesOf(other) === datesOf(period);
-const ofKind = (periods, kind) => periods.filter((period) => familyOf(period) === kind);
+const datesKey = (period) => `${period.from} ${lastDayOf(period)}`;
+const hasDatesOf = (period) => (other) => datesKey(other) === datesKey(period);
+const ofKind = (periods, kind) => periods.filter((period) => stageFamily(period) === kind);
 
 /** The first reading, if all of them agree on `valueOf`. */
 const agreed = (readings, valueOf) =>
@@ -78,8 +78,8 @@ function windowHours(period, readings) {
 
 /** An online and an in-person period, if the known dates are either one's or span both. */
 function contractsByChannel(period, readings) {
-  const both = CHANNELS.map((channel) => agreed(onChannel(readings, channel), datesOf));
-  if (both.includes(undefined) || ![...both, envelopeOf(both)].some(hasDatesOf(period)))
+  const both = CHANNELS.map((channel) => agreed(onChannel(readings, channel), datesKey));
+  if (both.includes(undefined) || ![...both, overallRange(both)].some(hasDatesOf(period)))
     return null;
   const [online, inPerson] = both;
   const apart = Math.max(
@@ -96,33 +96,33 @@ function contractsByChannel(period, readings) {
 }
 
 /** For each kind of stage that both have, whether the announcement prints the complex's dates. */
-function agreementOf(periods, readings) {
+function compareStages(periods, readings) {
   return ['application', 'winnerAnnounce', 'contract'].flatMap((kind) => {
     const [known, printed] = [ofKind(periods, kind), ofKind(readings, kind)];
     if (!known.length || !printed.length) return [];
     const channels = printed.filter(({ channel }) => channel);
-    const candidates = [...printed, envelopeOf(printed), envelopeOf(channels)].filter(Boolean);
-    return [[...known, envelopeOf(known)].some((period) => candidates.some(hasDatesOf(period)))];
+    const candidates = [...printed, overallRange(printed), overallRange(channels)].filter(Boolean);
+    return [[...known, overallRange(known)].some((period) => candidates.some(hasDatesOf(period)))];
   });
 }
 
 /** No stage's dates differ, and two match, or the only one that is known. */
 function isSameOffer(periods, readings) {
-  const agreement = agreementOf(periods, readings);
-  const kindsKnown = new Set(periods.map(familyOf)).size;
+  const agreement = compareStages(periods, readings);
+  const kindsKnown = new Set(periods.map(stageFamily)).size;
   return agreement.every(Boolean) && agreement.length >= Math.min(2, kindsKnown || 1);
 }
 
 /** Many offers share a winner day, so one matching stage among others that differ is chance. */
 export function isAnotherOffer(periods, readings) {
-  const agreement = agreementOf(periods, readings);
+  const agreement = compareStages(periods, readings);
   return agreement.filter(Boolean).length < agreement.length / 2;
 }
 
 /** After the applications, before the contract ends, and on one side of the winner day. */
 function fitsBetween(periods, { from, to }) {
   return periods.every((period) => {
-    const kind = familyOf(period);
+    const kind = stageFamily(period);
     if (kind === 'application') return from > lastDayOf(period);
     if (kind === 'winnerAnnounce') return from >= period.from || to <= period.from;
     return from <= period.from && to <= lastDayOf(period);
@@ -131,28 +131,30 @@ function fitsBetween(periods, { from, to }) {
 
 /** Blocks with winner days and contracts of their own, of which only some print a document period. */
 function lacksSomeDocuments(readings) {
-  const countOf = (kind) => new Set(ofKind(readings, kind).map(datesOf)).size;
-  return Math.min(countOf('winnerAnnounce'), countOf('contract')) > countOf('documents');
+  const countPeriods = (kind) => new Set(ofKind(readings, kind).map(datesKey)).size;
+  return (
+    Math.min(countPeriods('winnerAnnounce'), countPeriods('contract')) > countPeriods('documents')
+  );
 }
 
 function missingDocuments(periods, readings) {
   if (ofKind(periods, 'documents').length || !isSameOffer(periods, readings)) return [];
   const fitting = ofKind(readings, 'documents').filter((each) => fitsBetween(periods, each));
-  const reading = agreed(fitting, datesOf);
+  const reading = agreed(fitting, datesKey);
   return reading && !lacksSomeDocuments(readings)
     ? [{ stage: 'documents', from: reading.from, to: reading.to, page: reading.page }]
     : [];
 }
 
-function shortlistOf(documents, periods, readings) {
+function printedShortlist(documents, periods, readings) {
   if (documents.shortlist?.time) return null;
   const printed = ofKind(readings, 'shortlist');
-  const applied = envelopeOf(ofKind(periods, 'application'))?.to ?? '';
+  const applied = overallRange(ofKind(periods, 'application'))?.to ?? '';
   const isPrinted = ofKind(readings, 'documents').some(hasDatesOf(documents));
   const fitting = printed.filter(
     ({ from }) => isPrinted && applied <= from && from <= documents.from,
   );
-  const day = documents.shortlist?.day ?? agreed(fitting, datesOf)?.from;
+  const day = documents.shortlist?.day ?? agreed(fitting, datesKey)?.from;
   const stated = statedTime(printed, day);
   if (stated) return { page: documents.page ?? stated.page, shortlist: { day, time: stated.time } };
   return day && !documents.shortlist
@@ -161,7 +163,7 @@ function shortlistOf(documents, periods, readings) {
 }
 
 function withHours(period, periods, readings) {
-  const kind = familyOf(period);
+  const kind = stageFamily(period);
   const printed = ofKind(readings, kind);
   if (period.hours || period.time) return [period];
   if (kind === 'winnerAnnounce') return [{ ...period, ...statedTime(printed, period.from) }];
@@ -178,7 +180,7 @@ export function applyFindings(periods, { periods: readings }) {
     .flatMap((period) => withHours(period, periods, readings))
     .map((period) =>
       period.stage === 'documents'
-        ? { ...period, ...shortlistOf(period, periods, readings) }
+        ? { ...period, ...printedShortlist(period, periods, readings) }
         : period,
     );
 }

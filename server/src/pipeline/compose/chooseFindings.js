@@ -1,7 +1,7 @@
 // A download came by the notice's own link. A file in the folder has only its name to say whose it
 // is, so its dates must bear that out: another offer's 재당첨 years would make a wrong warning.
 import { groupedBy } from '#core';
-import { familyOf } from '../read/facts/periods.js';
+import { stageFamily } from '../read/facts/periods.js';
 import { isAnotherOffer } from './applyFindings.js';
 
 const contradicts = ({ findings }, periods) => isAnotherOffer(periods, findings.periods);
@@ -17,7 +17,7 @@ export function chooseFindings(announcements, periods) {
   const dropped = own.find(isDropped);
   if (!dropped) return own[0]?.findings;
   // Most offers share two of their dates with another, so the rules need every stage to agree.
-  const stages = [...groupedBy(periods, familyOf).values()];
+  const stages = [...groupedBy(periods, stageFamily).values()];
   return stages.some((ofStage) => contradicts(dropped, ofStage))
     ? { ...dropped.findings, rewin: null, residence: null }
     : dropped.findings;

@@ -50,7 +50,7 @@ const NOTHING_KNOWN = {
   periods: [],
 };
 
-function supplyTypesOf({ categories, offer }, schedule) {
+function deriveSupplyTypes({ categories, offer }, schedule) {
   const named = schedule.flatMap(({ stage, supplyCategory }) => [stage, supplyCategory]);
   const offered = SUPPLY_TYPES.filter((type) => [...named, ...categories].includes(type));
   if (offered.length > 0) return offered;
@@ -58,7 +58,7 @@ function supplyTypesOf({ categories, offer }, schedule) {
   return ['officetel', 'privateRental'].includes(offer) ? ['unranked'] : ['general'];
 }
 
-function rulesOf(facts, findings, entry) {
+function composeRules(facts, findings, entry) {
   const { rewin, residence } = findings ?? {};
   const given = entry?.rules ?? {};
   return deriveRules(facts, {
@@ -72,7 +72,7 @@ function rulesOf(facts, findings, entry) {
   });
 }
 
-function knownOf({ id, notices, entry }) {
+function mergeStated({ id, notices, entry }) {
   const fromFeeds = notices.length > 0 ? mergeNotices(notices) : {};
   const facts = { ...NOTHING_KNOWN, ...fromFeeds, ...entry?.fields, id };
   return { facts, stated: withEntryStages(facts.periods, entry?.stages) };
@@ -80,14 +80,14 @@ function knownOf({ id, notices, entry }) {
 
 /** The announcements in the operator's folder whose dates are not this complex's. */
 export const findMisfiled = (layers) =>
-  layers.announcements.filter((each) => isMisfiled(each, knownOf(layers).stated));
+  layers.announcements.filter((each) => isMisfiled(each, mergeStated(layers).stated));
 
 /**
  * What to publish for a complex, from its `notices`, its `announcements` and the operator's
  * `entry`. The operator wins over the feeds, and findings only add what neither has stated.
  */
 export function composeComplex({ id, notices, announcements, entry, now, isSample }) {
-  const { facts, stated } = knownOf({ id, notices, entry });
+  const { facts, stated } = mergeStated({ id, notices, entry });
   const findings = entry?.usePdf === false ? null : chooseFindings(announcements, stated);
   const isRemoved = ({ stage }) => entry?.stages?.[stage]?.length === 0;
   const periods = findings
@@ -101,10 +101,10 @@ export function composeComplex({ id, notices, announcements, entry, now, isSampl
     record: {
       salePriceMin: prices.length > 0 ? Math.min(...prices) : null,
       salePriceMax: prices.length > 0 ? Math.max(...prices) : null,
-      supplyTypes: supplyTypesOf(facts, schedule),
+      supplyTypes: deriveSupplyTypes(facts, schedule),
       resultUrl: RESULT_URLS[facts.applySite] ?? null,
       ...facts,
-      rules: rulesOf(facts, findings, entry),
+      rules: composeRules(facts, findings, entry),
       aliases: notices
         .map((notice) => notice.id)
         .filter((each) => each !== id)

@@ -1,7 +1,7 @@
 // What each complex shows: its own results, those of its earlier notices, and its area's by year.
 import BigNumber from 'bignumber.js';
 import { REGIONS, complexNameKey, groupedBy, medianOf } from '#core';
-import { sumOf } from '../read/facts/cells.js';
+import { sumKnown } from '../read/facts/cells.js';
 
 const MOST_EARLIER_NOTICES = 3;
 const YEARS_OF_AN_AREA = 3;
@@ -38,7 +38,7 @@ function yearRecord(scope, complexes) {
   const [first] = complexes;
   const results = complexes.map(({ result }) => result);
   const lines = results.flatMap((result) => result.lines);
-  const total = (field) => sumOf(results.map((result) => result[field]));
+  const total = (field) => sumKnown(results.map((result) => result[field]));
   const localCutoffs = lines.flatMap(([, , audience, , , cutoff]) =>
     audience === 'local' && cutoff ? cutoff : [],
   );
@@ -61,11 +61,13 @@ function yearRecord(scope, complexes) {
 function areaRecordsFinder(scope, finished) {
   const keyOf = AREA_KEYS[scope];
   const counted = finished.filter((one) => one.result.units > 0 && REGIONS.includes(one.region));
-  const yearsOf = (complexes) =>
+  const yearRecords = (complexes) =>
     [...groupedBy(complexes, ({ year }) => year).values()]
       .map((sameYear) => yearRecord(scope, sameYear))
       .sort((a, b) => b.year - a.year);
-  const byArea = new Map([...groupedBy(counted, keyOf)].map(([key, all]) => [key, yearsOf(all)]));
+  const byArea = new Map(
+    [...groupedBy(counted, keyOf)].map(([key, all]) => [key, yearRecords(all)]),
+  );
   return (complex) =>
     ((keyOf(complex) && byArea.get(keyOf(complex))) || [])
       .filter(({ year }) => year <= complex.year)
@@ -76,14 +78,14 @@ function areaRecordsFinder(scope, finished) {
  * A Map from each complex's id to its PastResult records. Each complex is `{id, name, region,
  * district, offer, noticeDate, year}`, with its `result` if it has one.
  */
-export function pastResultsOf(complexes) {
+export function composePastResults(complexes) {
   const finished = complexes
     .filter(({ result }) => result)
     .sort((a, b) => `${b.noticeDate} ${b.id}`.localeCompare(`${a.noticeDate} ${a.id}`));
   const namesakes = groupedBy(finished, sameComplexKey);
   const finders = Object.keys(AREA_KEYS).map((scope) => areaRecordsFinder(scope, finished));
 
-  function recordsOf(complex) {
+  function composeRecords(complex) {
     const key = sameComplexKey(complex);
     const earlier = ((key && namesakes.get(key)) || [])
       .filter(({ noticeDate }) => noticeDate < complex.noticeDate)
@@ -94,5 +96,5 @@ export function pastResultsOf(complexes) {
       ...finders.flatMap((find) => find(complex)),
     ];
   }
-  return new Map(complexes.map((complex) => [complex.id, recordsOf(complex)]));
+  return new Map(complexes.map((complex) => [complex.id, composeRecords(complex)]));
 }

@@ -1,5 +1,5 @@
 import { distinct } from '#core';
-import { envelopeOf } from '../read/facts/periods.js';
+import { overallRange } from '../read/facts/periods.js';
 
 const ofStage = (periods, stage) => periods.filter((period) => period.stage === stage);
 
@@ -36,9 +36,9 @@ export const withEntryStages = (periods, stages = {}) => [
 /** The entry wins, so a feed that has since been corrected would otherwise go unnoticed. */
 export function describeDisagreements(stages, periods) {
   return Object.entries(stages).flatMap(([stage, given]) => {
-    const fed = envelopeOf(ofStage(periods, stage));
+    const fed = overallRange(ofStage(periods, stage));
     if (isHoursOnly(given)) return fed ? [] : `schedule.${stage} has hours but no known dates`;
-    const own = envelopeOf(given);
+    const own = overallRange(given);
     if (!fed || !own || (fed.from === own.from && fed.to === own.to)) return [];
     return `schedule.${stage} overrides the feed, which says ${fed.from} to ${fed.to}`;
   });

@@ -1,7 +1,7 @@
 // One set of facts from all the versions and copies of a notice.
 import { distinct, isApplication } from '#core';
 import { feedOf, versionsByFeed } from '../store/notices/versions.js';
-import { familyOf } from '../read/facts/periods.js';
+import { stageFamily } from '../read/facts/periods.js';
 
 const isUnknown = (value) => value == null || value === '' || value.length === 0;
 
@@ -15,7 +15,7 @@ const firstKnown = (objects) =>
   );
 
 /** What one feed says now. A version without dates leaves the last ones, flagged as corrected. */
-function currentOf(versions) {
+function currentCopy(versions) {
   const [newest] = versions;
   const isUsable = ({ facts, clues }) => facts.periods.length > 0 && clues.state !== 'cancelled';
   const dated = versions.find(isUsable) ?? newest;
@@ -38,7 +38,7 @@ function hoursRank({ periods, applySite }) {
   return applySite === 'applyhome' ? 2 : 1;
 }
 
-function statusOf(copies, lead) {
+function decideStatus(copies, lead) {
   if (copies.some(({ state }) => state === 'cancelled')) return 'cancelled';
   const isAwaiting = copies.some(({ state }) => state === 'corrected');
   if (isAwaiting && !isAheadOfLh(lead, copies)) return 'corrected';
@@ -48,21 +48,21 @@ function statusOf(copies, lead) {
 
 /** The current copy with the better hours leads, and the others fill in what it lacks. */
 export function mergeNotices(notices) {
-  const copies = versionsByFeed(notices).map(currentOf);
+  const copies = versionsByFeed(notices).map(currentCopy);
   const ranked = copies.toSorted(
     (a, b) =>
       isAheadOfLh(b, copies) - isAheadOfLh(a, copies) || hoursRank(b.facts) - hoursRank(a.facts),
   );
   const all = ranked.map(({ facts }) => facts);
   const periods = all.reduce((kept, facts) => {
-    const families = new Set(kept.map(familyOf));
-    return [...kept, ...facts.periods.filter((period) => !families.has(familyOf(period)))];
+    const families = new Set(kept.map(stageFamily));
+    return [...kept, ...facts.periods.filter((period) => !families.has(stageFamily(period)))];
   }, []);
   return {
     ...firstKnown(all),
     rules: firstKnown(all.map(({ rules }) => rules)),
     categories: distinct(all.flatMap(({ categories }) => categories)),
     periods,
-    status: statusOf(copies, ranked[0]),
+    status: decideStatus(copies, ranked[0]),
   };
 }

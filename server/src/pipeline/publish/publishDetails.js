@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { and, eq, inArray } from 'drizzle-orm';
 import { raiseContentVersion } from '../../db/contentVersion.js';
 import { details } from '../../db/schema/content.js';
-import { batchesOf } from '../../batches.js';
+import { inBatches } from '../../batches.js';
 
 /**
  * Publishes one kind of detail from a Map of complex id to records, writing only what changed.
@@ -11,7 +11,7 @@ import { batchesOf } from '../../batches.js';
 export async function publishDetails(db, kind, recordsByComplexId, batchSize) {
   const among = (ids) => and(eq(details.kind, kind), inArray(details.complexId, ids));
 
-  for (const ids of batchesOf([...recordsByComplexId.keys()], batchSize)) {
+  for (const ids of inBatches([...recordsByComplexId.keys()], batchSize)) {
     const rows = await db.select().from(details).where(among(ids));
     const stored = new Map(rows.map(({ complexId, records }) => [complexId, records]));
     const changed = ids

@@ -1,6 +1,6 @@
 // What the feeds share: the range to read, what is no longer listed, and publishing as they go.
 import { addDays, addMonths, kstDay } from '#core';
-import { batchesOf } from '../../batches.js';
+import { inBatches } from '../../batches.js';
 import { publishComplexes } from '../publish/publishComplexes.js';
 import { orderWarnings } from '../read/facts/periods.js';
 import { FEEDS } from '../read/feeds.js';
@@ -34,7 +34,7 @@ const storeAndPublish = (context, source, read, unlistedIds) =>
   context.inTurn(async () => {
     const { db, now, complexesPerTransaction } = context;
     const plan = await planNotices(db, { source, read, unlistedIds: new Set(unlistedIds), now });
-    for (const changes of batchesOf(plan.changes, complexesPerTransaction)) {
+    for (const changes of inBatches(plan.changes, complexesPerTransaction)) {
       await db.transaction(async (tx) =>
         publishComplexes(tx, await storeNotices(tx, changes), context),
       );

@@ -1,7 +1,7 @@
 import { causeOf, isDatabaseOutage } from '../../errors.js';
 import { readAnnouncement } from '../../reader/index.js';
 import { publishComplexes } from '../publish/publishComplexes.js';
-import { textOf } from '../read/facts/cells.js';
+import { cleanText } from '../read/facts/cells.js';
 import { resolveComplexId } from '../store/complexes.js';
 import { storeAttempt, storeFindings } from '../store/findings.js';
 
@@ -19,7 +19,7 @@ export async function importAnnouncement(context, attempt, bytes) {
     return null;
   } catch (error) {
     if (isDatabaseOutage(error)) throw error;
-    const problem = textOf(causeOf(error));
+    const problem = cleanText(causeOf(error));
     await storeAttempt(db, attempt, problem);
     return problem;
   }

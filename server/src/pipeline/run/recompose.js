@@ -1,4 +1,4 @@
-import { batchesOf } from '../../batches.js';
+import { inBatches } from '../../batches.js';
 import { loadOutdatedIds, republishComplexes } from '../publish/publishComplexes.js';
 
 /** After an upgrade, composes the stored complexes again. It asks no source. */
@@ -6,7 +6,7 @@ export async function recomposeOutdated(context) {
   const { db, report } = context;
   const ids = await loadOutdatedIds(db);
   if (ids.length > 0) report(`Composing ${ids.length} stored complexes again for this version`);
-  for (const batch of batchesOf(ids, context.complexesPerTransaction)) {
+  for (const batch of inBatches(ids, context.complexesPerTransaction)) {
     const failures = await context.inTurn(() =>
       db.transaction((tx) => republishComplexes(tx, batch, context)),
     );

@@ -1,6 +1,6 @@
 import { kstDay, kstIso } from '#core';
 import { causeOf } from '../../errors.js';
-import { textOf } from '../read/facts/cells.js';
+import { cleanText } from '../read/facts/cells.js';
 import { loadRun, storeRun } from '../store/sourceRuns.js';
 
 const MOST_REMARKS_KEPT = 200;
@@ -16,8 +16,8 @@ function successfulRun({ now, from }, name, { rows, rejected, warnings }) {
     rows,
     rejected: rejected
       .slice(0, MOST_REMARKS_KEPT)
-      .map(({ id, reason }) => ({ id: textOf(id), reason: textOf(reason) })),
-    warnings: warnings.slice(0, MOST_REMARKS_KEPT).map(textOf),
+      .map(({ id, reason }) => ({ id: cleanText(id), reason: cleanText(reason) })),
+    warnings: warnings.slice(0, MOST_REMARKS_KEPT).map(cleanText),
     error: null,
   };
 }
@@ -28,7 +28,7 @@ function printOutcome(report, name, { rows, rejected, warnings }) {
     ...rejected.map(({ id, reason }) => `set aside ${id}: ${reason}`),
     ...warnings.map((warning) => `warning: ${warning}`),
   ];
-  for (const remark of remarks.slice(0, MOST_REMARKS_PRINTED)) report(`  ${textOf(remark)}`);
+  for (const remark of remarks.slice(0, MOST_REMARKS_PRINTED)) report(`  ${cleanText(remark)}`);
   if (remarks.length > MOST_REMARKS_PRINTED) report('  `aptcal status` lists more');
 }
 
@@ -54,7 +54,7 @@ export async function runSource(context, { name, run }) {
     printOutcome(report, name, outcome);
     return { name, ok: true, rows: outcome.rows, rejected: outcome.rejected, error: null };
   } catch (cause) {
-    const error = textOf(causeOf(cause));
+    const error = cleanText(causeOf(cause));
     await record({ name, lastAttemptAt: kstIso(now), error });
     report(`${name}: failed: ${error}`);
     return { name, ok: false, rows: 0, rejected: [], error };

@@ -1,5 +1,5 @@
 import { getTableColumns, inArray, sql } from 'drizzle-orm';
-import { batchesOf } from '../../batches.js';
+import { inBatches } from '../../batches.js';
 
 /** The rows of the column's table in which it has one of the values. */
 export const selectAmong = (db, column, values) =>
@@ -8,7 +8,7 @@ export const selectAmong = (db, column, values) =>
 /** Inserts the rows. Where one with the same `key` columns exists, sets the columns given. */
 export async function upsert(db, table, key, rows) {
   const columns = getTableColumns(table);
-  for (const batch of batchesOf(rows)) {
+  for (const batch of inBatches(rows)) {
     const set = Object.fromEntries(
       Object.keys(batch[0]).map((name) => [
         name,

@@ -5,7 +5,7 @@ import { squeezed } from './text.js';
 
 const NEAR = 4;
 
-const edgesOf = ({ left, cells }) =>
+const columnEdges = ({ left, cells }) =>
   distinct(cells.flatMap((cell) => [cell.left - left, cell.right - left]));
 
 const nearest = (edges, place) => edges.find((edge) => Math.abs(edge - place) <= NEAR);
@@ -13,7 +13,7 @@ const nearest = (edges, place) => edges.find((edge) => Math.abs(edge - place) <=
 /** Two tables are one when they have the same columns. */
 function continues(first, second) {
   if (!first?.cells || !second.cells) return false;
-  const [ours, theirs] = [edgesOf(first), edgesOf(second)];
+  const [ours, theirs] = [columnEdges(first), columnEdges(second)];
   const shared = theirs.filter((edge) => nearest(ours, edge) !== undefined);
   const isAsWide = Math.abs(first.right - first.left - (second.right - second.left)) <= NEAR;
   return isAsWide && shared.length >= Math.max(3, Math.min(ours.length, theirs.length) - 1);
@@ -31,7 +31,7 @@ function bodyTop(first, second) {
 
 function joined(first, second) {
   const top = bodyTop(first, second);
-  const edges = edgesOf(first);
+  const edges = columnEdges(first);
   const across = (x) => first.left + (nearest(edges, x - second.left) ?? x - second.left);
   const down = (y) => first.bottom + (y - top);
   const cells = first.cells.map((cell) => ({ ...cell }));

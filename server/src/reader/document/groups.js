@@ -1,4 +1,4 @@
-// Names the applicants, or the homes, that a part of the notice is for.
+// Names the applicants, or the homes, that a part of the announcement is for.
 import { oneLine } from './text.js';
 
 const GROUP =
@@ -11,7 +11,7 @@ export const shortHeading = (heading) =>
 export const namesGroup = (heading) => GROUP.test(heading) && !/서류|모집|공고/.test(heading);
 
 /** The groups among a node's headings, outermost first. */
-export const groupsOf = ({ headings }) =>
+export const groupsNamedAbove = ({ headings }) =>
   headings
     .filter(namesGroup)
     .map(shortHeading)

@@ -17,7 +17,7 @@ function bodySize(nodes) {
   return sizes.map(({ size }) => size).sort((a, b) => a - b)[Math.floor(sizes.length / 2)] ?? 0;
 }
 
-function levelOf({ text, size, lines }, body) {
+function headingLevel({ text, size, lines }, body) {
   const level = markerLevel(text);
   const standsOut = size > body * LARGER || lines[0].isTitle;
   if (level === SECTION) return level;
@@ -45,7 +45,7 @@ const isArrowOrRing = ({ level }) => level === ARROW_LEVEL || level === RING_LEV
 
 /** The marker decides, unless the heading is set much larger. Nothing holds a chapter. */
 function isInside(heading, next) {
-  // Notices put ▷ under ○ as often as ○ under ▷, so whichever comes first is the outer one.
+  // Announcements put ▷ under ○ as often as ○ under ▷, so whichever comes first is the outer one.
   if (isArrowOrRing(heading) && isArrowOrRing(next)) return next.size <= heading.size * ALIKE;
   return (
     next.level !== CHAPTER && (heading.level < next.level || heading.size > next.size * MUCH_LARGER)
@@ -63,7 +63,7 @@ export function withHeadings(nodes) {
   const body = bodySize(nodes);
   let open = [];
   return nodes.map((node) => {
-    const level = node.cells ? null : levelOf(node, body);
+    const level = node.cells ? null : headingLevel(node, body);
     const isHeading = level !== null && looksLikeHeading(node, level);
     const rank = { level, size: node.size, marker: node.text?.[0] };
     // A sentence with a heading's marker closes that heading, though it opens none.

@@ -3,7 +3,7 @@
 import { joinedPages } from './continuedTables.js';
 import { withoutFurniture } from './furniture.js';
 import { withHeadings } from './headings.js';
-import { paragraphsOf, spacerFor } from './paragraphs.js';
+import { joinParagraphs, spacerFor } from './paragraphs.js';
 import { sharesColumn, sharesRow } from './tables.js';
 
 const isSectionNumber = ({ blocks }) =>
@@ -28,21 +28,21 @@ const allLines = (blocks) =>
 
 const textOf = (node) => node.cells?.flatMap(({ text }) => text || []).join('\n') ?? node.text;
 
-function nodesOf(blocks, spacer) {
-  return paragraphsOf(blocks, spacer).map((node) => {
+function toNodes(blocks, spacer) {
+  return joinParagraphs(blocks, spacer).map((node) => {
     if (!node.cells) return node;
     const cells = node.cells.map(({ blocks: inner, ...cell }) => {
-      const nodes = nodesOf(inner.flatMap(unframed), spacer);
+      const nodes = toNodes(inner.flatMap(unframed), spacer);
       return { ...cell, nodes, text: nodes.map(textOf).join('\n') };
     });
     return { ...node, cells };
   });
 }
 
-export function outlineOf(printedPages) {
+export function buildOutline(printedPages) {
   const pages = withoutFurniture(printedPages).map((blocks) => blocks.flatMap(unframed));
   const blocks = joinedPages(pages);
-  return withHeadings(nodesOf(blocks, spacerFor(allLines(blocks))));
+  return withHeadings(toNodes(blocks, spacerFor(allLines(blocks))));
 }
 
 /**

@@ -54,7 +54,7 @@ function runsOn({ text, lines }, line) {
 }
 
 /** Lines become `{text, lines, page, size}`. Tables pass through. Lines need their right `margin`. */
-export function paragraphsOf(blocks, spacer) {
+export function joinParagraphs(blocks, spacer) {
   const nodes = [];
   for (const block of blocks) {
     const open = nodes.at(-1);

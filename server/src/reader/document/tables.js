@@ -47,7 +47,7 @@ export const cellsRightOf = neighbours(
 );
 
 /** The cells with text in each row, left to right. One that spans rows is in each of them. */
-export function rowsOf(table) {
+export function tableRows(table) {
   const cells = filled(table);
   return distinct(cells.map(({ top }) => top)).map((top) =>
     cells

@@ -1,11 +1,11 @@
-// Small facts about Korean notices' text that every finder needs.
+// Small facts about Korean announcements' text that every finder needs.
 
 /** Labels are spaced out (`구 분`) and wrap anywhere, so they are compared without spaces. */
 export const squeezed = (text) => text.replace(/\s/g, '');
 
 export const oneLine = (text) => text.replace(/\s+/g, ' ').trim();
 
-/** List markers, from the outermost that notices use to the innermost. */
+/** List markers, from the outermost that announcements use to the innermost. */
 const MARKERS = [
   /^(?:[Ⅰ-Ⅻ]\.?|\d\d?(?: ?\||\.(?!\d| \d+ ?[.(]| \d+$)))/,
   /^\d\d?-\d\d?(?:\.| |\))/,

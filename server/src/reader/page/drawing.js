@@ -93,7 +93,7 @@ function commonestAngle(glyphs) {
  * `{width, height, glyphs, rules}` in points from the top left, turned so that the text is upright.
  * Slanted text, such as a watermark, and text off the page are left out.
  */
-export async function drawingOf(page, operators) {
+export async function readDrawing(page, operators) {
   const units = await glyphUnits(page, operators);
   const turnedBy = (degrees) => {
     const { transform, width, height } = page.getViewport({ scale: 1, rotation: degrees });

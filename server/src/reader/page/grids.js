@@ -39,14 +39,14 @@ const reaches = ({ from, to }, place) => from - NEAR <= place && place <= to + N
 
 function disjointSets(count) {
   const parents = Array.from({ length: count }, (_, at) => at);
-  const rootOf = (member) => {
+  const findRoot = (member) => {
     let at = member;
     while (parents[at] !== at) at = parents[at] = parents[parents[at]];
     return at;
   };
   return {
-    join: (a, b) => (parents[rootOf(a)] = rootOf(b)),
-    sets: () => [...groupedBy(parents.keys(), rootOf).values()],
+    join: (a, b) => (parents[findRoot(a)] = findRoot(b)),
+    sets: () => [...groupedBy(parents.keys(), findRoot).values()],
   };
 }
 
@@ -62,7 +62,7 @@ function touchingGroups(across, down) {
 }
 
 /** Where the lines lie, and where the crossing ones end: many tables have no outer border. */
-function edgesOf(rules, crossing) {
+function findEdges(rules, crossing) {
   const ends = [
     Math.min(...crossing.map(({ from }) => from)),
     Math.max(...crossing.map(({ to }) => to)),
@@ -76,10 +76,10 @@ const isRuled = (rules, start, end) =>
 const rulesAt = (rules, edges) =>
   edges.map((edge) => rules.filter(({ at }) => at >= edge && at - edge <= NEAR));
 
-function gridOf(rules) {
+function buildGrid(rules) {
   const [across, down] = [true, false].map((way) => rules.filter((rule) => rule.across === way));
   if (!across.length || !down.length) return null;
-  const [xs, ys] = [edgesOf(down, across), edgesOf(across, down)];
+  const [xs, ys] = [findEdges(down, across), findEdges(across, down)];
   const [columns, rows] = [xs.length - 1, ys.length - 1];
   if (columns * rows > MOST_SQUARES) return null;
 
@@ -103,9 +103,9 @@ function gridOf(rules) {
     for (const square of members) squares[square] = cell;
     return cell;
   });
-  const stepOf = (edges, place) => edges.findIndex((edge) => edge > place) - 1;
+  const indexBetween = (edges, place) => edges.findIndex((edge) => edge > place) - 1;
   const cellAt = (x, y) => {
-    const [column, row] = [stepOf(xs, x), stepOf(ys, y)];
+    const [column, row] = [indexBetween(xs, x), indexBetween(ys, y)];
     return column < 0 || row < 0 ? undefined : squares[row * columns + column];
   };
   return { cells, cellAt };
@@ -119,7 +119,7 @@ export const holds = (outer, inner) =>
 
 const areaOf = ({ left, right, top, bottom }) => (right - left) * (bottom - top);
 
-const boundsOf = (cells) => ({
+const boundingBox = (cells) => ({
   left: Math.min(...cells.map(({ left }) => left)),
   right: Math.max(...cells.map(({ right }) => right)),
   top: Math.min(...cells.map(({ top }) => top)),
@@ -127,7 +127,7 @@ const boundsOf = (cells) => ({
 });
 
 /** Cells in reading order, parted wherever a gap runs across. */
-function stacksOf(cells) {
+function stackCells(cells) {
   const stacks = [];
   let bottom = -Infinity;
   for (const cell of cells) {
@@ -146,33 +146,33 @@ function unnested({ cells, cellAt }) {
     (cell) => !cell.isHollow && hollow.find((host) => holds(host, cell)),
   );
   const inner = hollow.flatMap((host) =>
-    stacksOf(byHost.get(host) ?? [])
+    stackCells(byHost.get(host) ?? [])
       .filter(({ length }) => length >= LEAST_NESTED_CELLS)
       .map((stack) => ({ host, stack })),
   );
-  const hostOf = new Map(inner.flatMap(({ host, stack }) => stack.map((cell) => [cell, host])));
-  const partOf = (own, find) => ({
-    ...boundsOf(own),
+  const hostByCell = new Map(inner.flatMap(({ host, stack }) => stack.map((cell) => [cell, host])));
+  const toPart = (own, find) => ({
+    ...boundingBox(own),
     cells: own,
     cellAt: (x, y) => find(cellAt(x, y)),
   });
   return [
-    partOf(
-      cells.filter((cell) => !hostOf.has(cell)),
-      (cell) => hostOf.get(cell) ?? cell,
+    toPart(
+      cells.filter((cell) => !hostByCell.has(cell)),
+      (cell) => hostByCell.get(cell) ?? cell,
     ),
-    ...inner.map(({ stack }) => partOf(stack, (cell) => stack.find((each) => each === cell))),
+    ...inner.map(({ stack }) => toPart(stack, (cell) => stack.find((each) => each === cell))),
   ];
 }
 
 /** Every grid, a lone box included, smallest first: a table comes before one that holds it. */
-export function gridsOf(rules) {
+export function findGrids(rules) {
   const [across, down] = [true, false].map((way) =>
     joined(rules.filter((rule) => rule.across === way)),
   );
   if (across.length + down.length > MOST_RULES) return [];
   return touchingGroups(across, down)
-    .map(gridOf)
+    .map(buildGrid)
     .filter((grid) => grid?.cells.length)
     .flatMap(unnested)
     .sort((a, b) => areaOf(a) - areaOf(b));

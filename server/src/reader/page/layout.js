@@ -1,14 +1,14 @@
 // Turns a page's glyphs and rules into blocks in reading order. A block is a line of text, or a
 // table, whose `cells` hold blocks of their own. A line knows the `margin` at which it would wrap.
 import { groupedBy } from '#core';
-import { gridsOf, holds } from './grids.js';
-import { isBlank, linesOf, middleOf } from './lines.js';
+import { findGrids, holds } from './grids.js';
+import { isBlank, toLines, verticalMiddle } from './lines.js';
 
 const GUTTER = 5;
 const FLUSH = 0.6;
 
 /** A wide sheet with nothing across its middle holds two pages. */
-function halvesOf({ width, height, glyphs, rules }) {
+function splitSheet({ width, height, glyphs, rules }) {
   const middle = width / 2;
   const crosses = (left, right) => left < middle + GUTTER && right > middle - GUTTER;
   const isBody = (y) => y > height * 0.06 && y < height * 0.92;
@@ -45,31 +45,31 @@ function withoutUnderlines(rules, glyphs) {
   });
 }
 
-function blocksOf({ glyphs, rules }, page) {
-  const grids = gridsOf(withoutUnderlines(rules, glyphs));
+function toBlocks({ glyphs, rules }, page) {
+  const grids = findGrids(withoutUnderlines(rules, glyphs));
   const contents = new Map();
-  const contentOf = (cell) =>
+  const cellContent = (cell) =>
     contents.get(cell) ?? contents.set(cell, { glyphs: [], grids: [] }).get(cell);
 
   for (const glyph of glyphs) {
-    contentOf(cellAt(grids, glyph.x + glyph.width / 2, middleOf(glyph))).glyphs.push(glyph);
+    cellContent(cellAt(grids, glyph.x + glyph.width / 2, verticalMiddle(glyph))).glyphs.push(glyph);
   }
   grids.forEach((grid, at) => {
     const around = grids.slice(at + 1).filter((outer) => holds(outer, grid));
     const [x, y] = [(grid.left + grid.right) / 2, (grid.top + grid.bottom) / 2];
-    contentOf(cellAt(around, x, y)).grids.push(grid);
+    cellContent(cellAt(around, x, y)).grids.push(grid);
   });
 
-  function tableOf({ left, right, top, bottom, cells }) {
+  function toTable({ left, right, top, bottom, cells }) {
     const filled = cells.map((cell) => ({ ...cell, page, blocks: blocksIn(cell) }));
     return { left, right, top, bottom, page, cells: filled };
   }
   function blocksIn(cell) {
-    const content = contentOf(cell);
+    const content = cellContent(cell);
     const tables = content.grids
-      .map(tableOf)
+      .map(toTable)
       .filter(({ cells }) => cells.some(({ blocks }) => blocks.length));
-    const lines = linesOf(content.glyphs);
+    const lines = toLines(content.glyphs);
     const margin = cell?.right ?? Math.max(...[...lines, ...tables].map(({ right }) => right));
     return [...lines.map((line) => ({ ...line, page, margin })), ...tables].sort(
       (a, b) => a.top - b.top,
@@ -79,7 +79,7 @@ function blocksOf({ glyphs, rules }, page) {
 }
 
 /** Each printed page's blocks. A block's `page` is its sheet in the file, counted from 1. */
-export const layoutOf = (drawings) =>
+export const layOutPages = (drawings) =>
   drawings.flatMap((drawing, at) =>
-    halvesOf(drawing).map((half) => ({ height: drawing.height, blocks: blocksOf(half, at + 1) })),
+    splitSheet(drawing).map((half) => ({ height: drawing.height, blocks: toBlocks(half, at + 1) })),
   );

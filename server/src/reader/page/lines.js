@@ -7,18 +7,19 @@ const COLUMN_GAP = 1.6;
 const OVERPRINT = 0.2;
 
 /** The height of a glyph's middle: letters of different sizes share it better than a baseline. */
-export const middleOf = ({ y, size }) => y - size * 0.35;
+export const verticalMiddle = ({ y, size }) => y - size * 0.35;
 
 export const isBlank = ({ text }) => !/[^\s\p{Cc}]/u.test(text);
 
 const readable = (text) => text.replace(/\p{Cc}/gu, '').replace(/[\p{Co}\ufffd]/gu, '•');
 
-function rowsOf(glyphs) {
+function groupIntoRows(glyphs) {
   const rows = [];
-  for (const glyph of glyphs.toSorted((a, b) => middleOf(a) - middleOf(b))) {
+  for (const glyph of glyphs.toSorted((a, b) => verticalMiddle(a) - verticalMiddle(b))) {
     const first = rows.at(-1)?.[0];
     const isBeside =
-      first && middleOf(glyph) - middleOf(first) <= SAME_LINE * Math.max(glyph.size, first.size);
+      first &&
+      verticalMiddle(glyph) - verticalMiddle(first) <= SAME_LINE * Math.max(glyph.size, first.size);
     if (isBeside) rows.at(-1).push(glyph);
     else rows.push([glyph]);
   }
@@ -26,7 +27,7 @@ function rowsOf(glyphs) {
 }
 
 /** The stretches of a row that wide gaps set apart. */
-function piecesOf(row) {
+function splitAtGaps(row) {
   const pieces = [];
   let last, blank;
   for (const glyph of row) {
@@ -50,9 +51,9 @@ function piecesOf(row) {
 }
 
 /** Lines from top to bottom, each `{text, pieces, left, right, top, bottom, size, endsWithSpace}`. */
-export function linesOf(glyphs) {
-  return rowsOf(glyphs).flatMap((row) => {
-    const { pieces, endsWithSpace } = piecesOf(row);
+export function toLines(glyphs) {
+  return groupIntoRows(glyphs).flatMap((row) => {
+    const { pieces, endsWithSpace } = splitAtGaps(row);
     if (!pieces.length) return [];
     const inked = row.filter((glyph) => !isBlank(glyph));
     const { size, y } = inked[Math.floor(inked.length / 2)];

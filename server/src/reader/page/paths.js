@@ -18,7 +18,7 @@ const NUMBERS_AFTER = [2, 2, 6, 4, 0];
 const THICKEST_RULE = 2.5;
 const SLANT = 0.5;
 
-function outlinesOf(packed, [a, b, c, d, e, f]) {
+function unpackOutlines(packed, [a, b, c, d, e, f]) {
   const outlines = [];
   for (let at = 0; at < packed.length;) {
     const code = packed[at];
@@ -46,7 +46,7 @@ function addRule(points, thickness, rules) {
 /** Adds each as `{across, at, from, to}`: `across` is horizontal, and `at` its other coordinate. */
 export function rulesOfPath([paint, [packed]], matrix, rules) {
   if (!packed) return;
-  for (const points of outlinesOf(packed, matrix)) {
+  for (const points of unpackOutlines(packed, matrix)) {
     if (FILLS.includes(paint)) addRule(points, THICKEST_RULE, rules);
     if (!STROKES.includes(paint)) continue;
     points.forEach((point, at) => {

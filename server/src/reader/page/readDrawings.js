@@ -1,5 +1,5 @@
 import { fileURLToPath } from 'node:url';
-import { drawingOf } from './drawing.js';
+import { readDrawing } from './drawing.js';
 import { AnnotationMode, getDocument } from './pdfjs.js';
 
 const packaged = (folder) =>
@@ -29,12 +29,13 @@ const explained = (cause) =>
   );
 
 // pdf.js reads what it can of a damaged page and only warns. Half a page could give half a table.
+// No option reports these: `stopAtErrors` misses most, and refuses the pictures that are skipped.
 const DAMAGE =
   /getOperatorList - ignoring errors|Invalid stream|Empty "\w+" stream|Unknown command/;
 let warnings = [];
 console.warn = (warning) => warnings.push(warning);
 
-async function drawingsOf(document) {
+async function readPages(document) {
   const drawings = [];
   for (let number = 1; number <= document.numPages; number++) {
     warnings = [];
@@ -42,7 +43,7 @@ async function drawingsOf(document) {
     const operators = await page.getOperatorList({ annotationMode: AnnotationMode.DISABLE });
     if (warnings.some((warning) => DAMAGE.test(warning)))
       throw new Error(`page ${number} is damaged`);
-    drawings.push(await drawingOf(page, operators));
+    drawings.push(await readDrawing(page, operators));
     page.cleanup();
   }
   return drawings;
@@ -54,7 +55,7 @@ async function drawingsInFile(data, maxPages) {
   try {
     const document = await task.promise.catch(fail);
     if (document.numPages > maxPages) throw new Error(`The PDF has over ${maxPages} pages`);
-    return await drawingsOf(document).catch(fail);
+    return await readPages(document).catch(fail);
   } finally {
     await task.destroy();
   }

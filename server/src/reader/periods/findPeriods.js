@@ -1,5 +1,5 @@
 // Every stage's dates and hours that the document prints, as readings of
-// `{stage, channel, from, to, hours, time, page}`. Readings may disagree: applyFindings judges them.
+// `{stage, channel, from, to, hours, time, page}`. Readings may disagree: the pipeline judges them.
 import { addDays, groupedBy } from '#core';
 import { findPrintedPeriods } from '../printed/index.js';
 import { withNested } from '../document/outline.js';
@@ -10,37 +10,37 @@ import { wordsAbove, wordsBeside } from './columns.js';
 import { isOnlyForReserves, isPlain, namesAnyStage, stagesIn } from './labels.js';
 import { hoursAcrossCells, hoursBelow, hoursInNotes } from './looseHours.js';
 import { mentionsIn } from './mentions.js';
-import { channelOf, headsOtherMatter, isAnnouncement, stagesOf } from './stages.js';
+import { decideChannel, headsOtherMatter, isPostingStage, decideStages } from './stages.js';
 
 const LONGEST_HEADER = 40;
 /** How many paragraphs below its dates a period's hours may stand. */
 const HOURS_REACH = 3;
-/** A schedule lies within the year after its notice, so this is about its middle. */
+/** A schedule lies within the year after its announcement, so this is about its middle. */
 const DAYS_TO_MIDDLE = 150;
-const NOTICE_DAY = /공고일[^\d가-힣]*(?:은|현재)?[^\d가-힣]*\d.{6,16}/g;
+const ISSUE_DAY = /공고일[^\d가-힣]*(?:은|현재)?[^\d가-힣]*\d.{6,16}/g;
 
-/** The day that dates printed without a year lie near. A re-offer also quotes an older notice. */
-function nearDayOf(nodes) {
+/** The day that dates printed without a year lie near. A re-offer also quotes an older one. */
+function guessNearDay(nodes) {
   const daysIn = (text) => findPrintedPeriods(text).flatMap(({ from }) => from ?? []);
   const texts = withNested(nodes).flatMap(({ text }) => text ?? []);
-  const named = texts.flatMap((text) => text.match(NOTICE_DAY) ?? []).flatMap(daysIn);
+  const named = texts.flatMap((text) => text.match(ISSUE_DAY) ?? []).flatMap(daysIn);
   const commonest = () =>
     [...groupedBy(texts.flatMap(daysIn), String).values()].sort(
       (a, b) => b.length - a.length,
     )[0]?.[0];
-  const noticeDay = named.sort().at(-1) ?? commonest();
-  return noticeDay && addDays(noticeDay, DAYS_TO_MIDDLE);
+  const issueDay = named.sort().at(-1) ?? commonest();
+  return issueDay && addDays(issueDay, DAYS_TO_MIDDLE);
 }
 
-function readingsOf(mention) {
+function toReadings(mention) {
   const { from, to, hours, time, varies, node, label, headers, headings } = mention;
   const isForReserves = [label, ...headers, ...headings.slice(0, 1)].some(isOnlyForReserves);
-  return stagesOf(mention).map((stage) => ({
-    ...{ stage, channel: channelOf(mention, stage), from, to, hours, time, page: node.page },
+  return decideStages(mention).map((stage) => ({
+    ...{ stage, channel: decideChannel(mention, stage), from, to, hours, time, page: node.page },
     varies,
     // Reserves apply and are announced with everyone else, but draw for their homes apart.
     forReserves:
-      isForReserves && (isAnnouncement(stage) ? /배정/.test(label) : stage !== 'application'),
+      isForReserves && (isPostingStage(stage) ? /배정/.test(label) : stage !== 'application'),
   }));
 }
 
@@ -68,7 +68,7 @@ function readRun(paragraphs, around, { nearDay, headers, headings }) {
   for (const found of ownMentions(paragraphs, around, nearDay)) {
     const mention = { ...found, headers, headings: found.node.headings ?? headings };
     const last = groups.at(-1);
-    if (mention.from) groups.push({ ...mention, dated: readingsOf(mention), added: [] });
+    if (mention.from) groups.push({ ...mention, dated: toReadings(mention), added: [] });
     else if (last && isWithinReach(paragraphs.slice(last.place, mention.place)))
       last.added.push(...hoursBelow(last, mention));
     else loose.push(mention);
@@ -136,11 +136,11 @@ function withoutVaryingHours(readings) {
 
 export function findPeriods(nodes) {
   const { readings, loose } = readNodes(nodes, {
-    nearDay: nearDayOf(nodes),
+    nearDay: guessNearDay(nodes),
     headers: [],
     headings: [],
   });
-  // The reserves' own dates count only in a notice that takes nobody but reserves.
+  // The reserves' own dates count only in an offer that takes nobody but reserves.
   const forWinners = new Set(
     readings.filter(({ forReserves }) => !forReserves).map(({ stage }) => stage),
   );

@@ -1,7 +1,7 @@
 // What the words beside a date say about it: its stage, its channel, or that it is something else.
 import { distinct } from '#core';
 
-const lettersOf = (label) => label.replace(/[^가-힣A-Za-z\d]/g, '');
+const onlyLetters = (label) => label.replace(/[^가-힣A-Za-z\d]/g, '');
 
 // Each match is used up, so the 서류제출 in 서류제출대상자 발표 does not count as documents too.
 const STAGE_WORDS = [
@@ -40,7 +40,7 @@ const PLAIN_WORDS = new RegExp(
 
 /** The stages that a label names, in its order, and the `rest` of its letters. */
 function parsed(label) {
-  let rest = lettersOf(label);
+  let rest = onlyLetters(label);
   const found = [];
   for (const [stage, words] of STAGE_WORDS) {
     rest = rest.replace(words, (match, index) => {
@@ -53,25 +53,25 @@ function parsed(label) {
 
 export const stagesIn = (label) => parsed(label).stages;
 
-export const namesApplication = (label) => lettersOf(label).search(APPLICATION_WORDS) >= 0;
+export const namesApplication = (label) => onlyLetters(label).search(APPLICATION_WORDS) >= 0;
 
 export const namesAnyStage = (label) => stagesIn(label).length > 0 || namesApplication(label);
 
 /** A remark in brackets does not change what a label is about. */
 export const namesOtherMatter = (label) =>
-  OTHER_MATTERS.test(lettersOf(label.replace(/(?<=[가-힣]\s?)\([^()]*\)/g, '')));
+  OTHER_MATTERS.test(onlyLetters(label.replace(/(?<=[가-힣]\s?)\([^()]*\)/g, '')));
 
 export const namesSideDeal = (label) =>
-  SIDE_DEALS.test(lettersOf(label)) && !MAIN_DEAL.test(lettersOf(label));
+  SIDE_DEALS.test(onlyLetters(label)) && !MAIN_DEAL.test(onlyLetters(label));
 
-export const isSuperseded = (label) => SUPERSEDED.test(lettersOf(label));
+export const isSuperseded = (label) => SUPERSEDED.test(onlyLetters(label));
 
-export const namesOpeningHours = (label) => new RegExp(`${VENUE}운영`).test(lettersOf(label));
+export const namesOpeningHours = (label) => new RegExp(`${VENUE}운영`).test(onlyLetters(label));
 
-export const isOnlyForReserves = (label) => ONLY_FOR_RESERVES.test(lettersOf(label));
+export const isOnlyForReserves = (label) => ONLY_FOR_RESERVES.test(onlyLetters(label));
 
 /** Whether the label says only "date", "hours" or a channel, and so leaves the stage to others. */
-export const isPlain = (label) => !lettersOf(label).replace(PLAIN_WORDS, '');
+export const isPlain = (label) => !onlyLetters(label).replace(PLAIN_WORDS, '');
 
 /** Whether the label is plain but for naming this stage, as 계약 시간 is for the contract. */
 export function saysOnly(stage, label) {
@@ -85,18 +85,18 @@ export function saysOnly(stage, label) {
 
 /** A show house by its name, such as 가람 센트럴 견본주택. */
 export const isVenue = (label) =>
-  new RegExp(`^\\D{0,20}${VENUE}(?:방문|현장|접수)*$`).test(lettersOf(label)) &&
+  new RegExp(`^\\D{0,20}${VENUE}(?:방문|현장|접수)*$`).test(onlyLetters(label)) &&
   !namesOtherMatter(label);
 
 /** Whether running text ends as a label does, so that the date after it is what it names. */
 export const endsAsLabel = (label) =>
   /(?:(?:일[시정자]?|기[간한]|시간|발표|접수)(?:[은는내]|및장소)?|제출|신청|청약|계약|체결|공급|순위|지역)$/.test(
-    lettersOf(label.replace(/(?<=[가-힣].*)\([^()]*\)[^가-힣]*$/, '')),
+    onlyLetters(label.replace(/(?<=[가-힣].*)\([^()]*\)[^가-힣]*$/, '')),
   );
 
 /** `online`, `inPerson`, both or neither. */
 export function channelsIn(label) {
-  const letters = lettersOf(label)
+  const letters = onlyLetters(label)
     .replace(REFUSED_CHANNEL, '')
     .replace(CANNOT_GO_ONLINE, '방문')
     .replace('방문인터넷', '방문');

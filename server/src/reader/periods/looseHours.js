@@ -11,7 +11,7 @@ import {
   saysOnly,
   stagesIn,
 } from './labels.js';
-import { channelOf, isAboutTextMessage, isAnnouncement } from './stages.js';
+import { decideChannel, isAboutTextMessage, isPostingStage } from './stages.js';
 
 const isLunch = ({ label, after, hours }) => !hours?.lunch && namesLunch(label, after);
 
@@ -22,7 +22,7 @@ const isAside = ({ label, headers, node }) =>
 
 const isUntimed = ({ hours, time }) => !hours && !time;
 
-function areHoursOf(stage, mention) {
+function canTime(stage, mention) {
   const { label, headers, hours, time } = mention;
   if (
     isLunch(mention) ||
@@ -31,16 +31,16 @@ function areHoursOf(stage, mention) {
     headers.some(namesOtherMatter)
   )
     return false;
-  return isAnnouncement(stage) ? Boolean(time) && !isAboutTextMessage(mention) : Boolean(hours);
+  return isPostingStage(stage) ? Boolean(time) && !isAboutTextMessage(mention) : Boolean(hours);
 }
 
 /** New readings: each of `readings` with the mention's hours, where they can be its stage's. */
 const timedBy = (readings, mention) =>
   readings
-    .filter(({ stage }) => areHoursOf(stage, mention))
+    .filter(({ stage }) => canTime(stage, mention))
     .map((reading) => ({
       ...reading,
-      channel: channelOf({ ...mention, headings: [] }, reading.stage) ?? reading.channel,
+      channel: decideChannel({ ...mention, headings: [] }, reading.stage) ?? reading.channel,
       hours: mention.hours,
       time: mention.time,
       varies: mention.varies,

@@ -20,9 +20,9 @@ const CALLED_A_DATE = /(?:일 ?[시정자]?|기 ?[간한]|발 ?표)(?: ?및 ?(?:
 const APPEAL = /소명|보완/;
 const TEXT_MESSAGE = /문자|SMS|메시지|알림/;
 
-export const isAnnouncement = (stage) => isPosting({ stage });
+export const isPostingStage = (stage) => isPosting({ stage });
 
-/** The 08:00 text message is not the announcement. */
+/** The 08:00 text message is not the posting. */
 export const isAboutTextMessage = ({ label, after, headers }) =>
   [label, ...headers, after.split(/[\n※]/)[0].slice(0, 14)].some((each) => TEXT_MESSAGE.test(each));
 
@@ -38,7 +38,7 @@ function stagesUnder(headings, words) {
     }
     return namesOtherMatter(heading) && !namesApplication(heading) ? [] : ['application'];
   }
-  if (namesOtherMatter(heading) && !stages.some(isAnnouncement)) return [];
+  if (namesOtherMatter(heading) && !stages.some(isPostingStage)) return [];
   if (stages.length) return stages.length === 1 ? stages : [];
   return namesApplication(heading) && endsAsLabel(heading) ? ['application'] : [];
 }
@@ -46,7 +46,7 @@ function stagesUnder(headings, words) {
 /** Null where the header leaves it to the next, as a title over the whole schedule does. */
 function stagesHeadedBy(header) {
   const stages = stagesIn(header);
-  if (stages.some(isAnnouncement) && !stages.includes('application')) return stages.slice(0, 1);
+  if (stages.some(isPostingStage) && !stages.includes('application')) return stages.slice(0, 1);
   if (namesOtherMatter(header)) return [];
   const isTitle =
     stages.length > 1 ? stages.includes('application') : /청약.*(?:및|[,·]).*계약/s.test(header);
@@ -59,7 +59,7 @@ export const headsOtherMatter = (header) =>
 
 function namedStages({ label, headers, headings, hours }) {
   const own = stagesIn(label).slice(-1);
-  if (namesOtherMatter(label) && !own.some(isAnnouncement)) return [];
+  if (namesOtherMatter(label) && !own.some(isPostingStage)) return [];
   if (!isPlain(label) && !endsAsLabel(label)) return [];
   if (own.length) return own;
   if (!isPlain(label) && !namesApplication(label)) return [];
@@ -84,12 +84,12 @@ function suits(stage, mention) {
   if (stage === 'documents' && APPEAL.test(heading) && !stagesIn(heading).length) return false;
   const isLoneDate = from === to && !hours;
   if (isLoneDate && !time && DEADLINE.test(after)) return false;
-  if (isAnnouncement(stage)) return isLoneDate && !(time && isAboutTextMessage(mention));
+  if (isPostingStage(stage)) return isLoneDate && !(time && isAboutTextMessage(mention));
   return !isLoneDate || (!time && !IN_A_SENTENCE.test(after));
 }
 
 /** Usually one stage or none. A header such as 서류접수 및 계약체결 gives two. */
-export function stagesOf(mention) {
+export function decideStages(mention) {
   const { label, headers, headings } = mention;
   if ([label, ...headers, ...headings].some(namesSideDeal)) return [];
   if ([...headers, ...headings.slice(0, 1)].some(isSuperseded)) return [];
@@ -97,8 +97,8 @@ export function stagesOf(mention) {
 }
 
 /** Hours that serve both channels are an application's online hours, and a contract's only ones. */
-export function channelOf({ label, after, headers, headings }, stage) {
-  if (isAnnouncement(stage)) return null;
+export function decideChannel({ label, after, headers, headings }, stage) {
+  if (isPostingStage(stage)) return null;
   const remark = after.match(/^ *\(([^\d()]*)\)/)?.[1] ?? '';
   const heading = isPlain(label) || stage === 'application' ? headings.slice(0, 1) : [];
   const channels = [label, remark, ...headers, ...heading]

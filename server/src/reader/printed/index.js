@@ -1,4 +1,4 @@
-import { periodOf, phrasesOf } from './phrases.js';
+import { resolvePeriod, findPhrases } from './phrases.js';
 import { refuse } from './values.js';
 
 export { findPrintedPeriods, namesLunch } from './phrases.js';
@@ -9,7 +9,7 @@ const REMARK = /\d+ ?일간|24 ?시간/g;
 
 function onlyPhrase(text) {
   if (text.length > LONGEST_VALUE) refuse(`it is longer than ${LONGEST_VALUE} characters`);
-  const [phrase, ...others] = phrasesOf(text);
+  const [phrase, ...others] = findPhrases(text);
   if (!phrase) refuse('it holds no date or time, such as 2027.01.06 10:00~16:00');
   if (others.length) refuse('it is ambiguous: write one date, or two joined by ~, then the hours');
   const [before, after] = [phrase.tokens[0].before, phrase.tokens.at(-1).after];
@@ -22,14 +22,14 @@ function onlyPhrase(text) {
 }
 
 /**
- * Reads one date, moment or period, written as Korean notices print them, into
+ * Reads one date, moment or period, written as Korean announcements print them, into
  * `{from, to, hours: {open, close, continuous, lunch} | null, time}`. `from` and `to` are null for
  * hours or a time alone. A date with no year takes the one nearest `nearDay`.
  */
 export function parsePrintedPeriod(text, { nearDay } = {}) {
   const value = String(text).normalize('NFC').replace(/\s+/g, ' ').trim();
   try {
-    return periodOf(onlyPhrase(value), nearDay);
+    return resolvePeriod(onlyPhrase(value), nearDay);
   } catch (cause) {
     throw new Error(`Cannot read "${value.slice(0, LONGEST_VALUE)}": ${cause.message}`, { cause });
   }

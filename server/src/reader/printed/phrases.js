@@ -1,7 +1,14 @@
 // Groups tokens into phrases, each one printed period, and reads them.
 import { daysBetween } from '#core';
-import { tokensOf } from './tokens.js';
-import { PrintedValueError, dayOf, isAfternoon, printedWeekday, refuse, timeOf } from './values.js';
+import { tokenise } from './tokens.js';
+import {
+  PrintedValueError,
+  resolveDay,
+  isAfternoon,
+  printedWeekday,
+  refuse,
+  resolveTime,
+} from './values.js';
 
 const LONGEST_PERIOD_DAYS = 3 * 366;
 const LONGEST_GAP = 40;
@@ -67,10 +74,10 @@ function phraseAt(tokens, first) {
 
 function timeRange(start, end) {
   const afternoon = isAfternoon(start);
-  return [timeOf(start), timeOf(end, { closing: true, afternoon })];
+  return [resolveTime(start), resolveTime(end, { closing: true, afternoon })];
 }
 
-function hoursOf(phrase, spansDays) {
+function resolveHours(phrase, spansDays) {
   if (!phrase.open || !phrase.close) {
     if (phrase.open) refuse('it has an opening time but no closing time');
     return phrase.close ? refuse('it has a closing time but no opening time') : null;
@@ -78,7 +85,7 @@ function hoursOf(phrase, spansDays) {
   // A desk that closes for lunch does not stay open overnight.
   const continuous = phrase.overnight && spansDays && !phrase.lunch;
   const [open, close] = continuous
-    ? [timeOf(phrase.open), timeOf(phrase.close, { closing: true })]
+    ? [resolveTime(phrase.open), resolveTime(phrase.close, { closing: true })]
     : timeRange(phrase.open, phrase.close);
   if (!continuous && close <= open) refuse(`it closes at ${close}, not after it opens at ${open}`);
   if (!phrase.lunch) return { open, close, continuous, lunch: null };
@@ -88,25 +95,25 @@ function hoursOf(phrase, spansDays) {
   return { open, close, continuous, lunch: { start, end } };
 }
 
-function daysOf(phrase, nearDay) {
+function resolveDays(phrase, nearDay) {
   if (!phrase.from) return { from: null, to: null };
-  const lastYear = phrase.to?.year && !phrase.from.year ? dayOf(phrase.to, { nearDay }) : null;
-  const from = dayOf(phrase.from, { nearDay: lastYear ?? nearDay });
-  const to = phrase.to ? dayOf(phrase.to, { nearDay, firstDay: from }) : from;
+  const lastYear = phrase.to?.year && !phrase.from.year ? resolveDay(phrase.to, { nearDay }) : null;
+  const from = resolveDay(phrase.from, { nearDay: lastYear ?? nearDay });
+  const to = phrase.to ? resolveDay(phrase.to, { nearDay, firstDay: from }) : from;
   if (to < from) refuse(`it ends on ${to}, before it starts on ${from}`);
   if (daysBetween(from, to) > LONGEST_PERIOD_DAYS) refuse('it lasts over three years');
   return { from, to };
 }
 
 /** The period that a phrase prints. Throws a PrintedValueError. */
-export function periodOf(phrase, nearDay) {
-  const { from, to } = daysOf(phrase, nearDay);
-  const hours = hoursOf(phrase, from !== to);
-  return { from, to, hours, time: phrase.time ? timeOf(phrase.time) : null };
+export function resolvePeriod(phrase, nearDay) {
+  const { from, to } = resolveDays(phrase, nearDay);
+  const hours = resolveHours(phrase, from !== to);
+  return { from, to, hours, time: phrase.time ? resolveTime(phrase.time) : null };
 }
 
-export function phrasesOf(text) {
-  const tokens = tokensOf(text);
+export function findPhrases(text) {
+  const tokens = tokenise(text);
   const phrases = [];
   for (let at = 0; at < tokens.length; at += phrases.at(-1).tokens.length) {
     phrases.push(phraseAt(tokens, at));
@@ -132,12 +139,12 @@ const isCertain = ({ from }) =>
  * out, and one whose hours alone are unclear keeps its dates.
  */
 export function findPrintedPeriods(text, { nearDay } = {}) {
-  return phrasesOf(text)
+  return findPhrases(text)
     .filter(isCertain)
     .flatMap((phrase) => {
       const period =
-        orNull(() => periodOf(phrase, nearDay)) ??
-        (phrase.from && orNull(() => periodOf({ from: phrase.from, to: phrase.to }, nearDay)));
+        orNull(() => resolvePeriod(phrase, nearDay)) ??
+        (phrase.from && orNull(() => resolvePeriod({ from: phrase.from, to: phrase.to }, nearDay)));
       const place = { index: phrase.tokens[0].index, end: phrase.tokens.at(-1).end };
       return period ? [{ ...period, ...place }] : [];
     });

@@ -1,4 +1,5 @@
 // Splits text into the dates and clock times that it prints. Nothing is checked here.
+import { MONTH_MARK, YEAR_MARK } from '#core';
 
 /** Same length as the text, so that an index means the same place in both. */
 const plain = (text) =>
@@ -27,7 +28,7 @@ const FORMS = [
   [
     'date',
     date(
-      String.raw`(?:'${S})?(?<year>\d{4}|\d\d)${S}[-./년]${S}(?<month>\d\d?)${S}[-./월]${S}(?<day>\d\d?)`,
+      String.raw`(?:'${S})?(?<year>\d{4}|\d\d)${S}${YEAR_MARK}${S}(?<month>\d\d?)${S}${MONTH_MARK}${S}(?<day>\d\d?)`,
     ),
   ],
   [
@@ -55,7 +56,7 @@ function tokenAt(text, index) {
 }
 
 /** Each token has the text `before` and `after` it, up to its neighbours. */
-export function tokensOf(printed) {
+export function tokenise(printed) {
   const text = plain(printed);
   const tokens = [];
   TOKEN_START.lastIndex = 0;

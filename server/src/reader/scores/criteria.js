@@ -1,6 +1,6 @@
 // Reads the criteria of one printed score table. Anything not understood gives null: never a part.
 import { groupedBy } from '#core';
-import { cellsLeftOf, cellsRightOf, rowsOf, sharesColumn } from '../document/tables.js';
+import { cellsLeftOf, cellsRightOf, tableRows, sharesColumn } from '../document/tables.js';
 import { isNote, oneLine, squeezed, unmarked, withoutNotes } from '../document/text.js';
 
 const POINTS = String.raw`([-–−△+]?) ?(\d\d?) ?점`;
@@ -14,7 +14,7 @@ const PER_UNIT = /[명인회년] ?(?:당|마다)(?![가-힣])/;
 const LONGEST_CONDITION = 32;
 const SOLE_OPTION = '해당함';
 
-const pointsOf = (sign, digits) => (/[-–−△]/.test(sign) ? -digits : Number(digits));
+const signedPoints = (sign, digits) => (/[-–−△]/.test(sign) ? -digits : Number(digits));
 
 const isPenalty = ({ label }) => /감 ?점/.test(label) && !/가.?[감점]/.test(label);
 
@@ -25,7 +25,7 @@ const deducted = (options) =>
 export const mentionsPoints = (text) => text.search(ANY_POINTS) >= 0;
 
 /** ① is 1. */
-export function numberOf(text) {
+export function listNumberIn(text) {
   const number = text.codePointAt(0) - '①'.codePointAt(0) + 1;
   return number >= 1 && number <= 20 ? number : null;
 }
@@ -37,7 +37,7 @@ const wording = (texts) =>
   oneLine(texts.map(unmarked).join(' ')).replace(/(?<=[가-힣])(?:※|\d\)$)/g, '');
 
 /** A short note on when a criterion counts changes the sum, so it stays in the label. */
-function labelOf({ nodes }) {
+function criterionLabel({ nodes }) {
   const conditions = nodes
     .filter(
       ({ text = '' }) =>
@@ -52,7 +52,7 @@ function inlineOptions(statements) {
   const text = statements.join('\n');
   const options = Array.from(text.matchAll(INLINE_OPTION), ([, label, sign, digits]) => ({
     label: wording(label.replace(/^[\s/,]+/, '').split('\n')),
-    points: pointsOf(sign, digits),
+    points: signedPoints(sign, digits),
   }));
   return options.length && options.length === text.match(ANY_POINTS)?.length ? options : null;
 }
@@ -60,7 +60,7 @@ function inlineOptions(statements) {
 /** A criterion that is all in one place: its name, then its options or its points. */
 export function inlineCriterion([first, ...rest]) {
   if (!first) return null;
-  const number = numberOf(first);
+  const number = listNumberIn(first);
   if (!mentionsPoints(first)) {
     const options = inlineOptions(rest);
     return options && { number, label: wording([first]), options };
@@ -84,20 +84,20 @@ function listedOptions(cell, pointsCell) {
   );
   return labels?.map((label, at) => ({
     label: wording(label.split('\n')) || SOLE_OPTION,
-    points: pointsOf(figures[at][1], figures[at][2]),
+    points: signedPoints(figures[at][1], figures[at][2]),
   }));
 }
 
 /** Rows that share a naming cell are one criterion. The cells after it tell its options apart. */
 function part(names, options) {
-  const name = names.find(({ text }) => numberOf(text)) ?? names[0];
+  const name = names.find(({ text }) => listNumberIn(text)) ?? names[0];
   if (!name || !options?.length) return null;
   const scopes = names.slice(0, names.indexOf(name)).filter(({ text }) => !/공 ?통/.test(text));
-  const prefix = names.slice(names.indexOf(name) + 1).map(labelOf);
+  const prefix = names.slice(names.indexOf(name) + 1).map(criterionLabel);
   return {
     name,
-    number: numberOf(name.text),
-    label: labelOf(name) + scopes.map(({ text }) => ` (${squeezed(text)})`).join(''),
+    number: listNumberIn(name.text),
+    label: criterionLabel(name) + scopes.map(({ text }) => ` (${squeezed(text)})`).join(''),
     options: options.map((option) => ({ ...option, label: [...prefix, option.label].join(': ') })),
   };
 }
@@ -123,7 +123,7 @@ function rowUnderPoints(row, headers) {
     .filter((cell) => under(cell).length && !/^[-–]$/.test(cell.text))
     .map((cell) => {
       const [, sign, digits] = squeezed(under(cell)[0].text).match(ONLY_POINTS);
-      return { label: labelOf(cell), points: pointsOf(sign, digits) };
+      return { label: criterionLabel(cell), points: signedPoints(sign, digits) };
     });
   return part(
     row.filter((cell) => cell.left < headers[0].left && !under(cell).length),
@@ -161,7 +161,7 @@ function rowReaderFor(table, header) {
 
 /** `{criteria}` for a score table, where `criteria` is null unless every row was read. */
 export function readScoreTable(table) {
-  const rows = rowsOf(table);
+  const rows = tableRows(table);
   const headerAt = rows.slice(0, 2).findLastIndex((row) => rowReaderFor(table, row));
   if (headerAt < 0) return null;
   const readRow = rowReaderFor(table, rows[headerAt]);

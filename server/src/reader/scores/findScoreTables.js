@@ -1,12 +1,12 @@
 // A rental's score tables, each whole or not at all, and whether it picks by lottery.
 import { distinct } from '#core';
-import { groupsOf, shortHeading } from '../document/groups.js';
+import { groupsNamedAbove, shortHeading } from '../document/groups.js';
 import { cellsLeftOf } from '../document/tables.js';
 import { isNote, markerLevel, squeezed, unmarked } from '../document/text.js';
 import {
   inlineCriterion,
   mentionsPoints,
-  numberOf,
+  listNumberIn,
   readScoreTable,
   statementsIn,
 } from './criteria.js';
@@ -25,7 +25,7 @@ const textOf = (node) => node.text ?? node.cells.map(({ text }) => text).join('\
 const nextNumber = (criteria) => (criteria.findLast(({ number }) => number)?.number ?? 0) + 1;
 
 /** The nodes after a table, up to the next heading that is about something else. */
-function tailOf(nodes, start) {
+function nodesAfterTable(nodes, start) {
   const depth = nodes[start].headings.length;
   const ends = (node) =>
     node.isHeading && node.headings.length < depth && !SUPPLEMENT.test(node.text);
@@ -35,7 +35,7 @@ function tailOf(nodes, start) {
 
 /** A criterion printed under its table: the numbered paragraph and the lettered ones after it. */
 function criterionAt(tail, at) {
-  const goesOn = ({ text }) => text && !numberOf(text) && /^[가-하]\.|^[-•]/.test(text);
+  const goesOn = ({ text }) => text && !listNumberIn(text) && /^[가-하]\.|^[-•]/.test(text);
   const end = tail.findIndex((node, place) => place > at && !goesOn(node));
   const nodes = tail.slice(at, end < 0 ? undefined : end);
   return { nodes, criterion: inlineCriterion(statementsIn(nodes)) };
@@ -72,7 +72,7 @@ function wholeTable(first, tail) {
       if (!more && mentionsPoints(textOf(node))) return { criteria: null, used };
       criteria = [...criteria, ...(isPenalty ? captioned(more, node) : (more ?? []))];
       used.add(node);
-    } else if (numberOf(node.text) === nextNumber(criteria) && nextNumber(criteria) > 1) {
+    } else if (listNumberIn(node.text) === nextNumber(criteria) && nextNumber(criteria) > 1) {
       const { nodes, criterion } = criterionAt(tail, at);
       if (!criterion && nodes.some(({ text }) => mentionsPoints(text)))
         return { criteria: null, used };
@@ -90,14 +90,15 @@ function isComplete(criteria, printed) {
   const numbers = criteria.flatMap(({ number }) => number ?? []);
   const adds = criteria.some(({ options }) => options.some(({ points }) => points > 0));
   const lines = printed.flatMap((node) => (node ? textOf(node).split('\n') : []));
-  const goesOn = numbers.length > 0 && lines.some((line) => numberOf(line) === numbers.length + 1);
+  const goesOn =
+    numbers.length > 0 && lines.some((line) => listNumberIn(line) === numbers.length + 1);
   return adds && !goesOn && numbers.every((number, at) => number === at + 1);
 }
 
-function titleOf(table) {
+function chooseTitle(table) {
   const caption = table.before?.text?.length < 60 && markerLevel(table.before.text) >= 0;
   const own = table.headings.slice(0, 1).find((heading) => SCORING.test(heading) && caption);
-  const groups = groupsOf(table).filter((group) => !/^(?:일반|우선)공급$/.test(group));
+  const groups = groupsNamedAbove(table).filter((group) => !/^(?:일반|우선)공급$/.test(group));
   return [...groups, own ? shortHeading(own) : '배점 기준'].join(' · ');
 }
 
@@ -107,11 +108,11 @@ function scoredTables(nodes) {
   for (const [at, node] of nodes.entries()) {
     const first = node.cells && !taken.has(node) && readScoreTable(node)?.criteria;
     if (!first) continue;
-    const { criteria, used } = wholeTable(first, tailOf(nodes, at));
+    const { criteria, used } = wholeTable(first, nodesAfterTable(nodes, at));
     used.forEach((each) => taken.add(each));
     if (!criteria || !isComplete(criteria, [node, nodes[at + 1]])) continue;
     tables.push({
-      title: titleOf(node),
+      title: chooseTitle(node),
       lottery: false,
       page: node.page,
       criteria: criteria.map(({ label, options }, place) => ({
@@ -126,7 +127,7 @@ function scoredTables(nodes) {
 
 const lotteryTable = (title, { page }) => ({ title, lottery: true, page, criteria: [] });
 
-/** With no points anywhere, a notice that picks its tenants by lot. */
+/** With no points anywhere, an announcement that picks its tenants by lot. */
 function wholeLottery(nodes) {
   const paragraphs = nodes.filter(({ text }) => text);
   if (paragraphs.some(({ text }) => mentionsPoints(text) || SCORES_COUNT.test(text))) return [];
@@ -149,7 +150,7 @@ function generalLottery(nodes) {
     );
   });
   if (!orders.length || orders.some(({ text }) => SCORING.test(text))) return [];
-  const groups = distinct(orders.flatMap((node) => groupsOf(node).slice(0, 1)));
+  const groups = distinct(orders.flatMap((node) => groupsNamedAbove(node).slice(0, 1)));
   return [lotteryTable(groups.length === 1 ? `${groups[0]} · 일반공급` : '일반공급', orders[0])];
 }
 

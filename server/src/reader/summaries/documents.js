@@ -1,6 +1,6 @@
 // When documents are due, and the lists of what to hand in.
 import { distinct, groupedBy } from '#core';
-import { groupsOf } from '../document/groups.js';
+import { groupsNamedAbove } from '../document/groups.js';
 import {
   cellsAbove,
   cellsBelow,
@@ -9,7 +9,7 @@ import {
   sharesColumn,
 } from '../document/tables.js';
 import { markerLevel, oneLine, squeezed, unmarked, withoutNotes } from '../document/text.js';
-import { captionOf, itemsOf, joinedLabel, labelText } from './items.js';
+import { findCaption, quotesToItems, joinedLabel, labelText } from './items.js';
 
 const DOCUMENTS_HEADER =
   /^(?:(?:해당|제출|구비|증빙|필요|신청)서류(?:및내용|명|목록|\(.*\))?|서류(?:명|목록))$/;
@@ -19,7 +19,7 @@ const OTHER_OCCASION = /계약|현장|방문|대리|우편 ?청약/;
 const DOCUMENT_NAME = /(?:증명서|확인서|동의서|등본|초본|사본|각서)(?: ?\(.*\))?$/;
 const TICK = /^[O○〇◯●√✓∨v]$/i;
 const NEED = /^(?:필 ?수|추 ?가|선 ?택|해당자)/;
-const SEE_NOTICE = '공고문 참고';
+const SEE_ANNOUNCEMENT = '공고문 참고';
 const LONGEST_NAME = 80;
 const LONGEST_SHARED = 20;
 
@@ -58,11 +58,11 @@ function namesIn(cell) {
     DOCUMENT_NAME.test(text) &&
     text.length <= LONGEST_NAME &&
     rest.every((item) => item.level !== level);
-  return isNamed ? [text] : [SEE_NOTICE];
+  return isNamed ? [text] : [SEE_ANNOUNCEMENT];
 }
 
 /** A tick stands for its column's header: 필수, or 추가 (해당자). */
-function conditionsOf(table, cell) {
+function findConditions(table, cell) {
   const left = cellsLeftOf(table, cell).reverse();
   const ticks = left.filter(({ text }) => TICK.test(text));
   const needs = ticks.flatMap(
@@ -80,7 +80,7 @@ function conditionsOf(table, cell) {
 }
 
 /** Whose document it is, where the table says and it is not simply the applicant's. */
-function holderOf(table, cell) {
+function findHolder(table, cell) {
   const header = table.cells.find(
     ({ text, top }) => top === table.top && HOLDER_HEADER.test(squeezed(text)),
   );
@@ -92,18 +92,18 @@ function holderOf(table, cell) {
 }
 
 /** A list that does not say who hands a document in may say so in the remark beside it. */
-function provisoOf(table, cell) {
+function provisoSuffix(table, cell) {
   const [remark] = cellsRightOf(table, cell);
   const [{ text = '' } = {}] = remark ? withoutNotes(remark.nodes) : [];
   if (/^해당자/.test(unmarked(text))) return ' (해당자만)';
-  return /경우|한하여|한함/.test(text) ? ` (조건은 ${SEE_NOTICE})` : '';
+  return /경우|한하여|한함/.test(text) ? ` (조건은 ${SEE_ANNOUNCEMENT})` : '';
 }
 
-function listEntries(table) {
+function listQuotes(table) {
   const header = table.cells.find(
     ({ text, top }) => top === table.top && DOCUMENTS_HEADER.test(squeezed(text)),
   );
-  const title = [captionOf(table), ...table.headings]
+  const title = [findCaption(table), ...table.headings]
     .find((each) => LIST_TITLE.test(each))
     ?.replace(/ ?[:：].*/, '');
   if (!header || OTHER_OCCASION.test(`${title} ${table.headings[0]}`)) return [];
@@ -113,33 +113,33 @@ function listEntries(table) {
       (cell) => cell.right === header.right && cell.left >= header.left && listIn(cell).length,
     )
     .map((cell) => {
-      const [first, ...rest] = conditionsOf(table, cell);
+      const [first, ...rest] = findConditions(table, cell);
       const isShared = rest.length > 0 && first.length <= LONGEST_SHARED;
       const saysWho = first || /해당|추가|필수|전원|공통/.test(title);
       return {
-        label: joinedLabel([...groupsOf(table), title ?? '제출서류', isShared && first]),
+        label: joinedLabel([...groupsNamedAbove(table), title ?? '제출서류', isShared && first]),
         condition: joinedLabel([!isShared && first, ...rest]),
         names:
           namesIn(cell).join(' / ') +
-          holderOf(table, cell) +
-          (saysWho ? '' : provisoOf(table, cell)),
+          findHolder(table, cell) +
+          (saysWho ? '' : provisoSuffix(table, cell)),
         page: cell.page,
       };
     });
 }
 
 /** Documents under one condition share a line. */
-function asLines(entries) {
-  const keyOf = (entry) =>
-    entry.condition ? `${entry.page} ${entry.label} ${entry.condition}` : entry;
-  return Array.from(groupedBy(entries, keyOf).values(), (same) => {
+function asLines(quotes) {
+  const keyOf = (quote) =>
+    quote.condition ? `${quote.page} ${quote.label} ${quote.condition}` : quote;
+  return Array.from(groupedBy(quotes, keyOf).values(), (same) => {
     const [{ label, condition, page }] = same;
-    const names = distinct(same.map((entry) => entry.names)).join(' / ');
+    const names = distinct(same.map((quote) => quote.names)).join(' / ');
     return { label, page, line: condition ? `[${condition}] ${names}` : names };
   });
 }
 
 export const documentItems = (nodes, periods) => [
   ...periodItems(periods),
-  ...itemsOf(asLines(nodes.filter(({ cells }) => cells).flatMap(listEntries))),
+  ...quotesToItems(asLines(nodes.filter(({ cells }) => cells).flatMap(listQuotes))),
 ];

@@ -2,7 +2,14 @@
 
 import { cellsAbove, cellsLeftOf, cellsRightOf } from '../document/tables.js';
 import { isNote, markerLevel, oneLine, squeezed, unmarked } from '../document/text.js';
-import { isAside, itemsOf, joinedLabel, labelText, rowLabelsOf, scopeOf } from './items.js';
+import {
+  isAside,
+  quotesToItems,
+  joinedLabel,
+  labelText,
+  findRowLabels,
+  findScope,
+} from './items.js';
 
 const INCOME_LIMIT = /(?:월평균|중위)소득.{0,40}?\d(?:%|퍼센트).{0,3}(?:이하|초과)/;
 const WON = /\d(?:[억만천백]+|,\d{3})원|\d억/;
@@ -27,7 +34,7 @@ const isHousehold = ({ text }) => HOUSEHOLD.test(squeezed(text));
 const isLabel = ({ text }) => !BARE_HEADER.test(squeezed(text)) && text.length < LONGEST_SERIES;
 
 function inSection(node) {
-  const words = [...node.headings, ...rowLabelsOf(node)];
+  const words = [...node.headings, ...findRowLabels(node)];
   const isOther = words.some((word) => OTHER_SECTION.test(word) && !/자격|소득/.test(word));
   return !isAside(node) && !isOther && words.some((word) => SECTION.test(word));
 }
@@ -41,7 +48,7 @@ function headersAbove(table, cell) {
 }
 
 /** Household sizes head either the columns or the rows. The other headers name the series. */
-function amountEntry(table, cell) {
+function amountQuote(table, cell) {
   const left = cellsLeftOf(table, cell).reverse();
   const firstAmount = left.findIndex(({ text }) => /\d,\d{3},\d{3}/.test(text));
   const rows = left.slice(0, firstAmount < 0 ? undefined : firstAmount);
@@ -57,16 +64,16 @@ function amountEntry(table, cell) {
   const amount = oneLine(cell.text).replace(/(?<=,\d{3}) ?원?(?![,\d만천]| [만천])/g, '원');
   const kind = !/월평균|자산|자동차/.test(series.join()) && '월평균소득';
   return {
-    label: joinedLabel([...scopeOf(table), kind, ...series]),
+    label: joinedLabel([...findScope(table), kind, ...series]),
     line: `${labelText(size.text)}: ${amount}${share}`,
     page: cell.page,
   };
 }
 
-function tableEntries(table) {
-  const text = [...rowLabelsOf(table), ...table.cells.map((cell) => cell.text)].join(' ');
+function tableQuotes(table) {
+  const text = [...findRowLabels(table), ...table.cells.map((cell) => cell.text)].join(' ');
   if (!/소득|자산/.test(text) || /[천만] ?원\)/.test(text) || !inSection(table)) return [];
-  return table.cells.filter(isAmount).flatMap((cell) => amountEntry(table, cell));
+  return table.cells.filter(isAmount).flatMap((cell) => amountQuote(table, cell));
 }
 
 /** `자동차 | 45,420천원 이하`: the one amount in its row, for every household. */
@@ -78,7 +85,7 @@ function isSoleLimit({ places: [place] }) {
   return ASSET.test(left[0]?.text) && !right.some(isAmount) && !above.some(isHousehold);
 }
 
-function kindOf(node) {
+function classifyLimit(node) {
   const text = squeezed(node.text).replace(/「.*?」/g, '');
   if (NO_LIMITS.test(text)) return '소득·자산 기준';
   if (
@@ -92,7 +99,7 @@ function kindOf(node) {
   const assets =
     WON.test(text) &&
     /이하|:/.test(text) &&
-    [text, ...rowLabelsOf(node)].some((each) => ASSET.test(each));
+    [text, ...findRowLabels(node)].some((each) => ASSET.test(each));
   if (income && assets) return '소득·자산 기준';
   return (income && '소득 기준') || (assets && '자산 기준') || null;
 }
@@ -107,7 +114,7 @@ function namesRow({ places: [place] }) {
 }
 
 /** A limit brings along the notes and sub-items after it that vary it with more figures. */
-function sentenceEntries(paragraphs) {
+function sentenceQuotes(paragraphs) {
   let open = null;
   return paragraphs.flatMap((node) => {
     const { text, page } = node;
@@ -117,7 +124,7 @@ function sentenceEntries(paragraphs) {
       open &&
       node.before?.text === open.last &&
       isVariant &&
-      !(level === open.level && (kindOf(node) || (level >= 0 && ASSET.test(text))))
+      !(level === open.level && (classifyLimit(node) || (level >= 0 && ASSET.test(text))))
     ) {
       open.last = text;
       const varies =
@@ -127,18 +134,22 @@ function sentenceEntries(paragraphs) {
         ? { label: open.label, line: /^[-–•]/.test(text) ? `- ${unmarked(text)}` : text, page }
         : [];
     }
-    const kind = kindOf(node);
+    const kind = classifyLimit(node);
     open = null;
     if (!kind || !inSection(node) || namesRow(node)) return [];
-    const rows = rowLabelsOf(node).filter((label) => !BARE_ROW.test(squeezed(label)));
+    const rows = findRowLabels(node).filter((label) => !BARE_ROW.test(squeezed(label)));
     const isNamed = rows.some((label) => ASSET.test(label));
-    open = { label: joinedLabel([...scopeOf(node), ...rows, !isNamed && kind]), last: text, level };
+    open = {
+      label: joinedLabel([...findScope(node), ...rows, !isNamed && kind]),
+      last: text,
+      level,
+    };
     return { label: open.label, line: unmarked(text), page };
   });
 }
 
 export function incomeAssetItems(nodes) {
-  const sentences = sentenceEntries(nodes.filter(({ text }) => text));
-  const amounts = nodes.filter(({ cells }) => cells).flatMap(tableEntries);
-  return itemsOf([...sentences, ...amounts]).sort((a, b) => a.page - b.page);
+  const sentences = sentenceQuotes(nodes.filter(({ text }) => text));
+  const amounts = nodes.filter(({ cells }) => cells).flatMap(tableQuotes);
+  return quotesToItems([...sentences, ...amounts]).sort((a, b) => a.page - b.page);
 }

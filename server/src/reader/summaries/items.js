@@ -1,6 +1,6 @@
 // What the four tabs share: where a passage stands, and how its lines become an item.
 import { distinct, groupedBy } from '#core';
-import { groupsOf, namesGroup } from '../document/groups.js';
+import { groupsNamedAbove, namesGroup } from '../document/groups.js';
 import { cellsLeftOf } from '../document/tables.js';
 import { endsSentence, oneLine, squeezed, unmarked } from '../document/text.js';
 
@@ -20,7 +20,7 @@ export function labelText(text) {
 }
 
 /** The short cells that head a node's rows, outermost first. */
-export const rowLabelsOf = ({ places }) =>
+export const findRowLabels = ({ places }) =>
   places
     .flatMap(({ table, cell }) => cellsLeftOf(table, cell))
     .map(({ text }) => labelText(text))
@@ -28,16 +28,19 @@ export const rowLabelsOf = ({ places }) =>
     .reverse();
 
 /** The short line that introduces a table. */
-export const captionOf = ({ before }) =>
+export const findCaption = ({ before }) =>
   before?.text?.length <= LONGEST_LABEL + 15 && !endsSentence(before.text)
     ? unmarked(before.text)
     : null;
 
 /** Whom a passage is about: its groups, and the group or size of home in its table's caption. */
-export function scopeOf(node) {
+export function findScope(node) {
   const table = node.places.at(-1)?.table ?? (node.cells && node);
-  const caption = table && captionOf(table);
-  return [...groupsOf(node), caption && (/㎡/.test(caption) || namesGroup(caption)) && caption];
+  const caption = table && findCaption(table);
+  return [
+    ...groupsNamedAbove(node),
+    caption && (/㎡/.test(caption) || namesGroup(caption)) && caption,
+  ];
 }
 
 export const joinedLabel = (parts) => distinct(parts.filter(Boolean)).join(' · ');
@@ -45,19 +48,19 @@ export const joinedLabel = (parts) => distinct(parts.filter(Boolean)).join(' · 
 export const MORE = '(나머지는 공고문 참고)';
 
 /** Whole lines only, and it says so when some are left out. */
-function valueOf(lines) {
+function joinWithinLimit(lines) {
   let length = 0;
   const kept = lines.filter((line, at) => (length += line.length) <= LONGEST_VALUE || !at);
   return [...kept, ...(kept.length < lines.length ? [MORE] : [])].join('\n');
 }
 
-/** Entries of `{label, line, page, part?}` become one item for each label and part on each page. */
-export const itemsOf = (entries) =>
+/** Quotes of `{label, line, page, part?}` become one item for each label and part on each page. */
+export const quotesToItems = (quotes) =>
   Array.from(
-    groupedBy(entries, ({ label, page, part }) => `${page} ${part} ${label}`).values(),
+    groupedBy(quotes, ({ label, page, part }) => `${page} ${part} ${label}`).values(),
     (same) => ({
       label: same[0].label,
-      value: valueOf(distinct(same.map(({ line }) => line))),
+      value: joinWithinLimit(distinct(same.map(({ line }) => line))),
       page: same[0].page,
     }),
   );

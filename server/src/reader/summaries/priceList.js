@@ -1,6 +1,6 @@
 // A table of deposits and monthly rents: a line for each kind of home, in won.
 import { distinct, groupedBy } from '#core';
-import { rowsOf, sharesColumn } from '../document/tables.js';
+import { tableRows, sharesColumn } from '../document/tables.js';
 import { squeezed } from '../document/text.js';
 import { joinedLabel, labelText } from './items.js';
 
@@ -44,7 +44,7 @@ function priceIn({ text, column }, tableUnit) {
 }
 
 /** Several deposits in a row need headers that tell them apart, and each a rent of its own. */
-function casesOf(prices) {
+function splitIntoCases(prices) {
   const namesIn = (some) => distinct(some.map(({ name }) => name)).length;
   if (namesIn(prices) === prices.length) return prices.length ? [['', prices]] : [];
   const cases = [...groupedBy(prices, ({ whose }) => whose)];
@@ -59,16 +59,16 @@ function kindText({ text, column }) {
   return labelText(text) + (/㎡/.test(column.join()) && /\d$/.test(text) ? '㎡' : '');
 }
 
-export function priceEntries(table) {
+export function priceQuotes(table) {
   if (!table.cells.some(({ text }) => /보증금|전세금/.test(text))) return [];
-  const rows = rowsOf(table);
+  const rows = tableRows(table);
   const body = rows.findIndex((row) => row.some(({ text }) => FIGURES.test(squeezed(text))));
   const headers = [...new Set(rows.slice(0, Math.max(0, body)).flat())].sort(
     (a, b) => a.top - b.top,
   );
   const unit = unitIn(`${table.before?.text ?? ''} ${table.headings[0] ?? ''}`);
 
-  const entries = rows.slice(body).flatMap((row) => {
+  const quotes = rows.slice(body).flatMap((row) => {
     const cells = row.map((cell) => {
       const column = headers
         .filter((header) => sharesColumn(header, cell))
@@ -85,7 +85,7 @@ export function priceEntries(table) {
       .filter(({ column }) => !NOT_A_KIND.test(column[0]));
     const places = names.filter(({ column }) => PLACE.test(column.at(-1)));
     const kinds = names.filter((cell) => KIND.test(cell.column.at(-1)) && !places.includes(cell));
-    return casesOf(prices).map(([whose, own]) => ({
+    return splitIntoCases(prices).map(([whose, own]) => ({
       label:
         joinedLabel(places.map(({ text }) => labelText(text))) || (table.headings[0] ?? '임대조건'),
       kind: [...kinds.map(kindText), whose].join(' ').trim(),
@@ -94,7 +94,7 @@ export function priceEntries(table) {
     }));
   });
   // Homes that read alike but cost differently differ in a column that was not understood.
-  const alike = groupedBy(entries, ({ label, kind }) => `${label} ${kind}`);
+  const alike = groupedBy(quotes, ({ label, kind }) => `${label} ${kind}`);
   return [...alike.values()]
     .filter((same) => same.every(({ amounts }) => amounts === same[0].amounts))
     .flat()

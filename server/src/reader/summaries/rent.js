@@ -3,15 +3,15 @@
 import { cellsAbove, cellsLeftOf } from '../document/tables.js';
 import { isNote, oneLine, squeezed, unmarked } from '../document/text.js';
 import {
-  captionOf,
+  findCaption,
   isAside,
-  itemsOf,
+  quotesToItems,
   joinedLabel,
   labelText,
-  rowLabelsOf,
-  scopeOf,
+  findRowLabels,
+  findScope,
 } from './items.js';
-import { priceEntries } from './priceList.js';
+import { priceQuotes } from './priceList.js';
 
 const TERMS = /^(?:기본)?임대(?:조건|기간|보증금및월?임대료)$/;
 const TERMS_TITLE = /임대 ?조건|지원 ?한도/;
@@ -19,9 +19,9 @@ const LARGEST_TERMS_TABLE = 30;
 const LONGEST_FIGURE = 50;
 
 /** A small table of terms, such as a deposit for each rank, as `row column: value` lines. */
-function termsTableEntries(table) {
+function termsTableQuotes(table) {
   if (table.cells.length > LARGEST_TERMS_TABLE) return [];
-  const title = [...rowLabelsOf(table), table.headings[0], captionOf(table)].find((each) =>
+  const title = [...findRowLabels(table), table.headings[0], findCaption(table)].find((each) =>
     TERMS_TITLE.test(each),
   );
   const isBand = (cell) => /이[하내]|초과/.test(cell.text) && cell.bottom < table.bottom;
@@ -34,28 +34,28 @@ function termsTableEntries(table) {
     const names = [...cellsLeftOf(table, cell).reverse(), ...cellsAbove(table, cell).reverse()]
       .filter((each) => !isValue(each) && !title.includes(squeezed(each.text)))
       .map(({ text }) => labelText(text));
-    const label = joinedLabel([...scopeOf(table), title]);
+    const label = joinedLabel([...findScope(table), title]);
     return { label, line: `${names.join(' ')}: ${oneLine(cell.text)}`, page: cell.page };
   });
 }
 
 /** `임대기간 : 2년`, as a line of text or as a row of a two-column table. */
-function termsEntry(node) {
+function termsQuote(node) {
   const { text, places, page } = node;
-  const entry = (name, line) => ({
-    label: joinedLabel([...scopeOf(node), name.trim()]),
+  const quote = (name, line) => ({
+    label: joinedLabel([...findScope(node), name.trim()]),
     line,
     page,
   });
   if (!places.length) {
     const [, name = '', rest] = unmarked(text).match(/^([가-힣 ]{4,14})[:：] ?(.*\d.*)/) ?? [];
-    return TERMS.test(squeezed(name)) ? entry(name, rest) : [];
+    return TERMS.test(squeezed(name)) ? quote(name, rest) : [];
   }
   const [{ table, cell }] = places;
   if (places.length > 1 || cell.right !== table.right || isNote(text) || !/\d/.test(cell.text))
     return [];
-  const [name = '', ...others] = rowLabelsOf(node);
-  return TERMS.test(squeezed(name)) && !others.length ? entry(name, unmarked(text)) : [];
+  const [name = '', ...others] = findRowLabels(node);
+  return TERMS.test(squeezed(name)) && !others.length ? quote(name, unmarked(text)) : [];
 }
 
 export function rentItems(nodes) {
@@ -64,12 +64,12 @@ export function rentItems(nodes) {
     ({ headings }) => !isAside({ headings: headings.filter((each) => !isTerm(each)) }),
   );
   const tables = own.filter(({ cells, headings }) => cells && !/전환/.test(headings[0] ?? ''));
-  const priced = tables.map((table) => ({ table, entries: priceEntries(table) }));
+  const priced = tables.map((table) => ({ table, quotes: priceQuotes(table) }));
   // Appendices list the same homes again.
-  const chapter = priced.find(({ entries }) => entries.length)?.table.headings.at(-1);
-  return itemsOf([
-    ...own.filter(({ text }) => text).flatMap(termsEntry),
-    ...priced.flatMap(({ table, entries }) => (entries.length ? [] : termsTableEntries(table))),
-    ...priced.flatMap(({ table, entries }) => (table.headings.at(-1) === chapter ? entries : [])),
+  const chapter = priced.find(({ quotes }) => quotes.length)?.table.headings.at(-1);
+  return quotesToItems([
+    ...own.filter(({ text }) => text).flatMap(termsQuote),
+    ...priced.flatMap(({ table, quotes }) => (quotes.length ? [] : termsTableQuotes(table))),
+    ...priced.flatMap(({ table, quotes }) => (table.headings.at(-1) === chapter ? quotes : [])),
   ]);
 }

@@ -1,6 +1,6 @@
 // Who may apply: each special supply's or applicant group's conditions, and a rental's ranks.
 import { groupedBy } from '#core';
-import { groupsOf } from '../document/groups.js';
+import { groupsNamedAbove } from '../document/groups.js';
 import {
   NUMBER_LEVEL,
   isNote,
@@ -9,7 +9,7 @@ import {
   unmarked,
   withoutNotes,
 } from '../document/text.js';
-import { MORE, isAside, itemsOf, joinedLabel, rowLabelsOf } from './items.js';
+import { MORE, isAside, quotesToItems, joinedLabel, findRowLabels } from './items.js';
 
 const WHO_ROW = /^(?:대상자|신청자격|청약자격|공급대상자?|자격요건)$/;
 const RANK_ROW = /^(?:[가-힣]{2,4})?\d순위$/;
@@ -28,20 +28,20 @@ const inSection = (node) =>
 const isRemark = (text) => isNote(text) && !/^[※* ]+(?:단|다만)[, ]/.test(text);
 
 /** Numbers stay, since conditions refer to each other by them. */
-const lineOf = ({ text }) => (markerLevel(text) >= NUMBER_LEVEL ? text : unmarked(text));
+const quotedLine = ({ text }) => (markerLevel(text) >= NUMBER_LEVEL ? text : unmarked(text));
 
-function cellEntries(nodes, isRental) {
+function cellQuotes(nodes, isRental) {
   const [node] = nodes;
   const [{ table, cell }] = node.places;
-  const [first = '', ...rest] = rowLabelsOf(node);
+  const [first = '', ...rest] = findRowLabels(node);
   const isWho = WHO_ROW.test(squeezed(first)) && cell.text.length > SHORTEST_CONDITIONS;
   const isRank = isRental && RANK_ROW.test(squeezed(first)) && cell.right === table.right;
   if (!isWho && !isRank) return [];
-  const groups = groupsOf(node);
+  const groups = groupsNamedAbove(node);
   const relaxed = node.headings[0].match(/입주자격완화/)?.[0];
   const scope = relaxed ?? node.headings[0].match(/(?:일반|우선)공급/)?.[0];
   const label = joinedLabel([...groups, scope, (isRank || !groups.length) && first]);
-  const lines = withoutNotes(nodes, isRemark).map(lineOf);
+  const lines = withoutNotes(nodes, isRemark).map(quotedLine);
   // The cells between a rank and its conditions name a case, or begin the sentence.
   const lead = isRank
     ? rest.map((text) => (/[이가]$/.test(text) ? `${text} ` : `[${text}] `)).join('')
@@ -60,7 +60,7 @@ function passagesIn(paragraphs) {
   let open = null;
   for (const node of paragraphs) {
     const { text, page } = node;
-    const label = joinedLabel([...groupsOf(node), '신청자격']);
+    const label = joinedLabel([...groupsNamedAbove(node), '신청자격']);
     const isCondition =
       markerLevel(text) === NUMBER_LEVEL || NAMED_CASE.test(text) || /^◯\d/.test(text);
     const goesOn = open?.label === label && !node.isHeading && page <= open.page + 1;
@@ -80,20 +80,20 @@ function passagesIn(paragraphs) {
   return passages;
 }
 
-function passageEntries({ label, page, lines }) {
+function passageQuotes({ label, page, lines }) {
   const lacksConditions = lines.length === 1 && /①|아래의? ?요건|,$/.test(lines[0]);
   return [...lines, ...(lacksConditions ? [MORE] : [])].map((line) => ({ label, page, line }));
 }
 
 export function eligibilityItems(nodes, isRental) {
-  const isSpecial = (node) => groupsOf(node).some((group) => /특별공급|신혼/.test(group));
+  const isSpecial = (node) => groupsNamedAbove(node).some((group) => /특별공급|신혼/.test(group));
   const own = nodes.filter((node) => node.text && inSection(node) && (isRental || isSpecial(node)));
   const cells = groupedBy(
     own.filter(({ places }) => places.length === 1),
     ({ places }) => places[0].cell,
   );
-  return itemsOf([
-    ...passagesIn(own.filter(({ places }) => !places.length)).flatMap(passageEntries),
-    ...[...cells.values()].flatMap((each) => cellEntries(each, isRental)),
+  return quotesToItems([
+    ...passagesIn(own.filter(({ places }) => !places.length)).flatMap(passageQuotes),
+    ...[...cells.values()].flatMap((each) => cellQuotes(each, isRental)),
   ]).sort((a, b) => a.page - b.page);
 }

@@ -43,7 +43,7 @@ function drawTable({ rows, lines, widths }, top, { text, rule }) {
 }
 
 /** `digitsLast` draws the letters first and then the rest, as some word processors do. */
-function contentOf(blocks, { digitsLast }) {
+function drawPage(blocks, { digitsLast }) {
   const [first, last] = [[], []];
   const pen = {
     rule: (x1, y1, x2, y2) => first.push(`${x1} ${HEIGHT - y1} m ${x2} ${HEIGHT - y2} l S`),
@@ -73,7 +73,7 @@ const FONT = `<</Type/Font/Subtype/Type0/BaseFont/HYGoThic-Medium/Encoding/UniKS
 const LOCK = `/Encrypt<</Filter/Standard/V 1/R 2/P -4/O<${'ab'.repeat(32)}>/U<${'cd'.repeat(32)}>>>/ID[<01><01>]`;
 
 /** A PDF of raw content streams, each already deflated. */
-export function pdfOfStreams(streams, { size = [WIDTH, HEIGHT], encrypted } = {}) {
+export function writeRawPdf(streams, { size = [WIDTH, HEIGHT], encrypted } = {}) {
   const kids = streams.map((_, at) => `${4 + 2 * at} 0 R`).join(' ');
   const objects = [
     '<</Type/Catalog/Pages 2 0 R>>',
@@ -96,8 +96,8 @@ export function pdfOfStreams(streams, { size = [WIDTH, HEIGHT], encrypted } = {}
 }
 
 /** A PDF of pages, each a list of lines, headings and tables. `sheet` is `twoUp` or `sideways`. */
-export function pdfOf(pages, { sheet, ...options } = {}) {
-  const contents = pages.map((blocks) => contentOf(blocks, options));
+export function writePdf(pages, { sheet, ...options } = {}) {
+  const contents = pages.map((blocks) => drawPage(blocks, options));
   const paired = (content, at) =>
     at % 2 ? [] : `${content}\n1 0 0 1 ${WIDTH} 0 cm\n${contents[at + 1] ?? ''}`;
   const [streams, size] = {
@@ -105,7 +105,7 @@ export function pdfOf(pages, { sheet, ...options } = {}) {
     twoUp: [contents.flatMap(paired), [2 * WIDTH, HEIGHT]],
     sideways: [contents.map((content) => `0 1 -1 0 ${HEIGHT} 0 cm\n${content}`), [HEIGHT, WIDTH]],
   }[sheet ?? 'upright'];
-  return pdfOfStreams(
+  return writeRawPdf(
     streams.map((stream) => deflateSync(stream)),
     { size, ...options },
   );

@@ -1,11 +1,16 @@
-import { findingsOf } from '../extractFindings.js';
+import * as v from 'valibot';
+import { extractFindings } from '../extractFindings.js';
 import { LIMITS } from '../limits.js';
 import { readDrawings } from '../page/readDrawings.js';
-import { pdfOf } from './inventedPdf.js';
+import { FindingsSchema } from '../schema.js';
+import { writePdf } from './inventedPdf.js';
 
 /** An invented PDF's findings, read on this thread to spare each test a worker's start. */
 export const findingsIn = async (pages, options) =>
-  findingsOf(await readDrawings(new Uint8Array(pdfOf(pages, options)), LIMITS.pages));
+  v.parse(
+    FindingsSchema,
+    extractFindings(await readDrawings(new Uint8Array(writePdf(pages, options)), LIMITS.pages)),
+  );
 
 /** A period on one line, such as `contract online 2026-12-15~2026-12-16 10:00-16:00`. */
 export function described({ stage, channel, from, to, hours, time, shortlist }) {

@@ -1,5 +1,5 @@
 import { distinct, groupedBy } from '#core';
-import { idOf, textOf } from '../facts/cells.js';
+import { requireId, cleanText } from '../facts/cells.js';
 import { parseNotice } from '../facts/notice.js';
 import { applyhomeFacts } from './facts.js';
 import { APPLYHOME_KINDS } from './kinds.js';
@@ -8,7 +8,7 @@ const PREFIX = 'applyhome-';
 // The whole table of unit types takes 14 calls.
 const MOST_NOTICES_READ_SINGLY = 14;
 
-const numberOfNotice = (row) => textOf(row?.HOUSE_MANAGE_NO);
+const numberOfNotice = (row) => cleanText(row?.HOUSE_MANAGE_NO);
 
 function applyhomeFeed(kind) {
   const table = (portal, part, conditions) =>
@@ -40,7 +40,7 @@ function applyhomeFeed(kind) {
       const types = groupedBy(typeRows, numberOfNotice);
       const notices = Array.from(groupedBy(rows, numberOfNotice), ([number, [row]]) =>
         parseNotice(PREFIX + number, () =>
-          applyhomeFacts(kind, row, types.get(idOf(row, 'HOUSE_MANAGE_NO')) ?? []),
+          applyhomeFacts(kind, row, types.get(requireId(row, 'HOUSE_MANAGE_NO')) ?? []),
         ),
       );
       yield { notices, listedKeys: numbers };

@@ -1,8 +1,8 @@
 // 청약홈's five notice operations, and what each calls its kinds of home.
 import { SPECIAL_CATEGORIES } from '#core';
-import { cellError, compactDay, numberOf, sumOf, textOf } from '../facts/cells.js';
-import { isPublicOperator } from '../facts/issuers.js';
-import { periodIn, rangeOf } from '../facts/periods.js';
+import { cellError, compactDay, parseNumber, sumKnown, cleanText } from '../facts/cells.js';
+import { isPublicIssuer } from '../facts/issuers.js';
+import { periodIn, parseRange } from '../facts/periods.js';
 
 const AUDIENCES = { CRSPAREA: 'local', ETC_GG: 'gyeonggi', ETC_AREA: 'other' };
 const CATEGORY_FIELDS = {
@@ -12,9 +12,9 @@ const CATEGORY_FIELDS = {
   newborn: 'NWBB_HSHLDCO',
 };
 
-const unitsIn = (types, field) => sumOf(types.map((type) => numberOf(type[field])));
-const specialRange = (row) => rangeOf(row, 'SPSPLY_RCEPT_BGNDE', 'SPSPLY_RCEPT_ENDDE');
-const saleType = (row) => (isPublicOperator(textOf(row.BSNS_MBY_NM)) ? 'publicApt' : 'privateApt');
+const unitsIn = (types, field) => sumKnown(types.map((type) => parseNumber(type[field])));
+const specialRange = (row) => parseRange(row, 'SPSPLY_RCEPT_BGNDE', 'SPSPLY_RCEPT_ENDDE');
+const saleType = (row) => (isPublicIssuer(cleanText(row.BSNS_MBY_NM)) ? 'publicApt' : 'privateApt');
 
 function pick(row, field, choices) {
   const choice = choices[Number(row[field] ?? NaN)];
@@ -27,13 +27,13 @@ function apartmentType(row, offer) {
   const isPrivate = Number(row.HOUSE_DTL_SECD) === 1;
   if (offer === 'ranked') return isPrivate && !isNewlywedTown ? saleType(row) : 'publicApt';
   if (isPrivate) return 'privateRental';
-  return textOf(row.HOUSE_NM).includes('행복주택') ? 'happyHousing' : 'publicRental';
+  return cleanText(row.HOUSE_NM).includes('행복주택') ? 'happyHousing' : 'publicRental';
 }
 
 function apartment(row, types) {
   const offer = pick(row, 'RENT_SECD', ['ranked', 'convertibleRental', 'publicRental']);
   const categories = SPECIAL_CATEGORIES.filter((name) => unitsIn(types, CATEGORY_FIELDS[name]) > 0);
-  const namedUnits = sumOf(categories.map((name) => unitsIn(types, CATEGORY_FIELDS[name])));
+  const namedUnits = sumKnown(categories.map((name) => unitsIn(types, CATEGORY_FIELDS[name])));
   const hasOthers = categories.length === 0 || unitsIn(types, 'SPSPLY_HSHLDCO') > namedUnits;
   const special = [...categories, ...(hasOthers ? ['none'] : [])].flatMap((supplyCategory) =>
     periodIn(specialRange(row), { stage: 'special', supplyCategory }),
@@ -41,7 +41,7 @@ function apartment(row, types) {
   const ranked = [1, 2].flatMap((rank) =>
     Object.entries(AUDIENCES).flatMap(([area, audience]) => {
       const field = `GNRL_RNK${rank}_${area}`;
-      const range = rangeOf(row, `${field}_RCPTDE`, `${field}_ENDDE`);
+      const range = parseRange(row, `${field}_RCPTDE`, `${field}_ENDDE`);
       return periodIn(range, { stage: `priority${rank}`, audience });
     }),
   );
@@ -57,8 +57,8 @@ function apartment(row, types) {
 /** An offer with no ranks. A special supply on days of its own is a second window of the stage. */
 function withoutRanks(row, types, { offer, housingType, stage = 'unranked' }) {
   const general =
-    rangeOf(row, 'GNRL_RCEPT_BGNDE', 'GNRL_RCEPT_ENDDE') ??
-    rangeOf(row, 'SUBSCRPT_RCEPT_BGNDE', 'SUBSCRPT_RCEPT_ENDDE');
+    parseRange(row, 'GNRL_RCEPT_BGNDE', 'GNRL_RCEPT_ENDDE') ??
+    parseRange(row, 'SUBSCRPT_RCEPT_BGNDE', 'SUBSCRPT_RCEPT_ENDDE');
   const special = specialRange(row);
   const isApart = special?.from !== general?.from || special?.to !== general?.to;
   return {

@@ -1,6 +1,6 @@
 // The land ministry's three lists of deals, and how their rows are read.
 import { isDay } from '#core';
-import { amountOf, cellError, numberOf, textOf } from '../facts/cells.js';
+import { parseAmount, cellError, parseNumber, cleanText } from '../facts/cells.js';
 
 const MANWON = 10_000;
 
@@ -11,16 +11,16 @@ export const APARTMENTS = 'AptTrade';
 export const servicesFor = ({ housingType }) =>
   housingType === 'officetel' ? ['OffiTrade'] : [APARTMENTS, PRESALE_RIGHTS];
 
-function dealOf(row, month) {
+function parseDeal(row, month) {
   const day = [row.dealYear, row.dealMonth, row.dealDay]
-    .map((part) => textOf(part).padStart(2, '0'))
+    .map((part) => cleanText(part).padStart(2, '0'))
     .join('-');
   if (!isDay(day) || !day.startsWith(month)) throw new Error(`${day} is not a day of ${month}`);
-  const [areaM2, price] = [numberOf(row.excluUseAr), amountOf(row.dealAmount, MANWON)];
+  const [areaM2, price] = [parseNumber(row.excluUseAr), parseAmount(row.dealAmount, MANWON)];
   if (!areaM2) throw cellError(row, 'excluUseAr', 'an area');
   if (!price) throw cellError(row, 'dealAmount', 'an amount');
-  const floor = /^-?\d+$/.test(textOf(row.floor)) ? Number(row.floor) : null;
-  return [day, textOf(row.aptNm ?? row.offiNm), textOf(row.umdNm), areaM2, price, floor];
+  const floor = /^-?\d+$/.test(cleanText(row.floor)) ? Number(row.floor) : null;
+  return [day, cleanText(row.aptNm ?? row.offiNm), cleanText(row.umdNm), areaM2, price, floor];
 }
 
 export const nameOfMonth = ({ service, code, month }) => `${service} ${code} ${month}`;
@@ -35,9 +35,9 @@ export async function readDealMonth(portal, wanted) {
   const read = { deals: [], listed: rows.length, rejected: [] };
   for (const [index, row] of rows.entries()) {
     // Only the flagged row goes. Its look-alike is usually the same sale, reported again.
-    if (textOf(row.cdealType) !== '') continue;
+    if (cleanText(row.cdealType) !== '') continue;
     try {
-      read.deals.push(dealOf(row, month));
+      read.deals.push(parseDeal(row, month));
     } catch (error) {
       read.rejected.push({ id: `${nameOfMonth(wanted)} row ${index + 1}`, reason: error.message });
     }

@@ -29,14 +29,14 @@ const refusal = ({ host }, status) =>
 /** `download(link, maxBytes)` for one import. A transient error closes that site until the next. */
 export function createDownloader({ get, limits }) {
   const sites = new Map();
-  const siteOf = ({ origin }) => {
+  const siteState = ({ origin }) => {
     if (!sites.has(origin))
       sites.set(origin, { lastReplyAt: -Infinity, restMs: 0, crawlDelayMs: 0 });
     return sites.get(origin);
   };
 
   async function politeGet(url, maxBytes) {
-    const site = siteOf(url);
+    const site = siteState(url);
     if (site.outage) throw site.outage;
     const restsUntil = site.lastReplyAt + Math.max(site.restMs, site.crawlDelayMs);
     await sleep(Math.max(0, restsUntil - performance.now()));
@@ -84,7 +84,7 @@ export function createDownloader({ get, limits }) {
   }
 
   async function checkRobots(url) {
-    const site = siteOf(url);
+    const site = siteState(url);
     const robots = await (site.robots ??= readRobots(url));
     site.crawlDelayMs = (robots.getCrawlDelay(USER_AGENT) ?? 0) * 1000;
     if (!robots.isAllowed(url.href, USER_AGENT) || site.crawlDelayMs > LONGEST_REST_MS) {

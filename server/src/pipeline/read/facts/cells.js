@@ -1,49 +1,46 @@
 // The values in a feed's row. What cannot be read throws, naming its field.
-import { NATIONWIDE, isDay, locateAddress, findRegion } from '#core';
+import { NATIONWIDE, dayFromParts, findRegion, locateAddress } from '#core';
 
 /** One line of text. PostgreSQL's JSON takes no control characters or half surrogates. */
-export const textOf = (value) =>
+export const cleanText = (value) =>
   String(value ?? '')
     .toWellFormed()
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
 
 export function cellError(row, field, expected) {
-  return new Error(`${field}: "${textOf(row[field]).slice(0, 60)}" is not ${expected}`);
+  return new Error(`${field}: "${cleanText(row[field]).slice(0, 60)}" is not ${expected}`);
 }
 
 /** Null where the cell holds no number, as with "공고문 참조". */
-export function numberOf(value) {
-  const digits = textOf(value).replaceAll(',', '');
+export function parseNumber(value) {
+  const digits = cleanText(value).replaceAll(',', '');
   return /^\d{1,12}(\.\d+)?$/.test(digits) ? Number(digits) : null;
 }
 
 /** The feeds write an unknown amount or count as 0. */
-export const amountOf = (value, unit = 1) => Math.round(numberOf(value) * unit) || null;
+export const parseAmount = (value, unit = 1) => Math.round(parseNumber(value) * unit) || null;
 
-export const sumOf = (numbers) => numbers.reduce((sum, number) => sum + (number ?? 0), 0);
+export const sumKnown = (numbers) => numbers.reduce((sum, number) => sum + (number ?? 0), 0);
 
-export function leastOf(numbers) {
+export function leastKnown(numbers) {
   const known = numbers.filter((number) => number !== null);
   return known.length > 0 ? Math.min(...known) : null;
 }
 
-export function idOf(row, field) {
-  if (!/^[A-Za-z0-9]{1,40}$/.test(textOf(row[field]))) throw cellError(row, field, 'an id');
-  return textOf(row[field]);
+export function requireId(row, field) {
+  if (!/^[A-Za-z0-9]{1,40}$/.test(cleanText(row[field]))) throw cellError(row, field, 'an id');
+  return cleanText(row[field]);
 }
 
 /** `2026-11-02`, `2026.11.02` or `20261102`, or null for anything else. */
 export function dayIn(text) {
-  const day = text
-    .match(/^(20\d\d)[-.]?(\d\d)[-.]?(\d\d)$/)
-    ?.slice(1)
-    .join('-');
-  return day && isDay(day) ? day : null;
+  const parts = text.match(/^(20\d\d)[-.]?(\d\d)[-.]?(\d\d)$/);
+  return parts && dayFromParts(...parts.slice(1));
 }
 
-export function dayOf(row, field) {
-  const text = textOf(row[field]);
+export function parseDayCell(row, field) {
+  const text = cleanText(row[field]);
   if (['', '-', '0'].includes(text)) return null;
   const day = dayIn(text);
   if (!day) throw cellError(row, field, 'a date');
@@ -52,13 +49,13 @@ export function dayOf(row, field) {
 
 export const compactDay = (day) => day.replaceAll('-', '');
 
-export function linkOf(value) {
-  const text = textOf(value);
+export function parseLink(value) {
+  const text = cleanText(value);
   return /^https?:\/\//i.test(text) && URL.canParse(text) ? new URL(text).href : null;
 }
 
-export function placeOf(address, regionName) {
-  const named = findRegion(textOf(regionName));
+export function locatePlace(address, regionName) {
+  const named = findRegion(cleanText(regionName));
   const located = address ? locateAddress(address, named) : null;
   return {
     region: named ?? located?.region ?? NATIONWIDE,

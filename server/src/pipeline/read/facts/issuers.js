@@ -13,12 +13,11 @@ export function siteOfLink(link) {
   return CORPORATIONS.find(({ host }) => host && isUnderHost(hostname, host))?.site;
 }
 
-/** The site of an operator that takes its own applications, if it is one. */
-export const siteOfOperator = (operator) =>
-  CORPORATIONS.find(({ name }) => name.test(operator))?.site;
+/** The site of an issuer that takes its own applications, if it is one. */
+export const siteOfIssuer = (issuer) => CORPORATIONS.find(({ name }) => name.test(issuer))?.site;
 
-export const isPublicOperator = (operator) =>
-  Boolean(siteOfOperator(operator)) || /(도시|개발)공사|연금공단/.test(operator);
+export const isPublicIssuer = (issuer) =>
+  Boolean(siteOfIssuer(issuer)) || /(도시|개발)공사|연금공단/.test(issuer);
 
 /** The id of the LH notice that a link leads to, or null. */
 export function lhNoticeIn(link) {

@@ -1,6 +1,6 @@
 // Periods, in the shape that core's buildSchedule takes.
 import { daysBetween, isApplication } from '#core';
-import { dayOf } from './cells.js';
+import { parseDayCell } from './cells.js';
 
 // The longest real period is 27 months. Beyond this a year is mistyped.
 const LONGEST_PERIOD_DAYS = 1500;
@@ -14,8 +14,8 @@ export function checkedRange(from, to) {
 }
 
 /** Null if both cells are empty. With one date, only that day is known to be open. */
-export function rangeOf(row, fromField, toField = fromField) {
-  const [from, to] = [dayOf(row, fromField), dayOf(row, toField)];
+export function parseRange(row, fromField, toField = fromField) {
+  const [from, to] = [parseDayCell(row, fromField), parseDayCell(row, toField)];
   if (!from && !to) return null;
   try {
     return checkedRange(from ?? to, to ?? from);
@@ -27,10 +27,10 @@ export function rangeOf(row, fromField, toField = fromField) {
 /** A list of one period, or of none where there are no dates: no stage is made up. */
 export const periodIn = (range, fields) => (range ? [{ ...fields, ...range }] : []);
 
-export const familyOf = (period) => (isApplication(period) ? 'application' : period.stage);
+export const stageFamily = (period) => (isApplication(period) ? 'application' : period.stage);
 
 /** The first and last day of the periods, or null if there are none. */
-export function envelopeOf(periods) {
+export function overallRange(periods) {
   if (periods.length === 0) return null;
   const days = periods.flatMap(({ from, to }) => [from, to ?? from]).sort();
   return { from: days[0], to: days.at(-1) };
@@ -54,8 +54,8 @@ export const uniquePeriods = (periods) => [
 
 /** What looks wrong in the order of a notice's stages. It is imported all the same. */
 export function orderWarnings(periods) {
-  const ofStage = (stage) => envelopeOf(periods.filter((period) => period.stage === stage));
-  const applications = envelopeOf(periods.filter(isApplication));
+  const ofStage = (stage) => overallRange(periods.filter((period) => period.stage === stage));
+  const applications = overallRange(periods.filter(isApplication));
   const [winners, contract] = [ofStage('winnerAnnounce'), ofStage('contract')];
   return [
     winners?.to < applications?.to && 'winners are announced before applications close',

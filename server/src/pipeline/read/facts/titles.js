@@ -12,13 +12,13 @@ export function splitTitle(title) {
 }
 
 /** A sale of leftover homes is not ranked supply: it uses no account. */
-export function saleOfferOf(title) {
+export function classifySale(title) {
   if (/선착순|수의\s?계약/.test(title)) return 'random';
   return /무순위|잔여|추가\s?(입주자|모집)/.test(title) ? 'unranked' : 'ranked';
 }
 
 /** Of an application with no group of its own. A rental's 무순위 is an ordinary window. */
-export const windowStageOf = (label, isSale) =>
+export const classifyWindow = (label, isSale) =>
   isSale && label.includes('무순위') ? 'unranked' : 'priority1';
 
 /** 신혼희망타운 is for newlyweds, though it has no special supply of its own. */

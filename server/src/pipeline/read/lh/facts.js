@@ -1,16 +1,16 @@
 import { distinct, isApplication } from '#core';
 import {
-  amountOf,
-  dayOf,
-  idOf,
-  leastOf,
-  linkOf,
-  numberOf,
-  placeOf,
-  sumOf,
-  textOf,
+  parseAmount,
+  parseDayCell,
+  requireId,
+  leastKnown,
+  parseLink,
+  parseNumber,
+  locatePlace,
+  sumKnown,
+  cleanText,
 } from '../facts/cells.js';
-import { categoriesOfTitle, saleOfferOf, splitTitle } from '../facts/titles.js';
+import { categoriesOfTitle, classifySale, splitTitle } from '../facts/titles.js';
 import { lhPeriods } from './periods.js';
 
 // UPP_AIS_TP_CD, AIS_TP_CD and SPL_INF_TP_CD values.
@@ -24,14 +24,15 @@ const LARGEST_NATIONAL_M2 = 85;
 
 const won = (amount) => `${amount.toLocaleString('ko-KR')}원`;
 
-export const lhStateOf = (row) => {
-  const status = textOf(row.PAN_SS);
-  if (status.includes('취소') || splitTitle(textOf(row.PAN_NM)).isCancellation) return 'cancelled';
+export const parseLhState = (row) => {
+  const status = cleanText(row.PAN_SS);
+  if (status.includes('취소') || splitTitle(cleanText(row.PAN_NM)).isCancellation)
+    return 'cancelled';
   // It is the replaced notice that carries this mark, not its correction.
   return status === '정정공고중' ? 'corrected' : 'listed';
 };
 
-function kindOf(row, title) {
+function classifyOffer(row, title) {
   if (HAPPY_HOUSING_TYPES.includes(row.AIS_TP_CD)) {
     return { housingType: 'happyHousing', offer: 'publicRental' };
   }
@@ -42,24 +43,24 @@ function kindOf(row, title) {
       offer: isConvertible ? 'convertibleRental' : 'publicRental',
     };
   }
-  const offer = saleOfferOf(title);
+  const offer = classifySale(title);
   const isLeftover = offer === 'ranked' && row.SPL_INF_TP_CD === CONVERTED_SALE_SHAPE;
   return { housingType: 'publicApt', offer: isLeftover ? 'unranked' : offer };
 }
 
-function homeOf(row, isSale) {
+function parseHome(row, isSale) {
   return {
-    name: textOf(row.HTY_NM ?? row.HTY_NNA),
-    areaM2: numberOf(row.RSDN_DDO_AR ?? row.DDO_AR),
-    units: numberOf(row.SIL_HSH_CNT ?? row.NOW_HSH_CNT) ?? 0,
+    name: cleanText(row.HTY_NM ?? row.HTY_NNA),
+    areaM2: parseNumber(row.RSDN_DDO_AR ?? row.DDO_AR),
+    units: parseNumber(row.SIL_HSH_CNT ?? row.NOW_HSH_CNT) ?? 0,
     // In a converted sale, the deposit's column holds the price.
-    price: isSale ? amountOf(row.SIL_AMT ?? row.LS_GMY) : null,
-    deposit: isSale ? null : amountOf(row.LS_GMY),
-    monthly: amountOf(row.MM_RFE ?? row.RFE),
+    price: isSale ? parseAmount(row.SIL_AMT ?? row.LS_GMY) : null,
+    deposit: isSale ? null : parseAmount(row.LS_GMY),
+    monthly: parseAmount(row.MM_RFE ?? row.RFE),
   };
 }
 
-function summariesOf({ dsEtcInfo: [terms = {}] = [], dsEtcList = [] }, homes) {
+function parseSummaries({ dsEtcInfo: [terms = {}] = [], dsEtcList = [] }, homes) {
   const rents = homes
     .filter(({ deposit, monthly }) => deposit && monthly)
     .map(({ name, deposit, monthly }) => [name, `보증금 ${won(deposit)}, 월 ${won(monthly)}`]);
@@ -72,33 +73,33 @@ function summariesOf({ dsEtcInfo: [terms = {}] = [], dsEtcList = [] }, homes) {
   return Object.entries(pairs).map(([category, items]) => ({
     category,
     items: items
-      .map(([label, value]) => ({ label: textOf(label), value: textOf(value), page: null }))
+      .map(([label, value]) => ({ label: cleanText(label), value: cleanText(value), page: null }))
       .filter(({ value }) => value),
   }));
 }
 
-function pdfOf(attachments = []) {
-  const file = attachments.find((row) => /공고문\(PDF/i.test(textOf(row.SL_PAN_AHFL_DS_CD_NM)));
-  return linkOf(file?.AHFL_URL) && { file: linkOf(file.AHFL_URL) };
+function findAnnouncementFile(attachments = []) {
+  const file = attachments.find((row) => /공고문\(PDF/i.test(cleanText(row.SL_PAN_AHFL_DS_CD_NM)));
+  return parseLink(file?.AHFL_URL) && { file: parseLink(file.AHFL_URL) };
 }
 
 /** From a notice's row in the list, and the blocks of its detail and supply replies. */
 export function lhFacts(row, detail, supply) {
-  idOf(row, 'PAN_ID');
-  const { name, isAmendment } = splitTitle(textOf(row.PAN_NM));
-  const kind = kindOf(row, name);
+  requireId(row, 'PAN_ID');
+  const { name, isAmendment } = splitTitle(cleanText(row.PAN_NM));
+  const kind = classifyOffer(row, name);
   const isSale = kind.housingType === 'publicApt';
   const periods = lhPeriods(detail.dsSplScdl ?? [], { title: name, isSale });
   const stages = distinct(periods.filter(isApplication).map(({ stage }) => stage));
   const supplyRows = [...(supply.dsList01 ?? []), ...(supply.dsList02 ?? [])];
-  const homes = supplyRows.map((each) => homeOf(each, isSale));
+  const homes = supplyRows.map((each) => parseHome(each, isSale));
   const rent = {
-    deposit: leastOf(homes.map(({ deposit }) => deposit)),
-    monthly: leastOf(homes.map(({ monthly }) => monthly)),
+    deposit: leastKnown(homes.map(({ deposit }) => deposit)),
+    monthly: leastKnown(homes.map(({ monthly }) => monthly)),
   };
   const estates = detail.dsSbd ?? [];
   const addresses = estates.map((each) =>
-    textOf(
+    cleanText(
       `${each.LCT_ARA_ADR ?? each.LGDN_ADR ?? ''} ${each.LCT_ARA_DTL_ADR ?? each.LGDN_DTL_ADR ?? ''}`,
     ),
   );
@@ -108,23 +109,23 @@ export function lhFacts(row, detail, supply) {
     ...kind,
     ...(kind.offer === 'ranked' && stages.join() === 'unranked' && { offer: 'unranked' }),
     // A notice for several estates has no one address.
-    ...placeOf(distinct(addresses).length === 1 ? addresses[0] : '', row.CNP_CD_NM),
+    ...locatePlace(distinct(addresses).length === 1 ? addresses[0] : '', row.CNP_CD_NM),
     name,
-    estateNames: distinct(supplyRows.map((each) => textOf(each.BZDT_NM ?? each.SBD_LGO_NM))),
+    estateNames: distinct(supplyRows.map((each) => cleanText(each.BZDT_NM ?? each.SBD_LGO_NM))),
     operator: '한국토지주택공사',
     applySite: 'lh',
-    announcementUrl: linkOf(row.DTL_URL),
-    noticeDate: dayOf(row, 'PAN_NT_ST_DT'),
-    units: sumOf(homes.map(({ units }) => units)) || null,
+    announcementUrl: parseLink(row.DTL_URL),
+    noticeDate: parseDayCell(row, 'PAN_NT_ST_DT'),
+    units: sumKnown(homes.map(({ units }) => units)) || null,
     unitTypes: homes.map(({ deposit, monthly, ...unitType }) => unitType),
     rent: rent.deposit || rent.monthly ? rent : null,
     categories: row.UPP_AIS_TP_CD === NEWLYWED_CATEGORY ? ['newlywed'] : categoriesOfTitle(name),
     rules: { national: usesAccount && isSmall ? true : null },
     periods,
-    summaries: summariesOf(detail, homes),
-    pdf: pdfOf(detail.dsAhflInfo),
-    state: lhStateOf(row),
+    summaries: parseSummaries(detail, homes),
+    pdf: findAnnouncementFile(detail.dsAhflInfo),
+    state: parseLhState(row),
     isAmendment,
-    series: `lh ${row.UPP_AIS_TP_CD} ${textOf(row.CNP_CD_NM)}`,
+    series: `lh ${row.UPP_AIS_TP_CD} ${cleanText(row.CNP_CD_NM)}`,
   };
 }

@@ -1,10 +1,10 @@
 import { groupedBy } from '#core';
-import { batchesOf } from '../../../batches.js';
-import { compactDay, textOf } from '../facts/cells.js';
+import { inBatches } from '../../../batches.js';
+import { compactDay, cleanText } from '../facts/cells.js';
 import { parseNotice } from '../facts/notice.js';
 import { splitTitle } from '../facts/titles.js';
 import { PortalError, QuotaError } from '../portal/index.js';
-import { lhFacts, lhStateOf } from './facts.js';
+import { lhFacts, parseLhState } from './facts.js';
 
 const PREFIX = 'lh-';
 const LIST = 'B552555/lhLeaseNoticeInfo1/lhLeaseNoticeInfo1';
@@ -28,8 +28,8 @@ const NOTICES_AT_ONCE = 4;
 const NOTICES_PER_YIELD = 100;
 const MOST_FAILURES_IN_A_ROW = 8;
 
-const keyOf = (row) => textOf(row?.PAN_ID);
-const titleOf = (row) => splitTitle(textOf(row?.PAN_NM));
+const keyOf = (row) => cleanText(row?.PAN_ID);
+const parseTitle = (row) => splitTitle(cleanText(row?.PAN_NM));
 
 async function readList(portal, since) {
   const rows = [];
@@ -42,23 +42,24 @@ async function readList(portal, since) {
 
 function wantedWithCorrections(rows, wantedKeys) {
   const isWanted = (row) => wantedKeys.includes(keyOf(row));
-  const names = rows.filter(isWanted).map((row) => titleOf(row).name);
+  const names = rows.filter(isWanted).map((row) => parseTitle(row).name);
   return rows.filter(
-    (row) => isWanted(row) || (titleOf(row).isAmendment && names.includes(titleOf(row).name)),
+    (row) => isWanted(row) || (parseTitle(row).isAmendment && names.includes(parseTitle(row).name)),
   );
 }
 
 /** Each notice costs two calls, so: new and changed ones, newest first, then the longest unread. */
 function dueRows(rows, { stored, from }) {
-  const storedOf = (row) => stored.get(keyOf(row));
-  const isNews = (row) => !storedOf(row)?.listed || storedOf(row).state !== lhStateOf(row);
+  const storedNotice = (row) => stored.get(keyOf(row));
+  const isNews = (row) =>
+    !storedNotice(row)?.listed || storedNotice(row).state !== parseLhState(row);
   const rereads = rows
-    .filter((row) => !isNews(row) && (from || storedOf(row).isLive))
-    .sort((a, b) => storedOf(a).lastReadAt - storedOf(b).lastReadAt);
+    .filter((row) => !isNews(row) && (from || storedNotice(row).isLive))
+    .sort((a, b) => storedNotice(a).lastReadAt - storedNotice(b).lastReadAt);
   return [
     ...rows
       .filter(isNews)
-      .sort((a, b) => textOf(b.PAN_NT_ST_DT).localeCompare(textOf(a.PAN_NT_ST_DT))),
+      .sort((a, b) => cleanText(b.PAN_NT_ST_DT).localeCompare(cleanText(a.PAN_NT_ST_DT))),
     ...(from ? rereads : rereads.slice(0, MOST_REREADS)),
   ];
 }
@@ -66,7 +67,7 @@ function dueRows(rows, { stored, from }) {
 /** `{notice}`, or the portal's `{error}`: the other notices are still worth reading. */
 async function readNotice(portal, row) {
   const codes = Object.fromEntries(
-    NOTICE_CODES.map((name) => [name, textOf(row[name])]).filter(([, code]) => code),
+    NOTICE_CODES.map((name) => [name, cleanText(row[name])]).filter(([, code]) => code),
   );
   try {
     const [detail, supply] = [
@@ -85,7 +86,7 @@ async function* readNotices(portal, rows) {
   const notices = [];
   let failure = null;
   let failuresInARow = 0;
-  for (const [index, batch] of batchesOf(rows, NOTICES_AT_ONCE).entries()) {
+  for (const [index, batch] of inBatches(rows, NOTICES_AT_ONCE).entries()) {
     const replies = await Promise.all(batch.map((row) => readNotice(portal, row)));
     notices.push(...replies.flatMap(({ notice }) => notice ?? []));
     for (const { error } of replies) {

@@ -1,8 +1,14 @@
 // LH's schedule block. Sales have a row for each applicant group, rentals for each estate.
 import { closingDay, closingTime, kstInstant } from '#core';
-import { cellError, dayIn, dayOf, textOf } from '../facts/cells.js';
-import { agreedOrNamed, checkedRange, periodIn, rangeOf, uniquePeriods } from '../facts/periods.js';
-import { windowStageOf } from '../facts/titles.js';
+import { cellError, dayIn, parseDayCell, cleanText } from '../facts/cells.js';
+import {
+  agreedOrNamed,
+  checkedRange,
+  periodIn,
+  parseRange,
+  uniquePeriods,
+} from '../facts/periods.js';
+import { classifyWindow } from '../facts/titles.js';
 
 const SPECIAL_GROUP = /특별|기관추천|신생아|사전청약/;
 const GROUP_CATEGORIES = {
@@ -22,10 +28,10 @@ function momentIn(text, row, field) {
 }
 
 function statedWindow(row) {
-  const [opening, closing = ''] = textOf(row.ACP_DTTM).split(/ ?~ ?/);
-  const momentOf = (field) => momentIn(textOf(row[field]), row, field);
-  const start = momentIn(opening, row, 'ACP_DTTM') ?? momentOf('UST_ACP_ST_DTTM');
-  const end = momentIn(closing, row, 'ACP_DTTM') ?? momentOf('UST_ACP_CLSG_DTTM');
+  const [opening, closing = ''] = cleanText(row.ACP_DTTM).split(/ ?~ ?/);
+  const momentInCell = (field) => momentIn(cleanText(row[field]), row, field);
+  const start = momentIn(opening, row, 'ACP_DTTM') ?? momentInCell('UST_ACP_ST_DTTM');
+  const end = momentIn(closing, row, 'ACP_DTTM') ?? momentInCell('UST_ACP_CLSG_DTTM');
   if (!start || !end) return null;
   if (!start.time || !end.time) return checkedRange(start.day, end.day);
 
@@ -36,66 +42,66 @@ function statedWindow(row) {
   const range = checkedRange(start.day, closingDay(endsAt));
   const [open, close] = [start.time, closingTime(endsAt)];
   // The site stays open overnight, and an office does not.
-  const isAtOffice = /^(현장|방문)\s?접수$/.test(textOf(row.RMK)) && open < close;
+  const isAtOffice = /^(현장|방문)\s?접수$/.test(cleanText(row.RMK)) && open < close;
   return { ...range, hours: { open, close, continuous: range.from < range.to && !isAtOffice } };
 }
 
-const windowOf = (row) =>
+const parseWindow = (row) =>
   statedWindow(row) ??
-  rangeOf(row, 'SBSC_ACP_ST_DT', 'SBSC_ACP_CLSG_DT') ??
-  rangeOf(row, 'ACP_ST_DT', 'ACP_ED_DT');
+  parseRange(row, 'SBSC_ACP_ST_DT', 'SBSC_ACP_CLSG_DT') ??
+  parseRange(row, 'ACP_ST_DT', 'ACP_ED_DT');
 
 function groupFields(audience, isSale) {
   if (SPECIAL_GROUP.test(audience)) {
     const word = Object.keys(GROUP_CATEGORIES).find((each) => audience.includes(each));
     return { stage: 'special', supplyCategory: GROUP_CATEGORIES[word] ?? 'none', audience };
   }
-  const stage = /2 ?순위/.test(audience) ? 'priority2' : windowStageOf(audience, isSale);
+  const stage = /2 ?순위/.test(audience) ? 'priority2' : classifyWindow(audience, isSale);
   return { stage, audience };
 }
 
-function shortlistOf(row) {
-  const day = dayOf(row, 'PPR_SBM_OPE_ANC_DT');
+function parseShortlist(row) {
+  const day = parseDayCell(row, 'PPR_SBM_OPE_ANC_DT');
   return day && { shortlist: { day } };
 }
 
-const shortlistDocuments = (row) => rangeOf(row, 'PPR_ACP_ST_DT', 'PPR_ACP_CLSG_DT');
+const shortlistDocuments = (row) => parseRange(row, 'PPR_ACP_ST_DT', 'PPR_ACP_CLSG_DT');
 
-const documentsOf = (row) => [
-  ...periodIn(shortlistDocuments(row), { stage: 'documents', ...shortlistOf(row) }),
-  ...periodIn(rangeOf(row, 'PZWR_PPR_SBM_ST_DT', 'PZWR_PPR_SBM_ED_DT'), { stage: 'documents' }),
+const documentPeriods = (row) => [
+  ...periodIn(shortlistDocuments(row), { stage: 'documents', ...parseShortlist(row) }),
+  ...periodIn(parseRange(row, 'PZWR_PPR_SBM_ST_DT', 'PZWR_PPR_SBM_ED_DT'), { stage: 'documents' }),
 ];
 
 /** Where the document dates come only with the shortlist, its day is the one warning there is. */
-const winnersOf = (row) =>
-  periodIn(rangeOf(row, 'PZWR_ANC_DT'), {
+const winnerPeriods = (row) =>
+  periodIn(parseRange(row, 'PZWR_ANC_DT'), {
     stage: 'winnerAnnounce',
-    ...(!shortlistDocuments(row) && shortlistOf(row)),
+    ...(!shortlistDocuments(row) && parseShortlist(row)),
   });
 
-const groupOf = (row) => textOf(row.HS_SBSC_ACP_TRG_CD_NM);
+const applicantGroup = (row) => cleanText(row.HS_SBSC_ACP_TRG_CD_NM);
 
 export function lhPeriods(rows, { title, isSale }) {
   const stageFrom = (periodsOf, among = rows) =>
     agreedOrNamed(
       among.map((row) => ({
-        audience: groupOf(row) || textOf(row.SBD_LGO_NM) || null,
+        audience: applicantGroup(row) || cleanText(row.SBD_LGO_NM) || null,
         periods: periodsOf(row),
       })),
     );
   const byGroup = rows
-    .filter(groupOf)
-    .flatMap((row) => periodIn(windowOf(row), groupFields(groupOf(row), isSale)));
+    .filter(applicantGroup)
+    .flatMap((row) => periodIn(parseWindow(row), groupFields(applicantGroup(row), isSale)));
   return [
     ...uniquePeriods(byGroup),
     ...stageFrom(
-      (row) => periodIn(windowOf(row), { stage: windowStageOf(title, isSale) }),
-      rows.filter((row) => !groupOf(row)),
+      (row) => periodIn(parseWindow(row), { stage: classifyWindow(title, isSale) }),
+      rows.filter((row) => !applicantGroup(row)),
     ),
-    ...stageFrom(documentsOf),
-    ...stageFrom(winnersOf),
+    ...stageFrom(documentPeriods),
+    ...stageFrom(winnerPeriods),
     ...stageFrom((row) =>
-      periodIn(rangeOf(row, 'CTRT_ST_DT', 'CTRT_ED_DT'), { stage: 'contract' }),
+      periodIn(parseRange(row, 'CTRT_ST_DT', 'CTRT_ED_DT'), { stage: 'contract' }),
     ),
   ];
 }

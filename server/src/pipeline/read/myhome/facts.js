@@ -1,10 +1,19 @@
 import { distinct } from '#core';
-import { amountOf, dayOf, idOf, leastOf, linkOf, placeOf, sumOf, textOf } from '../facts/cells.js';
-import { lhNoticeIn, siteOfLink, siteOfOperator } from '../facts/issuers.js';
-import { agreedOrNamed, periodIn, rangeOf } from '../facts/periods.js';
-import { categoriesOfTitle, saleOfferOf, splitTitle, windowStageOf } from '../facts/titles.js';
+import {
+  parseAmount,
+  parseDayCell,
+  requireId,
+  leastKnown,
+  parseLink,
+  locatePlace,
+  sumKnown,
+  cleanText,
+} from '../facts/cells.js';
+import { lhNoticeIn, siteOfLink, siteOfIssuer } from '../facts/issuers.js';
+import { agreedOrNamed, periodIn, parseRange } from '../facts/periods.js';
+import { categoriesOfTitle, classifySale, splitTitle, classifyWindow } from '../facts/titles.js';
 
-function rentalKindOf(programme) {
+function classifyRental(programme) {
   return {
     housingType: programme.includes('행복') ? 'happyHousing' : 'publicRental',
     offer: /^(5|10)년/.test(programme) ? 'convertibleRental' : 'publicRental',
@@ -12,61 +21,62 @@ function rentalKindOf(programme) {
 }
 
 /** A winner date on the closing day is the feed's way of saying that there is none. */
-function winnersOf(row) {
-  const range = rangeOf(row, 'przwnerPresnatnDe');
-  return periodIn(range?.from !== dayOf(row, 'endDe') && range, { stage: 'winnerAnnounce' });
+function winnerPeriods(row) {
+  const range = parseRange(row, 'przwnerPresnatnDe');
+  return periodIn(range?.from !== parseDayCell(row, 'endDe') && range, { stage: 'winnerAnnounce' });
 }
 
 /** The lowest price, from its instalments. With no last one the total is not known. */
-const priceOf = (row) =>
-  amountOf(row.surlus) && sumOf([row.enty, row.prtpay, row.surlus].map((part) => amountOf(part)));
+const sumInstalments = (row) =>
+  parseAmount(row.surlus) &&
+  sumKnown([row.enty, row.prtpay, row.surlus].map((part) => parseAmount(part)));
 
 /** From the rows of one notice, which has one for each estate. */
 export function myhomeFacts(unorderedRows, { prefix, isSale }) {
   const rows = unorderedRows.toSorted((a, b) => a.houseSn - b.houseSn);
   const [row] = rows;
-  idOf(row, 'pblancId');
-  const all = (field) => distinct(rows.map((each) => textOf(each[field])));
+  requireId(row, 'pblancId');
+  const all = (field) => distinct(rows.map((each) => cleanText(each[field])));
   const only = (field) => (all(field).length === 1 ? all(field)[0] : '');
-  const lowest = (field) => leastOf(rows.map((each) => amountOf(each[field])));
+  const lowest = (field) => leastKnown(rows.map((each) => parseAmount(each[field])));
   const stageFrom = (periodsOf) =>
     agreedOrNamed(
       rows.map((each) => ({
-        audience: textOf(each.hsmpNm) || textOf(each.signguNm) || null,
+        audience: cleanText(each.hsmpNm) || cleanText(each.signguNm) || null,
         periods: periodsOf(each),
       })),
     );
 
-  const { name, isAmendment, isCancellation } = splitTitle(textOf(row.pblancNm));
-  const status = textOf(row.sttusNm);
-  const operator = textOf(row.suplyInsttNm);
-  const operatorPage = linkOf(row.url);
+  const { name, isAmendment, isCancellation } = splitTitle(cleanText(row.pblancNm));
+  const status = cleanText(row.sttusNm);
+  const issuer = cleanText(row.suplyInsttNm);
+  const issuerPage = parseLink(row.url);
   const area = only('signguNm') && `${only('brtcNm')} ${only('signguNm')}`;
   const rent = { deposit: lowest('rentGtn'), monthly: lowest('mtRntchrg') };
-  const stage = windowStageOf(name, isSale);
+  const stage = classifyWindow(name, isSale);
   return {
     ...(isSale
-      ? { housingType: 'publicApt', offer: saleOfferOf(name) }
-      : rentalKindOf(textOf(row.suplyTyNm))),
-    ...placeOf(only('fullAdres') || area, only('brtcNm')),
+      ? { housingType: 'publicApt', offer: classifySale(name) }
+      : classifyRental(cleanText(row.suplyTyNm))),
+    ...locatePlace(only('fullAdres') || area, only('brtcNm')),
     name,
     estateNames: all('hsmpNm'),
-    operator,
-    applySite: siteOfLink(operatorPage) ?? siteOfOperator(operator) ?? 'other',
-    announcementUrl: operatorPage ?? linkOf(row.pcUrl),
-    noticeDate: dayOf(row, 'rcritPblancDe'),
-    units: sumOf(rows.map((each) => amountOf(each.sumSuplyCo))) || null,
-    salePriceMin: isSale ? leastOf(rows.map(priceOf)) : null,
+    operator: issuer,
+    applySite: siteOfLink(issuerPage) ?? siteOfIssuer(issuer) ?? 'other',
+    announcementUrl: issuerPage ?? parseLink(row.pcUrl),
+    noticeDate: parseDayCell(row, 'rcritPblancDe'),
+    units: sumKnown(rows.map((each) => parseAmount(each.sumSuplyCo))) || null,
+    salePriceMin: isSale ? leastKnown(rows.map(sumInstalments)) : null,
     rent: rent.deposit || rent.monthly ? rent : null,
     categories: categoriesOfTitle(name),
     periods: [
-      ...stageFrom((each) => periodIn(rangeOf(each, 'beginDe', 'endDe'), { stage })),
-      ...stageFrom(winnersOf),
+      ...stageFrom((each) => periodIn(parseRange(each, 'beginDe', 'endDe'), { stage })),
+      ...stageFrom(winnerPeriods),
     ],
     state: status.includes('취소') || isCancellation ? 'cancelled' : 'listed',
     isAmendment: isAmendment || /정정|취소/.test(status),
-    series: `${prefix} ${operator} ${only('brtcNm')}`,
-    replaces: textOf(row.beforePblancId) ? prefix + textOf(row.beforePblancId) : null,
-    sameAs: lhNoticeIn(operatorPage),
+    series: `${prefix} ${issuer} ${only('brtcNm')}`,
+    replaces: cleanText(row.beforePblancId) ? prefix + cleanText(row.beforePblancId) : null,
+    sameAs: lhNoticeIn(issuerPage),
   };
 }

@@ -1,5 +1,5 @@
 import { groupedBy } from '#core';
-import { textOf } from '../facts/cells.js';
+import { cleanText } from '../facts/cells.js';
 import { parseNotice } from '../facts/notice.js';
 import { myhomeFacts } from './facts.js';
 
@@ -12,8 +12,8 @@ function myhomeFeed(kind, operation) {
     async *read({ portal, wantedKeys }) {
       const rows = await portal.itemRows(`1613000/HWSPR02/${operation}`);
       const notices = [];
-      for (const [key, ofNotice] of groupedBy(rows, (row) => textOf(row?.pblancId))) {
-        const keys = [key, textOf(ofNotice[0]?.beforePblancId)];
+      for (const [key, ofNotice] of groupedBy(rows, (row) => cleanText(row?.pblancId))) {
+        const keys = [key, cleanText(ofNotice[0]?.beforePblancId)];
         if (wantedKeys && !keys.some((each) => wantedKeys.includes(each))) continue;
         notices.push(
           parseNotice(prefix + key, () =>

@@ -9,8 +9,8 @@ import {
   SUPPLY_TYPES,
   addDays,
 } from '#core';
-import { placeOf } from '../facts/cells.js';
-import { siteOfLink, siteOfOperator } from '../facts/issuers.js';
+import { locatePlace } from '../facts/cells.js';
+import { siteOfLink, siteOfIssuer } from '../facts/issuers.js';
 import { scheduleSchema } from './schedule.js';
 import {
   Area,
@@ -152,12 +152,18 @@ const entrySchema = (nearDay) =>
   );
 
 /** What follows from the other fields of a complex that no feed describes. */
-function impliedFields({ address = '', region, housingType, operator = '', announcementUrl }) {
+function impliedFields({
+  address = '',
+  region,
+  housingType,
+  operator: issuer = '',
+  announcementUrl,
+}) {
   const site = URL.canParse(announcementUrl) ? siteOfLink(announcementUrl) : null;
   return {
-    district: placeOf(address, region).district,
+    district: locatePlace(address, region).district,
     offer: USUAL_OFFERS[housingType],
-    applySite: site ?? siteOfOperator(operator) ?? 'other',
+    applySite: site ?? siteOfIssuer(issuer) ?? 'other',
   };
 }
 

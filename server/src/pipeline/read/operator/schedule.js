@@ -12,7 +12,7 @@ function printedIn(text, nearDay) {
   return { ...(from && { from, to }), ...(hours && { hours }), ...(time && { time }) };
 }
 
-function announcementIn(text, nearDay) {
+function postingIn(text, nearDay) {
   const printed = printedIn(text, nearDay);
   if (printed.from !== printed.to || printed.hours) {
     throw new Error(`"${text}" must be one day, with at most one time`);
@@ -21,7 +21,7 @@ function announcementIn(text, nearDay) {
 }
 
 function shortlistIn(text, nearDay) {
-  const { from, to, ...time } = announcementIn(text, nearDay);
+  const { from, to, ...time } = postingIn(text, nearDay);
   if (!from) throw new Error(`"${text}" has no date`);
   return { day: from, ...time };
 }
@@ -40,7 +40,7 @@ function stageSchema(stage, nearDay) {
       FilledText,
       readWith((text) => read(text, nearDay)),
     );
-  const When = printed(stage === 'winnerAnnounce' ? announcementIn : windowIn);
+  const When = printed(stage === 'winnerAnnounce' ? postingIn : windowIn);
   const Described = v.pipe(
     mapping(
       { when: When },

@@ -1,20 +1,21 @@
 // The operator's values. YAML gives them all as text, so that `10:00` and `2027.10` stay as typed.
 import * as v from 'valibot';
-import { NATIONWIDE, WebLinkField, findRegion } from '#core';
+import { GROUPED_DIGITS, NATIONWIDE, WebLinkField, findRegion } from '#core';
 import { parsePrintedPeriod } from '../../../reader/index.js';
-import { textOf } from '../facts/cells.js';
+import { cleanText } from '../facts/cells.js';
 
 const LONGEST_TEXT = 2000;
 const EMPTY = /^(|~|null)$/i;
 const YES = /^(true|yes|y|예)$/i;
 const NO = /^(false|no|n|아니[오요])$/i;
-const DIGITS = String.raw`(?:\d{1,3}(?:,\d{3})+|\d+)`;
-const MONEY = new RegExp(`^(?:(${DIGITS})억)?(?:(${DIGITS})만)?(${DIGITS})?원?$`);
+const MONEY = new RegExp(
+  `^(?:(${GROUPED_DIGITS})억)?(?:(${GROUPED_DIGITS})만)?(${GROUPED_DIGITS})?원?$`,
+);
 
 export const Text = v.pipe(
   v.string('expected text'),
   v.maxLength(LONGEST_TEXT, `is longer than ${LONGEST_TEXT} characters`),
-  v.transform((text) => textOf(text).normalize('NFC')),
+  v.transform((text) => cleanText(text).normalize('NFC')),
 );
 
 export const FilledText = v.pipe(Text, v.nonEmpty('is empty'));
@@ -58,7 +59,7 @@ function wonIn(text) {
 }
 
 export const Count = reading('a whole number', (text) =>
-  numberIn(text, new RegExp(`^(${DIGITS})(?:세대|호)?$`), 1e6),
+  numberIn(text, new RegExp(`^(${GROUPED_DIGITS})(?:세대|호)?$`), 1e6),
 );
 export const Points = reading('a number of points such as 3 or -5', (text) =>
   numberIn(text, /^([+-]?\d+)점?$/, 1000),

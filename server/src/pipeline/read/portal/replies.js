@@ -66,20 +66,20 @@ export function parseReply(status, text, withoutKey) {
 const unexpectedShape = () =>
   new PortalError('the portal sent a reply of an unknown shape', { transient: true });
 
-function pageOf(rows, total) {
+function checkedPage(rows, total) {
   if (!Array.isArray(rows) || !/^\d+$/.test(total)) throw unexpectedShape();
   return { rows, total: Number(total) };
 }
 
 /** `totalCount` ignores the filters here, so it is `matchCount` that ends the paging. */
-export const odcloudPage = (data) => pageOf(data.data, data.matchCount);
+export const odcloudPage = (data) => checkedPage(data.data, data.matchCount);
 
 /** Deals keep their rows in `items.item`, and 마이홈 in `item`. */
 export function itemsPage({ response }) {
   if (!response?.header) throw unexpectedShape();
-  if (Number(response.header.resultCode) === NO_DATA) return pageOf([], 0);
+  if (Number(response.header.resultCode) === NO_DATA) return checkedPage([], 0);
   const { items, item, totalCount } = response.body ?? {};
-  return pageOf([items?.item ?? item ?? []].flat(), totalCount);
+  return checkedPage([items?.item ?? item ?? []].flat(), totalCount);
 }
 
 /** LH answers with an array, and any of its elements may hold any block. */
@@ -94,5 +94,5 @@ export function lhBlocks(data) {
 
 export function lhListPage(data) {
   const { dsList = [] } = lhBlocks(data);
-  return pageOf(dsList, dsList[0]?.ALL_CNT ?? 0);
+  return checkedPage(dsList, dsList[0]?.ALL_CNT ?? 0);
 }

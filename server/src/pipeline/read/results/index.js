@@ -1,6 +1,6 @@
 import { groupedBy } from '#core';
-import { textOf } from '../facts/cells.js';
-import { noticeResultOf } from './noticeResult.js';
+import { cleanText } from '../facts/cells.js';
+import { parseNoticeResult } from './noticeResult.js';
 import { RESULT_TABLES } from './tables.js';
 
 // The largest table takes some 55 calls when read whole.
@@ -14,7 +14,7 @@ async function readTable(portal, operation, numbers) {
   const pages = [];
   if (numbers.length > MOST_NOTICES_READ_SINGLY) pages.push(await read());
   else for (const number of numbers) pages.push(await read({ 'HOUSE_MANAGE_NO::EQ': number }));
-  return groupedBy(pages.flat(), (row) => textOf(row?.HOUSE_MANAGE_NO));
+  return groupedBy(pages.flat(), (row) => cleanText(row?.HOUSE_MANAGE_NO));
 }
 
 /** Each of one feed's notices, with its `result` or the `reason` that it cannot be read. */
@@ -26,7 +26,7 @@ export async function readResults(portal, source, notices) {
   return notices.map((notice) => {
     const own = tables.map(([readRow, rows]) => [readRow, rows.get(numberOfNotice(notice)) ?? []]);
     try {
-      return { ...notice, result: noticeResultOf(own) };
+      return { ...notice, result: parseNoticeResult(own) };
     } catch (error) {
       return { ...notice, reason: error.message };
     }

@@ -1,27 +1,27 @@
 import { groupedBy } from '#core';
-import { sumOf, textOf } from '../facts/cells.js';
+import { sumKnown, cleanText } from '../facts/cells.js';
 
 const AUDIENCE_ORDER = [null, 'local', 'gyeonggi', 'other'];
 
 const isFirstRound = (supplyType) => supplyType === 'priority1' || supplyType === 'general';
 
-const orderOf = ({ type, supplyType, audience }) =>
+const sortKey = ({ type, supplyType, audience }) =>
   `${type} ${isFirstRound(supplyType) ? 0 : 1} ${supplyType} ${AUDIENCE_ORDER.indexOf(audience)}`;
 
 /** `084.9961A` reads 84.99A. */
-const labelOf = (type) => type.replace(/^0+/, '').replace(/(\.\d\d)\d+/, '$1');
+const shortTypeName = (type) => type.replace(/^0+/, '').replace(/(\.\d\d)\d+/, '$1');
 
 /**
  * One notice's result, from `[readRow, rows]` for each of its tables. A line is `[label,
  * supplyType, audience, rate, shortfall, cutoff]`. Throws if a row cannot be read.
  */
-export function noticeResultOf(tables) {
+export function parseNoticeResult(tables) {
   const parts = tables.flatMap(([readRow, rows]) =>
     rows.flatMap((row) =>
-      [readRow(row)].flat().map((part) => ({ ...part, type: textOf(row.HOUSE_TY) })),
+      [readRow(row)].flat().map((part) => ({ ...part, type: cleanText(row.HOUSE_TY) })),
     ),
   );
-  const outcomes = [...groupedBy(parts, orderOf)]
+  const outcomes = [...groupedBy(parts, sortKey)]
     .sort(([a], [b]) => (a < b ? -1 : 1))
     .map(([, same]) => Object.assign({ rate: null, shortfall: null, cutoff: null }, ...same));
 
@@ -34,14 +34,14 @@ export function noticeResultOf(tables) {
     lines: outcomes
       .filter(({ rate, shortfall, cutoff }) => rate || shortfall || cutoff)
       .map((one) => [
-        labelOf(one.type),
+        shortTypeName(one.type),
         one.supplyType,
         one.audience,
         one.rate,
         one.shortfall,
         one.cutoff,
       ]),
-    units: sumOf(unitsOfType),
-    applicants: sumOf(firstRound.map(({ applicants }) => applicants)),
+    units: sumKnown(unitsOfType),
+    applicants: sumKnown(firstRound.map(({ applicants }) => applicants)),
   };
 }

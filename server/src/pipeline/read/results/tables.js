@@ -1,5 +1,5 @@
 // 청약홈's tables of results. Each row becomes outcomes: a unit type in one round, for one audience.
-import { cellError, numberOf, textOf } from '../facts/cells.js';
+import { cellError, parseNumber, cleanText } from '../facts/cells.js';
 
 const MOST_POINTS = 84;
 const AUDIENCES = { 1: 'local', 2: 'other', 3: 'gyeonggi' };
@@ -16,24 +16,24 @@ const RESUPPLY_GROUPS = {
 const isBlank = (text) => text === '' || text === '-';
 
 function known(row, field, choices, spell = Number) {
-  const choice = choices[spell(textOf(row[field]))];
+  const choice = choices[spell(cleanText(row[field]))];
   if (!choice) throw cellError(row, field, 'a known code');
   return choice;
 }
 
 /** `(△104)` means that 104 units were left over. It is no rate. */
-function outcomeOf(row, field) {
-  const text = textOf(row[field]);
-  const shortfall = numberOf(text.match(/^\(?\s?△\s?([\d,]+)\s?\)?$/)?.[1]);
-  const rate = numberOf(text);
+function parseRate(row, field) {
+  const text = cleanText(row[field]);
+  const shortfall = parseNumber(text.match(/^\(?\s?△\s?([\d,]+)\s?\)?$/)?.[1]);
+  const rate = parseNumber(text);
   if (rate === null && shortfall === null && !isBlank(text)) throw cellError(row, field, 'a rate');
   return { rate: rate || null, shortfall };
 }
 
 /** 0 is written where the units went by lottery or were not filled. */
-function cutoffOf(row) {
-  const text = textOf(row.LWET_SCORE);
-  const points = isBlank(text) ? 0 : numberOf(text);
+function parseCutoff(row) {
+  const text = cleanText(row.LWET_SCORE);
+  const points = isBlank(text) ? 0 : parseNumber(text);
   if (points === null || points > MOST_POINTS) throw cellError(row, 'LWET_SCORE', 'a score');
   return points || null;
 }
@@ -41,13 +41,13 @@ function cutoffOf(row) {
 const competition = (row, fields, prefix = '') => ({
   supplyType: 'general',
   audience: null,
-  units: numberOf(row[`${prefix}HSHLDCO`] ?? row.SUPLY_HSHLDCO),
-  applicants: numberOf(row[`${prefix}REQ_CNT`]),
-  ...outcomeOf(row, `${prefix}CMPET_RATE`),
+  units: parseNumber(row[`${prefix}HSHLDCO`] ?? row.SUPLY_HSHLDCO),
+  applicants: parseNumber(row[`${prefix}REQ_CNT`]),
+  ...parseRate(row, `${prefix}CMPET_RATE`),
   ...fields,
 });
 
-const audienceOf = (row) => known(row, 'RESIDE_SECD', AUDIENCES);
+const parseAudience = (row) => known(row, 'RESIDE_SECD', AUDIENCES);
 
 /** By the source of a notice: its operations, each with how to read a row. */
 export const RESULT_TABLES = {
@@ -55,30 +55,30 @@ export const RESULT_TABLES = {
     getAPTLttotPblancCmpet: (row) =>
       competition(row, {
         supplyType: known(row, 'SUBSCRPT_RANK_CODE', { 1: 'priority1', 2: 'priority2' }),
-        audience: audienceOf(row),
+        audience: parseAudience(row),
       }),
     getAptLttotPblancScore: (row) => ({
       supplyType: 'priority1',
-      audience: audienceOf(row),
-      cutoff: cutoffOf(row),
+      audience: parseAudience(row),
+      cutoff: parseCutoff(row),
     }),
   },
   'applyhome-officetels': {
     getUrbtyOfctlLttotPblancCmpet: (row) =>
-      competition(row, { audience: textOf(row.RESIDNT_PRIOR_AT) === 'Y' ? 'local' : null }),
+      competition(row, { audience: cleanText(row.RESIDNT_PRIOR_AT) === 'Y' ? 'local' : null }),
   },
   'applyhome-unranked': {
     getRemndrLttotPblancCmpet: (row) => competition(row),
     getCancResplLttotPblancCmpet: (row) =>
       Object.entries(RESUPPLY_GROUPS)
-        .filter(([group]) => numberOf(row[`${group}_HSHLDCO`]) > 0)
+        .filter(([group]) => parseNumber(row[`${group}_HSHLDCO`]) > 0)
         .map(([group, supplyType]) => competition(row, { supplyType }, `${group}_`)),
   },
   'applyhome-rentals': {
     getPblPvtRentLttotPblancCmpet: (row) =>
       competition(row, {
         supplyType: known(row, 'SPSPLY_KND_CODE', RENTAL_GROUPS, (code) => code.padStart(2, '0')),
-        units: numberOf(row.SPSPLY_KND_HSHLDCO ?? row.SUPLY_HSHLDCO),
+        units: parseNumber(row.SPSPLY_KND_HSHLDCO ?? row.SUPLY_HSHLDCO),
       }),
   },
   'applyhome-random': { getOPTLttotPblancCmpet: (row) => competition(row) },

@@ -7,19 +7,19 @@ import { byAge, byFeed, feedOf } from './versions.js';
 class Groups {
   #parents = new Map();
 
-  rootOf(id) {
+  findRoot(id) {
     let root = id;
     while (this.#parents.has(root)) root = this.#parents.get(root);
     return root;
   }
 
   join(a, b) {
-    const [rootA, rootB] = [this.rootOf(a), this.rootOf(b)];
+    const [rootA, rootB] = [this.findRoot(a), this.findRoot(b)];
     if (rootA !== rootB) this.#parents.set(rootA, rootB);
   }
 
   areOne(notices) {
-    return new Set(notices.map(({ id }) => this.rootOf(id))).size === 1;
+    return new Set(notices.map(({ id }) => this.findRoot(id))).size === 1;
   }
 }
 
@@ -65,7 +65,7 @@ function joinCopies(notices, groups) {
 }
 
 /** An id that an earlier import published is kept. Within one import, no race between feeds decides. */
-function seniorOf(members, now) {
+function chooseSenior(members, now) {
   const isSettled = ({ id, complexId, firstReadAt }) => id === complexId && firstReadAt !== now;
   return members.sort(
     (a, b) =>
@@ -89,10 +89,10 @@ export function assignComplexes(notices, now) {
   joinCorrections(notices, groups, isKnown);
   joinCopies(notices, groups);
 
-  const complexes = [...groupedBy(notices, ({ id }) => groups.rootOf(id)).values()];
+  const complexes = [...groupedBy(notices, ({ id }) => groups.findRoot(id)).values()];
   return new Map(
     complexes.flatMap((members) => {
-      const senior = seniorOf(members, now);
+      const senior = chooseSenior(members, now);
       return members.map(({ id }) => [id, senior.id]);
     }),
   );

@@ -1,5 +1,5 @@
 import { isApplication, isForRent } from '#core';
-import { envelopeOf } from '../../read/facts/periods.js';
+import { overallRange } from '../../read/facts/periods.js';
 
 // Words that the feeds add to an estate's name as they please. A bracket with a digit may name a block.
 const FILLER =
@@ -9,9 +9,9 @@ const SHORTEST_NAME = 4;
 const squeezed = (text) => text.replace(/[^\p{L}\d]/gu, '').toUpperCase();
 
 /** What tells whether a notice is a version, or another feed's copy, of some other notice. */
-export function cluesOf(facts) {
+export function extractClues(facts) {
   const { name, estateNames = [], periods, series } = facts;
-  const winners = envelopeOf(periods.filter(({ stage }) => stage === 'winnerAnnounce'));
+  const winners = overallRange(periods.filter(({ stage }) => stage === 'winnerAnnounce'));
   const names = estateNames.length === 1 ? [name, ...estateNames] : [name];
   return {
     state: facts.state ?? 'listed',
@@ -24,8 +24,8 @@ export function cluesOf(facts) {
       .filter((each) => each.length >= SHORTEST_NAME),
     isRental: isForRent(facts),
     noticeDate: facts.noticeDate,
-    applications: envelopeOf(periods.filter(isApplication)),
+    applications: overallRange(periods.filter(isApplication)),
     winnerDay: winners?.from ?? null,
-    lastDay: envelopeOf(periods)?.to ?? null,
+    lastDay: overallRange(periods)?.to ?? null,
   };
 }

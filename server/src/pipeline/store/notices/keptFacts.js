@@ -1,9 +1,9 @@
 import { inArray } from 'drizzle-orm';
 import { distinct } from '#core';
-import { batchesOf } from '../../../batches.js';
+import { inBatches } from '../../../batches.js';
 import { notices } from '../../../db/schema/pipeline.js';
 
-const datesOf = ({ periods }) =>
+const datesKey = ({ periods }) =>
   distinct(
     periods.map(({ stage, from, to, hours }) =>
       [stage, from, to, hours?.open, hours?.close].join(),
@@ -22,14 +22,14 @@ function keeping(old, facts) {
     units: facts.units ?? units,
     rules: { ...facts.rules, national: rules.national },
     // The categories of special supply come from the unit types too.
-    periods: datesOf(old) === datesOf(facts) ? old.periods : facts.periods,
+    periods: datesKey(old) === datesKey(facts) ? old.periods : facts.periods,
   };
 }
 
 export async function withKeptFacts(db, read) {
   const isThin = ({ facts }) => facts.periods.length === 0 || facts.unitTypes?.length === 0;
   const stored = new Map();
-  for (const batch of batchesOf(read.filter(isThin))) {
+  for (const batch of inBatches(read.filter(isThin))) {
     const ids = batch.map(({ id }) => id);
     const rows = await db.select().from(notices).where(inArray(notices.id, ids));
     for (const { id, facts } of rows) stored.set(id, facts);

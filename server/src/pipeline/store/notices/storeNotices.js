@@ -6,7 +6,7 @@ import { FactsSchema } from '../../read/facts/schema.js';
 import { checked } from '../checked.js';
 import { upsert } from '../queries.js';
 import { assignComplexes } from './assignComplexes.js';
-import { cluesOf } from './clues.js';
+import { extractClues } from './clues.js';
 import { withKeptFacts } from './keptFacts.js';
 
 const NoticeSchema = v.strictObject({ id: ComplexIdField, ...FactsSchema.entries });
@@ -35,7 +35,7 @@ export async function planNotices(db, { source, read, unlistedIds, now }) {
   const { facts: _facts, ...withoutFacts } = getTableColumns(notices);
   const all = new Map((await db.select(withoutFacts).from(notices)).map((row) => [row.id, row]));
   for (const { id, facts } of await withKeptFacts(db, accepted)) {
-    const fresh = { id, source, facts, clues: cluesOf(facts), listed: true, lastReadAt: now };
+    const fresh = { id, source, facts, clues: extractClues(facts), listed: true, lastReadAt: now };
     all.set(id, { firstReadAt: now, ...all.get(id), ...fresh });
   }
   for (const id of unlistedIds) all.get(id).listed = false;
