@@ -42,7 +42,37 @@ const ONLY_IN_SERVICES = ban(
   'react-native-keychain',
   'pdfjs-dist',
 );
-const IN_APP = [NOT_THE_SERVER, NOT_SECURE_NANOID, NO_ALERT];
+const ONE_HOOK = {
+  regex: '^react-i18next$',
+  allowImportNames: ['I18nContext', 'I18nextProvider'],
+  message: 'Strings come through useWords.',
+};
+const IN_APP = [NOT_THE_SERVER, NOT_SECURE_NANOID, NO_ALERT, ONE_HOOK];
+
+// From the bottom up. A folder of app/src imports only from those before it.
+const APP_LAYERS = [
+  'theme',
+  'utils',
+  'i18n',
+  'services',
+  'store',
+  'hooks',
+  'components',
+  'screens',
+  'navigation',
+].map((folder) => `app/src/${folder}`);
+const APP_ZONES = APP_LAYERS.slice(0, -1).map((target, index) => ({
+  target,
+  from: APP_LAYERS.slice(index + 1),
+}));
+
+const STYLE_RULES = [
+  {
+    selector: "JSXAttribute[name.name='style'] Property[value.type='Literal']",
+    message: 'An inline style holds only computed values. Use a styled component.',
+  },
+  { selector: "Property[key.name='fontSize']", message: "Use the theme's type scale." },
+];
 
 const LOCAL_TIME = {
   selector:
@@ -141,7 +171,15 @@ export default [
   {
     files: ['app/src/**'],
     ignores: TESTS,
-    rules: { 'no-restricted-imports': banImports(...IN_APP, ONLY_IN_SERVICES) },
+    rules: {
+      'no-restricted-imports': banImports(...IN_APP, ONLY_IN_SERVICES),
+      'import-x/no-restricted-paths': ['error', { zones: APP_ZONES }],
+    },
+  },
+  {
+    files: ['app/src/**'],
+    ignores: [...TESTS, 'app/src/theme/**'],
+    rules: { 'no-restricted-syntax': ['error', LOCAL_TIME, ...STYLE_RULES] },
   },
   {
     files: ['app/src/services/**'],

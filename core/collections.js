@@ -11,3 +11,18 @@ export function groupedBy(values, keyOf) {
 }
 
 export const distinct = (values) => [...new Set(values)];
+
+const MOST_REMEMBERED = 20_000;
+
+/** A calendar converts and words the same few hundred days over and over. */
+export function remembering(convert) {
+  const known = new Map();
+  return (key) => {
+    let value = known.get(key);
+    if (value === undefined) {
+      if (known.size >= MOST_REMEMBERED) known.clear();
+      known.set(key, (value = convert(key)));
+    }
+    return value;
+  };
+}

@@ -1,5 +1,6 @@
 export * from './collections.js';
 export * from './alerts/index.js';
+export * from './calendarFile/index.js';
 export * from './certificates/index.js';
 export * from './eligibility/index.js';
 export * from './points/index.js';
@@ -11,3 +12,4 @@ export * from './search/index.js';
 export * from './time/index.js';
 export * from './typed/index.js';
 export * from './watch/index.js';
+export * from './words/index.js';

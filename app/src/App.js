@@ -1,22 +1,20 @@
 import { useEffect, useState } from 'react';
-import { ActivityIndicator } from 'react-native';
+import styled from 'styled-components/native';
 import { AppProviders } from './AppProviders';
-import { i18n } from './i18n';
+import { languageFor, wordsIn } from './i18n';
 import { RootNavigator } from './navigation/RootNavigator';
 import { watchLifecycle } from './services/lifecycle';
 import { keepAppForOffline } from './services/offlineShell';
 import { openAppStore } from './store/appStore';
 import { appWoke } from './store/events';
-import { selectWords } from './store/preferences';
+
+const Starting = styled.ActivityIndicator({ flex: 1 });
 
 export default function App({ openStore = openAppStore }) {
   const [store, setStore] = useState(null);
 
   useEffect(() => {
-    openStore().then((opened) => {
-      i18n.changeLanguage(selectWords(opened.getState()).language);
-      setStore(opened);
-    });
+    openStore().then(setStore);
   }, [openStore]);
 
   useEffect(() => {
@@ -28,9 +26,7 @@ export default function App({ openStore = openAppStore }) {
   }, [store]);
 
   if (!store)
-    return (
-      <ActivityIndicator aria-label={i18n.t('common.loading')} size="large" style={{ flex: 1 }} />
-    );
+    return <Starting aria-label={wordsIn(languageFor(null)).t('common.loading')} size="large" />;
   return (
     <AppProviders store={store}>
       <RootNavigator />

@@ -31,11 +31,11 @@ export function backendAnswering(routes) {
 
 /** The content routes over `listings`, an array that a test may change between calls. */
 export function contentRoutes(listings) {
-  const route = (recordsOf) => (request) => {
+  const route = (toRecords) => (request) => {
     const ids = request.params?.complexId?.split(',');
     const isAsked = ({ complex }) =>
       [complex.id, ...complex.aliases].some((id) => ids.includes(id));
-    const data = (ids ? listings.filter(isAsked) : listings).flatMap(recordsOf);
+    const data = (ids ? listings.filter(isAsked) : listings).flatMap(toRecords);
     const etag = hash('sha1', JSON.stringify(data));
     const isKnown = request.headers['If-None-Match'] === etag;
     return isKnown ? { status: 304, headers: { etag } } : { data, headers: { etag } };

@@ -1,114 +1,72 @@
-// When each kind of stage alerts. A moment is `{eventType, offset, at, needs}`, where `needs` names
-// the global switch that it follows.
-import { distinct } from '../collections.js';
-import { slotsOf, spansOn } from '../schedule/index.js';
-import { DAY, HOUR, addDays, closingDay, eachDay, kstDay, kstInstant } from '../time/index.js';
+// The instants that the rows of ALERT_TYPES use. Each takes a segment and its complex's situation.
+import { shortlistCarriers, isPostedAtMidnight, spansOn } from '../schedule/index.js';
+import { DAY, HOUR, eachDay, kstDay, kstInstant } from '../time/index.js';
 
 const DAYS_AT_EACH_END = 3;
 
 const nineOClock = (day) => kstInstant(day) + 9 * HOUR;
+const endOfDay = (day) => kstInstant(day) + DAY;
+const withTask = (segments, ...tasks) => segments.filter(({ task }) => tasks.includes(task));
 
-const dayBefore = (eventType, day) => ({
-  eventType,
-  offset: 'dayBefore',
-  at: nineOClock(day) - DAY,
-  needs: 'dayBeforeOn',
-});
-const atEnd = (eventType, at) => ({ eventType, offset: 'atEnd', at, needs: 'atEndOn' });
-const onTheDay = (eventType, at, needs) => ({ eventType, offset: 'onTheDay', at, needs });
+export const dayBeforeFirst = ({ firstDay }) => nineOClock(firstDay) - DAY;
+export const dayBeforeLast = ({ lastDay }) => nineOClock(lastDay) - DAY;
+export const dayAfterFirst = ({ firstDay }) => nineOClock(firstDay) + DAY;
+export const lastHour = ({ end }) => end - HOUR;
 
-/** When a segment first opens and last closes. Its slots, then its daily hours, know best. */
-export function windowOf(segment) {
-  const { daily, start, end, firstDay, lastDay } = segment;
-  const slots = slotsOf(segment);
-  if (slots.length) {
-    return {
-      opens: Math.min(...slots.map((slot) => slot.start)),
-      closes: Math.max(...slots.map((slot) => slot.end)),
-    };
-  }
-  if (!daily) return { opens: start, closes: end };
-  return {
-    opens: Math.max(start, kstInstant(firstDay, daily.open)),
-    closes: Math.min(end, kstInstant(lastDay, daily.close)),
-  };
+export const opening = ({ hours, firstDay, start }) =>
+  hours === 'assumed' ? nineOClock(firstDay) : start;
+
+/** None where the last hour's alert is already that early. */
+export function lastMorning(segment) {
+  const morning = nineOClock(segment.lastDay);
+  return morning < lastHour(segment) ? morning : null;
 }
 
-export function applicationMoments({ hours }, { opens, closes }) {
-  const firstDay = kstDay(opens);
-  return [
-    dayBefore('appStart', firstDay),
-    atEnd('appStart', hours === 'assumed' ? nineOClock(firstDay) : opens),
-    dayBefore('appEnd', closingDay(closes)),
-    atEnd('appEnd', closes - HOUR),
-  ];
-}
-
-/** For documents or a contract. An hour is too little to turn up, so the last day starts with one. */
-export function dutyMoments({ stage }, { opens, closes }) {
-  const eventType = stage === 'contract' ? 'contractStart' : 'documents';
-  const lastMorning = nineOClock(closingDay(closes));
-  return [
-    dayBefore(eventType, kstDay(opens)),
-    ...(lastMorning < closes - HOUR ? [onTheDay(`${stage}LastDay`, lastMorning, 'atEndOn')] : []),
-    atEnd(eventType, closes - HOUR),
-  ];
-}
-
-/** A winner's other mornings, up to the last day's: the first and last three of a long period. */
-export function winnerDutyMoments(segment) {
-  const slots = slotsOf(segment);
-  const days = distinct(
-    (slots.length ? slots : [segment]).flatMap(({ start, end }) =>
-      eachDay(kstDay(start), closingDay(end)),
-    ),
-  ).sort();
+/** A winner's mornings before the last: of a long period, those at its two ends. */
+export function winnerMornings(segment, { hasWon }) {
+  if (!hasWon) return null;
+  const days = eachDay(segment.firstDay, segment.lastDay).filter(
+    (day) => spansOn(segment, day).length,
+  );
   return days
     .filter((day, index) => index < DAYS_AT_EACH_END || index >= days.length - DAYS_AT_EACH_END)
     .slice(0, -1)
-    .map((day) => {
-      const closes = spansOn(segment, day).at(-1)?.end ?? Infinity;
-      return onTheDay(`${segment.stage}Day`, Math.min(nineOClock(day), closes - HOUR));
-    });
+    .map((day) => Math.min(nineOClock(day), spansOn(segment, day).at(-1).end - HOUR));
 }
 
-/** Whether a result is posted as the day begins, which people misread as the end of that day. */
-export const isPostedAtMidnight = ({ start, hours }) =>
-  hours !== 'assumed' && start === kstInstant(kstDay(start));
-
-/**
- * For winners or a shortlist, `posting` being `{start, hours}`. One whose hour is unknown alerts at
- * 16:00, or an hour before any of `followers` (the instants of what depends on it) on that day.
- */
-export function postingMoments(eventType, posting, followers) {
-  const day = kstDay(posting.start);
-  if (posting.hours !== 'assumed') {
-    return [dayBefore(eventType, day), atEnd(eventType, posting.start)];
-  }
-  const ahead = followers.filter((at) => kstDay(at) === day).map((at) => at - HOUR);
-  const at = Math.max(kstInstant(day), Math.min(kstInstant(day, '16:00'), ...ahead));
-  return [dayBefore(eventType, day), atEnd(eventType, at)];
+/** One whose hour is unknown alerts at 16:00, or an hour before that day's alerts of `duties`. */
+function posting({ hours, start, firstDay }, duties) {
+  if (hours !== 'assumed') return start;
+  const ahead = duties
+    .flatMap((duty) => [dayBeforeFirst(duty), lastMorning(duty), lastHour(duty)])
+    .filter((at) => at !== null && kstDay(at) === firstDay)
+    .map((at) => at - HOUR);
+  return Math.max(kstInstant(firstDay), Math.min(kstInstant(firstDay, '16:00'), ...ahead));
 }
 
-export function winnerMoments(segment, followers, winnerAlert) {
-  const [eve, posted] = postingMoments('winner', segment, followers);
-  if (!isPostedAtMidnight(segment)) return [eve, posted];
-  const morning = segment.smsAt ?? kstInstant(segment.firstDay, '08:00');
-  if (winnerAlert === 'morning') return [eve, atEnd('winner', morning)];
-  if (winnerAlert === 'both') return [eve, posted, onTheDay('winnerText', morning, 'atEndOn')];
-  return [eve, posted];
-}
+export const shortlistPosting = (segment, { segments }) =>
+  posting(
+    segment,
+    withTask(segments, 'documents', 'sign').filter(({ lastDay }) => lastDay === segment.firstDay),
+  );
 
-export const documentsHintMoments = ({ firstDay }) => [
-  {
-    eventType: 'documentsHint',
-    offset: 'dayAfter',
-    at: nineOClock(addDays(firstDay, 1)),
-    needs: 'dayBeforeOn',
-  },
-];
+const textMessage = ({ smsAt, firstDay }) => smsAt ?? kstInstant(firstDay, '08:00');
 
-export const appointmentMoments = (at) => [
-  dayBefore('appointment', kstDay(at)),
-  atEnd('appointment', at - HOUR),
-];
+export const resultPosting = (segment, { segments, winnerAlert }) =>
+  winnerAlert === 'morning' && isPostedAtMidnight(segment)
+    ? textMessage(segment)
+    : posting(segment, withTask(segments, 'sign'));
+
+export const secondResultAlert = (segment, { winnerAlert }) =>
+  winnerAlert === 'both' && isPostedAtMidnight(segment) ? textMessage(segment) : null;
+
+// A posting matters for as long as those on it can still act on it.
+const lastChance = (day, duties) => Math.max(endOfDay(day), ...duties.map(({ over }) => over));
+
+export const whileOpen = ({ over }) => over;
+export const whileShortlistMatters = (segment, { segments }) =>
+  lastChance(segment.firstDay, shortlistCarriers(segment, segments));
+export const whileResultMatters = ({ firstDay }, { segments }) =>
+  lastChance(firstDay, withTask(segments, 'sign'));
+export const whileHintMatters = (segment, situation) =>
+  Math.max(endOfDay(segment.firstDay) + DAY, whileResultMatters(segment, situation));

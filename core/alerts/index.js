@@ -1,4 +1,4 @@
-export { isPostedAtMidnight, windowOf } from './alertTimes.js';
+export * from './alertTypes.js';
 export * from './armingWindow.js';
 export * from './catchUp.js';
 export * from './instants.js';

@@ -1,24 +1,13 @@
 import { groupedBy } from '../collections.js';
 import { closingDay, kstDay, kstInstant } from '../time/index.js';
-
-const KINDS = {
-  winner: 'winners',
-  winnerText: 'winners',
-  shortlist: 'shortlist',
-  documentsHint: 'documentsHint',
-  appointment: 'appointment',
-};
-
-/** What an alert is about: `window` (an application, documents or a contract), or one of KINDS. */
-export const alertKind = ({ eventType }) => KINDS[eventType] ?? 'window';
+import { alertType } from './alertTypes.js';
 
 /** Of alerts about the same thing, such as a one-day window's start and end, keeps the last. */
 export const onePerTopic = (alerts) =>
   Array.from(
     groupedBy(
       alerts,
-      (alert) =>
-        `${alert.complexId} ${alertKind(alert)} ${alert.appointmentId ?? alert.scheduleItemId}`,
+      (alert) => `${alert.complexId} ${alertType(alert).topic} ${alert.segmentId}`,
     ).values(),
     (same) => same.at(-1),
   );
@@ -26,18 +15,17 @@ export const onePerTopic = (alerts) =>
 const closesOn = (day, { closesAt }) =>
   closesAt !== null && closingDay(Date.parse(closesAt)) === day;
 
-const isLastCall = ({ eventType, offset, closesAt }) =>
-  closesAt !== null && offset === 'atEnd' && eventType !== 'appStart';
+const isLastCall = (alert) => alertType(alert).channel === 'deadline';
 
 /** Won complexes first, then those closing on `day`, then the rest. A complex's alerts stay together. */
 export function inOrderOfNeed(alerts, progress, day) {
-  const rankOf = (own) => {
+  const rankComplex = (own) => {
     if (progress[own[0].complexId]?.status === 'won') return 0;
     return own.some((alert) => closesOn(day, alert)) ? 1 : 2;
   };
   return Array.from(groupedBy(alerts, ({ complexId }) => complexId).values(), (own) => ({
     own,
-    rank: rankOf(own),
+    rank: rankComplex(own),
   }))
     .sort((a, b) => a.rank - b.rank)
     .flatMap(({ own }) => own);

@@ -1,11 +1,38 @@
-import { toSegments } from '../schedule/index.js';
+import { groupedBy } from '../collections.js';
+import { isPosting } from '../records/index.js';
+import {
+  appointmentSegment,
+  isFinished,
+  remainingSegments,
+  toSegments,
+} from '../schedule/index.js';
 import { kstIso } from '../time/index.js';
-import { listTopics } from './topics.js';
+import { ALERT_TYPES } from './alertTypes.js';
 
-function itemsByComplex(watchItems, schedule) {
-  const items = new Map(watchItems.map(({ complexId }) => [complexId, []]));
-  for (const item of schedule) items.get(item.complexId)?.push(item);
-  return items;
+const TYPES_BY_TASK = groupedBy(ALERT_TYPES, ({ task }) => task);
+
+const isSwitchedOn = ({ starSwitches, globalSwitch }, { enabledEvents }, settings, { hasWon }) =>
+  (!starSwitches || starSwitches.some((event) => enabledEvents.includes(event))) &&
+  (!globalSwitch || hasWon || settings[globalSwitch]);
+
+/** Calls `visit(segment, type, at, until)` for each alert that one star is owed. */
+function eachAlert(watchItem, items, progress, settings, visit) {
+  if (isFinished(progress)) return;
+  const segments = toSegments(items);
+  const appointments = progress?.appointments?.map(appointmentSegment) ?? [];
+  const remaining = new Set([...remainingSegments(segments, progress), ...appointments]);
+  const hasWon = progress?.status === 'won';
+  const situation = { segments, hasWon, winnerAlert: settings.winnerAlert };
+  for (const segment of [...segments, ...appointments]) {
+    for (const type of TYPES_BY_TASK.get(segment.task)) {
+      const isOwed = type.isOwed ? type.isOwed(segment) : remaining.has(segment);
+      if (!isOwed || !isSwitchedOn(type, watchItem, settings, situation)) continue;
+      const times = type.at(segment, situation) ?? [];
+      const until = type.until(segment, situation);
+      if (Array.isArray(times)) times.forEach((at) => visit(segment, type, at, until));
+      else visit(segment, type, times, until);
+    }
+  }
 }
 
 /**
@@ -13,47 +40,38 @@ function itemsByComplex(watchItems, schedule) {
  * Each also has `closesAt`, the deadline that it warns of if any, and `mattersUntil`.
  */
 export function planAlerts({ watchItems, schedule, settings, progress, now }) {
-  const items = itemsByComplex(watchItems, schedule);
+  const itemsByComplex = groupedBy(schedule, ({ complexId }) => complexId);
   // Thousands of alerts share a few hundred instants, so only the instants are written and sorted.
   const instants = new Map();
-  function instantOf(at) {
-    let instant = instants.get(at);
-    if (!instant) instants.set(at, (instant = { iso: kstIso(at), alerts: [] }));
-    return instant;
-  }
-
-  function add({ id: watchItemId, complexId }, topic) {
-    const { scheduleItemId, appointmentId = null, closes, until } = topic;
-    const name = `${watchItemId}/${appointmentId ?? scheduleItemId}/`;
-    const mattersUntil = instantOf(until).iso;
-    const closesAt = closes === undefined ? null : instantOf(closes).iso;
-    for (const { eventType, offset, at, needs } of topic.moments) {
-      if (at <= now || at >= until || !(topic.isInsistent || settings[needs])) continue;
-      const { iso: fireAt, alerts } = instantOf(at);
-      alerts.push({
-        id: `${name}${eventType}/${fireAt}`,
-        watchItemId,
-        complexId,
-        scheduleItemId,
-        appointmentId,
-        eventType,
-        offset,
-        fireAt,
-        closesAt,
-        mattersUntil,
-        state: 'pending',
-      });
-    }
+  function instant(at) {
+    let known = instants.get(at);
+    if (!known) instants.set(at, (known = { iso: kstIso(at), alerts: [] }));
+    return known;
   }
 
   for (const watchItem of watchItems) {
-    const topics = listTopics({
-      segments: toSegments(items.get(watchItem.complexId)),
-      enabledEvents: watchItem.enabledEvents,
-      progress: progress?.[watchItem.complexId],
-      winnerAlert: settings.winnerAlert,
+    const { id: watchItemId, complexId } = watchItem;
+    const items = itemsByComplex.get(complexId) ?? [];
+    eachAlert(watchItem, items, progress?.[complexId], settings, (segment, type, at, until) => {
+      if (at <= now || at >= until) return;
+      const { iso: fireAt, alerts } = instant(at);
+      const { id: segmentId, appointment } = segment;
+      alerts.push({
+        id: `${watchItemId}/${segmentId}/${type.eventType}/${fireAt}`,
+        watchItemId,
+        complexId,
+        segmentId,
+        scheduleItemId: appointment ? null : (segment.items[0].carrierId ?? segmentId),
+        appointmentId: appointment?.id ?? null,
+        type: type.name,
+        eventType: type.eventType,
+        offset: type.offset,
+        fireAt,
+        closesAt: isPosting(segment) ? null : instant(segment.end).iso,
+        mattersUntil: instant(until).iso,
+        state: 'pending',
+      });
     });
-    for (const topic of topics) add(watchItem, topic);
   }
   const plan = [];
   for (const at of Float64Array.from(instants.keys()).sort()) plan.push(...instants.get(at).alerts);

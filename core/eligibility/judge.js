@@ -1,4 +1,5 @@
-import { RESIDENCE_AUDIENCES } from '../records/index.js';
+import { RESIDENCE_AUDIENCES, isUnfamiliar } from '../records/index.js';
+import { dayRange } from '../schedule/index.js';
 import { toApplicant } from './applicant.js';
 import { NOTE, UNSURE, reason } from './reasons.js';
 import { possibleAudiences } from './residence.js';
@@ -44,7 +45,7 @@ function eachStage(applicant, { complex, segments }, visit) {
     if (known) known.push(segment);
     else stages.push([segment]);
   }
-  if (!stages.length) return null;
+  if (!stages.length || isUnfamiliar(complex)) return null;
   const context = { applicant, complex, day: complex.noticeDate ?? stages[0][0].firstDay };
   const judgeStages = stageVerdictsFor(context);
   for (const ofStage of stages) {
@@ -67,7 +68,7 @@ export function explainVerdicts(profile, timeline) {
 }
 
 /** The best verdict among the categories that the segment is for. */
-function verdictOfSegment({ items }, verdicts) {
+function bestVerdict({ items }, verdicts) {
   if (!verdicts[0].category) return verdicts[0].verdict;
   let best = null;
   for (const { category, verdict } of verdicts) {
@@ -80,8 +81,7 @@ function verdictOfSegment({ items }, verdicts) {
 
 function withoutSegments(timeline, dropped) {
   const segments = timeline.segments.filter((segment) => !dropped.includes(segment));
-  const to = segments.reduce((last, { lastDay }) => (lastDay > last ? lastDay : last), '');
-  return { ...timeline, segments, days: { from: segments[0].firstDay, to } };
+  return { ...timeline, segments, days: dayRange(segments) };
 }
 
 function judgeTimeline(applicant, timeline) {
@@ -91,7 +91,7 @@ function judgeTimeline(applicant, timeline) {
   const dropped = [];
   eachStage(applicant, timeline, (segments, own, verdicts) => {
     for (const segment of segments) {
-      const verdict = own.includes(segment) ? verdictOfSegment(segment, verdicts) : 'no';
+      const verdict = own.includes(segment) ? bestVerdict(segment, verdicts) : 'no';
       if (verdict === 'no') dropped.push(segment);
       else judgement[verdict] = Math.max(judgement[verdict], segment.over);
     }

@@ -71,7 +71,7 @@ function accountVerdicts(context) {
   return (stage, segments) => {
     if (stage === 'special')
       return specialVerdicts(specialReasonsFor(context, basics, firstPriority), segments);
-    // Elsewhere a window is for a group of the operator's own, not for 청약홈's 1st priority.
+    // Elsewhere a window is for a group of the issuer's own, not for 청약홈's 1st priority.
     if (applySite !== 'applyhome') return [decided(stage, [general, GROUP_TERMS])];
     return [decided(stage, stage === 'priority1' ? [general, firstPriority] : general)];
   };

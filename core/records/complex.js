@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { ComplexIdField, CountField, DayField, InstantField, WebLinkField } from './fields.js';
+import { UNKNOWN, asItIs, choice } from './tolerant.js';
 
 export const REGIONS =
   '서울 경기 인천 부산 대구 광주 대전 울산 세종 강원 충북 충남 전북 전남 경북 경남 제주'.split(' ');
@@ -38,7 +39,7 @@ const RulesSchema = v.object({
   speculationZone: Flag, // 투기과열지구
   adjustmentZone: Flag, // 조정대상지역
   priceCapped: Flag, // 분양가상한제
-  areaClass: v.nullable(v.picklist(['regulated', 'capital', 'other'])),
+  areaClass: v.nullable(choice(['regulated', 'capital', 'other'], () => null)),
   accountMonths: v.nullable(CountField),
   accountPayments: v.nullable(CountField),
   // In won, for the smallest unit, by where the applicant lives.
@@ -55,9 +56,10 @@ const RulesSchema = v.object({
 export const ComplexSchema = v.object({
   id: ComplexIdField,
   name: v.pipe(v.string(), v.nonEmpty()),
-  region: v.picklist([...REGIONS, NATIONWIDE]),
+  region: choice([...REGIONS, NATIONWIDE], asItIs),
   district: v.string(),
-  housingType: v.picklist(HOUSING_TYPES),
+  housingType: choice(HOUSING_TYPES),
+  // The issuer's name.
   operator: v.string(),
   announcementUrl: v.nullable(WebLinkField),
   salePriceMin: v.nullable(CountField),
@@ -66,15 +68,19 @@ export const ComplexSchema = v.object({
   updatedAt: InstantField,
   address: v.string(),
   noticeDate: v.nullable(DayField),
-  offer: v.picklist(OFFERS),
-  supplyTypes: v.array(v.picklist(SUPPLY_TYPES)),
-  applySite: v.picklist(['applyhome', 'lh', 'sh', 'gh', 'other']),
+  offer: choice(OFFERS),
+  supplyTypes: v.array(choice(SUPPLY_TYPES)),
+  applySite: choice(['applyhome', 'lh', 'sh', 'gh', 'other'], () => 'other'),
   resultUrl: v.nullable(WebLinkField),
   // The lowest deposit and monthly rent, in won.
   rent: v.nullable(v.object({ deposit: v.nullable(CountField), monthly: v.nullable(CountField) })),
   rules: RulesSchema,
-  status: v.picklist(['listed', 'corrected', 'unlisted', 'cancelled']),
+  status: choice(['listed', 'corrected', 'unlisted', 'cancelled']),
   // Ids that were published apart before they were found to be this same notice.
   aliases: v.array(ComplexIdField),
   sample: v.boolean(),
 });
+
+/** A kind or state of offer that this release does not know. It is listed, but never judged. */
+export const isUnfamiliar = ({ housingType, offer, status }) =>
+  housingType === UNKNOWN || offer === UNKNOWN || status === UNKNOWN;

@@ -1,4 +1,6 @@
-export * from './announcement.js';
 export * from './complex.js';
 export * from './fields.js';
+export * from './listings.js';
 export * from './scheduleItem.js';
+export * from './summaries.js';
+export * from './tolerant.js';

@@ -15,7 +15,7 @@ const OFFERS_WITH_MIDNIGHT_WINNERS = [
 
 const interval = (start, end) => ({ start: kstIso(start), end: kstIso(end) });
 
-function slotsOf({ from, to }, { open, close, continuous, lunch }) {
+function toSlots({ from, to }, { open, close, continuous, lunch }) {
   if (continuous) return [interval(kstInstant(from, open), kstInstant(to, close))];
   // prettier-ignore
   const parts = lunch ? [[open, lunch.start], [lunch.end, close]] : [[open, close]];
@@ -32,7 +32,7 @@ function windowFields(period, onApplyhome) {
     endAt: kstIso(kstInstant(period.to, hours.close)),
     dailyWindowStart: hours.continuous ? null : hours.open,
     dailyWindowEnd: hours.continuous ? null : hours.close,
-    slots: isApplication(period) ? [] : slotsOf(period, hours),
+    slots: isApplication(period) ? [] : toSlots(period, hours),
     hours: period.hours ? 'stated' : isStandard ? 'standard' : 'assumed',
   };
 }

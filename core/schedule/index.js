@@ -7,6 +7,5 @@ export * from './month.js';
 export * from './nextTurn.js';
 export * from './progress.js';
 export * from './segments.js';
-export * from './stageLabel.js';
 export * from './winnerClashes.js';
 export * from './winnerPhase.js';

@@ -1,7 +1,10 @@
+import { UNKNOWN } from '../records/index.js';
+
 const NO_RESTRICTION = ['random', 'officetel', 'privateRental', 'publicRental'];
 
 /** The years of 재당첨 제한 that the notice's flags give (Art. 54), or null if they can't say. */
 function yearsByFlags(offer, { speculationZone, adjustmentZone, priceCapped }) {
+  if (offer === UNKNOWN) return null;
   if (speculationZone) return 10;
   // A price cap restricts a 무순위 winner only inside a regulated area.
   const capCounts = offer !== 'unranked' || adjustmentZone;

@@ -1,5 +1,5 @@
-import { STAGES } from '../records/index.js';
 import { addDays, daysBetween, eachDay, monthRange, weekdayOf } from '../time/index.js';
+import { stageOrder } from './segments.js';
 
 export const overlaps = (segment, { from, to }) =>
   segment.firstDay <= to && segment.lastDay >= from;
@@ -22,14 +22,14 @@ export function monthWeeks(month) {
 export function countByDay(timelines, month) {
   const range = monthRange(month);
   const counts = new Array(daysBetween(range.from, range.to) + 1).fill(0);
-  const indexOf = (day) => Number(day.slice(8)) - 1;
+  const dayIndex = (day) => Number(day.slice(8)) - 1;
   for (const { segments } of timelines) {
     // Segments are in order, so a day before this one has already been counted for the complex.
     let uncounted = 0;
     for (const segment of segments) {
       if (!overlaps(segment, range)) continue;
-      const first = segment.firstDay < range.from ? 0 : indexOf(segment.firstDay);
-      const last = segment.lastDay > range.to ? counts.length - 1 : indexOf(segment.lastDay);
+      const first = segment.firstDay < range.from ? 0 : dayIndex(segment.firstDay);
+      const last = segment.lastDay > range.to ? counts.length - 1 : dayIndex(segment.lastDay);
       for (let index = Math.max(first, uncounted); index <= last; index++) counts[index]++;
       uncounted = Math.max(uncounted, last + 1);
     }
@@ -37,13 +37,13 @@ export function countByDay(timelines, month) {
   return counts;
 }
 
-/** The timelines with a stage in `range`, starred ones first, then by `rankOf` their stages in it. */
-function ranked(timelines, range, starredIds, rankOf) {
+/** The timelines with a stage in `range`, starred ones first, then by `rankSegment` their stages in it. */
+function ranked(timelines, range, starredIds, rankSegment) {
   const rows = [];
   for (const timeline of timelines) {
     let rank;
     for (const segment of timeline.segments) {
-      if (overlaps(segment, range)) rank = Math.min(rank ?? Infinity, rankOf(segment));
+      if (overlaps(segment, range)) rank = Math.min(rank ?? Infinity, rankSegment(segment));
     }
     if (rank !== undefined)
       rows.push({ timeline, rank, starred: starredIds.has(timeline.complex.id) });
@@ -56,7 +56,7 @@ function ranked(timelines, range, starredIds, rankOf) {
 /** A day's complexes: applications before winners and contracts, and what closes sooner first. */
 export const orderAgenda = (timelines, day, starredIds) =>
   ranked(timelines, { from: day, to: day }, starredIds, (segment) => {
-    const kind = segment.isApplication ? 0 : STAGES.indexOf(segment.stage) + 2;
+    const kind = segment.isApplication ? 0 : stageOrder(segment);
     return kind * 1000 + daysBetween(day, segment.lastDay);
   });
 

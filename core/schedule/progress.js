@@ -37,7 +37,7 @@ export function remainingSegments(segments, progress) {
   if (!progress) return segments;
   if (isFinished(progress)) return [];
   if (progress.status === 'won' || progress.status === 'reserve') {
-    return segments.filter(isDuty);
+    return segments.filter((segment) => isDuty(segment) || segment.task === 'deadline');
   }
   const entered = segments.filter(
     (segment) => progress.status === 'applied' && hasAppliedIn(segment, progress),

@@ -1,22 +1,63 @@
 import { distinct, groupedBy } from '../collections.js';
-import { STAGES, isApplication } from '../records/index.js';
-import { DAY, closingDay, kstDay, kstInstant } from '../time/index.js';
+import { APPLICATION_STAGES, UNKNOWN, isApplication } from '../records/index.js';
+import { DAY, HOUR, closingDay, kstDay, kstInstant, kstIso } from '../time/index.js';
 
-const instantOrNull = (iso) => (iso ? Date.parse(iso) : null);
+/** What each stage asks of the user, in the order that the stages usually come. */
+const TASKS = {
+  ...Object.fromEntries(APPLICATION_STAGES.map((stage) => [stage, 'apply'])),
+  shortlist: 'shortlist',
+  winnerAnnounce: 'result',
+  documents: 'documents',
+  contract: 'sign',
+  appointment: 'attend',
+  [UNKNOWN]: 'deadline',
+};
+const STAGE_ORDER = Object.keys(TASKS);
 
-const timesOf = (item) =>
-  `${item.stage} ${item.startAt} ${item.endAt} ${item.dailyWindowEnd} ${item.channel} ${item.shortlistAt}`;
+export const stageOrder = ({ stage }) => STAGE_ORDER.indexOf(stage) + 1;
+
+/** The routes carry a shortlist on its documents or winner item. From here on it is a stage. */
+const shortlistItem = ({ id, complexId, audience, shortlistAt, shortlistHours }) => ({
+  id: `${id}:shortlist`,
+  carrierId: id,
+  complexId,
+  stage: 'shortlist',
+  startAt: shortlistAt,
+  endAt: kstIso(Date.parse(shortlistAt) + (shortlistHours === 'stated' ? HOUR : DAY)),
+  hours: shortlistHours,
+  audience,
+});
+
+/** When an item first opens and last closes. Its slots, then its daily hours, know best. */
+function outerBounds({ startAt, endAt }, slots, daily) {
+  if (slots.length) return { start: slots[0].start, end: slots.at(-1).end };
+  const [start, end] = [Date.parse(startAt), Date.parse(endAt)];
+  if (!daily) return { start, end };
+  return {
+    start: Math.max(start, kstInstant(kstDay(start), daily.open)),
+    end: Math.min(end, kstInstant(closingDay(end), daily.close)),
+  };
+}
+
+const readSlots = ({ slots = [] }) =>
+  slots
+    .map((slot) => ({ start: Date.parse(slot.start), end: Date.parse(slot.end) }))
+    .sort((a, b) => a.start - b.start);
 
 function toSegment(items) {
   const [item] = items;
-  const start = Date.parse(item.startAt);
-  const end = Date.parse(item.endAt);
+  const slots = readSlots(item);
+  const daily = item.dailyWindowStart
+    ? { open: item.dailyWindowStart, close: item.dailyWindowEnd }
+    : null;
+  const { start, end } = outerBounds(item, slots, daily);
   const lastDay = closingDay(end);
   const hours = item.hours ?? 'standard';
+  const smsAt = item.smsAt ? Date.parse(item.smsAt) : null;
   return {
     id: item.id,
-    complexId: item.complexId,
     stage: item.stage,
+    task: TASKS[item.stage] ?? TASKS[UNKNOWN],
     isApplication: isApplication(item),
     items,
     start,
@@ -26,17 +67,18 @@ function toSegment(items) {
     firstDay: kstDay(start),
     lastDay,
     hours,
-    daily: item.dailyWindowStart
-      ? { open: item.dailyWindowStart, close: item.dailyWindowEnd }
-      : null,
+    daily,
+    slots,
     channel: item.channel ?? null,
     page: item.page ?? null,
-    smsAt: instantOrNull(item.smsAt),
-    shortlistAt: instantOrNull(item.shortlistAt),
+    smsAt,
     audiences: distinct(items.map(({ audience }) => audience).filter(Boolean)),
     isSplit: false,
   };
 }
+
+const sameTimesKey = (item) =>
+  `${item.stage} ${item.startAt} ${item.endAt} ${item.dailyWindowEnd} ${item.channel}`;
 
 /**
  * One complex's items as they are drawn and alerted, in order: items of the same stage and times
@@ -44,37 +86,52 @@ function toSegment(items) {
  * the segment's audiences.
  */
 export function toSegments(items) {
-  const segments = Array.from(groupedBy(items, timesOf).values(), toSegment);
+  const shortlists = items.filter((item) => item.shortlistAt).map(shortlistItem);
+  const segments = Array.from(
+    groupedBy([...items, ...shortlists], sameTimesKey).values(),
+    toSegment,
+  );
   for (const segment of segments) {
     segment.isSplit = segments.some((other) => other !== segment && other.stage === segment.stage);
   }
-  return segments.sort(
-    (a, b) => a.start - b.start || STAGES.indexOf(a.stage) - STAGES.indexOf(b.stage),
-  );
+  return segments.sort((a, b) => a.start - b.start || stageOrder(a) - stageOrder(b));
 }
 
-/** A documents or contract segment's slots as instants. Other stages have none. */
-export const slotsOf = (segment) =>
-  (segment.items[0].slots ?? []).map((slot) => ({
-    start: Date.parse(slot.start),
-    end: Date.parse(slot.end),
-  }));
+/** A time that the user was given, as a segment with no length. */
+export const appointmentSegment = (appointment) => ({
+  ...toSegment([
+    {
+      id: appointment.id,
+      stage: 'appointment',
+      startAt: appointment.at,
+      endAt: appointment.at,
+      hours: 'stated',
+    },
+  ]),
+  lastDay: kstDay(Date.parse(appointment.at)),
+  appointment,
+});
+
+/** The segments that a shortlist was published with: the documents, or else the winners. */
+export const shortlistCarriers = (shortlist, segments) =>
+  segments.filter(({ items }) =>
+    items.some(({ id }) => shortlist.items.some(({ carrierId }) => carrierId === id)),
+  );
 
 /** The stretches of `day` in which the segment is open. */
 export function spansOn(segment, day) {
   if (day < segment.firstDay || day > segment.lastDay) return [];
   const midnight = kstInstant(day);
-  const slots = slotsOf(segment);
-  const { daily } = segment;
+  const { daily, slots } = segment;
   const whole = daily
     ? { start: kstInstant(day, daily.open), end: kstInstant(day, daily.close) }
     : segment;
   return (slots.length ? slots : [whole])
+    .filter(({ start, end }) => start < end && start < midnight + DAY && end > midnight)
     .map(({ start, end }) => ({
       start: Math.max(start, midnight),
       end: Math.min(end, midnight + DAY),
-    }))
-    .filter(({ start, end }) => start < end);
+    }));
 }
 
 /**
@@ -89,12 +146,17 @@ export function stateAt(segment, now) {
   return segment.hours === 'assumed' && now >= spans.at(-1)?.end ? 'maybeOpen' : 'paused';
 }
 
-/** The first and last day of a complex's items, or null when it has no dates yet. */
-export function coveredDays(items) {
-  if (!items.length) return null;
-  const starts = items.flatMap((item) => [item.startAt, item.shortlistAt ?? item.startAt]);
-  return {
-    from: kstDay(Math.min(...starts.map(Date.parse))),
-    to: closingDay(Math.max(...items.map((item) => Date.parse(item.endAt)))),
-  };
-}
+/** Whether a result is posted as the day begins, which people misread as the end of that day. */
+export const isPostedAtMidnight = ({ start, hours, firstDay }) =>
+  hours !== 'assumed' && start === kstInstant(firstDay);
+
+/** The first and last day of a complex's segments, or null when it has no dates yet. */
+export const dayRange = (segments) =>
+  segments.length
+    ? {
+        from: segments[0].firstDay,
+        to: segments.reduce((last, { lastDay }) => (lastDay > last ? lastDay : last), ''),
+      }
+    : null;
+
+export const coveredDays = (items) => dayRange(toSegments(items));

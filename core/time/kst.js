@@ -1,26 +1,13 @@
 // Instants are epoch milliseconds, days are `YYYY-MM-DD` and clock times are `HH:mm`, all in KST.
 // Nothing here reads the device's zone. Korea has kept +09:00 all year since 1988.
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
+import { remembering } from '../collections.js';
 
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
 const OFFSET = 9 * HOUR;
-const REMEMBERED_DAYS = 20_000;
-
-/** A calendar converts the same few hundred days over and over. */
-function remembering(convert) {
-  const known = new Map();
-  return (key) => {
-    let value = known.get(key);
-    if (value === undefined) {
-      if (known.size >= REMEMBERED_DAYS) known.clear();
-      known.set(key, (value = convert(key)));
-    }
-    return value;
-  };
-}
 
 const dayStart = remembering((day) => fromZonedTime(`${day}T00:00:00`, '+09:00').getTime());
 const dayByNumber = remembering((number) => new Date(number * DAY).toISOString().slice(0, 10));

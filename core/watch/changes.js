@@ -1,13 +1,13 @@
 // A change records what the user did, not the list that came of it, so it can be replayed on a
 // list that other devices have changed since.
 import * as v from 'valibot';
-import { ComplexIdField, CountField } from '../records/index.js';
+import { ComplexIdField, CountField, tolerant } from '../records/index.js';
 import { RandomIdField, WATCH_EVENTS, WatchEventsField, WatchItemSchema } from './watchItem.js';
 
 const Target = v.object({ id: RandomIdField, complexId: ComplexIdField });
 
 const WatchChangeSchema = v.variant('type', [
-  v.object({ type: v.literal('star'), item: WatchItemSchema }),
+  v.object({ type: v.literal('star'), item: tolerant(WatchItemSchema) }),
   v.object({ type: v.literal('unstar'), item: Target }),
   v.object({
     type: v.literal('switch'),
@@ -30,7 +30,8 @@ export function withEvents(item, on, off = []) {
   const wasOn = (event) => item.enabledEvents.includes(event);
   const isOn = (event) => on.includes(event) || (wasOn(event) && !off.includes(event));
   if (WATCH_EVENTS.every((event) => isOn(event) === wasOn(event))) return item;
-  return { ...item, enabledEvents: WATCH_EVENTS.filter(isOn) };
+  const unknown = item.enabledEvents.filter((event) => !WATCH_EVENTS.includes(event));
+  return { ...item, enabledEvents: [...WATCH_EVENTS.filter(isOn), ...unknown] };
 }
 
 const switched = (items, { item: target, on, off }) =>

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { ComplexIdField, InstantField } from '../records/index.js';
+import { ComplexIdField, InstantField, asItIs, choice } from '../records/index.js';
 
 export const WATCH_EVENTS = ['appStart', 'appEnd', 'winner', 'contractStart'];
 
@@ -10,7 +10,8 @@ export const RandomIdField = v.pipe(
   v.regex(/^[\w-]{1,64}$/, 'Expected up to 64 letters, digits, dashes or underscores'),
 );
 
-export const WatchEventsField = v.array(v.picklist(WATCH_EVENTS));
+// A device writes the whole list back, so it must hand on what it does not know.
+export const WatchEventsField = v.array(choice(WATCH_EVENTS, asItIs));
 
 export const WatchItemSchema = v.object({
   id: RandomIdField,
@@ -19,5 +20,5 @@ export const WatchItemSchema = v.object({
   userId: v.nullable(RandomIdField),
   enabledEvents: WatchEventsField,
   createdAt: InstantField,
-  source: v.picklist(['app', 'web']),
+  source: choice(['app', 'web'], asItIs),
 });

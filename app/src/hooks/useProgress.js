@@ -1,13 +1,13 @@
 import { isFinished } from '@aptcal/core';
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { showToast } from '../components/common';
 import { progressChanged, selectProgress } from '../store/preferences';
+import { showToast } from '../utils/showToast';
 import { useStar } from './useStar';
+import { useWords } from './useWords';
 
 /** A complex's progress. Recording any stars the complex, since only a star has alerts. */
 export function useProgress(complexId) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useDispatch();
   const progress = useSelector((state) => selectProgress(state, complexId));
   const { star } = useStar(complexId);

@@ -1,7 +1,7 @@
 import { MAX_STARS } from '@aptcal/core';
 import { useDispatch, useSelector } from 'react-redux';
-import { showToast } from '../components/common';
 import { restoreStar, selectWatchItem, starComplex, unstarComplex } from '../store/watch';
+import { showToast } from '../utils/showToast';
 import { useStarFeedback } from './useStarFeedback';
 import { useWords } from './useWords';
 

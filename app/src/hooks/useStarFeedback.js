@@ -1,8 +1,8 @@
-import { distinct, kstIso } from '@aptcal/core';
+import { describeAlert, distinct, kstIso } from '@aptcal/core';
 import { useStore } from 'react-redux';
-import { showToast } from '../components/common';
-import { describeAlert, prepareForAlerts, selectComplexPlan, selectStars } from '../store/alerts';
+import { prepareForAlerts, selectComplexPlan, selectStars } from '../store/alerts';
 import { selectSettings, selectWords } from '../store/preferences';
+import { showToast } from '../utils/showToast';
 
 function remainingAlertsText(state, complexId, now) {
   const words = selectWords(state);

@@ -1,6 +1,9 @@
-import { createContext, use } from 'react';
+import { use } from 'react';
+import { I18nContext } from 'react-i18next';
+import { wordsIn } from '../i18n';
 
-export const WordsContext = createContext(null);
-
-/** `t` for strings and `format` for times, in the current language. */
-export const useWords = () => use(WordsContext);
+/**
+ * `t` for strings and `format` for times, in the current language. Each language has an i18next
+ * instance of its own, so no row has to subscribe to one.
+ */
+export const useWords = () => wordsIn(use(I18nContext).i18n.language);

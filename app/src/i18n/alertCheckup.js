@@ -5,6 +5,10 @@ export default {
     look: '확인 필요',
     permission: { title: '알림 권한', good: '알림이 허용돼 있습니다.' },
     web: { title: '웹의 한계' },
+    faults: {
+      title: '앱 오류',
+      text: '앱의 일부가 제대로 동작하지 않았어요. 앱을 다시 시작하고 예약된 알림을 확인해 주세요.',
+    },
     exact: { title: '정확한 시각', open: '알람 및 리마인더 열기' },
     battery: {
       title: '배터리 절약',
@@ -49,6 +53,10 @@ export default {
     look: 'Check',
     permission: { title: 'Permission', good: 'Notifications are allowed.' },
     web: { title: 'On the web' },
+    faults: {
+      title: 'App errors',
+      text: 'Part of the app failed. Restart it, and check that your alerts are set.',
+    },
     exact: { title: 'Exact timing', open: 'Open Alarms & reminders' },
     battery: {
       title: 'Battery saving',

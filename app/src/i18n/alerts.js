@@ -1,9 +1,14 @@
 import checkup from './alertCheckup';
-import messages from './alertMessages';
 
 export default {
   ko: {
-    ...messages.ko,
+    renew: {
+      title: '앱을 열어 알림을 이어 주세요',
+      body: '휴대폰에 한 번에 예약할 수 있는 알림 수가 정해져 있습니다. 앱을 열어야 {{when}}부터의 알림이 예약됩니다.',
+    },
+    test: { title: '테스트 알림', body: '알림이 잘 도착했습니다. 예정 시각: {{when}}' },
+    channel: { deadline: '마감 알림', normal: '일정과 당첨자 발표', silent: '자정 발표(무음)' },
+    decline: '신청 안 함',
     checkup: checkup.ko,
     banner: {
       deniedTitle: '알림이 꺼져 있습니다',
@@ -61,7 +66,17 @@ export default {
     view: '보기',
   },
   en: {
-    ...messages.en,
+    renew: {
+      title: 'Open the app to renew your alerts',
+      body: 'A phone holds only so many alerts. Those from {{when}} on are set when you open the app.',
+    },
+    test: { title: 'Test alert', body: 'Alerts reach you. This one was due {{when}}.' },
+    channel: {
+      deadline: 'Closing deadlines',
+      normal: 'Openings and results',
+      silent: 'Midnight results (silent)',
+    },
+    decline: "Didn't apply",
     checkup: checkup.en,
     banner: {
       deniedTitle: 'Notifications are off',

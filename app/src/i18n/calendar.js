@@ -24,6 +24,8 @@ export default {
       refused: '서버에 문제가 있어 저장된 일정을 보여 드려요. 누르면 다시 시도합니다.',
       malformed: '서버 응답을 읽을 수 없어 저장된 일정을 보여 드려요. 누르면 다시 시도합니다.',
     },
+    tooOld: '앱을 업데이트해 주세요',
+    tooOldHelp: '이 버전으로는 새 일정을 받을 수 없어요. 예약된 알림은 그대로 울려요.',
     sample: '예시 데이터',
     sampleNote: '실제 공고가 아닌 가상의 단지입니다.',
     storage: {
@@ -64,6 +66,8 @@ export default {
       malformed:
         "The server's reply was unreadable, so these are the saved schedules. Tap to try again.",
     },
+    tooOld: 'Please update the app',
+    tooOldHelp: 'This version can no longer get new schedules. The alerts already set still come.',
     sample: 'Sample data',
     sampleNote: 'These complexes are invented.',
     storage: {

@@ -1,12 +1,15 @@
 export default {
   ko: {
     appName: '청약 캘린더',
+    back: '뒤로',
     cancel: '취소',
     close: '닫기',
     linkFailed: '링크를 열 수 없습니다',
     loading: '불러오는 중',
     retry: '다시 시도',
     save: '저장',
+    screenFailed: '이 화면을 열지 못했어요',
+    screenFailedHelp: '관심 단지와 알림은 그대로예요. 다른 화면은 계속 쓸 수 있어요.',
     undo: '되돌리기',
     disclaimer:
       '이 앱은 공공기관이 운영하지 않는 민간 서비스입니다. 정보는 참고용이며 법적 효력이 없습니다. 반드시 모집공고 원문을 확인하세요.',
@@ -28,12 +31,15 @@ export default {
   },
   en: {
     appName: 'Subscription Calendar',
+    back: 'Go back',
     cancel: 'Cancel',
     close: 'Close',
     linkFailed: "Couldn't open the link",
     loading: 'Loading',
     retry: 'Try again',
     save: 'Save',
+    screenFailed: "Couldn't show this screen",
+    screenFailedHelp: 'Your stars and alerts are not affected, and the other screens still work.',
     undo: 'Undo',
     disclaimer:
       'This is a private service, not run by a public body. Its information is for reference only and has no legal effect. Always check the original announcement.',

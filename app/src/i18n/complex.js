@@ -15,12 +15,11 @@ export default {
     notFound: '이 단지를 찾을 수 없습니다',
     notFoundHelp: '링크가 잘못되었거나 더 이상 제공되지 않는 공고입니다.',
     status: {
-      cancelled: '취소된 공고입니다',
       cancelledHelp: '사업주체가 공고를 취소해 일정 알림을 모두 껐습니다.',
-      corrected: '정정됨: 모집공고를 확인하세요',
       correctedHelp: '정정공고가 나왔지만 아직 찾지 못했습니다. 아래 일정이 달라졌을 수 있습니다.',
-      unlisted: '더 이상 게시되지 않음',
       unlistedHelp: '공고가 목록에서 사라졌습니다. 알림은 그대로 두었으니 원문을 확인하세요.',
+      unknownHelp: '이 버전이 모르는 상태예요. 알림은 그대로 두었으니 앱을 업데이트해 주세요.',
+      staleHelp: '마지막으로 받은 일정과 알림을 그대로 두었어요. 공고 원문을 확인해 주세요.',
     },
     change: {
       title: '일정이 바뀌었습니다',
@@ -80,10 +79,6 @@ export default {
     miss: {
       title: '당첨되면 {{when}}까지 계약',
       titleUndated: '당첨되면 계약 기간 안에 계약해야 합니다',
-      restricted: '계약 기간을 놓치면 당첨이 취소되고 재당첨이 제한됩니다.',
-      unknown:
-        '계약 기간을 놓치면 당첨이 취소되고 재당첨이 제한될 수 있습니다. 모집공고를 확인하세요.',
-      none: '계약 기간을 놓치면 당첨이 취소됩니다. 이 유형은 법에 따른 재당첨 제한이 없습니다.',
       stillAWinner: '계약하지 않아도 당첨자로 관리됩니다.',
       accountSpent: '청약통장은 사용한 것으로 처리됩니다',
       rewin: '재당첨 제한 {{count}}년',
@@ -96,21 +91,7 @@ export default {
       check: '모집공고를 확인하세요',
     },
     duty: {
-      contract: '{{when}}까지 계약하세요',
-      documents: '{{when}}까지 서류를 내세요',
-      signBy: '계약 기한은 {{when}}입니다.',
-      left: '{{time}} 남음',
-      lastDay: '오늘이 마지막 날',
-      mayClose: '시간이 공개되지 않았습니다. 빠르면 {{time}}에 마감할 수 있습니다.',
-      mayBeOpen: '시간이 공개되지 않아 아직 진행 중일 수 있습니다. 지금 사업주체에 전화하세요.',
       documentsExpected: '보통 계약 전에 서류를 내야 합니다. 제출 기간을 모집공고에서 확인하세요.',
-      over: '계약 기간이 끝났습니다',
-      overHelp:
-        '계약하셨다면 이 단지에서 ‘계약했어요’를 눌러 주세요. 아직이라면 지금 사업주체에 전화해 방법이 있는지 물어보세요.',
-      noDates: '계약 일정 미발표',
-      noDatesHelp: '사업주체의 안내를 받으면 ‘내 예약 추가’로 등록해 두세요.',
-      cancelled: '당첨된 단지의 공고가 취소되었습니다',
-      cancelledHelp: '당첨이 어떻게 되는지 사업주체에 확인하세요.',
       signed: '계약했어요',
     },
     slots: {
@@ -144,7 +125,7 @@ export default {
     announcementPage: 'From the announcement, p. {{page}}',
     original: 'Open the original announcement',
     originalShort: 'Original',
-    noOriginal: 'This announcement has no link. Check with the operator.',
+    noOriginal: 'This announcement has no link. Check with the issuer.',
     openInBrowser: 'Open in the browser',
     openInBrowserHelp: 'Check your connection, or open it in the browser.',
     addToCalendar: 'Add to my calendar',
@@ -152,13 +133,12 @@ export default {
     notFound: "Couldn't find this complex",
     notFoundHelp: 'The link is wrong, or its announcement is no longer offered.',
     status: {
-      cancelled: 'This announcement was cancelled',
-      cancelledHelp: "The operator cancelled it, so its schedule's alerts are off.",
-      corrected: 'Corrected: check the announcement',
+      cancelledHelp: "The issuer cancelled it, so its schedule's alerts are off.",
       correctedHelp:
         'A correction was issued but has not been found yet. These times may have changed.',
-      unlisted: 'No longer listed',
       unlistedHelp: 'It has gone from its list. Your alerts stay on; check the original.',
+      unknownHelp: 'This version does not know its status. Your alerts stay on; update the app.',
+      staleHelp: 'Its last schedule and its alerts are kept. Check the original announcement.',
     },
     change: { title: 'The times changed', added: 'none', withdrawn: 'withdrawn', seen: 'Got it' },
     clash: {
@@ -213,10 +193,6 @@ export default {
     miss: {
       title: 'If you win, sign by {{when}}',
       titleUndated: 'If you win, sign within the contract period',
-      restricted: 'Missing the contract period cancels the win and restricts winning again.',
-      unknown:
-        'Missing the contract period cancels the win and may restrict winning again: check the announcement.',
-      none: 'Missing the contract period cancels the win. By law, this kind of offer does not restrict winning again.',
       stillAWinner: 'Even unsigned, you count as a winner:',
       accountSpent: 'your subscription account is used up',
       rewin: 'winning again is restricted for {{count}} years',
@@ -231,22 +207,8 @@ export default {
       check: 'check the announcement',
     },
     duty: {
-      contract: 'Sign by {{when}}',
-      documents: 'Hand in documents by {{when}}',
-      signBy: 'The contract deadline is {{when}}.',
-      left: '{{time}} left',
-      lastDay: 'Today is the last day',
-      mayClose: 'Hours not published: it may close as early as {{time}}.',
-      mayBeOpen: 'Hours not published: it may still be open. Call the operator now.',
       documentsExpected:
         'Documents are usually due before the contract. See the announcement for their dates.',
-      over: 'The contract period has ended',
-      overHelp:
-        'If you signed, tap "I have signed" on this complex. If not, call the operator now and ask what can still be done.',
-      noDates: 'Contract dates not announced yet',
-      noDatesHelp: 'When the operator gives you a time, add it with "Set my appointment".',
-      cancelled: 'The announcement you won was cancelled',
-      cancelledHelp: 'Ask the operator what happens to your win.',
       signed: 'I have signed',
     },
     slots: {
@@ -267,7 +229,7 @@ export default {
       badDay: 'Enter a real date, such as 2027.1.26',
       badTime: 'Enter a time such as 14:30 or 1430',
       past: 'That has already passed',
-      outside: 'This is outside the announced days or hours. Check with the operator.',
+      outside: 'This is outside the announced days or hours. Check with the issuer.',
       remove: 'Remove {{label}}',
       removed: 'Appointment removed',
     },

@@ -1,6 +1,9 @@
 import { readFileSync, readdirSync } from 'node:fs';
 import path from 'node:path';
-import { LANGUAGES, i18n, stringsIn } from './index';
+import { LANGUAGES } from '@aptcal/core';
+import { wordsIn } from './index';
+
+const stringsIn = (language) => wordsIn(language).i18n.getResourceBundle(language, 'translation');
 
 const flatten = (strings, prefix = '') =>
   Object.entries(strings).flatMap(([key, value]) =>
@@ -15,25 +18,27 @@ test('Korean and English have the same keys, with the same values to fill in', (
     Object.fromEntries(
       withoutSingulars(language).map(([key, text]) => [
         key,
-        [...new Set(text.match(/{{\w+/g))].sort(),
+        // Each language picks its own parts of a date.
+        key.startsWith('time.') || [...new Set(text.match(/{{\w+/g))].sort(),
       ]),
     );
   expect(outline('en')).toEqual(outline('ko'));
 });
 
 test('every key that the code names exists', () => {
-  const root = path.join(__dirname, '..');
-  const keys = readdirSync(root, { recursive: true })
+  const keys = ['..', '../../../core']
+    .map((folder) => path.join(__dirname, folder))
+    .flatMap((root) => readdirSync(root, { recursive: true }).map((file) => path.join(root, file)))
     .filter((file) => /(?<!\.test)\.js$/.test(file))
-    .flatMap((file) => [
-      ...readFileSync(path.join(root, file), 'utf8').matchAll(/\bt\(\s*'([\w.]+)'/g),
-    ])
+    .flatMap((file) => [...readFileSync(file, 'utf8').matchAll(/\bt\(\s*'([\w.]+)'/g)])
     .map(([, key]) => key);
   expect(keys.length).toBeGreaterThan(100);
-  for (const lng of LANGUAGES) expect(keys.filter((key) => !i18n.exists(key, { lng }))).toEqual([]);
+  for (const { i18n } of LANGUAGES.map(wordsIn)) {
+    expect(keys.filter((key) => !i18n.exists(key))).toEqual([]);
+  }
 });
 
 test('a name is shown as it is, whatever it holds', () => {
   const name = '<b>$t(common.save) {{name}} & "A"';
-  expect(i18n.t('watchlist.star', { lng: 'en', name })).toBe(`Star ${name}`);
+  expect(wordsIn('en').t('watchlist.star', { name })).toBe(`Star ${name}`);
 });

@@ -1,9 +1,9 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useTheme } from 'styled-components/native';
 import { AlertEffects } from '../components/alerts/AlertEffects';
+import { useWords } from '../hooks/useWords';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { AlertCheckupScreen } from '../screens/alerts/AlertCheckupScreen';
 import { DueAlertsScreen } from '../screens/alerts/DueAlertsScreen';
@@ -13,6 +13,7 @@ import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { DocumentImportScreen } from '../screens/profile/DocumentImportScreen';
 import { EligibilityScreen } from '../screens/profile/EligibilityScreen';
 import { PointsScreen } from '../screens/profile/PointsScreen';
+import { withBoundary } from './ScreenBoundary';
 import { TabsNavigator } from './TabsNavigator';
 import { linking } from './linking';
 
@@ -43,7 +44,7 @@ function navigationTheme({ isDark, colors, font }) {
 }
 
 export function RootNavigator() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const theme = useTheme();
   const [isReady, setReady] = useState(false);
   const appName = t('common.appName');
@@ -57,6 +58,7 @@ export function RootNavigator() {
       onReady={() => setReady(true)}
     >
       <Stack.Navigator
+        screenLayout={withBoundary}
         screenOptions={({ route: { name } }) => ({
           title: t(`common.screens.${name === 'Tabs' ? 'Calendar' : name}`),
           headerTitleAlign: 'center',

@@ -2,15 +2,16 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { useTheme } from 'styled-components/native';
+import { useWords } from '../hooks/useWords';
 import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { WatchlistScreen } from '../screens/watchlist/WatchlistScreen';
 import { selectSettings } from '../store/preferences';
+import { withBoundary } from './ScreenBoundary';
 
 const Tabs = createBottomTabNavigator();
 
@@ -18,8 +19,8 @@ const ICONS = { Calendar: 'calendar', Search: 'search', Watchlist: 'star', Setti
 const BAR_HEIGHT = 58;
 
 export function TabsNavigator({ navigation }) {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { t } = useWords();
+  const { colors, type } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const { isOnboarded } = useSelector(selectSettings);
   const isFocused = useIsFocused();
@@ -32,6 +33,7 @@ export function TabsNavigator({ navigation }) {
   if (!isOnboarded) return null;
   return (
     <Tabs.Navigator
+      screenLayout={withBoundary}
       screenOptions={({ route: { name } }) => ({
         title: t(`common.screens.${name}`),
         headerTitleAlign: 'center',
@@ -39,7 +41,7 @@ export function TabsNavigator({ navigation }) {
         tabBarInactiveTintColor: colors.muted,
         tabBarStyle: { height: BAR_HEIGHT + bottom },
         tabBarAllowFontScaling: false,
-        tabBarLabelStyle: { fontSize: 11, lineHeight: 16 },
+        tabBarLabelStyle: type.caption,
         tabBarIcon: ({ focused, color, size }) => (
           <Ionicons
             aria-hidden

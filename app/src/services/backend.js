@@ -1,11 +1,13 @@
 import axios from 'axios';
 import * as v from 'valibot';
+import { APP_VERSION } from './appVersion';
 import { BACKEND_URL } from './backendUrl';
 
 const TIMEOUT_MS = 20_000;
+const UPGRADE_REQUIRED = 426;
 
-/** `kind` is `network` (no reply), `refused` (see `status` and `body`) or `malformed`. */
-class BackendError extends Error {
+/** `kind` is `network` (no reply), `refused` (see `status` and `body`), `tooOld` or `malformed`. */
+export class BackendError extends Error {
   constructor(kind, response) {
     super(`The backend call failed: ${kind} ${response?.status ?? ''}`.trim());
     this.kind = kind;
@@ -16,12 +18,14 @@ class BackendError extends Error {
 
 /**
  * The one client that every call to our backend goes through. A request may carry
- * `schema: () => aValibotSchema` for its reply. Its errors hold no part of the request, so no token can reach a log.
+ * `schema: () => aValibotSchema` for its reply. Its errors hold no part of the request, so no token
+ * can reach a log.
  */
 export function createBackend(baseURL = BACKEND_URL) {
   const client = axios.create({
     baseURL,
     timeout: TIMEOUT_MS,
+    headers: { 'X-App-Version': APP_VERSION },
     validateStatus: (status) => status < 300 || status === 304,
   });
   client.interceptors.response.use(
@@ -33,7 +37,8 @@ export function createBackend(baseURL = BACKEND_URL) {
       return { ...response, data: output };
     },
     ({ response }) => {
-      throw new BackendError(response ? 'refused' : 'network', response);
+      if (!response) throw new BackendError('network');
+      throw new BackendError(response.status === UPGRADE_REQUIRED ? 'tooOld' : 'refused', response);
     },
   );
   return client;

@@ -1,34 +1,44 @@
-import { ComplexSchema, ScheduleItemSchema } from '@aptcal/core';
+import { readListings } from '@aptcal/core';
 import * as v from 'valibot';
+import { APP_VERSION } from './appVersion';
 
-const Complexes = v.array(ComplexSchema);
-const Schedule = v.array(ScheduleItemSchema);
+const Records = v.array(v.unknown());
+const ROUTES = ['complexes', 'schedule'];
 
-/**
- * Reads a content route. `known` is an earlier `{etag, records}` for the same query, and its
- * records come back untouched when the backend has nothing new.
- */
-export async function readRoute(backend, route, schema, params, known) {
+// An earlier release dropped the fields that it did not know, so its copy must be read again.
+const OWN_TAG = `${APP_VERSION} `;
+
+/** Reads a content route as `{etag, records}`. It has no records if `knownEtag` still holds. */
+export async function readRoute(backend, route, params, knownEtag) {
   const { status, data, headers } = await backend.get(route, {
     params,
-    schema: () => schema,
-    headers: known?.etag ? { 'If-None-Match': known.etag } : {},
+    schema: () => Records,
+    headers: knownEtag?.startsWith(OWN_TAG)
+      ? { 'If-None-Match': knownEtag.slice(OWN_TAG.length) }
+      : {},
   });
   return {
-    etag: headers.etag ?? null,
-    records: status === 304 ? known.records : data,
+    etag: headers.etag ? OWN_TAG + headers.etag : null,
+    records: status === 304 ? null : data,
     serverTime: Date.parse(headers.date) || null,
   };
 }
 
 export const createContentApi = (backend) => ({
-  /** Both routes or neither, so that no complex is ever kept without its schedule. */
-  async read(params, known) {
-    const [complexes, schedule] = await Promise.all([
-      readRoute(backend, '/complexes', Complexes, params, known?.complexes),
-      readRoute(backend, '/schedule', Schedule, params, known?.schedule),
-    ]);
-    return { complexes, schedule };
+  /**
+   * Resolves to `{serverTime, news}`. `news` is null if `knownEtags` still hold, and otherwise
+   * `{etags, listings, unreadableIds}`. No complex is ever kept without its schedule.
+   */
+  async read(params, knownEtags) {
+    const read = (route, etag) => readRoute(backend, `/${route}`, params, etag);
+    const replies = await Promise.all(ROUTES.map((route) => read(route, knownEtags?.[route])));
+    const { serverTime } = replies[0];
+    if (replies.every(({ records }) => !records)) return { serverTime, news: null };
+    const [complexes, schedule] = await Promise.all(
+      replies.map((reply, index) => (reply.records ? reply : read(ROUTES[index]))),
+    );
+    const etags = { complexes: complexes.etag, schedule: schedule.etag };
+    return { serverTime, news: { etags, ...readListings(complexes.records, schedule.records) } };
   },
 
   calendarFileUrl: (complexIds, lang) =>

@@ -2,6 +2,7 @@ import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { alertsArea } from './alerts';
 import { contentArea } from './content';
 import { detailsArea } from './details';
+import { faultsSlice, reportFault } from './faultsSlice';
 import { createPersistence } from './persistence/createPersistence';
 import { preferencesArea } from './preferences';
 import { profileArea } from './profile';
@@ -9,13 +10,24 @@ import { watchArea } from './watch';
 
 // An area is `{slices, stored, listen}`. `stored` says how its slices are kept on the device (see
 // createPersistence), and `listen(startListening)` starts its reactions.
-const AREAS = [preferencesArea, contentArea, watchArea, alertsArea, profileArea, detailsArea];
+const AREAS = [
+  preferencesArea,
+  contentArea,
+  watchArea,
+  alertsArea,
+  profileArea,
+  detailsArea,
+  { slices: [faultsSlice] },
+];
 
 /** Resolves once the stored state has loaded. It needs no React, so a background task can use it. */
 export async function createStore(services) {
   const persistence = createPersistence(AREAS, services);
   const extra = { ...services, storage: persistence.storage };
-  const listeners = createListenerMiddleware({ extra });
+  const listeners = createListenerMiddleware({
+    extra,
+    onError: (error) => store.dispatch(reportFault(error)),
+  });
   const store = configureStore({
     reducer: persistence.reducers,
     // The developer tools would show the profile to a browser extension.

@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { font, space, type } from './scales';
 
 const STAGE_FILLS = {
   special: '#7c3aed',
@@ -32,20 +32,21 @@ function stageColors(texts, ground, tintShare) {
     ]),
   );
   const { unranked, winnerAnnounce } = colors;
-  return { ...colors, remaining: unranked, random: unranked, shortlist: winnerAnnounce };
+  return {
+    ...colors,
+    remaining: unranked,
+    random: unranked,
+    unknown: unranked,
+    shortlist: winnerAnnounce,
+  };
 }
 
 const tone = (fill, border, text) => ({ fill, border, text });
 
-const font = Platform.select({
-  web: 'Inter, Apple SD Gothic Neo, Noto Sans CJK KR, Malgun Gothic, sans-serif',
-  default: 'Inter',
-});
-
 const shared = {
   font,
-  // styled-components reads a list of fonts only when the whole list is quoted.
-  styledFont: `"${font}"`,
+  type,
+  space,
   radius: { card: 14, control: 8, pill: 999 },
   gutter: 14,
   touchTarget: 44,

@@ -45,7 +45,7 @@ const press = async (text) => {
   const target = await screen.findByText(text);
   await settle(() => fireEvent.press(target));
 };
-const isOnDetailOf = (name) => screen.UNSAFE_queryAllByProps({ title: name }).length > 0;
+const isOnPageOf = (name) => screen.UNSAFE_queryAllByProps({ title: name }).length > 0;
 
 beforeEach(() => {
   Linking.addEventListener.mockReturnValue({ remove() {} });
@@ -65,10 +65,10 @@ test('tapping the first of three opens its own complex, cold and warm, and only 
   phone.tap(about('단지1'));
   await app.coldStart();
   await openScreens();
-  expect(isOnDetailOf('단지1')).toBe(true);
+  expect(isOnPageOf('단지1')).toBe(true);
   expect(app.select(selectCatchUp, phone.now)).toHaveLength(1);
   await settle(() => phone.tap(about('단지3')));
-  expect(isOnDetailOf('단지3')).toBe(true);
+  expect(isOnPageOf('단지3')).toBe(true);
   expect(app.select(selectCatchUp, phone.now)).toEqual([]);
   expect(phone.native.getLastNotificationResponse()).toBeNull();
 });

@@ -1,8 +1,15 @@
-import { DAY, NO_PROGRESS, STAGES, addDays, planAlerts, toTimeline } from '@aptcal/core';
+import {
+  DAY,
+  NO_PROGRESS,
+  STAGES,
+  addDays,
+  describeAlert,
+  planAlerts,
+  toTimeline,
+} from '@aptcal/core';
 import { ZONES, at, makeWatchItem, makeListing, rankedPeriods } from '@aptcal/core/testing';
 import fc from 'fast-check';
-import { wordsIn } from '../../src/i18n/words';
-import { describeAlert } from '../../src/store/alerts';
+import { wordsIn } from '../../src/i18n';
 import { progressChanged, settingsChanged } from '../../src/store/preferences';
 import { installApp, setDeviceZone } from './installedApp';
 import { createTestNotifier } from './testNotifier';
@@ -12,7 +19,7 @@ const LH = { applySite: 'lh', offer: 'publicRental' };
 const PENALTY = 'Missing the contract period cancels the win';
 
 /** Resolves to a function from a KST time to the notification shown then. */
-async function notificationsOf(listings, { progress, settings } = {}) {
+async function notificationsFor(listings, { progress, settings } = {}) {
   const notifier = createTestNotifier(at('2027-01-01 12:00'));
   const app = await installApp(notifier, listings, { notifier });
   await app.starAll();
@@ -26,7 +33,7 @@ const { TZ } = process.env;
 afterEach(() => setDeviceZone(TZ));
 
 test('a ranked sale, from the eve of applying to the last hour of the contract', async () => {
-  const shown = await notificationsOf([makeListing()], { settings: { winnerAlert: 'both' } });
+  const shown = await notificationsFor([makeListing()], { settings: { winnerAlert: 'both' } });
   const optedIn = 'only to winners and reserves who opted in.';
   const warning = `${PENALTY} and restricts winning again for 10 years.`;
   expect(shown('01-03 09:00').title).toBe('가온숲 1단지');
@@ -64,7 +71,7 @@ test('a ranked sale, from the eve of applying to the last hour of the contract',
 });
 
 test('in Korean', async () => {
-  const shown = await notificationsOf([makeListing()], { settings: { language: 'ko' } });
+  const shown = await notificationsFor([makeListing()], { settings: { language: 'ko' } });
   expect(shown('01-05 16:30').body).toBe('1순위 · 해당지역: 오늘 17:30 KST 마감');
   expect(shown('01-12 09:00').body).toMatch(/^당첨자 발표: 오늘 밤 자정.*\n08:00에 문자가 옵니다/);
   expect(shown('01-27 09:00').body).toBe(
@@ -72,14 +79,14 @@ test('in Korean', async () => {
   );
 });
 
-test("a winner is told each day's hours, with no “if”, and of appointments", async () => {
+test('a winner is told the deadline each day, with no “if”, and of appointments', async () => {
   const hours = { open: '08:30', close: '17:00', lunch: { start: '12:00', end: '13:00' } };
   const periods = [{ stage: 'contract', from: '2027-01-25', to: '2027-01-27', hours }];
   const appointments = [{ id: 'a', kind: 'contract', at: '2027-01-26T14:30:00+09:00' }];
   const progress = { status: 'won', appointments };
-  const shown = await notificationsOf([makeListing({ periods })], { progress });
+  const shown = await notificationsFor([makeListing({ periods })], { progress });
   expect(shown('01-26 09:00').body).toMatch(
-    /^Contract: until today 17:00 KST, closes tomorrow \(Wed 27 Jan\) 17:00 KST\nMissing/,
+    /^Contract: closes tomorrow \(Wed 27 Jan\) 17:00 KST\nMissing/,
   );
   expect(shown('01-26 13:30').body).toMatch(/^Contract appointment: today 14:30 KST\nMissing/);
   expect(shown('01-27 16:00').canDecline).toBe(false);
@@ -93,7 +100,7 @@ test.each([
   ],
   [{ rules: { speculationZone: false, adjustmentZone: false } }, ' and restricts winning again.'],
 ])('the warning fits the offer %j', async (fields, ending) => {
-  const shown = await notificationsOf([makeListing(fields)]);
+  const shown = await notificationsFor([makeListing(fields)]);
   expect(shown('01-27 09:00').body.split('\n').at(-1)).toBe(PENALTY + ending);
 });
 
@@ -103,7 +110,7 @@ test('hours that nobody published are never stated', async () => {
     { stage: 'documents', from: '2027-01-20', shortlist: { day: '2027-01-15' } },
     { stage: 'winnerAnnounce', from: '2027-03-02' },
   ];
-  const shown = await notificationsOf([makeListing({ ...LH, periods })]);
+  const shown = await notificationsFor([makeListing({ ...LH, periods })]);
   expect(shown('01-05 09:00').body).toBe(
     'Application: opens today (hours not published), may close as early as Thu 7 Jan 16:00 KST',
   );
@@ -115,7 +122,7 @@ test('hours that nobody published are never stated', async () => {
 test('an end at midnight is 24:00 of the day that it ends', async () => {
   const hours = { open: '10:00', close: '24:00', continuous: true };
   const periods = [{ stage: 'priority1', from: '2027-01-05', to: '2027-01-07', hours }];
-  const shown = await notificationsOf([makeListing({ ...LH, periods })]);
+  const shown = await notificationsFor([makeListing({ ...LH, periods })]);
   expect(shown('01-07 23:00').body).toBe('Application: closes today 24:00 KST');
 });
 
@@ -123,13 +130,13 @@ test('application alerts warn of a shared winner date, until one complex is give
   const periods = [{ stage: 'priority1', from: '2027-01-08' }, rankedPeriods('2027-01-04')[4]];
   const listings = [makeListing(), makeListing({ id: 'applyhome-2', name: '한들', periods })];
   const clash = 'Same winner date as 가온숲 1단지: applying to both can void both.';
-  expect((await notificationsOf(listings))('01-08 16:30').body).toContain(clash);
+  expect((await notificationsFor(listings))('01-08 16:30').body).toContain(clash);
   const progress = { status: 'notApplied' };
-  expect((await notificationsOf(listings, { progress }))('01-08 16:30').body).not.toContain(clash);
+  expect((await notificationsFor(listings, { progress }))('01-08 16:30').body).not.toContain(clash);
 });
 
 test("“Didn't apply” is offered for one unanswered complex, once applying is over", async () => {
-  const shown = await notificationsOf([makeListing()]);
+  const shown = await notificationsFor([makeListing()]);
   const offered = ['01-07 16:30', '01-13 00:00', '01-24 09:00'].map((t) => shown(t).canDecline);
   expect(offered).toEqual([false, true, true]);
 });
@@ -140,7 +147,7 @@ test('the same words in five zones, with winners in the gap of a clock change', 
   for (const zone of ZONES) {
     setDeviceZone(zone);
     offsets.add(new Date(0).getTimezoneOffset());
-    const shown = await notificationsOf([makeListing({ periods: rankedPeriods('2027-08-27') })]);
+    const shown = await notificationsFor([makeListing({ periods: rankedPeriods('2027-08-27') })]);
     texts.add(shown('09-04 09:00').body + shown('09-05 00:00').body);
   }
   expect(offsets.size).toBe(5);
@@ -170,12 +177,12 @@ test('any alert of any timetable reads as a whole sentence, then or days later',
     applySite: fc.constantFrom('applyhome', 'lh'),
     status: fc.constantFrom(null, 'won', 'reserve'),
     language: fc.constantFrom('ko', 'en'),
-    isBrief: fc.boolean(),
+    style: fc.constantFrom('relative', 'brief', 'dated'),
     daysLater: fc.nat(2),
   });
   const isWorded = fc.property(
     given,
-    ({ periods, applySite, status, language, isBrief, daysLater }) => {
+    ({ periods, applySite, status, language, style, daysLater }) => {
       const timeline = toTimeline(makeListing({ periods, applySite }));
       const progress = { ...NO_PROGRESS, status };
       const plan = planAlerts({
@@ -191,7 +198,7 @@ test('any alert of any timetable reads as a whole sentence, then or days later',
           wordsIn(language),
           alert,
           { timeline, progress },
-          { asOf, isBrief },
+          { asOf, style },
         );
         expect([line, ...notes].join()).not.toMatch(
           /undefined|null|NaN|false|\{\{|[a-z]\.[a-z]|: $/,

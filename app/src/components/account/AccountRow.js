@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { useWords } from '../../hooks/useWords';
 import { selectIsSessionExpired, selectLeftoverStars, selectUserId } from '../../store/watch';
 import { Card, LinkRow } from '../common';
 import { useSyncSummary } from './useSyncSummary';
 
 export function AccountRow() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useNavigation();
   const isSignedIn = Boolean(useSelector(selectUserId));
   const isExpired = useSelector(selectIsSessionExpired);

@@ -57,7 +57,7 @@ export function CodeStep({ phone, request, error, busyWith, onEdit, onSubmit, on
         busy={busyWith === 'verify'}
         onPress={() => onSubmit(code)}
       />
-      <Row $spread $wrap $gap={0}>
+      <Row $spread $wrap $gap="none">
         <ResendButton resendAt={request.resendAt} busy={busyWith === 'send'} onPress={onResend} />
         <ActionButton kind="quiet" label={t('account.changeNumber')} onPress={onBack} />
       </Row>

@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useWords } from '../../hooks/useWords';
 import { deleteAccount, selectOutbox, signOut } from '../../store/watch';
-import { Card, ConfirmSheet, Divider, LinkRow, showToast } from '../common';
+import { showToast } from '../../utils/showToast';
+import { Card, ConfirmSheet, Divider, LinkRow } from '../common';
 import { failureText } from './wording';
 
 export function LeaveAccount() {

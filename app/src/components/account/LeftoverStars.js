@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
+import { useWords } from '../../hooks/useWords';
 import {
   leftoverStarsRemoved,
   selectIsQueueingSignedOut,
@@ -10,7 +10,7 @@ import { ActionButton, Callout, ConfirmSheet } from '../common';
 
 /** Says what became of an earlier account's stars. Only the user ever takes them off the device. */
 export function LeftoverStars() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useDispatch();
   const count = useSelector(selectLeftoverStars).length;
   const isQueueing = useSelector(selectIsQueueingSignedOut);

@@ -1,12 +1,12 @@
 import { openURL } from 'expo-linking';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { useWords } from '../../hooks/useWords';
 import { selectUserId } from '../../store/watch';
 import { ActionButton, Card, Note } from '../common';
 
 /** A guest's way to get a star to the phone. Someone signed in needs none: their stars sync. */
 export function OpenInApp({ complexId }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   if (useSelector(selectUserId)) return null;
   return (
     <Card>

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
+import { useWords } from '../../hooks/useWords';
 import { ActionButton, TextField } from '../common';
 
 export function PhoneStep({ phone, error, isBusy, onChange, onSubmit }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return (
     <>
       <TextField

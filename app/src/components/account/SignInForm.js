@@ -57,7 +57,7 @@ export function SignInForm() {
   }
 
   return (
-    <Card $gap={12}>
+    <Card $gap="xl">
       <Heading>{t('account.pitchTitle')}</Heading>
       {request ? (
         <CodeStep

@@ -1,17 +1,17 @@
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
+import { useWords } from '../../hooks/useWords';
 import { selectLeftoverStars, selectWatchItems, syncWatchlist } from '../../store/watch';
 import { ActionButton, Body, Callout, Card, Column, Heading, Note } from '../common';
 import { useSyncSummary } from './useSyncSummary';
 
 export function SyncCard() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useDispatch();
   const { tone, title, details, isSyncing } = useSyncSummary();
   const count = useSelector(selectWatchItems).length - useSelector(selectLeftoverStars).length;
   return (
-    <Card $gap={12}>
-      <Column $gap={2}>
+    <Card $gap="xl">
+      <Column $gap="hair">
         <Heading>{t('account.signedIn')}</Heading>
         <Body>{t('account.starCount', { count })}</Body>
       </Column>

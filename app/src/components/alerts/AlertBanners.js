@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import styled from 'styled-components/native';
+import { useAlertDevice } from '../../hooks/useAlertDevice';
 import { useNow } from '../../hooks/useNow';
 import { useWords } from '../../hooks/useWords';
 import { selectCatchUp, selectDelivery } from '../../store/alerts';
 import { Card, LinkRow } from '../common';
 import { ArmingFailure, WrongClock } from './DeliveryWarnings';
 import { PermissionBanner } from './PermissionBanner';
-import { useAlertDevice } from './useAlertDevice';
 
 const Strip = styled(Card)({ paddingTop: 4, paddingBottom: 4 });
 

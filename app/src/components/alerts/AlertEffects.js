@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
+import { useWords } from '../../hooks/useWords';
 import {
   batteryHelpClosed,
   declineComplex,
@@ -9,11 +9,12 @@ import {
   selectDelivery,
 } from '../../store/alerts';
 import { whereTapLeads } from '../../utils/alertLanding';
-import { ActionButton, Sheet, showToast } from '../common';
+import { showToast } from '../../utils/showToast';
+import { ActionButton, Sheet } from '../common';
 import { BatteryHelp } from './BatteryHelp';
 
 function useNotifications() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const open = (notification) => navigation.navigate(...whereTapLeads(notification).route);
@@ -46,7 +47,7 @@ function useNotifications() {
 
 /** Follows taps on notifications, so it must wait for navigation and the stored state. */
 export function AlertEffects() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useDispatch();
   const isOffering = useSelector((state) => selectDelivery(state).isOfferingBatteryHelp);
   useNotifications();

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
+import { useAlertDevice } from '../../hooks/useAlertDevice';
+import { useWords } from '../../hooks/useWords';
 import { ActionButton, Body, Note } from '../common';
-import { useAlertDevice } from './useAlertDevice';
 
 export function BatteryHelp() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { isSamsung, openSettings } = useAlertDevice();
   return (
     <>

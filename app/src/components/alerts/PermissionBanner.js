@@ -1,15 +1,16 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
+import { useAlertDevice } from '../../hooks/useAlertDevice';
+import { useWords } from '../../hooks/useWords';
 import { reconcileAlerts, requestAlertPermission, selectPermission } from '../../store/alerts';
-import { ActionButton, Body, Callout, Note, Sheet, showToast } from '../common';
-import { useAlertDevice } from './useAlertDevice';
+import { showToast } from '../../utils/showToast';
+import { ActionButton, Body, Callout, Note, Sheet } from '../common';
 
 export const isAllowed = (permission) =>
   permission?.status === 'granted' && !permission.blockedChannels.length;
 
 function BrowserHelp({ onClose }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useDispatch();
   function recheck() {
     dispatch(reconcileAlerts());
@@ -26,7 +27,7 @@ function BrowserHelp({ onClose }) {
 
 /** Why no notification can be shown, and the way to mend it. Nothing when all is well. */
 export function PermissionBanner() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useDispatch();
   const permission = useSelector(selectPermission);
   const { isWeb, openSettings } = useAlertDevice();

@@ -1,4 +1,4 @@
-import { groupedBy, kstIso, onePerTopic } from '@aptcal/core';
+import { describeAlert, groupedBy, kstIso, onePerTopic } from '@aptcal/core';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { AppState } from 'react-native';
@@ -7,7 +7,6 @@ import styled from 'styled-components/native';
 import { useNow } from '../../hooks/useNow';
 import { useWords } from '../../hooks/useWords';
 import {
-  describeAlert,
   markAlertsSeen,
   selectArmedInstants,
   selectPermission,
@@ -20,24 +19,23 @@ import { isAllowed } from './PermissionBanner';
 const FOLDED = { compact: 2, card: 4 };
 
 // The text goes under its time where the two don't fit side by side.
-const Entry = styled(Row).attrs({ $wrap: true, $top: true })({ rowGap: 0, columnGap: 12 });
 const Time = styled(Body).attrs({ $bold: true, $color: 'strong' })({ minWidth: 128 });
 const Lines = styled.View({ flexGrow: 1, flexShrink: 1, flexBasis: 180 });
 
 function AlertRow({ at, alerts, star, isSet }) {
   const words = useWords();
   return (
-    <Entry testID="upcoming-alert">
+    <Row $wrap $top $gap="xl" $rowGap="none" testID="upcoming-alert">
       <Time>{words.format.instant(at)}</Time>
       <Lines>
         {onePerTopic(alerts).map((alert) => (
           <Body key={alert.id}>
-            {describeAlert(words, alert, star, { asOf: at, isBrief: true }).line}
+            {describeAlert(words, alert, star, { asOf: at, style: 'brief' }).line}
           </Body>
         ))}
         {!isSet && <Note>{words.t('alerts.upcoming.notYet')}</Note>}
       </Lines>
-    </Entry>
+    </Row>
   );
 }
 
@@ -48,7 +46,7 @@ function Tally({ count, set }) {
   const isWell = !isOff && set === count;
   const tone = isWell ? 'success' : 'warning';
   return (
-    <Row $gap={4}>
+    <Row $gap="xs">
       <Icon name={isWell ? 'checkmark-circle' : 'alert-circle-outline'} size={16} tone={tone} />
       <Note $tone={tone}>
         {t(`alerts.upcoming.${isOff ? 'off' : isWell ? 'set' : 'someSet'}`, { count, set })}
@@ -92,7 +90,7 @@ export function UpcomingAlerts({ complexId, compact = false }) {
   const Frame = compact ? Column : Card;
   const Name = compact ? Note : Heading;
   return (
-    <Frame testID="upcoming-alerts" $gap={8}>
+    <Frame testID="upcoming-alerts" $gap="md">
       {!compact && <SeenOnFocus complexId={complexId} />}
       <Row $spread $wrap>
         <Name>{t('alerts.upcoming.title')}</Name>
@@ -111,7 +109,6 @@ export function UpcomingAlerts({ complexId, compact = false }) {
           label={t(`alerts.upcoming.${isUnfolded ? 'fewer' : 'more'}`, {
             count: rows.length - foldedCount,
           })}
-          style={{ marginVertical: -8 }}
           onPress={() => setUnfoldedId(isUnfolded ? null : complexId)}
         />
       )}

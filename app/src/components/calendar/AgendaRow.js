@@ -1,4 +1,4 @@
-import { overlaps } from '@aptcal/core';
+import { overlaps, stageLabel } from '@aptcal/core';
 import { memo } from 'react';
 import { useNow } from '../../hooks/useNow';
 import { themedStyles } from '../../theme/themedStyles';
@@ -9,40 +9,39 @@ import { VerdictBadge } from '../profile/VerdictBadge';
 import { HourTicks } from '../schedule/HourBar';
 import { SegmentDay } from '../schedule/SegmentDay';
 
-const useStyles = themedStyles(({ colors, font, gutter, radius, touchTarget, pageWidth }) => ({
-  row: {
-    width: '100%',
-    maxWidth: pageWidth,
-    alignSelf: 'center',
-    paddingHorizontal: gutter,
-    paddingBottom: 10,
-  },
-  card: {
-    paddingHorizontal: gutter,
-    paddingVertical: 12,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: radius.card,
-    backgroundColor: colors.card,
-  },
-  name: {
-    marginRight: touchTarget - gutter,
-    fontFamily: font,
-    fontSize: 15,
-    lineHeight: 21,
-    fontWeight: '700',
-    color: colors.strong,
-  },
-  facts: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: 8,
-    marginTop: 2,
-  },
-  place: { fontFamily: font, fontSize: 13, lineHeight: 19, color: colors.muted },
-  star: { position: 'absolute', top: 1, right: gutter + 2 },
-}));
+const useStyles = themedStyles(
+  ({ colors, type, space, gutter, radius, touchTarget, pageWidth }) => ({
+    row: {
+      width: '100%',
+      maxWidth: pageWidth,
+      alignSelf: 'center',
+      paddingHorizontal: gutter,
+      paddingBottom: space.lg,
+    },
+    card: {
+      paddingHorizontal: gutter,
+      paddingVertical: space.xl,
+      borderWidth: 1,
+      borderColor: colors.border,
+      borderRadius: radius.card,
+      backgroundColor: colors.card,
+    },
+    name: {
+      marginRight: touchTarget - gutter,
+      ...type.strong,
+      color: colors.strong,
+    },
+    facts: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      columnGap: space.md,
+      marginTop: space.hair,
+    },
+    place: { ...type.note, color: colors.muted },
+    star: { position: 'absolute', top: 1, right: gutter + 2 },
+  }),
+);
 
 /** A complex on one day: each of its stages as a bar at its real hours. */
 export const AgendaRow = memo(function AgendaRow({ words, timeline, day, onOpen }) {
@@ -65,7 +64,7 @@ export const AgendaRow = memo(function AgendaRow({ words, timeline, day, onOpen 
             segment={segment}
             day={day}
             now={now}
-            heading={<Pill stage={segment.stage} label={words.stageLabel(segment, complex)} />}
+            heading={<Pill stage={segment.stage} label={stageLabel(words, segment, complex)} />}
           />
         ))}
         <HourTicks />

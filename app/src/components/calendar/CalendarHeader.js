@@ -39,8 +39,8 @@ export function CalendarHeader({ month, onPage, onToday }) {
   return (
     <Band $top={top}>
       {isFocused && <StatusBar barStyle="light-content" />}
-      <Row $gap={0}>
-        <Column $grow $gap={0}>
+      <Row $gap="none">
+        <Column $grow $gap="none">
           <Title $color="onFill" maxFontSizeMultiplier={MOST_SCALE} aria-live="polite">
             {format.month(month)}
           </Title>

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { View, useWindowDimensions } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
+import { useWords } from '../../hooks/useWords';
 import { AlertBanners } from '../alerts/AlertBanners';
-import { SegmentPicker, usePageStyles } from '../common';
+import { PageColumn, SegmentPicker } from '../common';
 import { WonBanners } from '../complex/WonBanners';
 import { ContentBanner } from './ContentBanner';
 import { FilterBar } from './FilterBar';
@@ -17,30 +17,30 @@ const HeaderEdge = styled.View(({ theme }) => ({
   backgroundColor: theme.colors.primaryFill,
 }));
 
+const ViewPicker = styled(SegmentPicker)({ flexGrow: 1, minWidth: 130 });
+
 const VIEWS = ['month', 'lines'];
 
 /** Everything above the month or the lines. */
 export function CalendarTop({ view, onChangeView }) {
-  const { t } = useTranslation();
-  const { column } = usePageStyles();
+  const { t } = useWords();
   const isWide = useWindowDimensions().width >= useTheme().wideScreen;
   return (
     <View>
       {!isWide && <HeaderEdge />}
-      <View style={[column, { gap: 10, paddingBottom: 0 }, !isWide && { paddingTop: 4 }]}>
+      <PageColumn $gap="lg" $above={isWide ? undefined : 'xs'} $below="none">
         <WonBanners />
         <YourNextTurn />
         <AlertBanners catchUpOnly />
         <ContentBanner />
         <FilterBar>
-          <SegmentPicker
+          <ViewPicker
             options={VIEWS.map((value) => ({ value, label: t(`calendar.view.${value}`) }))}
             value={view}
             onChange={onChangeView}
-            style={{ flexGrow: 1, minWidth: 130 }}
           />
         </FilterBar>
-      </View>
+      </PageColumn>
     </View>
   );
 }

@@ -15,7 +15,15 @@ export function ContentBanner() {
   return (
     <>
       <StorageBanner />
-      {problem && updatedAt && (
+      {problem === 'tooOld' && (
+        <Callout
+          role="alert"
+          tone="danger"
+          title={t('calendar.tooOld')}
+          text={t('calendar.tooOldHelp')}
+        />
+      )}
+      {problem && problem !== 'tooOld' && updatedAt && (
         <Touchable onPress={() => dispatch(refreshContent())}>
           <Callout
             tone="warning"

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
+import { useWords } from '../../hooks/useWords';
 import {
   FILTER_CHOICES,
   filterToggled,
@@ -17,7 +17,7 @@ const choiceName = (t, group, choice) =>
   NAME_KEYS[group] ? t(`${NAME_KEYS[group]}.${choice}`) : choice;
 
 function FilterSheet({ onClose }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useDispatch();
   const filters = useSelector(selectFilters);
   const buttons = (
@@ -35,7 +35,7 @@ function FilterSheet({ onClose }) {
   return (
     <Sheet title={t('calendar.filters')} onClose={onClose} footer={buttons}>
       {GROUPS.map((group) => (
-        <Column key={group} $gap={2} role="group" aria-label={t(`calendar.group.${group}`)}>
+        <Column key={group} $gap="hair" role="group" aria-label={t(`calendar.group.${group}`)}>
           <Strong>{t(`calendar.group.${group}`)}</Strong>
           <ChipRow>
             {FILTER_CHOICES[group].map((choice) => (
@@ -55,7 +55,7 @@ function FilterSheet({ onClose }) {
 
 /** The filters that the calendar and the search share. Children go before them, in the same row. */
 export function FilterBar({ children }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const filters = useSelector(selectFilters);
   const [isOpen, setOpen] = useState(false);
   const [first, ...more] = GROUPS.flatMap((group) =>

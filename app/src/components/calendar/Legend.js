@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-import { Text } from 'react-native';
-import { useTheme } from 'styled-components/native';
-import { Note, usePageStyles } from '../common';
+import styled from 'styled-components/native';
+import { useWords } from '../../hooks/useWords';
+import { Note, PageColumn } from '../common';
 
 const KEYS = [
   'special',
@@ -15,26 +14,26 @@ const KEYS = [
 ];
 const UNBROKEN_SPACE = '\u00a0';
 
+const Lines = styled(Note)(({ theme }) => ({ lineHeight: `${theme.type.body.lineHeight}px` }));
+const Letter = styled.Text(({ theme: { stages, colors }, $stage }) => ({
+  backgroundColor: (stages[$stage] ?? stages.priority1).fill,
+  color: colors.onFill,
+  fontWeight: '700',
+}));
+
 /** What the letters on the lines stand for. */
 export function Legend() {
-  const { t } = useTranslation();
-  const { stages, colors } = useTheme();
-  const { column } = usePageStyles();
+  const { t } = useWords();
   return (
-    <Note aria-hidden style={[column, { lineHeight: 21, paddingVertical: 8 }]}>
-      {KEYS.flatMap((key) => [
-        <Text
-          key={key}
-          style={{
-            backgroundColor: (stages[key] ?? stages.priority1).fill,
-            color: colors.onFill,
-            fontWeight: '700',
-          }}
-        >
-          {UNBROKEN_SPACE + t(`schedule.letter.${key}`) + UNBROKEN_SPACE}
-        </Text>,
-        `${` ${t(`schedule.stage.${key}`)}`.replaceAll(' ', UNBROKEN_SPACE)}   `,
-      ])}
-    </Note>
+    <PageColumn aria-hidden $above="md" $below="md">
+      <Lines>
+        {KEYS.flatMap((key) => [
+          <Letter key={key} $stage={key}>
+            {UNBROKEN_SPACE + t(`schedule.letter.${key}`) + UNBROKEN_SPACE}
+          </Letter>,
+          `${` ${t(`schedule.stage.${key}`)}`.replaceAll(' ', UNBROKEN_SPACE)}   `,
+        ])}
+      </Lines>
+    </PageColumn>
   );
 }

@@ -1,3 +1,4 @@
+import { describeTurn } from '@aptcal/core';
 import { memo } from 'react';
 import { Text } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -5,20 +6,19 @@ import { useNow } from '../../hooks/useNow';
 import { useFindTurn } from '../../hooks/useFindTurn';
 import { selectWatchItem } from '../../store/watch';
 import { themedStyles } from '../../theme/themedStyles';
-import { describeTurn } from '../../utils/describeTurn';
 import { LightText, LightView, Touchable } from '../common';
 import { StageLine } from '../schedule/StageLine';
 
-export const useLineStyles = themedStyles(({ colors, font, gutter, pageWidth }) => {
-  const turn = { flexShrink: 1, fontFamily: font, fontSize: 12, color: colors.muted };
+export const useLineStyles = themedStyles(({ colors, type, space, gutter, pageWidth }) => {
+  const turn = { flexShrink: 1, ...type.note, color: colors.muted };
   return {
     row: {
       width: '100%',
       maxWidth: pageWidth,
       alignSelf: 'center',
-      gap: 6,
+      gap: space.sm,
       paddingHorizontal: gutter,
-      paddingVertical: 9,
+      paddingVertical: space.md,
       borderBottomWidth: 1,
       borderColor: colors.border,
       backgroundColor: colors.card,
@@ -29,14 +29,12 @@ export const useLineStyles = themedStyles(({ colors, font, gutter, pageWidth }) 
       flexWrap: 'wrap',
       alignItems: 'center',
       justifyContent: 'flex-end',
-      columnGap: 8,
+      columnGap: space.md,
     },
     name: {
       flexGrow: 1,
       flexShrink: 1,
-      fontFamily: font,
-      fontSize: 14,
-      lineHeight: 20,
+      ...type.body,
       fontWeight: '700',
       color: colors.strong,
     },

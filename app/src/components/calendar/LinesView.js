@@ -13,17 +13,16 @@ import { LightText, LightView } from '../common';
 const RULER = 'ruler';
 const RULER_ROW = [0];
 
-const useStyles = themedStyles(({ colors, font }) => {
+const useStyles = themedStyles(({ colors, type }) => {
   const date = {
     position: 'absolute',
     width: 24,
     marginLeft: -12,
-    fontFamily: font,
-    fontSize: 11,
+    ...type.caption,
     textAlign: 'center',
   };
   return {
-    ruler: { height: 14 },
+    ruler: { height: type.caption.lineHeight },
     date: { ...date, color: colors.muted },
     today: { ...date, color: colors.link, fontWeight: '800' },
   };
@@ -57,7 +56,7 @@ function DayRuler({ axis, today }) {
   );
 }
 
-const typeOf = (item) => (item === RULER ? RULER : 'line');
+const rowType = (item) => (item === RULER ? RULER : 'line');
 
 /** Every complex of the month as one named line. `top` scrolls with them. */
 export function LinesView({ timelines, month, today, top, onOpen }) {
@@ -82,7 +81,7 @@ export function LinesView({ timelines, month, today, top, onOpen }) {
     <ComplexList
       data={rows}
       renderItem={renderItem}
-      getItemType={typeOf}
+      getItemType={rowType}
       stickyHeaderIndices={rows.length ? RULER_ROW : undefined}
       header={
         <>

@@ -6,12 +6,12 @@ import { DayCell, MOST_TEXT_SCALE } from './DayCell';
 import { WeekLanes } from './WeekLanes';
 import { LightText, LightView } from '../common';
 
-const useStyles = themedStyles(({ colors, stages, font, radius, touchTarget }) => {
-  const column = { width: percent(1 / 7), fontFamily: font, textAlign: 'center' };
+const useStyles = themedStyles(({ colors, stages, type, space, radius, touchTarget }) => {
+  const column = { width: percent(1 / 7), textAlign: 'center' };
   const date = (color) => ({
     ...column,
     paddingBottom: touchTarget - 28,
-    fontSize: 14,
+    ...type.body,
     lineHeight: 28,
     fontWeight: '700',
     color,
@@ -25,8 +25,8 @@ const useStyles = themedStyles(({ colors, stages, font, radius, touchTarget }) =
   const disc = { ...centred(26), top: 1, height: 26, borderRadius: 13 };
   return {
     card: {
-      paddingHorizontal: 4,
-      paddingVertical: 8,
+      paddingHorizontal: space.xs,
+      paddingVertical: space.md,
       borderWidth: 1,
       borderColor: colors.border,
       borderRadius: radius.card,
@@ -34,7 +34,7 @@ const useStyles = themedStyles(({ colors, stages, font, radius, touchTarget }) =
     },
     week: { flexDirection: 'row' },
     firstWeek: { flexDirection: 'row', justifyContent: 'flex-end' },
-    weekday: { ...column, fontSize: 12, lineHeight: 20, color: colors.muted },
+    weekday: { ...column, ...type.note, lineHeight: 20, color: colors.muted },
     workday: date(colors.strong),
     saturday: date(colors.saturday),
     dayOff: date(colors.danger),
@@ -47,10 +47,7 @@ const useStyles = themedStyles(({ colors, stages, font, radius, touchTarget }) =
       overflow: 'hidden',
       borderRadius: 7,
       backgroundColor: stages.priority1.tint,
-      fontFamily: font,
-      fontSize: 10,
-      lineHeight: 14,
-      fontWeight: '600',
+      ...type.tiny,
       textAlign: 'center',
       color: colors.link,
     },

@@ -1,33 +1,28 @@
 import { orderAgenda, holidayName, monthOf } from '@aptcal/core';
 import { useCallback, useMemo } from 'react';
-import { ScrollView, View, useWindowDimensions } from 'react-native';
-import { useTheme } from 'styled-components/native';
+import { useWindowDimensions } from 'react-native';
+import styled, { useTheme } from 'styled-components/native';
 import { useStarredIdsOnce } from '../../hooks/useStarredIdsOnce';
 import { useWords } from '../../hooks/useWords';
-import { themedStyles } from '../../theme/themedStyles';
-import { Body, Heading, usePageStyles } from '../common';
+import { Body, Fill, Heading, PageColumn, Row } from '../common';
 import { AgendaRow } from './AgendaRow';
 import { ComplexList } from './ComplexList';
 import { MonthGrid } from './MonthGrid';
 import { NothingScheduled } from './NothingScheduled';
 
-const useStyles = themedStyles(({ pageWidth }) => ({
-  sideBySide: {
-    flex: 1,
-    flexDirection: 'row',
-    width: '100%',
-    maxWidth: pageWidth * 1.7,
-    alignSelf: 'center',
-  },
-  side: { flex: 1 },
-  title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
+const SideBySide = styled.View(({ theme }) => ({
+  flex: 1,
+  flexDirection: 'row',
+  width: '100%',
+  maxWidth: theme.pageWidth * 1.7,
+  alignSelf: 'center',
 }));
+const Side = styled.ScrollView({ flex: 1 });
+const DayTitle = styled(Row).attrs({ $wrap: true, $gap: 'sm' })({ alignItems: 'baseline' });
 
 /** The month of `day` over that day's agenda, or beside it on a wide screen. `top` scrolls with it. */
 export function MonthView({ timelines, day, today, top, onSelectDay, onOpen }) {
   const words = useWords();
-  const styles = useStyles();
-  const { column } = usePageStyles();
   const isWide = useWindowDimensions().width >= useTheme().wideScreen;
   const month = monthOf(day);
   const readStarredIds = useStarredIdsOnce();
@@ -50,7 +45,9 @@ export function MonthView({ timelines, day, today, top, onSelectDay, onOpen }) {
       onSelect={onSelectDay}
     />
   );
-  const facts = [holidayName(day), words.format.complexes(agenda.length)].filter(Boolean);
+  const facts = [holidayName(day), words.t('schedule.complexes', { count: agenda.length })].filter(
+    Boolean,
+  );
   const list = (
     <ComplexList
       data={agenda}
@@ -58,13 +55,13 @@ export function MonthView({ timelines, day, today, top, onSelectDay, onOpen }) {
       header={
         <>
           {!isWide && top}
-          <View style={column}>
+          <PageColumn>
             {!isWide && grid}
-            <View style={styles.title}>
+            <DayTitle>
               <Heading>{words.format.day(day)}</Heading>
               <Body $color="muted">{`· ${facts.join(' · ')}`}</Body>
-            </View>
-          </View>
+            </DayTitle>
+          </PageColumn>
         </>
       }
       empty={<NothingScheduled month={month} title={words.t('calendar.emptyDay')} />}
@@ -72,12 +69,12 @@ export function MonthView({ timelines, day, today, top, onSelectDay, onOpen }) {
   );
   if (!isWide) return list;
   return (
-    <View style={styles.sideBySide}>
-      <ScrollView style={styles.side}>
+    <SideBySide>
+      <Side>
         {top}
-        <View style={column}>{grid}</View>
-      </ScrollView>
-      <View style={styles.side}>{list}</View>
-    </View>
+        <PageColumn>{grid}</PageColumn>
+      </Side>
+      <Fill>{list}</Fill>
+    </SideBySide>
   );
 }

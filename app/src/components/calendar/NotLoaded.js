@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
+import { useWords } from '../../hooks/useWords';
 import { ActionButton, EmptyState } from '../common';
 
 export function NotLoaded({ onRetry }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return (
     <EmptyState
       icon="cloud-offline-outline"

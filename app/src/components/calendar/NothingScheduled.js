@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
+import { useWords } from '../../hooks/useWords';
 import {
   lookUpMonth,
   refreshContent,
@@ -12,7 +12,7 @@ import { NotLoaded } from './NotLoaded';
 
 /** Why a day or a month of the calendar is empty, and what to do about it. */
 export function NothingScheduled({ month, title }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useDispatch();
   const { updatedAt, problem, isRefreshing } = useSelector(selectFreshness);
   const lookup = useSelector((state) => selectLookupState(state, month));

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
+import { useWords } from '../../hooks/useWords';
 import {
   abandonUnreadableStorage,
   retryStorage,
@@ -10,7 +10,7 @@ import {
 import { ActionButton, Callout, ConfirmSheet } from '../common';
 
 export function StorageBanner() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useDispatch();
   const isUnreadable = useSelector(selectIsStorageUnreadable);
   const isUnsaved = useSelector(selectHasUnsavedChanges);

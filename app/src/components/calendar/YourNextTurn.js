@@ -1,3 +1,4 @@
+import { describeTurn } from '@aptcal/core';
 import { useSelector } from 'react-redux';
 import styled from 'styled-components/native';
 import { useNow } from '../../hooks/useNow';
@@ -5,7 +6,6 @@ import { useOpenComplex } from '../../hooks/useOpenComplex';
 import { useFindTurn } from '../../hooks/useFindTurn';
 import { useWords } from '../../hooks/useWords';
 import { selectStarredTimelines } from '../../store/content';
-import { describeTurn } from '../../utils/describeTurn';
 import { Body, Card, Note, Row, Strong, Touchable } from '../common';
 
 const Lifted = styled(Card)({ gap: 2, padding: '10px 14px', boxShadow: '0 3px 10px #0f172a24' });
@@ -40,7 +40,7 @@ export function YourNextTurn() {
   return (
     <Touchable testID="your-next-turn" onPress={() => openComplex(complex.id)}>
       <Lifted>
-        <Row $spread $wrap style={{ rowGap: 0 }}>
+        <Row $spread $wrap $rowGap="none">
           <Note>{words.t('calendar.nextTurn')}</Note>
           <Strong $color={isUrgent ? 'danger' : 'link'}>{countdown}</Strong>
         </Row>

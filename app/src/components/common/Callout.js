@@ -15,7 +15,7 @@ export function Callout({ tone = 'info', icon = ICONS[tone], title, text, childr
     <Card $tone={tone} {...props}>
       <Row $top>
         <Icon name={icon} tone={tone} />
-        <Column $grow $gap={4}>
+        <Column $grow $gap="xs">
           {title ? <Strong $tone={tone}>{title}</Strong> : null}
           {text ? <Body $tone={tone}>{text}</Body> : null}
         </Column>

@@ -2,6 +2,7 @@ import { themedStyles } from '../../theme/themedStyles';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
+// Every row of a list has one, for its star.
 const useStyles = themedStyles(({ touchTarget }) => ({
   frame: {
     width: touchTarget,

@@ -16,7 +16,7 @@ const PressableRow = styled(Touchable)(frame);
 
 function Wording({ label, hint, color = 'strong' }) {
   return (
-    <Column $grow $gap={0}>
+    <Column $grow $gap="none">
       <Body $color={color}>{label}</Body>
       {hint ? <Note>{hint}</Note> : null}
     </Column>

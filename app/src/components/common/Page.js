@@ -1,34 +1,30 @@
 import { HeaderHeightContext } from '@react-navigation/elements';
 import { use } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView } from 'react-native';
+import { Platform, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { themedStyles } from '../../theme/themedStyles';
+import styled from 'styled-components/native';
+import { PageColumn } from './Layout';
 
-/** The column that every page and list keeps to, also on a wide screen. */
-export const usePageStyles = themedStyles(({ gutter, pageWidth }) => ({
-  column: { width: '100%', maxWidth: pageWidth, alignSelf: 'center', padding: gutter, gap: 12 },
-}));
+const AboveKeyboard = styled.KeyboardAvoidingView({ flex: 1 });
 
 /** A scrolling screen that stays clear of the home bar and the keyboard. */
 export function Page({ children, ...props }) {
-  const { column } = usePageStyles();
   const { bottom } = useSafeAreaInsets();
   return (
     // Android no longer shrinks an edge-to-edge window for the keyboard. iOS insets the scroll view.
-    <KeyboardAvoidingView
+    <AboveKeyboard
       behavior="padding"
       enabled={Platform.OS === 'android'}
       keyboardVerticalOffset={use(HeaderHeightContext) ?? 0}
-      style={{ flex: 1 }}
     >
       <ScrollView
         automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[column, { paddingBottom: bottom + 24 }]}
+        contentContainerStyle={{ paddingBottom: bottom }}
         {...props}
       >
-        {children}
+        <PageColumn $below="section">{children}</PageColumn>
       </ScrollView>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }

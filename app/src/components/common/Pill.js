@@ -2,17 +2,14 @@ import { useTheme } from 'styled-components/native';
 import { themedStyles } from '../../theme/themedStyles';
 import { LightText } from './Light';
 
-const useStyles = themedStyles(({ font }) => ({
+const useStyles = themedStyles(({ type, space }) => ({
   pill: {
     flexShrink: 1,
     overflow: 'hidden',
-    paddingHorizontal: 9,
-    paddingVertical: 2,
+    paddingHorizontal: space.md,
+    paddingVertical: space.hair,
     borderRadius: 11,
-    fontFamily: font,
-    fontSize: 12,
-    lineHeight: 17,
-    fontWeight: '700',
+    ...type.label,
   },
 }));
 

@@ -3,8 +3,8 @@ import { useTheme } from 'styled-components/native';
 
 /** One of a few `options`, each `{value, label}`, all in view. */
 export function SegmentPicker({ options, value, onChange, style }) {
-  const { colors, font, isDark, touchTarget } = useTheme();
-  const fontStyle = { fontFamily: font, fontSize: 14, fontWeight: '600', color: colors.body };
+  const { colors, type, isDark, touchTarget } = useTheme();
+  const fontStyle = { ...type.body, fontWeight: '600', color: colors.body };
   return (
     <SegmentedControl
       values={options.map(({ label }) => label)}

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { Modal } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
+import { useWords } from '../../hooks/useWords';
 import { ActionButton } from './ActionButton';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
@@ -30,7 +30,7 @@ const Content = styled.ScrollView.attrs({
 
 /** A panel from the bottom edge. It is open for as long as it is rendered. */
 export function Sheet({ title, onClose, footer, children }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { bottom } = useSafeAreaInsets();
   return (
     <Modal transparent animationType="fade" aria-label={title} onRequestClose={onClose}>
@@ -50,7 +50,7 @@ export function Sheet({ title, onClose, footer, children }) {
 }
 
 export function ConfirmSheet({ title, text, confirmLabel, busy, onConfirm, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return (
     <Sheet title={title} onClose={onClose}>
       <Body>{text}</Body>

@@ -1,4 +1,5 @@
 import styled, { useTheme } from 'styled-components/native';
+import { styledType } from '../../theme/scales';
 import { Column } from './Layout';
 import { Body, Note } from './Typography';
 
@@ -10,14 +11,13 @@ const Box = styled.TextInput(({ theme, $invalid }) => ({
   borderColor: $invalid ? theme.colors.danger : theme.colors.fieldBorder,
   backgroundColor: theme.colors.card,
   color: theme.colors.strong,
-  fontFamily: theme.styledFont,
-  fontSize: 16,
+  ...styledType('field'),
 }));
 
 export function TextField({ label, hideLabel, hint, error, ...props }) {
   const { colors } = useTheme();
   return (
-    <Column $gap={6}>
+    <Column $gap="sm">
       {!hideLabel && <Body $bold>{label}</Body>}
       <Box
         aria-label={label}

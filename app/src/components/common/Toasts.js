@@ -40,7 +40,3 @@ export function ToastHost() {
     <Toast type="message" config={config} position="bottom" bottomOffset={bottom + ABOVE_TAB_BAR} />
   );
 }
-
-/** `action` is `{label, onPress}`, such as an undo. */
-export const showToast = (text, { tone = 'plain', action } = {}) =>
-  Toast.show({ text1: text, props: { tone, action }, visibilityTime: action ? 8000 : 4000 });

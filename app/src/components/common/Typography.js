@@ -1,19 +1,20 @@
 import styled from 'styled-components/native';
+import { styledType } from '../../theme/scales';
 
 /** `$color` names a theme colour, `$tone` a tone, and `$bold` makes any of them heavier. */
-const text = (size, lineHeight, weight, color, attrs = {}) =>
-  styled.Text.attrs(attrs)(({ theme, $color = color, $tone, $bold, $center }) => ({
-    fontFamily: theme.styledFont,
-    fontSize: size,
-    lineHeight: `${lineHeight}px`,
-    fontWeight: $bold ? '700' : weight,
+const text = (name, color, attrs = {}) =>
+  styled.Text.attrs(attrs)(({ theme, $color = color, $tone, $bold, $center, $right, $grow }) => ({
+    ...styledType(name),
+    ...($bold && { fontWeight: '700' }),
     color: $tone ? theme.tones[$tone].text : theme.colors[$color],
-    textAlign: $center ? 'center' : 'auto',
+    textAlign: $center ? 'center' : $right ? 'right' : 'auto',
+    flexGrow: $grow ? 1 : 0,
     flexShrink: 1,
   }));
 
-export const Title = text(24, 31, '800', 'strong', { role: 'heading', 'aria-level': 1 });
-export const Heading = text(16, 22, '700', 'strong', { role: 'heading', 'aria-level': 2 });
-export const Strong = text(15, 21, '700', 'strong');
-export const Body = text(14, 21, '400', 'body');
-export const Note = text(12, 17, '400', 'muted');
+export const Title = text('title', 'strong', { role: 'heading', 'aria-level': 1 });
+export const Figure = text('figure', 'strong');
+export const Heading = text('heading', 'strong', { role: 'heading', 'aria-level': 2 });
+export const Strong = text('strong', 'strong');
+export const Body = text('body', 'body');
+export const Note = text('note', 'muted');

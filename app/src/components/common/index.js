@@ -6,6 +6,7 @@ export * from './Icon';
 export * from './IconButton';
 export * from './Layout';
 export * from './Light';
+export * from './List';
 export * from './ListRows';
 export * from './Page';
 export * from './Pill';

@@ -20,7 +20,7 @@ function suggestedDay(segments, now) {
   return (now < contract.start ? contract.firstDay : kstDay(now)).replaceAll('-', '.');
 }
 
-/** Adds a time that the operator gave the user alone. Any future time will do. */
+/** Adds a time that the issuer gave the user alone. Any future time will do. */
 export function AppointmentSheet({ timeline: { complex, segments }, now, onClose }) {
   const { t, format } = useWords();
   const { progress, change } = useProgress(complex.id);

@@ -14,7 +14,7 @@ import { EligibilityCard } from '../profile/EligibilityCard';
 import { AppointmentSheet } from './AppointmentSheet';
 import { ContractWarning, WonWarning } from './ContractWarning';
 import { NextTurnCard } from './NextTurnCard';
-import { Notices } from './Notices';
+import { StatusCallouts } from './StatusCallouts';
 import { ProgressCard } from './ProgressCard';
 import { SlotsCard } from './SlotsCard';
 import { SourceLinks } from './SourceLinks';
@@ -60,7 +60,7 @@ export function ComplexDetail({ timeline }) {
     <Page ref={page}>
       {hasWon && <WonWarning timeline={timeline} now={now} />}
       <ContentBanner />
-      <Notices timeline={timeline} />
+      <StatusCallouts timeline={timeline} />
       {hasWon && slots}
       {isResultOut && winnerCard}
       <StageTimeline timeline={timeline} now={now} />

@@ -1,8 +1,7 @@
-import { contractDue, kstDay } from '@aptcal/core';
+import { contractDue, deadlineLabel, describeDuty, describeTiming, kstDay } from '@aptcal/core';
 import { useProgress } from '../../hooks/useProgress';
 import { useWords } from '../../hooks/useWords';
-import { assumedCaution, deadlineLabel, describeDuty } from '../../utils/describeDuty';
-import { ActionButton, Body, Callout, Strong } from '../common';
+import { ActionButton, Body, Callout, Figure } from '../common';
 import { MissCosts } from './MissCosts';
 
 /** The contract-miss warning before a win. */
@@ -20,7 +19,7 @@ export function ContractWarning({ timeline, now }) {
           ? t('complex.miss.title', { when: deadlineLabel(words, contract, now) })
           : t('complex.miss.titleUndated')
       }
-      text={isAhead && assumedCaution(words, contract, now)}
+      text={isAhead && describeTiming(words, contract, now).caution}
     >
       <MissCosts timeline={timeline} tone="warning" />
     </Callout>
@@ -39,7 +38,7 @@ export function WonWarning({ timeline, now }) {
   const lacksDocuments = isEarly && timeline.items.some((item) => item.documentsExpected);
   return (
     <Callout testID="won-warning" tone="danger" title={title}>
-      {left && <Strong style={{ fontSize: 20, lineHeight: 26 }}>{left}</Strong>}
+      {left && <Figure>{left}</Figure>}
       {text ? <Body $tone="danger">{text}</Body> : null}
       {lacksDocuments && (
         <Body $bold $tone="danger">

@@ -1,6 +1,9 @@
 import { workOutMissPenalty } from '@aptcal/core';
-import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+import { useWords } from '../../hooks/useWords';
 import { Body, Column, Note, Row } from '../common';
+
+const Bullet = styled(Body).attrs({ 'aria-hidden': true })({ flexShrink: 0 });
 
 function rewinCost(t, { years, kind }, winnerDay) {
   if (years === null) return kind === 'restricted' && t('complex.miss.rewinUnknown');
@@ -14,7 +17,7 @@ function rewinCost(t, { years, kind }, winnerDay) {
 
 /** What missing the contract costs for this kind of offer, and the law that says so. */
 export function MissCosts({ timeline: { complex, segments }, tone }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const penalty = workOutMissPenalty(complex);
   const winnerDay = segments.find(({ stage }) => stage === 'winnerAnnounce')?.firstDay;
   const costs = [
@@ -27,18 +30,16 @@ export function MissCosts({ timeline: { complex, segments }, tone }) {
     penalty.page ? t('complex.announcementPage', { page: penalty.page }) : t('complex.miss.check'),
   ];
   return (
-    <Column $gap={4}>
-      <Body $tone={tone}>{t(`complex.miss.${penalty.kind}`)}</Body>
+    <Column $gap="xs">
+      <Body $tone={tone}>{t(`message.miss.${penalty.kind}`)}</Body>
       {penalty.accountSpent && (
         <Body $bold $tone={tone}>
           {t('complex.miss.stillAWinner')}
         </Body>
       )}
       {costs.map((cost) => (
-        <Row key={cost} $top $gap={6}>
-          <Body aria-hidden $tone={tone} style={{ flexShrink: 0 }}>
-            •
-          </Body>
+        <Row key={cost} $top $gap="sm">
+          <Bullet $tone={tone}>•</Bullet>
           <Body $tone={tone}>{cost}</Body>
         </Row>
       ))}

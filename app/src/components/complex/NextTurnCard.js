@@ -1,6 +1,5 @@
-import { addDays, kstDay, spansOn } from '@aptcal/core';
+import { addDays, describeTurn, kstDay, spansOn } from '@aptcal/core';
 import { useWords } from '../../hooks/useWords';
-import { describeTurn } from '../../utils/describeTurn';
 import { Body, Card, Column, Heading, Note, Row, Strong } from '../common';
 import { HourTicks } from '../schedule/HourBar';
 import { SegmentDay } from '../schedule/SegmentDay';
@@ -20,14 +19,14 @@ export function NextTurnCard({ timeline, turn, now }) {
   const { label, when, countdown, isUrgent } = describeTurn(words, turn, timeline, now);
   const day = nextOpenDay(segment, now);
   return (
-    <Card testID="next-turn" $tone="info" $gap={4}>
+    <Card testID="next-turn" $tone="info" $gap="xs">
       <Note $color="body">{t('complex.nextTurn')}</Note>
       <Row $spread $wrap>
         <Heading>{label}</Heading>
         <Strong $color={isUrgent ? 'danger' : 'link'}>{countdown}</Strong>
       </Row>
       <Body>{when}</Body>
-      <Column $gap={0}>
+      <Column $gap="none">
         <SegmentDay
           words={words}
           segment={segment}

@@ -1,8 +1,7 @@
-import { hasAppliedIn, isFinished, isMuted } from '@aptcal/core';
+import { hasAppliedIn, isFinished, isMuted, stageLabel, whenLabel } from '@aptcal/core';
 import { useState } from 'react';
 import { useProgress } from '../../hooks/useProgress';
 import { useWords } from '../../hooks/useWords';
-import { whenLabel } from '../../utils/describeSegment';
 import {
   ActionButton,
   Body,
@@ -30,7 +29,7 @@ function WindowSwitches({ complex, windows, isOn, onChange }) {
   return windows.map((segment) => (
     <SwitchRow
       key={segment.id}
-      label={words.stageLabel(segment, complex)}
+      label={stageLabel(words, segment, complex)}
       hint={whenLabel(words, segment)}
       value={isOn(segment)}
       onChange={(value) => onChange(segment, value)}
@@ -94,7 +93,7 @@ export function ProgressCard({
   }
 
   return (
-    <Card testID="progress" $gap={6}>
+    <Card testID="progress" $gap="sm">
       <Row $spread $wrap>
         <Heading>{t('complex.progress.title')}</Heading>
         <Note>{t('complex.progress.private')}</Note>
@@ -114,7 +113,7 @@ export function ProgressCard({
           kind="quiet"
           icon="create-outline"
           label={t('complex.progress.appliedIn', {
-            windows: entered.map((segment) => words.stageLabel(segment, complex)).join(', '),
+            windows: entered.map((segment) => stageLabel(words, segment, complex)).join(', '),
           })}
           onPress={() => setChoosing(true)}
         />

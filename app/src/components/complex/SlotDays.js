@@ -1,4 +1,4 @@
-import { daysBetween, eachDay, holidayName, kstDay } from '@aptcal/core';
+import { daysBetween, eachDay, holidayName, kstDay, stageLabel } from '@aptcal/core';
 import { useState } from 'react';
 import { useWords } from '../../hooks/useWords';
 import { hoursAround } from '../../utils/barGeometry';
@@ -30,7 +30,7 @@ export function SlotDays({ complex, segment, now }) {
   const isAssumed = segment.hours === 'assumed';
   const hours = hoursAround(segment.daily);
   const draw = (day) => (
-    <Column key={day} testID="slot-day" $gap={0}>
+    <Column key={day} testID="slot-day" $gap="none">
       <SegmentDay
         hideNote
         words={words}
@@ -50,9 +50,9 @@ export function SlotDays({ complex, segment, now }) {
     ? t('complex.announcementPage', { page: segment.page })
     : t('complex.slots.stated');
   return (
-    <Column $gap={0}>
+    <Column $gap="none">
       <Row $spread $wrap>
-        <Pill stage={segment.stage} label={words.stageLabel(segment, complex)} />
+        <Pill stage={segment.stage} label={stageLabel(words, segment, complex)} />
         <Note>{isAssumed ? t('complex.slots.assumed') : source}</Note>
       </Row>
       {leading.map(draw)}

@@ -1,18 +1,8 @@
 import { isOutsidePeriod } from '@aptcal/core';
 import { useProgress } from '../../hooks/useProgress';
 import { useWords } from '../../hooks/useWords';
-import { withZone } from '../../utils/formatTime';
-import {
-  ActionButton,
-  Body,
-  Card,
-  Column,
-  Heading,
-  IconButton,
-  Note,
-  Row,
-  showToast,
-} from '../common';
+import { showToast } from '../../utils/showToast';
+import { ActionButton, Body, Card, Column, Heading, IconButton, Note, Row } from '../common';
 import { SlotDays } from './SlotDays';
 
 function Appointments({ timeline: { complex, segments } }) {
@@ -30,7 +20,7 @@ function Appointments({ timeline: { complex, segments } }) {
     const label = `${t(`schedule.appointment.${kind}`)}: ${format.instant(Date.parse(at))}`;
     return (
       <Row key={id} testID="appointment">
-        <Column $grow $gap={0}>
+        <Column $grow $gap="none">
           <Body $bold $color="strong">
             {label}
           </Body>
@@ -51,25 +41,25 @@ function Appointments({ timeline: { complex, segments } }) {
 
 /** The contract's slots, the document days until they are over, and the user's own appointments. */
 export function SlotsCard({ timeline, now, onAddAppointment }) {
-  const { t } = useWords();
+  const { t, format } = useWords();
   const { complex, segments } = timeline;
   const documents = segments.filter(({ stage, over }) => stage === 'documents' && now < over);
   const contracts = segments.filter(({ stage }) => stage === 'contract');
-  const daysOf = (segment) => (
+  const drawDays = (segment) => (
     <SlotDays key={segment.id} complex={complex} segment={segment} now={now} />
   );
   return (
     <>
       {documents.length > 0 && (
         <Card testID="document-slots">
-          <Heading>{withZone(t('complex.slots.documents'))}</Heading>
-          {documents.map(daysOf)}
+          <Heading>{format.zoned(t('complex.slots.documents'))}</Heading>
+          {documents.map(drawDays)}
           <Note>{t('complex.slots.documentsNote')}</Note>
         </Card>
       )}
-      <Card testID="contract-slots" $gap={12}>
-        <Heading>{withZone(t('complex.slots.contract'))}</Heading>
-        {contracts.length ? contracts.map(daysOf) : <Body>{t('schedule.noDates')}</Body>}
+      <Card testID="contract-slots" $gap="xl">
+        <Heading>{format.zoned(t('complex.slots.contract'))}</Heading>
+        {contracts.length ? contracts.map(drawDays) : <Body>{t('schedule.noDates')}</Body>}
         <Appointments timeline={timeline} />
         <ActionButton
           kind="outlined"

@@ -1,16 +1,16 @@
-import { useTranslation } from 'react-i18next';
 import { useCalendarFile } from '../../hooks/useCalendarFile';
 import { useOpenAnnouncement } from '../../hooks/useOpenAnnouncement';
+import { useWords } from '../../hooks/useWords';
 import { Card, LinkRow, Note } from '../common';
 
 /** The foot of the detail: the original announcement, the calendar file and the disclaimer. */
 export function SourceLinks({ timeline: { complex, days } }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const openAnnouncement = useOpenAnnouncement();
   const openCalendarFile = useCalendarFile();
   return (
     <>
-      <Card $gap={4}>
+      <Card $gap="xs">
         {complex.announcementUrl ? (
           <LinkRow
             role="link"

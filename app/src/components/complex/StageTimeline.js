@@ -1,19 +1,16 @@
-import { distinct, isPosting, slotsOf } from '@aptcal/core';
+import { distinct, hoursLabel, isPosting, stageLabel } from '@aptcal/core';
 import { useOpenAnnouncement } from '../../hooks/useOpenAnnouncement';
 import { useWords } from '../../hooks/useWords';
 import { foldedAxis } from '../../utils/barGeometry';
-import { hoursLabel } from '../../utils/describeSegment';
 import { placeAndType } from '../../utils/placeLabel';
-import { ActionButton, Body, Card, Column, Note, Pill, Row, Title } from '../common';
+import { ActionButton, Body, Card, Column, Figure, Note, Pill, Row } from '../common';
 import { StageLine } from '../schedule/StageLine';
-
-const RIGHT = { textAlign: 'right' };
 
 function StageRow({ complex, segment, now }) {
   const words = useWords();
   const { t, format } = words;
   const isOver = now >= segment.over;
-  const slotCount = slotsOf(segment).length;
+  const slotCount = segment.slots.length;
   const details = [
     hoursLabel(words, segment),
     segment.hours === 'assumed' && !isPosting(segment) && t('schedule.notPublished'),
@@ -24,16 +21,16 @@ function StageRow({ complex, segment, now }) {
     segment.stage === 'contract' && segment.daily && t('schedule.slots', { count: slotCount }),
   ].filter(Boolean);
   return (
-    <Column testID="stage-row" $gap={0}>
+    <Column testID="stage-row" $gap="none">
       {/* The days go under a long label, or under any at a large text size. */}
-      <Row $wrap style={{ rowGap: 2 }}>
-        <Pill stage={segment.stage} label={words.stageLabel(segment, complex)} />
-        <Body $color={isOver ? 'muted' : 'strong'} $bold={!isOver} style={[RIGHT, { flexGrow: 1 }]}>
+      <Row $wrap $rowGap="hair">
+        <Pill stage={segment.stage} label={stageLabel(words, segment, complex)} />
+        <Body $color={isOver ? 'muted' : 'strong'} $bold={!isOver} $right $grow>
           {format.dayRange(segment.firstDay, segment.lastDay)}
           {isOver && ` · ${t(isPosting(segment) ? 'schedule.wasPosted' : 'schedule.over')}`}
         </Body>
       </Row>
-      <Note $color={isOver ? 'muted' : 'body'} style={RIGHT}>
+      <Note $color={isOver ? 'muted' : 'body'} $right>
         {details.join(' · ')}
       </Note>
     </Column>
@@ -54,8 +51,10 @@ export function StageTimeline({ timeline, now }) {
   const years = days && distinct([days.from.slice(0, 4), days.to.slice(0, 4)]).join('–');
   return (
     <Card testID="stage-timeline">
-      <Column $gap={2}>
-        <Title style={{ fontSize: 20, lineHeight: 27 }}>{complex.name}</Title>
+      <Column $gap="hair">
+        <Figure role="heading" aria-level={1}>
+          {complex.name}
+        </Figure>
         <Body $color="muted">{facts.join(' · ')}</Body>
       </Column>
       {days && (
@@ -65,7 +64,7 @@ export function StageTimeline({ timeline, now }) {
         <StageRow key={segment.id} complex={complex} segment={segment} now={now} />
       ))}
       {!days && complex.status !== 'cancelled' && <Body $bold>{t('schedule.noDates')}</Body>}
-      <Row $spread $wrap style={{ marginVertical: -8 }}>
+      <Row $spread $wrap>
         <Note>{days && t('complex.timesAreKst', { years })}</Note>
         {complex.announcementUrl && (
           <ActionButton
@@ -73,7 +72,6 @@ export function StageTimeline({ timeline, now }) {
             kind="quiet"
             label={t('complex.originalShort')}
             onPress={() => openAnnouncement(complex)}
-            style={{ paddingHorizontal: 0 }}
           />
         )}
       </Row>

@@ -1,9 +1,9 @@
 import { HOUR, MINUTE, addDays, kstTime, winnerPhase } from '@aptcal/core';
+import styled from 'styled-components/native';
 import { useNow } from '../../hooks/useNow';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { useProgress } from '../../hooks/useProgress';
 import { useWords } from '../../hooks/useWords';
-import { withZone } from '../../utils/formatTime';
 import {
   ActionButton,
   Body,
@@ -11,6 +11,7 @@ import {
   Chip,
   ChipRow,
   Column,
+  Figure,
   Heading,
   Icon,
   Note,
@@ -22,14 +23,14 @@ import { HourBar, HourTicks } from '../schedule/HourBar';
 const SECOND = 1000;
 const RESULTS = ['won', 'reserve', 'notSelected'];
 
+const Timer = styled(Figure).attrs({ role: 'timer', $color: 'link' })({
+  fontVariant: 'tabular-nums',
+});
+
 function LiveCountdown({ to }) {
   const left = Math.max(0, to - useNow(SECOND));
   const parts = [left / HOUR, (left % HOUR) / MINUTE, (left % MINUTE) / SECOND];
-  return (
-    <Strong role="timer" $color="link" style={{ fontSize: 18, fontVariant: ['tabular-nums'] }}>
-      {parts.map((part) => String(Math.floor(part)).padStart(2, '0')).join(':')}
-    </Strong>
-  );
+  return <Timer>{parts.map((part) => String(Math.floor(part)).padStart(2, '0')).join(':')}</Timer>;
 }
 
 /** When the result is posted. At 00:00 it names both days, since people misread which night that is. */
@@ -38,15 +39,15 @@ function postingText({ t, format }, segment, phase) {
   return t(`complex.winner.posting.${phase === 'past' ? phase : segment.hours}`, {
     day,
     eve: format.day(addDays(segment.firstDay, -1)),
-    time: withZone(kstTime(segment.start)),
+    time: format.zoned(kstTime(segment.start)),
   });
 }
 
-function titleText({ t }, { smsAt, hours }, phase) {
+function titleText({ t, format }, { smsAt, hours }, phase) {
   const key = phase === 'posted' && hours === 'standard' ? 'postedWithText' : phase;
   return t(`complex.winner.title.${key}`, {
-    tonight: withZone(t('schedule.tonight')),
-    text: smsAt && withZone(kstTime(smsAt)),
+    tonight: format.zoned(t('schedule.tonight')),
+    text: smsAt && format.zoned(kstTime(smsAt)),
   });
 }
 
@@ -61,7 +62,7 @@ export function WinnerCard({ timeline: { complex }, segment, isNextTurn, now }) 
   const resultUrl = complex.resultUrl ?? complex.announcementUrl;
   return (
     <Card testID="winner-card" $tone={isNextTurn || isOut ? 'info' : 'plain'}>
-      <Column $gap={4}>
+      <Column $gap="xs">
         {isNextTurn && <Note $color="body">{t('complex.nextTurn')}</Note>}
         <Row $spread $wrap>
           <Heading>{titleText(words, segment, phase)}</Heading>
@@ -73,7 +74,7 @@ export function WinnerCard({ timeline: { complex }, segment, isNextTurn, now }) 
         <Body>{postingText(words, segment, phase)}</Body>
       </Column>
       {phase !== 'past' && (
-        <Column $gap={0}>
+        <Column $gap="none">
           <HourBar words={words} segment={segment} day={segment.firstDay} now={now} />
           <HourTicks />
         </Column>

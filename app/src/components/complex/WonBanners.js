@@ -1,11 +1,10 @@
-import { workOutMissPenalty } from '@aptcal/core';
+import { describeDuty, workOutMissPenalty } from '@aptcal/core';
 import { shallowEqual, useSelector } from 'react-redux';
 import { useNow } from '../../hooks/useNow';
 import { useOpenComplex } from '../../hooks/useOpenComplex';
 import { useWords } from '../../hooks/useWords';
 import { selectStarredTimelines } from '../../store/content';
 import { selectProgress } from '../../store/preferences';
-import { describeDuty } from '../../utils/describeDuty';
 import { Body, Callout, Touchable } from '../common';
 
 function WonBanner({ timeline }) {
@@ -21,10 +20,10 @@ function WonBanner({ timeline }) {
         tone="danger"
         title={title}
         text={[complex.name, left].filter(Boolean).join(' · ')}
-        $gap={4}
+        $gap="xs"
       >
         <Body $tone="danger">
-          {[text, left && words.t(`complex.miss.${workOutMissPenalty(complex).kind}`)]
+          {[text, left && words.t(`message.miss.${workOutMissPenalty(complex).kind}`)]
             .filter(Boolean)
             .join(' ')}
         </Body>

@@ -1,14 +1,14 @@
 import { groupedBy, pointsOn } from '@aptcal/core';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { useToday } from '../../hooks/useNow';
+import { useWords } from '../../hooks/useWords';
 import { selectProfile } from '../../store/profile';
 import { ActionButton, Body, Card, Heading, Note } from '../common';
 import { ResultsTable } from './ResultsTable';
 import { dottedDay } from './parts';
 
-const titleOf = (t, { scope, label, noticeDate }) =>
+const groupTitle = (t, { scope, label, noticeDate }) =>
   t(`details.results.scope.${scope}`, { name: label, day: noticeDate && dottedDay(noticeDate) });
 
 /** 국민주택 is won by savings and unranked offers by lottery, so there the points would mislead. */
@@ -17,7 +17,7 @@ const isWonByPoints = ({ offer, housingType, rules }, results) =>
   (offer === 'ranked' && !(rules.national ?? housingType === 'publicApt'));
 
 function PointsNote({ points, day }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useNavigation();
   if (points !== null) {
     return <Body>{t('details.results.myPoints', { points, day: dottedDay(day) })}</Body>;
@@ -32,7 +32,7 @@ function PointsNote({ points, day }) {
 }
 
 export function PastResultsCard({ complex, results }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const profile = useSelector(selectProfile);
   const today = useToday();
   // Points are counted as of the day that a notice is published.
@@ -40,7 +40,7 @@ export function PastResultsCard({ complex, results }) {
   const hasCutoffs = results.some(({ cutoffPoints }) => cutoffPoints !== null);
   const usesPoints = isWonByPoints(complex, results);
   const points = (usesPoints ? pointsOn(profile, day)?.total : null) ?? null;
-  const tables = groupedBy(results, (result) => titleOf(t, result));
+  const tables = groupedBy(results, (result) => groupTitle(t, result));
   const notes = [
     results.some(({ noticeCount }) => noticeCount) && t('details.results.areaNote'),
     hasCutoffs && !usesPoints && t('details.results.noPoints'),
@@ -50,7 +50,7 @@ export function PastResultsCard({ complex, results }) {
   ];
 
   return (
-    <Card testID="past-results" $gap={14}>
+    <Card testID="past-results" $gap="">
       <Heading>{t('details.results.title')}</Heading>
       {results.length === 0 && <Body>{t('details.results.none')}</Body>}
       {hasCutoffs && usesPoints && <PointsNote points={points} day={day} />}

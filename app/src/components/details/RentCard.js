@@ -1,11 +1,11 @@
-import { useTranslation } from 'react-i18next';
+import { useWords } from '../../hooks/useWords';
 import { formatWon } from '../../utils/formatWon';
 import { Card, Heading, Note } from '../common';
 import { FactRow } from './parts';
 
 /** A rental's stand-in for the price benefit. With no amount known, the Rent tab says where to look. */
 export function RentCard({ rent }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const known = ['deposit', 'monthly'].filter((part) => rent?.[part] != null);
   if (known.length === 0) return null;
   return (

@@ -1,7 +1,7 @@
 import { criterionKey, sumRentalScore } from '@aptcal/core';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
+import { useWords } from '../../hooks/useWords';
 import { scoreChoicesDropped, scoreOptionChosen, selectScoreChoices } from '../../store/details';
 import {
   ActionButton,
@@ -10,22 +10,23 @@ import {
   Chip,
   Column,
   Divider,
+  Figure,
   Heading,
   Note,
   Row,
   Strong,
 } from '../common';
 import { ScoreCriterion } from './ScoreCriterion';
-import { Figure, PageNote, SeeAnnouncement } from './parts';
+import { PageNote, SeeAnnouncement } from './parts';
 
-const keysOf = (table) => table.criteria.map((criterion) => criterionKey(table, criterion));
+const criterionKeys = (table) => table.criteria.map((criterion) => criterionKey(table, criterion));
 
 function ScoreForm({ table, choices, onChoose }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { total, unanswered } = sumRentalScore(table, choices);
   return (
     <>
-      {keysOf(table).map((key, index) => (
+      {criterionKeys(table).map((key, index) => (
         <ScoreCriterion
           key={index}
           criterion={table.criteria[index]}
@@ -34,7 +35,7 @@ function ScoreForm({ table, choices, onChoose }) {
         />
       ))}
       <Divider />
-      <Column role="status" $gap={2}>
+      <Column role="status" $gap="hair">
         <Figure $color="link">{t('details.score.total', { count: total })}</Figure>
         {unanswered > 0 && <Note>{t('details.score.unanswered', { count: unanswered })}</Note>}
       </Column>
@@ -44,15 +45,15 @@ function ScoreForm({ table, choices, onChoose }) {
 }
 
 export function RentalScoreCard({ complexId, tables }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useDispatch();
   const choices = useSelector((state) => selectScoreChoices(state, complexId));
   const [chosen, choose] = useState(null);
-  const begun = tables.find((one) => keysOf(one).some((key) => key in choices));
+  const begun = tables.find((one) => criterionKeys(one).some((key) => key in choices));
   const table = tables[chosen] ?? begun ?? tables[0];
-  const current = tables.flatMap(keysOf);
+  const current = tables.flatMap(criterionKeys);
   const outdated = Object.keys(choices).filter((key) => !current.includes(key));
-  const titleOf = (one) =>
+  const tableTitle = (one) =>
     one.title || t('details.score.table', { number: tables.indexOf(one) + 1 });
 
   function chooseOption(key, choice) {
@@ -78,14 +79,14 @@ export function RentalScoreCard({ complexId, tables }) {
           role="radiogroup"
           aria-label={t('details.score.tables')}
           $wrap
-          $gap={0}
-          style={{ columnGap: 6 }}
+          $gap="sm"
+          $rowGap="none"
         >
           {tables.map((one, index) => (
             <Chip
               key={index}
               role="radio"
-              label={titleOf(one)}
+              label={tableTitle(one)}
               selected={one === table}
               onPress={() => choose(index)}
             />

@@ -23,10 +23,11 @@ const Cell = styled.View(({ $share, $first }) => ({
 }));
 const SHARES = { label: 5, rate: 4, cutoff: 2.6, mine: 2.4 };
 
-function namesOf({ t, language }, { label, year, supplyType, audience, noticeCount }) {
+function rowNames(words, { label, year, supplyType, audience, noticeCount }) {
+  const { t } = words;
   if (noticeCount) return [String(year), t('details.results.notices', { count: noticeCount })];
   const round = t([`details.results.group.${supplyType}`, `schedule.stage.${supplyType}`]);
-  return [label, [round, audience && audienceName(language, audience)].filter(Boolean).join(' · ')];
+  return [label, [round, audience && audienceName(words, audience)].filter(Boolean).join(' · ')];
 }
 
 function rateText(t, { competitionRate, shortfall }) {
@@ -50,7 +51,7 @@ function Mine({ points, cutoff }) {
 function ResultLine({ result, columns, points }) {
   const words = useWords();
   const { t } = words;
-  const [name, hint] = namesOf(words, result);
+  const [name, hint] = rowNames(words, result);
   const cells = {
     label: (
       <>
@@ -88,9 +89,9 @@ export function ResultsTable({ title, results, points }) {
     hasCutoffs && 'cutoff',
     hasCutoffs && points !== null && 'mine',
   ].filter(Boolean);
-  const headingOf = (column) => (column === 'label' && results[0].noticeCount ? 'year' : column);
+  const headingKey = (column) => (column === 'label' && results[0].noticeCount ? 'year' : column);
   return (
-    <Column $gap={0}>
+    <Column $gap="none">
       <Strong>{title}</Strong>
       <View role="table" aria-label={title}>
         <Line>
@@ -101,7 +102,7 @@ export function ResultsTable({ title, results, points }) {
               $share={SHARES[column]}
               $first={column === 'label'}
             >
-              <Note>{t(`details.results.column.${headingOf(column)}`)}</Note>
+              <Note>{t(`details.results.column.${headingKey(column)}`)}</Note>
             </Cell>
           ))}
         </Line>

@@ -1,6 +1,6 @@
 import { NO_OPTION } from '@aptcal/core';
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
+import { useWords } from '../../hooks/useWords';
 import { Body, Column, Icon, Touchable } from '../common';
 import { signed } from './parts';
 
@@ -13,13 +13,13 @@ const Option = styled(Touchable)(({ theme }) => ({
 }));
 
 export function ScoreCriterion({ criterion, choice, onChoose }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const options = [
     ...criterion.options.entries(),
     [NO_OPTION, { label: t('details.score.none'), points: 0 }],
   ];
   return (
-    <Column role="radiogroup" aria-label={criterion.label} $gap={0}>
+    <Column role="radiogroup" aria-label={criterion.label} $gap="none">
       <Body $bold $color="strong">
         {criterion.label}
       </Body>

@@ -18,7 +18,7 @@ const Tab = styled(Touchable)(({ theme, $selected }) => ({
   borderColor: $selected ? theme.colors.primary : theme.colors.border,
 }));
 
-function itemsOf({ t, format }, summary) {
+function summaryLines({ t, format }, summary) {
   const { items = [], docStart, docEnd } = summary ?? {};
   if (!docStart) return items;
   const value = format.dayRange(docStart, docEnd ?? docStart);
@@ -34,7 +34,7 @@ function Panel({ label, items }) {
       {shown.map((item, index) => (
         <Fragment key={index}>
           {index > 0 && <Divider />}
-          <Column $gap={2}>
+          <Column $gap="hair">
             <Body $bold $color="strong">
               {item.label}
             </Body>
@@ -51,14 +51,14 @@ function Panel({ label, items }) {
 export function SummaryCard({ summaries }) {
   const words = useWords();
   const { t } = words;
-  const summaryOf = (category) => summaries.find((summary) => summary.category === category);
+  const findSummary = (category) => summaries.find((summary) => summary.category === category);
   const [chosen, choose] = useState(null);
-  const shown = chosen ?? SUMMARY_CATEGORIES.find(summaryOf) ?? SUMMARY_CATEGORIES[0];
+  const shown = chosen ?? SUMMARY_CATEGORIES.find(findSummary) ?? SUMMARY_CATEGORIES[0];
 
   return (
     <Card testID="summary">
       <Heading>{t('details.summary.title')}</Heading>
-      <Row role="tablist" $wrap $gap={0}>
+      <Row role="tablist" $wrap $gap="none">
         {SUMMARY_CATEGORIES.map((category) => (
           <Tab
             key={category}
@@ -76,7 +76,7 @@ export function SummaryCard({ summaries }) {
       <Panel
         key={shown}
         label={t(`details.summary.tab.${shown}`)}
-        items={itemsOf(words, summaryOf(shown))}
+        items={summaryLines(words, findSummary(shown))}
       />
     </Card>
   );

@@ -1,9 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
+import { useWords } from '../../hooks/useWords';
 import { ActionButton, Body, Column, Note, Row, Strong } from '../common';
-
-export const Figure = styled(Strong)({ fontSize: 19, lineHeight: '26px', fontWeight: '800' });
 
 const Amount = styled(Body).attrs({ $bold: true, $color: 'strong' })({ marginLeft: 'auto' });
 
@@ -14,7 +12,7 @@ export const signed = (points) => (points < 0 ? `−${-points}` : `+${points}`);
 
 export function FactRow({ label, value }) {
   return (
-    <Row $spread $wrap $gap={4}>
+    <Row $spread $wrap $gap="xs">
       <Body>{label}</Body>
       <Amount>{value}</Amount>
     </Row>
@@ -22,7 +20,7 @@ export function FactRow({ label, value }) {
 }
 
 export function Disclosure({ isOpen, label, onChange }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return (
     <ActionButton
       kind="quiet"
@@ -36,7 +34,7 @@ export function Disclosure({ isOpen, label, onChange }) {
 
 /** The first `count` values or all of them, and the button that switches, if one is needed. */
 export function useFolded(values, count) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [isOpen, setOpen] = useState(false);
   if (values.length <= count) return [values, null];
   const label = t('details.showAll', { count: values.length });
@@ -45,14 +43,14 @@ export function useFolded(values, count) {
 }
 
 export function PageNote({ page }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return page ? <Note>{t('details.page', { page })}</Note> : null;
 }
 
 export function SeeAnnouncement({ reason }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return (
-    <Column $gap={2}>
+    <Column $gap="hair">
       <Strong>{t('details.seeAnnouncement')}</Strong>
       <Note>{reason}</Note>
     </Column>

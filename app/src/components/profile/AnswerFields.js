@@ -1,6 +1,6 @@
 import { PROFILE_FIELDS, REGIONS, citiesIn } from '@aptcal/core';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useWords } from '../../hooks/useWords';
 import { formatWon } from '../../utils/formatWon';
 import { Column, TextField } from '../common';
 import { ChoiceField, YesNoField } from './ChoiceField';
@@ -15,7 +15,7 @@ const TYPED = {
 const toOptions = (names) => names.map((name) => ({ value: name, label: name }));
 
 function AnswerField({ name, answer, reading, showsError, onChange }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [wasLeft, setLeft] = useState(false);
   const { kind } = PROFILE_FIELDS[name];
   const { profile, errors } = reading;
@@ -48,7 +48,7 @@ function AnswerField({ name, answer, reading, showsError, onChange }) {
 /** Those of the fields `names` that apply. `reading` is what `readAnswers` makes of `answers`. */
 export function AnswerFields({ names, answers, reading, showsErrors, onChange }) {
   return (
-    <Column $gap={16}>
+    <Column $gap="xxl">
       {names
         .filter((name) => reading.asked.includes(name))
         .map((name) => (

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useWords } from '../../hooks/useWords';
 import { Callout } from '../common';
 import { ChoiceField } from './ChoiceField';
 
@@ -7,7 +7,7 @@ export function CertificateCard({
   certificate: { kind, people, applicant, caveats },
   onApplicant,
 }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const options = people.map(({ name, values }, index) => ({
     value: String(index),
     label: [`${index + 1}.`, name, values.birthDate && `(${values.birthDate})`]

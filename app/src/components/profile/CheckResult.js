@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { useEligibleCounts } from '../../hooks/useEligibleCounts';
+import { useWords } from '../../hooks/useWords';
 import { selectFreshness } from '../../store/content';
 import { FILTER_CHOICES, filtersChanged, selectFilters } from '../../store/preferences';
 import { ContentBanner } from '../calendar/ContentBanner';
@@ -11,7 +11,7 @@ const selectIsNarrowed = (state) =>
   Object.keys(FILTER_CHOICES).some((group) => selectFilters(state)[group].length);
 
 export function CheckResult({ onChangeAnswers }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const { eligible, check, maybe } = useEligibleCounts();

@@ -1,48 +1,43 @@
 import { Picker } from '@react-native-picker/picker';
-import { useTranslation } from 'react-i18next';
-import { useTheme } from 'styled-components/native';
-import { themedStyles } from '../../theme/themedStyles';
+import styled, { useTheme } from 'styled-components/native';
+import { useWords } from '../../hooks/useWords';
+import { styledType } from '../../theme/scales';
 import { Body, Chip, Column, Note, Row } from '../common';
 
 const NONE = '';
 
-const useStyles = themedStyles(({ colors, font, radius }) => ({
-  picker: {
+const Menu = styled(Picker).attrs(({ theme }) => ({ itemStyle: { color: theme.colors.strong } }))(
+  ({ theme }) => ({
     minHeight: 48,
-    paddingHorizontal: 10,
+    padding: `0 ${theme.space.lg}px`,
     borderWidth: 1,
-    borderRadius: radius.control,
-    borderColor: colors.fieldBorder,
-    backgroundColor: colors.card,
-    color: colors.strong,
-    fontFamily: font,
-    fontSize: 16,
-  },
-  item: { color: colors.strong },
-}));
+    borderRadius: theme.radius.control,
+    borderColor: theme.colors.fieldBorder,
+    backgroundColor: theme.colors.card,
+    color: theme.colors.strong,
+    ...styledType('field'),
+  }),
+);
 
 /** One of `options`, each `{value, label}` with a string value, or null for no answer. */
 export function ChoiceField({ label, hint, options, value, onChange }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { colors } = useTheme();
-  const styles = useStyles();
   return (
-    <Column $gap={6}>
+    <Column $gap="sm">
       <Body $bold>{label}</Body>
-      <Picker
+      <Menu
         accessibilityLabel={label}
         prompt={label}
         selectedValue={value ?? NONE}
         onValueChange={(chosen) => onChange(chosen === NONE ? null : chosen)}
         dropdownIconColor={colors.muted}
-        style={styles.picker}
-        itemStyle={styles.item}
       >
         <Picker.Item label={t('profile.choose')} value={NONE} />
         {options.map((option) => (
           <Picker.Item key={option.value} {...option} />
         ))}
-      </Picker>
+      </Menu>
       {hint ? <Note>{hint}</Note> : null}
     </Column>
   );
@@ -50,9 +45,9 @@ export function ChoiceField({ label, hint, options, value, onChange }) {
 
 /** Tapping the chosen answer again takes it back. */
 export function YesNoField({ label, hint, value, onChange }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return (
-    <Column $gap={2} role="radiogroup" aria-label={label}>
+    <Column $gap="hair" role="radiogroup" aria-label={label}>
       <Body $bold>{label}</Body>
       <Row $wrap>
         {[true, false].map((answer) => (

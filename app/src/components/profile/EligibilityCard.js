@@ -1,4 +1,4 @@
-import { barsOwners, explainVerdicts, stageKey } from '@aptcal/core';
+import { barsOwners, explainVerdicts, isUnfamiliar, stageKey } from '@aptcal/core';
 import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
 import { useSelector } from 'react-redux';
@@ -7,7 +7,7 @@ import { selectProfile } from '../../store/profile';
 import { ActionButton, Body, Callout, Card, Divider, Heading, Note } from '../common';
 import { StageVerdict } from './StageVerdict';
 
-function labelOf(t, { stage, category }, complex) {
+function verdictLabel(t, { stage, category }, complex) {
   const key = stageKey({ stage, isApplication: true }, complex);
   const isPlainWindow = key === 'application' && stage === 'priority1';
   const name = t(`schedule.stage.${isPlainWindow ? key : stage}`);
@@ -29,7 +29,7 @@ function Verdicts({ profile, timeline }) {
         <Fragment key={`${decided.stage} ${decided.category}`}>
           <Divider />
           <StageVerdict
-            label={labelOf(t, decided, complex)}
+            label={verdictLabel(t, decided, complex)}
             verdict={decided.verdict}
             reasons={decided.reasons}
           />
@@ -45,6 +45,7 @@ export function EligibilityCard({ timeline }) {
   const navigation = useNavigation();
   const profile = useSelector(selectProfile);
   const { complex, segments } = timeline;
+  if (isUnfamiliar(complex)) return null;
   const ownersNote = barsOwners(complex) && (
     <Callout tone="warning" text={t('profile.card.noHomeOnly')} />
   );

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
+import { useWords } from '../../hooks/useWords';
 import { filtersChanged } from '../../store/preferences';
 import { selectIsEligibleOnly, selectProfile } from '../../store/profile';
 import { Chip } from '../common';
 
 export function EligibleChip() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const profile = useSelector(selectProfile);

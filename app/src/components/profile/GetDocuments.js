@@ -1,13 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { useOpenLink } from '../../hooks/useOpenLink';
+import { useWords } from '../../hooks/useWords';
 import { openGovernmentApp } from '../../store/profile';
-import { ActionButton, Body, Card, Heading, showToast } from '../common';
+import { showToast } from '../../utils/showToast';
+import { ActionButton, Body, Card, Heading } from '../common';
 
 const RANK_CERTIFICATE_PAGE = 'https://www.applyhome.co.kr/cu/cud/selectRankCnfrmnIssuView.do';
 
 export function GetDocuments() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useDispatch();
   const openLink = useOpenLink();
   const openApp = () =>

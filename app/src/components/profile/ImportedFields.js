@@ -1,15 +1,15 @@
 import { FIELD_NAMES, overlayValues, readAnswers, toAnswers } from '@aptcal/core';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { useNow } from '../../hooks/useNow';
+import { useWords } from '../../hooks/useWords';
 import { profileSaved, selectProfile } from '../../store/profile';
 import { ActionButton, Body, Card, Heading, Note } from '../common';
 import { AnswerFields } from './AnswerFields';
 
 /** What the certificates say, to confirm and edit. Saving leaves the profile's other answers. */
 export function ImportedFields({ values, onSaved }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useDispatch();
   const saved = useSelector(selectProfile);
   const [edits, setEdits] = useState({});

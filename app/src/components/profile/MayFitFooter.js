@@ -1,26 +1,24 @@
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useEligibleCounts } from '../../hooks/useEligibleCounts';
+import { useWords } from '../../hooks/useWords';
 import { filtersChanged, selectFilters } from '../../store/preferences';
 import { selectIsEligibleOnly } from '../../store/profile';
-import { ActionButton, usePageStyles } from '../common';
+import { ActionButton, PageColumn } from '../common';
 
 function MaybesToggle() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useDispatch();
-  const { column } = usePageStyles();
   const { showMaybes } = useSelector(selectFilters);
   const { maybe: count } = useEligibleCounts();
   if (!count) return null;
   return (
-    <View style={column}>
+    <PageColumn>
       <ActionButton
         kind="outlined"
         label={t(showMaybes ? 'profile.hideMaybes' : 'profile.mayFit', { count })}
         onPress={() => dispatch(filtersChanged({ showMaybes: !showMaybes }))}
       />
-    </View>
+    </PageColumn>
   );
 }
 

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
+import { useWords } from '../../hooks/useWords';
 import { deleteProfile } from '../../store/profile';
-import { Card, ConfirmSheet, Heading, LinkRow, Note, showToast } from '../common';
+import { showToast } from '../../utils/showToast';
+import { Card, ConfirmSheet, Heading, LinkRow, Note } from '../common';
 
 const SCREENS = {
   Eligibility: 'checkmark-done-outline',
@@ -12,7 +13,7 @@ const SCREENS = {
 };
 
 export function ProfileSettings() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const [deletion, setDeletion] = useState(null);
@@ -27,7 +28,7 @@ export function ProfileSettings() {
   }
 
   return (
-    <Card $gap={4}>
+    <Card $gap="xs">
       <Heading>{t('profile.settings.title')}</Heading>
       <Note>{t('profile.staysHere')}</Note>
       {Object.entries(SCREENS).map(([screen, icon]) => (

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
+import { useWords } from '../../hooks/useWords';
 import { formatWon } from '../../utils/formatWon';
 import { Body, Column, Icon, Note, Row, Strong, Touchable } from '../common';
 import { VerdictPill } from './VerdictPill';
@@ -22,12 +22,12 @@ const Head = styled(Touchable)(({ theme }) => ({
 }));
 
 function Reason({ reason: { key, outcome, amount } }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const shownAmount = IN_WON.includes(key) ? formatWon(amount) : amount;
   return (
     <Row $top>
       <Icon {...MARKS[outcome]} />
-      <Column $grow $gap={0}>
+      <Column $grow $gap="none">
         <Body>{t(`profile.reason.${key}`, { amount: shownAmount })}</Body>
         {outcome !== 'note' && <Note>{t(`profile.outcome.${outcome}`)}</Note>}
       </Column>
@@ -37,14 +37,14 @@ function Reason({ reason: { key, outcome, amount } }) {
 
 /** Folded, it gives what decided the verdict. Unfolded, it gives every test. */
 export function StageVerdict({ label, verdict, reasons }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [isUnfolded, setUnfolded] = useState(false);
   const decides = ({ outcome }) => (verdict === 'no' ? outcome === 'unmet' : outcome !== 'met');
   const met = reasons.filter(({ outcome }) => outcome === 'met');
   return (
-    <Column $gap={4}>
+    <Column $gap="xs">
       <Head aria-expanded={isUnfolded} onPress={() => setUnfolded(!isUnfolded)}>
-        <Row $wrap style={{ flex: 1 }}>
+        <Row $wrap $grow>
           <Strong>{label}</Strong>
           <VerdictPill verdict={verdict} />
           {verdict === 'eligible' && met.length > 1 && (

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
+import { useWords } from '../../hooks/useWords';
 import { Column, Note } from '../common';
 
 const Track = styled.View(({ theme }) => ({
@@ -16,9 +16,9 @@ const Fill = styled.View(({ theme, $share }) => ({
 
 /** `step` counts from 1. */
 export function StepProgress({ step, total }) {
-  const label = useTranslation().t('profile.step', { step, total });
+  const label = useWords().t('profile.step', { step, total });
   return (
-    <Column $gap={6}>
+    <Column $gap="sm">
       <Note aria-hidden>{label}</Note>
       <Track
         accessible

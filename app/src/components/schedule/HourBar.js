@@ -1,4 +1,4 @@
-import { spansOn } from '@aptcal/core';
+import { spanLabel, spansOn } from '@aptcal/core';
 import { memo } from 'react';
 import { Dimensions } from 'react-native';
 import { useTheme } from 'styled-components/native';
@@ -11,20 +11,19 @@ import {
   placed,
   widestGap,
 } from '../../utils/barGeometry';
-import { spanLabel } from '../../utils/describeSegment';
 import { Hatch } from './Hatch';
 import { LightText, LightView } from '../common';
 
-const useStyles = themedStyles(({ colors, font }) => {
-  const label = { fontFamily: font, fontSize: 12, fontWeight: '700' };
+const useStyles = themedStyles(({ colors, type, space }) => {
+  const { label } = type;
   return {
     track: { minHeight: 24, borderRadius: 7, backgroundColor: colors.track },
     bar: { position: 'absolute', top: 0, bottom: 0, borderRadius: 6, overflow: 'hidden' },
     onTrack: { ...label, position: 'absolute', lineHeight: 24, textAlign: 'center' },
-    underTrack: { ...label, lineHeight: 17, marginTop: 2 },
+    underTrack: { ...label, marginTop: space.hair },
     now: { position: 'absolute', top: -4, bottom: -4, width: 2, backgroundColor: colors.strong },
-    ticks: { flexDirection: 'row', justifyContent: 'space-between', marginTop: 2 },
-    tick: { fontFamily: font, fontSize: 10, color: colors.muted },
+    ticks: { flexDirection: 'row', justifyContent: 'space-between', marginTop: space.hair },
+    tick: { ...type.tiny, fontWeight: '400', color: colors.muted },
   };
 });
 

@@ -1,20 +1,19 @@
-import { isPosting } from '@aptcal/core';
+import { dayNote, dayStatus, isPosting } from '@aptcal/core';
 import { themedStyles } from '../../theme/themedStyles';
-import { dayNote, dayStatus } from '../../utils/describeSegment';
 import { HourBar } from './HourBar';
 import { LightText, LightView } from '../common';
 
-const useStyles = themedStyles(({ colors, font }) => {
-  const note = { fontFamily: font, fontSize: 12, lineHeight: 17, color: colors.muted };
+const useStyles = themedStyles(({ colors, type, space }) => {
+  const note = { ...type.note, color: colors.muted };
   return {
     heading: {
       flexDirection: 'row',
       flexWrap: 'wrap',
       alignItems: 'center',
       justifyContent: 'space-between',
-      columnGap: 8,
-      marginTop: 8,
-      marginBottom: 6,
+      columnGap: space.md,
+      marginTop: space.md,
+      marginBottom: space.sm,
     },
     note,
     lastDay: { ...note, color: colors.danger, fontWeight: '700' },

@@ -1,23 +1,20 @@
-import { overlaps, stageKey } from '@aptcal/core';
+import { overlaps, spokenLine, stageKey } from '@aptcal/core';
 import { Text } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { themedStyles } from '../../theme/themedStyles';
 import { dayPosition, layOutLine, percent, placed, widestGap } from '../../utils/barGeometry';
-import { spokenLine } from '../../utils/describeSegment';
 import { LightText, LightView } from '../common';
 
 const BAR_HEIGHT = 16;
 const ROW_HEIGHT = BAR_HEIGHT + 2;
 const NAMED_FROM = 0.28;
 
-const useStyles = themedStyles(({ colors, font }) => {
+const useStyles = themedStyles(({ colors, type }) => {
   const text = {
     position: 'absolute',
     height: BAR_HEIGHT,
+    ...type.tiny,
     lineHeight: BAR_HEIGHT,
-    fontFamily: font,
-    fontSize: 10,
-    fontWeight: '700',
     textAlign: 'center',
   };
   return {
@@ -54,7 +51,7 @@ export function StageLine({ words, timeline, axis, now, named }) {
   const gap = named && widestGap(bars);
   const nameBar = named && bars.find(({ width }) => width > gap.width);
 
-  function labelOf(bar) {
+  function barLabel(bar) {
     const key = stageKey(bar.segment, complex);
     if (bar === nameBar) return `${t(`schedule.stage.${key}`)} · ${complex.name}`;
     return t(`schedule.${bar.width >= NAMED_FROM ? 'stage' : 'letter'}.${key}`);
@@ -88,7 +85,7 @@ export function StageLine({ words, timeline, axis, now, named }) {
             maxFontSizeMultiplier={1.2}
             style={[styles.bar, { ...placed(bar), ...look, top: bar.row * ROW_HEIGHT }]}
           >
-            {labelOf(bar)}
+            {barLabel(bar)}
           </LightText>
         );
       })}

@@ -1,4 +1,4 @@
-import { describeTurn } from '../../utils/describeTurn';
+import { describeTurn } from '@aptcal/core';
 import { Body, Pill, Row, Strong } from '../common';
 
 /** A list row's next stage with its countdown and time, or why it has none. */

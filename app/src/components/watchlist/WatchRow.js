@@ -1,6 +1,5 @@
 import { WATCH_EVENTS } from '@aptcal/core';
 import { memo } from 'react';
-import { View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useDispatch, useSelector } from 'react-redux';
 import styled from 'styled-components/native';
@@ -19,14 +18,14 @@ import {
   Divider,
   Icon,
   Note,
+  PageColumn,
   Pill,
   Row,
   Strong,
   SwitchRow,
   Touchable,
-  usePageStyles,
 } from '../common';
-import { Notices } from '../complex/Notices';
+import { StatusCallouts } from '../complex/StatusCallouts';
 import { StarButton } from '../complex/StarButton';
 import { TurnSummary } from '../schedule/TurnSummary';
 
@@ -37,6 +36,8 @@ const Behind = styled.View(({ theme }) => ({
   borderRadius: theme.radius.card,
   backgroundColor: theme.colors.dangerFill,
 }));
+const Opener = styled(Touchable)({ flex: 1 });
+const CornerStar = styled(StarButton)({ margin: '-10px -10px -10px 0' });
 const SwitchCell = styled.View({ flexGrow: 1, flexBasis: 130 });
 
 function Summary({ timeline, watchItem }) {
@@ -47,9 +48,9 @@ function Summary({ timeline, watchItem }) {
   const { status } = useSelector((state) => selectProgress(state, complex.id));
   const turn = useFindTurn()(timeline, now);
   return (
-    <Column $gap={4}>
+    <Column $gap="xs">
       <Strong>{complex.name}</Strong>
-      <Row $wrap $gap={6}>
+      <Row $wrap $gap="sm">
         <Note>{placeLabel(complex)}</Note>
         {status && <Pill label={t(`complex.progress.status.${status}`)} />}
         {watchItem.source === 'web' && <Pill tone="success" label={t('watchlist.fromWeb')} />}
@@ -69,7 +70,7 @@ function EventSwitches({ watchItem: { complexId, enabledEvents } }) {
     dispatch(setEnabledEvents({ complexId, enabledEvents: events }));
   }
   return (
-    <Row $wrap style={{ rowGap: 0, columnGap: 16 }}>
+    <Row $wrap $gap="xxl" $rowGap="none">
       {WATCH_EVENTS.map((event) => (
         <SwitchCell key={event}>
           <SwitchRow
@@ -86,7 +87,6 @@ function EventSwitches({ watchItem: { complexId, enabledEvents } }) {
 /** A star with its switches. `timeline` is missing until a star from another device has been fetched. */
 export const WatchRow = memo(function WatchRow({ watchItem, timeline, onOpen }) {
   const { t } = useWords();
-  const { column } = usePageStyles();
   const { complexId } = watchItem;
   const { unstar } = useStar(complexId);
   const behind = () => (
@@ -98,33 +98,30 @@ export const WatchRow = memo(function WatchRow({ watchItem, timeline, onOpen }) 
     </Behind>
   );
   return (
-    <View testID="watch-row" style={[column, { paddingTop: 0 }]}>
+    <PageColumn testID="watch-row" $above="none">
       <ReanimatedSwipeable
         key={complexId}
         renderRightActions={behind}
         rightThreshold={90}
         onSwipeableOpen={unstar}
       >
-        <Card $gap={8}>
-          <Row $top $gap={0}>
-            <Touchable style={{ flex: 1 }} onPress={() => onOpen(complexId)}>
+        <Card $gap="md">
+          <Row $top $gap="none">
+            <Opener onPress={() => onOpen(complexId)}>
               {timeline ? (
                 <Summary timeline={timeline} watchItem={watchItem} />
               ) : (
                 <Body>{t('watchlist.unknown', { id: complexId })}</Body>
               )}
-            </Touchable>
-            <StarButton
-              complex={timeline?.complex ?? { id: complexId, name: complexId }}
-              style={{ margin: -10, marginLeft: 0 }}
-            />
+            </Opener>
+            <CornerStar complex={timeline?.complex ?? { id: complexId, name: complexId }} />
           </Row>
-          {timeline && <Notices timeline={timeline} />}
+          {timeline && <StatusCallouts timeline={timeline} />}
           <Divider />
           <EventSwitches watchItem={watchItem} />
           <UpcomingAlerts compact complexId={complexId} />
         </Card>
       </ReanimatedSwipeable>
-    </View>
+    </PageColumn>
   );
 });

@@ -4,18 +4,8 @@ import { useDispatch, useSelector } from 'react-redux';
 import { BatteryHelp } from '../../components/alerts/BatteryHelp';
 import { ArmingFailure, WrongClock } from '../../components/alerts/DeliveryWarnings';
 import { PermissionBanner, isAllowed } from '../../components/alerts/PermissionBanner';
-import { useAlertDevice } from '../../components/alerts/useAlertDevice';
-import {
-  ActionButton,
-  Body,
-  Card,
-  Heading,
-  Note,
-  Page,
-  Pill,
-  Row,
-  showToast,
-} from '../../components/common';
+import { ActionButton, Body, Card, Heading, Note, Page, Pill, Row } from '../../components/common';
+import { useAlertDevice } from '../../hooks/useAlertDevice';
 import { useNow } from '../../hooks/useNow';
 import { useWords } from '../../hooks/useWords';
 import {
@@ -27,11 +17,13 @@ import {
   sendTestAlert,
 } from '../../store/alerts';
 import { refreshContent, selectFreshness } from '../../store/content';
+import { selectFaults } from '../../store/faultsSlice';
+import { showToast } from '../../utils/showToast';
 
 function Check({ name, isGood, text, children }) {
   const { t } = useWords();
   return (
-    <Card testID={`check-${name}`} $gap={8}>
+    <Card testID={`check-${name}`} $gap="md">
       <Row $spread $wrap>
         <Heading>{t(`alerts.checkup.${name}.title`)}</Heading>
         <Pill
@@ -59,6 +51,17 @@ function ArmedCheck() {
       isGood={isAllowed(permission)}
       text={t(`alerts.${key}`, { when, count: coming.length })}
     />
+  );
+}
+
+function FaultsCheck() {
+  const { t } = useWords();
+  const faults = useSelector(selectFaults);
+  if (!faults.length) return null;
+  return (
+    <Check name="faults" text={t('alerts.checkup.faults.text')}>
+      <Note selectable>{faults.join('\n')}</Note>
+    </Check>
   );
 }
 
@@ -139,6 +142,7 @@ export function AlertCheckupScreen() {
           <BatteryHelp />
         </Check>
       )}
+      <FaultsCheck />
       <ArmedCheck />
       <ClockCheck />
       <DataCheck isWeb={isWeb} />

@@ -18,7 +18,7 @@ import { useOpenComplex } from '../../hooks/useOpenComplex';
 import { useWords } from '../../hooks/useWords';
 import {
   markAlertsSeen,
-  partsOf,
+  toParts,
   selectCatchUp,
   selectInstants,
   selectStars,
@@ -30,7 +30,7 @@ function DueComplex({ part: { complexId, name, lines, notes } }) {
     <Touchable testID="due-complex" onPress={() => openComplex(complexId)}>
       <Card>
         <Row>
-          <Column $grow $gap={4}>
+          <Column $grow $gap="xs">
             <Strong>{name}</Strong>
             <Body $color="strong">{lines.join('\n')}</Body>
             {notes.length > 0 && <Note>{notes.join('\n')}</Note>}
@@ -53,7 +53,7 @@ export function DueAlertsScreen({ navigation, route }) {
   const unseen = useSelector((state) => selectCatchUp(state, now));
   const tapped = useSelector((state) => selectInstants(state).find(({ at }) => at === tappedAt));
   const parts = useMemo(
-    () => partsOf(words, [...(tapped?.alerts ?? []), ...unseen], stars, now),
+    () => toParts(words, [...(tapped?.alerts ?? []), ...unseen], stars, now),
     [words, tapped, unseen, stars, now],
   );
 

@@ -2,19 +2,17 @@ import { monthOf, shiftMonth } from '@aptcal/core';
 import { useEffect, useMemo, useState } from 'react';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useDispatch, useSelector } from 'react-redux';
-import styled from 'styled-components/native';
 import { CalendarHeader } from '../../components/calendar/CalendarHeader';
 import { CalendarTop } from '../../components/calendar/CalendarTop';
 import { LinesView } from '../../components/calendar/LinesView';
 import { MonthView } from '../../components/calendar/MonthView';
+import { Fill } from '../../components/common';
 import { useToday } from '../../hooks/useNow';
 import { useOpenComplex } from '../../hooks/useOpenComplex';
 import { useVisibleTimelines } from '../../hooks/useVisibleTimelines';
 import { lookUpMonth, selectIsMonthCached } from '../../store/content';
 
 const SWIPE_DISTANCE = 60;
-
-const Fill = styled.View({ flex: 1 });
 
 const monthSwipe = (page) =>
   Gesture.Pan()

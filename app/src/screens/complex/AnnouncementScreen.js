@@ -1,9 +1,9 @@
 import { useLayoutEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { WebView } from 'react-native-webview';
 import { useSelector } from 'react-redux';
 import { EmptyState, IconButton } from '../../components/common';
 import { useOpenLink } from '../../hooks/useOpenLink';
+import { useWords } from '../../hooks/useWords';
 import { selectTimeline } from '../../store/content';
 
 // The list lets every address through to the check, because WebView hands any other to the system.
@@ -11,7 +11,7 @@ const ALL_ADDRESSES = ['*'];
 const isWebPage = ({ url }) => /^https?:\/\//.test(url);
 
 function OpenInBrowser({ url }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const openLink = useOpenLink();
   return (
     <IconButton
@@ -24,7 +24,7 @@ function OpenInBrowser({ url }) {
 
 /** The issuer's own page. Its attachments and certificate sign-in need the browser, a tap away. */
 export function AnnouncementScreen({ navigation, route }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const url = useSelector(
     (state) => selectTimeline(state, route.params.id)?.complex.announcementUrl,
   );

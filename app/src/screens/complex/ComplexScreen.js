@@ -1,6 +1,5 @@
 import { ComplexIdField } from '@aptcal/core';
 import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import * as v from 'valibot';
 import { NotLoaded } from '../../components/calendar/NotLoaded';
@@ -8,10 +7,11 @@ import { ActionButton, EmptyState } from '../../components/common';
 import { ComplexDetail } from '../../components/complex/ComplexDetail';
 import { StarButton } from '../../components/complex/StarButton';
 import { useStar } from '../../hooks/useStar';
+import { useWords } from '../../hooks/useWords';
 import { lookUpComplex, selectTimeline, selectLookupState } from '../../store/content';
 
 export function ComplexScreen({ navigation, route: { params } }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useDispatch();
   const timeline = useSelector((state) => selectTimeline(state, params.id));
   const lookup = useSelector((state) => selectLookupState(state, params.id));

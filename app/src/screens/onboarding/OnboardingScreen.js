@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch } from 'react-redux';
 import styled from 'styled-components/native';
 import { ActionButton, Body, Callout, Icon, Page, Title } from '../../components/common';
 import { StepProgress } from '../../components/profile/StepProgress';
+import { useWords } from '../../hooks/useWords';
 import { requestAlertPermission } from '../../store/alerts';
 import { settingsChanged } from '../../store/preferences';
 
@@ -24,8 +24,10 @@ const Panel = styled.View({
   gap: 14,
 });
 
+const Disclaimer = styled(Callout)({ alignSelf: 'stretch' });
+
 export function OnboardingScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useDispatch();
   const { top } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
@@ -58,9 +60,7 @@ export function OnboardingScreen({ navigation }) {
         <Icon name={icon} size={56} color="primary" />
         <Title $center>{t(`profile.onboarding.${name}.title`)}</Title>
         <Body $center>{t(`profile.onboarding.${name}.text`)}</Body>
-        {name === 'welcome' && (
-          <Callout text={t('common.disclaimer')} style={{ alignSelf: 'stretch' }} />
-        )}
+        {name === 'welcome' && <Disclaimer text={t('common.disclaimer')} />}
       </Panel>
       <ActionButton label={label} onPress={act} />
       {skip && <ActionButton kind="quiet" label={t('profile.skip')} onPress={skip} />}

@@ -1,12 +1,13 @@
-import { useTranslation } from 'react-i18next';
-import { ActionButton, Body, Callout, Note, Page, showToast } from '../../components/common';
+import { ActionButton, Body, Callout, Note, Page } from '../../components/common';
 import { CertificateCard } from '../../components/profile/CertificateCard';
 import { GetDocuments } from '../../components/profile/GetDocuments';
 import { ImportedFields } from '../../components/profile/ImportedFields';
 import { useCertificates } from '../../hooks/useCertificates';
+import { useWords } from '../../hooks/useWords';
+import { showToast } from '../../utils/showToast';
 
 export function DocumentImportScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { certificates, values, mixesPeople, failure, isReading, add, chooseApplicant } =
     useCertificates();
   // Back to the check if it is below, and otherwise on to it: no certificate answers everything.

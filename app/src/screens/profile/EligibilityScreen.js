@@ -1,16 +1,16 @@
 import { FIELD_NAMES, PROFILE_FIELDS, QUESTIONS, questionFields, readAnswers } from '@aptcal/core';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { ActionButton, Card, Column, Note, Page, Row, Title } from '../../components/common';
 import { AnswerFields } from '../../components/profile/AnswerFields';
 import { CheckResult } from '../../components/profile/CheckResult';
 import { StepProgress } from '../../components/profile/StepProgress';
 import { useNow } from '../../hooks/useNow';
+import { useWords } from '../../hooks/useWords';
 import { answersTyped, profileSaved, selectAnswers, selectProfile } from '../../store/profile';
 
 export function EligibilityScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useDispatch();
   const now = useNow();
   const answers = useSelector(selectAnswers);

@@ -1,6 +1,5 @@
 import { MOST_POINTS, POINT_FIELDS, pointInputsOn, pointsFromTyped } from '@aptcal/core';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import {
   ActionButton,
@@ -14,15 +13,16 @@ import {
   Title,
 } from '../../components/common';
 import { useToday } from '../../hooks/useNow';
+import { useWords } from '../../hooks/useWords';
 import { selectProfile } from '../../store/profile';
 
 const PARTS = ['homeless', 'dependants', 'account'];
 
 function Score({ points }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const outOf = (part) => `${points?.[part] ?? '–'} / ${MOST_POINTS[part]}`;
   return (
-    <Card $tone="info" $gap={4} role="status">
+    <Card $tone="info" $gap="xs" role="status">
       <Title>{t('profile.points.total', { score: outOf('total') })}</Title>
       {points && (
         <Strong $tone="info">{`${PARTS.map((part) => points[part]).join(' + ')} = ${points.total}`}</Strong>
@@ -38,7 +38,7 @@ function Score({ points }) {
 }
 
 export function PointsScreen() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const today = useToday();
   const profile = useSelector(selectProfile);
   const [edits, setEdits] = useState({});
@@ -52,7 +52,7 @@ export function PointsScreen() {
   return (
     <Page>
       <Score points={points} />
-      <Card $gap={16}>
+      <Card $gap="xxl">
         {profile && (
           <Note>{t(isIncomplete ? 'profile.points.incomplete' : 'profile.points.prefilled')}</Note>
         )}

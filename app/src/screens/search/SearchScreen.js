@@ -1,11 +1,10 @@
 import { LONGEST_QUERY, groupedBy, inOrderOfTurn, searchTimelines } from '@aptcal/core';
 import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
-import { View } from 'react-native';
 import { ComplexList } from '../../components/calendar/ComplexList';
 import { ContentBanner } from '../../components/calendar/ContentBanner';
 import { FilterBar } from '../../components/calendar/FilterBar';
 import { NothingScheduled } from '../../components/calendar/NothingScheduled';
-import { Note, TextField, usePageStyles } from '../../components/common';
+import { Note, PageColumn, TextField } from '../../components/common';
 import { SearchRow } from '../../components/search/SearchRow';
 import { useNow } from '../../hooks/useNow';
 import { useOpenComplex } from '../../hooks/useOpenComplex';
@@ -13,12 +12,11 @@ import { useFindTurn } from '../../hooks/useFindTurn';
 import { useVisibleTimelines } from '../../hooks/useVisibleTimelines';
 import { useWords } from '../../hooks/useWords';
 
-const keyOf = ({ complex }) => complex.id;
+const rowKey = ({ complex }) => complex.id;
 
 export function SearchScreen() {
   const words = useWords();
   const { t } = words;
-  const { column } = usePageStyles();
   const list = useRef(null);
   const now = useNow();
   const timelines = useVisibleTimelines();
@@ -45,7 +43,7 @@ export function SearchScreen() {
 
   return (
     <>
-      <View style={[column, { paddingBottom: 6 }]}>
+      <PageColumn $below="sm">
         <TextField
           hideLabel
           role="searchbox"
@@ -59,23 +57,23 @@ export function SearchScreen() {
           clearButtonMode="while-editing"
           inputMode="search"
         />
-      </View>
+      </PageColumn>
       <ComplexList
         ref={list}
         data={found}
-        keyExtractor={keyOf}
+        keyExtractor={rowKey}
         renderItem={renderRow}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         automaticallyAdjustKeyboardInsets
         header={
-          <View style={[column, { paddingTop: 0, paddingBottom: 8, gap: 6 }]}>
+          <PageColumn $above="none" $below="md" $gap="sm">
             <FilterBar />
             <ContentBanner />
             {found.length > 0 && (
               <Note role="status">{t('profile.search.found', { count: found.length })}</Note>
             )}
-          </View>
+          </PageColumn>
         }
         empty={
           <NothingScheduled

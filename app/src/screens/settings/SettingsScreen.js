@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { LANGUAGES } from '@aptcal/core';
 import { useDispatch, useSelector } from 'react-redux';
 import { AccountRow } from '../../components/account/AccountRow';
 import { StorageBanner } from '../../components/calendar/StorageBanner';
@@ -16,17 +16,17 @@ import {
   SwitchRow,
 } from '../../components/common';
 import { ProfileSettings } from '../../components/profile/ProfileSettings';
-import { LANGUAGES } from '../../i18n';
+import { useWords } from '../../hooks/useWords';
 import { WINNER_ALERTS, selectSettings, settingsChanged } from '../../store/preferences';
 
-function Choices({ label, values, nameOf, value, onChange }) {
+function Choices({ label, values, choiceLabel, value, onChange }) {
   return (
     <ChipRow role="radiogroup" aria-label={label}>
       {values.map((choice) => (
         <Chip
           key={choice}
           role="radio"
-          label={nameOf(choice)}
+          label={choiceLabel(choice)}
           selected={choice === value}
           onPress={() => onChange(choice)}
         />
@@ -36,7 +36,7 @@ function Choices({ label, values, nameOf, value, onChange }) {
 }
 
 export function SettingsScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useDispatch();
   const settings = useSelector(selectSettings);
   const bound = (name) => ({
@@ -53,12 +53,12 @@ export function SettingsScreen({ navigation }) {
         <SwitchRow {...bound('atEndOn')} hint={t('settings.atEndHint')} />
         <Note>{t('settings.alwaysOn')}</Note>
         <Divider />
-        <Column $gap={2}>
+        <Column $gap="hair">
           <Body $color="strong">{t('settings.winnerAlert')}</Body>
           <Choices
             {...bound('winnerAlert')}
             values={WINNER_ALERTS}
-            nameOf={(choice) => t(`settings.winnerAlerts.${choice}`)}
+            choiceLabel={(choice) => t(`settings.winnerAlerts.${choice}`)}
           />
           <Note>{t('settings.winnerAlertHint')}</Note>
         </Column>
@@ -71,12 +71,12 @@ export function SettingsScreen({ navigation }) {
       </Card>
       <ProfileSettings />
       <AccountRow />
-      <Card $gap={4}>
+      <Card $gap="xs">
         <Heading>{t('settings.language')}</Heading>
         <Choices
           {...bound('language')}
           values={[null, ...LANGUAGES]}
-          nameOf={(choice) => t(`settings.languages.${choice ?? 'device'}`)}
+          choiceLabel={(choice) => t(`settings.languages.${choice ?? 'device'}`)}
         />
       </Card>
       <Card>

@@ -1,38 +1,34 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { AccountRow } from '../../components/account/AccountRow';
 import { AlertBanners } from '../../components/alerts/AlertBanners';
 import { ContentBanner } from '../../components/calendar/ContentBanner';
-import { ActionButton, EmptyState, usePageStyles } from '../../components/common';
+import { ActionButton, EmptyState, List, PageColumn } from '../../components/common';
 import { WonBanners } from '../../components/complex/WonBanners';
 import { WatchRow } from '../../components/watchlist/WatchRow';
 import { useNow } from '../../hooks/useNow';
 import { useOpenComplex } from '../../hooks/useOpenComplex';
 import { useFindTurn } from '../../hooks/useFindTurn';
+import { useWords } from '../../hooks/useWords';
 import { selectStarredTimelines } from '../../store/content';
 import { selectIsSessionExpired, selectWatchItems } from '../../store/watch';
 
 const LAST = Number.MAX_SAFE_INTEGER;
-const NO_ANCHOR = { disabled: true };
 
 function Banners() {
-  const { column } = usePageStyles();
   const isSessionExpired = useSelector(selectIsSessionExpired);
   return (
-    <View style={column}>
+    <PageColumn>
       <WonBanners />
       <ContentBanner />
       <AlertBanners />
       {isSessionExpired && <AccountRow />}
-    </View>
+    </PageColumn>
   );
 }
 
 export function WatchlistScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const now = useNow();
   const findTurn = useFindTurn();
   const openComplex = useOpenComplex();
@@ -50,13 +46,12 @@ export function WatchlistScreen({ navigation }) {
   }, [watchItems, timelines, findTurn, now]);
 
   return (
-    <FlashList
+    <List
       data={rows}
       keyExtractor={({ watchItem }) => watchItem.complexId}
       renderItem={({ item }) => (
         <WatchRow watchItem={item.watchItem} timeline={item.timeline} onOpen={openComplex} />
       )}
-      maintainVisibleContentPosition={NO_ANCHOR}
       ListHeaderComponent={Banners}
       ListEmptyComponent={
         <EmptyState

@@ -1,9 +1,9 @@
-import { CountField, WatchItemSchema } from '@aptcal/core';
+import { CountField, WatchItemSchema, tolerant } from '@aptcal/core';
 import * as v from 'valibot';
 
 const CodeSent = v.object({ resendAfterSeconds: CountField, isOnConsole: v.boolean() });
 const SignedIn = v.object({ token: v.pipe(v.string(), v.regex(/^[\w-]+\.[\w-]+\.[\w-]+$/)) });
-const WatchList = v.array(WatchItemSchema);
+const WatchList = v.array(tolerant(WatchItemSchema));
 
 // Given with each call and never set on the client, so that content requests stay anonymous.
 const bearing = (token) => ({ Authorization: `Bearer ${token}` });

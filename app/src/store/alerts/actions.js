@@ -4,7 +4,7 @@ import { selectWatchItems } from '../watch';
 import { reconcileAlerts } from './reconcile';
 import { selectStars } from './selectors';
 import { alertMemoryChanged, deliveryChanged, selectAlertMemory } from './slices';
-import { notifierLabels, testNotification } from './wording/notifications';
+import { notifierLabels, testNotification } from './notifications';
 
 /** Long enough to lock the screen, which is when phones hold alerts back. */
 export const TEST_DELAY_SECONDS = 10;

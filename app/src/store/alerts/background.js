@@ -1,21 +1,20 @@
-import { isFinished } from '@aptcal/core';
+import { describeChange, isFinished } from '@aptcal/core';
 import { refreshStarred } from '../content';
 import { selectWords } from '../preferences';
 import { syncWatchlist } from '../watch';
 import { reconcileAlerts } from './reconcile';
 import { selectStars } from './selectors';
-import { describeChange } from './wording/describeChange';
-import { changesNotification } from './wording/notifications';
+import { changesNotification } from './notifications';
 
 function changedParts(words, before, after, now) {
-  const earlierOf = ({ id, aliases }) =>
+  const findEarlier = ({ id, aliases }) =>
     [id, ...aliases].map((known) => before.get(known)).find(Boolean);
   return [...after.values()]
-    .filter(({ timeline, progress }) => earlierOf(timeline.complex) && !isFinished(progress))
+    .filter(({ timeline, progress }) => findEarlier(timeline.complex) && !isFinished(progress))
     .map(({ timeline }) => ({
       complexId: timeline.complex.id,
       name: timeline.complex.name,
-      lines: describeChange(words, earlierOf(timeline.complex).timeline, timeline, now),
+      lines: describeChange(words.portable, findEarlier(timeline.complex).timeline, timeline, now),
       notes: [],
     }))
     .filter(({ lines }) => lines.length);

@@ -12,8 +12,7 @@ export { refreshInBackground } from './background';
 export { reconcileAlerts } from './reconcile';
 export * from './selectors';
 export { selectDelivery } from './slices';
-export { describeAlert } from './wording/describeAlert';
-export { partsOf } from './wording/notifications';
+export { toParts } from './notifications';
 
 const PLANNED_FROM = [
   selectWatchItems,

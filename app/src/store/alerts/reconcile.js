@@ -2,7 +2,7 @@ import { selectWords } from '../preferences';
 import { takingTurns } from '../takingTurns';
 import { deliveryChanged, selectDelivery } from './slices';
 import { ARMING_MARGIN, compareWithPhone } from './wanted';
-import { notifierLabels } from './wording/notifications';
+import { notifierLabels } from './notifications';
 
 const isSame = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 

@@ -3,7 +3,7 @@ import { selectIsStorageUnreadable } from '../persistence/storageSlice';
 import { selectWords } from '../preferences';
 import { selectWatchItem } from '../watch';
 import { selectInstants, selectStars } from './selectors';
-import { alertsNotification, renewalNotification } from './wording/notifications';
+import { alertsNotification, renewalNotification } from './notifications';
 
 /** iOS rejects a date that has passed by the time it is read, and Android silently drops it. */
 export const ARMING_MARGIN = 3000;

@@ -49,7 +49,7 @@ test.each([
   ['network', () => Promise.reject(new Error('Offline'))],
   ['refused', () => ({ status: 503 })],
   ['malformed', () => ({ data: '<html>Sign in to this Wi-Fi</html>' })],
-  ['malformed', () => ({ data: [{ ...makeListing().items[0], endAt: 'soon' }] })],
+  ['tooOld', () => ({ status: 426 })],
 ])(
   'a %s failure of one route keeps the cache whole, until the next refresh',
   async (problem, reply) => {

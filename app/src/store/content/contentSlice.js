@@ -1,24 +1,30 @@
-import { ComplexSchema, ScheduleItemSchema } from '@aptcal/core';
-import { createSlice } from '@reduxjs/toolkit';
+import { ListingSchema, readListings, withLastGoodCopies } from '@aptcal/core';
+import { createSlice, original } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 
-const route = (record) => v.object({ etag: v.nullable(v.string()), records: v.array(record) });
+const Etag = v.nullable(v.string());
+export const EtagsSchema = v.object({ complexes: Etag, schedule: Etag });
 
-export const ContentSchema = v.object({
-  complexes: route(ComplexSchema),
-  schedule: route(ScheduleItemSchema),
-});
+export const STORED_CONTENT = {
+  schema: v.object({ etags: v.nullable(EtagsSchema), listings: v.array(ListingSchema) }),
+  place: 'files',
+  disposable: true,
+  migrations: [
+    ({ complexes, schedule }) => ({
+      etags: null,
+      listings: readListings(complexes.records, schedule.records).listings,
+    }),
+  ],
+};
 
 /** The backend's default window: everything but what ended long ago. */
 export const contentSlice = createSlice({
   name: 'content',
-  initialState: { complexes: { etag: null, records: [] }, schedule: { etag: null, records: [] } },
+  initialState: { etags: null, listings: [] },
   reducers: {
-    contentArrived(content, { payload }) {
-      for (const name of ['complexes', 'schedule']) {
-        const { etag, records } = payload[name];
-        if (!etag || etag !== content[name].etag) content[name] = { etag, records };
-      }
+    contentArrived(content, { payload: news }) {
+      const findKept = (id) => original(content).listings.find(({ complex }) => complex.id === id);
+      return { etags: news.etags, listings: withLastGoodCopies(news, findKept) };
     },
   },
 });

@@ -6,7 +6,7 @@ export const FreshnessSchema = v.object({ updatedAt: v.nullable(v.number()) });
 
 /**
  * `updatedAt` is the last time that the backend confirmed the cache. `problem` is null, `slow`,
- * `network`, `refused` or `malformed`. `clockSkew` is the device's clock less the backend's.
+ * `network`, `refused`, `tooOld` or `malformed`. `clockSkew` is the device's clock less the backend's.
  */
 export const freshnessSlice = createSlice({
   name: 'freshness',

@@ -1,7 +1,7 @@
 import { appWoke } from '../events';
 import { selectIsStorageUnreadable } from '../persistence/storageSlice';
 import { selectStarredIds, selectWatchItems } from '../watch';
-import { ContentSchema, contentSlice } from './contentSlice';
+import { STORED_CONTENT, contentSlice } from './contentSlice';
 import { FreshnessSchema, freshnessSlice } from './freshnessSlice';
 import { lookupsSlice } from './lookupsSlice';
 import { refreshContent, refreshStarred } from './refresh';
@@ -57,7 +57,7 @@ function listen(startListening) {
 export const contentArea = {
   slices: [contentSlice, freshnessSlice, lookupsSlice, starredSlice],
   stored: {
-    content: { schema: ContentSchema, place: 'files', disposable: true },
+    content: STORED_CONTENT,
     freshness: { schema: FreshnessSchema, disposable: true },
     starred: { schema: StarredSchema, place: 'files' },
   },

@@ -1,10 +1,9 @@
-import { monthRange } from '@aptcal/core';
+import { monthRange, withLastGoodCopies } from '@aptcal/core';
 import { complexMerged } from '../events';
 import { takingTurns } from '../takingTurns';
 import { selectStarredIds } from '../watch';
 import { contentArrived } from './contentSlice';
 import { freshnessChanged } from './freshnessSlice';
-import { listingsOfReply } from './listings';
 import { lookupChanged, selectLookupState } from './lookupsSlice';
 import { starredListingsArrived, starredListingsDropped } from './starredSlice';
 
@@ -22,19 +21,14 @@ function classifyFailure(error) {
   return error.kind;
 }
 
-const ROUTES = ['complexes', 'schedule'];
-
 /** Resolves to the batch's new ETags and its listings, which are none if nothing has changed. */
-async function readStarred(contentApi, ids, knownEtags) {
-  const params = { complexId: ids.join() };
-  const etags = knownEtags[params.complexId];
-  const known = etags && Object.fromEntries(ROUTES.map((route) => [route, { etag: etags[route] }]));
-  let reply = await contentApi.read(params, known);
-  const unchanged = ROUTES.filter((route) => !reply[route].records);
-  if (unchanged.length === 1) reply = await contentApi.read(params);
+async function readStarred(contentApi, ids, starred) {
+  const complexId = ids.join();
+  const known = starred.etags[complexId];
+  const { news } = await contentApi.read({ complexId }, known);
   return {
-    etags: [params.complexId, { complexes: reply.complexes.etag, schedule: reply.schedule.etag }],
-    listings: unchanged.length === ROUTES.length ? [] : listingsOfReply(reply),
+    etags: [complexId, news?.etags ?? known],
+    listings: news ? withLastGoodCopies(news, (id) => starred.listings[id]) : [],
   };
 }
 
@@ -44,7 +38,7 @@ const refreshStarredInTurn = takingTurns(async (dispatch, getState, { contentApi
   let batches;
   try {
     batches = await Promise.all(
-      inBatches(ids).map((batch) => readStarred(contentApi, batch, getState().starred.etags)),
+      inBatches(ids).map((batch) => readStarred(contentApi, batch, getState().starred)),
     );
   } catch (error) {
     return classifyFailure(error);
@@ -72,12 +66,12 @@ async function refreshCache(dispatch, getState, { contentApi, now }) {
   const askedAt = now();
   let reply;
   try {
-    reply = await contentApi.read({}, getState().content);
+    reply = await contentApi.read({}, getState().content.etags);
   } catch (error) {
     return classifyFailure(error);
   }
-  dispatch(contentArrived(reply));
-  const { serverTime } = reply.complexes;
+  const { news, serverTime } = reply;
+  if (news) dispatch(contentArrived(news));
   if (serverTime) dispatch(freshnessChanged({ clockSkew: askedAt - serverTime }));
   return null;
 }
@@ -104,7 +98,8 @@ const lookUp =
     if (['loading', 'loaded'].includes(selectLookupState(getState(), key))) return;
     dispatch(lookupChanged({ key, state: 'loading' }));
     try {
-      const listings = listingsOfReply(await contentApi.read(params));
+      const { news } = await contentApi.read(params);
+      const listings = withLastGoodCopies(news, (id) => getState().lookups.listings[id]);
       dispatch(lookupChanged({ key, state: 'loaded', listings }));
     } catch (error) {
       dispatch(lookupChanged({ key, state: classifyFailure(error) && 'failed' }));

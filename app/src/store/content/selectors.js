@@ -2,19 +2,13 @@ import { toTimeline } from '@aptcal/core';
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { selectWatchItems } from '../watch';
-import { toListings } from './listings';
 
 // A timeline is a listing with its segments and days. The same listing gives the same timeline, so a
 // row redraws only when its own complex changes.
 const timelineFor = weakMapMemoize(toTimeline);
 
-const selectCachedListings = createSelector(
-  [(state) => state.content.complexes.records, (state) => state.content.schedule.records],
-  toListings,
-);
-
 const selectFetchedListings = createSelector(
-  [(state) => state.lookups.listings, selectCachedListings],
+  [(state) => state.lookups.listings, (state) => state.content.listings],
   (lookedUp, cached) =>
     new Map(
       [...Object.values(lookedUp), ...cached].map((listing) => [listing.complex.id, listing]),

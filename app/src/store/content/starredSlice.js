@@ -1,21 +1,22 @@
-import { ComplexSchema, ScheduleItemSchema, changesBetween } from '@aptcal/core';
+import { ListingSchema, ReadItemsSchema, changesBetween } from '@aptcal/core';
 import { createSlice } from '@reduxjs/toolkit';
 import * as v from 'valibot';
-
-const Items = v.array(ScheduleItemSchema);
-const Etag = v.nullable(v.string());
+import { EtagsSchema } from './contentSlice';
 
 export const StarredSchema = v.object({
-  listings: v.record(v.string(), v.object({ complex: ComplexSchema, items: Items })),
+  listings: v.record(v.string(), ListingSchema),
   // For each complex whose times changed, its items as the user last saw them.
-  lastSeen: v.record(v.string(), Items),
+  lastSeen: v.record(v.string(), ReadItemsSchema),
   // By the list of ids that was asked for.
-  etags: v.record(v.string(), v.object({ complexes: Etag, schedule: Etag })),
+  etags: v.record(v.string(), EtagsSchema),
 });
 
 /** A complex that has not changed cannot have lost its dates, so that reply must not end its alerts. */
 const isEmptyByMistake = ({ complex, items }, kept) =>
-  !items.length && complex.status !== 'cancelled' && complex.updatedAt === kept?.complex.updatedAt;
+  !items.length &&
+  kept?.items.length > 0 &&
+  complex.status !== 'cancelled' &&
+  complex.updatedAt === kept.complex.updatedAt;
 
 /** Starred complexes, kept apart from the cache because the alerts are planned from them. */
 export const starredSlice = createSlice({

@@ -9,7 +9,7 @@ const Routes = v.object(
   Object.fromEntries(
     Object.entries(DETAIL_ROUTES).map(([name, { schema }]) => [
       name,
-      v.object({ etag: v.nullable(v.string()), records: schema }),
+      v.object({ etag: v.nullable(v.string()), records: v.array(schema) }),
     ]),
   ),
 );

@@ -105,7 +105,7 @@ test('full storage is reported, and the change is saved once there is room', asy
 
 test('a damaged cache starts empty and blocks nothing', async () => {
   const { store } = await openTestStore({ files: memoryStorage([['aptcal.content', '{"vers']]) });
-  expect([isUnreadable(store), store.getState().content.complexes.records]).toEqual([false, []]);
+  expect([isUnreadable(store), store.getState().content.listings]).toEqual([false, []]);
 });
 
 test('migrations run in order from the stored version', () => {

@@ -1,8 +1,7 @@
-import { InstantField } from '@aptcal/core';
+import { InstantField, LANGUAGES } from '@aptcal/core';
 import { createSlice } from '@reduxjs/toolkit';
 import * as v from 'valibot';
-import { LANGUAGES, languageFor } from '../../i18n';
-import { wordsIn } from '../../i18n/words';
+import { languageFor, wordsIn } from '../../i18n';
 
 export const WINNER_ALERTS = ['midnight', 'morning', 'both'];
 

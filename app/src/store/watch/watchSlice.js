@@ -7,6 +7,7 @@ import {
   numberOutbox,
   outboxAfter,
   replayOutbox,
+  tolerant,
 } from '@aptcal/core';
 import { createSlice, original } from '@reduxjs/toolkit';
 import { nanoid } from 'nanoid/non-secure';
@@ -15,7 +16,7 @@ import { complexMerged } from '../events';
 
 export const StoredWatchSchema = v.object({
   // Every star on the device, with its changes applied. `userId` says whose it is.
-  items: v.array(WatchItemSchema),
+  items: v.array(tolerant(WatchItemSchema)),
   // The account that signed in last. Changes to its stars are queued even while it is signed out.
   owner: v.nullable(RandomIdField),
   // `expired` is a sign-out that the user did not ask for.

@@ -50,9 +50,9 @@ test('has one event for each daily window, with the alerts as alarms', async () 
   );
   assert.match(
     events[0].description,
-    /^Closes 2027-01-12 17:30 KST\n.*\nhttps:\/\/example.org\/notice$/,
+    /^Closes Tue 12 Jan 2027 17:30 KST\n.*\nhttps:\/\/example.org\/notice$/,
   );
-  assert.match(events[2].description, /get a text at 08:00/);
+  assert.match(events[2].description, /A text follows at 08:00/);
 });
 
 test('a lunch break makes two slots, an overnight window one, and each warns', async () => {
@@ -80,7 +80,7 @@ test('a lunch break makes two slots, an overnight window one, and each warns', a
   );
   assert.ok(events[2].alarms.includes('02-04 16:00'));
   for (const { description } of events)
-    assert.match(description, /cancels the win.\nIt also restricts/);
+    assert.match(description, /cancels the win and restricts winning again/);
 });
 
 test('says which hours are assumed, and whom a window is for', async () => {
@@ -111,7 +111,7 @@ test('says which hours are assumed, and whom a window is for', async () => {
   assert.deepEqual(events[2].alarms, ['01-19 09:00', '01-20 09:00', '01-20 16:00']);
   assert.match(
     events[0].description,
-    /^May close as early as 2027-01-11 16:00.*\n.*10:00–16:00 is assumed/,
+    /^May close as early as Mon 11 Jan 2027 16:00.*\n.*10:00–16:00 is assumed/,
   );
 });
 

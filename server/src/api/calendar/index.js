@@ -1,21 +1,20 @@
 import { setImmediate as letRequestsIn } from 'node:timers/promises';
 import ical, { foldLines } from 'ical-generator';
 import * as v from 'valibot';
-import { WATCH_EVENTS, planAlerts } from '#core';
+import { LANGUAGES, WATCH_EVENTS, createWords, listEvents, planAlerts, toTimeline } from '#core';
 import { etagOf } from '../cachedReplies.js';
 import { ComplexIds, selectByIds } from '../content/selection.js';
 import { recordsOf } from '../content/snapshot.js';
 import { ApiError } from '../errors.js';
-import { eventsOf } from './events.js';
-import { WORDS } from './words.js';
 
 const MOST_EVENTS = 3000;
 const REFRESH_SECONDS = 3600;
+const WORDS = Object.fromEntries(LANGUAGES.map((language) => [language, createWords(language)]));
 
 const CalendarQuery = v.object(
   {
     complexId: v.pipe(ComplexIds, v.nonEmpty('Expected at least one id')),
-    lang: v.optional(v.picklist(Object.keys(WORDS), 'Expected ko or en'), 'ko'),
+    lang: v.optional(v.picklist(LANGUAGES, 'Expected ko or en'), 'ko'),
   },
   'Expected at least one id',
 );
@@ -27,18 +26,18 @@ const alertsFor = ({ id }, schedule) =>
     schedule,
     settings: { dayBeforeOn: true, atEndOn: true },
     now: 0,
-  }).map((alert) => ({ ...alert, fireAt: new Date(alert.fireAt).getTime() }));
+  });
 
 /** In ical-generator's terms. It gets no zone, and so writes UTC: with one it is hours off. */
-function calendarEventsOf(entry, words) {
-  const [complex] = recordsOf(entry.parts.complexes);
-  const items = recordsOf(entry.items);
+function toLibraryEvents(served, words) {
+  const [complex] = recordsOf(served.parts.complexes);
+  const items = recordsOf(served.items);
   const isCancelled = complex.status === 'cancelled';
   const alerts = isCancelled ? [] : alertsFor(complex, items);
-  return eventsOf({ complex, items, alerts }, words).map((event) => ({
-    // The library writes this one unescaped, and it may hold an operator's name for a group.
+  return listEvents(words, toTimeline({ complex, items }), alerts).map((event) => ({
+    // The library writes this one unescaped, and it may hold an issuer's name for a group.
     id: `${event.key.split(':').map(encodeURIComponent).join(':')}@aptcal`,
-    sequence: entry.revision,
+    sequence: served.revision,
     stamp: new Date(complex.updatedAt),
     start: new Date(event.start),
     end: new Date(event.end),
@@ -57,7 +56,7 @@ function calendarEventsOf(entry, words) {
 /** Folding lines takes about a millisecond an event, so they are written one at a time. */
 async function render(events, words) {
   const calendar = ical({
-    name: words.calendar,
+    name: words.t('calendarFile.name'),
     prodId: { company: 'aptcal', product: 'Apartment Subscription Calendar', language: 'EN' },
     ttl: REFRESH_SECONDS,
   });
@@ -76,20 +75,20 @@ async function render(events, words) {
 export async function calendarRoutes(app, { content, send }) {
   app.get('/calendar.ics', { schema: { querystring: CalendarQuery } }, async (request, reply) => {
     const { complexId, lang } = request.query;
-    const entries = selectByIds(content.snapshot, complexId);
+    const selected = selectByIds(content.snapshot, complexId);
     // An empty file would wipe a subscribed calendar.
-    if (!entries.length) throw new ApiError(404, 'complex_not_found', 'No complex has that id.');
+    if (!selected.length) throw new ApiError(404, 'complex_not_found', 'No complex has that id.');
 
     const events = [];
-    for (const entry of entries) {
-      events.push(...calendarEventsOf(entry, WORDS[lang]));
+    for (const served of selected) {
+      events.push(...toLibraryEvents(served, WORDS[lang]));
       if (events.length > MOST_EVENTS) {
         const message = `A file holds at most ${MOST_EVENTS} events. Ask for fewer complexes.`;
         throw new ApiError(400, 'too_many_events', message);
       }
       await letRequestsIn();
     }
-    const name = entries.length === 1 ? entries[0].id : 'aptcal';
+    const name = selected.length === 1 ? selected[0].id : 'aptcal';
     reply.header('content-disposition', `attachment; filename="${name}.ics"`);
     await send(request, reply, {
       type: 'text/calendar; charset=utf-8',

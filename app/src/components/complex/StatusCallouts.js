@@ -1,13 +1,12 @@
-import { changesBetween } from '@aptcal/core';
+import { changesBetween, stageLabel, whenLabel } from '@aptcal/core';
 import { useDispatch, useSelector } from 'react-redux';
 import { useToday } from '../../hooks/useNow';
 import { useWords } from '../../hooks/useWords';
 import { selectStars } from '../../store/alerts';
 import { changeSeen, selectLastSeen } from '../../store/content';
-import { whenLabel } from '../../utils/describeSegment';
 import { ActionButton, Body, Callout, Column } from '../common';
 
-function ClashNotice({ complex }) {
+function ClashCallout({ complex }) {
   const { t, format } = useWords();
   const today = useToday();
   const clash = useSelector((state) => selectStars(state).get(complex.id)?.clash);
@@ -23,7 +22,7 @@ function ClashNotice({ complex }) {
   );
 }
 
-function ChangeNotice({ timeline: { complex, items } }) {
+function ChangeCallout({ timeline: { complex, items } }) {
   const words = useWords();
   const { t } = words;
   const dispatch = useDispatch();
@@ -39,9 +38,9 @@ function ChangeNotice({ timeline: { complex, items } }) {
       title={t('complex.change.title')}
     >
       {changesBetween(lastSeen, items).map(({ before, after }) => (
-        <Column key={`${before?.id} ${after?.id}`} $gap={0}>
+        <Column key={`${before?.id} ${after?.id}`} $gap="none">
           <Body $bold $tone="warning">
-            {words.stageLabel(after ?? before, complex)}
+            {stageLabel(words, after ?? before, complex)}
           </Body>
           <Body $tone="warning">
             {`${when(before, 'added')} → `}
@@ -61,7 +60,7 @@ function ChangeNotice({ timeline: { complex, items } }) {
 }
 
 /** What the user must know before trusting a complex's times: its status, changes and clashes. */
-export function Notices({ timeline }) {
+export function StatusCallouts({ timeline }) {
   const { t } = useWords();
   const { complex } = timeline;
   const { status } = complex;
@@ -70,12 +69,19 @@ export function Notices({ timeline }) {
       {status !== 'listed' && (
         <Callout
           tone={status === 'cancelled' ? 'danger' : 'warning'}
-          title={t(`complex.status.${status}`)}
+          title={t(`schedule.status.${status}`)}
           text={t(`complex.status.${status}Help`)}
         />
       )}
-      <ChangeNotice timeline={timeline} />
-      <ClashNotice complex={complex} />
+      {timeline.isStale && (
+        <Callout
+          tone="warning"
+          title={t('schedule.status.stale')}
+          text={t('complex.status.staleHelp')}
+        />
+      )}
+      <ChangeCallout timeline={timeline} />
+      <ClashCallout complex={complex} />
     </>
   );
 }

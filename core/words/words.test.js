@@ -1,16 +1,23 @@
-import { NO_PROGRESS, nextTurn, toTimeline } from '@aptcal/core';
-import { at, makeListing } from '@aptcal/core/testing';
-import { wordsIn } from '../i18n/words';
-import { describeDuty } from './describeDuty';
-import { dayNote, dayStatus, hoursLabel } from './describeSegment';
-import { describeTurn } from './describeTurn';
-import { formatWon } from './formatWon';
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import {
+  NO_PROGRESS,
+  createWords,
+  dayNote,
+  dayStatus,
+  describeDuty,
+  describeTurn,
+  hoursLabel,
+  nextTurn,
+  stageLabel,
+  toTimeline,
+} from '../index.js';
+import { at, makeListing } from '../testing/index.js';
 
+const wordsIn = (language) => createWords(language, { isInKorea: () => true });
 const english = wordsIn('en');
 const ranked = toTimeline(makeListing());
 const timelineFor = (periods, fields) => toTimeline(makeListing({ periods, ...fields }));
-
-beforeAll(() => jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(-540));
 
 function turnAt(time, timeline = ranked, words = english) {
   const now = at(`2027-01-${time}`);
@@ -23,28 +30,30 @@ function turnAt(time, timeline = ranked, words = english) {
   return [label, when, countdown].join(' | ');
 }
 
-test.each([
+for (const [time, expected] of [
   ['01 12:00', 'Special | opens Mon 4 Jan 09:00 | D-3'],
-  ['06 13:12', '1st priority · other areas | closes 17:30 | 4 h 18 m'],
+  ['06 13:12', '1st priority · other areas | closes today 17:30 | 4 h 18 m'],
   ['11 13:00', 'Winners | posted Wed 13 Jan 00:00 | D-2'],
-  ['12 21:18', 'Winners | tonight at midnight | 2 h 42 m'],
-  ['13 00:00', 'Winners | Wed 13 Jan 00:00 | posted now'],
-  ['25 08:00', 'Contract | opens Mon 25 Jan | today'],
-  ['26 12:00', 'Contract | may close as early as Wed 27 Jan 16:00 | D-1'],
+  ['12 21:18', 'Winners | tonight at midnight (Wed 13 Jan 00:00) | 2 h 42 m'],
+  ['13 00:00', 'Winners | posted now (today 00:00) | posted now'],
+  ['25 08:00', 'Contract | opens today (hours not published) | today'],
+  ['26 12:00', 'Contract | may close as early as tomorrow (Wed 27 Jan) 16:00 | D-1'],
   ['27 16:00', 'Contract | may still be open | Last day'],
   ['28 00:00', 'Ended |  | '],
-])('the next turn on %s reads "%s"', (time, expected) => expect(turnAt(time)).toBe(expected));
+]) {
+  test(`the next turn on ${time} reads "${expected}"`, () => assert.equal(turnAt(time), expected));
+}
 
 test('in Korean, and with no dates', () => {
-  expect(turnAt('06 13:12', ranked, wordsIn('ko'))).toBe(
-    '1순위 · 기타지역 | 17:30 마감 | 4시간 18분',
+  assert.equal(
+    turnAt('06 13:12', ranked, wordsIn('ko')),
+    '1순위 · 기타지역 | 오늘 17:30 마감 | 4시간 18분',
   );
-  expect(turnAt('06 13:12', timelineFor([]))).toBe('Dates not announced yet |  | ');
+  assert.equal(turnAt('06 13:12', timelineFor([])), 'Dates not announced yet |  | ');
 });
 
 test('abroad, times say KST', () => {
-  Date.prototype.getTimezoneOffset.mockReturnValueOnce(480);
-  expect(turnAt('06 13:12')).toContain('closes 17:30 KST');
+  assert.match(turnAt('06 13:12', ranked, createWords('en')), /closes today 17:30 KST/);
 });
 
 test('what is applied for elsewhere is an application, with its group', () => {
@@ -52,19 +61,19 @@ test('what is applied for elsewhere is an application, with its group', () => {
     [{ stage: 'special', audience: '신혼부부특별', from: '2027-01-05' }],
     { applySite: 'lh' },
   );
-  expect(english.stageLabel(segments[0], complex)).toBe('Application · 신혼부부특별');
-  expect(hoursLabel(english, segments[0])).toBe('usually 10:00–16:00');
-  expect(dayNote(english, segments[0], '2027-01-05')).toBe('Hours not published');
+  assert.equal(stageLabel(english, segments[0], complex), 'Application · 신혼부부특별');
+  assert.equal(hoursLabel(english, segments[0]), 'usually 10:00–16:00');
+  assert.equal(dayNote(english, segments[0], '2027-01-05'), 'Hours not published');
 });
 
 test('a day off on 청약홈 carries a caution', () => {
   const [segment] = timelineFor([
     { stage: 'priority1', from: '2027-01-08', to: '2027-01-09' },
   ]).segments;
-  expect(['2027-01-08', '2027-01-09'].map((day) => dayNote(english, segment, day))).toEqual([
-    null,
-    '청약홈 is usually closed on days off',
-  ]);
+  assert.deepEqual(
+    ['2027-01-08', '2027-01-09'].map((day) => dayNote(english, segment, day)),
+    [null, '청약홈 is usually closed on days off'],
+  );
 });
 
 test('a day with a lunch break says when it opens again', () => {
@@ -73,7 +82,7 @@ test('a day with a lunch break says when it opens again', () => {
   const statuses = ['09:00', '11:00', '12:30', '13:00', '17:00'].map((time) =>
     dayStatus(english, segment, '2027-01-25', at(`2027-01-25 ${time}`)),
   );
-  expect(statuses).toEqual(['to come', 'open now', 'break until 13:00', 'open now', 'ended']);
+  assert.deepEqual(statuses, ['to come', 'open now', 'break until 13:00', 'open now', 'ended']);
 });
 
 test('winners are "posted now" only until the text goes out', () => {
@@ -81,24 +90,25 @@ test('winners are "posted now" only until the text goes out', () => {
   const statuses = ['12 23:59', '13 00:00', '13 08:00', '20 12:00'].map((time) =>
     dayStatus(english, winners, '2027-01-13', at(`2027-01-${time}`)),
   );
-  expect(statuses).toEqual(['to come', 'posted now', 'posted', 'posted']);
+  assert.deepEqual(statuses, ['to come', 'posted now', 'posted', 'posted']);
 });
 
 test('a period that ends in another year says which', () => {
   const timeline = timelineFor([{ stage: 'contract', from: '2027-01-25', to: '2028-01-28' }]);
   const titleAt = (time) => describeDuty(english, timeline, NO_PROGRESS, at(time)).title;
-  expect(titleAt('2027-01-26 10:00')).toBe('Sign by Fri 28 Jan 2028');
-  expect(titleAt('2027-12-26 10:00')).toBe('Sign by Fri 28 Jan');
-  expect(turnAt('26 10:00', timeline)).toContain('Fri 28 Jan 2028 16:00');
-  expect(['en', 'ko'].map((id) => wordsIn(id).format.dayRange('2026-11-12', '2027-11-04'))).toEqual(
+  assert.equal(titleAt('2027-01-26 10:00'), 'Sign by Fri 28 Jan 2028');
+  assert.equal(titleAt('2027-12-26 10:00'), 'Sign by Fri 28 Jan');
+  assert.match(turnAt('26 10:00', timeline), /Fri 28 Jan 2028 16:00/);
+  assert.deepEqual(
+    ['en', 'ko'].map((id) => wordsIn(id).format.dayRange('2026-11-12', '2027-11-04')),
     ['12 Nov 2026 – 4 Nov 2027', '2026.11.12(목) – 2027.11.4(목)'],
   );
 });
 
 test('a nearer duty still names the contract deadline', () => {
   const appointments = [{ id: 'a', kind: 'draw', at: '2027-01-20T11:00:00+09:00' }];
-  expect(describeDuty(english, ranked, { appointments }, at('2027-01-20 04:00'))).toEqual({
-    title: 'Unit draw: Wed 20 Jan 11:00',
+  assert.deepEqual(describeDuty(english, ranked, { appointments }, at('2027-01-20 04:00')), {
+    title: 'Unit draw: today 11:00',
     left: '7 h left',
     text: 'The contract deadline is Wed 27 Jan.',
   });
@@ -107,26 +117,17 @@ test('a nearer duty still names the contract deadline', () => {
 test('a win in a cancelled announcement is not told to wait for dates', () => {
   const timeline = timelineFor([], { status: 'cancelled' });
   const { title } = describeDuty(english, timeline, NO_PROGRESS, at('2027-01-20 04:00'));
-  expect(title).toBe('The announcement you won was cancelled');
+  assert.equal(title, 'The announcement you won was cancelled');
 });
 
 test('a winner is given no hour that is only assumed, and is never told that they missed it', () => {
   const dutyAt = (time) => describeDuty(english, ranked, NO_PROGRESS, at(`2027-01-${time}`));
-  expect(dutyAt('26 10:00')).toEqual({
-    title: 'Sign by Wed 27 Jan',
+  assert.deepEqual(dutyAt('26 10:00'), {
+    title: 'Sign by tomorrow (Wed 27 Jan)',
     left: 'D-1',
     text: 'Hours not published: it may close as early as 16:00.',
   });
-  expect(dutyAt('27 18:00').text).toMatch(/may still be open/);
-  expect(dutyAt('28 00:00')).toMatchObject({
-    title: 'The contract period has ended',
-    text: expect.not.stringMatching(/miss/i),
-  });
+  assert.match(dutyAt('27 18:00').text, /may still be open/);
+  assert.equal(dutyAt('28 00:00').title, 'The contract period has ended');
+  assert.doesNotMatch(dutyAt('28 00:00').text, /miss/i);
 });
-
-test.each([
-  [850_000_000, '8억 5,000만 원'],
-  [16_000_000_000, '160억 원'],
-  [253_400, '25만 3,400 원'],
-  [0, '0 원'],
-])('%d won reads %s', (amount, text) => expect(formatWon(amount)).toBe(text));

@@ -1,5 +1,8 @@
 // A segment's times in words. Assumed hours are never written as if they were known.
-import { closingTime, isDayOff, isPosting, kstDay, kstTime, spansOn } from '@aptcal/core';
+import { isPosting } from '../records/index.js';
+import { spansOn } from '../schedule/index.js';
+import { closingTime, isDayOff, kstDay, kstTime } from '../time/index.js';
+import { stageLabel } from './stageLabel.js';
 
 function postingHours({ t }, segment) {
   if (segment.hours === 'assumed') return t('schedule.winnerAssumed');
@@ -40,7 +43,7 @@ export const whenLabel = (words, segment) =>
 /** What a screen reader says of a complex's line. */
 export const spokenLine = (words, complex, segments) =>
   segments
-    .map((segment) => `${words.stageLabel(segment, complex)} ${whenLabel(words, segment)}`)
+    .map((segment) => `${stageLabel(words, segment, complex)} ${whenLabel(words, segment)}`)
     .join('. ');
 
 /** How a day's slots stand: to come, open now, on a break between two, or ended. */

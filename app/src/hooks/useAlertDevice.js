@@ -1,12 +1,12 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
-import { openDeviceSettings, readDeviceTraits } from '../../store/alerts';
-import { showToast } from '../common';
+import { openDeviceSettings, readDeviceTraits } from '../store/alerts';
+import { showToast } from '../utils/showToast';
+import { useWords } from './useWords';
 
 /** `{isWeb, isSamsung, limitsBattery, isSureToBeExact}`, and `openSettings(page)` on a phone. */
 export function useAlertDevice() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useDispatch();
   const traits = useMemo(() => dispatch(readDeviceTraits()), [dispatch]);
   const openSettings = (page) =>

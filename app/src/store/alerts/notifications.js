@@ -1,20 +1,25 @@
 // A notification is made of parts, one for each complex: `{complexId, name, lines, notes}`.
-import { alertKind, distinct, groupedBy, kstDay, kstIso, kstTime, onePerTopic } from '@aptcal/core';
-import { describeAlert, namesOf } from './describeAlert';
+import {
+  alertType,
+  describeAlert,
+  distinct,
+  firstAndMore,
+  groupedBy,
+  kstIso,
+  onePerTopic,
+} from '@aptcal/core';
 
 const PLAIN = { urgency: 'normal', parts: [], canDecline: false };
 const URGENCIES = ['deadline', 'normal', 'silent'];
-const APPLICATION_EVENTS = ['appStart', 'appEnd'];
-
-const inKst = ({ format }, at) => `${format.day(kstDay(at))} ${kstTime(at)} KST`;
+const NOT_DECLINABLE = ['apply', 'attend'];
 
 /** `stars` is a Map from complex id to what `describeAlert` needs. */
-export const partsOf = (words, alerts, stars, asOf) =>
+export const toParts = (words, alerts, stars, asOf) =>
   Array.from(
     groupedBy(onePerTopic(alerts), ({ complexId }) => complexId),
     ([complexId, own]) => {
       const star = stars.get(complexId);
-      const described = own.map((alert) => describeAlert(words, alert, star, { asOf }));
+      const described = own.map((alert) => describeAlert(words.portable, alert, star, { asOf }));
       return {
         complexId,
         name: star.timeline.complex.name,
@@ -25,8 +30,8 @@ export const partsOf = (words, alerts, stars, asOf) =>
   );
 
 /** With several complexes, every deadline comes before any note, since a phone shows few lines. */
-function textOf({ t }, parts) {
-  const title = namesOf(t, parts);
+function titleAndBody(words, parts) {
+  const title = firstAndMore(words, parts);
   if (parts.length === 1) return { title, body: [...parts[0].lines, ...parts[0].notes].join('\n') };
   const deadlines = parts.flatMap(({ name, lines }) => lines.map((line) => `${name} — ${line}`));
   const notes = distinct(parts.flatMap((part) => part.notes)).map((note) => {
@@ -41,19 +46,18 @@ const isDeclinable = (alerts, stars) =>
   alerts.every(
     (alert) =>
       stars.get(alert.complexId).progress.status === null &&
-      !APPLICATION_EVENTS.includes(alert.eventType) &&
-      alertKind(alert) !== 'appointment',
+      !NOT_DECLINABLE.includes(alertType(alert).task),
   );
 
 /** The one notification for an instant. `held` is what the phone has there and must keep. */
 export function alertsNotification(words, { at, alerts, urgency, held }, stars) {
-  const parts = [...partsOf(words, alerts, stars, at), ...(held?.parts ?? [])];
+  const parts = [...toParts(words, alerts, stars, at), ...(held?.parts ?? [])];
   return {
     // The same id replaces what is pending, so no instant can ever have two.
     id: `alerts-${kstIso(at)}`,
     kind: 'alerts',
     at,
-    ...textOf(words, parts),
+    ...titleAndBody(words, parts),
     urgency: URGENCIES.find((level) => level === urgency || level === held?.urgency),
     parts,
     canDecline: parts.length === 1 && !held && isDeclinable(alerts, stars),
@@ -65,7 +69,7 @@ export const changesNotification = (words, parts, now) => ({
   id: `changes-${kstIso(now)}`,
   kind: 'changes',
   at: null,
-  ...textOf(words, parts),
+  ...titleAndBody(words, parts),
   parts,
 });
 
@@ -75,7 +79,7 @@ export const renewalNotification = (words, { renewAt, uncoveredFrom }) => ({
   kind: 'renewal',
   at: renewAt,
   title: words.t('alerts.renew.title'),
-  body: words.t('alerts.renew.body', { when: inKst(words, uncoveredFrom) }),
+  body: words.t('alerts.renew.body', { when: words.portable.format.instant(uncoveredFrom) }),
 });
 
 /** It takes a closing alert's own route, so that it fails where one would. */
@@ -85,7 +89,7 @@ export const testNotification = (words, at) => ({
   kind: 'test',
   at,
   title: words.t('alerts.test.title'),
-  body: words.t('alerts.test.body', { when: inKst(words, at) }),
+  body: words.t('alerts.test.body', { when: words.portable.format.instant(at) }),
   urgency: 'deadline',
 });
 

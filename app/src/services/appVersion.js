@@ -1,0 +1,3 @@
+import config from '../../app.json';
+
+export const APP_VERSION = config.expo.version;

@@ -1,0 +1,39 @@
+import { createInstance } from 'i18next';
+import { remembering } from '../collections.js';
+import calendarFile from './strings/calendarFile.js';
+import duty from './strings/duty.js';
+import message from './strings/message.js';
+import schedule from './strings/schedule.js';
+import time from './strings/time.js';
+import { timeFormats } from './timeFormats.js';
+
+export const LANGUAGES = ['ko', 'en'];
+
+// Each area's file holds `{ko, en}`, and a key starts with its area: `t('schedule.today')`.
+// Hermes has no plural rules, so a count's plural is the plain key, and English adds `key_one`.
+const SHARED_AREAS = { calendarFile, duty, message, schedule, time };
+
+/**
+ * `{language, t, format, i18n, portable}` over the shared strings and any more `areas`. Times say
+ * KST unless `isInKorea()`. In `portable` they always do, for text that is read later or elsewhere.
+ */
+export function createWords(language, { areas, isInKorea = () => false } = {}) {
+  const strings = Object.entries({ ...SHARED_AREAS, ...areas });
+  const translation = Object.fromEntries(strings.map(([area, both]) => [area, both[language]]));
+  const i18n = createInstance();
+  i18n.init({
+    lng: language,
+    fallbackLng: false,
+    initAsync: false,
+    resources: { [language]: { translation } },
+    // Strings are only ever shown as text, never as HTML.
+    interpolation: { escapeValue: false },
+  });
+  // Rows ask for the same few phrases again and again.
+  const plain = remembering((key) => i18n.t(key));
+  const filled = remembering((call) => i18n.t(...JSON.parse(call)));
+  const t = (key, values) => (values ? filled(JSON.stringify([key, values])) : plain(key));
+
+  const portable = { language, t, format: timeFormats(t, () => false) };
+  return { language, t, format: timeFormats(t, isInKorea), i18n, portable };
+}

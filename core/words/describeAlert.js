@@ -1,0 +1,92 @@
+// An alert is worded from where its stage stands at some instant, so one set of sentences serves a
+// notification, the list of those to come, and the catch-up list days later.
+import { alertType } from '../alerts/index.js';
+import { appointmentSegment, workOutMissPenalty } from '../schedule/index.js';
+import { kstDay, kstTime } from '../time/index.js';
+import { describeTiming } from './describeTiming.js';
+import { stageLabel } from './stageLabel.js';
+
+/** "A", or "A and 2 more". */
+export const firstAndMore = ({ t }, [first, ...rest]) =>
+  rest.length ? t('message.several', { first: first.name, count: rest.length }) : first.name;
+
+/** The contract-miss warning in one sentence. */
+export function missWarning({ t }, complex) {
+  const { kind, years } = workOutMissPenalty(complex);
+  return years ? t('message.miss.restrictedYears', { count: years }) : t(`message.miss.${kind}`);
+}
+
+function textMessageNote({ t }, { smsAt, start }, now) {
+  if (smsAt === null || smsAt < start) return null;
+  return t(now < smsAt ? 'message.note.textFollows' : 'message.note.textSent', {
+    time: kstTime(smsAt),
+  });
+}
+
+/** What goes with a segment's times wherever they are read outside the complex's own page. */
+export function segmentNotes(words, segment, { timeline: { complex }, progress, clash }, now) {
+  const { t } = words;
+  const forReserve = progress.status === 'reserve' && t('message.note.reserve');
+  const notes = {
+    apply: () => [clash && t('message.note.clash', { others: firstAndMore(words, clash.others) })],
+    result: () => [textMessageNote(words, segment, now)],
+    documents: () => [forReserve, t('message.note.documents')],
+    sign: () => [forReserve, missWarning(words, complex)],
+    attend: () => [segment.appointment.kind === 'contract' && missWarning(words, complex)],
+  };
+  return (notes[segment.task]?.() ?? []).filter(Boolean);
+}
+
+/** Whom a duty is for, until the user says that they won. */
+function conditionFor(segment, { timeline: { segments }, progress }) {
+  if (progress.status === 'won') return null;
+  if (segment.task !== 'documents') return segment.task === 'sign' ? 'ifWon' : null;
+  const followsShortlist = segments.some(
+    ({ task, start }) =>
+      (task === 'result' && start >= segment.end) ||
+      (task === 'shortlist' && start <= segment.start),
+  );
+  return followsShortlist ? 'ifShortlisted' : 'ifWon';
+}
+
+// Mid-sentence, an English label loses its capital.
+const onCondition = ({ t }, condition, line) =>
+  condition ? t(`message.${condition}`, { text: line[0].toLowerCase() + line.slice(1) }) : line;
+
+export function alertSegment({ segmentId, appointmentId }, { timeline, progress }) {
+  const appointment = progress.appointments.find(({ id }) => id === appointmentId);
+  return appointment
+    ? appointmentSegment(appointment)
+    : timeline.segments.find(({ id }) => id === segmentId);
+}
+
+/**
+ * `{line, notes, stage}` for an alert, as it reads at `asOf`. `star` is `{timeline, progress, clash}`.
+ * It never holds anything from the profile.
+ */
+export function describeAlert(words, alert, star, { asOf, style }) {
+  const { t } = words;
+  const { sentence } = alertType(alert);
+  if (sentence) {
+    const condition = star.progress.status === 'won' ? 'yours' : 'ifWon';
+    const line = onCondition(words, condition, t(`message.${sentence}`));
+    return { line, notes: [], stage: t('schedule.stage.documents') };
+  }
+  const segment = alertSegment(alert, star);
+  const label = stageLabel(words, segment, star.timeline.complex);
+  const condition = conditionFor(segment, star);
+  const isLastDutyDay =
+    ['documents', 'sign'].includes(segment.task) &&
+    segment.lastDay === kstDay(asOf) &&
+    segment.start < asOf &&
+    asOf < segment.end;
+  const text = [
+    isLastDutyDay && t('message.lastDay'),
+    describeTiming(words, segment, asOf, style).sentence,
+  ];
+  return {
+    line: onCondition(words, condition, `${label}: ${text.filter(Boolean).join(', ')}`),
+    notes: segmentNotes(words, segment, star, asOf),
+    stage: label.split(' · ')[0],
+  };
+}

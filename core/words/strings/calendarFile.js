@@ -1,0 +1,18 @@
+export default {
+  ko: {
+    name: '청약 일정',
+    sample: '예시',
+    cancelled: '취소됨',
+    assumed: '시간 미공개',
+    assumedWindow: '시간이 공개되지 않았습니다. 보통의 시간인 {{hours}}로 가정했습니다.',
+    asOf: '{{when}} 기준 참고용 정보이며 법적 효력이 없습니다. 공고 원문을 꼭 확인하세요.',
+  },
+  en: {
+    name: 'Housing subscription schedule',
+    sample: 'Sample',
+    cancelled: 'Cancelled',
+    assumed: 'hours not published',
+    assumedWindow: 'Hours not published. The usual {{hours}} is assumed.',
+    asOf: 'As of {{when}}. For reference only, with no legal effect: check the original announcement.',
+  },
+};
