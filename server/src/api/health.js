@@ -5,7 +5,7 @@ export async function healthRoutes(app, { content, settings }) {
       status: 'ok',
       database: content.isCurrent ? 'ok' : 'unreachable',
       sample: settings.isSample,
-      complexes: content.snapshot.entries.length,
+      complexes: content.snapshot.byId.size,
       sources: content.sources,
     });
   });
