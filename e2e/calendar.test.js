@@ -68,13 +68,13 @@ test('a star gives a lane and the next turn, which move on with the clock and pa
   const page = await site.open('/', WEDNESDAY);
   await button(page, 'Star 가온숲 1단지').click();
   const turn = page.getByTestId('your-next-turn');
-  await sees(turn, '1st priority · other areas · closes 17:30', /^4 h 1[78] m$/);
+  await sees(turn, '1st priority · other areas · closes today 17:30', /^4 h 1[78] m$/);
   await page
     .getByRole('img', { name: /가온숲 1단지\. Contract 25 Jan – 27 Jan 10:00–12:00/ })
     .waitFor();
 
   await moveClockTo(page, '2049-01-06 17:30');
-  await sees(turn, '2nd priority · opens Thu 7 Jan 09:00', 'D-1');
+  await sees(turn, '2nd priority · opens tomorrow (Thu 7 Jan) 09:00', 'D-1');
   await moveClockTo(page, '2049-01-07 00:00');
   await sees(page, 'Thu 7 Jan · 00:00 KST');
   await page.getByRole('heading', { name: 'Thu 7 Jan' }).waitFor();

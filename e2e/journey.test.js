@@ -73,7 +73,8 @@ test('star, apply, winner night, Won, each contract day, signed', async () => {
   );
   for (const day of ['25', '26', '27']) {
     assert.match((await notifiedAt(`${day} 09:00`)).text, /cancels the win/);
-    await sees(card('won-warning'), 'Sign by Wed 27 Jan 17:00');
+    const lastDay = { 25: 'Wed 27 Jan', 26: 'tomorrow (Wed 27 Jan)', 27: 'today' }[day];
+    await sees(card('won-warning'), `Sign by ${lastDay} 17:00`);
     await moveClockTo(page, `2049-01-${day} 13:30`);
     await sees(
       card('contract-slots')
@@ -85,7 +86,7 @@ test('star, apply, winner night, Won, each contract day, signed', async () => {
   assert.match((await notifiedAt('27 16:00')).text, /17:00/);
 
   await page.goto(site.server.url);
-  await sees(card('won-banner'), 'Sign by Wed 27 Jan 17:00');
+  await sees(card('won-banner'), 'Sign by today 17:00');
   await openTab(page, 'Watchlist');
   await page.waitForURL('**/watchlist');
   await moveClockTo(page, '2049-01-27 17:00');

@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import { at } from '@aptcal/core/testing';
 import { createServices } from '../src/services';
 import { createBackend } from '../src/services/backend';
 import { createStore } from '../src/store/createStore';
@@ -50,6 +51,7 @@ export function contentRoutes(listings) {
 export async function openTestStore({ routes = {}, ...overrides } = {}) {
   const services = {
     ...createServices(backendAnswering(routes)),
+    now: () => at('2027-01-06 12:00'),
     rows: memoryStorage(),
     files: memoryStorage(),
     ...overrides,

@@ -3,7 +3,7 @@ import zlib from 'node:zlib';
 import { negotiate } from '@fastify/accept-negotiator';
 import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
-import { digestOf } from './content/snapshot.js';
+import { hashBytes } from './content/snapshot.js';
 
 const CACHE_BYTES_PER_ENCODING = 16 * 1024 * 1024;
 const ENCODINGS = ['br', 'gzip'];
@@ -17,7 +17,7 @@ const ENCODERS = {
 };
 
 /** Weak, because one tag stands for the body in every encoding. */
-export const etagOf = (text) => `W/"${digestOf(text)}"`;
+export const weakEtag = (text) => `W/"${hashBytes(text)}"`;
 
 /**
  * Returns `send(request, reply, {etag, type, render})`. The tag is also the cache's key, so `render`

@@ -56,10 +56,10 @@ async function serveFrom(database, settings, acceptJobs) {
 
   // Real sources can take minutes, so what the first of them publishes is served at once.
   // The sample takes a moment, and is shown whole.
-  const hadContent = content.snapshot.entries.length > 0;
+  const hadContent = content.snapshot.bundles.length > 0;
   let hasImported = false;
   const isReady = () =>
-    hadContent || hasImported || (!settings.isSample && content.snapshot.entries.length > 0);
+    hadContent || hasImported || (!settings.isSample && content.snapshot.bundles.length > 0);
 
   async function importNow() {
     try {

@@ -2,9 +2,9 @@ import { setImmediate as letRequestsIn } from 'node:timers/promises';
 import ical, { foldLines } from 'ical-generator';
 import * as v from 'valibot';
 import { LANGUAGES, WATCH_EVENTS, createWords, listEvents, planAlerts, toTimeline } from '#core';
-import { etagOf } from '../cachedReplies.js';
+import { weakEtag } from '../cachedReplies.js';
 import { ComplexIds, selectByIds } from '../content/selection.js';
-import { recordsOf } from '../content/snapshot.js';
+import { parseRecords } from '../content/snapshot.js';
 import { ApiError } from '../errors.js';
 
 const MOST_EVENTS = 3000;
@@ -30,8 +30,8 @@ const alertsFor = ({ id }, schedule) =>
 
 /** In ical-generator's terms. It gets no zone, and so writes UTC: with one it is hours off. */
 function toLibraryEvents(served, words) {
-  const [complex] = recordsOf(served.parts.complexes);
-  const items = recordsOf(served.items);
+  const [complex] = parseRecords(served.parts.complexes);
+  const items = parseRecords(served.items);
   const isCancelled = complex.status === 'cancelled';
   const alerts = isCancelled ? [] : alertsFor(complex, items);
   return listEvents(words, toTimeline({ complex, items }), alerts).map((event) => ({
@@ -92,7 +92,7 @@ export async function calendarRoutes(app, { content, send }) {
     reply.header('content-disposition', `attachment; filename="${name}.ics"`);
     await send(request, reply, {
       type: 'text/calendar; charset=utf-8',
-      etag: etagOf(JSON.stringify([lang, events])),
+      etag: weakEtag(JSON.stringify([lang, events])),
       render: () => render(events, WORDS[lang]),
     });
     return reply;

@@ -187,8 +187,8 @@ test('reading only the changes gives the same snapshot as reading everything', a
     await raiseContentVersion(db);
     snapshot = await readSnapshot(db, snapshot);
     assert.deepEqual(snapshot, await readSnapshot(db));
-    const { entries } = await readSnapshot(db, snapshot);
-    assert.ok(entries.every((bundle, index) => bundle === snapshot.entries[index]));
+    const { bundles } = await readSnapshot(db, snapshot);
+    assert.ok(bundles.every((bundle, index) => bundle === snapshot.bundles[index]));
   });
   await fc.assert(property, { seed: 1, numRuns: 30 });
 });

@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import { kstDay } from '#core';
-import { etagOf } from '../cachedReplies.js';
+import { weakEtag } from '../cachedReplies.js';
 import { ContentQuery, select } from './selection.js';
 
 const KINDS = ['complexes', 'schedule', 'benchmarks', 'past-results', 'summaries', 'score-tables'];
@@ -11,7 +11,7 @@ function joinReply(bundles, kind) {
   const parts = bundles.map((bundle) => bundle.parts[kind]).filter(Boolean);
   return {
     type: 'application/json; charset=utf-8',
-    etag: etagOf(parts.map(({ digest }) => digest).join()),
+    etag: weakEtag(parts.map(({ digest }) => digest).join()),
     render: () =>
       Buffer.concat([OPEN, ...parts.flatMap(({ json }) => [COMMA, json]).slice(1), CLOSE]),
   };

@@ -31,13 +31,13 @@ export const selectByIds = ({ byId, byAlias }, ids) =>
 export function select(snapshot, { complexId, from, to }, today) {
   if (complexId) return selectByIds(snapshot, complexId);
   if (from || to) {
-    return snapshot.entries.filter(
+    return snapshot.bundles.filter(
       ({ firstDay, lastDay }) => firstDay && (!from || lastDay >= from) && (!to || firstDay <= to),
     );
   }
   const oldest = addDays(today, -DAYS_KEPT_AFTER_END);
   const oldestUndated = addDays(today, -UNDATED_LIFE_DAYS);
-  return snapshot.entries.filter(({ lastDay, noticeDate }) =>
+  return snapshot.bundles.filter(({ lastDay, noticeDate }) =>
     lastDay ? lastDay >= oldest : (noticeDate ?? today) >= oldestUndated,
   );
 }

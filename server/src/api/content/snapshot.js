@@ -10,16 +10,16 @@ import { inBatches } from '../../batches.js';
 const PAGE_SIZE = 50;
 const CONSISTENT_READ = { isolationLevel: 'repeatable read', accessMode: 'read only' };
 
-export const digestOf = (data) => hash('sha1', data, 'base64url');
+export const hashBytes = (data) => hash('sha1', data, 'base64url');
 
 /** Records as JSON without the brackets, ready to be joined to other complexes' records. */
 function serialise(records) {
   if (!records.length) return null;
   const json = Buffer.from(JSON.stringify(records).slice(1, -1));
-  return { json, digest: digestOf(json) };
+  return { json, digest: hashBytes(json) };
 }
 
-export const recordsOf = (part) => (part ? JSON.parse(`[${part.json}]`) : []);
+export const parseRecords = (part) => (part ? JSON.parse(`[${part.json}]`) : []);
 
 /** All that is served of one complex. */
 function toBundle(row, detailRows = []) {
@@ -73,7 +73,7 @@ function indexSnapshot(version, ids, known) {
   const bundles = ids.sort().map((id) => known.get(id));
   const byId = new Map(bundles.map((bundle) => [bundle.id, bundle]));
   const byAlias = new Map(bundles.flatMap((bundle) => bundle.aliases.map((id) => [id, bundle])));
-  return { version, entries: bundles, byId, byAlias };
+  return { version, bundles, byId, byAlias };
 }
 
 /**
