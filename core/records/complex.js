@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { ComplexIdField, CountField, DayField, InstantField, WebLinkField } from './fields.js';
+import { RulesSchema } from './rules.js';
 import { UNKNOWN, asItIs, choice } from './tolerant.js';
 
 export const REGIONS =
@@ -30,28 +31,6 @@ export const OFFERS = [
   'publicRental',
   'convertibleRental', // 분양전환 공공임대
 ];
-
-const Flag = v.nullable(v.boolean());
-
-/** What eligibility and the contract-miss warning need. Null means that no source says. */
-const RulesSchema = v.object({
-  national: Flag, // 국민주택
-  speculationZone: Flag, // 투기과열지구
-  adjustmentZone: Flag, // 조정대상지역
-  priceCapped: Flag, // 분양가상한제
-  areaClass: v.nullable(choice(['regulated', 'capital', 'other'], () => null)),
-  accountMonths: v.nullable(CountField),
-  accountPayments: v.nullable(CountField),
-  // In won, for the smallest unit, by where the applicant lives.
-  deposits: v.nullable(
-    v.object({ seoulBusan: CountField, metropolitan: CountField, elsewhere: CountField }),
-  ),
-  floorAreas: v.array(v.number()),
-  residenceMonths: v.nullable(CountField),
-  residencePage: v.nullable(CountField),
-  rewinYears: v.nullable(CountField), // 재당첨 제한 as printed; 0 is 없음
-  rewinPage: v.nullable(CountField),
-});
 
 export const ComplexSchema = v.object({
   id: ComplexIdField,

@@ -1,5 +1,5 @@
 import { STAGES, isApplication } from '../records/index.js';
-import { DAY, HOUR, eachDay, kstInstant, kstIso } from '../time/index.js';
+import { DAY, HOUR, eachDay, holidayName, kstInstant, kstIso, weekdayOf } from '../time/index.js';
 
 const STANDARD_HOURS = { open: '09:00', close: '17:30' };
 const ASSUMED_HOURS = { open: '10:00', close: '16:00' };
@@ -15,11 +15,25 @@ const OFFERS_WITH_MIDNIGHT_WINNERS = [
 
 const interval = (start, end) => ({ start: kstIso(start), end: kstIso(end) });
 
-function toSlots({ from, to }, { open, close, continuous, lunch }) {
+const CLOSED_DAYS = {
+  saturday: (day) => weekdayOf(day) === 6,
+  sunday: (day) => weekdayOf(day) === 0,
+  holiday: (day) => holidayName(day) !== null,
+};
+
+/** A period printed for closed days alone keeps them: its dates are the more exact word. */
+function openDays({ from, to, closedOn = [] }) {
+  const days = eachDay(from, to);
+  const open = days.filter((day) => !closedOn.some((kind) => CLOSED_DAYS[kind](day)));
+  return open.length ? open : days;
+}
+
+function toSlots(period, { open, close, continuous, lunch }) {
+  const { from, to } = period;
   if (continuous) return [interval(kstInstant(from, open), kstInstant(to, close))];
   // prettier-ignore
   const parts = lunch ? [[open, lunch.start], [lunch.end, close]] : [[open, close]];
-  return eachDay(from, to).flatMap((day) =>
+  return openDays(period).flatMap((day) =>
     parts.map(([start, end]) => interval(kstInstant(day, start), kstInstant(day, end))),
   );
 }
@@ -27,12 +41,14 @@ function toSlots({ from, to }, { open, close, continuous, lunch }) {
 function windowFields(period, onApplyhome) {
   const isStandard = isApplication(period) && onApplyhome;
   const hours = period.hours ?? (isStandard ? STANDARD_HOURS : ASSUMED_HOURS);
+  const hasSlots = !isApplication(period) || period.closedOn?.length > 0;
+  const slots = hasSlots ? toSlots(period, hours) : [];
   return {
-    startAt: kstIso(kstInstant(period.from, hours.open)),
-    endAt: kstIso(kstInstant(period.to, hours.close)),
+    startAt: slots[0]?.start ?? kstIso(kstInstant(period.from, hours.open)),
+    endAt: slots.at(-1)?.end ?? kstIso(kstInstant(period.to, hours.close)),
     dailyWindowStart: hours.continuous ? null : hours.open,
     dailyWindowEnd: hours.continuous ? null : hours.close,
-    slots: isApplication(period) ? [] : toSlots(period, hours),
+    slots,
     hours: period.hours ? 'stated' : isStandard ? 'standard' : 'assumed',
   };
 }
@@ -62,6 +78,7 @@ const defaultCategory = (stage) =>
  *
  * A period is `{stage, from, to?, supplyCategory?, audience?, channel?, page?}` with, where stated:
  * - `hours: {open, close, continuous?, lunch?: {start, end}}` for a window;
+ * - `closedOn`, a list of `saturday`, `sunday` and `holiday`, for days that a source leaves out;
  * - `time` for the winner announcement;
  * - `shortlist: {day, time?}` for documents, or for the winners while those have no dates.
  *

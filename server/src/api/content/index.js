@@ -3,7 +3,16 @@ import { kstDay } from '#core';
 import { weakEtag } from '../cachedReplies.js';
 import { ContentQuery, select } from './selection.js';
 
-const KINDS = ['complexes', 'schedule', 'benchmarks', 'past-results', 'summaries', 'score-tables'];
+const KINDS = [
+  'complexes',
+  'schedule',
+  'benchmarks',
+  'past-results',
+  'summaries',
+  'score-tables',
+  'terms',
+  'price-comparisons',
+];
 const REMEMBERED_QUERIES = 200;
 const [OPEN, COMMA, CLOSE] = ['[', ',', ']'].map((text) => Buffer.from(text));
 
