@@ -4,11 +4,11 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { buildApp } from '../api/app.js';
 import { openContent } from '../api/content/store.js';
 import { openDatabase } from '../db/open.js';
-import { OperatorError, describeError } from '../errors.js';
+import { OperatorError } from '../errors.js';
 import { lockFolder } from './folderLock.js';
 import { takeOver } from './handOver.js';
-import { createImporter } from './importer.js';
-import { runJob, describeImport } from './jobs.js';
+import { runJob } from './jobs.js';
+import { createServerImports } from './serverImports.js';
 
 const POLL_MS = 500;
 const GRACE_MS = 5000;
@@ -51,43 +51,17 @@ async function serveFrom(database, settings, acceptJobs) {
   const { db } = database;
   const content = await openContent(db);
   const signal = stopSignal();
-  const importer = createImporter({ database, settings });
-  const runImport = (job, print) => importer.run(job, print).finally(content.refresh);
-
-  // Real sources can take minutes, so what the first of them publishes is served at once.
-  // The sample takes a moment, and is shown whole.
-  const hadContent = content.snapshot.bundles.length > 0;
-  let hasImported = false;
-  const isReady = () =>
-    hadContent || hasImported || (!settings.isSample && content.snapshot.bundles.length > 0);
-
-  async function importNow() {
-    try {
-      const result = await runImport({ isScheduled: true }, console.log);
-      if (result) console.log(describeImport(result));
-    } catch (error) {
-      console.error(describeError(error));
-    }
-    hasImported = !signal.aborted;
-  }
-  // Each replica has this timer, and the portal's quota is for all of them together.
-  const isFresh = ({ lastAttemptAt }) =>
-    Date.now() - Date.parse(lastAttemptAt) < settings.importIntervalMs;
-  const isImportDue = () => !(content.sources.length && content.sources.every(isFresh));
+  const imports = createServerImports({ database, settings, content, signal });
+  const { isReady, run: runImport } = imports;
 
   const app = await buildApp({ db, clock: Date.now, settings, content, isReady });
   const url = await listen(app, settings);
   console.log(`Serving ${settings.isSample ? 'sample' : 'real'} data at ${url}`);
-  const loops = [
-    importNow().then(() =>
-      every(settings.importIntervalMs, signal, () => isImportDue() && importNow()),
-    ),
-    every(POLL_MS, signal, content.refresh),
-  ];
+  const loops = [imports.keepFresh(), every(POLL_MS, signal, content.refresh)];
   acceptJobs((job, print) => runJob(job, { db, settings, runImport }, print));
 
   if (!signal.aborted) await once(signal, 'abort');
-  await Promise.all([importer.stop(), closeGracefully(app), ...loops]);
+  await Promise.all([imports.stop(), closeGracefully(app), ...loops]);
 }
 
 /** Resolves to the exit code, once a signal has stopped the server. */
