@@ -14,6 +14,9 @@ export const SummarySchema = v.object({
   docEnd: v.nullable(DayField),
 });
 
+/** The printed ranks or groups that alone may claim the points. Absent or null, anyone may. */
+const OnlyFor = v.optional(v.nullable(v.array(v.string())));
+
 /** A notice can have several. One marked `lottery` has no criteria. */
 export const ScoreTableSchema = v.object({
   complexId: ComplexIdField,
@@ -24,7 +27,8 @@ export const ScoreTableSchema = v.object({
     v.object({
       key: v.string(),
       label: v.string(),
-      options: v.array(v.object({ label: v.string(), points: WholeField })),
+      onlyFor: OnlyFor,
+      options: v.array(v.object({ label: v.string(), points: WholeField, onlyFor: OnlyFor })),
     }),
   ),
 });

@@ -33,10 +33,11 @@ function guessNearDay(nodes) {
 }
 
 function toReadings(mention) {
-  const { from, to, hours, time, varies, node, label, headers, headings } = mention;
+  const { from, to, hours, time, closedOn, varies, node, label, headers, headings } = mention;
   const isForReserves = [label, ...headers, ...headings.slice(0, 1)].some(isOnlyForReserves);
   return decideStages(mention).map((stage) => ({
     ...{ stage, channel: decideChannel(mention, stage), from, to, hours, time, page: node.page },
+    ...(closedOn && from < to && { closedOn }),
     varies,
     // Reserves apply and are announced with everyone else, but draw for their homes apart.
     forReserves:

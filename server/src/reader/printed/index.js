@@ -1,6 +1,8 @@
+import { closedDaysIn } from './closedDays.js';
 import { resolvePeriod, findPhrases } from './phrases.js';
 import { refuse } from './values.js';
 
+export { CLOSED_DAYS, closedDaysIn } from './closedDays.js';
 export { findPrintedPeriods, namesLunch } from './phrases.js';
 
 const LONGEST_VALUE = 200;
@@ -24,12 +26,14 @@ function onlyPhrase(text) {
 /**
  * Reads one date, moment or period, written as Korean announcements print them, into
  * `{from, to, hours: {open, close, continuous, lunch} | null, time}`. `from` and `to` are null for
- * hours or a time alone. A date with no year takes the one nearest `nearDay`.
+ * hours or a time alone. A date with no year takes the one nearest `nearDay`. A period that
+ * leaves days off out also has `closedOn`, a list of `CLOSED_DAYS`.
  */
 export function parsePrintedPeriod(text, { nearDay } = {}) {
   const value = String(text).normalize('NFC').replace(/\s+/g, ' ').trim();
   try {
-    return resolvePeriod(onlyPhrase(value), nearDay);
+    const closedOn = closedDaysIn(value);
+    return { ...resolvePeriod(onlyPhrase(value), nearDay), ...(closedOn.length && { closedOn }) };
   } catch (cause) {
     throw new Error(`Cannot read "${value.slice(0, LONGEST_VALUE)}": ${cause.message}`, { cause });
   }

@@ -1,5 +1,6 @@
 // Groups tokens into phrases, each one printed period, and reads them.
 import { daysBetween } from '#core';
+import { CLOSED_REMARK, closedDaysIn } from './closedDays.js';
 import { tokenise } from './tokens.js';
 import {
   PrintedValueError,
@@ -17,6 +18,11 @@ const UNTIL = /^[ ./)]*(?:부터[ /]*~?|에서|~|-)[ /(]*$/;
 /** What may stand between a period's dates, its hours and its lunch break: 상담시간 may not. */
 const FILLER =
   /[ ,.:;/()[\]※*·•▪T-]|까지|\d+ ?일간|(?:(?:계약|체결|접수|신청|청약|제출|방문|운영|가능) ?)*시간[은는]?|점심|중식|휴게|오[전후]|매일|평일|예정|기간 ?[중내]|(?:[토일]요일|[토일]|주말|공휴일|및|[ ,·/])+(?:제외|포함)|[단및]/g;
+const CLOSED = new RegExp(CLOSED_REMARK, 'g');
+/** A remark on days off follows its period at once, or after a count of the days. */
+const TRAILING_REMARK = new RegExp(
+  String.raw`^(?:[ ,.()[\]/※*]|까지|단|\d+ ?일간|점심 ?시간|제외|및|[토일](?:요일)? ?포함){0,16}${CLOSED_REMARK}`,
+);
 const LUNCH_BEFORE = /점심|중식|휴게/;
 const LUNCH_AFTER = /^[ )]*(?:까지)?[은는]? ?(?:점심|중식|휴게|제외)/;
 
@@ -25,7 +31,7 @@ function linkTo(token) {
   if (token.before.length > LONGEST_GAP) return '|';
   if (UNTIL.test(token.before)) return '~';
   if (/[※•▪]/.test(token.before) && !LUNCH_BEFORE.test(token.before)) return '|';
-  return token.before.replace(FILLER, '') ? '|' : ' ';
+  return token.before.replace(CLOSED, '').replace(FILLER, '') ? '|' : ' ';
 }
 
 /** Whether the words around a range of hours make it a lunch break. */
@@ -105,11 +111,18 @@ function resolveDays(phrase, nearDay) {
   return { from, to };
 }
 
+function resolveClosedDays({ tokens }) {
+  const within = tokens.slice(1).map(({ before }) => before);
+  const closedOn = closedDaysIn([...within, tokens.at(-1).after.match(TRAILING_REMARK)].join('|'));
+  return closedOn.length ? { closedOn } : null;
+}
+
 /** The period that a phrase prints. Throws a PrintedValueError. */
 export function resolvePeriod(phrase, nearDay) {
   const { from, to } = resolveDays(phrase, nearDay);
   const hours = resolveHours(phrase, from !== to);
-  return { from, to, hours, time: phrase.time ? resolveTime(phrase.time) : null };
+  const time = phrase.time ? resolveTime(phrase.time) : null;
+  return { from, to, hours, time, ...resolveClosedDays(phrase) };
 }
 
 export function findPhrases(text) {
@@ -130,6 +143,8 @@ function orNull(read) {
   }
 }
 
+const datesOf = ({ from, to, tokens }) => ({ from, to, tokens });
+
 /** In running text `3.5` is a number, unless a weekday or 월 and 일 make it a date. */
 const isCertain = ({ from }) =>
   !from || from.year || (from.month && (printedWeekday(from) || /월.*일/.test(from.printed)));
@@ -144,7 +159,7 @@ export function findPrintedPeriods(text, { nearDay } = {}) {
     .flatMap((phrase) => {
       const period =
         orNull(() => resolvePeriod(phrase, nearDay)) ??
-        (phrase.from && orNull(() => resolvePeriod({ from: phrase.from, to: phrase.to }, nearDay)));
+        (phrase.from && orNull(() => resolvePeriod(datesOf(phrase), nearDay)));
       const place = { index: phrase.tokens[0].index, end: phrase.tokens.at(-1).end };
       return period ? [{ ...period, ...place }] : [];
     });

@@ -1,5 +1,6 @@
 // Splits text into the dates and clock times that it prints. Nothing is checked here.
 import { MONTH_MARK, YEAR_MARK } from '#core';
+import { CLOSED_REMARK } from './closedDays.js';
 
 /** Same length as the text, so that an index means the same place in both. */
 const plain = (text) =>
@@ -16,7 +17,7 @@ export const WEEKDAYS = '일월화수목금토';
 
 const S = ' {0,3}';
 const NOT_A_TIME = String.raw`(?!\d|${S}:${S}\d|${S}시(?![가-힣]))`;
-const WEEKDAY = String.raw`(?:${S}\(${S}(?:(?<weekday>[${WEEKDAYS}])(?:요일)?(?:${S}[,/·][ 가-힣]{1,12})?)?${S}\)|${S}(?<spelled>[${WEEKDAYS}])요일)?`;
+const WEEKDAY = String.raw`(?:(?![ (]*${CLOSED_REMARK})${S}\(${S}(?:(?<weekday>[${WEEKDAYS}])(?:요일)?(?:${S}[,/·][ 가-힣]{1,12})?)?${S}\)|${S}(?!${CLOSED_REMARK})(?<spelled>[${WEEKDAYS}])요일)?`;
 // Some files draw the weekday before its date, and leave the brackets after it empty.
 const EARLY_WEEKDAY = String.raw`(?:(?<![가-힣\d])(?<early>[${WEEKDAYS}])(?=[\d.' ]{5,14}\( *\)))?`;
 const DAY_END = String.raw`${NOT_A_TIME}(?:${S}(?:일(?!간)|\.(?!\d(?!\d?:))))?`;
