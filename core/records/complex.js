@@ -20,6 +20,9 @@ export const SPECIAL_CATEGORIES = ['newlywed', 'firstTime', 'multiChild', 'newbo
 export const UNRANKED_STAGES = ['unranked', 'remaining', 'random'];
 export const SUPPLY_TYPES = ['general', ...SPECIAL_CATEGORIES, ...UNRANKED_STAGES];
 
+/** Whom a rental can be meant for. */
+export const HOUSEHOLDS = ['newlywed', 'newborn', 'youth'];
+
 /** The legal kind of offer. It decides who may apply, and what a missed contract costs. */
 export const OFFERS = [
   'ranked', // a sale by special supply, 1st and 2nd priority
@@ -31,6 +34,9 @@ export const OFFERS = [
   'publicRental',
   'convertibleRental', // 분양전환 공공임대
 ];
+
+/** A field that release 1.0's records lack. */
+const added = (schema) => v.optional(v.nullable(schema), null);
 
 export const ComplexSchema = v.object({
   id: ComplexIdField,
@@ -58,6 +64,13 @@ export const ComplexSchema = v.object({
   // Ids that were published apart before they were found to be this same notice.
   aliases: v.array(ComplexIdField),
   sample: v.boolean(),
+  // The exclusive areas of its smallest and largest unit types.
+  areaMinM2: added(v.number()),
+  areaMaxM2: added(v.number()),
+  // The legal dong, such as 반포동 or 배방읍 세교리.
+  dong: added(v.string()),
+  // Those that a rental's title or groups name. Null for a sale.
+  households: added(v.array(choice(HOUSEHOLDS))),
 });
 
 /** A kind or state of offer that this release does not know. It is listed, but never judged. */

@@ -1,5 +1,6 @@
 // What a complex offers, and on what terms. Null means that no source says, and 0 is a printed 없음.
 import * as v from 'valibot';
+import { SPECIAL_CATEGORIES } from './complex.js';
 import { ComplexIdField, CountField, DayField, TimeField, WebLinkField } from './fields.js';
 
 const maybe = v.nullable;
@@ -7,8 +8,19 @@ const Percent = v.pipe(v.number(), v.minValue(0), v.maxValue(100));
 /** Null for what came from a feed or the operator, and not from the announcement. */
 const page = maybe(CountField);
 
+/**
+ * Whom special supply is for. `other` is the feed's own 기타, and `unspecified` is what it gives only
+ * as a total, as for 재공급 and 신혼희망타운.
+ */
+export const SPECIAL_GROUPS = [
+  ...SPECIAL_CATEGORIES,
+  ...['youth', 'parents', 'elderly', 'agency', 'relocated', 'other', 'unspecified'],
+];
+
 export const UnitTypeSchema = v.object({
   name: v.string(),
+  // Its estate, where a notice has several: their types can share a name.
+  estate: v.optional(maybe(v.string()), null),
   areaM2: maybe(v.number()),
   supplyAreaM2: maybe(v.number()),
   price: maybe(CountField),
@@ -18,7 +30,7 @@ export const UnitTypeSchema = v.object({
   // Some feeds give only the total.
   units: maybe(CountField),
   generalUnits: maybe(CountField),
-  // By category: newlywed, firstTime, multiChild, newborn and any others.
+  // By each of SPECIAL_GROUPS that a source counts, which may be 0. A later server may add groups.
   specialUnits: v.record(v.string(), CountField),
 });
 

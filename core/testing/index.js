@@ -30,6 +30,10 @@ export function makeComplex({ rules, ...fields } = {}) {
     status: 'listed',
     aliases: [],
     sample: false,
+    areaMinM2: 59.9,
+    areaMaxM2: 84.9,
+    dong: null,
+    households: null,
     ...fields,
   };
   const facts = {
@@ -58,6 +62,62 @@ export function makeListing({ periods = rankedPeriods('2027-01-04'), ...fields }
   const complex = makeComplex(fields);
   return { complex, items: buildSchedule(complex, periods) };
 }
+
+export const makeUnitType = (fields) => ({
+  name: '84.9000A',
+  estate: null,
+  areaM2: 84.9,
+  supplyAreaM2: 110.2,
+  price: 900_000_000,
+  deposit: null,
+  monthlyRent: null,
+  units: 300,
+  generalUnits: 200,
+  specialUnits: { newlywed: 100 },
+  ...fields,
+});
+
+/** 10/60/30, with six instalments, for the contract of `rankedPeriods('2027-01-04')`. */
+export const makePayments = (fields) => ({
+  downPercent: 10,
+  interimPercent: 60,
+  balancePercent: 30,
+  downParts: [],
+  interimDays: ['2027-06-15', '2027-11-15', '2028-04-17', '2028-09-15', '2029-02-15', '2029-07-16'],
+  interimPercents: [],
+  balanceDay: null,
+  balanceDaysAfterSigning: null,
+  hasInterimLoan: true,
+  page: 7,
+  ...fields,
+});
+
+/** The terms of `makeComplex()`, as `/terms` serves them. */
+export const makeTerms = (fields) => ({
+  complexId: 'applyhome-1',
+  unitTypes: [
+    makeUnitType({
+      name: '59.9000A',
+      areaM2: 59.9,
+      supplyAreaM2: 79.5,
+      price: 700_000_000,
+      units: 200,
+      generalUnits: 100,
+    }),
+    makeUnitType(),
+  ],
+  phone: '02-0000-0000',
+  website: 'https://example.org/',
+  builder: '가온건설',
+  moveInMonth: '2029-12',
+  resaleBan: { months: 36, untilRegistration: false, page: 1 },
+  residenceDuty: { years: 0, page: 1 },
+  contractPlace: { text: '견본주택 (서울특별시 서초구 가상로 2)', page: 30 },
+  payments: makePayments(),
+  reserveDraw: null,
+  papers: [{ name: '주민등록표 등본', group: null, condition: null, page: 28 }],
+  ...fields,
+});
 
 export const makeWatchItem = (complexId, fields) => ({
   id: `watch-${complexId}`,

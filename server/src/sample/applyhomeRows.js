@@ -1,5 +1,5 @@
 // Invented notices as the rows of 청약홈's tables.
-import { compactDay } from './wire.js';
+import { compactDay, supplyArea } from './wire.js';
 
 const KINDS = {
   apartment: { operation: 'APT', codes: { HOUSE_SECD: '01', RENT_SECD: '0' } },
@@ -21,6 +21,8 @@ function rankedFields({ days, region, isRegulated, isNational }) {
   const regulated = isRegulated ? 'Y' : 'N';
   return {
     HOUSE_DTL_SECD: isNational ? '03' : '01',
+    CNSTRCT_ENTRPS_NM: '예시건설(주)',
+    PUBLIC_HOUSE_SPCLW_APPLC_AT: isNational ? 'Y' : 'N',
     SPSPLY_RCEPT_BGNDE: days.special[0],
     SPSPLY_RCEPT_ENDDE: days.special[1],
     ...rank(1, 'CRSPAREA', days.local),
@@ -49,6 +51,9 @@ function detailRow(notice) {
     TOT_SUPLY_HSHLDCO: notice.homes.reduce((sum, [, units]) => sum + units, 0),
     BSNS_MBY_NM: notice.isNational ? '예시도시공사' : '예시건설(주)',
     PBLANC_URL: notice.link,
+    HMPG_ADRES: notice.link,
+    MDHS_TELNO: notice.phone.replaceAll('-', ''),
+    MVN_PREARNGE_YM: compactDay(notice.moveInMonth),
     RCRIT_PBLANC_DE: spell(notice.noticeDate),
     PRZWNER_PRESNATN_DE: spell(winners[0]),
     CNTRCT_CNCLS_BGNDE: spell(contract[0]),
@@ -72,15 +77,26 @@ function specialUnits(units, { isNational }) {
   };
 }
 
+const UNITS_BY_GROUP = {
+  apartment: specialUnits,
+  remaining: (units) => ({ SUPLY_HSHLDCO: units - 1, SPSPLY_HSHLDCO: 1 }),
+  privateRental: (units) => ({
+    GNSPLY_HSHLDCO: units * 0.8,
+    SPSPLY_YGMN_HSHLDCO: units / 10,
+    SPSPLY_NEW_MRRG_HSHLDCO: units / 10,
+  }),
+};
+
 const unitTypeRows = (notice) =>
   notice.homes.map(([area, units, price], index) => ({
     ...idCells(notice),
     MODEL_NO: `0${index + 1}`,
     SUPLY_HSHLDCO: units,
+    SUPLY_AR: supplyArea(area),
     ...(['UrbtyOfctl', 'PblPvtRent'].includes(KINDS[notice.feed].operation)
       ? { TP: `${Math.floor(area)}A`, EXCLUSE_AR: String(area), SUPLY_AMOUNT: String(price) }
       : { HOUSE_TY: `${area.toFixed(4).padStart(8, '0')}A`, LTTOT_TOP_AMOUNT: String(price) }),
-    ...(notice.feed === 'apartment' && specialUnits(units, notice)),
+    ...UNITS_BY_GROUP[notice.feed]?.(units, notice),
   }));
 
 /** The notice and unit-type tables, by operation name. */

@@ -1,9 +1,10 @@
 // The invented notices on offer. Each is tied to a fixed day, so no import moves its dates.
-import { addDays, daysBetween, eachDay, findRegion } from '#core';
+import { addDays, daysBetween, eachDay, findRegion, monthOf, shiftMonth } from '#core';
 import { DAILY_NOTICES, WEEKLY_NOTICES } from './templates.js';
 
 const A_MONDAY = '2001-01-01';
 const CYCLE_DAYS = 28;
+const MONTHS_TO_MOVE_IN = 32;
 const WEEKLY = { daysBack: 21, daysAhead: 34, noticeLead: 35 };
 const DAILY = { daysBack: 2, daysAhead: 2, noticeLead: 10 };
 const NAMES =
@@ -23,6 +24,9 @@ function noticeOn(anchor, template, { serial, turn, noticeLead }) {
     region: findRegion(template.place),
     address: `${template.place} 9999번지 일원`,
     link: `https://example.com/sample/${key}`,
+    // No line has this number.
+    phone: '02-0000-0000',
+    moveInMonth: shiftMonth(monthOf(anchor), template.monthsToMoveIn ?? MONTHS_TO_MOVE_IN),
     noticeDate: addDays(anchor, -noticeLead),
     days: Object.fromEntries(
       Object.entries(template.days).map(([name, offsets]) => [name, datedRange(offsets)]),

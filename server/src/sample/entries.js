@@ -1,6 +1,7 @@
 // Invented operator's entries, for what only an announcement would say.
 import { stringify } from 'yaml';
 import { addDays } from '#core';
+import { builtTerms, unbuiltTerms } from './terms.js';
 
 const printed = (range) => [...new Set(range)].map((day) => day.replaceAll('-', '.')).join(' ~ ');
 const overnight = ([from, to], open, close) =>
@@ -58,13 +59,15 @@ const SCORE_TABLES = [
 ];
 
 const ENTRIES = {
-  lunchBreak({ feed, days, isRegulated }) {
+  lunchBreak(notice) {
+    const { feed, days, isRegulated } = notice;
     const contract = `${printed(days.contract)} 10:00~17:00 (점심시간 12:00~13:00)`;
-    if (feed !== 'apartment') return { schedule: { contract } };
+    if (feed !== 'apartment') return { schedule: { contract }, terms: builtTerms(notice) };
     const documents = [2, 7].map((count) => addDays(days.winners[0], count));
     return {
       schedule: { documents: `${printed(documents)} 10:00~16:00`, contract },
       rules: isRegulated ? { rewinYears: 10, residenceMonths: 24 } : {},
+      terms: unbuiltTerms(notice),
       summaries: SALE_SUMMARIES,
     };
   },
@@ -83,6 +86,7 @@ const ENTRIES = {
     announcementUrl: link,
     units: 84,
     rent: { deposit: '3억 2,000만' },
+    unitTypes: [{ name: '59A', areaM2: 59.9, units: 84, deposit: '3억 2,000만' }],
     schedule: {
       priority1: overnight(days.apply, '10:00', '17:00'),
       documents: { when: printed(days.documents), shortlist: `${printed(days.shortlist)} 16:00` },

@@ -1,5 +1,5 @@
 // Invented notices as the rows of LH's and 마이홈's replies.
-import { compactDay } from './wire.js';
+import { compactDay, supplyArea } from './wire.js';
 
 const MANWON = 10_000;
 const MONTHLY_RENT_PER_M2 = 5500;
@@ -17,7 +17,7 @@ const monthlyRent = (area) => Math.round(area) * MONTHLY_RENT_PER_M2;
 const windowText = ([from, to], hours) =>
   hours ? `${dotted(from)} ${hours[0]} ~ ${dotted(to)} ${hours[1]}` : '~';
 
-function saleBlocks({ name, address, homes, hours, days }) {
+function saleBlocks({ name, address, phone, moveInMonth, homes, hours, days }) {
   const groupRow = (group, range) => ({
     HS_SBSC_ACP_TRG_CD_NM: group,
     RMK: '인터넷접수',
@@ -33,7 +33,8 @@ function saleBlocks({ name, address, homes, hours, days }) {
     : ['예비신혼부부', '신혼부부', '한부모가족'].map((group) => [group, days.apply]);
   return {
     detail: {
-      dsSbd: [{ BZDT_NM: name, LCT_ARA_ADR: address }],
+      dsSbd: [{ BZDT_NM: name, LCT_ARA_ADR: address, MVIN_XPC_YM: dotted(moveInMonth) }],
+      dsCtrtPlc: [{ SIL_OFC_TLNO: phone }],
       dsSplScdl: days.apply ? groups.map(([group, range]) => groupRow(group, range)) : [],
     },
     supply: {
@@ -41,6 +42,7 @@ function saleBlocks({ name, address, homes, hours, days }) {
         BZDT_NM: name,
         HTY_NM: `${area.toFixed(4)}A`,
         RSDN_DDO_AR: String(area),
+        SPL_AR: supplyArea(area),
         SIL_HSH_CNT: String(units),
         SIL_AMT: String(price * MANWON),
       })),
@@ -48,7 +50,7 @@ function saleBlocks({ name, address, homes, hours, days }) {
   };
 }
 
-function rentalBlocks({ name, address, homes, hours, days }) {
+function rentalBlocks({ name, address, phone, moveInMonth, homes, hours, days }) {
   const row = {
     SBSC_ACP_ST_DT: dotted(days.apply[0]),
     SBSC_ACP_CLSG_DT: dotted(days.apply[1]),
@@ -61,12 +63,17 @@ function rentalBlocks({ name, address, homes, hours, days }) {
     CTRT_ED_DT: dotted(days.contract?.[1]),
   };
   return {
-    detail: { dsSbd: [{ LCC_NT_NM: name, LGDN_ADR: address }], dsSplScdl: [row] },
+    detail: {
+      dsSbd: [{ LCC_NT_NM: name, LGDN_ADR: address, MVIN_XPC_YM: dotted(moveInMonth) }],
+      dsCtrtPlc: [{ SIL_OFC_TLNO: phone }],
+      dsSplScdl: [row],
+    },
     supply: {
-      dsList01: homes.map(([area, units, deposit]) => ({
+      dsList01: homes.map(([area, units, deposit, group]) => ({
         SBD_LGO_NM: name,
-        HTY_NNA: `${Math.floor(area)}A`,
+        HTY_NNA: `${Math.floor(area)}A${group ? `(${group})` : ''}`,
         DDO_AR: String(area),
+        SPL_AR: supplyArea(area),
         NOW_HSH_CNT: String(units),
         LS_GMY: String(deposit * MANWON),
         RFE: String(monthlyRent(area)),
@@ -99,7 +106,17 @@ export const myhomeRentalRows = (notices) =>
   notices
     .filter(({ feed }) => feed === 'myhomeRental')
     .map(
-      ({ key, name, place, address, link, noticeDate, days, homes: [[area, units, deposit]] }) => ({
+      ({
+        key,
+        name,
+        place,
+        address,
+        link,
+        phone,
+        noticeDate,
+        days,
+        homes: [[area, units, deposit]],
+      }) => ({
         pblancId: key,
         houseSn: 1,
         sttusNm: '일반공고',
@@ -107,6 +124,7 @@ export const myhomeRentalRows = (notices) =>
         suplyInsttNm: '예시개발공사',
         suplyTyNm: '국민임대',
         url: link,
+        refrnc: `콜센터 : ${phone}`,
         brtcNm: place.split(' ')[0],
         fullAdres: address,
         sumSuplyCo: units,

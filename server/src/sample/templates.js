@@ -39,8 +39,8 @@ export const WEEKLY_NOTICES = [
     title: '부평 {name} 행복주택 입주자 모집',
     programme: 'happy',
     homes: [
-      [21.5, 90, 3200],
-      [36.8, 60, 5900],
+      [21.5, 90, 3200, '대학생,청년'],
+      [36.8, 60, 5900, '신혼부부'],
     ],
     days: { apply: [2, 4], shortlist: 10, documents: [11, 15], winners: 31, contract: [43, 45] },
     hours: ['10:00', '16:00'],
@@ -188,4 +188,4 @@ export const DAILY_NOTICES = [
     title: '송도 {name} 베이(임의공급)',
     homes: [[84.9, 18, 78_000]],
   },
-].map((template) => ({ ...template, days: SHORT_OFFER, entry: 'lunchBreak' }));
+].map((template) => ({ ...template, days: SHORT_OFFER, monthsToMoveIn: 2, entry: 'lunchBreak' }));

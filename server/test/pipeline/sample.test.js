@@ -6,6 +6,7 @@ import {
   HOUSING_TYPES,
   STAGES,
   SUPPLY_TYPES,
+  TermsSchema,
   addDays,
   distinct,
   eachDay,
@@ -45,6 +46,22 @@ test('with no key, labelled invented complexes of every kind are imported with n
     'past-results',
     'score-tables',
     'summaries',
+    'terms',
+  ]);
+  const terms = details.filter(({ kind }) => kind === 'terms').map(({ records }) => records[0]);
+  assert.equal(terms.length, rows.length);
+  for (const field of Object.keys(TermsSchema.entries)) {
+    assert.ok(
+      terms.some((each) => each[field] !== null && each[field].length !== 0),
+      field,
+    );
+  }
+  assert.ok(
+    terms.some(({ payments }) => payments?.downParts.length && payments.interimDays.length),
+  );
+  assert.deepEqual(sorted(rows.flatMap(({ record }) => record.households ?? [])), [
+    'newlywed',
+    'youth',
   ]);
   assert.ok(details.some(({ records }) => records[0].lottery));
   assert.ok(rows.some(({ schedule }) => schedule.length === 0));

@@ -13,14 +13,14 @@ test('facts of an undeclared shape are set aside, naming the field, and the rest
   await run();
   const [{ source, facts }] = await db.select().from(notices);
   const read = [
-    { id: 'applyhome-2', facts: { ...facts, builder: '예시건설' } },
+    { id: 'applyhome-2', facts: { ...facts, architect: '예시건축' } },
     { id: 'applyhome-3', facts: { ...facts, periods: [{ ...facts.periods[0], to: '3/12' }] } },
     { id: 'applyhome-1', facts },
   ];
   const plan = await planNotices(db, { source, read, unlistedIds: new Set(), now: NOW });
   assert.deepEqual(
     plan.rejected.map(({ id, reason }) => `${id} ${reason.split(':')[0]}`),
-    ['applyhome-2 builder', 'applyhome-3 periods.0.to'],
+    ['applyhome-2 architect', 'applyhome-3 periods.0.to'],
   );
   assert.deepEqual(
     plan.changes.flat().map(({ id }) => id),

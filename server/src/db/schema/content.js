@@ -20,7 +20,7 @@ export const complexes = pgTable('complexes', {
   compositionVersion: integer('composition_version').notNull().default(1),
 });
 
-/** A complex's records for one route: `benchmarks`, `past-results`, `summaries` or `score-tables`. */
+/** A complex's records for one route, such as `benchmarks`, `summaries` or `terms`. */
 export const details = pgTable(
   'details',
   {

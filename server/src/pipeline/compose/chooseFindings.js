@@ -16,9 +16,9 @@ export function chooseFindings(announcements, periods) {
   const own = announcements.filter((each) => !isMisfiled(each, periods));
   const dropped = own.find(isDropped);
   if (!dropped) return own[0]?.findings;
-  // Most offers share two of their dates with another, so the rules need every stage to agree.
+  // Most offers share two of their dates with another, so rules and terms need every stage to agree.
   const stages = [...groupedBy(periods, stageFamily).values()];
   return stages.some((ofStage) => contradicts(dropped, ofStage))
-    ? { ...dropped.findings, rewin: null, residence: null }
+    ? { ...dropped.findings, rewin: null, residence: null, terms: undefined }
     : dropped.findings;
 }

@@ -6,6 +6,7 @@ import {
   ScheduleItemSchema,
   ScoreTableSchema,
   SummarySchema,
+  TermsSchema,
   buildSchedule,
   coveredDays,
   deriveRules,
@@ -15,17 +16,20 @@ import { checked } from '../store/checked.js';
 import { applyFindings } from './applyFindings.js';
 import { chooseFindings, isMisfiled } from './chooseFindings.js';
 import { composeSummaries } from './composeSummaries.js';
+import { composeTerms } from './composeTerms.js';
+import { deriveListFields } from './listFields.js';
 import { mergeNotices } from './mergeNotices.js';
 import { withEntryStages } from './entryStages.js';
 
 /** Raise it when the same layers would compose differently: stored complexes are composed again. */
-export const COMPOSITION_VERSION = 2;
+export const COMPOSITION_VERSION = 3;
 
 const PublicationSchema = v.object({
   record: ComplexSchema,
   schedule: v.array(ScheduleItemSchema),
   summaries: v.array(SummarySchema),
   scoreTables: v.array(ScoreTableSchema),
+  terms: v.array(TermsSchema),
 });
 
 /** Where an applicant looks up their own result. */
@@ -58,12 +62,14 @@ function deriveSupplyTypes({ categories, offer }, schedule) {
   return ['officetel', 'privateRental'].includes(offer) ? ['unranked'] : ['general'];
 }
 
-function composeRules(facts, findings, entry) {
+function composeRules(facts, { unitTypes }, findings, entry) {
   const { rewin, residence } = findings ?? {};
   const given = entry?.rules ?? {};
   return deriveRules(facts, {
     ...facts.rules,
-    floorAreas: facts.unitTypes.flatMap(({ areaM2 }) => areaM2 ?? []),
+    underPublicHousingAct: facts.underPublicHousingAct ?? null,
+    unitTypes,
+    floorAreas: unitTypes.flatMap(({ areaM2 }) => areaM2 ?? []),
     ...(rewin && { rewinYears: rewin.years, rewinPage: rewin.page }),
     ...(residence && { residenceMonths: residence.months, residencePage: residence.page }),
     ...('rewinYears' in given && { rewinPage: null }),
@@ -94,17 +100,16 @@ export function composeComplex({ id, notices, announcements, entry, now, isSampl
     ? applyFindings(stated, findings).filter((each) => !isRemoved(each))
     : stated;
   const schedule = buildSchedule(facts, periods);
-  const prices = facts.unitTypes.flatMap(({ price }) => price ?? []);
+  const terms = composeTerms(facts, findings?.terms, entry?.terms);
   const filled = (tabs) => tabs?.filter(({ items }) => items.length > 0);
 
   const publication = checked(PublicationSchema, {
     record: {
-      salePriceMin: prices.length > 0 ? Math.min(...prices) : null,
-      salePriceMax: prices.length > 0 ? Math.max(...prices) : null,
+      ...deriveListFields(facts, terms.unitTypes, schedule),
       supplyTypes: deriveSupplyTypes(facts, schedule),
       resultUrl: RESULT_URLS[facts.applySite] ?? null,
       ...facts,
-      rules: composeRules(facts, findings, entry),
+      rules: composeRules(facts, terms, findings, entry),
       aliases: notices
         .map((notice) => notice.id)
         .filter((each) => each !== id)
@@ -122,7 +127,14 @@ export function composeComplex({ id, notices, announcements, entry, now, isSampl
       ...table,
       complexId: id,
     })),
+    terms: [terms],
   });
   const { from: firstDay = null, to: lastDay = null } = coveredDays(schedule) ?? {};
-  return { id, ...publication, unitTypes: facts.unitTypes, firstDay, lastDay };
+  const unitTypes = facts.unitTypes.map(({ name, areaM2, units, price }) => ({
+    name,
+    areaM2,
+    units,
+    price,
+  }));
+  return { id, ...publication, unitTypes, firstDay, lastDay };
 }

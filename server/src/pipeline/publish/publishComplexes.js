@@ -8,7 +8,7 @@ import { selectAmong, upsert } from '../store/queries.js';
 import { publishDetails } from './publishDetails.js';
 
 /** The row to write, or none if the stored one says the same. */
-function changedRow({ summaries, scoreTables, ...row }, stored) {
+function changedRow({ summaries, scoreTables, terms, ...row }, stored) {
   if (!stored) return { ...row, revision: 1 };
   const { revision, compositionVersion, ...old } = stored;
   const record = { ...row.record, updatedAt: old.record.updatedAt };
@@ -38,6 +38,7 @@ async function writeComplexes(tx, composed) {
   const byId = (field) => new Map(composed.map((row) => [row.id, row[field]]));
   await publishDetails(tx, 'summaries', byId('summaries'), ids.length);
   await publishDetails(tx, 'score-tables', byId('scoreTables'), ids.length);
+  await publishDetails(tx, 'terms', byId('terms'), ids.length);
 }
 
 async function withdrawComplexes(tx, ids) {

@@ -1,29 +1,23 @@
 import { isForRent } from '#core';
 import {
-  parseAmount,
   parseDayCell,
   parseLink,
+  parseMonth,
   parseNumber,
+  parsePhone,
   locatePlace,
-  sumKnown,
   cleanText,
 } from '../facts/cells.js';
 import { lhNoticeIn, siteOfLink, siteOfIssuer } from '../facts/issuers.js';
 import { periodIn, parseRange } from '../facts/periods.js';
-
-const MANWON = 10_000;
+import { parseUnitType } from './unitTypes.js';
 
 const parseFlag = (value) => ({ Y: true, N: false })[cleanText(value)] ?? null;
 
-function parseUnitType(type, isRental) {
-  // `084.9961A` holds the exclusive area. SUPLY_AR is larger, and fits no deal.
-  const name = cleanText(type.HOUSE_TY ?? type.TP).replace(/^0+/, '');
-  return {
-    name,
-    areaM2: parseNumber(type.EXCLUSE_AR ?? name.match(/^[\d.]+/)),
-    units: sumKnown([parseNumber(type.SUPLY_HSHLDCO), parseNumber(type.SPSPLY_HSHLDCO)]),
-    price: isRental ? null : parseAmount(type.LTTOT_TOP_AMOUNT ?? type.SUPLY_AMOUNT, MANWON),
-  };
+/** Many are written without a scheme, and some cells hold words in place of an address. */
+function parseHomepage(text) {
+  const link = parseLink(/^https?:/i.test(text) ? text : `http://${text}`);
+  return link && new URL(link).hostname.includes('.') ? link : null;
 }
 
 /** 청약홈 also lists what is applied for on a corporation's own site, at that site's hours. */
@@ -41,7 +35,7 @@ export function applyhomeFacts(kind, row, unorderedTypes) {
   const types = unorderedTypes.toSorted((a, b) => typeOrder(a).localeCompare(typeOrder(b), 'en'));
   const { applications, national, ...described } = kind.describe(row, types);
   const issuer = cleanText(row.BSNS_MBY_NM);
-  const homepage = parseLink(row.HMPG_ADRES) ?? parseLink(`http://${cleanText(row.HMPG_ADRES)}`);
+  const homepage = parseHomepage(cleanText(row.HMPG_ADRES));
   const announcementUrl = parseLink(row.PBLANC_URL);
   return {
     ...described,
@@ -52,7 +46,14 @@ export function applyhomeFacts(kind, row, unorderedTypes) {
     announcementUrl,
     noticeDate: parseDayCell(row, 'RCRIT_PBLANC_DE'),
     units: parseNumber(row.TOT_SUPLY_HSHLDCO),
-    unitTypes: types.map((type) => parseUnitType(type, isForRent(described))),
+    unitTypes: types.map((type) =>
+      parseUnitType(type, { ...kind, isRental: isForRent(described) }),
+    ),
+    phone: parsePhone(row.MDHS_TELNO),
+    website: homepage,
+    builder: cleanText(row.CNSTRCT_ENTRPS_NM).replace(/^-$/, '') || null,
+    moveInMonth: parseMonth(row.MVN_PREARNGE_YM),
+    underPublicHousingAct: parseFlag(row.PUBLIC_HOUSE_SPCLW_APPLC_AT),
     rules: {
       national,
       speculationZone: parseFlag(row.SPECLT_RDN_EARTH_AT),

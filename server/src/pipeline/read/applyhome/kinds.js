@@ -1,18 +1,14 @@
 // 청약홈's five notice operations, and what each calls its kinds of home.
-import { SPECIAL_CATEGORIES } from '#core';
-import { cellError, compactDay, parseNumber, sumKnown, cleanText } from '../facts/cells.js';
+import { SPECIAL_CATEGORIES, SPECIAL_GROUPS } from '#core';
+import { cellError, compactDay, sumKnown, cleanText } from '../facts/cells.js';
 import { isPublicIssuer } from '../facts/issuers.js';
 import { periodIn, parseRange } from '../facts/periods.js';
+import { parseSpecialUnits } from './unitTypes.js';
 
 const AUDIENCES = { CRSPAREA: 'local', ETC_GG: 'gyeonggi', ETC_AREA: 'other' };
-const CATEGORY_FIELDS = {
-  newlywed: 'NWWDS_HSHLDCO',
-  firstTime: 'LFE_FRST_HSHLDCO',
-  multiChild: 'MNYCH_HSHLDCO',
-  newborn: 'NWBB_HSHLDCO',
-};
 
-const unitsIn = (types, field) => sumKnown(types.map((type) => parseNumber(type[field])));
+const unitsFor = (types, group) => sumKnown(types.map((type) => parseSpecialUnits(type)[group]));
+const categoriesOf = (types) => SPECIAL_CATEGORIES.filter((name) => unitsFor(types, name) > 0);
 const specialRange = (row) => parseRange(row, 'SPSPLY_RCEPT_BGNDE', 'SPSPLY_RCEPT_ENDDE');
 const saleType = (row) => (isPublicIssuer(cleanText(row.BSNS_MBY_NM)) ? 'publicApt' : 'privateApt');
 
@@ -32,9 +28,10 @@ function apartmentType(row, offer) {
 
 function apartment(row, types) {
   const offer = pick(row, 'RENT_SECD', ['ranked', 'convertibleRental', 'publicRental']);
-  const categories = SPECIAL_CATEGORIES.filter((name) => unitsIn(types, CATEGORY_FIELDS[name]) > 0);
-  const namedUnits = sumKnown(categories.map((name) => unitsIn(types, CATEGORY_FIELDS[name])));
-  const hasOthers = categories.length === 0 || unitsIn(types, 'SPSPLY_HSHLDCO') > namedUnits;
+  const categories = categoriesOf(types);
+  const hasOthers =
+    categories.length === 0 ||
+    SPECIAL_GROUPS.some((group) => !categories.includes(group) && unitsFor(types, group) > 0);
   const special = [...categories, ...(hasOthers ? ['none'] : [])].flatMap((supplyCategory) =>
     periodIn(specialRange(row), { stage: 'special', supplyCategory }),
   );
@@ -64,7 +61,7 @@ function withoutRanks(row, types, { offer, housingType, stage = 'unranked' }) {
   return {
     offer,
     housingType,
-    categories: unitsIn(types, 'SPSPLY_NEW_MRRG_HSHLDCO') > 0 ? ['newlywed'] : [],
+    categories: categoriesOf(types),
     national: null,
     applications: [
       ...periodIn(isApart && special, { stage, audience: '특별공급' }),
@@ -106,6 +103,7 @@ export const APPLYHOME_KINDS = [
   {
     name: 'rentals',
     operation: 'PblPvtRent',
+    countsAllInSupply: true,
     spellDay: compactDay,
     describe: (row, types) => withoutRanks(row, types, PRIVATE_RENTAL),
   },

@@ -49,6 +49,19 @@ export function parseDayCell(row, field) {
 
 export const compactDay = (day) => day.replaceAll('-', '');
 
+/** `2030-03` from `203003`, `2030.03` or `2030년 3월`, or null for anything else. */
+export function parseMonth(value) {
+  const [, year, month] = cleanText(value).match(/^(20\d\d)(?:[-.]|년)? ?(\d\d?)[월.]?$/) ?? [];
+  return month >= 1 && month <= 12 ? `${year}-${month.padStart(2, '0')}` : null;
+}
+
+const PHONE =
+  /(?<!\d)(?:(02|050\d|0\d\d)[-.) ]{0,2}(\d{3,4})|(?:0\d\d?[-.) ]{0,2})?(1[5-9]\d\d))[-. ]?(\d{4})(?!\d)/;
+
+/** The first telephone number in the cell, with its hyphens, or null. */
+export const parsePhone = (value) =>
+  cleanText(value).match(PHONE)?.slice(1).filter(Boolean).join('-') ?? null;
+
 export function parseLink(value) {
   const text = cleanText(value);
   return /^https?:\/\//i.test(text) && URL.canParse(text) ? new URL(text).href : null;

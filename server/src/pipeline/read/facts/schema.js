@@ -7,7 +7,9 @@ import {
   SPECIAL_CATEGORIES,
   STAGES,
   SummarySchema,
+  TermsSchema,
   TimeField,
+  UnitTypeSchema,
   WebLinkField,
 } from '#core';
 
@@ -23,14 +25,13 @@ const PeriodSchema = v.strictObject({
   shortlist: v.optional(v.strictObject({ day: DayField })),
 });
 
-const UnitTypeSchema = v.strictObject({
-  name: v.string(),
-  areaM2: v.nullable(v.number()),
-  units: v.number(),
-  price: record.salePriceMin,
+const StoredUnitType = v.strictObject({
+  ...v.partial(UnitTypeSchema).entries,
+  ...v.pick(UnitTypeSchema, ['name', 'areaM2', 'units', 'price']).entries,
 });
 
 const FLAGS = ['national', 'speculationZone', 'adjustmentZone', 'priceCapped'];
+const CONTACTS = ['phone', 'website', 'builder', 'moveInMonth'];
 
 export const FactsSchema = v.strictObject({
   ...v.pick(ComplexSchema, [
@@ -41,9 +42,11 @@ export const FactsSchema = v.strictObject({
   periods: v.array(PeriodSchema),
 
   // What only some feeds give.
-  unitTypes: v.optional(v.array(UnitTypeSchema)),
+  unitTypes: v.optional(v.array(StoredUnitType)),
   salePriceMin: v.optional(record.salePriceMin),
   rent: v.optional(record.rent),
+  ...v.partial(v.pick(TermsSchema, CONTACTS)).entries,
+  underPublicHousingAct: v.nullish(v.boolean()),
   rules: v.optional(v.partial(v.strictObject(v.pick(record.rules, FLAGS).entries))),
   summaries: v.optional(v.array(v.pick(SummarySchema, ['category', 'items']))),
   // The announcement's link, or that of the page which has it.

@@ -5,7 +5,9 @@ import {
   requireId,
   leastKnown,
   parseLink,
+  parseMonth,
   parseNumber,
+  parsePhone,
   locatePlace,
   sumKnown,
   cleanText,
@@ -48,22 +50,32 @@ function classifyOffer(row, title) {
   return { housingType: 'publicApt', offer: isLeftover ? 'unranked' : offer };
 }
 
-function parseHome(row, isSale) {
+/** A notice for several estates may have no one address, or month of moving in. */
+const sharedBy = (values) => (distinct(values).length === 1 ? values[0] : null);
+
+const estateOf = (row) => cleanText(row.BZDT_NM ?? row.SBD_LGO_NM);
+
+function parseHome(row, { isSale, isOneEstate }) {
   return {
     name: cleanText(row.HTY_NM ?? row.HTY_NNA),
+    estate: isOneEstate ? null : estateOf(row) || null,
+    supplyAreaM2: parseNumber(row.SPL_AR) || null,
     areaM2: parseNumber(row.RSDN_DDO_AR ?? row.DDO_AR),
     units: parseNumber(row.SIL_HSH_CNT ?? row.NOW_HSH_CNT) ?? 0,
     // In a converted sale, the deposit's column holds the price.
     price: isSale ? parseAmount(row.SIL_AMT ?? row.LS_GMY) : null,
     deposit: isSale ? null : parseAmount(row.LS_GMY),
-    monthly: parseAmount(row.MM_RFE ?? row.RFE),
+    monthlyRent: parseAmount(row.MM_RFE ?? row.RFE),
   };
 }
 
 function parseSummaries({ dsEtcInfo: [terms = {}] = [], dsEtcList = [] }, homes) {
   const rents = homes
-    .filter(({ deposit, monthly }) => deposit && monthly)
-    .map(({ name, deposit, monthly }) => [name, `보증금 ${won(deposit)}, 월 ${won(monthly)}`]);
+    .filter(({ deposit, monthlyRent }) => deposit && monthlyRent)
+    .map(({ name, deposit, monthlyRent }) => [
+      name,
+      `보증금 ${won(deposit)}, 월 ${won(monthlyRent)}`,
+    ]);
   const pairs = {
     rent: [['임대조건', terms.LSC_CTS], ['임대기간', terms.LSTR_CTS], ...rents],
     specialEligibility: dsEtcList
@@ -92,10 +104,12 @@ export function lhFacts(row, detail, supply) {
   const periods = lhPeriods(detail.dsSplScdl ?? [], { title: name, isSale });
   const stages = distinct(periods.filter(isApplication).map(({ stage }) => stage));
   const supplyRows = [...(supply.dsList01 ?? []), ...(supply.dsList02 ?? [])];
-  const homes = supplyRows.map((each) => parseHome(each, isSale));
+  const estateNames = distinct(supplyRows.map(estateOf));
+  const isOneEstate = estateNames.length === 1;
+  const homes = supplyRows.map((each) => parseHome(each, { isSale, isOneEstate }));
   const rent = {
     deposit: leastKnown(homes.map(({ deposit }) => deposit)),
-    monthly: leastKnown(homes.map(({ monthly }) => monthly)),
+    monthly: leastKnown(homes.map(({ monthlyRent }) => monthlyRent)),
   };
   const estates = detail.dsSbd ?? [];
   const addresses = estates.map((each) =>
@@ -108,16 +122,19 @@ export function lhFacts(row, detail, supply) {
   return {
     ...kind,
     ...(kind.offer === 'ranked' && stages.join() === 'unranked' && { offer: 'unranked' }),
-    // A notice for several estates has no one address.
-    ...locatePlace(distinct(addresses).length === 1 ? addresses[0] : '', row.CNP_CD_NM),
+    ...locatePlace(sharedBy(addresses) ?? '', row.CNP_CD_NM),
     name,
-    estateNames: distinct(supplyRows.map((each) => cleanText(each.BZDT_NM ?? each.SBD_LGO_NM))),
+    estateNames,
     operator: '한국토지주택공사',
     applySite: 'lh',
     announcementUrl: parseLink(row.DTL_URL),
     noticeDate: parseDayCell(row, 'PAN_NT_ST_DT'),
     units: sumKnown(homes.map(({ units }) => units)) || null,
-    unitTypes: homes.map(({ deposit, monthly, ...unitType }) => unitType),
+    unitTypes: homes,
+    phone: parsePhone(detail.dsCtrtPlc?.[0]?.SIL_OFC_TLNO),
+    website: parseLink(row.DTL_URL),
+    moveInMonth: sharedBy(estates.map((each) => parseMonth(each.MVIN_XPC_YM))),
+    underPublicHousingAct: isSale || null,
     rent: rent.deposit || rent.monthly ? rent : null,
     categories: row.UPP_AIS_TP_CD === NEWLYWED_CATEGORY ? ['newlywed'] : categoriesOfTitle(name),
     rules: { national: usesAccount && isSmall ? true : null },

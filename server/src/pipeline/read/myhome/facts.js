@@ -5,6 +5,7 @@ import {
   requireId,
   leastKnown,
   parseLink,
+  parsePhone,
   locatePlace,
   sumKnown,
   cleanText,
@@ -68,6 +69,9 @@ export function myhomeFacts(unorderedRows, { prefix, isSale }) {
     units: sumKnown(rows.map((each) => parseAmount(each.sumSuplyCo))) || null,
     salePriceMin: isSale ? leastKnown(rows.map(sumInstalments)) : null,
     rent: rent.deposit || rent.monthly ? rent : null,
+    phone: parsePhone(row.refrnc),
+    website: issuerPage,
+    underPublicHousingAct: (isSale && siteOfIssuer(issuer) === 'lh') || null,
     categories: categoriesOfTitle(name),
     periods: [
       ...stageFrom((each) => periodIn(parseRange(each, 'beginDe', 'endDe'), { stage })),

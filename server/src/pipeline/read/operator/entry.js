@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import {
   ComplexIdField,
   ComplexSchema,
+  HOUSEHOLDS,
   HOUSING_TYPES,
   OFFERS,
   SUMMARY_CATEGORIES,
@@ -12,8 +13,8 @@ import {
 import { locatePlace } from '../facts/cells.js';
 import { siteOfLink, siteOfIssuer } from '../facts/issuers.js';
 import { scheduleSchema } from './schedule.js';
+import { Terms, UnitType } from './terms.js';
 import {
-  Area,
   Count,
   Day,
   FilledText,
@@ -28,6 +29,7 @@ import {
   oneOf,
   oneOrMore,
   orNull,
+  withDefaults,
 } from './values.js';
 
 const NEEDED_TO_ADD = ['name', 'region', 'housingType'];
@@ -46,20 +48,16 @@ const USUAL_OFFERS = {
 /** Whether the id is of a complex that an entry adds, and that no feed describes. */
 export const isManualId = (id) => id.startsWith('manual-');
 
-const withDefaults = (schema, defaults) =>
-  v.pipe(
-    schema,
-    v.transform((value) => ({ ...defaults, ...value })),
-  );
-
 const FIELDS = {
   name: FilledText,
   region: Region,
   district: Text,
+  dong: orNull(FilledText),
   address: Text,
   housingType: oneOf(HOUSING_TYPES),
   offer: oneOf(OFFERS),
   supplyTypes: oneOrMore(oneOf(SUPPLY_TYPES)),
+  households: oneOrMore(oneOf(HOUSEHOLDS)),
   operator: Text,
   applySite: oneOf(ComplexSchema.entries.applySite.options),
   announcementUrl: orNull(Link),
@@ -74,12 +72,7 @@ const FIELDS = {
       monthly: null,
     }),
   ),
-  unitTypes: listOf(
-    withDefaults(
-      mapping({ name: FilledText, areaM2: Area, units: Count }, { price: orNull(Won) }),
-      { price: null },
-    ),
-  ),
+  unitTypes: listOf(UnitType),
   status: oneOf(ComplexSchema.entries.status.options),
 };
 
@@ -90,6 +83,7 @@ const Rules = mapping(
     speculationZone: orNull(Flag),
     adjustmentZone: orNull(Flag),
     priceCapped: orNull(Flag),
+    underPublicHousingAct: orNull(Flag),
     residenceMonths: orNull(Count),
     rewinYears: orNull(Count),
   },
@@ -144,6 +138,7 @@ const entrySchema = (nearDay) =>
       ...FIELDS,
       schedule: scheduleSchema(nearDay),
       rules: Rules,
+      terms: Terms,
       summaries: Summaries,
       scoreTables: listOf(ScoreTable),
       usePdf: Flag,
@@ -182,7 +177,8 @@ export function readEntry(written) {
       })),
     };
   }
-  const { id, withdrawn, schedule, rules, summaries, scoreTables, usePdf, ...given } = output;
+  const { id, withdrawn, schedule, rules, terms, summaries, scoreTables, usePdf, ...given } =
+    output;
   if (withdrawn) return { id, entry: null };
 
   const missing = isManualId(id) ? NEEDED_TO_ADD.filter((field) => !(field in given)) : [];
@@ -190,5 +186,5 @@ export function readEntry(written) {
     return { mistakes: missing.map((field) => ({ field, message: 'is needed to add a complex' })) };
   }
   const fields = isManualId(id) ? { ...impliedFields(given), ...given } : given;
-  return { id, entry: { fields, stages: schedule, rules, summaries, scoreTables, usePdf } };
+  return { id, entry: { fields, stages: schedule, rules, terms, summaries, scoreTables, usePdf } };
 }

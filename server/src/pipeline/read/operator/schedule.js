@@ -20,7 +20,8 @@ function postingIn(text, nearDay) {
   return printed;
 }
 
-function shortlistIn(text, nearDay) {
+/** `{day, time}`, where the time may be missing. */
+export function datedPostingIn(text, nearDay) {
   const { from, to, ...time } = postingIn(text, nearDay);
   if (!from) throw new Error(`"${text}" has no date`);
   return { day: from, ...time };
@@ -48,7 +49,7 @@ function stageSchema(stage, nearDay) {
         audience: FilledText,
         channel: oneOf(['online', 'inPerson']),
         ...(stage === 'special' && { supplyCategory: oneOf([...SPECIAL_CATEGORIES, 'none']) }),
-        ...(stage === 'documents' && { shortlist: printed(shortlistIn) }),
+        ...(stage === 'documents' && { shortlist: printed(datedPostingIn) }),
       },
     ),
     v.transform(({ when, ...described }) => ({ ...when, ...described })),

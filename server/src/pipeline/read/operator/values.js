@@ -2,7 +2,7 @@
 import * as v from 'valibot';
 import { GROUPED_DIGITS, NATIONWIDE, WebLinkField, findRegion } from '#core';
 import { parsePrintedPeriod } from '../../../reader/index.js';
-import { cleanText } from '../facts/cells.js';
+import { cleanText, parseMonth, parsePhone } from '../facts/cells.js';
 
 const LONGEST_TEXT = 2000;
 const EMPTY = /^(|~|null)$/i;
@@ -31,7 +31,7 @@ export const readWith = (read) =>
     }
   });
 
-const reading = (expected, read) =>
+export const reading = (expected, read) =>
   v.pipe(
     Text,
     readWith((text) => {
@@ -67,6 +67,12 @@ export const Points = reading('a number of points such as 3 or -5', (text) =>
 export const Area = reading('an area such as 59.98', (text) =>
   numberIn(text, /^(\d+(?:\.\d+)?)(?:m2)?$/, 10_000),
 );
+export const Percent = reading('a percentage such as 10 or 10%', (text) =>
+  numberIn(text, /^(\d+(?:\.\d+)?)%?$/, 100),
+);
+export const DayCount = reading('a number of days', (text) => numberIn(text, /^(\d+)일?$/, 3650));
+export const Month = reading('a month such as 2030.03', parseMonth);
+export const Phone = reading('a telephone number', parsePhone);
 export const Won = reading('an amount such as 350,000,000 or 3억 5,000만', wonIn);
 export const Flag = reading('true or false', (text) =>
   YES.test(text) ? true : NO.test(text) ? false : null,
@@ -117,6 +123,12 @@ export function mapping(required, optional = {}) {
     ),
   );
 }
+
+export const withDefaults = (schema, defaults) =>
+  v.pipe(
+    schema,
+    v.transform((value) => ({ ...defaults, ...value })),
+  );
 
 export const listOf = (schema) => v.array(schema, 'expected a list');
 
