@@ -1,5 +1,10 @@
+export { toBenchmarks } from './benchmarks.js';
+export * from './comparisonRecord.js';
 export * from './complexName.js';
 export { medianOf } from './median.js';
 export * from './priceBenefit.js';
 export * from './records.js';
 export * from './rentalScore.js';
+export * from './saleKinds.js';
+export * from './shownBenefit.js';
+export * from './sizes.js';

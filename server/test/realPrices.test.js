@@ -44,7 +44,8 @@ function expectedGain({ types, deals, name, code, dong }) {
     (a, b) => unitsOfSize(b) - unitsOfSize(a) || b.units - a.units || a.area - b.area,
   );
   const isNear = (area) => Math.abs(area - main.area) <= 1e5;
-  const prices = homes.filter(({ area }) => isNear(area)).map(({ price }) => price);
+  const isSameSize = ({ area }) => Math.floor(area / 1e4) === Math.floor(main.area / 1e4);
+  const prices = homes.filter(isSameSize).map(({ price }) => price);
   const district = deals.filter(
     ([, sgg, month, day, , , area, , , , cancelled]) =>
       sgg === code &&

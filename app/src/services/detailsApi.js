@@ -1,8 +1,10 @@
 import {
   BenchmarkSchema,
   PastResultSchema,
+  PriceComparisonSchema,
   ScoreTableSchema,
   SummarySchema,
+  TermsSchema,
   tolerant,
 } from '@aptcal/core';
 import * as v from 'valibot';
@@ -14,6 +16,8 @@ export const DETAIL_ROUTES = {
   pastResults: { path: '/past-results', schema: tolerant(PastResultSchema) },
   summaries: { path: '/summaries', schema: tolerant(SummarySchema) },
   scoreTables: { path: '/score-tables', schema: tolerant(ScoreTableSchema) },
+  terms: { path: '/terms', schema: tolerant(TermsSchema) },
+  priceComparisons: { path: '/price-comparisons', schema: tolerant(PriceComparisonSchema) },
 };
 
 /** A record of a kind that a later server added is left out: this release has no words for it. */

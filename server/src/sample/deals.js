@@ -3,6 +3,7 @@ import { locateAddress } from '#core';
 import { DAILY_NOTICES, WEEKLY_NOTICES } from './templates.js';
 
 const NEIGHBOURS = ['예시마을 1단지', '보기드문 타운', '가상숲 2차'];
+const BUILD_YEARS = [2023, 2008, 2021];
 const DEAL_DAYS = [6, 19];
 // Its sales are left with two deals in any twelve months, which is too few for an estimate.
 const QUIET_DONG = '불당동';
@@ -13,7 +14,7 @@ const MARKETS = [...WEEKLY_NOTICES, ...DAILY_NOTICES]
   .map(({ feed, place, homes }, index) => ({
     ...locateAddress(place),
     operation: feed === 'officetel' ? 'getRTMSDataSvcOffiTrade' : 'getRTMSDataSvcAptTrade',
-    home: homes.toSorted((a, b) => b[1] - a[1])[0],
+    homes,
     // Most sales are cheaper than their neighbours, and some are dearer.
     markup: [1.22, 1.12, 0.94][index % 3],
   }));
@@ -23,13 +24,18 @@ function dealDaysIn({ dong }, month) {
   return QUIET_MONTHS.includes(month) ? DEAL_DAYS.slice(0, 1) : [];
 }
 
-function dealRow({ dong, home: [area, , price], markup }, [dealYear, dealMonth, dealDay]) {
+/** The quiet dong trades only its commonest size. */
+const tradedHomes = ({ dong, homes }) =>
+  dong === QUIET_DONG ? homes.toSorted((a, b) => b[1] - a[1]).slice(0, 1) : homes;
+
+function dealRow({ dong, markup }, [area, , price], [dealYear, dealMonth, dealDay]) {
   const turn = dealYear + dealMonth * 5 + dealDay;
   return {
     aptNm: NEIGHBOURS[turn % NEIGHBOURS.length],
     umdNm: dong,
     excluUseAr: (area - (turn % 4) * 0.37).toFixed(2),
     dealAmount: Math.round((price * (markup + ((turn % 7) - 3) / 100)) / 100) * 100,
+    buildYear: BUILD_YEARS[turn % NEIGHBOURS.length],
     floor: 2 + (turn % 17),
     dealYear,
     dealMonth,
@@ -46,6 +52,8 @@ export function sampleDealRows(operation, { LAWD_CD, DEAL_YMD }, today) {
   ).flatMap((market) =>
     dealDaysIn(market, month)
       .filter(hasCome)
-      .map((day) => dealRow(market, [year, month, day])),
+      .flatMap((day) =>
+        tradedHomes(market).map((home) => dealRow(market, home, [year, month, day])),
+      ),
   );
 }

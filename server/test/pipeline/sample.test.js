@@ -44,6 +44,7 @@ test('with no key, labelled invented complexes of every kind are imported with n
   assert.deepEqual(sorted(details.map(({ kind }) => kind)), [
     'benchmarks',
     'past-results',
+    'price-comparisons',
     'score-tables',
     'summaries',
     'terms',

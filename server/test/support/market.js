@@ -1,7 +1,7 @@
 // Runs the deals and results sources on a test database, against rows that the test invents.
 import { and, eq } from 'drizzle-orm';
 import * as v from 'valibot';
-import { BenchmarkSchema, PastResultSchema } from '#core';
+import { BenchmarkSchema, PastResultSchema, PriceComparisonSchema } from '#core';
 import { at, makeListing } from '../../../core/testing/index.js';
 import { complexes, details } from '../../src/db/schema/content.js';
 import { dealMonths, noticeResults } from '../../src/db/schema/market.js';
@@ -9,7 +9,11 @@ import { notices, portalCalls } from '../../src/db/schema/pipeline.js';
 import { createPortal } from '../../src/pipeline/read/portal/index.js';
 import { rowOf } from './api.js';
 
-const SCHEMAS = { benchmarks: BenchmarkSchema, 'past-results': PastResultSchema };
+const SCHEMAS = {
+  benchmarks: BenchmarkSchema,
+  'past-results': PastResultSchema,
+  'price-comparisons': PriceComparisonSchema,
+};
 
 export async function publishedFor(db, kind, complexId) {
   const [row] = await db

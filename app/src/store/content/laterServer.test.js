@@ -81,7 +81,13 @@ test('records that are not even objects are passed over', async () => {
 
 test('a detail of an unknown kind is left out, and the rest are kept', async () => {
   const summary = { complexId: ID, category: 'rent', items: [], docStart: null, docEnd: null };
-  for (const route of ['benchmarks', 'past-results', 'score-tables']) {
+  for (const route of [
+    'benchmarks',
+    'past-results',
+    'score-tables',
+    'terms',
+    'price-comparisons',
+  ]) {
     app.routes[`GET /${route}`] = () => ({ data: [] });
   }
   app.routes['GET /summaries'] = () => ({ data: [{ ...summary, category: 'pets' }, summary] });

@@ -37,6 +37,8 @@ async function open(overrides) {
     'GET /benchmarks': route(() => []),
     'GET /past-results': route(() => []),
     'GET /score-tables': route(() => []),
+    'GET /terms': route(() => []),
+    'GET /price-comparisons': route(() => []),
     'GET /summaries': (request) => {
       backend.asked.push(request.headers['If-None-Match']);
       return route((id) => [summaryOf(id)])(request);

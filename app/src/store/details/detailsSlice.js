@@ -5,11 +5,14 @@ import { complexMerged } from '../events';
 
 export const MOST_KEPT = 100;
 
+/** A copy that an earlier release stored lacks the later routes. */
+const notRead = () => ({ etag: null, records: [] });
+
 const Routes = v.object(
   Object.fromEntries(
     Object.entries(DETAIL_ROUTES).map(([name, { schema }]) => [
       name,
-      v.object({ etag: v.nullable(v.string()), records: v.array(schema) }),
+      v.optional(v.object({ etag: v.nullable(v.string()), records: v.array(schema) }), notRead),
     ]),
   ),
 );
@@ -43,10 +46,12 @@ export const detailsSlice = createSlice({
     }),
   selectors: {
     selectDetails: ({ kept }, complexId) => kept[complexId],
+    /** Null until they have been read, or where there are none. */
+    selectTerms: ({ kept }, complexId) => kept[complexId]?.routes.terms.records[0] ?? null,
     /** `loading`, `offline`, `failed`, or undefined. */
     selectDetailsRequest: ({ requests }, complexId) => requests[complexId],
   },
 });
 
 export const { detailsArrived, detailsRequestChanged } = detailsSlice.actions;
-export const { selectDetails, selectDetailsRequest } = detailsSlice.selectors;
+export const { selectDetails, selectDetailsRequest, selectTerms } = detailsSlice.selectors;

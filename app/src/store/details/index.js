@@ -4,7 +4,7 @@ import { StoredDetailsSchema, detailsSlice } from './detailsSlice';
 import { prefetchDetails } from './loadDetails';
 import { StoredScoreChoicesSchema, scoreChoicesSlice } from './scoreChoicesSlice';
 
-export { selectDetails, selectDetailsRequest } from './detailsSlice';
+export { selectDetails, selectDetailsRequest, selectTerms } from './detailsSlice';
 export { loadDetails } from './loadDetails';
 export { scoreChoicesDropped, scoreOptionChosen, selectScoreChoices } from './scoreChoicesSlice';
 

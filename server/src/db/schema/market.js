@@ -8,7 +8,7 @@ export const dealMonths = pgTable(
     service: text('service').notNull(),
     code: text('code').notNull(),
     month: text('month').notNull(),
-    // `[day, name, dong, areaM2, price, floor]` for each deal that stands.
+    // `[day, name, dong, areaM2, price, floor, buildYear]` for each deal that stands.
     deals: jsonb('deals').notNull(),
     // The rows that the portal listed, cancelled ones included.
     listed: integer('listed').notNull(),

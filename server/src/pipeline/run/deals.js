@@ -1,5 +1,5 @@
 import { kstDay } from '#core';
-import { publishBenchmarks } from '../publish/publishBenchmarks.js';
+import { publishBenchmarks, publishReasons } from '../publish/publishBenchmarks.js';
 import { readDistricts } from '../read/deals/index.js';
 import { dueMonths } from '../read/deals/months.js';
 import { nameOfMonth } from '../read/deals/services.js';
@@ -34,6 +34,7 @@ export const dealsSource = {
     const { sales, unmapped, others } = await loadSales(db, today, complexId);
     const needs = sales.flatMap((sale) => sale.needs);
 
+    await publishReasons(db, { sales, unmapped, others });
     await dropOldMonths(db, today);
     const before = await loadMonths(db);
     const due = dueMonths(needs, before, today, { isForced: Boolean(complexId) });
@@ -41,8 +42,7 @@ export const dealsSource = {
 
     // A sale with any month unread keeps its last estimate, which carries its own date.
     const isWhole = (sale) => !sale.needs.some((need) => read.unread.has(nameOfMonth(need)));
-    const incomparable = [...unmapped, ...others];
-    await publishBenchmarks(db, { sales: sales.filter(isWhole), incomparable }, today);
+    await publishBenchmarks(db, sales.filter(isWhole), today);
     if (read.errors.length > 0) {
       const left = `${read.unread.size} of ${due.size} district-months are left`;
       throw new PortalError(`${read.errors[0].message} (${left})`);

@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { sql } from 'drizzle-orm';
 import { shiftMonth } from '#core';
 import { rankedPeriods } from '../../../../core/testing/index.js';
 import { openTestDatabase } from '../../../test/support/database.js';
 import { holdOnly, publishedFor, readSource } from '../../../test/support/market.js';
 import { readContentVersion } from '../../db/contentVersion.js';
+import { complexes } from '../../db/schema/content.js';
 import { dealsSource } from './deals.js';
 
 const { db, close } = await openTestDatabase();
@@ -218,4 +220,55 @@ test('an unmapped address, and a code with no deals at all, are reported', async
     'applyhome-2 gets no price estimate: no district was found in "가상지구 A1"',
     'No apartment deals in the last 12 months under the codes 11650',
   ]);
+});
+
+const comparison = async (id = 'applyhome-1') =>
+  (await publishedFor(db, 'price-comparisons', id))[0];
+const refused = () => new Response('Forbidden', { status: 403 });
+
+test('every size is published with its own deals and their build years', async () => {
+  const small = { areaM2: 76.5, units: 2, price: 60_000 * MANWON };
+  await holdOnly(db, [sale({ unitTypes: [small, ...sale().unitTypes] })]);
+  await read({
+    'AptTrade 11650 202612': [
+      ...deals(3, '90,000', { excluUseAr: 90, buildYear: 2021 }),
+      ...deals(3, '50,000', { excluUseAr: 70, buildYear: ' ' }),
+    ],
+  });
+  assert.deepEqual(
+    (await comparison()).sizes.map((size) => [
+      size.estimatedGain / MANWON,
+      size.deals[0].buildYear,
+    ]),
+    [
+      [-10_000, 2021],
+      [10_000, null],
+    ],
+  );
+  assert.deepEqual(await estimate(), [3, -10_000]);
+});
+
+test('a sale with no estimate says why, and a failed source is never too few deals', async () => {
+  await holdOnly(db, [
+    sale(),
+    sale({ id: 'applyhome-2', unitTypes: [] }),
+    sale({ id: 'applyhome-3', region: '경기', district: '', address: '가상지구 A1' }),
+    sale({ id: 'applyhome-4', name: '가온 토지임대부' }),
+    sale({ id: 'applyhome-5', offer: 'publicRental' }),
+  ]);
+  const reasons = () =>
+    Promise.all([1, 2, 3, 4, 5].map(async (n) => (await comparison(`applyhome-${n}`))?.reason));
+  await read({}, { fault: refused });
+  assert.deepEqual(await reasons(), ['unread', 'noPrice', 'noDistrict', 'landLease', undefined]);
+  await read({ 'AptTrade 11650 202612': deals(3, '90,000') });
+  assert.deepEqual(await reasons(), [null, 'noPrice', 'noDistrict', 'landLease', undefined]);
+  assert.deepEqual(await estimate('applyhome-4'), [3, null]);
+});
+
+test('a title corrected to a land lease loses its estimate, even while the source fails', async () => {
+  await holdOnly(db, [sale()]);
+  await read({ 'AptTrade 11650 202612': deals(3, '90,000') });
+  await db.update(complexes).set({ record: sql`record || '{"name": "가온 토지임대부"}'` });
+  await read({}, { fault: refused, day: '2027-01-07' });
+  assert.deepEqual([(await comparison()).reason, await estimate()], ['landLease', undefined]);
 });

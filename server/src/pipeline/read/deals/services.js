@@ -20,7 +20,9 @@ function parseDeal(row, month) {
   if (!areaM2) throw cellError(row, 'excluUseAr', 'an area');
   if (!price) throw cellError(row, 'dealAmount', 'an amount');
   const floor = /^-?\d+$/.test(cleanText(row.floor)) ? Number(row.floor) : null;
-  return [day, cleanText(row.aptNm ?? row.offiNm), cleanText(row.umdNm), areaM2, price, floor];
+  const buildYear = /^(19|20)\d\d$/.test(cleanText(row.buildYear)) ? Number(row.buildYear) : null;
+  const name = cleanText(row.aptNm ?? row.offiNm);
+  return [day, name, cleanText(row.umdNm), areaM2, price, floor, buildYear];
 }
 
 export const nameOfMonth = ({ service, code, month }) => `${service} ${code} ${month}`;

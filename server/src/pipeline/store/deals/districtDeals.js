@@ -5,15 +5,19 @@ import { PRESALE_RIGHTS } from '../../read/deals/services.js';
 
 const dealsIn = (rows) =>
   rows.flatMap(({ service, deals }) =>
-    deals.map(([day, name, dong, areaM2, price, floor]) => {
-      return { day, name, dong, areaM2, price, floor, presale: service === PRESALE_RIGHTS };
+    deals.map(([day, name, dong, areaM2, price, floor, buildYear = null]) => {
+      const presale = service === PRESALE_RIGHTS;
+      return { day, name, dong, areaM2, price, floor, presale, buildYear };
     }),
   );
 
+// A month stored by 1.0 has no build years until it is read again.
+const twinKey = ({ buildYear, ...deal }) => JSON.stringify(deal);
+
 /** Leaves out one of `deals` for each twin in `others`. Look-alikes within a list are all real. */
 function without(deals, others) {
-  const twins = groupedBy(others, JSON.stringify);
-  return deals.filter((deal) => !twins.get(JSON.stringify(deal))?.pop());
+  const twins = groupedBy(others, twinKey);
+  return deals.filter((deal) => !twins.get(twinKey(deal))?.pop());
 }
 
 /** The stored deals of a sale's district, each once, whether under today's code or a retired one. */

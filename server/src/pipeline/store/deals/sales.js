@@ -1,6 +1,6 @@
 // The sales that need an estimate, and the district-months that each needs.
 import { eq, sql } from 'drizzle-orm';
-import { isForRent, locateAddress, pickMainSale } from '#core';
+import { isForRent, locateAddress, saleSizes } from '#core';
 import { complexes } from '../../../db/schema/content.js';
 import { monthsNeeded, monthsUpTo } from '../../read/deals/months.js';
 import { isOpen } from '../complexes.js';
@@ -19,14 +19,14 @@ export async function loadSales(db, today, complexId) {
   const months = monthsUpTo(today);
   const found = { sales: [], unmapped: [], others: [] };
   for (const { complex, unitTypes } of rows) {
-    const sale = !isForRent(complex) && pickMainSale(unitTypes);
+    const sizes = isForRent(complex) ? [] : saleSizes(unitTypes);
     // The district is a fallback: an operator can correct it, and some feeds give nothing more.
     const place =
       locateAddress(complex.address, complex.region) ??
       (complex.district && locateAddress(complex.district, complex.region));
-    if (!sale) found.others.push(complex);
+    if (sizes.length === 0) found.others.push(complex);
     else if (!place) found.unmapped.push(complex);
-    else found.sales.push({ complex, sale, place, needs: monthsNeeded(complex, place, months) });
+    else found.sales.push({ complex, sizes, place, needs: monthsNeeded(complex, place, months) });
   }
   return found;
 }
