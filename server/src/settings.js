@@ -1,5 +1,7 @@
+import { readFileSync } from 'node:fs';
 import { isIP } from 'node:net';
 import path from 'node:path';
+import { parseEnv } from 'node:util';
 import validVersion from 'semver/functions/valid.js';
 import * as v from 'valibot';
 import { OperatorError } from './errors.js';
@@ -13,6 +15,8 @@ const wholeNumber = (least, most) =>
     ),
     v.transform(Number),
   );
+
+const oneOf = (...values) => v.picklist(values, `one of ${values.join(', ')}`);
 
 const address = (schemes, expected) =>
   v.pipe(
@@ -69,17 +73,46 @@ const Environment = v.object({
   IMPORT_INTERVAL_SECONDS: v.optional(wholeNumber(1, 86_400), '3600'),
   SMS_WEBHOOK_URL: v.optional(WebAddress),
   SMS_WEBHOOK_SECRET: v.optional(v.string()),
+  SMS_TIMEOUT_SECONDS: v.optional(wholeNumber(1, 60), '10'),
+  SMS_DAILY_LIMIT: v.optional(wholeNumber(1, 10_000_000), '2000'),
   TRUST_PROXY: v.optional(Proxies, 'false'),
   MIN_APP_VERSION: v.optional(Version),
+  RATE_LIMIT_PER_MINUTE: v.optional(wholeNumber(0, 1_000_000_000), '6000'),
+  LOG_LEVEL: v.optional(oneOf('debug', 'info', 'warn', 'error'), 'info'),
+  LOG_FORMAT: v.optional(oneOf('json', 'text')),
+  METRICS_PORT: v.optional(wholeNumber(0, 65535)),
+  METRICS_HOST: v.optional(v.string(), '127.0.0.1'),
 });
+
+export const SETTING_NAMES = Object.keys(Environment.entries);
+
+const CompleteEnvironment = v.pipe(
+  Environment,
+  v.forward(
+    v.partialCheck(
+      [['SMS_WEBHOOK_URL'], ['SMS_WEBHOOK_SECRET']],
+      ({ SMS_WEBHOOK_URL, SMS_WEBHOOK_SECRET }) => !SMS_WEBHOOK_URL || Boolean(SMS_WEBHOOK_SECRET),
+      'set when SMS_WEBHOOK_URL is, so that the hook can tell our requests from anyone else’s',
+    ),
+    ['SMS_WEBHOOK_SECRET'],
+  ),
+);
+
+/** `env` on top of the settings in `file`, if there is such a file. */
+export function withEnvFile(env, file = path.resolve('.env')) {
+  try {
+    // Some editors begin a file with a byte order mark, which would hide its first setting.
+    return { ...parseEnv(readFileSync(file, 'utf8').replace(/^\uFEFF/, '')), ...env };
+  } catch (error) {
+    if (error.code === 'ENOENT') return env;
+    throw new OperatorError(`${file} cannot be read: ${error.message}`);
+  }
+}
 
 /** A blank value counts as unset. An error never quotes a value, since it may hold a password. */
 export function readSettings(env) {
-  const given = Object.keys(Environment.entries).map((name) => [
-    name,
-    env[name]?.trim() || undefined,
-  ]);
-  const { output, issues } = v.safeParse(Environment, Object.fromEntries(given));
+  const given = SETTING_NAMES.map((name) => [name, env[name]?.trim() || undefined]);
+  const { output, issues } = v.safeParse(CompleteEnvironment, Object.fromEntries(given));
   if (issues) {
     const faults = issues.map((issue) => `${v.getDotPath(issue)} must be ${issue.message}.`);
     throw new OperatorError(faults.join('\n'));
@@ -96,7 +129,14 @@ export function readSettings(env) {
     importIntervalMs: output.IMPORT_INTERVAL_SECONDS * 1000,
     smsWebhookUrl: output.SMS_WEBHOOK_URL,
     smsWebhookSecret: output.SMS_WEBHOOK_SECRET,
+    smsTimeoutMs: output.SMS_TIMEOUT_SECONDS * 1000,
+    smsDailyLimit: output.SMS_DAILY_LIMIT,
     trustedProxies: output.TRUST_PROXY,
     minAppVersion: output.MIN_APP_VERSION,
+    rateLimitPerMinute: output.RATE_LIMIT_PER_MINUTE,
+    logLevel: output.LOG_LEVEL,
+    logFormat: output.LOG_FORMAT,
+    metricsPort: output.METRICS_PORT,
+    metricsHost: output.METRICS_HOST,
   };
 }

@@ -1,5 +1,6 @@
 import cors from '@fastify/cors';
-import Fastify from 'fastify';
+import Fastify, { LogController } from 'fastify';
+import { createLog } from '../log.js';
 import { accountRoutes } from './accounts/index.js';
 import { refuseOldApps } from './appVersion.js';
 import { createCachedSender } from './cachedReplies.js';
@@ -8,13 +9,17 @@ import { contentRoutes } from './content/index.js';
 import { openContent } from './content/store.js';
 import { notFound, sendError, unavailable } from './errors.js';
 import { healthRoutes } from './health.js';
+import { limitRate } from './rateLimit.js';
+import { recordRequests } from './requestLog.js';
+import { sendSourceFreshness } from './sourceFreshness.js';
+import { takeTurns } from './takeTurns.js';
 import { valibotValidator } from './validation.js';
 import { webRoutes } from './web.js';
 
 // Any origin may call: sign-in travels in a header that a browser never adds by itself.
 const CORS = {
   methods: 'GET, HEAD, POST, PUT, DELETE',
-  exposedHeaders: 'ETag, Date, Retry-After, X-Outbox-Applied',
+  exposedHeaders: 'ETag, Date, Retry-After, X-Outbox-Applied, X-Renewed-Token, X-Sources',
   maxAge: 7200,
   strictPreflight: false,
 };
@@ -26,9 +31,22 @@ const trustIn = (proxies) =>
  * The whole HTTP side. `clock()` gives epoch milliseconds, and `sendSms` replaces the webhook.
  * Whoever passes `content` refreshes it, and says through `isReady()` when it may be served.
  */
-export async function buildApp({ db, clock, settings, sendSms, content, isReady = () => true }) {
-  content ??= await openContent(db);
+export async function buildApp({
+  db,
+  clock,
+  settings,
+  log = createLog(settings),
+  metrics,
+  sendSms,
+  content,
+  isReady = () => true,
+}) {
+  content ??= await openContent(db, { log });
   const app = Fastify({
+    loggerInstance: log,
+    // Fastify's own lines would hold the address that was asked for.
+    logController: new LogController({ disableRequestLogging: true }),
+    childLoggerFactory: (parent) => parent,
     trustProxy: trustIn(settings.trustedProxies),
     requestTimeout: 30_000,
     // Room for a full watchlist of the longest ids in one address.
@@ -44,25 +62,35 @@ export async function buildApp({ db, clock, settings, sendSms, content, isReady 
     reply.header('x-content-type-options', 'nosniff');
     done();
   });
+  recordRequests(app, metrics);
   await app.register(cors, CORS);
 
-  const registerForApps = (parent, routes, options) =>
+  /** Registers `routes` with hooks of their own, which `prepare(scope)` adds. */
+  const registerWith = (parent, prepare, routes, options) =>
     parent.register(async (scope) => {
-      refuseOldApps(scope, settings.minAppVersion);
+      await prepare(scope);
       await scope.register(routes, options);
     });
+  const forApps = (scope) => refuseOldApps(scope, settings.minAppVersion);
+  const forContent = (scope) => {
+    forApps(scope);
+    sendSourceFreshness(scope, { content, clock, settings });
+  };
 
   await app.register(async (published) => {
     // An empty list now would replace what an app has cached.
     published.addHook('onRequest', (_request, _reply, done) =>
       done(isReady() ? null : unavailable('not_ready', 'The first import is still running.')),
     );
-    const options = { content, clock, send: createCachedSender() };
-    await registerForApps(published, contentRoutes, options);
-    await published.register(calendarRoutes, options);
     await published.register(healthRoutes, { content, settings });
+    await published.register(async (limited) => {
+      await limitRate(limited, settings.rateLimitPerMinute);
+      const options = { content, clock, send: createCachedSender() };
+      await registerWith(limited, forContent, contentRoutes, options);
+      await registerWith(limited, takeTurns, calendarRoutes, options);
+    });
   });
-  await registerForApps(app, accountRoutes, { db, clock, settings, sendSms });
+  await registerWith(app, forApps, accountRoutes, { db, clock, settings, metrics, sendSms });
   await app.register(webRoutes, { root: settings.webRoot });
   return app;
 }

@@ -96,7 +96,7 @@ test('another origin may write, and read the headers that the app needs', async 
   assert.equal(headers['access-control-allow-headers'], 'authorization, if-match');
   for (const url of ['/complexes', '/complexes?from=x']) {
     const exposed = (await get(url, { origin })).headers['access-control-expose-headers'];
-    assert.equal(exposed, 'ETag, Date, Retry-After, X-Outbox-Applied');
+    assert.equal(exposed, 'ETag, Date, Retry-After, X-Outbox-Applied, X-Renewed-Token, X-Sources');
   }
 });
 
@@ -123,17 +123,17 @@ test("/health gives each source's freshness, without the reason for a failure", 
   ]);
 });
 
-test("an unexpected failure is logged without the request's address or the query's values", async (t) => {
-  const logged = t.mock.method(console, 'error', () => {});
-  const { app, get } = await openApi(db, []);
+test("an unexpected failure is logged without the request's address or the query's values", async () => {
+  const { app, get, logged } = await openApi(db, []);
   app.get('/broken', ({ query }) =>
     db.execute(sql`select 1 from missing where a = ${query.phone}`),
   );
   const response = await get('/broken?phone=01012345678');
   assert.deepEqual([response.statusCode, response.json().error], [500, 'internal_error']);
-  const [line] = logged.mock.calls[0].arguments;
-  assert.match(line, /^GET \/broken failed: .*"missing" does not exist/);
-  assert.doesNotMatch(line, /01012345678/);
+  const [{ level, req, err }] = logged;
+  assert.deepEqual([level, req], ['error', { method: 'GET', route: '/broken' }]);
+  assert.match(err, /"missing" does not exist/);
+  assert.doesNotMatch(JSON.stringify(logged), /01012345678/);
 });
 
 test('a client cannot choose its address, with or without a trusted proxy', async () => {

@@ -1,20 +1,9 @@
-import { promisify } from 'node:util';
-import zlib from 'node:zlib';
-import { negotiate } from '@fastify/accept-negotiator';
 import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
 import { hashBytes } from './content/snapshot.js';
+import { ENCODERS, chooseEncoding, isHeldByClient } from './encodings.js';
 
 const CACHE_BYTES_PER_ENCODING = 16 * 1024 * 1024;
-const ENCODINGS = ['br', 'gzip'];
-
-const brotli = promisify(zlib.brotliCompress);
-const ENCODERS = {
-  // Higher qualities take seconds on a year of schedules, to save a few percent.
-  br: (body) => brotli(body, { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 5 } }),
-  gzip: promisify(zlib.gzip),
-  identity: (body) => body,
-};
 
 /** Weak, because one tag stands for the body in every encoding. */
 export const weakEtag = (text) => `W/"${hashBytes(text)}"`;
@@ -39,17 +28,16 @@ export function createCachedSender() {
     Object.entries(ENCODERS).map(([name, encode]) => [name, cacheFor(encode)]),
   );
 
-  return function send({ headers }, reply, answer) {
+  return function send(request, reply, answer) {
     const { etag, type } = answer;
     const vary = reply.getHeader('vary');
     reply
       .header('etag', etag)
       .header('cache-control', 'no-cache')
       .header('vary', vary ? `${vary}, accept-encoding` : 'accept-encoding');
-    // A client may send several tags, and may leave out the W/.
-    if (headers['if-none-match']?.includes(etag.slice(2))) return void reply.code(304).send();
+    if (isHeldByClient(request, etag)) return void reply.code(304).send();
 
-    const encoding = negotiate(headers['accept-encoding'], ENCODINGS);
+    const encoding = chooseEncoding(request);
     function sendBody(body) {
       if (encoding) reply.header('content-encoding', encoding);
       return reply.type(type).send(body);

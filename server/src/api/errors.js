@@ -1,5 +1,5 @@
 // Every refusal is `{error, message}`: a code for programs, and a sentence for people.
-import { describeError, isDatabaseOutage } from '../errors.js';
+import { isDatabaseOutage } from '../errors.js';
 
 export class ApiError extends Error {
   constructor(statusCode, code, message, headers = {}) {
@@ -31,8 +31,7 @@ function refusalFor(error) {
 export function sendError(error, request, reply) {
   let refusal = refusalFor(error);
   if (!refusal) {
-    // The route's pattern, since the address itself holds whatever the client put there.
-    console.error(`${request.method} ${request.routeOptions.url} failed: ${describeError(error)}`);
+    request.log.error({ req: request, err: error }, 'A request failed');
     refusal = new ApiError(500, 'internal_error', 'The server failed. Try again soon.');
   }
   const { statusCode, headers, code, message } = refusal;

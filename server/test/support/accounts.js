@@ -1,6 +1,11 @@
 import { getTableName, sql } from 'drizzle-orm';
 import { makeWatchItem } from '../../../core/testing/index.js';
-import { accounts, signInCodes, signInCounts } from '../../src/db/schema/accounts.js';
+import {
+  accounts,
+  endedSessions,
+  signInCodes,
+  signInCounts,
+} from '../../src/db/schema/accounts.js';
 import { openApi } from './api.js';
 
 export const phoneNumber = (serial) => `010${String(20_000_000 + serial)}`;
@@ -13,7 +18,10 @@ export const codeIn = (text) => text.match(/\b\d{6}\b/)[0];
 /** The app on `db`, with the texts that it sends kept in `texts`. */
 export async function openAccountApi(db, options) {
   const texts = [];
-  const { app, time } = await openApi(db, [], { sendSms: (text) => texts.push(text), ...options });
+  const { app, time, logged } = await openApi(db, [], {
+    sendSms: (text) => texts.push(text),
+    ...options,
+  });
   const post = (url, payload, request) => app.inject({ method: 'POST', url, payload, ...request });
   const askCode = (phone, request) => post('/auth/code', { phone }, request);
   const verify = (phone, code, request) => post('/auth/verify', { phone, code }, request);
@@ -31,7 +39,7 @@ export async function openAccountApi(db, options) {
     const put = (stars, headers) => call('PUT', '/watch', headers, stars);
     const save = async (stars, headers) =>
       put(stars, { 'if-match': (await read()).headers.etag, ...headers });
-    return { call, read, put, save };
+    return { call, read, put, save, signOut: () => call('POST', '/auth/sign-out') };
   }
 
   async function signIn(phone) {
@@ -40,10 +48,10 @@ export async function openAccountApi(db, options) {
     return { token, userId, ...bearing(token) };
   }
 
-  return { app, time, texts, askCode, verify, lastCode, bearing, signIn };
+  return { app, time, logged, texts, askCode, verify, lastCode, bearing, signIn };
 }
 
-const TABLES = [accounts, signInCodes, signInCounts];
+const TABLES = [accounts, endedSessions, signInCodes, signInCounts];
 
 export const emptyAccountTables = (db) =>
   db.execute(sql.raw(`truncate ${TABLES.map(getTableName).join()}`));

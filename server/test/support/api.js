@@ -6,6 +6,7 @@ import { buildApp } from '../../src/api/app.js';
 import { openContent } from '../../src/api/content/store.js';
 import { raiseContentVersion } from '../../src/db/contentVersion.js';
 import { complexes, details } from '../../src/db/schema/content.js';
+import { createLog } from '../../src/log.js';
 import { readSettings } from '../../src/settings.js';
 
 export function rowOf({ complex, items, revision = 0 }) {
@@ -30,14 +31,19 @@ export const publish = (db, listings) =>
     await raiseContentVersion(tx);
   });
 
-/** Replaces all content with `listings`. `time.now` is the app's clock, and may be moved. */
+/**
+ * Replaces all content with `listings`. `time.now` is the app's clock, and may be moved.
+ * `logged` holds the lines of its log.
+ */
 export async function openApi(db, listings, { env = {}, ...options } = {}) {
   await db.delete(complexes);
   await db.delete(details);
   await publish(db, listings);
-  const content = await openContent(db);
   const time = { now: at('2027-01-06 12:00') };
   const settings = readSettings(env);
-  const app = await buildApp({ db, clock: () => time.now, settings, content, ...options });
-  return { app, content, time, get: (url, headers) => app.inject({ url, headers }) };
+  const logged = [];
+  const log = createLog(settings, { write: (line) => logged.push(JSON.parse(line)) });
+  const content = await openContent(db, { log });
+  const app = await buildApp({ db, clock: () => time.now, settings, log, content, ...options });
+  return { app, content, time, logged, get: (url, headers) => app.inject({ url, headers }) };
 }

@@ -1,8 +1,6 @@
 import { createHmac } from 'node:crypto';
 import { ApiError } from '../errors.js';
 
-const HOOK_TIMEOUT_MS = 10_000;
-
 // Under 90 bytes in EUC-KR, which is one SMS.
 const textFor = (code) => `[청약 캘린더] 인증번호는 ${code}입니다. 다른 사람에게 알려 주지 마세요.`;
 
@@ -14,13 +12,13 @@ function signatureHeaders(secret, body, now) {
 }
 
 /** The hook's address and its reply stay out of the log: they may hold a key, a number or a code. */
-function notSent(cause) {
-  console.error(`The SMS hook failed: ${cause}`);
+function notSent(log, cause) {
+  log.error(`The SMS hook failed: ${cause}`);
   return new ApiError(502, 'code_not_sent', 'The code could not be sent. Try again in a minute.');
 }
 
 const hookSender =
-  ({ smsWebhookUrl, smsWebhookSecret }, clock) =>
+  ({ smsWebhookUrl, smsWebhookSecret, smsTimeoutMs }, clock, log) =>
   async (message) => {
     const body = JSON.stringify(message);
     const response = await fetch(smsWebhookUrl, {
@@ -28,22 +26,24 @@ const hookSender =
       body,
       headers: {
         'content-type': 'application/json',
-        ...(smsWebhookSecret && signatureHeaders(smsWebhookSecret, body, clock())),
+        ...signatureHeaders(smsWebhookSecret, body, clock()),
       },
       // Following one would hand the code to an address that the operator did not choose.
       redirect: 'manual',
-      signal: AbortSignal.timeout(HOOK_TIMEOUT_MS),
+      signal: AbortSignal.timeout(smsTimeoutMs),
     }).catch((error) => {
-      throw notSent(error.cause?.code ?? error.name);
+      throw notSent(log, error.cause?.code ?? error.name);
     });
     await response.body?.cancel();
-    if (!response.ok) throw notSent(`it answered ${response.status}`);
+    if (!response.ok) throw notSent(log, `it answered ${response.status}`);
   };
 
 /** `{deliver(to, code), isOnConsole}`, or null where there is no safe way to deliver a code. */
-export function chooseDelivery({ settings, clock, sendSms }) {
-  const send = sendSms ?? (settings.smsWebhookUrl && hookSender(settings, clock));
+export function chooseDelivery({ settings, clock, log, sendSms }) {
+  const send = sendSms ?? (settings.smsWebhookUrl && hookSender(settings, clock, log));
   if (send) return { deliver: (to, code) => send({ to, text: textFor(code) }), isOnConsole: false };
   if (!settings.isSample) return null;
-  return { deliver: (_to, code) => console.log(`Sign-in code: ${code}`), isOnConsole: true };
+  // Whatever LOG_LEVEL is, since nobody could sign in otherwise.
+  const screen = log.child({}, { level: 'info' });
+  return { deliver: (_to, code) => screen.info(`Sign-in code: ${code}`), isOnConsole: true };
 }

@@ -6,10 +6,13 @@ import { accountSecret } from '../../db/schema/accounts.js';
  * together agree on it, because only the first insert takes.
  */
 export async function openKeyedHash(db) {
-  await db
-    .insert(accountSecret)
-    .values({ id: 1, secret: randomBytes(32).toString('base64url') })
-    .onConflictDoNothing();
+  // A later start writes nothing, so that it succeeds on a full disk.
+  if (!(await db.$count(accountSecret))) {
+    await db
+      .insert(accountSecret)
+      .values({ id: 1, secret: randomBytes(32).toString('base64url') })
+      .onConflictDoNothing();
+  }
   const [{ secret }] = await db.select().from(accountSecret);
   return (...parts) =>
     createHmac('sha256', secret).update(JSON.stringify(parts)).digest('base64url');

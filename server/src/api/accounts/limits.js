@@ -1,7 +1,7 @@
 import { DAY, HOUR, MINUTE } from '#core';
-import { inArray, lte, sql } from 'drizzle-orm';
+import { and, eq, inArray, lte, sql } from 'drizzle-orm';
 import ipaddr from 'ipaddr.js';
-import { signInCodes, signInCounts } from '../../db/schema/accounts.js';
+import { endedSessions, signInCodes, signInCounts } from '../../db/schema/accounts.js';
 import { ApiError } from '../errors.js';
 
 export const RESEND_AFTER = MINUTE;
@@ -18,7 +18,8 @@ const LIMITS = {
       { most: 30, within: HOUR },
       { most: 100, within: DAY },
     ],
-    everyone: [{ most: 2000, within: DAY }],
+    // Its `most` is the operator's setting.
+    everyone: [{ within: DAY }],
   },
   try: {
     number: [
@@ -46,14 +47,19 @@ const countersFor = (action, subjects) =>
   Object.entries(LIMITS[action])
     .filter(([kind]) => subjects[kind])
     .flatMap(([kind, limits]) =>
-      limits.map((limit) => ({ ...limit, key: `${action} ${limit.within} ${subjects[kind]}` })),
+      limits.map((limit) => ({
+        ...limit,
+        kind,
+        key: `${action} ${limit.within} ${subjects[kind]}`,
+      })),
     );
 
 /**
  * Counts one `send` or `try` against each of `subjects`, or throws a 429 and counts nothing, so
  * that refused requests cannot use up the daily cap. A window opens with its first request.
+ * `dailyCap` is `{most, onReached(reopensAt)}`, for a request that counts against everyone.
  */
-export function spend(db, action, subjects, now) {
+export function spend(db, action, subjects, now, dailyCap) {
   const counters = countersFor(action, subjects);
   const { count, expiresAt } = signInCounts;
   const ifLapsed = (fresh, running) =>
@@ -71,8 +77,12 @@ export function spend(db, action, subjects, now) {
         },
       })
       .returning();
-    const full = rows.filter((row) => row.count > counters.find(({ key }) => key === row.key).most);
+    const full = counters
+      .map((counter) => ({ ...counter, ...rows.find(({ key }) => key === counter.key) }))
+      .filter((counter) => counter.count > (counter.most ?? dailyCap.most));
     if (!full.length) return;
+    const ofEveryone = full.find(({ kind }) => kind === 'everyone');
+    if (ofEveryone) dailyCap.onReached(ofEveryone.expiresAt);
     const seconds = Math.ceil((Math.max(...full.map((row) => row.expiresAt)) - now) / 1000);
     const [code, cause] = REFUSALS[action];
     throw new ApiError(429, code, `${cause} Try again in ${seconds} seconds.`, {
@@ -100,6 +110,18 @@ export function forgive(db, number) {
 }
 
 export async function deleteLapsed(db, now) {
-  await deleteUnlocked(db, signInCounts, signInCounts.key, lte(signInCounts.expiresAt, now));
-  await deleteUnlocked(db, signInCodes, signInCodes.phoneHash, lte(signInCodes.expiresAt, now));
+  for (const [table, key] of [
+    [signInCounts, signInCounts.key],
+    [signInCodes, signInCodes.codeHash],
+    [endedSessions, endedSessions.id],
+  ]) {
+    await deleteUnlocked(db, table, key, lte(table.expiresAt, now));
+  }
+}
+
+/** Only the codes that expire by `expiresBy`, if it is given. */
+export function deleteCodes(db, number, expiresBy) {
+  const { phoneHash, codeHash, expiresAt } = signInCodes;
+  const condition = and(eq(phoneHash, number), expiresBy && lte(expiresAt, expiresBy));
+  return deleteUnlocked(db, signInCodes, codeHash, condition);
 }

@@ -1,10 +1,17 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { CODE_LENGTH, CodeField, MINUTE, PhoneField } from '#core';
+import { CODE_LENGTH, CodeField, MINUTE, PhoneField, kstIso } from '#core';
 import { and, eq, gt } from 'drizzle-orm';
 import * as v from 'valibot';
 import { accounts, signInCodes } from '../../db/schema/accounts.js';
 import { ApiError } from '../errors.js';
-import { RESEND_AFTER, deleteLapsed, forgive, toCustomerNetwork, spend } from './limits.js';
+import {
+  RESEND_AFTER,
+  deleteCodes,
+  deleteLapsed,
+  forgive,
+  toCustomerNetwork,
+  spend,
+} from './limits.js';
 
 const CODE_LIFE = 5 * MINUTE;
 
@@ -31,7 +38,23 @@ async function accountIdFor(db, phoneHash) {
   return id;
 }
 
-export async function signInRoutes(app, { db, clock, hash, delivery, tokens }) {
+/** Every refusal is counted, and the first of each day's is logged. */
+function dailyCapOf(most, log, metrics) {
+  let loggedFor;
+  function onReached(reopensAt) {
+    metrics?.countCode('over_daily_limit');
+    if (loggedFor === reopensAt) return;
+    loggedFor = reopensAt;
+    log.error(
+      `Nobody can get a sign-in code until ${kstIso(reopensAt)}, because the day's ${most} ` +
+        'have been sent. Raise SMS_DAILY_LIMIT if the demand is real.',
+    );
+  }
+  return { most, onReached };
+}
+
+export async function signInRoutes(app, { db, clock, settings, metrics, hash, delivery, tokens }) {
+  const dailyCap = dailyCapOf(settings.smsDailyLimit, app.log, metrics);
   const hashCaller = ({ body, ip }) => ({
     number: hash('number', body.phone),
     address: hash('address', toCustomerNetwork(ip)),
@@ -45,14 +68,22 @@ export async function signInRoutes(app, { db, clock, hash, delivery, tokens }) {
   app.post('/auth/code', taking({ phone: PhoneField }), async (request) => {
     const { number, address } = hashCaller(request);
     // A failed send still counts: a hook that timed out may have sent the text.
-    await spend(db, 'send', { number, address, everyone: 'everyone' }, clock());
+    await spend(db, 'send', { number, address, everyone: 'everyone' }, clock(), dailyCap);
     const code = randomCode();
-    const pending = { codeHash: hash('code', number, code), expiresAt: clock() + CODE_LIFE };
+    const expiresAt = clock() + CODE_LIFE;
     await db
       .insert(signInCodes)
-      .values({ phoneHash: number, ...pending })
-      .onConflictDoUpdate({ target: signInCodes.phoneHash, set: pending });
-    await delivery.deliver(request.body.phone, code);
+      .values({ phoneHash: number, codeHash: hash('code', number, code), expiresAt })
+      .onConflictDoUpdate({ target: signInCodes.codeHash, set: { expiresAt } });
+    try {
+      await delivery.deliver(request.body.phone, code);
+    } catch (error) {
+      metrics?.countCode('failed');
+      throw error;
+    }
+    metrics?.countCode('sent');
+    // Only now: after a failure, the user may hold either the new code or an earlier one.
+    await deleteCodes(db, number, expiresAt - 1);
     return { resendAfterSeconds: RESEND_AFTER / 1000, isOnConsole: delivery.isOnConsole };
   });
 
@@ -68,8 +99,9 @@ export async function signInRoutes(app, { db, clock, hash, delivery, tokens }) {
     const isRight = eq(signInCodes.codeHash, hash('code', number, request.body.code));
     const used = await db.delete(signInCodes).where(and(isLive, isRight)).returning();
     if (!used.length) throw wrongCode();
+    await deleteCodes(db, number);
     await forgive(db, number);
     const userId = await accountIdFor(db, number);
-    return { token: tokens.issue(userId), userId };
+    return { token: tokens.startSession(userId), userId };
   });
 }

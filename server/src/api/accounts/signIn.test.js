@@ -133,6 +133,15 @@ test('the daily cap stops everyone, and refused requests do not use it up', asyn
   assert.equal((await api.askCode(PHONE)).statusCode, 200);
 });
 
+test('the daily cap is a setting, and reaching it is logged once', async () => {
+  api = await openAccountApi(db, { env: { SMS_DAILY_LIMIT: '2' } });
+  const replies = await times(5, (serial) => api.askCode(phoneNumber(serial)));
+  assert.deepEqual(statusCounts(replies), { 200: 2, 429: 3 });
+  const errors = api.logged.filter(({ level }) => level === 'error');
+  assert.equal(errors.length, 1);
+  assert.match(errors[0].msg, /until 2027-01-07T12:00:00\+09:00.* 2 .*SMS_DAILY_LIMIT/);
+});
+
 test('two replicas share codes, limits and tokens', async () => {
   const replicas = [api, await openAccountApi(db)];
   const sends = await times(10, (at) => replicas[at % 2].askCode(PHONE));

@@ -1,8 +1,10 @@
+import { hash } from 'node:crypto';
 import { MAX_STARS, RandomIdField, WatchItemSchema, distinct, kstIso } from '#core';
 import { parseISO } from 'date-fns/parseISO';
 import { and, eq } from 'drizzle-orm';
 import * as v from 'valibot';
 import { accounts } from '../../db/schema/accounts.js';
+import { ENCODERS, chooseEncoding, isHeldByClient } from '../encodings.js';
 import { ApiError } from '../errors.js';
 
 // A device that drops out can at worst repeat a change whose reply it lost.
@@ -49,7 +51,9 @@ const SyncHeaders = v.pipe(
   ),
 );
 
-const revisionTag = ({ revision }) => `"${revision}"`;
+/** A revision alone would come again in another account, and after a backup is restored. */
+const listTag = ({ id, revision, stars }) =>
+  `"${hash('sha1', JSON.stringify([id, revision, stars]), 'base64url')}"`;
 
 const appliedFor = ({ devices }, deviceId) =>
   devices.find(({ id }) => id === deviceId)?.applied ?? 0;
@@ -62,7 +66,7 @@ function checkPrecondition({ headers, account }) {
     throw new ApiError(428, 'if_match_required', 'Send the ETag of GET /watch as If-Match.');
   }
   // A proxy that compresses the reply marks its ETag as weak.
-  if (headers['if-match'].replace(/^W\//, '') !== revisionTag(account)) throw staleList();
+  if (headers['if-match'].replace(/^W\//, '') !== listTag(account)) throw staleList();
 }
 
 function devicesAfter({ headers, account }) {
@@ -73,15 +77,27 @@ function devicesAfter({ headers, account }) {
   return [{ id, applied }, ...others].slice(0, REMEMBERED_DEVICES);
 }
 
-function listReply(request, reply, account) {
-  reply.header('etag', revisionTag(account));
+async function sendList(request, reply, account) {
+  const etag = listTag(account);
+  reply.header('etag', etag);
   reply.header('x-outbox-applied', appliedFor(account, request.headers['x-device-id']));
-  return account.stars.map((star) => ({ ...star, userId: account.id }));
+  if (request.method !== 'PUT' && isHeldByClient(request, etag)) return reply.code(304).send();
+
+  const json = JSON.stringify(account.stars.map((star) => ({ ...star, userId: account.id })));
+  const encoding = chooseEncoding(request);
+  const body = await ENCODERS[encoding ?? 'identity'](json);
+  if (encoding) reply.header('content-encoding', encoding);
+  return reply.type('application/json; charset=utf-8').send(body);
 }
 
-export async function watchListRoutes(app, { db }) {
-  app.get('/watch', { schema: { headers: SyncHeaders } }, async (request, reply) =>
-    listReply(request, reply, request.account),
+export async function watchListRoutes(app, { db, tokens }) {
+  app.addHook('preHandler', async ({ session }, reply) => {
+    const renewed = tokens.renewIfDue(session);
+    if (renewed) reply.header('x-renewed-token', renewed);
+  });
+
+  app.get('/watch', { schema: { headers: SyncHeaders } }, (request, reply) =>
+    sendList(request, reply, request.account),
   );
 
   const replacing = { bodyLimit: BODY_LIMIT, schema: { headers: SyncHeaders, body: SentList } };
@@ -94,6 +110,6 @@ export async function watchListRoutes(app, { db }) {
       .where(and(eq(accounts.id, id), eq(accounts.revision, revision)))
       .returning();
     if (!account) throw staleList();
-    return listReply(request, reply, account);
+    return sendList(request, reply, account);
   });
 }

@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, beforeEach, test } from 'node:test';
+import { brotliDecompressSync, gunzipSync } from 'node:zlib';
 import { DAY, MAX_STARS } from '#core';
 import {
   dumpAccountTables,
@@ -53,6 +55,37 @@ test('a weakened ETag is taken, and a wildcard is not', async () => {
   const { etag } = (await user.read()).headers;
   assert.equal((await user.put([], { 'if-match': '*' })).statusCode, 412);
   assert.equal((await user.put([], { 'if-match': `W/${etag}` })).statusCode, 200);
+});
+
+test('an unchanged list gets 304, with the device’s outbox number', async () => {
+  const device = { 'x-device-id': 'phone' };
+  const { etag } = (await user.save([], { ...device, 'x-outbox-number': '4' })).headers;
+  const { statusCode, body, headers } = await user.read({
+    ...device,
+    'if-none-match': `W/${etag}`,
+  });
+  assert.deepEqual([statusCode, body, headers.etag], [304, '', etag]);
+  assert.equal(headers['x-outbox-applied'], '4');
+  await user.save([starOn('new')]);
+  assert.equal((await user.read({ 'if-none-match': etag })).json().length, 1);
+});
+
+test('one account’s ETag means nothing to another at the same revision', async () => {
+  const { etag } = (await user.read()).headers;
+  const other = await api.signIn(phoneNumber(2));
+  await other.save([starOn('mine')]);
+  assert.equal((await other.read({ 'if-none-match': etag })).statusCode, 200);
+  assert.equal((await other.put([], { 'if-match': etag })).statusCode, 412);
+});
+
+test('a full list is read and saved in under 10 KB', async () => {
+  const stars = manyStars(MAX_STARS).map((star) => ({ ...star, id: randomUUID() }));
+  const saved = await user.save(stars, { 'accept-encoding': 'br' });
+  const read = await user.read({ 'accept-encoding': 'gzip' });
+  assert.deepEqual(JSON.parse(brotliDecompressSync(saved.rawPayload)), await readStars(user));
+  assert.deepEqual(JSON.parse(gunzipSync(read.rawPayload)), await readStars(user));
+  assert.equal(saved.headers['content-encoding'], 'br');
+  assert.ok(saved.rawPayload.length < 10_000, `${saved.rawPayload.length} bytes`);
 });
 
 test('no route lets one user read or change another’s list', async () => {

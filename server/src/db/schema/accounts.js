@@ -19,9 +19,17 @@ export const accounts = pgTable('accounts', {
   devices: jsonb('devices').notNull().default([]),
 });
 
+/** Sessions that were signed out, each kept until the last of its tokens has expired. */
+export const endedSessions = pgTable(
+  'ended_sessions',
+  { id: text('id').primaryKey(), expiresAt: instant('expires_at') },
+  (table) => [index('ended_sessions_expiry').on(table.expiresAt)],
+);
+
+/** A number has several codes only while it is not known whether the latest was delivered. */
 export const signInCodes = pgTable('sign_in_codes', {
-  phoneHash: text('phone_hash').primaryKey(),
-  codeHash: text('code_hash').notNull(),
+  phoneHash: text('phone_hash').notNull(),
+  codeHash: text('code_hash').primaryKey(),
   expiresAt: instant('expires_at'),
 });
 
