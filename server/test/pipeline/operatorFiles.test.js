@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { readFile, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { test } from 'node:test';
+import { distinct } from '#core';
 import { useImporter } from '../support/importHarness.js';
 import { apartmentRow, unitTypeRow } from '../support/inventedRows.js';
 
@@ -210,8 +211,11 @@ test('a missing file takes nothing away; only "withdrawn" does', async () => {
   await run();
   const [version, rows, details] = await importer.content();
   assert.deepEqual(
-    [rows.map(({ id, record }) => `${id} ${record.status}`), details],
-    [['applyhome-1 listed'], []],
+    [
+      rows.map(({ id, record }) => `${id} ${record.status}`),
+      distinct(details.map(({ complexId }) => complexId)),
+    ],
+    [['applyhome-1 listed'], ['applyhome-1']],
   );
   assert.ok(version > withEntries[0]);
 });

@@ -38,13 +38,20 @@ export const findings = pgTable(
   {
     complexId: text('complex_id').notNull(),
     origin: text('origin').notNull(),
-    // Names the file that was read, so that it is read once.
+    // Names the reader and the file that gave the findings, so that a file is read once.
     version: text('version'),
-    // Names the day and the notice's dates when its page was last asked for a link.
+    // Names the day of the last attempt, and the notice or file that it was for.
     lastCheck: text('last_check'),
     // Null until a file has been read.
     content: jsonb('findings'),
     problem: text('problem'),
+    // Attempts in a row that gave no findings, and when the next is due.
+    failures: integer('failures').notNull().default(0),
+    retryAt: instant('retry_at'),
+    // A download's `{link, etag, lastModified}`, for asking whether it has changed.
+    validators: jsonb('validators'),
+    // For the operator's file: which notice it was saved for, and whether that has been replaced.
+    standing: jsonb('standing'),
   },
   (table) => [primaryKey({ columns: [table.complexId, table.origin] })],
 );
@@ -53,6 +60,8 @@ export const findings = pgTable(
 export const manualEntries = pgTable('manual_entries', {
   complexId: text('complex_id').primaryKey(),
   entry: jsonb('entry').notNull(),
+  // For each stage: what the feeds said when it was written, and whether they have moved since.
+  standing: jsonb('standing'),
 });
 
 /** How each source's latest read went. Instants are ISO 8601 in KST. */
