@@ -1,3 +1,4 @@
+import { withConsequences } from '../eligibility/index.js';
 import { readAbstract } from './abstract.js';
 import { readHousehold } from './household.js';
 import { toLines } from './lines.js';
@@ -72,16 +73,7 @@ export function combineCertificates(certificates) {
   for (const { values: own, people, applicant } of certificates) {
     const added = { ...own, ...people[applicant]?.values };
     if (added.birthDate) births.add(added.birthDate);
-    values = overlayValues(values, added);
+    values = given({ ...values, ...withConsequences(values, added) });
   }
   return { values, mixesPeople: births.size > 1 };
-}
-
-/** `added` over `values`. A city and a stay belong to their place, and go when that changes. */
-export function overlayValues(values, added) {
-  const hasMoved = ['residenceRegion', 'residenceCity'].some(
-    (name) => added[name] && values[name] && added[name] !== values[name],
-  );
-  const { residenceCity, residenceSince, ...elsewhere } = values;
-  return { ...(hasMoved ? elsewhere : values), ...added };
 }

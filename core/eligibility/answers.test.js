@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import * as v from 'valibot';
 import { at } from '../testing/index.js';
 import { makeProfile } from '../testing/profile.js';
-import { ProfileSchema, QUESTIONS, readAnswers, toAnswers } from './index.js';
+import { ProfileSchema, QUESTIONS, readAnswers, toAnswers, withConsequences } from './index.js';
 
 const read = (answers) => readAnswers(answers, at('2027-01-06 09:00'));
 
@@ -54,4 +54,64 @@ test('an impossible or future answer is an error of its field', () => {
     depositTotal: 'won',
   });
   assert.deepEqual(read({ birthDate: '1090.1.5' }).errors, { birthDate: 'day' });
+});
+
+test("no date may come before one's own birth", () => {
+  const dated = [
+    'residenceSince',
+    'homelessSince',
+    'marriedAt',
+    'youngestBornAt',
+    'accountOpenedAt',
+    'lastWinAt',
+  ];
+  const answers = toAnswers(makeProfile({ everOwnedHome: true, hasWon: true }));
+  for (const name of dated) {
+    assert.deepEqual(read({ ...answers, [name]: '1991.10.16' }).errors, { [name]: 'beforeBirth' });
+    assert.deepEqual(read({ ...answers, [name]: '1991.10.17' }).errors, {});
+  }
+});
+
+test('a total under one payment is refused, as it has lost its 만', () => {
+  const errorOf = (depositTotal) => read({ hasAccount: true, depositTotal }).errors.depositTotal;
+  assert.deepEqual(['1500', '19999', '20000', '1500만', '0'].map(errorOf), [
+    'tooSmall',
+    'tooSmall',
+    undefined,
+    undefined,
+    undefined,
+  ]);
+});
+
+test('answers that seldom go together are asked about', () => {
+  const doubtsOf = (answers) => Object.values(read({ hasAccount: true, ...answers }).doubts);
+  assert.deepEqual(doubtsOf({ childrenCount: '3', dependants: '0' }), ['fewDependants']);
+  assert.deepEqual(doubtsOf({ married: true, childrenCount: '3', dependants: '3' }), [
+    'fewDependants',
+  ]);
+  assert.deepEqual(doubtsOf({ married: true, childrenCount: '3', dependants: '4' }), []);
+  assert.deepEqual(doubtsOf({ childrenCount: '3' }), []);
+  assert.deepEqual(doubtsOf({ depositCount: '83', depositTotal: '153만' }), ['smallTotal']);
+  assert.deepEqual(doubtsOf({ depositCount: '83', depositTotal: '166만' }), []);
+});
+
+test('a stay belongs to its place, and is asked again when that changes', () => {
+  const typed = { residenceRegion: '경기', residenceCity: '수원시', residenceSince: '2018.4.23' };
+  const after = (change, before = typed) =>
+    Object.values({ ...before, ...withConsequences(before, change) });
+  assert.deepEqual(after({ residenceRegion: '부산' }), ['부산', null, null]);
+  assert.deepEqual(after({ residenceCity: '오산시' }), ['경기', '오산시', null]);
+  assert.deepEqual(
+    after({ residenceRegion: '경기', residenceCity: '수원시' }),
+    Object.values(typed),
+  );
+  assert.deepEqual(
+    after({ residenceCity: '수원시' }, { ...typed, residenceCity: null }),
+    Object.values(typed),
+  );
+});
+
+test('a profile stored before a question was added opens with it skipped', () => {
+  const { livesWith, ...stored } = makeProfile();
+  assert.deepEqual(v.parse(ProfileSchema, stored), { ...stored, livesWith: null });
 });

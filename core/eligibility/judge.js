@@ -1,10 +1,12 @@
-import { RESIDENCE_AUDIENCES, isUnfamiliar } from '../records/index.js';
+import { RESIDENCE_AUDIENCES, UNRANKED_STAGES, isUnfamiliar } from '../records/index.js';
 import { dayRange } from '../schedule/index.js';
 import { toApplicant } from './applicant.js';
-import { NOTE, UNSURE, reason } from './reasons.js';
+import { NOTE, UNSURE, leadingDoubt, reason } from './reasons.js';
 import { possibleAudiences } from './residence.js';
 import { stageVerdictsFor } from './stageVerdicts.js';
+import { isSpecialOnly } from './supplies.js';
 
+const RENTAL_TYPES = ['privateRental', 'publicRental', 'happyHousing'];
 const DAY_UNSURE = reason('dayUnsure', NOTE);
 const NO_OWN_WINDOW = reason('ownWindow', UNSURE);
 
@@ -37,7 +39,7 @@ function withRemark(decided, remark) {
 }
 
 /** Calls `visit(segments, own, verdicts)` for each application stage, and returns the day judged. */
-function eachStage(applicant, { complex, segments }, visit) {
+function eachStage({ applicant, unitType }, { complex, segments }, visit) {
   const stages = [];
   for (const segment of segments) {
     if (!segment.isApplication) continue;
@@ -46,23 +48,30 @@ function eachStage(applicant, { complex, segments }, visit) {
     else stages.push([segment]);
   }
   if (!stages.length || isUnfamiliar(complex)) return null;
-  const context = { applicant, complex, day: complex.noticeDate ?? stages[0][0].firstDay };
+  const day = complex.noticeDate ?? stages[0][0].firstDay;
+  const context = { applicant, complex, unitType, day };
   const judgeStages = stageVerdictsFor(context);
   for (const ofStage of stages) {
     const { own, remark } = windowsByResidence(context, ofStage);
     const verdicts = judgeStages(ofStage[0].stage, ofStage);
     visit(ofStage, own, remark ? verdicts.map((decided) => withRemark(decided, remark)) : verdicts);
   }
-  return context.day;
+  return day;
 }
 
-/** `{day, stages}`: the date that the verdicts hold for, and `{stage, category, verdict, reasons}` records. */
-export function explainVerdicts(profile, timeline) {
+/**
+ * `{day, stages}`: the date that the verdicts hold for, and `{stage, category, verdict, reasons}`
+ * records. With no `unitType`, a verdict is the best that any type gets.
+ */
+export function explainVerdicts(profile, timeline, unitType) {
   const stages = [];
-  const day = eachStage(toApplicant(profile), timeline, (segments, own, verdicts) =>
-    stages.push(
-      ...verdicts.map((decided) => ({ ...decided, reasons: decided.reasons.flat(Infinity) })),
-    ),
+  const day = eachStage(
+    { applicant: toApplicant(profile), unitType },
+    timeline,
+    (segments, own, verdicts) =>
+      stages.push(
+        ...verdicts.map((decided) => ({ ...decided, reasons: decided.reasons.flat(Infinity) })),
+      ),
   );
   return { day, stages };
 }
@@ -86,10 +95,11 @@ function withoutSegments(timeline, dropped) {
 
 function judgeTimeline(applicant, timeline) {
   // Until when a window of each verdict is open or still to come.
-  const judgement = { eligible: 0, check: 0, maybe: 0, ownTimeline: timeline };
+  const judgement = { eligible: 0, check: 0, maybe: 0, toCheck: null, ownTimeline: timeline };
   if (timeline.complex.status === 'cancelled') return judgement;
   const dropped = [];
-  eachStage(applicant, timeline, (segments, own, verdicts) => {
+  eachStage({ applicant }, timeline, (segments, own, verdicts) => {
+    if (verdicts[0].verdict === 'check') judgement.toCheck = leadingDoubt(verdicts[0].reasons);
     for (const segment of segments) {
       const verdict = own.includes(segment) ? bestVerdict(segment, verdicts) : 'no';
       if (verdict === 'no') dropped.push(segment);
@@ -104,6 +114,7 @@ function judgeTimeline(applicant, timeline) {
 /**
  * A function from a timeline to its judgement for this profile, worked out once. `standingAt` reads
  * it. Its `ownTimeline` is the timeline without the windows that aren't the user's, or whole if none is.
+ * `toCheck` is the reason to give beside "check".
  */
 export function createJudge(profile) {
   const applicant = toApplicant(profile);
@@ -126,8 +137,16 @@ export function standingAt({ eligible, check, maybe }, now) {
   return now < maybe ? 'maybe' : 'no';
 }
 
-const canStillApply = ({ segments }, now) =>
+export const canStillApply = ({ segments }, now) =>
   segments.some(({ isApplication, over }) => isApplication && now < over);
+
+/** Whether an offer that looks open to all has only special units. It needs no profile. */
+export const isUnrankedForSpecialOnly = ({ complex, segments }) =>
+  isSpecialOnly({ complex }) && segments.some(({ stage }) => UNRANKED_STAGES.includes(stage));
+
+/** Public rentals are at best "maybe", so a list of only rentals starts with its maybes shown. */
+export const choosesOnlyRentals = ({ housingTypes }) =>
+  housingTypes.length > 0 && housingTypes.every((type) => RENTAL_TYPES.includes(type));
 
 /** The user's own timelines as `{passing, withMaybes}`, in order, and `counts` by verdict. */
 export function sortOutEligible(timelines, judge, now) {

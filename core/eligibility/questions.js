@@ -6,7 +6,13 @@ import { CountField, DayField, InstantField, REGIONS } from '../records/index.js
 const yes = (name) => (answers) => answers[name] === true;
 const no = (name) => (answers) => answers[name] === false;
 
-/** `isAsked` sees the answers above it. `most` is the largest number that is not a slip. */
+/** An account takes no payment under 2만 원. */
+export const SMALLEST_PAYMENT = 20_000;
+
+/** Siblings and housemates do not count, so with only them one lives `alone`. */
+export const LIVES_WITH = ['alone', 'parent', 'adultChild'];
+
+/** `isAsked` sees the answers above it. Beyond `least` and `most`, a number other than 0 is a slip. */
 export const PROFILE_FIELDS = {
   birthDate: { question: 'birth', kind: 'day' },
   residenceRegion: { question: 'residence', kind: 'region' },
@@ -16,7 +22,12 @@ export const PROFILE_FIELDS = {
   householdOwnsHome: { question: 'homes', kind: 'flag' },
   ownsSeveralHomes: { question: 'homes', kind: 'flag', isAsked: yes('householdOwnsHome') },
   everOwnedHome: { question: 'homes', kind: 'flag', isAsked: no('householdOwnsHome') },
-  homelessSince: { question: 'homes', kind: 'day', isAsked: yes('everOwnedHome') },
+  homelessSince: {
+    question: 'homes',
+    kind: 'day',
+    isAsked: yes('everOwnedHome'),
+    isAfterBirth: true,
+  },
   married: { question: 'marriage', kind: 'flag' },
   marriedAt: { question: 'marriage', kind: 'day', isAsked: yes('married'), isAfterBirth: true },
   dependants: { question: 'family', kind: 'count', most: MOST_DEPENDANTS },
@@ -28,12 +39,28 @@ export const PROFILE_FIELDS = {
     isAfterBirth: true,
   },
   isExpecting: { question: 'family', kind: 'flag' },
+  livesWith: {
+    question: 'family',
+    kind: 'company',
+    isAsked: ({ married, childrenCount }) => !married && !childrenCount,
+  },
   hasAccount: { question: 'account', kind: 'flag' },
-  accountOpenedAt: { question: 'account', kind: 'day', isAsked: yes('hasAccount') },
+  accountOpenedAt: {
+    question: 'account',
+    kind: 'day',
+    isAsked: yes('hasAccount'),
+    isAfterBirth: true,
+  },
   depositCount: { question: 'account', kind: 'count', isAsked: yes('hasAccount'), most: 999 },
-  depositTotal: { question: 'account', kind: 'won', isAsked: yes('hasAccount'), most: 1e9 },
+  depositTotal: {
+    question: 'account',
+    kind: 'won',
+    isAsked: yes('hasAccount'),
+    least: SMALLEST_PAYMENT,
+    most: 1e9,
+  },
   hasWon: { question: 'win', kind: 'flag' },
-  lastWinAt: { question: 'win', kind: 'day', isAsked: yes('hasWon') },
+  lastWinAt: { question: 'win', kind: 'day', isAsked: yes('hasWon'), isAfterBirth: true },
 };
 
 export const FIELD_NAMES = Object.keys(PROFILE_FIELDS);
@@ -47,6 +74,7 @@ const STORED_AS = {
   region: v.picklist(REGIONS),
   city: v.string(),
   flag: v.boolean(),
+  company: v.picklist(LIVES_WITH),
   count: CountField,
   won: CountField,
 };
@@ -56,5 +84,7 @@ export const ProfileSchema = v.object({
   ...Object.fromEntries(
     FIELD_NAMES.map((name) => [name, v.nullable(STORED_AS[PROFILE_FIELDS[name].kind])]),
   ),
+  // 1.0 did not ask it.
+  livesWith: v.nullish(STORED_AS.company, null),
   updatedAt: InstantField,
 });

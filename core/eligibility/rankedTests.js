@@ -4,6 +4,7 @@ import { ownsHomeOn } from './applicant.js';
 import { FIRST_PRIORITY_MONTHS, depositsFor, unregulatedAreaClass } from './deriveRules.js';
 import { doubted, not, toOutcome, reason, reasonBetween } from './reasons.js';
 import { areaReason } from './residence.js';
+import { judgedArea } from './supplies.js';
 
 const NONE = [];
 const LONGEST_REWIN_MONTHS = 10 * 12;
@@ -35,6 +36,8 @@ const isRegulated = ({ areaClass }) => areaClass && areaClass === 'regulated';
 export const noHomeReason = ({ applicant, day }) =>
   reason('noHome', toOutcome(not(ownsHomeOn(applicant, day))));
 
+export const headReason = ({ applicant }) => reason('head', toOutcome(applicant.isHouseholdHead));
+
 export function adultReason({ applicant, day }) {
   const adult = reason('adult', toOutcome(applicant.hasReached('birthDate', ADULT_MONTHS, day)));
   // A minor who heads a household and raises children or siblings may apply.
@@ -46,6 +49,10 @@ function hasNoWinWithin({ applicant, day }, months) {
   return applicant.lastWinAt && applicant.monthsAfter('lastWinAt', months) < day;
 }
 
+/** How long a win restricts depends on the home that was won, which the check doesn't ask. */
+export const rewinReason = (context) =>
+  doubted(reason('noRewin', toOutcome(hasNoWinWithin(context, LONGEST_REWIN_MONTHS))));
+
 /** What every stage of a ranked offer asks. */
 export function basicReasons(context) {
   const { applicant, complex, day } = context;
@@ -56,29 +63,32 @@ export function basicReasons(context) {
     areaReason(context),
     reason('account', toOutcome(hasAccount)),
   ];
-  if (national !== false || isRegulated(complex.rules) !== false) {
-    // How long a win restricts depends on the home that was won, which the check doesn't ask.
-    reasons.push(
-      doubted(reason('noRewin', toOutcome(hasNoWinWithin(context, LONGEST_REWIN_MONTHS)))),
-    );
-  }
+  if (national !== false || isRegulated(complex.rules) !== false)
+    reasons.push(rewinReason(context));
   return reasons;
 }
 
 export const nationalNoHome = (context) =>
   where(context.complex.rules.national, () => [noHomeReason(context)]);
 
-function depositReason({ applicant, complex, day }) {
+function depositReason({ applicant, complex, day }, areaM2) {
   const { residenceRegion: region, depositTotal } = applicant;
   const isColumnKnown = region && !(day >= MERGER.day && MERGER.regions.includes(region));
   const column = isColumnKnown && (DEPOSIT_COLUMNS[region] ?? 'elsewhere');
-  const { deposits } = complex.rules;
+  const deposits = areaM2 ? depositsFor(areaM2) : complex.rules.deposits;
   const low = (deposits ?? SMALLEST_DEPOSITS)[column || 'elsewhere'];
   const high = (deposits ?? LARGEST_DEPOSITS)[column || 'seoulBusan'];
   return reasonBetween('deposit', low, high, atLeast(depositTotal));
 }
 
-/** The account's age, with the deposit for a private home or as many payments for a national one. */
+/** The deposit that a private home needs, for the type judged or the supply's smallest. */
+export function depositReasons(context, supply) {
+  if (context.applicant.hasAccount === false) return NONE;
+  const isPrivate = not(context.complex.rules.national);
+  return where(isPrivate, () => [depositReason(context, judgedArea(context, supply))]);
+}
+
+/** The account's age, with as many payments for a national home. */
 export function savingsReasons(context, low, high = low) {
   const { applicant, complex, day } = context;
   if (applicant.hasAccount === false) return NONE;
@@ -86,7 +96,6 @@ export function savingsReasons(context, low, high = low) {
   const isOldEnough = (months) => applicant.hasReached('accountOpenedAt', months, day);
   return [
     reasonBetween('accountMonths', low, high, isOldEnough),
-    where(not(national), () => [depositReason(context)]),
     where(national, () => [reasonBetween('payments', low, high, atLeast(applicant.depositCount))]),
   ];
 }
@@ -95,13 +104,13 @@ function regulatedReasons(context) {
   const { applicant, complex } = context;
   const hasSeveral = applicant.householdOwnsHome && applicant.ownsSeveralHomes;
   return [
-    reason('head', toOutcome(applicant.isHouseholdHead)),
+    headReason(context),
     reason('noRecentWin', toOutcome(hasNoWinWithin(context, WIN_BAR_MONTHS))),
     complex.rules.national ? NONE : reason('fewerThanTwoHomes', toOutcome(not(hasSeveral))),
   ];
 }
 
-/** What 1st priority asks beyond the basics. */
+/** What 1st priority asks beyond the basics and the deposit. */
 export function firstPriorityReasons(context) {
   const { region, rules } = context.complex;
   const low = rules.accountMonths ?? FIRST_PRIORITY_MONTHS[unregulatedAreaClass(region)];

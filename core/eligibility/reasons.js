@@ -16,6 +16,9 @@ export const toOutcome = (holds) => (holds === null ? SKIPPED : holds ? MET : UN
 
 export const not = (flag) => (flag === null ? null : !flag);
 
+/** True if any is, and otherwise null if any was skipped. */
+export const anyOf = (...flags) => flags.includes(true) || (flags.includes(null) ? null : false);
+
 /** A test that may not apply to this notice at all cannot say no. */
 export const doubted = (tested) =>
   tested.outcome === UNMET ? reason(tested.key, UNSURE, tested.amount) : tested;
@@ -41,4 +44,13 @@ export function combineReasons(reasons) {
 function verdictOfOutcome(outcome) {
   if (outcome === MET || outcome === NOTE) return 'eligible';
   return outcome === UNMET ? 'no' : 'maybe';
+}
+
+/** The one reason to name where there is room for one. That an offer is for others comes first. */
+export function leadingDoubt(reasons) {
+  const all = reasons.flat();
+  const first = (outcome) => all.find((one) => one.outcome === outcome);
+  return (
+    all.find(({ key }) => key === 'specialOnly') ?? first(UNMET) ?? first(UNSURE) ?? first(SKIPPED)
+  );
 }

@@ -1,7 +1,7 @@
 // Who lives near enough to apply, and on which day (주택공급에 관한 규칙, Art. 4 and 19).
 import { NATIONWIDE, REGIONS, RESIDENCE_AUDIENCES } from '../records/index.js';
 import { localCity } from '../regions/index.js';
-import { MET, SKIPPED, UNMET, UNSURE, reason } from './reasons.js';
+import { MET, SKIPPED, UNMET, UNSURE, reason, toOutcome } from './reasons.js';
 
 const BLOCS = ['서울 인천 경기', '대전 세종 충남', '광주 전남', '대구 경북', '부산 울산 경남'];
 const BLOC_OF = Object.fromEntries(
@@ -40,14 +40,36 @@ function complexCity({ region, district }) {
   return localCities.get(place);
 }
 
-function isLocal(context) {
-  const { applicant, complex } = context;
+/** True, false, or null when either city is not known. */
+function livesInCity({ applicant, complex }) {
   if (applicant.residenceRegion !== complex.region) return false;
   const site = complexCity(complex);
   const home = site === complex.region ? site : applicant.residenceCity;
-  if (site && home && site !== home) return false;
+  return site && home ? site === home : null;
+}
+
+function isLocal(context) {
+  const isThere = livesInCity(context);
+  if (isThere === false) return false;
   const stayed = hasStayed(context);
-  return site && home ? stayed : stayed && null;
+  return isThere ? stayed : stayed && null;
+}
+
+/** No feed gives a 무순위's residence rule, but living in its province meets every one seen. */
+export function provinceReason({ applicant: { residenceRegion, residenceSince }, complex, day }) {
+  if (complex.region === NATIONWIDE) return reason('province', MET);
+  if (!residenceRegion) return reason('province', SKIPPED);
+  if (residenceSince > day) return reason('movedSince', UNSURE);
+  return reason('province', residenceRegion === complex.region ? MET : UNSURE);
+}
+
+/** A 재공급 takes only those who live in the site's own city or county. */
+export function localReason(context) {
+  const { applicant, complex, day } = context;
+  if (!applicant.residenceRegion) return reason('local', SKIPPED);
+  if (applicant.residenceSince > day) return reason('movedSince', UNSURE);
+  const isThere = livesInCity(context);
+  return reason('local', isThere === null && !complexCity(complex) ? UNSURE : toOutcome(isThere));
 }
 
 /** The audiences that the user may belong to, given which ones have a window in the stage. */

@@ -3,19 +3,17 @@ import { ACCOUNT_OFFERS } from './deriveRules.js';
 import {
   adultReason,
   basicReasons,
+  depositReasons,
   firstPriorityReasons,
   nationalNoHome,
   noHomeReason,
 } from './rankedTests.js';
-import { MET, UNSURE, doubted, reason, combineReasons } from './reasons.js';
+import { UNSURE, doubted, reason, combineReasons } from './reasons.js';
 import { specialReasonsFor } from './specialTests.js';
+import { unrankedVerdict } from './unrankedTests.js';
 
-const NO_ACCOUNT_NEEDED = reason('noAccountNeeded', MET);
 const RENTAL_TERMS = reason('rentalTerms', UNSURE);
 const GROUP_TERMS = reason('groupTerms', UNSURE);
-
-/** Since 2025-06-10, 무순위 and 재공급 bar households that own a home. */
-export const barsOwners = ({ offer }) => offer === 'unranked' || offer === 'remaining';
 
 const decided = (stage, reasons, category = null) => ({
   stage,
@@ -23,14 +21,6 @@ const decided = (stage, reasons, category = null) => ({
   verdict: combineReasons(reasons),
   reasons,
 });
-
-/** Never "no" or "maybe", since the unranked family always passes the filter. */
-function unrankedVerdict(context, stage) {
-  const reasons = [NO_ACCOUNT_NEEDED];
-  if (barsOwners(context.complex)) reasons.push(noHomeReason(context));
-  const verdict = combineReasons(reasons) === 'eligible' ? 'eligible' : 'check';
-  return { stage, category: null, verdict, reasons };
-}
 
 /** LH offers its leftover units in windows of its own, on terms of its own. */
 function isLeftover({ offer }, segments) {
@@ -73,7 +63,8 @@ function accountVerdicts(context) {
       return specialVerdicts(specialReasonsFor(context, basics, firstPriority), segments);
     // Elsewhere a window is for a group of the issuer's own, not for 청약홈's 1st priority.
     if (applySite !== 'applyhome') return [decided(stage, [general, GROUP_TERMS])];
-    return [decided(stage, stage === 'priority1' ? [general, firstPriority] : general)];
+    if (stage !== 'priority1') return [decided(stage, general)];
+    return [decided(stage, [general, firstPriority, depositReasons(context, 'general')])];
   };
 }
 

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { toTimeline } from '../schedule/index.js';
 import { makeListing } from '../testing/index.js';
-import { NO_ACCOUNT, makeProfile } from '../testing/profile.js';
+import { NO_ACCOUNT, SINGLE, makeProfile } from '../testing/profile.js';
 import { SPECIAL_CATEGORIES } from '../records/index.js';
 import { explainVerdicts } from './index.js';
 
@@ -63,7 +63,7 @@ const BOUNDARIES = [
   ['first time: 1st priority', 'firstTime', regulated, 'accountOpenedAt', '2024-12-24', '2024-12-25'],
   ['first time: head', 'firstTime', regulated, 'isHouseholdHead', true, false],
   ['first time: 600만 saved', 'firstTime', national(capital), 'depositTotal', 6_000_000, 5_999_999],
-  ['first time: not alone over 60 m²', 'firstTime', sized(60.1), 'dependants', 1, 0, { married: false }],
+  ['first time: not alone over 60 m²', 'firstTime', sized(60.1), 'livesWith', 'parent', 'alone', SINGLE],
   ['two children', 'multiChild', regulated, 'childrenCount', 2, 1],
   ['an unborn second child', 'multiChild', regulated, 'isExpecting', true, false],
   ['multi-child: 6 months', 'multiChild', regulated, 'accountOpenedAt', '2026-06-24', '2026-06-25', twoChildren],
@@ -122,8 +122,8 @@ const CASES = [
   ['a win over 10 years ago', 'priority1', regulated, { ...won, lastWinAt: '2016-12-23' }, 'eligible'],
   ['a recent win, for a private home outside regulated areas', 'priority1', capital, { ...won, lastWinAt: '2026-01-01' }, 'eligible'],
   ['any win, for special supply', 'newlywed', capital, { ...won, lastWinAt: '2010-01-01' }, 'maybe'],
-  ['unmarried, for a public sale', 'newlywed', national(capital), { married: false, marriedAt: null }, 'maybe'],
-  ['alone, with a unit of 60 m²', 'firstTime', sized(60), { married: false, dependants: 0 }, 'eligible'],
+  ['unmarried, for a public sale', 'newlywed', national(capital), SINGLE, 'maybe'],
+  ['alone, where a type of 60 m² may have such units', 'firstTime', sized(60), { ...SINGLE, livesWith: 'alone' }, 'maybe'],
   ['a move after the notice date', 'priority2', capital, { ...inBusan, residenceSince: '2026-12-25' }, 'maybe'],
   ['평택 takes the whole country', 'priority2', { ...capital, district: '평택시' }, inBusan, 'eligible'],
   ['an innovation city may', 'priority2', { ...provincial, name: '가온 혁신도시' }, {}, 'maybe'],

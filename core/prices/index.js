@@ -2,6 +2,7 @@ export { toBenchmarks } from './benchmarks.js';
 export * from './comparisonRecord.js';
 export * from './complexName.js';
 export { medianOf } from './median.js';
+export * from './pastResults.js';
 export * from './priceBenefit.js';
 export * from './records.js';
 export * from './rentalScore.js';

@@ -4,14 +4,12 @@ import fc from 'fast-check';
 import * as v from 'valibot';
 import {
   BenchmarkSchema,
-  NO_OPTION,
   PriceComparisonSchema,
   compareWithDeals,
   complexNameKey,
-  criterionKey,
+  resultsFor,
   saleSizes,
   shownBenefit,
-  sumRentalScore,
   toBenchmarks,
 } from './index.js';
 
@@ -190,24 +188,13 @@ test('the order of the deals changes nothing', () => {
   fc.assert(property, { seed: 1 });
 });
 
-test('a rental score is the sum of the chosen options, and forgets a changed criterion', () => {
-  const criterion = (key, ...all) => ({
-    key,
-    label: key,
-    options: all.map((points) => ({ label: `${points}`, points })),
-  });
-  const table = {
-    title: '일반',
-    criteria: [criterion('a', 1, 3), criterion('b', -5), criterion('c', 2), criterion('d', 2)],
-  };
-  const choices = Object.fromEntries(
-    [1, 0, NO_OPTION].map((choice, index) => [criterionKey(table, table.criteria[index]), choice]),
-  );
-  assert.deepEqual(sumRentalScore(table, choices), { total: -2, unanswered: 1 });
-  const corrected = { ...table, criteria: table.criteria.with(0, criterion('a', 1, 2, 3)) };
-  assert.deepEqual(sumRentalScore(corrected, choices), { total: -5, unanswered: 2 });
-  assert.deepEqual(sumRentalScore({ ...table, title: '우선' }, choices), {
-    total: 0,
-    unanswered: 4,
-  });
+test('a chosen type keeps its own lines, its size in earlier notices, and the areas', () => {
+  const lines = ['own 84.99A', 'own 84.99B', 'earlier 84.12', 'earlier 59.9A', 'region 서울'];
+  const results = lines.map((line) => ({
+    line,
+    scope: line.split(' ')[0],
+    label: line.split(' ')[1],
+  }));
+  const kept = resultsFor(results, { name: '84.9961A', areaM2: 84.9961 }).map(({ line }) => line);
+  assert.deepEqual(kept, ['own 84.99A', 'earlier 84.12', 'region 서울']);
 });

@@ -10,6 +10,8 @@ export const RulesSchema = v.object({
   speculationZone: Flag, // 투기과열지구
   adjustmentZone: Flag, // 조정대상지역
   priceCapped: Flag, // 분양가상한제
+  underPublicHousingAct: v.optional(Flag), // 공공주택 특별법
+  inPublicHousingDistrict: v.optional(Flag), // 공공주택지구
   areaClass: v.nullable(choice(['regulated', 'capital', 'other'], () => null)),
   accountMonths: v.nullable(CountField),
   accountPayments: v.nullable(CountField),
@@ -18,6 +20,8 @@ export const RulesSchema = v.object({
     v.object({ seoulBusan: CountField, metropolitan: CountField, elsewhere: CountField }),
   ),
   floorAreas: v.array(v.number()),
+  // By supply (`general`, or a key of a type's `specialUnits`), the smallest area with such units.
+  smallestAreas: v.optional(v.nullable(v.record(v.string(), v.number()))),
   residenceMonths: v.nullable(CountField),
   residencePage: v.nullable(CountField),
   rewinYears: v.nullable(CountField), // 재당첨 제한 as printed; 0 is 없음

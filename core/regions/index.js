@@ -1,3 +1,3 @@
 export { locateAddress, findRegion } from './locateAddress.js';
-export { citiesIn, localCity, regionSpellings } from './provinces.js';
+export { CAPITAL_AREA, citiesIn, localCity, regionSpellings } from './provinces.js';
 export { retiredCodesCovering } from './reforms.js';

@@ -23,6 +23,7 @@ const FULL_NAMES = {
   경남: ['경상남도'],
   제주: ['제주특별자치도', '제주도'],
 };
+export const CAPITAL_AREA = ['서울', '경기', '인천'];
 const METROPOLITAN = ['서울', '인천', '부산', '대구', '광주', '대전', '울산', '세종'];
 
 export const isMetropolitan = (region) => METROPOLITAN.includes(region);

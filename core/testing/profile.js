@@ -30,5 +30,14 @@ export const NO_ACCOUNT = {
   depositTotal: null,
 };
 
+/** Unmarried and childless. Who lives with them is left unanswered. */
+export const SINGLE = {
+  married: false,
+  marriedAt: null,
+  dependants: 0,
+  childrenCount: 0,
+  youngestBornAt: null,
+};
+
 /** Someone who skipped all eight questions. */
 export const SILENT_PROFILE = readAnswers({}, 0).profile;

@@ -1,90 +1,95 @@
-import { MIN_DEALS, similarAreaRange } from '@aptcal/core';
-import { Fragment, useState } from 'react';
+import {
+  MIN_DEALS,
+  NEWER_HOME_YEARS,
+  distinct,
+  gainInWords,
+  sharesGainWithFund,
+  similarAreaRange,
+  sizeOf,
+} from '@aptcal/core';
 import { useWords } from '../../hooks/useWords';
 import { formatWon } from '../../utils/formatWon';
-import { Body, Card, Column, Divider, Figure, Heading, Note } from '../common';
-import { Disclosure, FactRow, dottedDay } from './parts';
+import { Body, Card, Column, Figure, Heading, Note, Row } from '../common';
+import { DealList } from './DealList';
+import { DealsChart } from './DealsChart';
+import { dottedDay, squareMetres } from './parts';
+import { useBenefit } from './useBenefit';
 
-const MANWON = 10_000;
+const dealsText = (t, { scope, scopeName, dealCount }) =>
+  t(`details.price.deals.${scope}`, { count: dealCount, name: scopeName });
 
-const squareMetres = (area) => Math.floor(Number((area * 100).toFixed(6))) / 100;
-
-function Deal({ deal }) {
+function AgainstNewer({ newer }) {
   const { t } = useWords();
-  const facts = [
-    dottedDay(deal.dealDate),
-    `${squareMetres(deal.areaM2)} m²`,
-    deal.floor !== null && t('details.price.floor', { floor: deal.floor }),
-    deal.presale && t('details.price.presale'),
-  ];
+  const years = NEWER_HOME_YEARS;
+  if (newer.estimatedGain === null)
+    return <Body>{t('details.price.newer.tooFew', { years })}</Body>;
+  const { direction, gap } = gainInWords(newer.estimatedGain);
   return (
     <Column $gap="none">
-      <FactRow label={deal.compareName} value={formatWon(deal.dealPrice)} />
-      <Note>{facts.filter(Boolean).join(' · ')}</Note>
+      <Body $bold $color="strong">
+        {t(`details.price.newer.${direction}`, { years, amount: formatWon(gap) })}
+      </Body>
+      <Note>{dealsText(t, newer)}</Note>
     </Column>
   );
 }
 
-function Estimate({ estimatedGain, salePrice, saleAreaM2, medianPrice }) {
+function Estimate({ complex, size, comparison }) {
   const { t } = useWords();
-  // Deals are reported in 만 원, so anything finer would be false precision.
-  const gap = Math.round(Math.abs(estimatedGain) / MANWON) * MANWON;
-  const direction = gap === 0 ? 'level' : estimatedGain < 0 ? 'below' : 'above';
+  const { direction, gap } = gainInWords(size.estimatedGain);
   return (
     <>
       <Figure $color={direction === 'below' ? 'link' : 'strong'}>
         {t(`details.price.${direction}`, { amount: formatWon(gap) })}
       </Figure>
-      <Column $gap="hair">
-        <FactRow
-          label={t('details.price.sale', { area: Math.floor(saleAreaM2) })}
-          value={formatWon(salePrice)}
-        />
-        <FactRow label={t('details.price.median')} value={formatWon(medianPrice)} />
-      </Column>
+      {size.newer && <AgainstNewer newer={size.newer} />}
+      {sharesGainWithFund(complex) && <Body $tone="warning">{t('details.price.fund')}</Body>}
+      <DealsChart size={size} day={comparison.periodEnd} />
     </>
   );
 }
 
-function Basis({ dealCount, scope, scopeName, saleAreaM2, periodStart, periodEnd, source }) {
+function Basis({ size, comparison: { periodStart, periodEnd, source } }) {
   const { t } = useWords();
+  const { saleAreaM2, buildYears } = size;
   const [least, most] = similarAreaRange(saleAreaM2).map((area) => squareMetres(Math.max(area, 0)));
-  const deals = t(`details.price.deals.${scope}`, { count: dealCount, name: scopeName });
+  const years = buildYears && distinct([buildYears.from, buildYears.to]).join('–');
+  const facts = [
+    dealsText(t, size),
+    `${least}–${most} m²`,
+    years && t('details.price.built', { years }),
+  ];
   const period = `${dottedDay(periodStart)}–${dottedDay(periodEnd)}`;
   return (
     <Column $gap="none">
-      <Note>{`${deals} · ${least}–${most} m²`}</Note>
+      <Note>{facts.filter(Boolean).join(' · ')}</Note>
       <Note>{`${period} · ${t('details.source', { source })}`}</Note>
     </Column>
   );
 }
 
-export function PriceBenefitCard({ benchmarks }) {
+/** For the size of `unitType`, or else the one with the most units. Nothing for a rental. */
+export function PriceBenefitCard({ complex, unitType }) {
   const { t } = useWords();
-  const [isOpen, setOpen] = useState(false);
-  const [comparison] = benchmarks;
+  const benefit = useBenefit(complex, unitType);
+  if (!benefit) return null;
+  const { reason, size } = benefit;
   return (
-    <Card testID="price-benefit">
-      <Heading>{t('details.price.title')}</Heading>
-      {comparison?.estimatedGain == null ? (
+    <Card testID="price-benefit" $gap="md">
+      <Row $spread $wrap $rowGap="none">
+        <Heading>{t('details.price.title')}</Heading>
+        {size && <Note>{t('details.price.size', { area: sizeOf(size.saleAreaM2) })}</Note>}
+      </Row>
+      {reason ? (
         <Column $gap="hair">
-          <Figure>{t('details.price.notEnough')}</Figure>
-          <Body>{t(`details.price.${comparison ? 'tooFew' : 'none'}`, { least: MIN_DEALS })}</Body>
+          <Figure>{t(`details.price.none.${reason}`)}</Figure>
+          <Body>{t(`details.price.why.${reason}`, { least: MIN_DEALS })}</Body>
         </Column>
       ) : (
-        <Estimate {...comparison} />
+        <Estimate complex={complex} {...benefit} />
       )}
-      {comparison && <Basis {...comparison} />}
-      {isOpen &&
-        benchmarks.map((deal, index) => (
-          <Fragment key={index}>
-            <Divider />
-            <Deal deal={deal} />
-          </Fragment>
-        ))}
-      {comparison && (
-        <Disclosure isOpen={isOpen} label={t('details.price.nearest')} onChange={setOpen} />
-      )}
+      {size && <Basis {...benefit} />}
+      {size && <DealList key={size.saleAreaM2} size={size} />}
     </Card>
   );
 }

@@ -1,6 +1,13 @@
-import { criterionKey, sumRentalScore } from '@aptcal/core';
+import {
+  NO_OPTION,
+  choiceKeys,
+  offeredCriteria,
+  standingQuestions,
+  sumRentalScore,
+} from '@aptcal/core';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { useKeptDetails } from '../../hooks/useDetails';
 import { useWords } from '../../hooks/useWords';
 import { scoreChoicesDropped, scoreOptionChosen, selectScoreChoices } from '../../store/details';
 import {
@@ -8,30 +15,53 @@ import {
   Callout,
   Card,
   Chip,
+  ChipRow,
   Column,
   Divider,
   Figure,
   Heading,
   Note,
-  Row,
   Strong,
 } from '../common';
 import { ScoreCriterion } from './ScoreCriterion';
 import { PageNote, SeeAnnouncement } from './parts';
 
-const criterionKeys = (table) => table.criteria.map((criterion) => criterionKey(table, criterion));
+const SCORED_TYPES = ['publicRental', 'happyHousing'];
 
-function ScoreForm({ table, choices, onChoose }) {
+function StandingQuestion({ question: { kind, names }, choice, onChoose }) {
   const { t } = useWords();
+  const options = [...names.entries(), [NO_OPTION, t(`details.score.other.${kind}`)]];
+  return (
+    <Column role="radiogroup" aria-label={t(`details.score.ask.${kind}`)} $gap="none">
+      <Strong>{t(`details.score.ask.${kind}`)}</Strong>
+      <ChipRow>
+        {options.map(([index, name]) => (
+          <Chip
+            key={index}
+            role="radio"
+            label={name}
+            selected={index === choice}
+            onPress={() => onChoose(index)}
+          />
+        ))}
+      </ChipRow>
+    </Column>
+  );
+}
+
+function Criteria({ table, choices, onChoose }) {
+  const { t } = useWords();
+  const criteria = offeredCriteria(table, choices);
+  if (!criteria) return <Note>{t('details.score.standingFirst')}</Note>;
   const { total, unanswered } = sumRentalScore(table, choices);
   return (
     <>
-      {criterionKeys(table).map((key, index) => (
+      {criteria.map((criterion) => (
         <ScoreCriterion
-          key={index}
-          criterion={table.criteria[index]}
-          choice={choices[key]}
-          onChoose={(choice) => onChoose(key, choice)}
+          key={criterion.key}
+          criterion={criterion}
+          choice={choices[criterion.key]}
+          onChoose={(choice) => onChoose(criterion.key, choice)}
         />
       ))}
       <Divider />
@@ -44,14 +74,14 @@ function ScoreForm({ table, choices, onChoose }) {
   );
 }
 
-export function RentalScoreCard({ complexId, tables }) {
+function ScoreTables({ complexId, tables }) {
   const { t } = useWords();
   const dispatch = useDispatch();
   const choices = useSelector((state) => selectScoreChoices(state, complexId));
   const [chosen, choose] = useState(null);
-  const begun = tables.find((one) => criterionKeys(one).some((key) => key in choices));
+  const begun = tables.find((one) => choiceKeys(one).some((key) => key in choices));
   const table = tables[chosen] ?? begun ?? tables[0];
-  const current = tables.flatMap(criterionKeys);
+  const current = tables.flatMap(choiceKeys);
   const outdated = Object.keys(choices).filter((key) => !current.includes(key));
   const tableTitle = (one) =>
     one.title || t('details.score.table', { number: tables.indexOf(one) + 1 });
@@ -75,13 +105,7 @@ export function RentalScoreCard({ complexId, tables }) {
         </Callout>
       )}
       {tables.length > 1 && (
-        <Row
-          role="radiogroup"
-          aria-label={t('details.score.tables')}
-          $wrap
-          $gap="sm"
-          $rowGap="none"
-        >
+        <ChipRow role="radiogroup" aria-label={t('details.score.tables')}>
           {tables.map((one, index) => (
             <Chip
               key={index}
@@ -91,14 +115,31 @@ export function RentalScoreCard({ complexId, tables }) {
               onPress={() => choose(index)}
             />
           ))}
-        </Row>
+        </ChipRow>
       )}
       {tables.length === 1 && table.title ? <Strong>{table.title}</Strong> : null}
       <PageNote page={table?.page} />
       {table?.lottery && <Figure>{t('details.score.lottery')}</Figure>}
       {table && !table.lottery && (
-        <ScoreForm table={table} choices={choices} onChoose={chooseOption} />
+        <>
+          {standingQuestions(table).map((question) => (
+            <StandingQuestion
+              key={question.key}
+              question={question}
+              choice={choices[question.key]}
+              onChoose={(choice) => chooseOption(question.key, choice)}
+            />
+          ))}
+          <Criteria table={table} choices={choices} onChoose={chooseOption} />
+        </>
       )}
     </Card>
   );
+}
+
+/** Nothing for a kind of home that is never scored. */
+export function RentalScoreCard({ complex }) {
+  const tables = useKeptDetails(complex.id)?.scoreTables;
+  const isScored = tables && (tables.length > 0 || SCORED_TYPES.includes(complex.housingType));
+  return isScored ? <ScoreTables key={complex.id} complexId={complex.id} tables={tables} /> : null;
 }

@@ -1,32 +1,19 @@
-import { audienceName } from '@aptcal/core';
+import { audienceName, pointsShare } from '@aptcal/core';
 import BigNumber from 'bignumber.js';
-import { View } from 'react-native';
-import styled from 'styled-components/native';
 import { useWords } from '../../hooks/useWords';
 import { Body, Column, Note, Strong } from '../common';
+import { Cell, Table, TableRow } from './Table';
 import { signed, useFolded } from './parts';
 
 const LINES_AT_FIRST = 6;
 const NOTHING = '–';
 
-const Line = styled.View.attrs({ role: 'row' })(({ theme }) => ({
-  flexDirection: 'row',
-  alignItems: 'center',
-  gap: 6,
-  padding: '6px 0',
-  borderBottomWidth: 1,
-  borderColor: theme.colors.border,
-}));
-const Cell = styled.View(({ $share, $first }) => ({
-  flex: $share,
-  alignItems: $first ? 'flex-start' : 'flex-end',
-}));
-const SHARES = { label: 5, rate: 4, cutoff: 2.6, mine: 2.4 };
+const SHARES = { label: 5, rate: 4, cutoff: 3.2, mine: 2.4 };
 
 function rowNames(words, { label, year, supplyType, audience, noticeCount }) {
   const { t } = words;
   if (noticeCount) return [String(year), t('details.results.notices', { count: noticeCount })];
-  const round = t([`details.results.group.${supplyType}`, `schedule.stage.${supplyType}`]);
+  const round = t([`details.group.${supplyType}`, `schedule.stage.${supplyType}`]);
   return [label, [round, audience && audienceName(words, audience)].filter(Boolean).join(' · ')];
 }
 
@@ -48,10 +35,12 @@ function Mine({ points, cutoff }) {
   );
 }
 
-function ResultLine({ result, columns, points }) {
+function ResultLine({ complex, result, columns, points }) {
   const words = useWords();
   const { t } = words;
   const [name, hint] = rowNames(words, result);
+  const isOwnCutoff = result.scope === 'own' && result.cutoffPoints !== null;
+  const share = isOwnCutoff && pointsShare(complex, parseFloat(result.label));
   const cells = {
     label: (
       <>
@@ -61,25 +50,29 @@ function ResultLine({ result, columns, points }) {
     ),
     rate: <Body>{rateText(t, result)}</Body>,
     cutoff: (
-      <Body $bold $color="strong">
-        {result.cutoffPoints ?? NOTHING}
-      </Body>
+      <>
+        {' '}
+        <Body $bold $color="strong">
+          {result.cutoffPoints ?? NOTHING}
+        </Body>
+        {share && <Note $right>{t('details.results.byLot', share)}</Note>}
+      </>
     ),
     mine: <Mine points={points} cutoff={result.cutoffPoints} />,
   };
   return (
-    <Line>
+    <TableRow>
       {columns.map((column) => (
-        <Cell key={column} role="cell" $share={SHARES[column]} $first={column === 'label'}>
+        <Cell key={column} $share={SHARES[column]} $first={column === 'label'}>
           {cells[column]}
         </Cell>
       ))}
-    </Line>
+    </TableRow>
   );
 }
 
 /** One notice's lines, or one area's years. `points` is the user's total, or null. */
-export function ResultsTable({ title, results, points }) {
+export function ResultsTable({ complex, title, results, points }) {
   const { t } = useWords();
   const [shown, foldButton] = useFolded(results, LINES_AT_FIRST);
   const hasCutoffs = results.some(({ cutoffPoints }) => cutoffPoints !== null);
@@ -93,8 +86,8 @@ export function ResultsTable({ title, results, points }) {
   return (
     <Column $gap="none">
       <Strong>{title}</Strong>
-      <View role="table" aria-label={title}>
-        <Line>
+      <Table aria-label={title}>
+        <TableRow>
           {columns.map((column) => (
             <Cell
               key={column}
@@ -105,11 +98,17 @@ export function ResultsTable({ title, results, points }) {
               <Note>{t(`details.results.column.${headingKey(column)}`)}</Note>
             </Cell>
           ))}
-        </Line>
+        </TableRow>
         {shown.map((result, index) => (
-          <ResultLine key={index} result={result} columns={columns} points={points} />
+          <ResultLine
+            key={index}
+            complex={complex}
+            result={result}
+            columns={columns}
+            points={points}
+          />
         ))}
-      </View>
+      </Table>
       {foldButton}
     </Column>
   );

@@ -15,15 +15,15 @@ const Option = styled(Touchable)(({ theme }) => ({
 export function ScoreCriterion({ criterion, choice, onChoose }) {
   const { t } = useWords();
   const options = [
-    ...criterion.options.entries(),
-    [NO_OPTION, { label: t('details.score.none'), points: 0 }],
+    ...criterion.options,
+    { index: NO_OPTION, label: t('details.score.none'), points: 0 },
   ];
   return (
     <Column role="radiogroup" aria-label={criterion.label} $gap="none">
       <Body $bold $color="strong">
         {criterion.label}
       </Body>
-      {options.map(([index, { label, points }]) => (
+      {options.map(({ index, label, points }) => (
         <Option
           key={index}
           role="radio"

@@ -1,12 +1,21 @@
-import { SUMMARY_CATEGORIES } from '@aptcal/core';
-import { Fragment, useState } from 'react';
+import { SUMMARY_CATEGORIES, likelyGroups, sizeOf } from '@aptcal/core';
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
 import styled from 'styled-components/native';
+import { useKeptDetails } from '../../hooks/useDetails';
+import { useToday } from '../../hooks/useNow';
 import { useWords } from '../../hooks/useWords';
-import { Body, Card, Column, Divider, Heading, Row, Touchable } from '../common';
-import { PageNote, SeeAnnouncement, useFolded } from './parts';
+import { selectProfile } from '../../store/profile';
+import { Body, Card, Chip, ChipRow, Column, Heading, Row, Touchable } from '../common';
+import { SummarySection } from './SummarySection';
+import { SeeAnnouncement, useFolded } from './parts';
+import { forGroup, forSize, groupsIn, sizesIn, toSections } from './summarySections';
 
-// Real tabs run to dozens of items, which would bury the cards below.
-const ITEMS_AT_FIRST = 4;
+// Real tabs run to dozens of sections, which would bury the cards below.
+const SECTIONS_AT_FIRST = 6;
+const EVERYONE = 'all';
+// The reader's own item for the period, which has its hours and page too.
+const PRINTED_PERIOD = '서류 제출 기간';
 
 const Tab = styled(Touchable)(({ theme, $selected }) => ({
   minHeight: theme.touchTarget,
@@ -20,40 +29,84 @@ const Tab = styled(Touchable)(({ theme, $selected }) => ({
 
 function summaryLines({ t, format }, summary) {
   const { items = [], docStart, docEnd } = summary ?? {};
-  if (!docStart) return items;
+  if (!docStart || items.some(({ label }) => label === PRINTED_PERIOD)) return items;
   const value = format.dayRange(docStart, docEnd ?? docStart);
   return [{ label: t('details.summary.documentPeriod'), value }, ...items];
 }
 
-function Panel({ label, items }) {
-  const { t } = useWords();
-  const [shown, foldButton] = useFolded(items, ITEMS_AT_FIRST);
+function Sections({ sections }) {
+  const [shown, foldButton] = useFolded(sections, SECTIONS_AT_FIRST);
   return (
-    <Column role="tabpanel" aria-label={label}>
-      {items.length === 0 && <SeeAnnouncement reason={t('details.summary.missing')} />}
-      {shown.map((item, index) => (
-        <Fragment key={index}>
-          {index > 0 && <Divider />}
-          <Column $gap="hair">
-            <Body $bold $color="strong">
-              {item.label}
-            </Body>
-            <Body>{item.value}</Body>
-            <PageNote page={item.page} />
-          </Column>
-        </Fragment>
+    <Column $gap="none">
+      {shown.map((section, index) => (
+        <SummarySection key={index} section={section} startsOpen={index === 0} />
       ))}
       {foldButton}
     </Column>
   );
 }
 
-export function SummaryCard({ summaries }) {
+function GroupChips({ groups, group, onChoose }) {
+  const { t } = useWords();
+  return (
+    <ChipRow role="radiogroup" aria-label={t('details.summary.whose')}>
+      {[EVERYONE, ...groups].map((name) => (
+        <Chip
+          key={name}
+          role="radio"
+          label={t(`details.group.${name}`)}
+          selected={name === group}
+          onPress={() => onChoose(name)}
+        />
+      ))}
+    </ChipRow>
+  );
+}
+
+/** `preferred` lists groups: the first that the tab names is shown. */
+function Panel({ category, items, preferred, size, onChooseGroup }) {
+  const { t } = useWords();
+  const [isAnySize, setAnySize] = useState(false);
+  const all = toSections(items, category);
+  const groups = groupsIn(all);
+  const hasGroups = groups.length > 1;
+  const isOffered = (name) => name === EVERYONE || (hasGroups && groups.includes(name));
+  const group = preferred.find(isOffered) ?? EVERYONE;
+  const ofGroup = group === EVERYONE ? all : forGroup(all, group);
+  const sizes = sizesIn(ofGroup);
+  const canNarrow = sizes.length > 1 && sizes.includes(size);
+  const sections = canNarrow && !isAnySize ? forSize(ofGroup, size) : ofGroup;
+  return (
+    <Column role="tabpanel" aria-label={t(`details.summary.tab.${category}`)} $gap="xs">
+      {items.length === 0 && <SeeAnnouncement reason={t('details.summary.missing')} />}
+      {hasGroups && <GroupChips groups={groups} group={group} onChoose={onChooseGroup} />}
+      {canNarrow && (
+        <ChipRow>
+          <Chip
+            label={t('details.summary.onlySize', { area: size })}
+            selected={!isAnySize}
+            onPress={() => setAnySize(!isAnySize)}
+          />
+        </ChipRow>
+      )}
+      <Sections key={`${category} ${group}`} sections={sections} />
+    </Column>
+  );
+}
+
+/** It starts on the group that the profile points to, and on the size of `unitType`. */
+export function SummaryCard({ complex, unitType }) {
   const words = useWords();
   const { t } = words;
-  const findSummary = (category) => summaries.find((summary) => summary.category === category);
+  const summaries = useKeptDetails(complex.id)?.summaries;
+  const profile = useSelector(selectProfile);
+  const today = useToday();
   const [chosen, choose] = useState(null);
+  const [chosenGroup, chooseGroup] = useState(null);
+  if (!summaries) return null;
+  const findSummary = (category) => summaries.find((summary) => summary.category === category);
   const shown = chosen ?? SUMMARY_CATEGORIES.find(findSummary) ?? SUMMARY_CATEGORIES[0];
+  const likely = profile ? likelyGroups(profile, complex.noticeDate ?? today) : [];
 
   return (
     <Card testID="summary">
@@ -74,9 +127,11 @@ export function SummaryCard({ summaries }) {
         ))}
       </Row>
       <Panel
-        key={shown}
-        label={t(`details.summary.tab.${shown}`)}
+        category={shown}
         items={summaryLines(words, findSummary(shown))}
+        preferred={chosenGroup ? [chosenGroup] : likely}
+        size={unitType && sizeOf(unitType.areaM2)}
+        onChooseGroup={chooseGroup}
       />
     </Card>
   );

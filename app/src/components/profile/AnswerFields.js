@@ -1,15 +1,23 @@
-import { PROFILE_FIELDS, REGIONS, citiesIn } from '@aptcal/core';
+import { LIVES_WITH, PROFILE_FIELDS, REGIONS, citiesIn } from '@aptcal/core';
 import { useState } from 'react';
 import { useWords } from '../../hooks/useWords';
 import { formatWon } from '../../utils/formatWon';
-import { Column, TextField } from '../common';
-import { ChoiceField, YesNoField } from './ChoiceField';
+import { Callout, Column, TextField } from '../common';
+import { ChipsField, ChoiceField } from './ChoiceField';
 
 // An amount needs the full keyboard for 만 and 억.
 const TYPED = {
   day: { inputMode: 'decimal', placeholder: 'YYYY.MM.DD' },
   count: { inputMode: 'numeric' },
   won: { inputMode: 'text' },
+};
+
+const CHIPS = {
+  flag: [
+    [true, 'profile.yes'],
+    [false, 'profile.no'],
+  ],
+  company: LIVES_WITH.map((value) => [value, `profile.livesWith.${value}`]),
 };
 
 const toOptions = (names) => names.map((name) => ({ value: name, label: name }));
@@ -22,7 +30,10 @@ function AnswerField({ name, answer, reading, showsError, onChange }) {
   const label = t(`profile.field.${name}`);
   const hint = t(`profile.hint.${name}`, { defaultValue: '' });
 
-  if (kind === 'flag') return <YesNoField {...{ label, hint, onChange }} value={answer} />;
+  if (CHIPS[kind]) {
+    const options = CHIPS[kind].map(([value, key]) => ({ value, label: t(key) }));
+    return <ChipsField {...{ label, hint, options, onChange }} value={answer} />;
+  }
   if (!TYPED[kind]) {
     const options = toOptions(kind === 'region' ? REGIONS : citiesIn(profile.residenceRegion));
     return <ChoiceField {...{ label, hint, options, onChange }} value={profile[name]} />;
@@ -47,6 +58,7 @@ function AnswerField({ name, answer, reading, showsError, onChange }) {
 
 /** Those of the fields `names` that apply. `reading` is what `readAnswers` makes of `answers`. */
 export function AnswerFields({ names, answers, reading, showsErrors, onChange }) {
+  const { t } = useWords();
   return (
     <Column $gap="xxl">
       {names
@@ -60,6 +72,11 @@ export function AnswerFields({ names, answers, reading, showsErrors, onChange })
             showsError={showsErrors}
             onChange={(answer) => onChange({ [name]: answer })}
           />
+        ))}
+      {names
+        .flatMap((name) => reading.doubts[name] ?? [])
+        .map((doubt) => (
+          <Callout key={doubt} role="alert" tone="warning" text={t(`profile.doubt.${doubt}`)} />
         ))}
     </Column>
   );

@@ -1,16 +1,38 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useEligibleCounts } from '../../hooks/useEligibleCounts';
+import { useNow } from '../../hooks/useNow';
 import { useWords } from '../../hooks/useWords';
 import { selectFreshness } from '../../store/content';
 import { FILTER_CHOICES, filtersChanged, selectFilters } from '../../store/preferences';
+import { selectMostTellingAnswer } from '../../store/profile';
 import { ContentBanner } from '../calendar/ContentBanner';
-import { ActionButton, Body, Card, Note, Page, Title } from '../common';
+import { ActionButton, Body, Card, LinkRow, Note, Page, Title } from '../common';
+import { AnswerList } from './AnswerList';
+import { OpenComplexes } from './OpenComplexes';
 
 const selectIsNarrowed = (state) =>
   Object.keys(FILTER_CHOICES).some((group) => selectFilters(state)[group].length);
 
-export function CheckResult({ onChangeAnswers }) {
+function TellingAnswer() {
+  const { t } = useWords();
+  const navigation = useNavigation();
+  const now = useNow();
+  const telling = useSelector((state) => selectMostTellingAnswer(state, now));
+  if (!telling) return null;
+  const { kind, question, count } = telling;
+  return (
+    <LinkRow
+      testID="telling-answer"
+      icon="bulb-outline"
+      label={t(`profile.result.${kind}`, { topic: t(`profile.topic.${question}`), count })}
+      onPress={() => navigation.push('Eligibility', { question })}
+    />
+  );
+}
+
+/** Someone who comes back to it wants their answers first, and after the check its complexes. */
+export function CheckResult({ leadsWithAnswers }) {
   const { t } = useWords();
   const dispatch = useDispatch();
   const navigation = useNavigation();
@@ -34,6 +56,11 @@ export function CheckResult({ onChangeAnswers }) {
         </Title>
         <Body>{t(isNarrowed ? 'profile.result.withinFilters' : 'profile.result.meaning')}</Body>
         {check > 0 && <Body $tone="warning">{t('profile.result.check', { count: check })}</Body>}
+        <TellingAnswer />
+        <ActionButton
+          label={t('profile.result.openCalendar')}
+          onPress={() => openCalendar(false)}
+        />
         {maybe > 0 && (
           <ActionButton
             kind="outlined"
@@ -42,13 +69,14 @@ export function CheckResult({ onChangeAnswers }) {
           />
         )}
       </Card>
-      <ActionButton label={t('profile.result.openCalendar')} onPress={() => openCalendar(false)} />
+      {leadsWithAnswers && <AnswerList />}
+      <OpenComplexes />
+      {!leadsWithAnswers && <AnswerList />}
       <ActionButton
         kind="outlined"
         label={t('common.screens.Points')}
         onPress={() => navigation.navigate('Points')}
       />
-      <ActionButton kind="quiet" label={t('profile.changeAnswers')} onPress={onChangeAnswers} />
       <Note>{t('common.disclaimer')}</Note>
     </Page>
   );

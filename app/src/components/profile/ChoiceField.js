@@ -43,19 +43,18 @@ export function ChoiceField({ label, hint, options, value, onChange }) {
   );
 }
 
-/** Tapping the chosen answer again takes it back. */
-export function YesNoField({ label, hint, value, onChange }) {
-  const { t } = useWords();
+/** One of a few `options`. Tapping the chosen answer again takes it back. */
+export function ChipsField({ label, hint, options, value, onChange }) {
   return (
     <Column $gap="hair" role="radiogroup" aria-label={label}>
       <Body $bold>{label}</Body>
-      <Row $wrap>
-        {[true, false].map((answer) => (
+      <Row $wrap $rowGap="none">
+        {options.map(({ value: answer, label: name }) => (
           <Chip
             key={answer}
             role="radio"
             icon={value === answer ? 'radio-button-on' : 'radio-button-off'}
-            label={t(answer ? 'profile.yes' : 'profile.no')}
+            label={name}
             selected={value === answer}
             onPress={() => onChange(value === answer ? null : answer)}
           />

@@ -1,23 +1,20 @@
-import { barsOwners, explainVerdicts, isUnfamiliar, stageKey } from '@aptcal/core';
+import { barsOwners, explainVerdicts, isUnfamiliar } from '@aptcal/core';
 import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
 import { useSelector } from 'react-redux';
+import { useKeptDetails } from '../../hooks/useDetails';
 import { useWords } from '../../hooks/useWords';
 import { selectProfile } from '../../store/profile';
 import { ActionButton, Body, Callout, Card, Divider, Heading, Note } from '../common';
+import { OpenTypes } from './OpenTypes';
 import { StageVerdict } from './StageVerdict';
-
-function verdictLabel(t, { stage, category }, complex) {
-  const key = stageKey({ stage, isApplication: true }, complex);
-  const isPlainWindow = key === 'application' && stage === 'priority1';
-  const name = t(`schedule.stage.${isPlainWindow ? key : stage}`);
-  return category ? `${name} · ${t(`schedule.supplyType.${category}`)}` : name;
-}
+import { supplyLabel } from './supplyLabel';
 
 function Verdicts({ profile, timeline }) {
   const { complex } = timeline;
   const { day, stages } = explainVerdicts(profile, timeline);
   const { t, format } = useWords();
+  const unitTypes = useKeptDetails(complex.id)?.terms?.unitTypes;
   return (
     <>
       <Note>
@@ -25,11 +22,12 @@ function Verdicts({ profile, timeline }) {
           day: format.dayWithYear(day),
         })}
       </Note>
+      {unitTypes && <OpenTypes profile={profile} timeline={timeline} unitTypes={unitTypes} />}
       {stages.map((decided) => (
         <Fragment key={`${decided.stage} ${decided.category}`}>
           <Divider />
           <StageVerdict
-            label={verdictLabel(t, decided, complex)}
+            label={supplyLabel(t, decided, complex)}
             verdict={decided.verdict}
             reasons={decided.reasons}
           />

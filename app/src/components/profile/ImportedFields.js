@@ -1,34 +1,34 @@
-import { FIELD_NAMES, overlayValues, readAnswers, toAnswers } from '@aptcal/core';
+import { FIELD_NAMES, readAnswers, toAnswers, withConsequences } from '@aptcal/core';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useNow } from '../../hooks/useNow';
 import { useWords } from '../../hooks/useWords';
-import { profileSaved, selectProfile } from '../../store/profile';
+import { profileSaved, selectAnswers } from '../../store/profile';
 import { ActionButton, Body, Card, Heading, Note } from '../common';
 import { AnswerFields } from './AnswerFields';
 
-/** What the certificates say, to confirm and edit. Saving leaves the profile's other answers. */
+/** What the certificates say, to confirm and edit. Saving keeps the other answers, saved or only typed. */
 export function ImportedFields({ values, onSaved }) {
   const { t } = useWords();
   const dispatch = useDispatch();
-  const saved = useSelector(selectProfile);
+  const typed = useSelector(selectAnswers);
   const [edits, setEdits] = useState({});
   const [wasRefused, setRefused] = useState(false);
-  const answers = { ...toAnswers(overlayValues(saved ?? {}, values)), ...edits };
+  const answers = { ...typed, ...withConsequences(typed, toAnswers(values)), ...edits };
   const reading = readAnswers(answers, useNow());
-  // A saved answer that contradicts a new one is shown too, so that it isn't dropped unseen.
+  // An answer that contradicts a new one is shown too, so that it isn't dropped unseen.
   const names = FIELD_NAMES.filter(
     (name) =>
       name in values ||
       name in edits ||
       name in reading.errors ||
+      name in reading.doubts ||
       (name.startsWith('residence') && values.residenceRegion),
   );
 
   function save() {
     if (Object.keys(reading.errors).length) return setRefused(true);
-    const settled = names.filter((name) => reading.profile[name] !== null || name in edits);
-    dispatch(profileSaved({ profile: reading.profile, settled }));
+    dispatch(profileSaved({ profile: reading.profile }));
     onSaved();
   }
 
@@ -41,7 +41,7 @@ export function ImportedFields({ values, onSaved }) {
         answers={answers}
         reading={reading}
         showsErrors={wasRefused}
-        onChange={(change) => setEdits({ ...edits, ...change })}
+        onChange={(change) => setEdits({ ...edits, ...withConsequences(answers, change) })}
       />
       {wasRefused && Object.keys(reading.errors).length > 0 && (
         <Note role="alert" $color="danger">

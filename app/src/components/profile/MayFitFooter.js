@@ -1,22 +1,30 @@
+import { choosesOnlyRentals } from '@aptcal/core';
 import { useDispatch, useSelector } from 'react-redux';
 import { useEligibleCounts } from '../../hooks/useEligibleCounts';
 import { useWords } from '../../hooks/useWords';
 import { filtersChanged, selectFilters } from '../../store/preferences';
-import { selectIsEligibleOnly } from '../../store/profile';
+import { rentalMaybesFolded, selectIsEligibleOnly, selectShowsMaybes } from '../../store/profile';
 import { ActionButton, PageColumn } from '../common';
 
 function MaybesToggle() {
   const { t } = useWords();
   const dispatch = useDispatch();
-  const { showMaybes } = useSelector(selectFilters);
+  const showMaybes = useSelector(selectShowsMaybes);
+  const isOnlyRentals = choosesOnlyRentals(useSelector(selectFilters));
   const { maybe: count } = useEligibleCounts();
   if (!count) return null;
+
+  function toggle() {
+    if (isOnlyRentals) dispatch(rentalMaybesFolded(showMaybes));
+    dispatch(filtersChanged({ showMaybes: !showMaybes && !isOnlyRentals }));
+  }
+
   return (
     <PageColumn>
       <ActionButton
         kind="outlined"
         label={t(showMaybes ? 'profile.hideMaybes' : 'profile.mayFit', { count })}
-        onPress={() => dispatch(filtersChanged({ showMaybes: !showMaybes }))}
+        onPress={toggle}
       />
     </PageColumn>
   );

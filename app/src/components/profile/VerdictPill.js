@@ -3,7 +3,12 @@ import { Pill } from '../common';
 
 const TONES = { eligible: 'success', check: 'warning', maybe: 'info', no: 'danger' };
 
-export function VerdictPill({ verdict }) {
+/** `toCheck` is the reason to name beside "Check". `label` takes the place of the verdict's name. */
+export function VerdictPill({ verdict, toCheck, label }) {
   const { t } = useWords();
-  return <Pill tone={TONES[verdict]} label={t(`profile.verdict.${verdict}`)} />;
+  const name =
+    verdict === 'check' && toCheck
+      ? t(`profile.toCheck.${toCheck.outcome === 'skipped' ? 'skipped' : toCheck.key}`)
+      : t(`profile.verdict.${verdict}`);
+  return <Pill tone={TONES[verdict]} label={label ?? name} />;
 }

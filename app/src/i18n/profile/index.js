@@ -1,39 +1,40 @@
 import check from './check';
 import documents from './documents';
 import points from './points';
+import result from './result';
 import verdicts from './verdicts';
 
 const ko = {
   onboarding: {
     welcome: {
-      title: '청약 일정을 시간 단위로',
-      text: '특별공급부터 계약까지, 단지마다 내 차례가 언제이고 몇 시에 끝나는지 보여 드립니다.',
+      title: '청약 일정, 몇 시까지인지 한눈에',
+      text: '특별공급부터 계약까지, 단지마다 내 차례가 언제이고 몇 시에 끝나는지 알려 드려요.',
     },
     alerts: {
       title: '마감을 놓치지 마세요',
-      text: '관심 단지의 접수, 당첨자 발표, 계약을 하루 전과 마감 전에 알려 드립니다. 로그인은 필요 없습니다.',
+      text: '관심 단지의 접수, 당첨자 발표, 계약을 하루 전과 마감 전에 알려 드려요. 로그인은 필요 없어요.',
     },
     check: {
       title: '신청할 수 있는 곳만 보기',
-      text: '여덟 가지 질문으로 내게 맞는 공고를 추립니다. 답변은 이 기기에만 남고, 나중에 설정에서 해도 됩니다.',
+      text: '질문 8개로 내게 맞는 공고만 골라 드려요. 답변은 이 기기에만 남고, 나중에 설정에서 해도 돼요.',
     },
     allow: '알림 허용',
   },
   search: {
     label: '단지 이름 또는 지역',
     found: '{{count}}곳',
-    nothing: '찾는 단지가 없습니다. 더 짧은 이름이나 초성으로 찾아보세요',
-    empty: '아직 공고가 없습니다',
+    nothing: '찾는 단지가 없어요. 이름을 짧게 쓰거나 초성으로 찾아보세요',
+    empty: '아직 공고가 없어요',
   },
   settings: {
     title: '내 자격과 가점',
-    delete: '내 프로필 삭제',
-    deleteTitle: '프로필을 삭제할까요?',
+    delete: '내 자격 정보 삭제',
+    deleteTitle: '자격 정보를 삭제할까요?',
     deleteText:
-      '자격 확인 답변과 서류에서 읽은 내용을 이 기기에서 지웁니다. 되돌릴 수 없습니다. 관심 단지와 알림은 그대로 둡니다.',
+      '자격 확인 답변과 서류에서 읽은 내용을 이 기기에서 지워요. 지우면 되돌릴 수 없어요. 관심 단지와 알림은 그대로 남아요.',
     confirm: '삭제',
-    deleted: '프로필을 삭제했습니다',
-    notDeleted: '기기에서 다 지우지 못했습니다. 다시 시도해 주세요',
+    deleted: '자격 정보를 삭제했어요',
+    notDeleted: '기기에서 다 지우지 못했어요. 다시 시도해 주세요',
   },
 };
 
@@ -75,6 +76,7 @@ const en = {
 const withParts = (language, own) => ({
   ...own,
   ...check[language],
+  ...result[language],
   ...verdicts[language],
   documents: documents[language],
   points: points[language],

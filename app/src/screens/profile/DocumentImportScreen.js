@@ -11,7 +11,7 @@ export function DocumentImportScreen({ navigation }) {
   const { certificates, values, mixesPeople, failure, isReading, add, chooseApplicant } =
     useCertificates();
   // Back to the check if it is below, and otherwise on to it: no certificate answers everything.
-  const openCheck = () => navigation.popTo('Eligibility');
+  const openCheck = () => navigation.popTo('Eligibility', { steps: 'all' });
 
   function finish() {
     showToast(t('profile.documents.saved'));

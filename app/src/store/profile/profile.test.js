@@ -1,4 +1,3 @@
-import { FIELD_NAMES } from '@aptcal/core';
 import { at, makeListing, rankedPeriods, NO_ACCOUNT, makeProfile } from '@aptcal/core/testing';
 import { contentRoutes, memoryStorage, openTestStore } from '../../../test/testStore';
 import { refreshContent } from '../content';
@@ -6,17 +5,18 @@ import { appWoke } from '../events';
 import { abandonUnreadableStorage, selectIsStorageUnreadable } from '../persistence/storageSlice';
 import { filtersChanged } from '../preferences';
 import {
+  answersLeft,
   answersTyped,
   deleteProfile,
   profileSaved,
+  rentalMaybesFolded,
   selectAnswers,
   selectProfile,
   selectVisibleTimelines,
 } from '.';
 
 const BIRTH_DATE = makeProfile().birthDate;
-const save = (store, fields) =>
-  store.dispatch(profileSaved({ profile: makeProfile(fields), settled: FIELD_NAMES }));
+const save = (store, fields) => store.dispatch(profileSaved({ profile: makeProfile(fields) }));
 const flush = (store) => store.dispatch((dispatch, getState, { storage }) => storage.flush());
 const everythingIn = ({ texts }) => [...texts.values()].join();
 const withSweep = (options) =>
@@ -102,4 +102,34 @@ test('the visible timelines are worked out again only when a window closes or th
   expect(visibleAt('17:30')).toEqual([]);
   store.dispatch(filtersChanged({ showMaybes: true }));
   expect(visibleAt('17:30').map(({ complex }) => complex.id)).toEqual(['lh-3']);
+});
+
+test('with only rental types chosen, the maybes start unfolded', async () => {
+  const periods = [{ stage: 'priority1', from: '2027-01-20' }];
+  const rental = makeListing({ offer: 'publicRental', housingType: 'happyHousing', periods });
+  const { store } = await openTestStore({ routes: contentRoutes([rental]) });
+  await store.dispatch(refreshContent());
+  save(store);
+  const countWith = (housingTypes) => {
+    store.dispatch(filtersChanged({ eligibleOnly: true, housingTypes }));
+    return selectVisibleTimelines(store.getState(), at('2027-01-07 09:00')).length;
+  };
+  expect([[], ['happyHousing', 'privateApt'], ['happyHousing']].map(countWith)).toEqual([0, 0, 1]);
+  store.dispatch(rentalMaybesFolded(true));
+  expect(countWith(['happyHousing'])).toBe(0);
+});
+
+test('after leaving, the fields show what the verdicts use', async () => {
+  const { store } = await openTestStore();
+  const leaveWith = (typed) => {
+    store.dispatch(answersTyped(typed));
+    const outcome = store.dispatch(answersLeft());
+    const state = store.getState();
+    return [outcome, selectAnswers(state).dependants, selectProfile(state)?.dependants];
+  };
+  expect(leaveWith({ dependants: '5' })).toEqual([null, '5', undefined]);
+  save(store);
+  expect(leaveWith({ dependants: '2' })).toEqual([null, '2', 2]);
+  expect(leaveWith({ dependants: '4' })).toEqual(['saved', '4', 4]);
+  expect(leaveWith({ dependants: '둘' })).toEqual(['dropped', '4', 4]);
 });

@@ -5,20 +5,24 @@ import * as v from 'valibot';
 /** Only the saved profile is stored. The draft lives in memory, across screens. */
 export const STORED_PROFILE = { schema: v.object({ saved: v.nullable(ProfileSchema) }) };
 
-const initialState = { saved: null, draft: {} };
+const initialState = { saved: null, draft: {}, foldsRentalMaybes: false };
 
 export const profileSlice = createSlice({
   name: 'profile',
   initialState,
   reducers: {
-    /** Answers as typed, by field. They lie over the saved profile until the check is finished. */
+    /** Answers as typed, by field. They lie over the saved profile until they are saved. */
     answersTyped(state, { payload }) {
       Object.assign(state.draft, payload);
     },
-    /** `settled` names the fields whose drafts the profile replaces. */
-    profileSaved(state, { payload: { profile, settled } }) {
-      state.saved = profile;
-      for (const name of settled) delete state.draft[name];
+    draftDropped(state) {
+      state.draft = {};
+    },
+    profileSaved(state, { payload: { profile } }) {
+      Object.assign(state, { saved: profile, draft: {} });
+    },
+    rentalMaybesFolded(state, { payload }) {
+      state.foldsRentalMaybes = payload;
     },
     profileForgotten: () => initialState,
   },
@@ -28,5 +32,6 @@ export const profileSlice = createSlice({
   },
 });
 
-export const { answersTyped, profileSaved, profileForgotten } = profileSlice.actions;
+export const { answersTyped, draftDropped, profileSaved, profileForgotten, rentalMaybesFolded } =
+  profileSlice.actions;
 export const { selectProfile, selectDraft } = profileSlice.selectors;

@@ -1,4 +1,12 @@
-import { createJudge, lastClosing, matchesFilters, sortOutEligible, toAnswers } from '@aptcal/core';
+import {
+  choosesOnlyRentals,
+  createJudge,
+  lastClosing,
+  matchesFilters,
+  mostTellingAnswer,
+  sortOutEligible,
+  toAnswers,
+} from '@aptcal/core';
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { selectTimelines } from '../content';
 import { selectFilters } from '../preferences';
@@ -13,6 +21,13 @@ export const selectAnswers = createSelector([selectProfile, selectDraft], (profi
   ...toAnswers(profile),
   ...draft,
 }));
+
+export function selectHasChangedAnswers(state) {
+  const saved = toAnswers(selectProfile(state));
+  return Object.entries(selectDraft(state)).some(
+    ([name, typed]) => (typed ?? '') !== (saved[name] ?? ''),
+  );
+}
 
 /** See `createJudge`. Null with no profile. */
 export const selectJudge = createSelector(
@@ -45,8 +60,18 @@ export const selectEligible = createLatestSelector(
   sortOutEligible,
 );
 
+/** `(state, now)`: see `mostTellingAnswer`. It needs a profile, and follows the other filters. */
+export const selectMostTellingAnswer = createLatestSelector(
+  [selectProfile, selectMatching, selectJudge, selectLastClosing],
+  mostTellingAnswer,
+);
+
+export const selectShowsMaybes = (state) =>
+  selectFilters(state).showMaybes ||
+  (choosesOnlyRentals(selectFilters(state)) && !state.profile.foldsRentalMaybes);
+
 export function selectVisibleTimelines(state, now) {
   if (!selectIsEligibleOnly(state)) return selectMatching(state);
   const { passing, withMaybes } = selectEligible(state, now);
-  return selectFilters(state).showMaybes ? withMaybes : passing;
+  return selectShowsMaybes(state) ? withMaybes : passing;
 }

@@ -1,0 +1,27 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useSelector } from 'react-redux';
+import { useWords } from '../../hooks/useWords';
+import { selectHasChangedAnswers } from '../../store/profile';
+import { Card, Title } from '../common';
+import { AnswerFields } from './AnswerFields';
+import { SaveOnLeaving } from './SaveOnLeaving';
+
+/** One question with the fields `names`. `form` is from `useAnswers`. */
+export function QuestionForm({ question, names, form, showsErrors }) {
+  const title = useWords().t(`profile.question.${question}`);
+  const hasChanges = useSelector(selectHasChangedAnswers);
+  // `aria-live` speaks only in a browser, and this only on a phone.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+  return (
+    <>
+      <Title aria-live="polite">{title}</Title>
+      <Card>
+        <AnswerFields names={names} showsErrors={showsErrors} {...form} />
+      </Card>
+      <SaveOnLeaving cannotSave={hasChanges && Object.keys(form.reading.errors).length > 0} />
+    </>
+  );
+}
