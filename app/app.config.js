@@ -25,12 +25,16 @@ function isBundlingPhoneRelease() {
   return process.env.NODE_ENV === 'production' && has('export', 'export:embed') && !isWebOnly;
 }
 
+function checkServerAddress(address = '') {
+  if (/^https:\/\/\S+$/i.test(address) && URL.canParse(address)) return;
+  const cause = /^http:/i.test(address) ? ' iOS and Android block plain http:// in a release.' : '';
+  throw new Error(
+    `A phone release needs EXPO_PUBLIC_API_URL, the https:// address of your server, such as https://aptcal.example.org.${cause}`,
+  );
+}
+
 module.exports = ({ config }) => {
-  if (isBundlingPhoneRelease() && !/^https?:\/\/\S+$/.test(process.env.EXPO_PUBLIC_API_URL)) {
-    throw new Error(
-      'A phone release needs EXPO_PUBLIC_API_URL, the address of your server, such as https://aptcal.example.org',
-    );
-  }
+  if (isBundlingPhoneRelease()) checkServerAddress(process.env.EXPO_PUBLIC_API_URL);
   // Google Play reviews this permission, and may refuse it.
   const usesExactAlarm = process.env.USE_EXACT_ALARM !== 'false';
   return {
