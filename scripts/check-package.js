@@ -38,16 +38,21 @@ async function check(server) {
   assert.ok(scripts.length > 0, 'The page loads no script.');
   for (const [, script] of scripts) await read(script);
   await read('/service-worker.js');
+  assert.ok(JSON.parse(await read('/openapi.json')).paths['/complexes']);
 
-  for (const command of ['import', 'status']) {
-    const { code, output } = await server.run([command]);
+  for (const args of [['import'], ['status'], ['backup', path.join(folder, 'backup.gz')]]) {
+    const { code, output } = await server.run(args);
     assert.equal(code, 0, output);
   }
 }
 
 try {
   install(process.argv[2] ?? pack());
-  const server = await startServer({ bin: path.join(folder, 'node_modules/.bin/aptcal') });
+  const server = await startServer({
+    bin: path.join(folder, 'node_modules/.bin/aptcal'),
+    // These load the libraries that a default start leaves alone.
+    env: { METRICS_PORT: '0', LOG_FORMAT: 'text' },
+  });
   await check(server).finally(server.stop);
   console.log('The installed package serves the API and the web app.');
 } finally {

@@ -1,4 +1,5 @@
 import { createRequire } from 'node:module';
+import { format } from 'node:util';
 import pino from 'pino';
 import { describeError } from './errors.js';
 
@@ -40,3 +41,18 @@ export const createLog = (settings, destination = standardOutput(settings)) =>
     },
     destination,
   );
+
+const CONSOLE_LEVELS = { log: 'info', warn: 'warn', error: 'error' };
+
+/**
+ * Code that the commands share prints its progress, and so do some libraries. In a server those
+ * lines belong in the log, without any URL that they quote. Returns the function that undoes this.
+ */
+export function sendConsoleTo(log) {
+  const { log: print, warn, error } = console;
+  for (const [method, level] of Object.entries(CONSOLE_LEVELS)) {
+    console[method] = (...args) =>
+      log[level](format(...args).replace(/\bhttps?:\/\/\S+/g, '<url>'));
+  }
+  return () => Object.assign(console, { log: print, warn, error });
+}

@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
-import { readSettings } from './settings.js';
+import { parseEnv } from 'node:util';
+import { SETTING_NAMES, readSettings } from './settings.js';
 
 test('with no settings it serves sample data on loopback, from an embedded database', () => {
   const { host, port, dataDir, databaseUrl, isSample, trustedProxies } = readSettings({});
@@ -32,14 +34,34 @@ test('every bad setting is named at once, and no value is quoted', () => {
     PORTAL_BASE_URL: 'localhost:9000',
     IMPORT_INTERVAL_SECONDS: '1h',
     SMS_WEBHOOK_URL: 'http://',
+    SMS_DAILY_LIMIT: '0',
     TRUST_PROXY: '10.0.0.0/33',
     MIN_APP_VERSION: '2',
+    LOG_LEVEL: 'loud',
   };
   assert.throws(
-    () => readSettings(env),
+    () => readSettings({ ...env, SMS_WEBHOOK_SECRET: 'shared' }),
     ({ message }) => {
       assert.deepEqual(message.match(/^\w+(?= must be )/gm), Object.keys(env));
       return !message.includes('hunter2');
     },
   );
+});
+
+test('a hook with no secret is refused', () => {
+  const env = { SMS_WEBHOOK_URL: 'https://sms.example.org', SMS_WEBHOOK_SECRET: ' ' };
+  assert.throws(() => readSettings(env), /SMS_WEBHOOK_SECRET must be set when SMS_WEBHOOK_URL is/);
+});
+
+test('.env.example names every setting, and shows the true defaults', () => {
+  const example = readFileSync(new URL('../../.env.example', import.meta.url), 'utf8');
+  assert.deepEqual(parseEnv(example), {});
+  const shown = Object.fromEntries(
+    Array.from(example.matchAll(/^#(\w+)=(.*)$/gm), ([, name, value]) => [name, value]),
+  );
+  assert.deepEqual(
+    SETTING_NAMES.filter((name) => !(name in shown)),
+    [],
+  );
+  assert.deepEqual(readSettings(shown), readSettings({}));
 });

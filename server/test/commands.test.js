@@ -1,7 +1,7 @@
 // `aptcal` as an operator runs it, on the embedded database and the sample data.
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
-import { readdirSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readdirSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import path from 'node:path';
 import { after, test } from 'node:test';
@@ -48,6 +48,7 @@ test('mistakes in the arguments and settings are named, and create nothing', asy
     [['imprt'], /no command "imprt"/],
     [['status', '--from=2026-01-01'], /Unknown option '--from'/],
     [['import', '--from'], /argument missing/],
+    [['backup'], /needs the name of one file/],
     [['import', '--from', '2026-02-30'], /--from needs a date .* "2026-02-30"/],
     [['import', '--complex', '2025000527'], /--complex needs an id/],
     [['import', '--from=2026-01-01', '--complex=lh-1'], /not both/],
@@ -136,6 +137,41 @@ test('imports again on the timer', async (t) => {
   assert.equal((await server.stop()).code, 0);
 });
 
+test('a busy port is named', async (t) => {
+  const { port } = await startRefusingPortal(t);
+  const ending = await runCommand(['serve'], { ...env, PORT: port });
+  assertRefused(ending, 1, new RegExp(`Cannot listen on 127.0.0.1:${port}: another program`));
+});
+
+test('a .env file gives settings, the log is JSON or text, and metrics have their own port', async (t) => {
+  const cwd = path.join(folder, 'with-env-file');
+  mkdirSync(cwd);
+  writeFileSync(path.join(cwd, '.env'), '\uFEFFLOG_LEVEL=loud\r\n# A comment\r\nPORT=http\r\n');
+  // The environment's own PORT wins.
+  assertRefused(await runCommand(['status'], env, cwd), 1, /^LOG_LEVEL must be one of [^\n]*\n$/);
+
+  const server = await startServer({ env: { ...env, METRICS_PORT: '0' } });
+  t.after(server.stop);
+  const [metricsUrl] = server.output().match(/http:[^"]+\/metrics/);
+  assert.match(await (await fetch(metricsUrl)).text(), /requests_total{.*route="\/health"/);
+  assert.equal((await fetch(`${server.url}/metrics`)).status, 404);
+  await eventually(() => server.output().includes('Import finished'));
+  const lines = (await server.stop()).output.trim().split('\n').map(JSON.parse);
+  assert.ok(lines.every(({ level, time, msg }) => level && Date.parse(time) && msg));
+
+  const asText = await startServer({ env: { ...env, LOG_FORMAT: 'text' } });
+  const { output } = await asText.stop();
+  assert.match(output, /^\[2027-01-0\d [\d:]+\] .*INFO.*Serving sample data at /m);
+  assert.doesNotMatch(output, /metrics/);
+});
+
+test('a database from a newer version is refused', async () => {
+  const { db, close } = await openEmbedded({ dataDir: env.DATA_DIR, isSample: true });
+  await db.execute(`insert into migrations (hash, created_at) values ('later', 9e12)`);
+  await close();
+  assertRefused(await runCommand(['serve'], env), 1, /saved by a newer version of aptcal/);
+});
+
 test('adding a key leaves the sample behind, even while no source can be read', async (t) => {
   const portal = await startRefusingPortal(t);
   const server = await startServer({ env: { ...env, ...portal.env } });
@@ -150,15 +186,9 @@ test('adding a key leaves the sample behind, even while no source can be read', 
   assert.doesNotMatch(server.output() + imported.output + status.output, /k3y-s3cret/);
 });
 
-test('a busy port is named', async (t) => {
-  const { port } = await startRefusingPortal(t);
-  const ending = await runCommand(['serve'], { ...env, PORT: port });
-  assertRefused(ending, 1, new RegExp(`Cannot listen on 127.0.0.1:${port}: another program`));
-});
-
-test('a database from a newer version is refused', async () => {
-  const { db, close } = await openEmbedded({ dataDir: env.DATA_DIR, isSample: true });
-  await db.execute(`insert into migrations (hash, created_at) values ('later', 9e12)`);
-  await close();
-  assertRefused(await runCommand(['serve'], env), 1, /saved by a newer version of aptcal/);
+test('losing the key never brings the sample back', async () => {
+  for (const args of [['serve'], ['import'], ['status'], ['backup', path.join(folder, 'backup')]]) {
+    const ending = await runCommand(args, { ...env, PORTAL_SERVICE_KEY: ' ' });
+    assertRefused(ending, 1, /^PORTAL_SERVICE_KEY is blank .* real data.* another DATA_DIR/);
+  }
 });

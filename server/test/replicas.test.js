@@ -114,6 +114,10 @@ describe('replicas on PostgreSQL', { skip: withoutPostgres }, () => {
     assert.deepEqual(await getJson(real, '/complexes'), []);
     assert.equal((await fetch(`${real.url}/watch`, { headers: user })).status, 401);
     assert.ok((await getJson(sample, '/complexes')).length > 0);
+
+    const { code, output } = await runCommand(['serve'], env);
+    assert.equal(code, 1);
+    assert.match(output, /^PORTAL_SERVICE_KEY is blank or unset, but the database holds real data/);
   });
 
   test('content is served while PostgreSQL is down, and everything works once it is back', async (t) => {
@@ -141,6 +145,30 @@ describe('replicas on PostgreSQL', { skip: withoutPostgres }, () => {
       (await server.stop()).output,
       /The database cannot be reached[^]*The database is back/,
     );
+  });
+
+  test('a PostgreSQL that freezes is treated as one that stopped', async (t) => {
+    const server = await serve(t, await newDatabase());
+    const user = await signIn(server, '010-5555-0402');
+    const { etag } = await readStars(server, user);
+    const databaseIs = (state) =>
+      eventually(async () => (await getJson(server, '/health')).database === state);
+
+    postgres.signal('SIGSTOP');
+    try {
+      const underWay = await Promise.all([
+        putStars(server, user, starsUpTo(1), etag),
+        askForCode(server, '010-5555-0403'),
+      ]);
+      for (const reply of underWay)
+        assert.equal((await reply.json()).error, 'database_unavailable');
+      await databaseIs('unreachable');
+      assert.ok((await getJson(server, '/schedule')).length > 0);
+    } finally {
+      postgres.signal('SIGCONT');
+    }
+    await databaseIs('ok');
+    assert.equal((await putStars(server, user, starsUpTo(1), etag)).status, 200);
   });
 
   test('connections that die as a transaction begins are not lost to the pool', async (t) => {

@@ -9,6 +9,7 @@ import { contentRoutes } from './content/index.js';
 import { openContent } from './content/store.js';
 import { notFound, sendError, unavailable } from './errors.js';
 import { healthRoutes } from './health.js';
+import { describeRoutes, openApiRoutes } from './openapi/index.js';
 import { limitRate } from './rateLimit.js';
 import { recordRequests } from './requestLog.js';
 import { sendSourceFreshness } from './sourceFreshness.js';
@@ -64,6 +65,8 @@ export async function buildApp({
   });
   recordRequests(app, metrics);
   await app.register(cors, CORS);
+  await describeRoutes(app);
+  const send = createCachedSender();
 
   /** Registers `routes` with hooks of their own, which `prepare(scope)` adds. */
   const registerWith = (parent, prepare, routes, options) =>
@@ -85,12 +88,20 @@ export async function buildApp({
     await published.register(healthRoutes, { content, settings });
     await published.register(async (limited) => {
       await limitRate(limited, settings.rateLimitPerMinute);
-      const options = { content, clock, send: createCachedSender() };
+      const options = { content, clock, send };
       await registerWith(limited, forContent, contentRoutes, options);
       await registerWith(limited, takeTurns, calendarRoutes, options);
     });
   });
-  await registerWith(app, forApps, accountRoutes, { db, clock, settings, metrics, sendSms });
+  await registerWith(app, forApps, accountRoutes, {
+    db,
+    content,
+    clock,
+    settings,
+    metrics,
+    sendSms,
+  });
+  await app.register(openApiRoutes, { send });
   await app.register(webRoutes, { root: settings.webRoot });
   return app;
 }

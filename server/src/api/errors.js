@@ -1,5 +1,5 @@
 // Every refusal is `{error, message}`: a code for programs, and a sentence for people.
-import { isDatabaseOutage } from '../errors.js';
+import { isDatabaseOutage, isDiskFull } from '../errors.js';
 
 export class ApiError extends Error {
   constructor(statusCode, code, message, headers = {}) {
@@ -10,6 +10,9 @@ export class ApiError extends Error {
 
 export const unavailable = (code, message) =>
   new ApiError(503, code, message, { 'retry-after': 5 });
+
+export const databaseUnavailable = () =>
+  unavailable('database_unavailable', 'The database cannot be reached. Try again soon.');
 
 export const notFound = () => new ApiError(404, 'not_found', 'There is nothing at this address.');
 
@@ -22,9 +25,8 @@ function refusalFor(error) {
     return new ApiError(statusCode, FASTIFY_CODES[statusCode] ?? 'invalid_request', message);
   }
   // The outage is logged once, by whoever watches the database, and not for each request.
-  if (isDatabaseOutage(error)) {
-    return unavailable('database_unavailable', 'The database cannot be reached. Try again soon.');
-  }
+  if (isDatabaseOutage(error)) return databaseUnavailable();
+  if (isDiskFull(error)) return unavailable('disk_full', 'The server has no room to save this.');
   return null;
 }
 

@@ -3,7 +3,7 @@ export async function healthRoutes(app, { content, settings }) {
   app.get('/health', (_request, reply) => {
     reply.header('cache-control', 'no-store').send({
       status: 'ok',
-      database: content.isCurrent ? 'ok' : 'unreachable',
+      database: content.database,
       sample: settings.isSample,
       complexes: content.snapshot.byId.size,
       sources: content.sources,

@@ -1,4 +1,4 @@
-// Both ends of a job that `aptcal import` or `aptcal status` hands to the running server.
+// Both ends of a job that `aptcal import`, `status` or `backup` hands to the running server.
 import { OperatorError, describeError } from '../errors.js';
 
 /** Prints what the server reports, and resolves to the job's exit code. */

@@ -5,6 +5,7 @@ import { buildApp } from '../api/app.js';
 import { openContent } from '../api/content/store.js';
 import { openDatabase } from '../db/open.js';
 import { OperatorError } from '../errors.js';
+import { createLog, sendConsoleTo } from '../log.js';
 import { lockFolder } from './folderLock.js';
 import { takeOver } from './handOver.js';
 import { runJob } from './jobs.js';
@@ -14,9 +15,9 @@ const POLL_MS = 500;
 const GRACE_MS = 5000;
 
 const LISTEN_FAULTS = {
-  EADDRINUSE: 'another program is using that port. Stop it, or set PORT.',
-  EACCES: 'that port needs more privileges. Set PORT to 1024 or above.',
-  EADDRNOTAVAIL: 'this machine has no such address. Check HOST.',
+  EADDRINUSE: (prefix) => `another program is using that port. Stop it, or set ${prefix}PORT.`,
+  EACCES: (prefix) => `that port needs more privileges. Set ${prefix}PORT to 1024 or above.`,
+  EADDRNOTAVAIL: (prefix) => `this machine has no such address. Check ${prefix}HOST.`,
 };
 
 /** Aborts on the first SIGTERM or SIGINT. */
@@ -31,14 +32,26 @@ async function every(ms, signal, work) {
   while (await sleep(ms, true, { signal }).catch(() => false)) await work();
 }
 
-async function listen(app, { host, port }) {
+/** `prefix` is how the names of this address's two settings begin. */
+async function listen(app, options, prefix = '') {
+  const { host, port } = options;
   const name = isIPv6(host) ? `[${host}]` : host;
-  await app.listen({ host, port }).catch((error) => {
+  await app.listen(options).catch((error) => {
     if (!error.syscall) throw error;
-    const cause = LISTEN_FAULTS[error.code] ?? `${error.message}. Check HOST and PORT.`;
+    const cause =
+      LISTEN_FAULTS[error.code]?.(prefix) ??
+      `${error.message}. Check ${prefix}HOST and ${prefix}PORT.`;
     throw new OperatorError(`Cannot listen on ${name}:${port}: ${cause}`);
   });
   return `http://${name}:${app.server.address().port}`;
+}
+
+async function startMetrics(options, log) {
+  const { metricsHost: host, metricsPort: port } = options.settings;
+  if (port === undefined) return undefined;
+  const metrics = (await import('../api/metrics.js')).createMetrics(options);
+  log.info(`Serving metrics at ${await listen(metrics.app, { host, port }, 'METRICS_')}/metrics`);
+  return metrics;
 }
 
 async function closeGracefully(app) {
@@ -47,25 +60,35 @@ async function closeGracefully(app) {
   clearTimeout(deadline);
 }
 
-async function serveFrom(database, settings, acceptJobs) {
-  const { db } = database;
-  const content = await openContent(db);
+async function serveFrom(database, settings, log, acceptJobs) {
+  const { db, hasRoom } = database;
+  const content = await openContent(db, { log, hasRoom });
   const signal = stopSignal();
   const imports = createServerImports({ database, settings, content, signal });
   const { isReady, run: runImport } = imports;
 
-  const app = await buildApp({ db, clock: Date.now, settings, content, isReady });
-  const url = await listen(app, settings);
-  console.log(`Serving ${settings.isSample ? 'sample' : 'real'} data at ${url}`);
-  const loops = [imports.keepFresh(), every(POLL_MS, signal, content.refresh)];
-  acceptJobs((job, print) => runJob(job, { db, settings, runImport }, print));
+  const shared = { db, content, settings, clock: Date.now };
+  const metrics = await startMetrics(shared, log);
+  try {
+    const app = await buildApp({ ...shared, log, metrics, isReady });
+    const { host, port, isSample } = settings;
+    const listenTextResolver = (url) => `Serving ${isSample ? 'sample' : 'real'} data at ${url}`;
+    await listen(app, { host, port, listenTextResolver });
+    const loops = [imports.keepFresh(), every(POLL_MS, signal, content.refresh)];
+    acceptJobs(async (job, print) =>
+      job.command === 'backup'
+        ? (await import('./backup.js')).backUp(job, { database, settings }, print)
+        : runJob(job, { db, settings, runImport }, print),
+    );
 
-  if (!signal.aborted) await once(signal, 'abort');
-  await Promise.all([imports.stop(), closeGracefully(app), ...loops]);
+    if (!signal.aborted) await once(signal, 'abort');
+    await Promise.all([imports.stop(), closeGracefully(app), ...loops]);
+  } finally {
+    if (metrics) await closeGracefully(metrics.app);
+  }
 }
 
-/** Resolves to the exit code, once a signal has stopped the server. */
-export async function serve(settings) {
+async function serveWithLock(settings, log) {
   const { dataDir, databaseUrl } = settings;
   // A job that arrives while the server is starting waits here.
   let acceptJobs;
@@ -83,11 +106,19 @@ export async function serve(settings) {
   let database;
   try {
     database = await openDatabase(settings);
-    await serveFrom(database, settings, acceptJobs);
+    await serveFrom(database, settings, log, acceptJobs);
   } finally {
     await database?.close();
     lock?.release();
   }
-  console.log('Stopped.');
+}
+
+/** Resolves to the exit code, once a signal has stopped the server. */
+export async function serve(settings) {
+  const log = createLog(settings);
+  const restoreConsole = sendConsoleTo(log);
+  // Why a server could not start is the command's own output, and stays plain.
+  await serveWithLock(settings, log).finally(restoreConsole);
+  log.info('Stopped.');
   return 0;
 }

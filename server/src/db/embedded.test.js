@@ -4,6 +4,7 @@ import path from 'node:path';
 import { after, test } from 'node:test';
 import { sql } from 'drizzle-orm';
 import { makeTempDir, removeDir } from '../../test/support/server.js';
+import { isDatabaseOutage } from '../errors.js';
 import { openEmbedded } from './embedded.js';
 import { connectEmbedded } from './embeddedClient.js';
 
@@ -43,14 +44,17 @@ test("a query from another port never sees a transaction's unfinished work", asy
 test('a port that closes inside a transaction, with another queued, frees the database', async () => {
   const port = database.openPort();
   const other = connectEmbedded(port);
-  await new Promise((closed) => {
-    other.transaction(async (tx) => {
-      await add(tx, 5);
-      other.transaction((queued) => add(queued, 6));
-      port.close();
-      closed();
-    });
+  let queued;
+  const interrupted = other.transaction(async (tx) => {
+    await add(tx, 5);
+    queued = assert.rejects(
+      other.transaction((next) => add(next, 6)),
+      isDatabaseOutage,
+    );
+    port.close();
   });
+  await assert.rejects(interrupted, isDatabaseOutage);
+  await queued;
   assert.deepEqual([await has(5), await has(6)], [false, false]);
 });
 

@@ -1,6 +1,15 @@
-/** The migrated database that the settings name, as `{db, close}`. Only its driver is loaded. */
+import { existsSync } from 'node:fs';
+import { keyIsMissing } from '../errors.js';
+import { embeddedFolder } from './folders.js';
+
+/**
+ * The migrated database that the settings name, as `{db, onOneConnection(work), close}`. Only its
+ * driver is loaded.
+ */
 export async function openDatabase(settings) {
-  return settings.databaseUrl
-    ? (await import('./postgres.js')).openPostgres(settings)
-    : (await import('./embedded.js')).openEmbedded(settings);
+  if (settings.databaseUrl) return (await import('./postgres.js')).openPostgres(settings);
+  if (settings.isSample && existsSync(embeddedFolder({ ...settings, isSample: false }))) {
+    throw keyIsMissing(settings.dataDir, 'DATA_DIR');
+  }
+  return (await import('./embedded.js')).openEmbedded(settings);
 }

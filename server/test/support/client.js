@@ -1,5 +1,6 @@
 // An HTTP client for the tests that kill servers.
 import assert from 'node:assert/strict';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { makeWatchItem } from '../../../core/testing/index.js';
 import { eventually } from './server.js';
 
@@ -55,7 +56,7 @@ export const putStars = ({ url }, headers, stars, etag) =>
   sendJson('PUT', `${url}/watch`, stars, { ...headers, 'if-match': etag });
 
 /** Adds one star after another until the server is gone. `acknowledged` counts its 200s. */
-function keepStarring(server, headers) {
+export function keepStarring(server, headers, pauseMs = 0) {
   const writer = { headers, acknowledged: 0 };
   async function write() {
     let { etag } = await readStars(server, headers);
@@ -66,6 +67,7 @@ function keepStarring(server, headers) {
       assert.equal(response.status, 200);
       writer.acknowledged += 1;
       etag = response.headers.get('etag');
+      if (pauseMs) await sleep(pauseMs);
     }
   }
   writer.ended = write();

@@ -1,7 +1,7 @@
 // A throwaway PostgreSQL cluster on loopback, from Debian's binaries.
 import { execFile, execFileSync } from 'node:child_process';
 import { once } from 'node:events';
-import { existsSync, readdirSync } from 'node:fs';
+import { existsSync, readFileSync, readdirSync } from 'node:fs';
 import { chown, mkdtemp, rm } from 'node:fs/promises';
 import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
@@ -46,6 +46,13 @@ export async function startPostgres() {
   const options = `-h 127.0.0.1 -p ${port} -k '' -c fsync=off -c max_connections=300`;
   const start = () => run('pg_ctl', '-l', 'log', '-o', options, 'start');
   const stop = () => run('pg_ctl', '-m', 'fast', 'stop');
+  /** Sends `SIGSTOP` or `SIGCONT` to this cluster's processes. Their connections stay open. */
+  function signal(name) {
+    const [main] = readFileSync(path.join(folder, 'data/postmaster.pid'), 'utf8').split('\n');
+    process.kill(Number(main), name);
+    const children = readFileSync(`/proc/${main}/task/${main}/children`, 'utf8').match(/\d+/g);
+    for (const child of children) process.kill(Number(child), name);
+  }
   async function close() {
     if (existsSync(path.join(folder, 'data/postmaster.pid'))) await stop();
     await rm(folder, { recursive: true });
@@ -53,5 +60,5 @@ export async function startPostgres() {
 
   await run('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync');
   await start();
-  return { url: `postgres://postgres@127.0.0.1:${port}/postgres`, start, stop, close };
+  return { url: `postgres://postgres@127.0.0.1:${port}/postgres`, start, stop, signal, close };
 }

@@ -32,9 +32,11 @@ export async function eventually(look) {
  * Starts the command with only the settings in `env`, so that a developer's own key or database
  * is never used. `ended` resolves to `{code, output}`.
  */
-export function launch(args, env, bin = BIN) {
+export function launch(args, env, bin = BIN, cwd = tmpdir()) {
   const { PATH, TZ } = process.env;
   const child = spawn(process.execPath, [...NODE_FLAGS, bin, ...args], {
+    // Away from the checkout's .env file.
+    cwd,
     env: { PATH, TZ, PORT: '0', ...env },
   });
   running.add(child);
@@ -54,7 +56,7 @@ export function launch(args, env, bin = BIN) {
   return { pid: child.pid, output: () => output, ended, hasEnded, signal };
 }
 
-export const runCommand = (args, env) => launch(args, env).ended;
+export const runCommand = (args, env, cwd) => launch(args, env, BIN, cwd).ended;
 
 /**
  * Starts `aptcal serve` on a free port and waits for /health, unless `waitForHealth` is false.
@@ -71,7 +73,9 @@ export async function startServer({ env: given = {}, waitForHealth = true, bin }
       return look();
     });
 
-  const [, url] = await whileRunning(() => server.output().match(/ data at (http\S+)\n/));
+  const [, url] = await whileRunning(() =>
+    server.output().match(/ data at (http[\w:/.[\]]+)[^\w:/.[\]]/),
+  );
   if (waitForHealth) await whileRunning(async () => (await fetch(`${url}/health`)).ok);
   return {
     url,

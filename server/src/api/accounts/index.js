@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { accounts } from '../../db/schema/accounts.js';
+import { databaseUnavailable } from '../errors.js';
 import { chooseDelivery } from './codeDelivery.js';
 import { openKeyedHash } from './keys.js';
 import { signInRoutes } from './signIn.js';
@@ -34,13 +35,15 @@ async function signedInRoutes(app, { db, tokens }) {
   await app.register(bodilessRoutes, { db, tokens });
 }
 
-export async function accountRoutes(app, { db, clock, settings, metrics, sendSms }) {
+export async function accountRoutes(app, { db, content, clock, settings, metrics, sendSms }) {
   const hash = await openKeyedHash(db);
   const tokens = await openTokens(app, { db, hash, clock });
   const delivery = chooseDelivery({ settings, clock, log: app.log, sendSms });
 
   app.addHook('onRequest', async (_request, reply) => {
     reply.header('cache-control', 'no-store');
+    // A frozen database would make each request wait for a time-out of its own.
+    if (content.database === 'unreachable') throw databaseUnavailable();
   });
   await app.register(signInRoutes, { db, clock, settings, metrics, hash, delivery, tokens });
   await app.register(signedInRoutes, { db, tokens });

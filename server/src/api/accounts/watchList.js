@@ -33,15 +33,17 @@ const uniqueBy = (key) =>
   );
 
 const SentList = v.pipe(
-  v.array(v.unknown(), 'Expected an array of WatchItem records'),
+  v.array(SentStar, 'Expected an array of WatchItem records'),
   v.maxLength(MAX_STARS, `Expected at most ${MAX_STARS} stars`),
-  v.array(SentStar),
   uniqueBy('complexId'),
   uniqueBy('id'),
 );
 
 const SyncHeaders = v.pipe(
   v.object({
+    // Checked by the routes, which have statuses of their own for these.
+    'if-match': v.optional(v.string()),
+    'if-none-match': v.optional(v.string()),
     'x-device-id': v.optional(RandomIdField),
     'x-outbox-number': v.optional(v.pipe(v.string(), v.regex(/^\d{1,12}$/, 'Expected a number'))),
   }),

@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import pLimit from 'p-limit';
 import { readContentVersion } from '../../db/contentVersion.js';
 import { sourceRuns } from '../../db/schema/pipeline.js';
-import { describeError } from '../../errors.js';
+import { describeError, isDatabaseOutage, isDiskFull } from '../../errors.js';
 import { readSnapshot } from './snapshot.js';
 
 /** Without the reasons, which may name the operator's files. `aptcal status` gives those. */
@@ -12,13 +12,23 @@ function readFreshness(db) {
   return db.select({ name, ok, lastAttemptAt, lastSuccessAt, rows }).from(sourceRuns).orderBy(name);
 }
 
+const stateAfter = (error) =>
+  isDiskFull(error) ? 'disk_full' : isDatabaseOutage(error) ? 'unreachable' : 'failing';
+
 /**
- * `{snapshot, sources, isCurrent, refresh()}`. While the database is away the snapshot stays as it
- * is, and `isCurrent` is false.
+ * `{snapshot, sources, isCurrent, database, refresh()}`. While the database cannot be read the
+ * snapshot stays as it is, and `isCurrent` is false. `database` is `ok`, or says what is wrong.
  */
-export async function openContent(db) {
+export async function openContent(db, { log = console, hasRoom = () => true } = {}) {
   const inTurn = pLimit(1);
-  const content = { refresh: () => inTurn(reloadOrKeep) };
+  const content = { database: 'ok', refresh: () => inTurn(reloadOrKeep) };
+
+  function enter(database, problem) {
+    if (database === content.database) return;
+    content.database = database;
+    if (problem) log.error(problem);
+    else log.info('The database is back.');
+  }
 
   async function reload() {
     // Read first, so that /health never claims content that is not yet served.
@@ -26,15 +36,17 @@ export async function openContent(db) {
     if ((await readContentVersion(db)) !== content.snapshot?.version) {
       content.snapshot = await readSnapshot(db, content.snapshot);
     }
-    if (content.isCurrent === false) console.log('The database is back.');
     Object.assign(content, { sources, isCurrent: true });
+    if (hasRoom()) enter('ok');
+    else enter('disk_full', 'The disk of DATA_DIR is nearly full. Writes are refused meanwhile.');
   }
 
   const reloadOrKeep = () =>
     reload().catch((error) => {
-      if (content.isCurrent) {
-        console.error(`${describeError(error)}\nThe content last read is served meanwhile.`);
-      }
+      enter(
+        stateAfter(error),
+        `${describeError(error)}. The content last read is served meanwhile.`,
+      );
       content.isCurrent = false;
     });
 
