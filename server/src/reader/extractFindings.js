@@ -1,12 +1,14 @@
 import { buildOutline, withNested } from './document/outline.js';
 import { layOutPages } from './page/layout.js';
 import { findPeriods } from './periods/findPeriods.js';
+import { guessNearDay } from './periods/nearDay.js';
 import { findResidence, findRewin } from './restrictions.js';
 import { findScoreTables } from './scores/findScoreTables.js';
 import { documentItems } from './summaries/documents.js';
 import { incomeAssetItems } from './summaries/incomeAssets.js';
 import { rentItems } from './summaries/rent.js';
 import { eligibilityItems } from './summaries/specialEligibility.js';
+import { findTerms } from './terms/findTerms.js';
 
 /** A sale has score tables too, for special supply, but they are not a rental score. */
 function isAboutRental(nodes) {
@@ -22,7 +24,8 @@ export function extractFindings(drawings) {
   const outline = buildOutline(layOutPages(drawings));
   const nodes = withNested(outline);
   const isRental = isAboutRental(nodes);
-  const periods = findPeriods(outline);
+  const nearDay = guessNearDay(nodes);
+  const periods = findPeriods(outline, nearDay);
   const tabs = {
     incomeAssets: incomeAssetItems(nodes),
     rent: isRental ? rentItems(nodes) : [],
@@ -37,5 +40,6 @@ export function extractFindings(drawings) {
       items.length ? { category, items } : [],
     ),
     scoreTables: isRental ? findScoreTables(nodes) : [],
+    terms: findTerms(nodes, { periods, nearDay, isRental }),
   };
 }

@@ -1,45 +1,40 @@
-import { Worker } from 'node:worker_threads';
-import { LIMITS, MAX_PDF_BYTES } from './limits.js';
+import pLimit from 'p-limit';
+import { LIMITS, MAX_PDF_BYTES, READINGS_AT_ONCE } from './limits.js';
+import { TooMuchMemory, endIdleThreads, readInThread } from './threads.js';
 
 const MB = 2 ** 20;
-const MEMORY_CHECK_MS = 50;
 // Other bytes may come before the signature, and after the end mark.
 const SIGNATURE_REACH = 1024;
 const TRAILER_REACH = 16_384;
 
-function findInWorker(data, limits) {
-  const memoryAtStart = process.memoryUsage.rss();
-  const worker = new Worker(new URL('./worker.js', import.meta.url), {
-    workerData: { data, maxPages: limits.pages },
-    transferList: [data.buffer],
-    resourceLimits: { maxOldGenerationSizeMb: limits.heapMb },
-    // pdf.js would load a native canvas that reading does not need, and warns that it cannot.
-    execArgv: ['--no-addons'],
-    stderr: true,
-  });
-  let deadline, memoryWatch;
-  return new Promise((resolve, reject) => {
-    const tooBig = () => reject(new Error('The PDF needs too much memory to read'));
-    const tooSlow = () => reject(new Error(`The PDF took over ${limits.seconds} seconds to read`));
-    deadline = setTimeout(tooSlow, limits.seconds * 1000);
-    memoryWatch = setInterval(() => {
-      if (process.memoryUsage.rss() - memoryAtStart > limits.growthMb * MB) tooBig();
-    }, MEMORY_CHECK_MS);
-    worker.on('message', resolve);
-    worker.on('error', (error) =>
-      error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? tooBig() : reject(error),
-    );
-    worker.on('exit', () => reject(new Error('The PDF is corrupt: reading it never finished')));
-  }).finally(() => {
-    clearTimeout(deadline);
-    clearInterval(memoryWatch);
-    return worker.terminate();
-  });
+const inTurn = pLimit(READINGS_AT_ONCE);
+
+/** Takes every place, and then reads with no other thread alive. */
+function readAlone(bytes, limits) {
+  let taken = 0;
+  let start;
+  const reading = new Promise((started) => (start = started))
+    .then(endIdleThreads)
+    .then(() => readInThread(bytes, limits));
+  for (let place = 0; place < READINGS_AT_ONCE; place++) {
+    inTurn(() => {
+      if (++taken === READINGS_AT_ONCE) start();
+      return reading.catch(() => {});
+    });
+  }
+  return reading;
 }
+
+/** Threads share the process's memory, so only a reading on its own shows which file needs too much. */
+const readInTurn = (bytes, limits) =>
+  inTurn(readInThread, bytes, limits).catch((error) =>
+    error instanceof TooMuchMemory ? readAlone(bytes, limits) : Promise.reject(error),
+  );
 
 /**
  * An announcement's findings, as `FindingsSchema` declares them.
  * Rejects, naming the cause, for a file that cannot be read or that passes a limit.
+ * It may be called any number of times at once: `READINGS_AT_ONCE` run, and the rest wait.
  */
 export async function readAnnouncement(bytes, limits = {}) {
   if (bytes.length > MAX_PDF_BYTES) throw new Error(`The PDF is over ${MAX_PDF_BYTES / MB} MB`);
@@ -49,5 +44,5 @@ export async function readAnnouncement(bytes, limits = {}) {
   if (!Buffer.from(bytes.subarray(-TRAILER_REACH)).includes('%%EOF')) {
     throw new Error('The PDF is corrupt: it is cut short');
   }
-  return findInWorker(new Uint8Array(bytes), { ...LIMITS, ...limits });
+  return readInTurn(bytes, { ...LIMITS, ...limits });
 }

@@ -4,7 +4,7 @@ import { deflateSync } from 'node:zlib';
 import fc from 'fast-check';
 import * as v from 'valibot';
 import { ScoreTableSchema, SummarySchema, isDay } from '#core';
-import { MAX_PDF_BYTES, readAnnouncement } from './index.js';
+import { MAX_PDF_BYTES, READINGS_AT_ONCE, readAnnouncement } from './index.js';
 import { readDrawings } from './page/readDrawings.js';
 import { heading, writePdf, writeRawPdf, table } from './testing/inventedPdf.js';
 import { described, findingsIn } from './testing/reading.js';
@@ -110,5 +110,21 @@ test('any arrangement of an announcement’s words gives well-formed findings', 
       },
     ),
     { seed: 20270106, numRuns: 80 },
+  );
+});
+
+test('readings side by side keep their own findings, whatever fails beside them', async () => {
+  const days = Array.from({ length: READINGS_AT_ONCE + 2 }, (_, at) => `2027-04-1${at}`);
+  const readings = days.map((day) =>
+    readAnnouncement(writePdf([[PAGE[0], `■ 계약기간 : ${day}`]])),
+  );
+  const refusals = [
+    assert.rejects(readAnnouncement(drawing('Tq3 zz ET')), DAMAGED),
+    assert.rejects(readAnnouncement(ANNOUNCEMENT, { heapMb: 8 }), /too much memory/),
+  ];
+  const [findings] = await Promise.all([Promise.all(readings), ...refusals]);
+  assert.deepEqual(
+    findings.map(({ periods }) => periods[0].from),
+    days,
   );
 });

@@ -1,18 +1,23 @@
 // The printed 재당첨 제한, and how long one must have lived nearby to count as local.
-import { cellsBelow, cellsRightOf } from './document/tables.js';
+import { NONE, THIS_OFFER, findStatedNumber } from './document/statedValues.js';
 import { squeezed } from './document/text.js';
 
 const monthsIn = ([, years = 0, months = 0]) => years * 12 + Number(months);
 
-const THIS_OFFER =
-  /^[^가-힣]*(?:금회|본|이번?)(?:(?:공급|모집|분양)[되하]는)?(?:공공|민영|분양|임대)*(?:주택|아파트)/;
 const EARLIER_WIN = /과거|기당첨|이미|받고있/;
+const NO_REWIN =
+  '재당첨제한(?:[및,·][가-힣]{2,12}?)?등?[이은을의]?(?:적용[을이]?)?(?:[되받하]지않|없|대상이아[니닙])';
+const NONE_AFTER_WINNING = new RegExp(
+  `(?:당첨|선정|계약|체결)(?:되어도|[되하]더라도|해도|시에?도?|자는)[^.]{0,20}${NO_REWIN}`,
+);
+/** Otherwise the same words may only say that someone under a ban can apply. */
+const NONE_FOR_THIS_KIND = new RegExp(`^[^.]{0,12}(?:오피스텔|숙박시설|도시형)[^.]*${NO_REWIN}`);
 
 const REWIN = {
   label: /^재당첨제한(?:기간|여부)?$/,
   inCell(text) {
     const years = [...text.matchAll(/(?<![\d.])(\d\d?)년/g)];
-    if (/^(?:없음|해당없음|미적용|비적용|해당사항없음)/.test(text)) return years.length ? null : 0;
+    if (NONE.test(text)) return years.length ? null : 0;
     return years.length === 1 && /^(?:적용\(?|당첨(?:자발표)?일로?부터)?\d/.test(text)
       ? Number(years[0][1])
       : null;
@@ -20,7 +25,9 @@ const REWIN = {
   inSentence(text) {
     const labelled = text.match(/^[^가-힣]*재당첨제한(?:기간)?[:：](.*)/);
     if (labelled) return REWIN.inCell(labelled[1]);
-    if (!THIS_OFFER.test(text) || EARLIER_WIN.test(text)) return null;
+    if (!THIS_OFFER.test(text)) return null;
+    if (NONE_AFTER_WINNING.test(text) || NONE_FOR_THIS_KIND.test(text)) return 0;
+    if (EARLIER_WIN.test(text)) return null;
     const bans = text.matchAll(
       /(\d\d?)년[’'”]?(?:간|동안)(?:다른분양주택|재당첨)|재당첨제한(?:기간)?\((\d\d?)년간?\)/g,
     );
@@ -49,38 +56,22 @@ const RESIDENCE = {
   },
 };
 
-/** A label's value stands below it, or else beside it. */
-function inTable(table, { label, inCell }) {
-  return table.cells
-    .filter(({ text }) => label.test(squeezed(text)))
-    .map((cell) => {
-      const [below, beside] = [cellsBelow, cellsRightOf].map((neighbours) =>
-        neighbours(table, cell)
-          .map(({ text }) => squeezed(text))
-          .filter((text) => !/^당첨(?:자발표)?일$/.test(text))
-          .map(inCell),
-      );
-      const headsRow = /^\d+ ?%$/.test(cellsRightOf(table, cell)[0]?.text);
-      const [value, further] = !headsRow && Number.isInteger(below[0] ?? below[1]) ? below : beside;
-      // A run of values lists the law's cases, not this announcement's.
-      return { value: Number.isInteger(further) ? null : value, page: cell.page };
-    });
+/** A one-sheet edition's box names the local area alone, where no period is asked for. */
+function findBareLocalArea(nodes) {
+  const boxes = nodes.filter(({ cells }) =>
+    cells?.some(({ text }) => /^규제지역/.test(squeezed(text))),
+  );
+  const inCell = (text) => (/^[가-힣]{2,20}[시군]$/.test(text) ? 0 : null);
+  return findStatedNumber(boxes, { ...RESIDENCE, inCell }, 'months');
 }
 
-/** A box is believed before the prose, unless it says none. Readings that differ give nothing. */
-function findStated(nodes, subject, name) {
-  const isRead = ({ value }) => Number.isInteger(value);
-  const boxed = nodes.flatMap((node) => (node.cells ? inTable(node, subject) : [])).filter(isRead);
-  const inProse = nodes
-    .filter(({ text }) => text)
-    .map(({ text, page }) => ({ value: subject.inSentence(squeezed(text)), page }))
-    .filter(isRead);
-  const [first, ...rest] = boxed.length ? boxed : inProse;
-  if (first?.value === 0 && inProse.some(({ value }) => value)) return null;
-  if (!first || rest.some(({ value }) => value !== first.value)) return null;
-  return { [name]: first.value, page: first.page };
+export const findRewin = (nodes) => findStatedNumber(nodes, REWIN, 'years');
+
+export function findResidence(nodes) {
+  const mentionsStay = nodes.some(
+    ({ text }) => text && /[년월]이상(?:계속)?거주/.test(squeezed(text)),
+  );
+  return (
+    findStatedNumber(nodes, RESIDENCE, 'months') ?? (mentionsStay ? null : findBareLocalArea(nodes))
+  );
 }
-
-export const findRewin = (nodes) => findStated(nodes, REWIN, 'years');
-
-export const findResidence = (nodes) => findStated(nodes, RESIDENCE, 'months');

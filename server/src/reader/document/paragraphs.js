@@ -53,15 +53,19 @@ function runsOn({ text, lines }, line) {
   return last.right + firstWord + CELL_PADDING * last.size > last.margin;
 }
 
-/** Lines become `{text, lines, page, size}`. Tables pass through. Lines need their right `margin`. */
+/**
+ * Lines become `{text, lines, page, size}`. Tables pass through. Lines need their right `margin`,
+ * and one that is known to go on from the line before has the `glue` that joins them.
+ */
 export function joinParagraphs(blocks, spacer) {
   const nodes = [];
   for (const block of blocks) {
     const open = nodes.at(-1);
     if (block.cells) nodes.push(block);
-    else if (open?.lines && runsOn(open, block)) {
+    else if (open?.lines && (block.glue !== undefined || runsOn(open, block))) {
       open.text +=
-        (open.lines.at(-1).endsWithSpace ? ' ' : spacer(open.text, block.text)) + block.text;
+        (block.glue ?? (open.lines.at(-1).endsWithSpace ? ' ' : spacer(open.text, block.text))) +
+        block.text;
       open.lines.push(block);
     } else nodes.push({ text: block.text, lines: [block], page: block.page, size: block.size });
   }

@@ -7,6 +7,8 @@ export const sharesColumn = (a, b) => a.left < b.right - SLACK && b.left < a.rig
 
 export const sharesRow = (a, b) => a.top < b.bottom - SLACK && b.top < a.bottom - SLACK;
 
+export const isTick = ({ text }) => /^[O○〇◯●√✓∨v]$/i.test(text);
+
 const filled = ({ cells }) => cells.filter(({ text }) => text);
 
 /** A price list has thousands of cells, so each cell's neighbours are looked for only once. */

@@ -2,29 +2,10 @@
 // table, whose `cells` hold blocks of their own. A line knows the `margin` at which it would wrap.
 import { groupedBy } from '#core';
 import { findGrids, holds } from './grids.js';
-import { isBlank, toLines, verticalMiddle } from './lines.js';
+import { toLines, verticalMiddle } from './lines.js';
+import { splitSheet } from './sheets.js';
 
-const GUTTER = 5;
 const FLUSH = 0.6;
-
-/** A wide sheet with nothing across its middle holds two pages. */
-function splitSheet({ width, height, glyphs, rules }) {
-  const middle = width / 2;
-  const crosses = (left, right) => left < middle + GUTTER && right > middle - GUTTER;
-  const isBody = (y) => y > height * 0.06 && y < height * 0.92;
-  const isSplit =
-    width > height &&
-    !glyphs.some((one) => isBody(one.y) && !isBlank(one) && crosses(one.x, one.x + one.width)) &&
-    !rules.some(
-      ({ across, at, from, to }) =>
-        across && isBody(at) && from < middle - GUTTER && to > middle + GUTTER,
-    );
-  if (!isSplit) return [{ glyphs, rules }];
-  return [true, false].map((isLeft) => ({
-    glyphs: glyphs.filter(({ x }) => x < middle === isLeft),
-    rules: rules.filter(({ across, at, from }) => (across ? from : at) < middle === isLeft),
-  }));
-}
 
 function cellAt(grids, x, y) {
   for (const grid of grids) {
@@ -81,5 +62,5 @@ function toBlocks({ glyphs, rules }, page) {
 /** Each printed page's blocks. A block's `page` is its sheet in the file, counted from 1. */
 export const layOutPages = (drawings) =>
   drawings.flatMap((drawing, at) =>
-    splitSheet(drawing).map((half) => ({ height: drawing.height, blocks: toBlocks(half, at + 1) })),
+    splitSheet(drawing).map((part) => ({ height: drawing.height, blocks: toBlocks(part, at + 1) })),
   );

@@ -1,4 +1,5 @@
 import { fileURLToPath } from 'node:url';
+import { watchForBackMatter } from './backMatter.js';
 import { readDrawing } from './drawing.js';
 import { AnnotationMode, getDocument } from './pdfjs.js';
 
@@ -37,6 +38,7 @@ console.warn = (warning) => warnings.push(warning);
 
 async function readPages(document) {
   const drawings = [];
+  const isRestBackMatter = watchForBackMatter();
   for (let number = 1; number <= document.numPages; number++) {
     warnings = [];
     const page = await document.getPage(number);
@@ -45,6 +47,7 @@ async function readPages(document) {
       throw new Error(`page ${number} is damaged`);
     drawings.push(await readDrawing(page, operators));
     page.cleanup();
+    if (isRestBackMatter(drawings.at(-1))) break;
   }
   return drawings;
 }
@@ -61,7 +64,7 @@ async function drawingsInFile(data, maxPages) {
   }
 }
 
-/** Each page's glyphs and ruling lines. */
+/** Each page's glyphs and ruling lines, up to where a sale's back matter begins. */
 export async function readDrawings(data, maxPages) {
   const drawings = await drawingsInFile(data, maxPages);
   const letters = drawings

@@ -1,44 +1,33 @@
 // Every stage's dates and hours that the document prints, as readings of
 // `{stage, channel, from, to, hours, time, page}`. Readings may disagree: the pipeline judges them.
-import { addDays, groupedBy } from '#core';
-import { findPrintedPeriods } from '../printed/index.js';
-import { withNested } from '../document/outline.js';
+import { groupedBy } from '#core';
 import { cellsAbove, cellsLeftOf } from '../document/tables.js';
-import { squeezed } from '../document/text.js';
+import { endsSentence, markerLevel, squeezed } from '../document/text.js';
 import { readingRuns } from './charts.js';
 import { wordsAbove, wordsBeside } from './columns.js';
-import { isOnlyForReserves, isPlain, namesAnyStage, stagesIn } from './labels.js';
+import { isOnlyForReserves, isPlain, namesAnyStage, namesFirstCome, stagesIn } from './labels.js';
 import { hoursAcrossCells, hoursBelow, hoursInNotes } from './looseHours.js';
 import { mentionsIn } from './mentions.js';
+import { reconciled } from './reconcile.js';
+import { relativeReadings } from './relativeStarts.js';
 import { decideChannel, headsOtherMatter, isPostingStage, decideStages } from './stages.js';
 
 const LONGEST_HEADER = 40;
 /** How many paragraphs below its dates a period's hours may stand. */
 const HOURS_REACH = 3;
-/** A schedule lies within the year after its announcement, so this is about its middle. */
-const DAYS_TO_MIDDLE = 150;
-const ISSUE_DAY = /공고일[^\d가-힣]*(?:은|현재)?[^\d가-힣]*\d.{6,16}/g;
-
-/** The day that dates printed without a year lie near. A re-offer also quotes an older one. */
-function guessNearDay(nodes) {
-  const daysIn = (text) => findPrintedPeriods(text).flatMap(({ from }) => from ?? []);
-  const texts = withNested(nodes).flatMap(({ text }) => text ?? []);
-  const named = texts.flatMap((text) => text.match(ISSUE_DAY) ?? []).flatMap(daysIn);
-  const commonest = () =>
-    [...groupedBy(texts.flatMap(daysIn), String).values()].sort(
-      (a, b) => b.length - a.length,
-    )[0]?.[0];
-  const issueDay = named.sort().at(-1) ?? commonest();
-  return issueDay && addDays(issueDay, DAYS_TO_MIDDLE);
-}
+/** How many paragraphs into the announcement its title may stand. */
+const TITLE_REACH = 4;
 
 function toReadings(mention) {
-  const { from, to, hours, time, closedOn, varies, node, label, headers, headings } = mention;
+  const { from, to, hours, time, closedOn, varies, lastDay, node, label, headers, headings } =
+    mention;
   const isForReserves = [label, ...headers, ...headings.slice(0, 1)].some(isOnlyForReserves);
   return decideStages(mention).map((stage) => ({
     ...{ stage, channel: decideChannel(mention, stage), from, to, hours, time, page: node.page },
     ...(closedOn && from < to && { closedOn }),
     varies,
+    lastDay,
+    isFirstCome: [label, ...headers, ...headings].some(namesFirstCome),
     // Reserves apply and are announced with everyone else, but draw for their homes apart.
     forReserves:
       isForReserves && (isPostingStage(stage) ? /배정/.test(label) : stage !== 'application'),
@@ -63,11 +52,11 @@ function ownMentions(run, around, nearDay) {
 }
 
 /** A run's readings, and the `loose` hours in it that follow no date. */
-function readRun(paragraphs, around, { nearDay, headers, headings }) {
+function readRun(paragraphs, around, { nearDay, headers, headings, isAmongStages }) {
   const groups = [];
   const loose = [];
   for (const found of ownMentions(paragraphs, around, nearDay)) {
-    const mention = { ...found, headers, headings: found.node.headings ?? headings };
+    const mention = { ...found, headers, isAmongStages, headings: found.node.headings ?? headings };
     const last = groups.at(-1);
     if (mention.from) groups.push({ ...mention, dated: toReadings(mention), added: [] });
     else if (last && isWithinReach(paragraphs.slice(last.place, mention.place)))
@@ -101,10 +90,13 @@ function readTable(table, context) {
       ).filter(isHeader);
       const headers = [...own.map(({ text }) => text), ...context.headers];
       const headings = table.headings ?? context.headings;
-      return { cell, ...readNodes(cell.nodes, { ...context, headings, headers }) };
+      const inner = { ...context, headings, headers, isAmongStages: hasStageColumns };
+      return { cell, ...readNodes(cell.nodes, inner) };
     });
   const readings = cells.flatMap((cell) => cell.readings);
-  return { readings: [...readings, ...hoursAcrossCells(cells, hasStageColumns)], loose: [] };
+  const relative = cells.flatMap(({ cell }) => relativeReadings(table, cell, context.nearDay));
+  const timed = hoursAcrossCells(table, cells, hasStageColumns);
+  return { readings: [...readings, ...relative, ...timed], loose: [] };
 }
 
 function readNodes(nodes, context) {
@@ -125,33 +117,23 @@ function readNodes(nodes, context) {
   };
 }
 
-/** A summary that repeats such hours without their exception is no truer. */
-function withoutVaryingHours(readings) {
-  const keyOf = ({ stage, from, to, hours }) =>
-    [stage, from, to, hours?.open, hours?.close, hours?.continuous].join();
-  const varying = new Set(readings.filter(({ varies }) => varies).map(keyOf));
-  return readings.map(({ varies, ...reading }) =>
-    varies || varying.has(keyOf(reading)) ? { ...reading, hours: null } : reading,
+/** Readings with this `flag` are a later round's, unless the whole offer is of that kind. */
+function withoutLaterRound(readings, flag, isWholeOffer) {
+  const ordinary = new Set(readings.filter((each) => !each[flag]).map(({ stage }) => stage));
+  return readings.flatMap(({ [flag]: isFlagged, ...reading }) =>
+    isFlagged && (ordinary.has(reading.stage) || !isWholeOffer) ? [] : reading,
   );
 }
 
-export function findPeriods(nodes) {
-  const { readings, loose } = readNodes(nodes, {
-    nearDay: guessNearDay(nodes),
-    headers: [],
-    headings: [],
-  });
-  // The reserves' own dates count only in an offer that takes nobody but reserves.
-  const forWinners = new Set(
-    readings.filter(({ forReserves }) => !forReserves).map(({ stage }) => stage),
-  );
+export function findPeriods(nodes, nearDay) {
+  const { readings, loose } = readNodes(nodes, { nearDay, headers: [], headings: [] });
   const recruitsReserves = nodes.some(
     ({ text, page }) => page === 1 && /예비 ?입주자.{0,8}모집/.test(text),
   );
-  const kept = readings.flatMap(({ forReserves, ...reading }) =>
-    forReserves && (forWinners.has(reading.stage) || !recruitsReserves) ? [] : reading,
-  );
-  const all = withoutVaryingHours([...kept, ...hoursInNotes(kept, loose)]);
-  const alike = groupedBy(all, (reading) => JSON.stringify({ ...reading, page: 0 }));
-  return Array.from(alike.values(), ([first]) => first);
+  const isTitledFirstCome = nodes
+    .slice(0, TITLE_REACH)
+    .some(({ text = '' }) => namesFirstCome(text) && !endsSentence(text) && markerLevel(text) < 0);
+  const forWinners = withoutLaterRound(readings, 'forReserves', recruitsReserves);
+  const kept = withoutLaterRound(forWinners, 'isFirstCome', isTitledFirstCome);
+  return reconciled([...kept, ...hoursInNotes(kept, loose)]);
 }

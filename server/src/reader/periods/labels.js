@@ -1,7 +1,7 @@
 // What the words beside a date say about it: its stage, its channel, or that it is something else.
 import { distinct } from '#core';
 
-const onlyLetters = (label) => label.replace(/[^가-힣A-Za-z\d]/g, '');
+export const onlyLetters = (label) => label.replace(/[^가-힣A-Za-z\d]/g, '');
 
 // Each match is used up, so the 서류제출 in 서류제출대상자 발표 does not count as documents too.
 const STAGE_WORDS = [
@@ -9,7 +9,10 @@ const STAGE_WORDS = [
   ['shortlist', /(?:서류(?:제출|심사|접수)?)?대상자(?:선정|명단)?발표/g],
   ['winnerAnnounce', /(?:당첨|예비자|입주자|순번)[가-힣]{0,8}?발표|당첨자공고/g],
   ['documents', /(?:자격(?:확인|검증))?서류(?:제출|접수|심사|검수)(?!대상)/g],
-  ['contract', /(?:공급|정당|임대차)?계약(?![금자서]|시(?!간)|(?:체결)?(?:이?전(?!자)|후))/g],
+  [
+    'contract',
+    /(?:공급|정당|임대차)?계약(?![금자서]|(?:체결)?시(?![간작])|(?:체결)?(?:이?전(?!자)|후))/g,
+  ],
   ['application', /(?:청약(?:신청|접수)|신청접수|청약(?=일|기간))(?![자금서])/g],
 ];
 /** These name an application only where nothing names another stage: documents are 접수 too. */
@@ -17,10 +20,9 @@ const APPLICATION_WORDS = /청약|신청|접수|특별공급|일반공급|[123�
 
 /** Dates that belong to no stage. */
 const OTHER_MATTERS =
-  /공고일|^(?:입주자)?(?:모집)?공고$|입주(?!자|대상)|공개|열람|관람|점검|소명|부적격|보완|추가서류|조회|문자|SMS|취소|변경|납부|입금|환불|문의|상담|콜센터|발급|설치|연습|예약|(?:추첨|배정|지정)(?:일[시정자]?)?$/;
+  /공고일|^(?:입주자)?(?:모집)?공고$|입주(?!자|대상)|공개|개방|열람|관람|점검|소명|부적격|보완|추가서류|조회|문자|SMS|취소|변경|납부|입금|환불|문의|상담|콜센터|발급|설치|연습|예약|최초당첨|^(?:\d[차회])?(?:중도금|잔금)|(?:추첨|배정|지정)(?:일[시정자]?)?$/;
 /** Sections whose own 신청 and 계약 are not the home's. */
-const SIDE_DEALS =
-  /옵션|선택품목|발코니|에어컨|가전|편의시설|대출|명의|갱신|재계약|선착순|분양전환계약/;
+const SIDE_DEALS = /옵션|선택품목|발코니|에어컨|가전|편의시설|대출|명의|갱신|재계약|분양전환계약/;
 /** A title may name the home's contract beside them. */
 const MAIN_DEAL = /^(?:아파트|주택)?(?:공급|분양|정당)계약(?:체결)?및/;
 const ONLY_FOR_RESERVES = /^(?!.*(?<!예비)당첨자).*예비(?:입주자|당첨자|자|순[번위])/;
@@ -34,7 +36,7 @@ const CANNOT_GO_ONLINE = /(?:인터넷|온라인)(?:사용|이용|청약|신청|
 const REFUSED_CHANNEL = /(?:현장|방문|우편|창구)[가-힣]{0,6}?(?:불가|않|없)/g;
 
 const PLAIN_WORDS = new RegExp(
-  `${ONLINE.source}|${IN_PERSON.source}|일[시정자]?|날짜|장소|기[간한]|시간|운영|가능|발표|제출|체결|구분|등기|분양|주택|사업주체|한국부동산원|당사|LH|SH|청약통장|가입|해당지역|기타지역|(?:정당)?당첨자|또는|[및은는내]`,
+  `${ONLINE.source}|${IN_PERSON.source}|일[시정자]?|날짜|장소|기[간한]|시간|운영|가능|발표|제출|체결|구분|선착순|등기|분양|주택|사업주체|한국부동산원|당사|LH|SH|청약통장|가입|해당지역|기타지역|(?:정당)?당첨자|또는|[및은는내]`,
   'gi',
 );
 
@@ -64,9 +66,20 @@ export const namesOtherMatter = (label) =>
 export const namesSideDeal = (label) =>
   SIDE_DEALS.test(onlyLetters(label)) && !MAIN_DEAL.test(onlyLetters(label));
 
+export const namesFirstCome = (label) => onlyLetters(label).includes('선착순');
+
+export const namesInstalment = (label) => /^(?:\d[차회])?중도금/.test(onlyLetters(label));
+
+/** A title over several matters, such as 주택개방 및 계약 등 주요일정. */
+export const listsMatters = (label) => /(?:및|[,·]).* 등(?![가-힣])|주요 ?일정/.test(label);
+
 export const isSuperseded = (label) => SUPERSEDED.test(onlyLetters(label));
 
-export const namesOpeningHours = (label) => new RegExp(`${VENUE}운영`).test(onlyLetters(label));
+export const namesOpeningHours = (label) =>
+  new RegExp(`${VENUE}(?:운영|개관|오픈)`).test(onlyLetters(label));
+
+/** The desk at which those who cannot go online apply. */
+export const namesDesk = (label) => /(?:현장|방문|창구)(?:접수|청약|신청)/.test(onlyLetters(label));
 
 export const isOnlyForReserves = (label) => ONLY_FOR_RESERVES.test(onlyLetters(label));
 
@@ -83,10 +96,13 @@ export function saysOnly(stage, label) {
   );
 }
 
+export const namesVenue = (label) => new RegExp(VENUE).test(onlyLetters(label));
+
 /** A show house by its name, such as 가람 센트럴 견본주택. */
 export const isVenue = (label) =>
   new RegExp(`^\\D{0,20}${VENUE}(?:방문|현장|접수)*$`).test(onlyLetters(label)) &&
-  !namesOtherMatter(label);
+  !namesOtherMatter(label) &&
+  !/인터넷|특별공급|고령자|장애인|취약|경우|한하여|한함/.test(onlyLetters(label));
 
 /** Whether running text ends as a label does, so that the date after it is what it names. */
 export const endsAsLabel = (label) =>

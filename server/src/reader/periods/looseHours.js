@@ -1,9 +1,13 @@
 // Hours printed apart from their dates: on a later line, in another cell, or in a note.
+import { distinct } from '#core';
 import { namesLunch } from '../printed/index.js';
-import { sharesColumn, sharesRow } from '../document/tables.js';
+import { cellsAbove, sharesColumn, sharesRow } from '../document/tables.js';
 import { endsSentence } from '../document/text.js';
 import {
   channelsIn,
+  namesAnyStage,
+  namesApplication,
+  namesDesk,
   namesOpeningHours,
   isPlain,
   isVenue,
@@ -27,6 +31,7 @@ function canTime(stage, mention) {
   if (
     isLunch(mention) ||
     isAside(mention) ||
+    (stage === 'contract' && namesDesk(label)) ||
     !(saysOnly(stage, label) || isVenue(label)) ||
     headers.some(namesOtherMatter)
   )
@@ -43,7 +48,9 @@ const timedBy = (readings, mention) =>
       channel: decideChannel({ ...mention, headings: [] }, reading.stage) ?? reading.channel,
       hours: mention.hours,
       time: mention.time,
+      ...(mention.closedOn && reading.from < reading.to && { closedOn: mention.closedOn }),
       varies: mention.varies,
+      lastDay: mention.lastDay,
       page: mention.node.page,
     }));
 
@@ -74,23 +81,64 @@ export function hoursBelow({ dated, added, column }, mention) {
   return timedBy(channelsIn(mention.label).length ? dated : dated.filter(isUntimed), mention);
 }
 
+const stagesOf = (readings) => distinct(readings.map(({ stage }) => stage));
+
+/**
+ * Under several stages' columns, or as a note under the whole table, hours may be anyone's. They
+ * go to the stage that they name. Unnamed, they are an application's if one is among the stages,
+ * and otherwise serve all, unless they are a desk's or a show house's own.
+ */
+function sharersOf(readings, { label, headers }) {
+  const named = stagesIn(label);
+  if (named.length) return readings.filter(({ stage }) => named.includes(stage));
+  const applications = readings.filter(({ stage }) => stage === 'application');
+  if (applications.length) return channelsIn(label).length ? applications : [];
+  const isAnothers = [label, ...headers].some(
+    (words) => namesOpeningHours(words) || namesDesk(words),
+  );
+  return isAnothers ? [] : readings;
+}
+
 /**
  * Hours in a cell of their own go with the dates in their row, or, in a row without dates, with
  * those above them. `cells` are `{cell, readings, loose}`.
  */
-export function hoursAcrossCells(cells, hasStageColumns) {
+export function hoursAcrossCells(table, cells, hasStageColumns) {
   const dated = cells.filter(({ readings }) => readings.length);
   return cells.flatMap(({ cell, loose }) => {
     const inRow = dated.filter((other) => sharesRow(other.cell, cell));
-    const partners =
-      inRow.length && !hasStageColumns
-        ? inRow
-        : dated.filter((other) => sharesColumn(other.cell, cell));
-    const readings = partners.flatMap((other) => other.readings);
+    const isByRow = inRow.length > 0 && !hasStageColumns;
+    const isHeaded = cellsAbove(table, cell).some(({ text }) => namesAnyStage(text));
+    const inColumn = dated.filter(
+      (other) => sharesColumn(other.cell, cell) && (isHeaded || other.cell.top <= cell.top),
+    );
+    const readings = (isByRow ? inRow : inColumn).flatMap((other) => other.readings);
+    const stages = stagesOf(readings);
     // Unless stages stand side by side above a shared cell, the hours must be of one stage.
-    if (!hasStageColumns && new Set(readings.map(({ stage }) => stage)).size > 1) return [];
-    return loose.flatMap((mention) => timedBy(readings.filter(isUntimed), mention));
+    if (!hasStageColumns && stages.length > 1) return [];
+    const isNote = !isByRow && cell.left === table.left && cell.right === table.right;
+    return loose.flatMap((mention) => {
+      const isShared =
+        isNote || stages.length > 1 || (!isByRow && mention.headers.some(namesOpeningHours));
+      const own =
+        isShared && stages.join() !== 'application' ? sharersOf(readings, mention) : readings;
+      return timedBy(own.filter(isUntimed), mention);
+    });
   });
+}
+
+/** `청약신청 시간 : 09:00~17:30`, among the instructions, is for every day of applying online. */
+function hoursOfApplying(readings, mention) {
+  const words = [mention.label, ...mention.headings.slice(0, 1)];
+  const isForAll =
+    /시간/.test(mention.label) && !words.some((each) => /순위|(?:특별|일반|우선)공급/.test(each));
+  const isInPerson = decideChannel(mention, 'application') === 'inPerson';
+  const own = readings.filter(
+    ({ stage, channel }) => stage === 'application' && channel !== 'inPerson',
+  );
+  // Over several days, such hours could be daily, or the first day's opening and the last's close.
+  const fits = own.every(isUntimed) && own.every(({ from, to }) => from === to);
+  return isForAll && !isInPerson && fits ? timedBy(own, mention) : [];
 }
 
 /** `※ 계약 시간 : 10:00~16:00` names its stage, so it goes with that page's one such period. */
@@ -101,6 +149,10 @@ export function hoursInNotes(readings, loose) {
     const stages = stagesIn(isBare ? (headings[0] ?? '') : label);
     const own = readings.filter(({ stage, page }) => stage === stages.join() && page === node.page);
     const isOnePeriod = new Set(own.map(({ from, to }) => from + to)).size === 1;
-    return isOnePeriod && own.every(isUntimed) ? timedBy(own, mention) : [];
+    if (isOnePeriod) return own.every(isUntimed) ? timedBy(own, mention) : [];
+    const isOfApplying = stages.length
+      ? stages.join() === 'application'
+      : namesApplication(label) && stagesIn(headings[0] ?? '').join() === 'application';
+    return isOfApplying ? hoursOfApplying(readings, mention) : [];
   });
 }

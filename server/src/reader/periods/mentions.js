@@ -1,14 +1,16 @@
 // Finds each printed period in a run of paragraphs, with the words just before and after it.
+import { addDays } from '#core';
 import { findPrintedPeriods } from '../printed/index.js';
 import { markerLevel, squeezed } from '../document/text.js';
 import { columnAt, withWalls } from './columns.js';
+import { lastDayHours } from './lastDay.js';
 
 const LABEL_REACH = 30;
 const LONGEST_LABEL_LINE = 24;
 const STACKED_LINES = 4;
 /** Hours that differ on one of the days cannot be stated as one window. */
 const EXCEPTION =
-  /^[^]{0,45}?(?:마지막 ?날?|마감일|최종일|첫 ?날|[토일]요일|토 ?[·,/] ?일|주말|공휴일|단, ?[\d. ]+\(.\)|\(.\)[은는])(?:(?!제외|포함|휴무)[^\d\n]){0,10}(?:\d\d? ?(?::|시(?!간))|오[전후]|단축)/;
+  /^[^]{0,45}?(?:마지막 ?날?|마감일|최종일|종료일|첫 ?날|(?<![\d.(] ?)[월화수목금]요일(?=[은는])|[토일]요일|토 ?[·,/] ?일|주말|공휴일|단, ?[\d. ]+\(.\)|\(.\)[은는])(?:\([\d. ]{3,12}(?:\(.\))?\))?(?:(?!제외|포함|휴무)[^\d\n]){0,10}(?:\d\d? ?(?::|시(?!간))|오[전후]|단축)/;
 const EXCEPTION_REACH = 80;
 /** `old → new`, in a correction. */
 const REPLACED = /^[ .)]*[→⇒][ (]*$/;
@@ -42,12 +44,13 @@ function labelIn(before, paragraphs, place) {
 
 /**
  * Each is a period with its `label`, the text `after` it, the paragraph `node` and the `column`
- * it starts in, and whether its hours are said to differ on some day, as `varies`.
+ * it starts in, and whether its hours are said to differ on some day, as `varies`. If that is
+ * the last day, `lastDay` has its hours.
  */
 export function mentionsIn(paragraphs, nearDay) {
   const text = paragraphs.map(asPrinted).join('\n');
   const periods = findPrintedPeriods(withWalls(text, paragraphs), { nearDay });
-  let [place, start] = [0, 0];
+  let [place, start, label] = [0, 0, ''];
   return periods.flatMap(({ index, end, ...period }, at) => {
     while (start + paragraphs[place].text.length < index)
       start += paragraphs[place++].text.length + 1;
@@ -58,10 +61,22 @@ export function mentionsIn(paragraphs, nearDay) {
     const after = text.slice(end, Math.min(end + LABEL_REACH, periods[at + 1]?.index ?? Infinity));
     if (periods[at + 1] && REPLACED.test(after)) return [];
     const isDaily = period.hours?.continuous === false && (!period.from || period.from < period.to);
+    const following = text.slice(end, end + EXCEPTION_REACH);
+    const lastDay = isDaily ? lastDayHours(period, following) : null;
+    const own = labelIn(text.slice(from, index), paragraphs, place);
+    // `3.8~3.9 10:00~17:00, 3.10 10:00~14:00` is one period under one label.
+    const goesOn =
+      !/[가-힣]/.test(own) &&
+      earlier?.hours &&
+      period.hours &&
+      earlier.to &&
+      addDays(earlier.to, 1) === period.from;
+    label = goesOn ? label : own;
     return {
       ...period,
-      varies: isDaily && EXCEPTION.test(text.slice(end, end + EXCEPTION_REACH)),
-      label: labelIn(text.slice(from, index), paragraphs, place),
+      varies: isDaily && (Boolean(lastDay) || EXCEPTION.test(following)),
+      lastDay,
+      label,
       after,
       node: paragraphs[place],
       place,

@@ -6,14 +6,17 @@ import {
   endsAsLabel,
   isPlain,
   isSuperseded,
+  listsMatters,
   namesApplication,
+  namesFirstCome,
+  namesInstalment,
   namesOtherMatter,
   namesSideDeal,
   stagesIn,
 } from './labels.js';
 
 /** After a lone date, these make it a deadline or a reference day. */
-const DEADLINE = /^[\s.)\]]*(?:까지|부터|이[전내]|전까지|현재|기준|의? ?우체국|소인|~)/;
+const DEADLINE = /^[\s.)\]]*(?:까지|부터|이[전내]|전까지|현재|기준|의? ?우체국|소인|시행|개정|~)/;
 const IN_A_SENTENCE = /^[ .)\]]*(?!예정|시간)[가-힣「『]|^\s*이후/;
 const CALLED_A_DATE = /(?:일 ?[시정자]?|기 ?[간한]|발 ?표)(?: ?및 ?(?:장소|시간))?[^가-힣]*$/;
 /** Those found ineligible hand in documents on days of their own. */
@@ -39,6 +42,7 @@ function stagesUnder(headings, words) {
     return namesOtherMatter(heading) && !namesApplication(heading) ? [] : ['application'];
   }
   if (namesOtherMatter(heading) && !stages.some(isPostingStage)) return [];
+  if (listsMatters(heading) && !words.every(isPlain)) return [];
   if (stages.length) return stages.length === 1 ? stages : [];
   return namesApplication(heading) && endsAsLabel(heading) ? ['application'] : [];
 }
@@ -55,9 +59,12 @@ function stagesHeadedBy(header) {
 
 /** Whether a header, alone, says that what stands under it belongs to no stage. */
 export const headsOtherMatter = (header) =>
-  namesSideDeal(header) || isSuperseded(header) || stagesHeadedBy(header)?.length === 0;
+  namesSideDeal(header) ||
+  namesFirstCome(header) ||
+  isSuperseded(header) ||
+  stagesHeadedBy(header)?.length === 0;
 
-function namedStages({ label, headers, headings, hours }) {
+function namedStages({ label, headers, headings, hours, isAmongStages }) {
   const own = stagesIn(label).slice(-1);
   if (namesOtherMatter(label) && !own.some(isPostingStage)) return [];
   if (!isPlain(label) && !endsAsLabel(label)) return [];
@@ -67,6 +74,7 @@ function namedStages({ label, headers, headings, hours }) {
   if (headed) return headed;
   const words = [label, ...headers];
   const isApplication = words.some(namesApplication);
+  if (isApplication && isAmongStages) return ['application'];
   // Any date at all may stand under a heading, so it must be called one, or have hours.
   const isCalledDate = words.some((each) => CALLED_A_DATE.test(each) && isPlain(each));
   return isApplication || isCalledDate || hours ? stagesUnder(headings, words) : [];
@@ -92,15 +100,18 @@ function suits(stage, mention) {
 export function decideStages(mention) {
   const { label, headers, headings } = mention;
   if ([label, ...headers, ...headings].some(namesSideDeal)) return [];
+  if (headers.some(namesInstalment)) return [];
   if ([...headers, ...headings.slice(0, 1)].some(isSuperseded)) return [];
   return namedStages(mention).filter((stage) => suits(stage, mention));
 }
 
 /** Hours that serve both channels are an application's online hours, and a contract's only ones. */
-export function decideChannel({ label, after, headers, headings }, stage) {
+export function decideChannel({ label, after, headers, headings, isAmongStages }, stage) {
   if (isPostingStage(stage)) return null;
   const remark = after.match(/^ *\(([^\d()]*)\)/)?.[1] ?? '';
-  const heading = isPlain(label) || stage === 'application' ? headings.slice(0, 1) : [];
+  // A heading over a table of several stages says nothing of any one's channel.
+  const isHeaded = !isAmongStages && (isPlain(label) || stage === 'application');
+  const heading = isHeaded ? headings.slice(0, 1) : [];
   const channels = [label, remark, ...headers, ...heading]
     .map(channelsIn)
     .find((each) => each.length);

@@ -3,6 +3,7 @@ import { resolvePeriod, findPhrases } from './phrases.js';
 import { refuse } from './values.js';
 
 export { CLOSED_DAYS, closedDaysIn } from './closedDays.js';
+export { WEEKDAYS } from './tokens.js';
 export { findPrintedPeriods, namesLunch } from './phrases.js';
 
 const LONGEST_VALUE = 200;

@@ -17,14 +17,14 @@ const LONGEST_GAP = 40;
 const UNTIL = /^[ ./)]*(?:부터[ /]*~?|에서|~|-)[ /(]*$/;
 /** What may stand between a period's dates, its hours and its lunch break: 상담시간 may not. */
 const FILLER =
-  /[ ,.:;/()[\]※*·•▪T-]|까지|\d+ ?일간|(?:(?:계약|체결|접수|신청|청약|제출|방문|운영|가능) ?)*시간[은는]?|점심|중식|휴게|오[전후]|매일|평일|예정|기간 ?[중내]|(?:[토일]요일|[토일]|주말|공휴일|및|[ ,·/])+(?:제외|포함)|[단및]/g;
+  /[ ,.:;/()[\]※*·•▪T-]|까지|\d+ ?일간|(?:(?:계약|체결|접수|신청|청약|제출|방문|운영|가능) ?)*시간[은는]?|점심|중식|휴게|오[전후]|매일|평일|예정|가능|기간 ?[중내]|(?:[토일]요일|[토일]|주말|공휴일|및|[ ,·/])+(?:제외|포함)|[단및]/g;
 const CLOSED = new RegExp(CLOSED_REMARK, 'g');
 /** A remark on days off follows its period at once, or after a count of the days. */
 const TRAILING_REMARK = new RegExp(
   String.raw`^(?:[ ,.()[\]/※*]|까지|단|\d+ ?일간|점심 ?시간|제외|및|[토일](?:요일)? ?포함){0,16}${CLOSED_REMARK}`,
 );
 const LUNCH_BEFORE = /점심|중식|휴게/;
-const LUNCH_AFTER = /^[ )]*(?:까지)?[은는]? ?(?:점심|중식|휴게|제외)/;
+const LUNCH_AFTER = /^[ ):]*(?:까지)?[은는]? ?(?:점심|중식|휴게|(?:및 [가-힣/·, ]{2,12})?제외)/;
 
 /** `~` for a range, a space for other glue, and `|` where the phrase cannot go on. */
 function linkTo(token) {

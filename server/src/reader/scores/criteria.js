@@ -2,6 +2,7 @@
 import { groupedBy } from '#core';
 import { cellsLeftOf, cellsRightOf, tableRows, sharesColumn } from '../document/tables.js';
 import { isNote, oneLine, squeezed, unmarked, withoutNotes } from '../document/text.js';
+import { restrictionIn, scopeIn } from './onlyFor.js';
 
 const POINTS = String.raw`([-–−△+]?) ?(\d\d?) ?점`;
 const ONLY_POINTS = new RegExp(`^${POINTS}$`);
@@ -11,6 +12,7 @@ const POINTS_HEADER = /^(?:배점|점수|[가감]점(?:점수)?)(?:\(점\))?$/;
 const CRITERION_HEADER = /^(?:배점|평가|가점)(?:항목|기준)$/;
 /** Points for each child or year cannot be one choice. */
 const PER_UNIT = /[명인회년] ?(?:당|마다)(?![가-힣])/;
+const REMARK = /^(?:비 ?고|참 ?고|주 ?의|유의 ?사항) ?[:：)]/;
 const LONGEST_CONDITION = 32;
 const SOLE_OPTION = '해당함';
 
@@ -93,12 +95,18 @@ function part(names, options) {
   const name = names.find(({ text }) => listNumberIn(text)) ?? names[0];
   if (!name || !options?.length) return null;
   const scopes = names.slice(0, names.indexOf(name)).filter(({ text }) => !/공 ?통/.test(text));
-  const prefix = names.slice(names.indexOf(name) + 1).map(criterionLabel);
+  const cases = names.slice(names.indexOf(name) + 1);
+  const prefix = cases.map(criterionLabel);
   return {
     name,
     number: listNumberIn(name.text),
     label: criterionLabel(name) + scopes.map(({ text }) => ` (${squeezed(text)})`).join(''),
-    options: options.map((option) => ({ ...option, label: [...prefix, option.label].join(': ') })),
+    onlyFor: scopeIn(scopes) ?? restrictionIn(name.text.split('\n')),
+    options: options.map((option) => ({
+      ...option,
+      label: [...prefix, option.label].join(': '),
+      onlyFor: scopeIn(cases),
+    })),
   };
 }
 
@@ -159,6 +167,12 @@ function rowReaderFor(table, header) {
   return header.some(({ text }) => CRITERION_HEADER.test(squeezed(text))) ? inlineRow : null;
 }
 
+/** A remark may fill a row of its own, beside the points that span it. */
+function isRemarkRow(row) {
+  const top = Math.max(...row.map((cell) => cell.top));
+  return row.every((cell) => cell.top < top || REMARK.test(unmarked(cell.text)));
+}
+
 /** `{criteria}` for a score table, where `criteria` is null unless every row was read. */
 export function readScoreTable(table) {
   const rows = tableRows(table);
@@ -171,11 +185,13 @@ export function readScoreTable(table) {
       ([first]) =>
         !/^(?:합?계|총점)$/.test(squeezed(first.text)) && statementsIn(first.nodes).length,
     )
+    .filter((row) => !isRemarkRow(row))
     .map(readRow);
   if (!parts.length || parts.includes(null)) return { criteria: null };
   const criteria = Array.from(groupedBy(parts, ({ name }) => name).values(), (same) => ({
     number: same[0].number,
     label: same[0].label,
+    onlyFor: same[0].onlyFor,
     options: same.flatMap(({ options }) => (isPenalty(same[0]) ? deducted(options) : options)),
   }));
   const isChoice = ({ label }) => label && !PER_UNIT.test(label) && !mentionsPoints(label);

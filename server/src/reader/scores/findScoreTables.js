@@ -10,6 +10,7 @@ import {
   readScoreTable,
   statementsIn,
 } from './criteria.js';
+import { restrictionIn } from './onlyFor.js';
 
 const SCORING = /[배가감] ?점/;
 const SCORES_COUNT = /[배가]점 ?(?:표|항목|기준|합|[이의] ?높|순|→)/;
@@ -19,6 +20,10 @@ const AWARD = /[:：] ?(?:각 )?\d\d? ?점$/;
 const HOMES_BY_LOT = /동.?호수?[^.,]{0,12}추첨/g;
 const PICKED_BY_LOT =
   /추첨[^.]{0,30}(?:입주자|당첨자|예비자)[^.]{0,12}(?:선정|결정)|(?:입주자|당첨자)[^.]{0,20}선정[^.]{0,60}추첨/;
+
+/** Ranked by savings or the like, applicants draw lots only to break a tie. */
+const ORDERED_BY_MERIT =
+  /(?:저축총액|납입(?:인정)?(?:횟수|회차|금액)|(?:거주|무주택)기간|부양가족수?)[이가](?:많은|긴|오래)/;
 
 const textOf = (node) => node.text ?? node.cells.map(({ text }) => text).join('\n');
 
@@ -102,6 +107,20 @@ function chooseTitle(table) {
   return [...groups, own ? shortHeading(own) : '배점 기준'].join(' · ');
 }
 
+/** An option says whom it is for only where its criterion is for everyone. */
+function finished({ label, options, onlyFor: scope }, place) {
+  const onlyFor = scope ?? restrictionIn([label]);
+  return {
+    key: `c${place + 1}`,
+    label,
+    onlyFor,
+    options: options.map((option) => ({
+      ...option,
+      onlyFor: onlyFor ? null : (option.onlyFor ?? restrictionIn([option.label])),
+    })),
+  };
+}
+
 function scoredTables(nodes) {
   const tables = [];
   const taken = new Set();
@@ -115,11 +134,7 @@ function scoredTables(nodes) {
       title: chooseTitle(node),
       lottery: false,
       page: node.page,
-      criteria: criteria.map(({ label, options }, place) => ({
-        key: `c${place + 1}`,
-        label,
-        options,
-      })),
+      criteria: criteria.map(finished),
     });
   }
   return tables;
@@ -131,6 +146,7 @@ const lotteryTable = (title, { page }) => ({ title, lottery: true, page, criteri
 function wholeLottery(nodes) {
   const paragraphs = nodes.filter(({ text }) => text);
   if (paragraphs.some(({ text }) => mentionsPoints(text) || SCORES_COUNT.test(text))) return [];
+  if (paragraphs.some(({ text }) => ORDERED_BY_MERIT.test(squeezed(text)))) return [];
   const draws = paragraphs.filter(({ text }) =>
     PICKED_BY_LOT.test(squeezed(text).replace(HOMES_BY_LOT, '')),
   );

@@ -47,6 +47,14 @@ function headersAbove(table, cell) {
   return start < 0 ? [] : above.slice(start, end < 0 ? undefined : end).reverse();
 }
 
+/** Under a header such as 출산자녀수, `1인` counts children and not the household, and must say so. */
+function countLabel(table, cell) {
+  const header = cellsAbove(table, cell).find((each) => !isHousehold(each));
+  const countsChildren =
+    isHousehold(cell) && /^[가-힣]{0,6}자녀수?$/.test(squeezed(header?.text ?? ''));
+  return [countsChildren && labelText(header.text), labelText(cell.text)].filter(Boolean).join(' ');
+}
+
 /** Household sizes head either the columns or the rows. The other headers name the series. */
 function amountQuote(table, cell) {
   const left = cellsLeftOf(table, cell).reverse();
@@ -56,16 +64,17 @@ function amountQuote(table, cell) {
   const size = columns.findLast(isHousehold) ?? rows.findLast(isHousehold);
   if (!size) return [];
   const title = columns.slice(-2, -1).filter(({ text }) => /자녀 ?수/.test(text));
+  const nameOf = (each) => (rows.includes(each) ? countLabel(table, each) : labelText(each.text));
   const series = [...rows, ...(rows.includes(size) ? columns : title)]
     .filter((each) => each !== size && isLabel(each))
-    .map(({ text }) => labelText(text));
+    .map(nameOf);
   const [next] = cellsRightOf(table, cell);
   const share = next && SHARE.test(next.text) ? ` (${next.text})` : '';
   const amount = oneLine(cell.text).replace(/(?<=,\d{3}) ?원?(?![,\d만천]| [만천])/g, '원');
   const kind = !/월평균|자산|자동차/.test(series.join()) && '월평균소득';
   return {
     label: joinedLabel([...findScope(table), kind, ...series]),
-    line: `${labelText(size.text)}: ${amount}${share}`,
+    line: `${nameOf(size)}: ${amount}${share}`,
     page: cell.page,
   };
 }

@@ -15,6 +15,8 @@ export const table = (rows, { lines = 'all', widths } = {}) => ({ rows, lines, w
 
 export const heading = (text) => ({ text, size: 13 });
 
+export const boxed = (text) => table([[text]]);
+
 function drawTable({ rows, lines, widths }, top, { text, rule }) {
   const shares = widths ?? rows[0].map(() => 1);
   const unit = (WIDTH - 2 * MARGIN) / shares.reduce((sum, share) => sum + share);
@@ -95,7 +97,7 @@ export function writeRawPdf(streams, { size = [WIDTH, HEIGHT], encrypted } = {})
   return Buffer.from(`${file}${index}${trailer}\nstartxref\n${file.length}\n%%EOF\n`, 'latin1');
 }
 
-/** A PDF of pages, each a list of lines, headings and tables. `sheet` is `twoUp` or `sideways`. */
+/** A PDF of pages, each a list of lines, headings and tables. `sheet` is `twoUp`, `newspaper` or `sideways`. */
 export function writePdf(pages, { sheet, ...options } = {}) {
   const contents = pages.map((blocks) => drawPage(blocks, options));
   const paired = (content, at) =>
@@ -103,6 +105,10 @@ export function writePdf(pages, { sheet, ...options } = {}) {
   const [streams, size] = {
     upright: [contents],
     twoUp: [contents.flatMap(paired), [2 * WIDTH, HEIGHT]],
+    newspaper: [
+      contents.flatMap(paired).map((content) => `0.7 0 0 1.5 0 0 cm\n${content}`),
+      [1.4 * WIDTH, 1.5 * HEIGHT],
+    ],
     sideways: [contents.map((content) => `0 1 -1 0 ${HEIGHT} 0 cm\n${content}`), [HEIGHT, WIDTH]],
   }[sheet ?? 'upright'];
   return writeRawPdf(

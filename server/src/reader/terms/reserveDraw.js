@@ -1,0 +1,67 @@
+// The day on which reserves are given the homes that winners left, and when they must be inside.
+import { distinct } from '#core';
+import { cellsAbove, cellsLeftOf } from '../document/tables.js';
+import { oneLine } from '../document/text.js';
+import { isOnlyForReserves, isSuperseded, onlyLetters } from '../periods/labels.js';
+import { findPrintedPeriods } from '../printed/index.js';
+
+const LONGEST_LABEL = 40;
+const DRAW = /동호수?(?:배정|추첨|지정)|예비(?:입주자|당첨자)(?:추첨|배정)/;
+/** The reserves' numbers are drawn and posted with the winners, and their papers are due apart. */
+const OTHER_DAY = /발표|선정|순번추첨|서류|공고일|명단|공개/;
+const ENTRY_AFTER =
+  /^[ )]*(?:까지|이?전(?:까지)?)?[ 가-힣]{0,8}?(?:입장|도착|입실)(?! ?(?:시작|가능|개시))/;
+const ENTRY_BEFORE =
+  /(?:입장|도착|입실) ?(?:마감|완료|시간|시각)[ 가-힣]{0,3}[ :：(]*$|입장[ :：(]*$/;
+
+function entryDeadline(text, periods) {
+  const deadlines = periods.flatMap(({ time, hours, index, end }) => {
+    const [before, after] = [text.slice(0, index), text.slice(end)];
+    const isEntry =
+      (ENTRY_AFTER.test(after) && !/^ ?부터/.test(after)) || ENTRY_BEFORE.test(before);
+    // In `14:00 (입장 마감 13:50)` the words belong to the second time.
+    const isNext = /^[ )]*입장 ?(?:마감|시간)[ :：]*\d/.test(after);
+    return isEntry && !isNext && !/^ ?부터/.test(after) ? (time ?? hours?.close ?? []) : [];
+  });
+  return deadlines.sort()[0] ?? null;
+}
+
+/** `around` are the labels of the text's row and column, or else the heading above it. */
+function drawIn({ text: printed, page }, around, nearDay) {
+  const text = oneLine(printed);
+  const periods = findPrintedPeriods(text, { nearDay });
+  const dated = periods.find(({ from }) => from);
+  if (!dated || dated.from !== dated.to) return [];
+  const own = onlyLetters(text.slice(0, dated.index));
+  const isBare = /^(?:동호수?)?(?:추첨|배정|입장)?(?:일[시정자]?)?$/.test(own);
+  const labels = isBare ? [...around.map(onlyLetters), own] : [own];
+  const isDraw =
+    own.length <= LONGEST_LABEL &&
+    labels.some(isOnlyForReserves) &&
+    labels.some((label) => DRAW.test(label)) &&
+    !labels.some((label) => OTHER_DAY.test(label) || isSuperseded(label));
+  return isDraw ? { day: dated.from, entryBy: entryDeadline(text, periods), page } : [];
+}
+
+function drawsIn(node, nearDay) {
+  if (!node.cells)
+    return drawIn(node, node.places.length ? [] : node.headings.slice(0, 1), nearDay);
+  if (!/예비/.test(node.cells.map(({ text }) => text).join() + node.headings[0])) return [];
+  return node.cells.flatMap((cell) => {
+    if (!/\d ?[.월]/.test(cell.text)) return [];
+    const labels = [...cellsLeftOf(node, cell), ...cellsAbove(node, cell)]
+      .map(({ text }) => text)
+      .filter((text) => text.length <= LONGEST_LABEL && !/\d ?[.:] ?\d/.test(text));
+    const namesWho = labels.some((label) => /당첨자|입주자|계약/.test(label));
+    return drawIn(cell, namesWho ? labels : [...labels, ...node.headings.slice(0, 1)], nearDay);
+  });
+}
+
+/** Null where it is left for later, or printed with two days. */
+export function findReserveDraw(nodes, nearDay) {
+  const draws = nodes.flatMap((node) => drawsIn(node, nearDay));
+  if (distinct(draws.map(({ day }) => day)).length !== 1) return null;
+  const timed = draws.filter(({ entryBy }) => entryBy);
+  const isAgreed = distinct(timed.map(({ entryBy }) => entryBy)).length === 1;
+  return isAgreed ? timed[0] : { ...draws[0], entryBy: null };
+}
