@@ -39,6 +39,8 @@ const ONLY_IN_SERVICES = ban(
   'expo-document-picker',
   'expo-intent-launcher',
   'expo-network',
+  'expo-sharing',
+  'expo-clipboard',
   'react-native-keychain',
   'pdfjs-dist',
 );

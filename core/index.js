@@ -9,6 +9,7 @@ export * from './records/index.js';
 export * from './regions/index.js';
 export * from './schedule/index.js';
 export * from './search/index.js';
+export * from './steps/index.js';
 export * from './time/index.js';
 export * from './typed/index.js';
 export * from './watch/index.js';

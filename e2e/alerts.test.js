@@ -112,14 +112,19 @@ test("a tap opens the complex, and “Didn't apply” ends its alerts until it i
 
   await tapNewest(page, 'decline');
   await page.waitForURL('**/complex/manual-gaon');
-  await sees(page, /its alerts have ended/, 'No alerts remain.');
+  await sees(page, /marked “Didn't apply”. 6 alerts ended/, 'No alerts remain.');
   await button(page.getByRole('status'), 'Undo').click();
   await sees(page, '6 set');
 });
 
-test('the check-up sends a test alert, in the page too when the browser will not show it', async () => {
+test('the check-up sends a test alert, or says why it cannot', async () => {
   const page = await site.open('/alerts/check', { at: '2049-01-06 13:12', permissions: [] });
   await sees(page, "This device's clock is wrong", /^Last updated/);
+  await sees(page.getByTestId('check-armed'), 'Notifications are off');
+  await button(page, 'Send a test alert').click();
+  await sees(page, /Couldn't send the test alert. Cause: Notifications are off/);
+  await page.context().grantPermissions(['notifications']);
+  await page.clock.runFor(1000);
   await button(page, 'Send a test alert').click();
   await sees(page, /It comes in 10 seconds/);
   await page.clock.runFor(10_000);

@@ -94,7 +94,7 @@ test('star, apply, winner night, Won, each contract day, signed', async () => {
   await card('won-banner').last().click();
   await button(page, 'I have signed').click();
   await page.getByTestId('won-banner').first().waitFor({ state: 'detached' });
-  await button(page, 'Undo').click();
+  await button(page, 'Undo').last().click();
   await card('won-warning').waitFor();
 });
 
@@ -180,7 +180,7 @@ test('a changed announcement shows old → new until it is seen', async () => {
   await site.publish([GAON, DASOM, { ...SOLBIT, schedule }]);
   await page.reload();
   const banner = page.getByTestId('times-changed');
-  await sees(banner, '5 Jan – 7 Jan 10:00 → 16:00', '5 Jan – 6 Jan 10:00 → 14:00');
+  await sees(banner, 'Tue 5 Jan 10:00 – Thu 7 Jan 16:00', 'Tue 5 Jan 10:00 – Wed 6 Jan 14:00');
   await sees(page, 'Wed 6 Jan 13:00');
   assert.equal(await page.getByText('Thu 7 Jan 15:00').count(), 0);
   await button(banner, 'Got it').click();

@@ -40,7 +40,7 @@ test('a swipe removes a star, and undo brings it back with its switches', async 
   await swipe(gaon.getByText(NAMES[0]), -200);
   await listsInOrder(names(page), [NAMES[1]]);
   assert.match(page.url(), /watchlist$/);
-  await button(page, 'Undo').click();
+  await button(page, 'Undo').last().click();
   await listsInOrder(names(page), NAMES);
   await page.reload();
   assert.equal(await gaon.getByRole('switch', { name: 'Application end' }).isChecked(), false);

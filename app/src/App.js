@@ -7,6 +7,7 @@ import { watchLifecycle } from './services/lifecycle';
 import { keepAppForOffline } from './services/offlineShell';
 import { openAppStore } from './store/appStore';
 import { appWoke } from './store/events';
+import { retryWhileFailing } from './store/retries';
 
 const Starting = styled.ActivityIndicator({ flex: 1 });
 
@@ -22,7 +23,8 @@ export default function App({ openStore = openAppStore }) {
     const wake = (reason) => store.dispatch(appWoke(reason));
     wake('start');
     keepAppForOffline();
-    return watchLifecycle(wake);
+    const stops = [watchLifecycle(wake), retryWhileFailing(store)];
+    return () => stops.forEach((stop) => stop());
   }, [store]);
 
   if (!store)

@@ -5,7 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider, useSelector } from 'react-redux';
 import styled, { ThemeProvider } from 'styled-components/native';
-import { ToastHost } from './components/common';
+import { Overlays } from './components/acts/Overlays';
 import './services/dragClicks';
 import { announceLanguage } from './services/pageLanguage';
 import { selectWords } from './store/preferences';
@@ -33,7 +33,7 @@ export function AppProviders({ store, children }) {
             <SafeAreaProvider>
               <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
               {children}
-              <ToastHost />
+              <Overlays />
             </SafeAreaProvider>
           </Ground>
         </ThemeProvider>

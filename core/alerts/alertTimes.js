@@ -1,6 +1,6 @@
 // The instants that the rows of ALERT_TYPES use. Each takes a segment and its complex's situation.
-import { shortlistCarriers, isPostedAtMidnight, spansOn } from '../schedule/index.js';
-import { DAY, HOUR, eachDay, kstDay, kstInstant } from '../time/index.js';
+import { isPostedAtMidnight, openDays, shortlistCarriers, spansOn } from '../schedule/index.js';
+import { DAY, HOUR, kstDay, kstInstant } from '../time/index.js';
 
 const DAYS_AT_EACH_END = 3;
 
@@ -11,7 +11,7 @@ const withTask = (segments, ...tasks) => segments.filter(({ task }) => tasks.inc
 export const dayBeforeFirst = ({ firstDay }) => nineOClock(firstDay) - DAY;
 export const dayBeforeLast = ({ lastDay }) => nineOClock(lastDay) - DAY;
 export const dayAfterFirst = ({ firstDay }) => nineOClock(firstDay) + DAY;
-export const lastHour = ({ end }) => end - HOUR;
+export const lastHour = ({ due }) => due - HOUR;
 
 export const opening = ({ hours, firstDay, start }) =>
   hours === 'assumed' ? nineOClock(firstDay) : start;
@@ -25,9 +25,7 @@ export function lastMorning(segment) {
 /** A winner's mornings before the last: of a long period, those at its two ends. */
 export function winnerMornings(segment, { hasWon }) {
   if (!hasWon) return null;
-  const days = eachDay(segment.firstDay, segment.lastDay).filter(
-    (day) => spansOn(segment, day).length,
-  );
+  const days = openDays(segment);
   return days
     .filter((day, index) => index < DAYS_AT_EACH_END || index >= days.length - DAYS_AT_EACH_END)
     .slice(0, -1)

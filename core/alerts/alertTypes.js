@@ -34,8 +34,8 @@ const DUTY = ['contractStart'];
 const EITHER_DEADLINE = ['appEnd', 'contractStart'];
 
 // A type rings while any of its star's switches is on, and its global switch too, which a win
-// overrides. `at` gives an instant, several or null. Its words are `alerts.type.<name>` for lists
-// of types, and its segment's times, or else the sentence that the last column names.
+// overrides. `at` gives an instant, several or null. Settings lists it as `alerts.type.<name>`. It
+// says its segment's times, or else the sentence that the last column names.
 // prettier-ignore
 const ROWS = [
   // name                 topic        eventType           offset       at                 star's switches  global switch  channel

@@ -4,8 +4,9 @@ import { inOrderOfNeed, onePerTopic } from './instants.js';
 /**
  * The alerts of `plan` that came due unseen and still matter, the latest for each topic. A phone
  * cannot say what it showed, so each counts as unseen until `seenAt` (by complex id) passes it.
+ * `wasSet(alert)` is false for one whose switch was off at its time.
  */
-export function catchUpList({ plan, watchItems, progress, seenAt, now }) {
+export function catchUpList({ plan, watchItems, progress, seenAt, wasSet = () => true, now }) {
   const seenUntil = new Map(
     watchItems.map(({ complexId, createdAt }) => [
       complexId,
@@ -17,7 +18,7 @@ export function catchUpList({ plan, watchItems, progress, seenAt, now }) {
     ({ complexId, fireAt, mattersUntil }) =>
       fireAt <= present && present < mattersUntil && seenUntil.get(complexId) < fireAt,
   );
-  return inOrderOfNeed(onePerTopic(due), progress, kstDay(now)).map((alert) => ({
+  return inOrderOfNeed(onePerTopic(due.filter(wasSet)), progress, kstDay(now)).map((alert) => ({
     ...alert,
     state: 'fired',
   }));

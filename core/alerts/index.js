@@ -3,3 +3,4 @@ export * from './armingWindow.js';
 export * from './catchUp.js';
 export * from './instants.js';
 export * from './planAlerts.js';
+export * from './silence.js';

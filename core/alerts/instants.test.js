@@ -59,12 +59,12 @@ test('the catch-up list holds the latest unseen alert of each open deadline', ()
       ({ complexId, fireAt, state }) => `${complexId.at(-1)} ${fireAt.slice(8, 16)} ${state}`,
     );
   assert.deepEqual(due('2027-01-12 08:59'), []);
-  assert.deepEqual(due('2027-01-13 16:40'), ['a 13T16:30 fired', 'b 13T15:00 fired']);
+  assert.deepEqual(due('2027-01-13 16:40'), ['a 13T16:30 fired', 'b 13T11:00 fired']);
   assert.deepEqual(due('2027-01-13 16:40', { 'applyhome-a': at('2027-01-13 16:30') }), [
-    'b 13T15:00 fired',
+    'b 13T11:00 fired',
   ]);
   // The contract's hours are assumed, so it may be open until its day ends.
-  assert.deepEqual(due('2027-01-13 17:30'), ['b 13T15:00 fired']);
+  assert.deepEqual(due('2027-01-13 17:30'), ['b 13T11:00 fired']);
   assert.deepEqual(due('2027-01-14 00:00'), []);
 });
 

@@ -1,11 +1,7 @@
 import { groupedBy } from '../collections.js';
 import { isPosting } from '../records/index.js';
-import {
-  appointmentSegment,
-  isFinished,
-  remainingSegments,
-  toSegments,
-} from '../schedule/index.js';
+import { toSegments } from '../schedule/index.js';
+import { isFinished, listSteps } from '../steps/index.js';
 import { kstIso } from '../time/index.js';
 import { ALERT_TYPES } from './alertTypes.js';
 
@@ -19,13 +15,11 @@ const isSwitchedOn = ({ starSwitches, globalSwitch }, { enabledEvents }, setting
 function eachAlert(watchItem, items, progress, settings, visit) {
   if (isFinished(progress)) return;
   const segments = toSegments(items);
-  const appointments = progress?.appointments?.map(appointmentSegment) ?? [];
-  const remaining = new Set([...remainingSegments(segments, progress), ...appointments]);
   const hasWon = progress?.status === 'won';
   const situation = { segments, hasWon, winnerAlert: settings.winnerAlert };
-  for (const segment of [...segments, ...appointments]) {
+  for (const { segment, role } of listSteps({ segments }, { progress }, 0)) {
     for (const type of TYPES_BY_TASK.get(segment.task)) {
-      const isOwed = type.isOwed ? type.isOwed(segment) : remaining.has(segment);
+      const isOwed = type.isOwed ? type.isOwed(segment) : role !== 'done';
       if (!isOwed || !isSwitchedOn(type, watchItem, settings, situation)) continue;
       const times = type.at(segment, situation) ?? [];
       const until = type.until(segment, situation);
@@ -67,7 +61,7 @@ export function planAlerts({ watchItems, schedule, settings, progress, now }) {
         eventType: type.eventType,
         offset: type.offset,
         fireAt,
-        closesAt: isPosting(segment) ? null : instant(segment.end).iso,
+        closesAt: isPosting(segment) ? null : instant(segment.due).iso,
         mattersUntil: instant(until).iso,
         state: 'pending',
       });

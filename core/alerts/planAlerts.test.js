@@ -219,7 +219,7 @@ describe('documents and contracts', () => {
     const inPerson = { ...CONTRACT, channel: 'inPerson', from: '2027-01-28', to: '2027-01-28' };
     assert.deepEqual(only(/atEnd/, plan([{ ...CONTRACT, channel: 'online', hours }, inPerson])), [
       '01-27 15:00 contractStart atEnd',
-      '01-28 15:00 contractStart atEnd',
+      '01-28 11:00 contractStart atEnd',
     ]);
   });
 

@@ -10,6 +10,7 @@ import {
   addDays,
   armingWindow,
   planAlerts,
+  toSegments,
 } from '../index.js';
 import { ZONES, at, makeListing, makeWatchItem, rankedPeriods } from '../testing/index.js';
 
@@ -85,8 +86,8 @@ test('with everything on, every window alerts an hour before it closes', () => {
   check(input, (given) => {
     const plan = planAlerts({ ...everythingOn(given), progress: undefined });
     const times = plan.map(({ fireAt }) => Date.parse(fireAt));
-    for (const { stage, endAt } of given.schedule) {
-      assert.ok(stage === 'winnerAnnounce' || times.includes(Date.parse(endAt) - HOUR));
+    for (const { stage, due, end } of toSegments(given.schedule)) {
+      assert.ok(due <= end && (stage === 'winnerAnnounce' || times.includes(due - HOUR)));
     }
   });
 });

@@ -1,70 +1,101 @@
+import { planAlerts } from '../alerts/index.js';
 import { distinct, groupedBy } from '../collections.js';
 import { isPosting } from '../records/index.js';
-import { NO_PROGRESS, spansOn } from '../schedule/index.js';
-import { eachDay, kstDay, kstInstant, kstTime } from '../time/index.js';
+import { foldDays, openDays, spansOn } from '../schedule/index.js';
+import { NO_PROGRESS, listSteps } from '../steps/index.js';
+import { kstDay, kstInstant, kstTime } from '../time/index.js';
+import { WATCH_EVENTS } from '../watch/index.js';
 import { describeTiming, segmentNotes, stageLabel } from '../words/index.js';
 
 const capitalised = (text) => text[0].toUpperCase() + text.slice(1);
 
-/** Each daily window or slot. What stays open overnight is one window. */
-const openWindows = (segment) =>
-  segment.daily
-    ? eachDay(segment.firstDay, segment.lastDay).flatMap((day) => spansOn(segment, day))
-    : [{ start: segment.start, end: segment.end }];
-
-function timingNotes(words, segment, star) {
-  // A file is read on any day, so it is worded as from before everything.
-  const { closes, when } = describeTiming(words, segment, 0, 'dated');
-  const isAssumedWindow = segment.hours === 'assumed' && !isPosting(segment);
-  return [
-    capitalised(closes ?? when),
-    isAssumedWindow &&
-      words.t('calendarFile.assumedWindow', { hours: words.format.hours(segment) }),
-    ...segmentNotes(words, segment, star, 0),
-  ];
+/** Each daily window or slot, numbered. What stays open overnight is one window. */
+function openWindows(segment) {
+  const { daily, slots, start, end } = segment;
+  const byDay = () => openDays(segment).flatMap((day) => spansOn(segment, day));
+  const windows = slots.length ? slots : daily ? byDay() : [{ start, end }];
+  return windows.map((window, index) => ({ ...window, number: index + 1 }));
 }
 
 /** The window that an alert warns of. A day-before alert looks past the day on which it rings. */
 function windowFor(windows, { fireAt, offset }) {
   const at = Date.parse(fireAt);
   const after = offset === 'dayBefore' ? kstInstant(kstDay(at), '24:00') : at;
-  return windows.find(({ end }) => end > after);
+  return windows.find(({ start, end }) => end > after || start === after);
 }
 
-function timedEvents(segment, alerts) {
-  const windows = openWindows(segment);
-  const own = alerts.filter(({ segmentId }) => segmentId === segment.id);
-  const alertsByWindow = groupedBy(own, (alert) => windowFor(windows, alert));
-  return windows.map((window, index) => ({
+function segmentEvents(words, segment, star, alerts, now) {
+  const { t, format } = words;
+  const { leading, hidden, last } = foldDays(segment, kstDay(now));
+  const shown = [...leading, ...last];
+  const isFolded = hidden > 0 && segment.daily !== null;
+  const windows = openWindows(segment).filter(
+    ({ start }) => !isFolded || shown.includes(kstDay(start)),
+  );
+  const alertsByWindow = groupedBy(alerts, (alert) => windowFor(windows, alert));
+  // A file is read on any day, so it is worded as from before everything.
+  const { closes, when } = describeTiming(words, segment, 0, 'dated');
+  const isAssumedWindow = segment.hours === 'assumed' && !isPosting(segment);
+  const notes = [
+    capitalised(closes ?? when),
+    isAssumedWindow && t('calendarFile.assumedWindow', { hours: format.hours(segment) }),
+    isFolded && t('calendarFile.folded', { count: hidden }),
+    ...segmentNotes(words, segment, star, 0),
+  ];
+  return windows.map((window) => ({
     // Numbered, not dated, so that a calendar moves the event when its date is corrected.
-    key: `${segment.id}:${index + 1}`,
-    ...window,
+    key: `${segment.id}:${window.number}`,
+    start: window.start,
+    end: window.end,
+    notes,
     alarms: distinct(alertsByWindow.get(window)?.map(({ fireAt }) => Date.parse(fireAt))),
   }));
 }
 
-/** One complex's events, as `{key, start, end, summary, notes, alarms}`. */
-export function listEvents(words, timeline, alerts) {
+/** Every alert that the steps can give, past ones included: a calendar has switches of its own. */
+const everyAlert = ({ complex: { id }, items }, progress, winnerAlert) =>
+  planAlerts({
+    watchItems: [{ id, complexId: id, enabledEvents: WATCH_EVENTS }],
+    schedule: items,
+    settings: { dayBeforeOn: true, atEndOn: true, winnerAlert },
+    progress: { [id]: progress },
+    now: 0,
+  });
+
+/**
+ * The events for one complex's steps, as `writeCalendar` takes them. `isWanted(step)` chooses among
+ * those that the user has not ruled out, and `revision` rises when the complex changes.
+ */
+export function listEvents(words, timeline, options) {
+  const { progress = NO_PROGRESS, winnerAlert, isWanted = () => true, revision = 0, now } = options;
   const { t, format } = words;
-  const { complex, segments } = timeline;
+  const { complex } = timeline;
   const isCancelled = complex.status === 'cancelled';
   const tags = [complex.sample && 'sample', isCancelled && 'cancelled'].filter(Boolean);
   const title = [...tags.map((tag) => `[${t(`calendarFile.${tag}`)}]`), complex.name].join(' ');
-  const updatedAt = Date.parse(complex.updatedAt);
+  const stamp = Date.parse(complex.updatedAt);
   const footer = [
     complex.status !== 'listed' && t(`schedule.status.${complex.status}`),
     t('calendarFile.asOf', {
-      when: format.zoned(`${format.dayWithYear(kstDay(updatedAt))} ${kstTime(updatedAt)}`),
+      when: format.zoned(`${format.dayWithYear(kstDay(stamp))} ${kstTime(stamp)}`),
     }),
     complex.announcementUrl,
   ];
-  return segments.flatMap((segment) => {
-    const caveat = segment.hours === 'assumed' && t('calendarFile.assumed');
-    const summary = [title, stageLabel(words, segment, complex), caveat]
-      .filter(Boolean)
-      .join(' · ');
-    const star = { timeline, progress: NO_PROGRESS };
-    const notes = [...timingNotes(words, segment, star), ...footer].filter(Boolean);
-    return timedEvents(segment, alerts).map((event) => ({ ...event, summary, notes }));
-  });
+  const alerts = isCancelled ? [] : everyAlert(timeline, progress, winnerAlert);
+  return listSteps(timeline, { progress }, now)
+    .filter((step) => step.role !== 'done' && isWanted(step))
+    .flatMap(({ segment }) => {
+      const caveat = segment.hours === 'assumed' && t('calendarFile.assumed');
+      const label = stageLabel(words, segment, complex);
+      const summary = [title, label, caveat].filter(Boolean).join(' · ');
+      const own = alerts.filter(({ segmentId }) => segmentId === segment.id);
+      return segmentEvents(words, segment, { timeline, progress }, own, now).map((event) => ({
+        ...event,
+        notes: [...event.notes, ...footer].filter(Boolean),
+        summary,
+        stamp,
+        revision,
+        isCancelled,
+      }));
+    });
 }

@@ -28,7 +28,8 @@ export function workOutMissPenalty({ offer, rules }) {
   }
   const years = printed ?? yearsByFlags(offer, rules);
   const accountSpent = offer === 'ranked' || offer === 'convertibleRental';
-  const priorityBarred = accountSpent || years > 0 || (offer === 'remaining' && years !== null);
+  // A 재공급 winner is always recorded, whatever the area.
+  const priorityBarred = accountSpent || years > 0 || offer === 'remaining';
   return {
     kind: priorityBarred ? 'restricted' : years === null ? 'unknown' : 'none',
     years,

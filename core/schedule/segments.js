@@ -1,6 +1,16 @@
 import { distinct, groupedBy } from '../collections.js';
-import { APPLICATION_STAGES, UNKNOWN, isApplication } from '../records/index.js';
-import { DAY, HOUR, closingDay, kstDay, kstInstant, kstIso } from '../time/index.js';
+import { APPLICATION_STAGES, UNKNOWN, isApplication, isDuty } from '../records/index.js';
+import {
+  DAY,
+  HOUR,
+  addDays,
+  closingDay,
+  eachDay,
+  isDayOff,
+  kstDay,
+  kstInstant,
+  kstIso,
+} from '../time/index.js';
 
 /** What each stage asks of the user, in the order that the stages usually come. */
 const TASKS = {
@@ -13,6 +23,8 @@ const TASKS = {
   [UNKNOWN]: 'deadline',
 };
 const STAGE_ORDER = Object.keys(TASKS);
+
+const EARLIEST_ONE_DAY_CLOSE = '12:00';
 
 export const stageOrder = ({ stage }) => STAGE_ORDER.indexOf(stage) + 1;
 
@@ -53,7 +65,9 @@ function toSegment(items) {
   const { start, end } = outerBounds(item, slots, daily);
   const lastDay = closingDay(end);
   const hours = item.hours ?? 'standard';
-  const smsAt = item.smsAt ? Date.parse(item.smsAt) : null;
+  const firstDay = kstDay(start);
+  const smsAt = Date.parse(item.smsAt);
+  const mayCloseAtNoon = hours === 'assumed' && item.stage === 'contract' && firstDay === lastDay;
   return {
     id: item.id,
     stage: item.stage,
@@ -64,17 +78,58 @@ function toSegment(items) {
     end,
     // Nobody published an assumed closing time, so the stage is over only when its day is.
     over: hours === 'assumed' ? kstInstant(lastDay) + DAY : end,
-    firstDay: kstDay(start),
+    // When to act by. A one-day contract has been known to close at noon.
+    due: mayCloseAtNoon ? kstInstant(lastDay, EARLIEST_ONE_DAY_CLOSE) : end,
+    firstDay,
     lastDay,
     hours,
     daily,
     slots,
     channel: item.channel ?? null,
     page: item.page ?? null,
-    smsAt,
+    // The text message is named only where it follows the posting.
+    smsAt: smsAt > start ? smsAt : null,
     audiences: distinct(items.map(({ audience }) => audience).filter(Boolean)),
     isSplit: false,
   };
+}
+
+const continues = (earlier, later) =>
+  isDuty(later) &&
+  later.stage === earlier.stage &&
+  later.channel === earlier.channel &&
+  String(later.audiences) === String(earlier.audiences) &&
+  later.start >= earlier.end &&
+  eachDay(addDays(earlier.lastDay, 1), addDays(later.firstDay, -1)).every(isDayOff);
+
+function joined(earlier, later) {
+  const parts = [earlier, later];
+  const hours = parts.some((part) => part.hours === 'assumed') ? 'assumed' : later.hours;
+  const daily = earlier.daily &&
+    later.daily && {
+      open: [earlier.daily.open, later.daily.open].sort()[0],
+      close: [earlier.daily.close, later.daily.close].sort()[1],
+    };
+  const slots = parts.flatMap((part) =>
+    part.slots.length
+      ? part.slots
+      : eachDay(part.firstDay, part.lastDay).flatMap((day) => spansOn(part, day)),
+  );
+  const { end, lastDay } = later;
+  const over = hours === 'assumed' ? kstInstant(lastDay) + DAY : end;
+  const items = [...earlier.items, ...later.items];
+  return { ...earlier, items, end, due: end, over, lastDay, hours, daily, slots };
+}
+
+/** Periods that follow one another in one channel, as when the last day closes early, are one. */
+function withContinuationsJoined(segments) {
+  const kept = [];
+  for (const segment of segments) {
+    const index = kept.findLastIndex((earlier) => continues(earlier, segment));
+    if (index < 0) kept.push(segment);
+    else kept[index] = joined(kept[index], segment);
+  }
+  return kept;
 }
 
 const sameTimesKey = (item) =>
@@ -87,30 +142,16 @@ const sameTimesKey = (item) =>
  */
 export function toSegments(items) {
   const shortlists = items.filter((item) => item.shortlistAt).map(shortlistItem);
-  const segments = Array.from(
-    groupedBy([...items, ...shortlists], sameTimesKey).values(),
-    toSegment,
+  const segments = withContinuationsJoined(
+    Array.from(groupedBy([...items, ...shortlists], sameTimesKey).values(), toSegment).sort(
+      (a, b) => a.start - b.start || stageOrder(a) - stageOrder(b),
+    ),
   );
   for (const segment of segments) {
     segment.isSplit = segments.some((other) => other !== segment && other.stage === segment.stage);
   }
-  return segments.sort((a, b) => a.start - b.start || stageOrder(a) - stageOrder(b));
+  return segments;
 }
-
-/** A time that the user was given, as a segment with no length. */
-export const appointmentSegment = (appointment) => ({
-  ...toSegment([
-    {
-      id: appointment.id,
-      stage: 'appointment',
-      startAt: appointment.at,
-      endAt: appointment.at,
-      hours: 'stated',
-    },
-  ]),
-  lastDay: kstDay(Date.parse(appointment.at)),
-  appointment,
-});
 
 /** The segments that a shortlist was published with: the documents, or else the winners. */
 export const shortlistCarriers = (shortlist, segments) =>
@@ -141,6 +182,7 @@ export function spansOn(segment, day) {
 export function stateAt(segment, now) {
   if (now >= segment.over) return 'ended';
   if (now < segment.start) return 'upcoming';
+  if (now >= segment.due) return 'maybeOpen';
   const spans = spansOn(segment, kstDay(now));
   if (spans.some(({ start, end }) => start <= now && now < end)) return 'open';
   return segment.hours === 'assumed' && now >= spans.at(-1)?.end ? 'maybeOpen' : 'paused';

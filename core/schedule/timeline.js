@@ -14,3 +14,7 @@ export const matchesFilters = (complex, { regions, housingTypes, supplyTypes }) 
   allows(regions, (region) => region === complex.region || complex.region === NATIONWIDE) &&
   allows(housingTypes, (type) => type === complex.housingType) &&
   allows(supplyTypes, (type) => complex.supplyTypes.includes(type));
+
+/** What casts doubt on a timeline's times: its complex's status, and `stale`. */
+export const statusFlags = ({ complex: { status }, isStale }) =>
+  [status !== 'listed' && status, isStale && 'stale'].filter(Boolean);

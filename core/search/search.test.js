@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { assemble, disassemble } from 'es-hangul';
 import fc from 'fast-check';
-import { nextTurn, toTimeline } from '../schedule/index.js';
+import { toTimeline } from '../schedule/index.js';
+import { findTurn } from '../steps/index.js';
 import { at, makeListing, rankedPeriods } from '../testing/index.js';
 import { inOrderOfTurn, searchTimelines } from './index.js';
 
@@ -80,11 +81,11 @@ test('the nearest application comes first, and what has ended last', () => {
   const timelines = starts.map((day) =>
     toTimeline(makeListing({ periods: day ? rankedPeriods(day) : [] })),
   );
-  const ordered = inOrderOfTurn(timelines, ({ segments }) =>
-    nextTurn(segments, at('2027-01-06 09:00')),
+  const { live, rest } = inOrderOfTurn(timelines, (timeline) =>
+    findTurn(timeline, {}, at('2027-01-06 09:00')),
   );
   assert.deepEqual(
-    ordered.map((timeline) => timelines.indexOf(timeline)),
+    [...live, ...rest].map((timeline) => timelines.indexOf(timeline)),
     [4, 1, 5, 2, 3, 0],
   );
 });

@@ -1,7 +1,8 @@
 // An alert is worded from where its stage stands at some instant, so one set of sentences serves a
 // notification, the list of those to come, and the catch-up list days later.
 import { alertType } from '../alerts/index.js';
-import { appointmentSegment, workOutMissPenalty } from '../schedule/index.js';
+import { spansOn, workOutMissPenalty } from '../schedule/index.js';
+import { appointmentSegment } from '../steps/index.js';
 import { kstDay, kstTime } from '../time/index.js';
 import { describeTiming } from './describeTiming.js';
 import { stageLabel } from './stageLabel.js';
@@ -16,11 +17,20 @@ export function missWarning({ t }, complex) {
   return years ? t('message.miss.restrictedYears', { count: years }) : t(`message.miss.${kind}`);
 }
 
-function textMessageNote({ t }, { smsAt, start }, now) {
-  if (smsAt === null || smsAt < start) return null;
+function textMessageNote({ t }, { smsAt }, now) {
+  if (smsAt === null) return null;
   return t(now < smsAt ? 'message.note.textFollows' : 'message.note.textSent', {
     time: kstTime(smsAt),
   });
+}
+
+/** On a day before the last, the hours in which to turn up. */
+function todaysHours({ t, format }, segment, now) {
+  const today = kstDay(now);
+  if (!segment.daily || segment.hours === 'assumed' || today === segment.lastDay) return null;
+  const spans = spansOn(segment, today).filter(({ end }) => now < end);
+  const hours = spans.map(format.hours).join(', ');
+  return hours && t('message.note.todaysHours', { hours: format.zoned(hours) });
 }
 
 /** What goes with a segment's times wherever they are read outside the complex's own page. */
@@ -30,8 +40,8 @@ export function segmentNotes(words, segment, { timeline: { complex }, progress, 
   const notes = {
     apply: () => [clash && t('message.note.clash', { others: firstAndMore(words, clash.others) })],
     result: () => [textMessageNote(words, segment, now)],
-    documents: () => [forReserve, t('message.note.documents')],
-    sign: () => [forReserve, missWarning(words, complex)],
+    documents: () => [todaysHours(words, segment, now), forReserve, t('message.note.documents')],
+    sign: () => [todaysHours(words, segment, now), forReserve, missWarning(words, complex)],
     attend: () => [segment.appointment.kind === 'contract' && missWarning(words, complex)],
   };
   return (notes[segment.task]?.() ?? []).filter(Boolean);
@@ -53,7 +63,7 @@ function conditionFor(segment, { timeline: { segments }, progress }) {
 const onCondition = ({ t }, condition, line) =>
   condition ? t(`message.${condition}`, { text: line[0].toLowerCase() + line.slice(1) }) : line;
 
-export function alertSegment({ segmentId, appointmentId }, { timeline, progress }) {
+function alertSegment({ segmentId, appointmentId }, { timeline, progress }) {
   const appointment = progress.appointments.find(({ id }) => id === appointmentId);
   return appointment
     ? appointmentSegment(appointment)
@@ -79,14 +89,15 @@ export function describeAlert(words, alert, star, { asOf, style }) {
     ['documents', 'sign'].includes(segment.task) &&
     segment.lastDay === kstDay(asOf) &&
     segment.start < asOf &&
-    asOf < segment.end;
+    asOf < segment.due;
   const text = [
     isLastDutyDay && t('message.lastDay'),
     describeTiming(words, segment, asOf, style).sentence,
   ];
   return {
     line: onCondition(words, condition, `${label}: ${text.filter(Boolean).join(', ')}`),
-    notes: segmentNotes(words, segment, star, asOf),
+    notes:
+      segment.isApplication && asOf >= segment.over ? [] : segmentNotes(words, segment, star, asOf),
     stage: label.split(' · ')[0],
   };
 }

@@ -6,8 +6,9 @@ import { stageLabel } from './stageLabel.js';
 
 function postingHours({ t }, segment) {
   if (segment.hours === 'assumed') return t('schedule.winnerAssumed');
-  if (segment.hours === 'standard') return t('schedule.winnerMidnight');
-  return t('schedule.postedFrom', { time: kstTime(segment.start) });
+  const time = kstTime(segment.start);
+  if (!segment.smsAt) return t('schedule.postedFrom', { time });
+  return t('schedule.postedWithText', { time, text: kstTime(segment.smsAt) });
 }
 
 function overnightHours({ t, format }, segment, span) {
@@ -32,9 +33,12 @@ export function hoursLabel(words, segment) {
   if (!segment.daily && segment.firstDay !== segment.lastDay) {
     return `${kstTime(segment.start)} → ${closingTime(segment.end)}`;
   }
-  return spansOn(segment, segment.firstDay)
-    .map((span) => spanLabel(words, segment, span))
-    .join(', ');
+  const [first, last] = [segment.firstDay, segment.lastDay].map((day) =>
+    spansOn(segment, day)
+      .map((span) => spanLabel(words, segment, span))
+      .join(', '),
+  );
+  return first === last ? first : words.t('schedule.withLastDay', { first, last });
 }
 
 export const whenLabel = (words, segment) =>
@@ -57,7 +61,10 @@ export function dayStatus({ t }, segment, day, now) {
   if (day !== today) return t(day < today ? 'schedule.over' : 'schedule.toCome');
   const spans = spansOn(segment, day);
   const next = spans.find(({ end }) => now < end);
-  if (segment.hours === 'assumed') return t(next ? 'schedule.today' : 'schedule.mayBeOpen');
+  if (!spans.length) return t('schedule.shut');
+  if (segment.hours === 'assumed') {
+    return t(next && now < segment.due ? 'schedule.today' : 'schedule.mayBeOpen');
+  }
   if (!next) return t('schedule.over');
   if (now >= next.start) return t('schedule.openNow');
   if (next === spans[0]) return t('schedule.toCome');
@@ -67,6 +74,7 @@ export function dayStatus({ t }, segment, day, now) {
 /** A caution to print under a day's bar, or null. */
 export function dayNote({ t }, segment, day) {
   if (isPosting(segment)) return null;
+  if (segment.due < segment.end) return t('schedule.mayCloseAtNoon');
   if (segment.hours === 'assumed') return t('schedule.notPublished');
   return segment.hours === 'standard' && isDayOff(day) ? t('schedule.dayOff') : null;
 }

@@ -1,8 +1,8 @@
 // The one place where a deadline is put into words, for screens, notifications and calendar files.
 // It never claims more than is known: an hour that is only assumed is never given as a fact.
 import { isPosting } from '../records/index.js';
-import { isPostedAtMidnight, winnerPhase } from '../schedule/index.js';
-import { addDays, closingTime, kstDay, kstTime } from '../time/index.js';
+import { winnerPhase } from '../schedule/index.js';
+import { closingTime, kstDay, kstTime } from '../time/index.js';
 
 /** How to write a day, and a day with its time, for a reader on `today`. */
 const STYLES = {
@@ -26,85 +26,103 @@ const STYLES = {
   }),
 };
 
-function postingTiming({ t, format }, say, segment, now, style) {
-  const { start, hours, firstDay } = segment;
-  const phase = winnerPhase(segment, now);
-  const countdown = {
-    ahead: format.countdown(now, start),
-    tonight: format.duration(start - now),
-    today: t('schedule.today'),
-    posted: t('schedule.postedNow'),
-    past: t('schedule.wasPosted'),
-  }[phase];
-  const posted = say.when(firstDay, kstTime(start));
-  if (hours === 'assumed') {
-    return { when: t('schedule.postedSometime', { day: say.day(firstDay) }), countdown };
-  }
-  if (style !== 'dated' && isPostedAtMidnight(segment) && firstDay === addDays(kstDay(now), 1)) {
-    const when = `${format.day(firstDay)} ${say.clock('00:00')}`;
-    const key = style === 'brief' ? 'schedule.postedThatNight' : 'schedule.postedTonight';
-    return { when: t(key, { when }), countdown };
-  }
-  const key = now === start ? 'schedule.justPosted' : 'schedule.posted';
-  return { when: t(key, { when: posted }), countdown };
+/** `countdown` is "D-3" or "4 h 18 m", and `countdownTo` says to what: "closes in 4 h 18 m". */
+function counting({ t, format }, edge, now, target, day = kstDay(target)) {
+  const countdown = format.countdown(now, target, day);
+  const unit = day === kstDay(now) ? 'hours' : 'days';
+  return { countdown, countdownTo: t(`schedule.countdown.${edge}.${unit}`, { countdown }) };
 }
 
-function appointmentTiming({ t, format }, say, { start, firstDay }, now) {
-  const when = say.when(firstDay, kstTime(start));
+const inWords = (countdown, countdownTo = countdown) => ({ countdown, countdownTo });
+
+function postingTiming(words, say, segment, now, style) {
+  const { t, format } = words;
+  const { start, hours, firstDay } = segment;
+  const phase = winnerPhase(segment, now);
+  const count = {
+    ahead: () => counting(words, 'posted', now, start),
+    tonight: () => counting(words, 'posted', now, start, kstDay(now)),
+    today: () => inWords(t('schedule.today'), t('schedule.countdown.posted.today')),
+    posted: () => inWords(t('schedule.postedNow')),
+    past: () => inWords(t('schedule.wasPosted')),
+  }[phase]();
+  if (hours === 'assumed') {
+    return { when: t('schedule.postedSometime', { day: say.day(firstDay) }), ...count };
+  }
+  if (phase === 'tonight') {
+    const when = `${format.day(firstDay)} ${say.clock('00:00')}`;
+    const key = style === 'brief' ? 'schedule.postedThatNight' : 'schedule.postedTonight';
+    return { when: t(key, { when }), ...count };
+  }
+  const key = now === start ? 'schedule.justPosted' : 'schedule.posted';
+  return { when: t(key, { when: say.when(firstDay, kstTime(start)) }), ...count };
+}
+
+function appointmentTiming(words, say, { start, firstDay }, now) {
+  const { t, format } = words;
+  // The user typed it, so a slip in the year must show.
+  const isOtherYear = firstDay.slice(0, 4) !== kstDay(now).slice(0, 4);
+  const when = (isOtherYear ? STYLES.dated(format) : say).when(firstDay, kstTime(start));
   return {
     when,
     deadline: when,
-    countdown: format.countdown(now, start),
+    ...counting(words, 'begins', now, start),
     timeLeft: t('schedule.timeLeft', { time: format.duration(start - now) }),
     isUrgent: firstDay === kstDay(now),
   };
 }
 
-function statedTiming({ t, format }, say, segment, now) {
-  const { start, end, firstDay, lastDay } = segment;
-  const deadline = say.when(lastDay, closingTime(end));
+function statedTiming(words, say, { start, due, firstDay, lastDay }, now) {
+  const { t, format } = words;
   return {
     opening: t('schedule.opens', { when: say.when(firstDay, kstTime(start)) }),
     closing: (when) => t('schedule.closes', { when }),
-    deadline,
-    countdown:
-      now < start ? format.countdown(now, start) : format.countdown(now, end, segment.lastDay),
-    timeLeft: t('schedule.timeLeft', { time: format.duration(end - now) }),
+    deadline: say.when(lastDay, closingTime(due)),
+    ...(now < start
+      ? counting(words, 'opens', now, start)
+      : counting(words, 'closes', now, due, lastDay)),
+    timeLeft: t('schedule.timeLeft', { time: format.duration(due - now) }),
   };
 }
 
-function assumedTiming({ t, format }, say, segment, now) {
-  const { start, end, firstDay, lastDay } = segment;
+function assumedTiming(words, say, { start, due, firstDay, lastDay }, now) {
+  const { t } = words;
   const today = kstDay(now);
-  const timeLeft = lastDay === today ? t('schedule.lastDay') : format.countdown(now, end);
-  const untilOpening = firstDay === today ? t('schedule.today') : format.countdown(now, start);
+  const toClosing =
+    lastDay === today ? inWords(t('schedule.lastDay')) : counting(words, 'closes', now, due);
+  const toOpening =
+    firstDay === today
+      ? inWords(t('schedule.today'), t('schedule.countdown.opens.today'))
+      : counting(words, 'opens', now, start);
   return {
     opening: t('schedule.opensSometime', { day: say.day(firstDay) }),
-    closing: (when) => (now >= end ? t('schedule.mayBeOpen') : t('schedule.mayClose', { when })),
+    closing: (when) => (now >= due ? t('schedule.mayBeOpen') : t('schedule.mayClose', { when })),
     deadline: say.day(lastDay),
-    countdown: now < start ? untilOpening : timeLeft,
-    timeLeft,
+    ...(now < start ? toOpening : toClosing),
+    timeLeft: toClosing.countdown,
     caution:
-      now >= end
+      now >= due
         ? t('schedule.caution.mayBeOpen')
-        : t('schedule.caution.mayClose', { time: say.clock(closingTime(end)) }),
+        : t('schedule.caution.mayClose', { time: say.clock(closingTime(due)) }),
   };
 }
 
 function windowTiming(words, say, segment, now) {
-  const { start, end, firstDay, lastDay } = segment;
+  const { start, due, over, firstDay, lastDay } = segment;
   const describe = segment.hours === 'assumed' ? assumedTiming : statedTiming;
   const { opening, closing, ...timing } = describe(words, say, segment, now);
-  const closes = closing(say.when(lastDay, closingTime(end)));
-  const isOneDay = firstDay === lastDay;
+  if (now >= over) {
+    const { deadline } = timing;
+    const when = words.t('schedule.closed', { when: deadline });
+    return { when, closes: when, deadline, ...inWords(words.t('schedule.over')) };
+  }
+  const closes = closing(say.when(lastDay, closingTime(due)));
+  const closesThen = firstDay === lastDay ? closing(say.clock(closingTime(due))) : closes;
   return {
     ...timing,
     when: now < start ? opening : closes,
     closes,
-    sentence:
-      now <= start
-        ? `${opening}, ${isOneDay ? closing(say.clock(closingTime(end))) : closes}`
-        : closes,
+    sentence: now <= start ? `${opening}, ${closesThen}` : closes,
     isUrgent: now >= start && lastDay === kstDay(now),
   };
 }
@@ -113,8 +131,8 @@ function windowTiming(words, say, segment, now) {
  * Where a segment stands at `now`, in one of STYLES.
  * - `when`: its next instant, as in "opens tomorrow (Thu 7 Jan) 09:00". `sentence` adds the
  *   closing to an opening, and `closes` is the closing alone.
- * - `countdown` runs to that instant, and `timeLeft` to the `deadline` ("Wed 27 Jan 17:00").
- * - `caution` goes with a deadline whose hour is assumed.
+ * - `countdown` runs to that instant. Where `when` is not beside it, show `countdownTo`.
+ * - `timeLeft` runs to the `deadline` ("Wed 27 Jan 17:00"), and `caution` goes with an assumed one.
  */
 export function describeTiming(words, segment, now, style = 'relative') {
   const say = STYLES[style](words.format, kstDay(now));

@@ -1,8 +1,6 @@
 // The app, its notifications and the calendar file all name a stage the same way.
 import { RESIDENCE_AUDIENCES, UNRANKED_STAGES } from '../records/index.js';
 
-const MOST_AUDIENCES_NAMED = 3;
-
 /** What is applied for outside 청약홈 has no 1st and 2nd priority in 청약홈's sense. */
 export const stageKey = ({ stage, isApplication }, { applySite }) =>
   isApplication && applySite !== 'applyhome' && !UNRANKED_STAGES.includes(stage)
@@ -13,13 +11,6 @@ const isGroupName = (audience) => !RESIDENCE_AUDIENCES.includes(audience);
 
 export const audienceName = ({ t }, audience) =>
   isGroupName(audience) ? audience : t(`schedule.audience.${audience}`);
-
-function audiencesLabel(words, audiences) {
-  const names = audiences.map((audience) => audienceName(words, audience));
-  return names.length > MOST_AUDIENCES_NAMED
-    ? `${names[0]} +${names.length - 1}`
-    : names.join(', ');
-}
 
 /** "1st priority · other areas". The audience is named wherever another one has other times. */
 export function stageLabel(words, segment, complex) {
@@ -33,7 +24,7 @@ export function stageLabel(words, segment, complex) {
     t(`schedule.stage.${key}`),
     // Without a group's name, only the rank tells two such windows apart.
     isElsewhere && !namesGroup && stage !== 'priority1' && t(`schedule.stage.${stage}`),
-    (isSplit || namesGroup) && audiencesLabel(words, audiences),
+    (isSplit || namesGroup) && audiences.map((name) => audienceName(words, name)).join(', '),
     channel && t(`schedule.channel.${channel}`),
   ]
     .filter(Boolean)

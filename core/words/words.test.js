@@ -8,7 +8,7 @@ import {
   describeDuty,
   describeTurn,
   hoursLabel,
-  nextTurn,
+  findTurn,
   stageLabel,
   toTimeline,
 } from '../index.js';
@@ -19,12 +19,17 @@ const english = wordsIn('en');
 const ranked = toTimeline(makeListing());
 const timelineFor = (periods, fields) => toTimeline(makeListing({ periods, ...fields }));
 
+function dutyIn(timeline, now, appointments = []) {
+  const progress = { ...NO_PROGRESS, status: 'won', appointments };
+  return describeDuty(english, findTurn(timeline, { progress }, now), timeline, now);
+}
+
 function turnAt(time, timeline = ranked, words = english) {
   const now = at(`2027-01-${time}`);
   const { label, when, countdown } = describeTurn(
     words,
-    nextTurn(timeline.segments, now),
-    timeline,
+    findTurn(timeline, {}, now),
+    { timeline },
     now,
   );
   return [label, when, countdown].join(' | ');
@@ -95,7 +100,7 @@ test('winners are "posted now" only until the text goes out', () => {
 
 test('a period that ends in another year says which', () => {
   const timeline = timelineFor([{ stage: 'contract', from: '2027-01-25', to: '2028-01-28' }]);
-  const titleAt = (time) => describeDuty(english, timeline, NO_PROGRESS, at(time)).title;
+  const titleAt = (time) => dutyIn(timeline, at(time)).title;
   assert.equal(titleAt('2027-01-26 10:00'), 'Sign by Fri 28 Jan 2028');
   assert.equal(titleAt('2027-12-26 10:00'), 'Sign by Fri 28 Jan');
   assert.match(turnAt('26 10:00', timeline), /Fri 28 Jan 2028 16:00/);
@@ -107,7 +112,8 @@ test('a period that ends in another year says which', () => {
 
 test('a nearer duty still names the contract deadline', () => {
   const appointments = [{ id: 'a', kind: 'draw', at: '2027-01-20T11:00:00+09:00' }];
-  assert.deepEqual(describeDuty(english, ranked, { appointments }, at('2027-01-20 04:00')), {
+  assert.deepEqual(dutyIn(ranked, at('2027-01-20 04:00'), appointments), {
+    hitch: null,
     title: 'Unit draw: today 11:00',
     left: '7 h left',
     text: 'The contract deadline is Wed 27 Jan.',
@@ -116,13 +122,14 @@ test('a nearer duty still names the contract deadline', () => {
 
 test('a win in a cancelled announcement is not told to wait for dates', () => {
   const timeline = timelineFor([], { status: 'cancelled' });
-  const { title } = describeDuty(english, timeline, NO_PROGRESS, at('2027-01-20 04:00'));
+  const { title } = dutyIn(timeline, at('2027-01-20 04:00'));
   assert.equal(title, 'The announcement you won was cancelled');
 });
 
 test('a winner is given no hour that is only assumed, and is never told that they missed it', () => {
-  const dutyAt = (time) => describeDuty(english, ranked, NO_PROGRESS, at(`2027-01-${time}`));
+  const dutyAt = (time) => dutyIn(ranked, at(`2027-01-${time}`));
   assert.deepEqual(dutyAt('26 10:00'), {
+    hitch: null,
     title: 'Sign by tomorrow (Wed 27 Jan)',
     left: 'D-1',
     text: 'Hours not published: it may close as early as 16:00.',

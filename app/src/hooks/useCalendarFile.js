@@ -1,16 +1,15 @@
 import { useDispatch } from 'react-redux';
-import { useOpenLink } from './useOpenLink';
+import { saveToCalendar } from '../store/calendarFile';
+import { showToast } from '../utils/showToast';
 import { useWords } from './useWords';
 
-const calendarFileUrl =
-  (complexIds, language) =>
-  (dispatch, getState, { contentApi }) =>
-    contentApi.calendarFileUrl(complexIds, language);
-
-/** Hands the complexes' calendar file to the browser, which offers it to the calendar app. */
+/** Returns a function that hands a timeline's steps to the user's calendar app. */
 export function useCalendarFile() {
+  const { t } = useWords();
   const dispatch = useDispatch();
-  const openLink = useOpenLink();
-  const { language } = useWords();
-  return (complexIds) => openLink(dispatch(calendarFileUrl(complexIds, language)));
+  return (timeline) =>
+    dispatch(saveToCalendar(timeline)).then(
+      (count) => count || showToast(t('calendar.file.nothingLeft')),
+      () => showToast(t('calendar.file.failed'), { tone: 'danger' }),
+    );
 }

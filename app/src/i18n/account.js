@@ -45,9 +45,6 @@ export default {
       '전에 로그인한 계정으로 담은 단지입니다. 이 기기에서 알림은 계속 울리고, 다른 계정에는 올라가지 않습니다.',
     leftoverEdits: '여기서 바꾸거나 뺀 내용은 같은 번호로 다시 로그인할 때 계정에 반영됩니다.',
     removeLeftover: '이 기기에서만 지우기',
-    removeLeftoverText:
-      '이 기기에서 해당 단지와 알림이 없어집니다. 계정에 저장된 목록은 바뀌지 않습니다.',
-    remove: '지우기',
     signOut: '로그아웃',
     signOutHint: '관심 단지와 알림은 이 기기에 남습니다',
     signOutUnsent:
@@ -112,9 +109,6 @@ export default {
       'Stars from an account that was signed in earlier still alert on this device, and are never uploaded to another account.',
     leftoverEdits: 'Changes to them reach that account when you sign in with the same number.',
     removeLeftover: 'Remove from this device',
-    removeLeftoverText:
-      "These stars and their alerts leave this device. The account's own list doesn't change.",
-    remove: 'Remove',
     signOut: 'Sign out',
     signOutHint: 'Stars and alerts stay on this device',
     signOutUnsent:

@@ -38,6 +38,8 @@ export default {
     armed: {
       title: '예약된 알림',
       all: '{{when}}까지 {{count}}건을 모두 예약했습니다.',
+      noneLeft: '관심 단지에 남은 알림이 없어요.',
+      silenced: '예약된 알림이 없어요.',
       none: '예약할 알림이 없습니다. 단지의 별을 눌러 보세요.',
     },
     test: {
@@ -87,6 +89,8 @@ export default {
       title: 'Alerts set',
       all: 'All {{count}} are set, up to {{when}}.',
       all_one: 'One is set, for {{when}}.',
+      noneLeft: 'Your stars have no alerts left.',
+      silenced: 'No alerts are set.',
       none: 'There are none to set. Star a complex to get its alerts.',
     },
     test: {

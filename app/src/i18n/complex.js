@@ -70,10 +70,11 @@ export default {
         '일반공급은 두 번 신청하면 모두 무효라서 남은 일반공급 알림을 끕니다. 특별공급에만 신청했다면 그대로 둡니다.',
       appliedIn: '신청: {{windows}}',
       myWindows: '알림 받을 접수 (내 차례가 아니면 끄세요)',
+      claimHelp: '아래 접수는 내 차례로 보지 않았어요. 내가 신청할 접수라면 눌러 주세요.',
+      claim: '내 차례예요: {{window}}',
       reserveTitle: '예비입주자 일정은 따로 안내됩니다',
       reserveText:
         '추첨에서 동·호수를 배정받으면 계약하지 않아도 당첨자로 관리됩니다. 안내받은 일정을 추가해 두세요.',
-      alertsEnded: '이 단지의 알림을 껐습니다',
       finished: '이 단지의 알림은 꺼져 있습니다. 한 번 더 누르면 다시 켜집니다.',
     },
     miss: {
@@ -110,10 +111,11 @@ export default {
       timeHint: '24시간제로 입력하세요. 오후 2시 30분은 1430입니다.',
       badDay: '2027.1.26처럼 실제 날짜를 입력하세요',
       badTime: '14:30이나 1430처럼 시각을 입력하세요',
+      didYouMean: '혹시 {{time}}인가요?',
+      saveAs: '{{time}} 저장',
       past: '이미 지난 때입니다',
       outside: '공고된 기간이나 시간을 벗어납니다. 사업주체에 확인하세요.',
       remove: '삭제: {{label}}',
-      removed: '예약을 삭제했습니다',
     },
   },
   en: {
@@ -184,10 +186,12 @@ export default {
         'Two general entries void both, so one turns off the other general alerts. A special entry leaves them on.',
       appliedIn: 'Applied in: {{windows}}',
       myWindows: "Windows to alert me about (turn off those that aren't yours)",
+      claimHelp:
+        'These seem to be for others, so they are not given as your turn unless you say so.',
+      claim: 'This is mine: {{window}}',
       reserveTitle: 'Your dates come separately',
       reserveText:
         'Being allotted a unit in the draw counts as winning, even if you do not sign. Add the time that you are given.',
-      alertsEnded: "This complex's alerts are off",
       finished: 'Its alerts are off. Tap your answer again to turn them back on.',
     },
     miss: {
@@ -228,10 +232,11 @@ export default {
       timeHint: 'On the 24-hour clock: half past two is 1430.',
       badDay: 'Enter a real date, such as 2027.1.26',
       badTime: 'Enter a time such as 14:30 or 1430',
+      didYouMean: 'Did you mean {{time}}?',
+      saveAs: 'Save as {{time}}',
       past: 'That has already passed',
       outside: 'This is outside the announced days or hours. Check with the issuer.',
       remove: 'Remove {{label}}',
-      removed: 'Appointment removed',
     },
   },
 };

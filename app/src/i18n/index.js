@@ -1,6 +1,7 @@
 import { LANGUAGES, createWords } from '@aptcal/core';
 import { getLocales } from 'expo-localization';
 import account from './account';
+import acts from './acts';
 import alerts from './alerts';
 import calendar from './calendar';
 import common from './common';
@@ -13,7 +14,18 @@ import watchlist from './watchlist';
 const KST_MINUTES_FROM_UTC = -540;
 
 // The strings that only the app needs. Those that the server shares are in core/words/strings.
-const areas = { account, alerts, calendar, common, complex, details, profile, settings, watchlist };
+const areas = {
+  account,
+  acts,
+  alerts,
+  calendar,
+  common,
+  complex,
+  details,
+  profile,
+  settings,
+  watchlist,
+};
 
 const isInKorea = () => new Date().getTimezoneOffset() === KST_MINUTES_FROM_UTC;
 

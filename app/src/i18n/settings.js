@@ -2,10 +2,10 @@ export default {
   ko: {
     alerts: '알림',
     dayBeforeOn: '하루 전 알림',
-    dayBeforeHint: '전날 09:00',
     atEndOn: '당일·마감 알림',
-    atEndHint: '접수 시작, 마감 1시간 전, 당첨자 발표',
-    alwaysOn: '당첨된 단지와 내 예약의 알림은 이 설정과 관계없이 옵니다.',
+    alwaysOn:
+      '당첨된 단지와 내 예약의 알림은 이 두 설정과 상관없이 와요. 단지별 알림은 관심 단지에서 끌 수 있어요.',
+    winnerAlertOff: '‘당일·마감 알림’을 켜야 발표 알림이 와요.',
     winnerAlert: '당첨자 발표 알림',
     winnerAlerts: { midnight: '00:00', morning: '08:00', both: '둘 다' },
     winnerAlertHint:
@@ -20,10 +20,10 @@ export default {
   en: {
     alerts: 'Alerts',
     dayBeforeOn: 'Day-before alert',
-    dayBeforeHint: 'At 09:00 on the previous day',
     atEndOn: 'End alert',
-    atEndHint: 'One hour before closing, and at openings and winner announcements',
-    alwaysOn: 'Alerts for a complex you won, and for your appointments, always come.',
+    alwaysOn:
+      "Alerts for a complex you won, and for your appointments, ignore these two switches. Only that star's own switches end them.",
+    winnerAlertOff: 'There is no winner alert while “End alert” is off.',
     winnerAlert: 'Winner alert',
     winnerAlerts: { midnight: '00:00', morning: '08:00', both: 'Both' },
     winnerAlertHint:

@@ -3,7 +3,6 @@ export default {
     star: '{{name}} 관심 등록',
     unstar: '{{name}} 관심 해제',
     remove: '삭제',
-    removed: '관심 단지에서 뺐습니다',
     full: '관심 단지는 {{count}}개까지 등록할 수 있습니다. 끝난 단지를 먼저 빼 주세요.',
     fromWeb: '웹에서 추가',
     unknown: '{{id}}의 일정을 아직 받지 못해 알림이 없습니다. 연결되면 다시 불러옵니다.',
@@ -21,7 +20,6 @@ export default {
     star: 'Star {{name}}',
     unstar: 'Unstar {{name}}',
     remove: 'Remove',
-    removed: 'Removed from the watchlist',
     full: 'You can star up to {{count}} complexes. Remove one that has ended first.',
     fromWeb: 'Added on the web',
     unknown:

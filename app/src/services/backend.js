@@ -19,7 +19,7 @@ export class BackendError extends Error {
 /**
  * The one client that every call to our backend goes through. A request may carry
  * `schema: () => aValibotSchema` for its reply. Its errors hold no part of the request, so no token
- * can reach a log.
+ * can reach a log. `onOutage(listener)` hears the kind of each failure that is the server's own.
  */
 export function createBackend(baseURL = BACKEND_URL) {
   const client = axios.create({
@@ -28,6 +28,8 @@ export function createBackend(baseURL = BACKEND_URL) {
     headers: { 'X-App-Version': APP_VERSION },
     validateStatus: (status) => status < 300 || status === 304,
   });
+  const outageListeners = [];
+  client.onOutage = (listener) => outageListeners.push(listener);
   client.interceptors.response.use(
     (response) => {
       const { schema } = response.config;
@@ -37,8 +39,12 @@ export function createBackend(baseURL = BACKEND_URL) {
       return { ...response, data: output };
     },
     ({ response }) => {
-      if (!response) throw new BackendError('network');
-      throw new BackendError(response.status === UPGRADE_REQUIRED ? 'tooOld' : 'refused', response);
+      const isTooOld = response?.status === UPGRADE_REQUIRED;
+      const kind = !response ? 'network' : isTooOld ? 'tooOld' : 'refused';
+      // Sign-in has refusals of its own, such as a text message that could not be sent.
+      const isDown = response?.status >= 500 && response.config.method === 'get';
+      if (kind !== 'refused' || isDown) outageListeners.forEach((listener) => listener(kind));
+      throw new BackendError(kind, response);
     },
   );
   return client;

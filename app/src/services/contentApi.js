@@ -41,6 +41,5 @@ export const createContentApi = (backend) => ({
     return { serverTime, news: { etags, ...readListings(complexes.records, schedule.records) } };
   },
 
-  calendarFileUrl: (complexIds, lang) =>
-    backend.getUri({ url: '/calendar.ics', params: { complexId: complexIds.join(), lang } }),
+  calendarUrl: (params) => backend.getUri({ url: '/calendar.ics', params }),
 });

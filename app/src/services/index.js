@@ -1,6 +1,7 @@
 import { createAccountServices } from './account';
 import { createAlertServices } from './alerts';
 import { createBackend } from './backend';
+import { saveCalendarFile } from './calendarFile';
 import { createContentApi } from './contentApi';
 import { createDetailsApi } from './detailsApi';
 import { createDocumentServices } from './documents';
@@ -13,6 +14,8 @@ export function createServices(backend = createBackend()) {
     now: () => Date.now(),
     rows: rowStorage,
     files: fileStorage,
+    saveCalendarFile,
+    onOutage: backend.onOutage,
     contentApi: createContentApi(backend),
     detailsApi: createDetailsApi(backend),
     ...createAccountServices(backend),

@@ -1,5 +1,9 @@
-import { WebLinkField } from '@aptcal/core';
 import { Linking } from 'react-native';
-import * as v from 'valibot';
 
-export const openWebLink = async (url) => Linking.openURL(v.parse(WebLinkField, url));
+// Links come from feeds, so nothing that could run code or start another app gets through.
+const ALLOWED = /^(https?|webcal):\/\/\S+$/;
+
+export async function openWebLink(url) {
+  if (!ALLOWED.test(url)) throw new Error('This kind of link is not opened.');
+  return Linking.openURL(url);
+}

@@ -1,4 +1,5 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import { actsArea } from './acts';
 import { alertsArea } from './alerts';
 import { contentArea } from './content';
 import { detailsArea } from './details';
@@ -9,7 +10,7 @@ import { profileArea } from './profile';
 import { watchArea } from './watch';
 
 // An area is `{slices, stored, listen}`. `stored` says how its slices are kept on the device (see
-// createPersistence), and `listen(startListening)` starts its reactions.
+// createPersistence), and `listen(startListening, services)` starts its reactions.
 const AREAS = [
   preferencesArea,
   contentArea,
@@ -17,6 +18,7 @@ const AREAS = [
   alertsArea,
   profileArea,
   detailsArea,
+  actsArea,
   { slices: [faultsSlice] },
 ];
 
@@ -41,6 +43,7 @@ export async function createStore(services) {
       }).prepend(listeners.middleware),
   });
   await persistence.load(store);
-  for (const area of AREAS) area.listen?.(listeners.startListening);
+  for (const area of AREAS)
+    area.listen?.(listeners.startListening, { ...extra, dispatch: store.dispatch });
   return store;
 }

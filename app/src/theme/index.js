@@ -5,9 +5,11 @@ const STAGE_FILLS = {
   priority1: '#0369a1',
   priority2: '#0f766e',
   unranked: '#475569',
+  shortlist: '#4d7c0f',
   winnerAnnounce: '#b45309',
   documents: '#be185d',
   contract: '#dc2626',
+  appointment: '#4338ca',
 };
 
 const channels = (hex) => [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16));
@@ -31,13 +33,12 @@ function stageColors(texts, ground, tintShare) {
       },
     ]),
   );
-  const { unranked, winnerAnnounce } = colors;
+  const { unranked } = colors;
   return {
     ...colors,
     remaining: unranked,
     random: unranked,
     unknown: unranked,
-    shortlist: winnerAnnounce,
   };
 }
 
@@ -85,7 +86,7 @@ export const lightTheme = {
     danger: tone('#fef2f2', '#fecaca', '#b91c1c'),
   },
   stages: stageColors(
-    { special: '#6d28d9', winnerAnnounce: '#92400e', contract: '#b91c1c' },
+    { special: '#6d28d9', shortlist: '#3f6212', winnerAnnounce: '#92400e', contract: '#b91c1c' },
     '#ffffff',
     0.11,
   ),
@@ -125,6 +126,8 @@ export const darkTheme = {
       priority1: '#7dd3fc',
       priority2: '#5eead4',
       unranked: '#cbd5e1',
+      shortlist: '#bef264',
+      appointment: '#a5b4fc',
       winnerAnnounce: '#fcd34d',
       documents: '#f9a8d4',
       contract: '#fca5a5',

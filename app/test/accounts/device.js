@@ -10,7 +10,7 @@ import { memoryStorage, openTestStore } from '../testStore';
 let serial = 0;
 export const newNumber = () => `010${20_000_000 + ++serial}`;
 
-function memoryKeychain() {
+export function memoryKeychain() {
   const keychain = {
     token: null,
     read: async () => keychain.token,

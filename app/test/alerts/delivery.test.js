@@ -92,8 +92,12 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     listings[3] = { complex: { ...listings[3].complex, status: 'cancelled' }, items: [] };
     await app.foreground();
     phone.advanceTo(at('2027-01-05 09:00'));
-    expect(phone.shown.map(({ title }) => title)).toEqual(['단지1 and 9 more', '단지5 and 5 more']);
-    expect(phone.shown[1].body.match(/^단지\d+/gm)).toHaveLength(6);
+    expect(phone.shown.map(({ title }) => title)).toEqual([
+      '단지1 and 9 more',
+      '단지4',
+      '단지5 and 5 more',
+    ]);
+    expect(phone.shown[2].body.match(/^단지\d+/gm)).toHaveLength(6);
     await app.dispatch(settingsChanged({ atEndOn: false }));
     expect(phone.listed()).toEqual([]);
   });

@@ -2,8 +2,11 @@ import { runInThisContext } from 'node:vm';
 import { refreshInBackground } from '../../src/store/alerts';
 import { appWoke } from '../../src/store/events';
 import { settingsChanged } from '../../src/store/preferences';
-import { starComplex } from '../../src/store/watch';
+import { requestCode, signIn, starComplex, syncWatchlist } from '../../src/store/watch';
+import { memoryKeychain, newNumber, openDevice } from '../accounts/device';
+import { createStandIn } from '../accounts/standIn';
 import { contentRoutes, memoryStorage, openTestStore } from '../testStore';
+import { createTestNotifier } from './testNotifier';
 
 /** Jest gives a test a copy of `process`, and only the real one moves the device's zone. */
 export function setDeviceZone(zone) {
@@ -18,7 +21,13 @@ export function setDeviceZone(zone) {
  */
 export async function installApp(clock, listings, overrides) {
   const routes = contentRoutes(listings);
-  const device = { rows: memoryStorage(), files: memoryStorage(), routes, ...overrides };
+  const device = {
+    rows: memoryStorage(),
+    files: memoryStorage(),
+    tokenVault: memoryKeychain(),
+    routes,
+    ...overrides,
+  };
 
   async function launch() {
     await app.quit();
@@ -59,4 +68,17 @@ export async function installApp(clock, listings, overrides) {
   await app.coldStart();
   await app.dispatch(settingsChanged({ language: 'en', isOnboarded: true }));
   return app;
+}
+
+/** Signs the app in, and resolves to another device of the same account. */
+export async function withSecondDevice(app) {
+  const server = createStandIn();
+  const phone = newNumber();
+  const other = await (await openDevice(server, { notifier: createTestNotifier(0) })).signIn(phone);
+  Object.assign(app.routes, server.routes);
+  await app.dispatch(requestCode(phone));
+  await app.dispatch(signIn({ phone, code: server.lastCode() }));
+  await app.dispatch(syncWatchlist());
+  await other.sync();
+  return other;
 }

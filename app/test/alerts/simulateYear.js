@@ -1,11 +1,12 @@
 // A user lives with the app on a simulated phone, and the oracle judges what the phone shows.
 import { startPhone } from './simulatedPhone';
-import { DAY, HOUR, MINUTE, WATCH_EVENTS, kstInstant, kstIso } from '@aptcal/core';
+import { DAY, HOUR, MINUTE, WATCH_EVENTS, kstDay, kstInstant, kstIso } from '@aptcal/core';
 import { ZONES } from '@aptcal/core/testing';
+import { confirmAct, requestAct } from '../../src/store/acts';
 import { selectCatchUp } from '../../src/store/alerts';
-import { progressChanged, settingsChanged } from '../../src/store/preferences';
-import { setEnabledEvents, unstarComplex } from '../../src/store/watch';
-import { installApp, setDeviceZone } from './installedApp';
+import { settingsChanged } from '../../src/store/preferences';
+import { syncWatchlist, unstarComplex } from '../../src/store/watch';
+import { installApp, setDeviceZone, withSecondDevice } from './installedApp';
 import { owedAlerts } from './oracle';
 
 function seededDice(seed) {
@@ -57,6 +58,7 @@ export async function simulateYear({ os, notices, starCount, from, days, seed, .
   const end = phone.now + days * DAY;
   const app = await installApp(phone, served);
   await app.starAll();
+  const otherDevice = await withSecondDevice(app);
 
   const settings = { dayBeforeOn: true, atEndOn: true, winnerAlert: 'midnight' };
   const choices = new Map();
@@ -69,7 +71,7 @@ export async function simulateYear({ os, notices, starCount, from, days, seed, .
     );
   const choose = (id, change) => choices.set(id, { ...choices.get(id), ...change });
   const tally = Object.fromEntries(
-    'owed notifications missed late doubled stale lost caughtUp notCaughtUp opens renewals corrections outages'
+    'owed notifications missed late doubled stale lost caughtUp notCaughtUp opens renewals corrections outages appointments reserves removedElsewhere held'
       .split(' ')
       .map((name) => [name, 0]),
   );
@@ -83,26 +85,69 @@ export async function simulateYear({ os, notices, starCount, from, days, seed, .
     );
   }
 
-  async function changeSomething(index) {
-    const { id: complexId } = served[index].complex;
-    const kind = pick(['progress', 'progress', 'switches', 'settings', 'swap']);
-    if (kind === 'progress') {
-      const status = pick(['won', 'won', 'applied', 'notSelected', null]);
-      choose(complexId, { status });
-      await app.dispatch(progressChanged({ complexId, status }));
-    } else if (kind === 'switches') {
+  async function act(complexId, type, more) {
+    await app.dispatch(requestAct({ complexId, type, ...more }));
+    await app.dispatch(confirmAct());
+  }
+
+  async function starAnother(index) {
+    served[index] = draw();
+    await app.star(served[index].complex.id);
+    await app.foreground();
+  }
+
+  const CHANGES = {
+    async answer(complexId, { events }) {
+      const status = pick(['reserve', 'won', 'won', 'reserve', 'applied', 'notSelected']);
+      if (status === 'reserve') tally.reserves++;
+      choose(complexId, {
+        status,
+        events: status === 'won' ? [...events, 'contractStart'] : events,
+      });
+      await act(complexId, 'answer', { status });
+    },
+    async switches(complexId) {
       const events = WATCH_EVENTS.filter(() => below(3));
       choose(complexId, { events });
-      await app.dispatch(setEnabledEvents({ complexId, enabledEvents: events }));
-    } else if (kind === 'settings') {
+      await act(complexId, 'switch', { events: WATCH_EVENTS, isOn: false });
+      await act(complexId, 'switch', { events, isOn: true });
+    },
+    async appointment(complexId, { appointments = [] }) {
+      tally.appointments++;
+      const at = kstInstant(kstDay(phone.now + (1 + below(20)) * DAY), pick(['10:30', '14:00']));
+      choose(complexId, { appointments: [...appointments, at] });
+      await act(complexId, 'addAppointment', { kind: pick(['contract', 'draw']), at });
+    },
+    async settings() {
       const winnerAlert = pick(['midnight', 'morning', 'both']);
       Object.assign(settings, { winnerAlert, dayBeforeOn: below(5) > 0, atEndOn: below(5) > 0 });
       await app.dispatch(settingsChanged(settings));
-    } else if (waiting.length) {
-      await app.dispatch(unstarComplex(complexId));
-      served[index] = draw();
-      await app.star(served[index].complex.id);
-      await app.foreground();
+    },
+    async swap(complexId, chosen, index) {
+      await act(complexId, 'unstar');
+      await starAnother(index);
+    },
+    async removeElsewhere(complexId, { status, appointments = [], isHeld }, index) {
+      tally.removedElsewhere++;
+      await otherDevice.sync();
+      otherDevice.dispatch(unstarComplex(complexId));
+      await otherDevice.sync();
+      await app.dispatch(syncWatchlist());
+      const isBooked = status !== 'notSelected' && appointments.some((at) => at > phone.now);
+      if (!isHeld && !isBooked && !['won', 'reserve'].includes(status)) return starAnother(index);
+      tally.held++;
+      choose(complexId, { isHeld: true });
+    },
+  };
+
+  /** One change to a live star, which the other device then removes every third time. */
+  async function changeSomething(index) {
+    const { id } = served[index].complex;
+    const kind = pick(['answer', 'answer', 'appointment', 'switches', 'settings', 'swap']);
+    const isRemoved = kind !== 'swap' && !below(3);
+    for (const change of isRemoved ? [kind, 'removeElsewhere'] : [kind]) {
+      if (waiting.length)
+        await CHANGES[change](id, { events: WATCH_EVENTS, ...choices.get(id) }, index);
     }
   }
 

@@ -79,14 +79,14 @@ test('in Korean', async () => {
   );
 });
 
-test('a winner is told the deadline each day, with no “if”, and of appointments', async () => {
+test("a winner is told each day's hours, with no “if”, and of appointments", async () => {
   const hours = { open: '08:30', close: '17:00', lunch: { start: '12:00', end: '13:00' } };
   const periods = [{ stage: 'contract', from: '2027-01-25', to: '2027-01-27', hours }];
   const appointments = [{ id: 'a', kind: 'contract', at: '2027-01-26T14:30:00+09:00' }];
   const progress = { status: 'won', appointments };
   const shown = await notificationsFor([makeListing({ periods })], { progress });
   expect(shown('01-26 09:00').body).toMatch(
-    /^Contract: closes tomorrow \(Wed 27 Jan\) 17:00 KST\nMissing/,
+    /^Contract: closes tomorrow \(Wed 27 Jan\) 17:00 KST\nToday's hours: 08:30–12:00, 13:00–17:00 KST\nMissing/,
   );
   expect(shown('01-26 13:30').body).toMatch(/^Contract appointment: today 14:30 KST\nMissing/);
   expect(shown('01-27 16:00').canDecline).toBe(false);

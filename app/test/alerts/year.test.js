@@ -81,7 +81,14 @@ test('the judge notices a phone that is late, or that refuses alerts', async () 
       from: '2024-01-01',
       days: 365,
     });
-    for (const ordeal of ['renewals', 'corrections', 'caughtUp']) {
+    for (const ordeal of [
+      'renewals',
+      'corrections',
+      'caughtUp',
+      'appointments',
+      'reserves',
+      'held',
+    ]) {
       expect(tally[ordeal]).toBeGreaterThan(0);
     }
   });

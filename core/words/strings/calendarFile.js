@@ -5,6 +5,7 @@ export default {
     cancelled: '취소됨',
     assumed: '시간 미공개',
     assumedWindow: '시간이 공개되지 않았습니다. 보통의 시간인 {{hours}}로 가정했습니다.',
+    folded: '기간이 길어 {{count}}일은 캘린더에 넣지 않았어요.',
     asOf: '{{when}} 기준 참고용 정보이며 법적 효력이 없습니다. 공고 원문을 꼭 확인하세요.',
   },
   en: {
@@ -13,6 +14,7 @@ export default {
     cancelled: 'Cancelled',
     assumed: 'hours not published',
     assumedWindow: 'Hours not published. The usual {{hours}} is assumed.',
+    folded: 'It runs on {{count}} more days, which are left out of the calendar.',
     asOf: 'As of {{when}}. For reference only, with no legal effect: check the original announcement.',
   },
 };

@@ -4,6 +4,8 @@ export default {
     contract: '{{when}}까지 계약하세요',
     documents: '{{when}}까지 서류를 내세요',
     signBy: '계약 기한은 {{when}}입니다.',
+    outside: '내 예약이 공고된 일정을 벗어나요. {{label}}: {{when}}',
+    waiting: '예비 순번 연락을 기다리는 중',
     over: '계약 기간이 끝났습니다',
     overHelp:
       '계약하셨다면 이 단지에서 ‘계약했어요’를 눌러 주세요. 아직이라면 지금 사업주체에 전화해 방법이 있는지 물어보세요.',
@@ -16,6 +18,8 @@ export default {
     contract: 'Sign by {{when}}',
     documents: 'Hand in documents by {{when}}',
     signBy: 'The contract deadline is {{when}}.',
+    outside: 'Your appointment is outside the announced period. {{label}}: {{when}}',
+    waiting: 'Waiting to be called',
     over: 'The contract period has ended',
     overHelp:
       'If you signed, tap "I have signed" on this complex. If not, call the issuer now and ask what can still be done.',

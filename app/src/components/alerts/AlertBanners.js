@@ -1,3 +1,4 @@
+import { distinct } from '@aptcal/core';
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import styled from 'styled-components/native';
@@ -15,7 +16,10 @@ function CatchUpLink() {
   const { t } = useWords();
   const navigation = useNavigation();
   const now = useNow();
-  const count = useSelector((state) => selectCatchUp(state, now).length);
+  const count = useSelector(
+    // The list that it opens has one card for each complex.
+    (state) => distinct(selectCatchUp(state, now).map(({ complexId }) => complexId)).length,
+  );
   if (!count) return null;
   return (
     <Strip $tone="info">

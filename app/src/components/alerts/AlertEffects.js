@@ -1,14 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch, useSelector, useStore } from 'react-redux';
+import { useAct } from '../../hooks/useAct';
 import { useWords } from '../../hooks/useWords';
 import {
   batteryHelpClosed,
-  declineComplex,
   listenToNotifications,
+  markAlertsSeen,
   selectDelivery,
+  selectStars,
 } from '../../store/alerts';
 import { whereTapLeads } from '../../utils/alertLanding';
+import { closeOpenSheets } from '../../utils/openSheets';
 import { showToast } from '../../utils/showToast';
 import { ActionButton, Sheet } from '../common';
 import { BatteryHelp } from './BatteryHelp';
@@ -17,15 +20,23 @@ function useNotifications() {
   const { t } = useWords();
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const open = (notification) => navigation.navigate(...whereTapLeads(notification).route);
+  const store = useStore();
+  const act = useAct();
+
+  function open(notification) {
+    const { parts } = notification;
+    closeOpenSheets();
+    // Its page may be open already, and then nothing else would mark them.
+    if (parts.length === 1) dispatch(markAlertsSeen([parts[0].complexId]));
+    navigation.navigate(...whereTapLeads(notification).route);
+  }
 
   const onTap = useEffectEvent(({ notification, isDecline }) => {
-    const declined = isDecline && dispatch(declineComplex(notification.parts[0].complexId));
+    const complexId = notification.parts[0]?.complexId;
+    // One left in the tray must not overrule a later answer.
+    const isUnanswered = selectStars(store.getState()).get(complexId)?.progress.status === null;
+    if (isDecline && isUnanswered) act({ type: 'answer', complexId, status: 'notApplied' });
     open(notification);
-    if (!declined) return;
-    showToast(t('alerts.declined', { name: declined.name }), {
-      action: { label: t('common.undo'), onPress: declined.undo },
-    });
   });
 
   // Only on the web, where the page itself may be all that is allowed to show an alert.

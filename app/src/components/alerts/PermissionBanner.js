@@ -2,12 +2,14 @@ import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useAlertDevice } from '../../hooks/useAlertDevice';
 import { useWords } from '../../hooks/useWords';
-import { reconcileAlerts, requestAlertPermission, selectPermission } from '../../store/alerts';
+import {
+  isAllowed,
+  reconcileAlerts,
+  requestAlertPermission,
+  selectPermission,
+} from '../../store/alerts';
 import { showToast } from '../../utils/showToast';
 import { ActionButton, Body, Callout, Note, Sheet } from '../common';
-
-export const isAllowed = (permission) =>
-  permission?.status === 'granted' && !permission.blockedChannels.length;
 
 function BrowserHelp({ onClose }) {
   const { t } = useWords();

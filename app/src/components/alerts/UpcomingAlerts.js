@@ -9,12 +9,12 @@ import { useWords } from '../../hooks/useWords';
 import {
   markAlertsSeen,
   selectArmedInstants,
-  selectPermission,
   selectComplexPlan,
+  selectIsPermissionMissing,
   selectStars,
 } from '../../store/alerts';
 import { ActionButton, Body, Card, Column, Heading, Icon, Note, Row } from '../common';
-import { isAllowed } from './PermissionBanner';
+import { Silencers } from './Silencers';
 
 const FOLDED = { compact: 2, card: 4 };
 
@@ -41,8 +41,7 @@ function AlertRow({ at, alerts, star, isSet }) {
 
 function Tally({ count, set }) {
   const { t } = useWords();
-  const permission = useSelector(selectPermission);
-  const isOff = permission !== null && !isAllowed(permission);
+  const isOff = useSelector(selectIsPermissionMissing);
   const isWell = !isOff && set === count;
   const tone = isWell ? 'success' : 'warning';
   return (
@@ -98,6 +97,7 @@ export function UpcomingAlerts({ complexId, compact = false }) {
           <Tally count={rows.length} set={rows.filter(({ isSet }) => isSet).length} />
         )}
       </Row>
+      <Silencers complexId={complexId} />
       {!rows.length && <Body>{t('alerts.upcoming.none')}</Body>}
       {(isUnfolded ? rows : rows.slice(0, foldedCount)).map((row) => (
         <AlertRow key={row.at} star={star} {...row} />

@@ -8,6 +8,7 @@ import { StarButton } from '../complex/StarButton';
 import { VerdictBadge } from '../profile/VerdictBadge';
 import { HourTicks } from '../schedule/HourBar';
 import { SegmentDay } from '../schedule/SegmentDay';
+import { StatusFlags } from '../schedule/StatusFlags';
 
 const useStyles = themedStyles(
   ({ colors, type, space, gutter, radius, touchTarget, pageWidth }) => ({
@@ -55,6 +56,7 @@ export const AgendaRow = memo(function AgendaRow({ words, timeline, day, onOpen 
         <LightText style={styles.name}>{complex.name}</LightText>
         <LightView style={styles.facts}>
           <LightText style={styles.place}>{placeAndType(words.t, complex)}</LightText>
+          <StatusFlags words={words} timeline={timeline} />
           <VerdictBadge timeline={timeline} />
         </LightView>
         {segments.map((segment, index) => (

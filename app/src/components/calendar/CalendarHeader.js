@@ -47,6 +47,7 @@ export function CalendarHeader({ month, onPage, onToday }) {
           <Clock />
         </Column>
         <IconButton
+          repeats
           icon="chevron-back"
           color="onFill"
           label={t('calendar.previous')}
@@ -58,6 +59,7 @@ export function CalendarHeader({ month, onPage, onToday }) {
           </Body>
         </TodayButton>
         <IconButton
+          repeats
           icon="chevron-forward"
           color="onFill"
           label={t('calendar.next')}

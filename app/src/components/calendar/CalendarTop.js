@@ -1,7 +1,9 @@
 import { View, useWindowDimensions } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { useWords } from '../../hooks/useWords';
+import { LossCallouts } from '../acts/LossCallouts';
 import { AlertBanners } from '../alerts/AlertBanners';
+import { NewsCallouts } from '../alerts/NewsCallouts';
 import { PageColumn, SegmentPicker } from '../common';
 import { WonBanners } from '../complex/WonBanners';
 import { ContentBanner } from './ContentBanner';
@@ -29,8 +31,10 @@ export function CalendarTop({ view, onChangeView }) {
     <View>
       {!isWide && <HeaderEdge />}
       <PageColumn $gap="lg" $above={isWide ? undefined : 'xs'} $below="none">
-        <WonBanners />
         <YourNextTurn />
+        <WonBanners />
+        <NewsCallouts />
+        <LossCallouts />
         <AlertBanners catchUpOnly />
         <ContentBanner />
         <FilterBar>

@@ -1,6 +1,7 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { useWords } from '../../hooks/useWords';
-import { refreshContent, selectTimelines, selectFreshness } from '../../store/content';
+import { selectTimelines, selectFreshness } from '../../store/content';
+import { appWoke } from '../../store/events';
 import { Callout, Note, Pill, Row, Touchable } from '../common';
 import { StorageBanner } from './StorageBanner';
 
@@ -24,7 +25,7 @@ export function ContentBanner() {
         />
       )}
       {problem && problem !== 'tooOld' && updatedAt && (
-        <Touchable onPress={() => dispatch(refreshContent())}>
+        <Touchable onPress={() => dispatch(appWoke('retry'))}>
           <Callout
             tone="warning"
             icon="cloud-offline-outline"

@@ -8,6 +8,7 @@ const KEYS = [
   'priority2',
   'application',
   'unranked',
+  'shortlist',
   'winnerAnnounce',
   'documents',
   'contract',

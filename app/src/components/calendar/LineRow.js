@@ -3,11 +3,12 @@ import { memo } from 'react';
 import { Text } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useNow } from '../../hooks/useNow';
-import { useFindTurn } from '../../hooks/useFindTurn';
+import { useTurn } from '../../hooks/useTurn';
 import { selectWatchItem } from '../../store/watch';
 import { themedStyles } from '../../theme/themedStyles';
 import { LightText, LightView, Touchable } from '../common';
 import { StageLine } from '../schedule/StageLine';
+import { StatusFlags } from '../schedule/StatusFlags';
 
 export const useLineStyles = themedStyles(({ colors, type, space, gutter, pageWidth }) => {
   const turn = { flexShrink: 1, ...type.note, color: colors.muted };
@@ -50,13 +51,13 @@ export const LineRow = memo(function LineRow({ words, timeline, axis, onOpen }) 
   const now = useNow();
   const { complex } = timeline;
   const isStarred = useSelector((state) => Boolean(selectWatchItem(state, complex.id)));
-  const { label, countdown, isUrgent } = describeTurn(
+  const { label, countdownTo, isUrgent } = describeTurn(
     words,
-    useFindTurn()(timeline, now),
-    timeline,
+    useTurn(timeline, now),
+    { timeline },
     now,
   );
-  const turn = countdown ? `${label} · ${countdown}` : label;
+  const turn = countdownTo ? `${label} · ${countdownTo}` : label;
   return (
     <Touchable testID="line-row" style={styles.row} onPress={() => onOpen(complex.id)}>
       <LightView style={styles.heading}>
@@ -64,6 +65,7 @@ export const LineRow = memo(function LineRow({ words, timeline, axis, onOpen }) 
           {isStarred && <Text style={styles.star}>★ </Text>}
           {complex.name}
         </Text>
+        <StatusFlags words={words} timeline={timeline} />
         <LightText numberOfLines={1} style={isUrgent ? styles.urgent : styles.turn}>
           {turn}
         </LightText>

@@ -1,52 +1,61 @@
-import { describeTurn } from '@aptcal/core';
+import { countMoreToday, describeTurn } from '@aptcal/core';
+import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import styled from 'styled-components/native';
 import { useNow } from '../../hooks/useNow';
 import { useOpenComplex } from '../../hooks/useOpenComplex';
-import { useFindTurn } from '../../hooks/useFindTurn';
 import { useWords } from '../../hooks/useWords';
-import { selectStarredTimelines } from '../../store/content';
-import { Body, Card, Note, Row, Strong, Touchable } from '../common';
+import { selectStarTurns } from '../../store/turns';
+import { ActionButton, Body, Card, Note, Row, Strong, Touchable } from '../common';
 
-const Lifted = styled(Card)({ gap: 2, padding: '10px 14px', boxShadow: '0 3px 10px #0f172a24' });
+const Lifted = styled(Card).attrs({ $gap: 'hair' })(({ theme }) => ({
+  padding: `${theme.space.lg}px ${theme.gutter}px`,
+  boxShadow: '0 3px 10px #0f172a24',
+}));
 
-/** The soonest turn among the starred complexes. */
+/** The most pressing turn among the starred complexes. */
 export function YourNextTurn() {
   const words = useWords();
+  const { t } = words;
   const now = useNow();
-  const findTurn = useFindTurn();
+  const navigation = useNavigation();
   const openComplex = useOpenComplex();
-  const starred = useSelector(selectStarredTimelines);
-  const [soonest] = starred
-    .map((timeline) => ({ timeline, turn: findTurn(timeline, now) }))
-    .filter(({ turn }) => turn)
-    .sort((a, b) => a.turn.at - b.turn.at);
+  const stars = useSelector((state) => selectStarTurns(state, now));
+  const [first] = stars;
 
-  if (!soonest) {
+  if (!first?.turn) {
     return (
       <Lifted>
-        <Note>{words.t('calendar.nextTurn')}</Note>
-        <Body>{words.t(starred.length ? 'calendar.noTurnLeft' : 'calendar.starToSee')}</Body>
+        <Note>{t('calendar.nextTurn')}</Note>
+        <Body>{t(first ? 'calendar.noTurnLeft' : 'calendar.starToSee')}</Body>
       </Lifted>
     );
   }
-  const { complex } = soonest.timeline;
-  const { label, when, countdown, isUrgent } = describeTurn(
-    words,
-    soonest.turn,
-    soonest.timeline,
-    now,
-  );
+  const { complex } = first.timeline;
+  const { label, when, countdown, isUrgent, hitch } = describeTurn(words, first.turn, first, now);
+  const count = countMoreToday(stars.flatMap(({ turn }) => turn ?? []));
   return (
-    <Touchable testID="your-next-turn" onPress={() => openComplex(complex.id)}>
-      <Lifted>
+    <Lifted testID="your-next-turn">
+      <Touchable onPress={() => openComplex(complex.id)}>
         <Row $spread $wrap $rowGap="none">
-          <Note>{words.t('calendar.nextTurn')}</Note>
+          <Note>{t('calendar.nextTurn')}</Note>
           <Strong $color={isUrgent ? 'danger' : 'link'}>{countdown}</Strong>
         </Row>
         <Strong numberOfLines={2}>{complex.name}</Strong>
+        {hitch && (
+          <Body $bold $tone="danger">
+            {hitch}
+          </Body>
+        )}
         <Body>{`${label} · ${when}`}</Body>
-      </Lifted>
-    </Touchable>
+      </Touchable>
+      {count > 0 && (
+        <ActionButton
+          kind="quiet"
+          label={t('calendar.moreToday', { count })}
+          onPress={() => navigation.navigate('Watchlist')}
+        />
+      )}
+    </Lifted>
   );
 }

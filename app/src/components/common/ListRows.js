@@ -1,7 +1,7 @@
-import { Switch } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { Icon } from './Icon';
 import { Column } from './Layout';
+import { Toggle } from './Toggle';
 import { Touchable } from './Touchable';
 import { Body, Note } from './Typography';
 
@@ -23,13 +23,14 @@ function Wording({ label, hint, color = 'strong' }) {
   );
 }
 
-export function SwitchRow({ label, hint, value, onChange }) {
+export function SwitchRow({ label, spokenLabel = label, hint, value, onChange }) {
   const { colors } = useTheme();
   return (
     <PlainRow>
       <Wording label={label} hint={hint} />
-      <Switch
-        aria-label={label}
+      <Toggle
+        // A phone's switch ignores aria-label.
+        accessibilityLabel={spokenLabel}
         value={value}
         onValueChange={onChange}
         hitSlop={12}

@@ -1,7 +1,10 @@
+import { useEffect } from 'react';
 import { Modal } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { useWords } from '../../hooks/useWords';
+import { isSecondTap } from '../../utils/doubleTaps';
+import { trackSheet } from '../../utils/openSheets';
 import { ActionButton } from './ActionButton';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
@@ -32,10 +35,11 @@ const Content = styled.ScrollView.attrs({
 export function Sheet({ title, onClose, footer, children }) {
   const { t } = useWords();
   const { bottom } = useSafeAreaInsets();
+  useEffect(() => trackSheet(onClose), [onClose]);
   return (
     <Modal transparent animationType="fade" aria-label={title} onRequestClose={onClose}>
       <Scrim behavior="padding">
-        <Outside aria-hidden tabIndex={-1} onPress={onClose} />
+        <Outside aria-hidden tabIndex={-1} onPress={(event) => isSecondTap(event) || onClose()} />
         <Panel $bottom={bottom}>
           <Row $spread>
             <Heading>{title}</Heading>

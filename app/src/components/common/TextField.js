@@ -1,5 +1,6 @@
 import styled, { useTheme } from 'styled-components/native';
 import { styledType } from '../../theme/scales';
+import { forgetLastTap } from '../../utils/doubleTaps';
 import { Column } from './Layout';
 import { Body, Note } from './Typography';
 
@@ -14,8 +15,12 @@ const Box = styled.TextInput(({ theme, $invalid }) => ({
   ...styledType('field'),
 }));
 
-export function TextField({ label, hideLabel, hint, error, ...props }) {
+export function TextField({ label, hideLabel, hint, error, onChangeText, ...props }) {
   const { colors } = useTheme();
+  function type(text) {
+    forgetLastTap();
+    onChangeText(text);
+  }
   return (
     <Column $gap="sm">
       {!hideLabel && <Body $bold>{label}</Body>}
@@ -24,6 +29,7 @@ export function TextField({ label, hideLabel, hint, error, ...props }) {
         aria-invalid={Boolean(error)}
         $invalid={Boolean(error)}
         placeholderTextColor={colors.muted}
+        onChangeText={type}
         {...props}
       />
       {error ? (

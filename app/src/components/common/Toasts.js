@@ -1,11 +1,10 @@
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 import styled from 'styled-components/native';
 import { ActionButton } from './ActionButton';
 import { Card } from './Layout';
 import { Body } from './Typography';
-
-const ABOVE_TAB_BAR = 76;
 
 const Floating = styled(Card)(({ theme }) => ({
   width: '92%',
@@ -14,29 +13,34 @@ const Floating = styled(Card)(({ theme }) => ({
   flexDirection: 'row',
   alignItems: 'center',
   justifyContent: 'space-between',
-  padding: '4px 14px',
+  padding: `${theme.space.xs}px ${theme.gutter}px`,
   boxShadow: `0 4px 16px ${theme.colors.scrim}`,
 }));
 
-function Message({ isVisible, text1, hide, props: { tone, action } }) {
-  if (!isVisible) return null;
-  const act = () => {
-    hide();
-    action.onPress();
-  };
+/** A passing message, with an `action` (`{label, onPress}`) if it has one. */
+export function FloatingMessage({ text, tone, action, ...props }) {
+  // On a phone, a role announces nothing by itself.
+  useEffect(() => void AccessibilityInfo.announceForAccessibility(text), [text]);
   return (
-    <Floating role="status" $tone={tone}>
-      <Body $color="strong">{text1}</Body>
-      {action && <ActionButton kind="quiet" label={action.label} onPress={act} />}
+    <Floating role="status" $tone={tone} {...props}>
+      <Body $color="strong">{text}</Body>
+      {/* The toast library would take the touch from a finger that moves a little. */}
+      {action && <ActionButton kind="quiet" cancelable={false} {...action} />}
     </Floating>
   );
 }
 
+function Message({ isVisible, text1, hide, props: { tone, action } }) {
+  if (!isVisible) return null;
+  const onPress = () => {
+    hide();
+    action.onPress();
+  };
+  return <FloatingMessage text={text1} tone={tone} action={action && { ...action, onPress }} />;
+}
+
 const config = { message: (params) => <Message {...params} /> };
 
-export function ToastHost() {
-  const { bottom } = useSafeAreaInsets();
-  return (
-    <Toast type="message" config={config} position="bottom" bottomOffset={bottom + ABOVE_TAB_BAR} />
-  );
-}
+export const ToastHost = ({ bottom }) => (
+  <Toast type="message" config={config} position="bottom" bottomOffset={bottom} />
+);

@@ -1,58 +1,70 @@
 import {
   APPOINTMENT_KINDS,
+  appointmentSegment,
   contractDue,
+  describeTiming,
   isOutsidePeriod,
   kstDay,
-  kstInstant,
   kstIso,
-  parseTypedDay,
-  parseTypedTime,
+  kstTime,
+  readAppointment,
 } from '@aptcal/core';
-import { nanoid } from 'nanoid/non-secure';
 import { useState } from 'react';
-import { useProgress } from '../../hooks/useProgress';
+import { useAct } from '../../hooks/useAct';
 import { useWords } from '../../hooks/useWords';
 import { ActionButton, Body, Callout, Chip, ChipRow, Sheet, TextField } from '../common';
 
-function suggestedDay(segments, now) {
-  const contract = contractDue(segments, now);
+function suggestedDay(timeline, now) {
+  const contract = contractDue(timeline, now);
   if (!contract || now >= contract.over) return '';
   return (now < contract.start ? contract.firstDay : kstDay(now)).replaceAll('-', '.');
 }
 
 /** Adds a time that the issuer gave the user alone. Any future time will do. */
-export function AppointmentSheet({ timeline: { complex, segments }, now, onClose }) {
-  const { t, format } = useWords();
-  const { progress, change } = useProgress(complex.id);
+export function AppointmentSheet({ timeline, now, onClose }) {
+  const words = useWords();
+  const { t } = words;
+  const act = useAct(timeline.complex.id);
   const [kind, setKind] = useState('contract');
-  const [dayText, setDayText] = useState(suggestedDay(segments, now));
+  const [dayText, setDayText] = useState(suggestedDay(timeline, now));
   const [timeText, setTimeText] = useState('');
   const [wasSubmitted, setSubmitted] = useState(false);
 
-  const day = parseTypedDay(dayText);
-  const time = parseTypedTime(timeText);
-  const at = day && time ? kstInstant(day, time) : null;
-  const isPastDay = day && day < kstDay(now);
-  const errors = {
-    day: !day ? 'badDay' : isPastDay && 'past',
-    time: !time ? 'badTime' : !isPastDay && at !== null && at <= now && 'past',
-  };
+  const { at, errors, afternoon } = readAppointment(dayText, timeText, now);
+  const isDoubted = wasSubmitted && afternoon !== null;
   const errorAt = (field) =>
-    wasSubmitted && errors[field] && t(`complex.appointment.${errors[field]}`);
+    wasSubmitted && !isDoubted && errors[field] && t(`complex.appointment.${errors[field]}`);
 
-  function save() {
-    setSubmitted(true);
-    if (errors.day || errors.time) return;
-    const appointments = [...progress.appointments, { id: nanoid(), kind, at: kstIso(at) }];
-    change({ appointments: appointments.sort((a, b) => a.at.localeCompare(b.at)) });
+  function saveAt(instant) {
+    act({ type: 'addAppointment', kind, at: instant });
     onClose();
   }
 
+  function save() {
+    setSubmitted(true);
+    if (!errors.day && !errors.time && afternoon === null) saveAt(at);
+  }
+
+  const question = isDoubted && (
+    <Callout role="alert" title={t('complex.appointment.didYouMean', { time: kstTime(afternoon) })}>
+      {[afternoon, at]
+        .filter((instant) => instant > now)
+        .map((instant) => (
+          <ActionButton
+            key={instant}
+            kind={instant === afternoon ? 'filled' : 'quiet'}
+            label={t('complex.appointment.saveAs', { time: kstTime(instant) })}
+            onPress={() => saveAt(instant)}
+          />
+        ))}
+    </Callout>
+  );
+  const preview = at > now && appointmentSegment({ kind, at: kstIso(at) });
   return (
     <Sheet
       title={t('complex.appointment.add')}
       onClose={onClose}
-      footer={<ActionButton label={t('common.save')} onPress={save} />}
+      footer={question || <ActionButton label={t('common.save')} onPress={save} />}
     >
       <ChipRow role="radiogroup" aria-label={t('complex.appointment.kind')}>
         {APPOINTMENT_KINDS.map((value) => (
@@ -83,8 +95,8 @@ export function AppointmentSheet({ timeline: { complex, segments }, now, onClose
         onSubmitEditing={save}
         error={errorAt('time')}
       />
-      {at > now && <Body $bold>{format.instant(at)}</Body>}
-      {at > now && isOutsidePeriod(segments, kind, at) && (
+      {preview && <Body $bold>{describeTiming(words, preview, now).when}</Body>}
+      {preview && afternoon === null && isOutsidePeriod(timeline.segments, kind, at) && (
         <Callout role="status" tone="warning" text={t('complex.appointment.outside')} />
       )}
     </Sheet>

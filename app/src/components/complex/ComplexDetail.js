@@ -1,9 +1,9 @@
-import { isFinished } from '@aptcal/core';
+import { DAY, awaitedResult, kstInstant, warningFor } from '@aptcal/core';
 import { useEffect, useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { useNow } from '../../hooks/useNow';
-import { useFindTurn } from '../../hooks/useFindTurn';
-import { selectProgress } from '../../store/preferences';
+import { useProgress } from '../../hooks/useProgress';
+import { useTurn } from '../../hooks/useTurn';
 import { selectWatchItem } from '../../store/watch';
 import { OpenInApp } from '../account/OpenInApp';
 import { UpcomingAlerts } from '../alerts/UpcomingAlerts';
@@ -21,25 +21,18 @@ import { SourceLinks } from './SourceLinks';
 import { StageTimeline } from './StageTimeline';
 import { WinnerCard } from './WinnerCard';
 
-/** The winner announcement to show: until the user has a result, or the complex has ended. */
-function awaitedWinner({ segments }, progress, now) {
-  if (isFinished(progress) || ['won', 'reserve'].includes(progress.status)) return null;
-  const winners = segments.filter(({ stage }) => stage === 'winnerAnnounce');
-  const hasMore = progress.status === 'applied' || segments.some(({ over }) => now < over);
-  return winners.find(({ over }) => now < over) ?? (hasMore ? winners.at(-1) : null);
-}
-
 export function ComplexDetail({ timeline }) {
   const { complex } = timeline;
   const now = useNow();
-  const progress = useSelector((state) => selectProgress(state, complex.id));
+  const progress = useProgress(complex.id);
   const isStarred = useSelector((state) => Boolean(selectWatchItem(state, complex.id)));
-  const turn = useFindTurn()(timeline, now);
+  const turn = useTurn(timeline, now);
   const [isBooking, setBooking] = useState(false);
   const page = useRef(null);
-  const hasWon = progress.status === 'won';
+  const warning = warningFor(timeline, progress);
+  const hasWon = warning === 'won';
   const isCancelled = complex.status === 'cancelled';
-  const winner = awaitedWinner(timeline, progress, now);
+  const winner = awaitedResult(timeline, progress, now);
   const isWinnerNext = Boolean(winner) && turn?.segment === winner;
   const book = () => setBooking(true);
 
@@ -54,24 +47,24 @@ export function ComplexDetail({ timeline }) {
   const winnerCard = winner && (
     <WinnerCard timeline={timeline} segment={winner} isNextTurn={isWinnerNext} now={now} />
   );
-  // The midnight alert lands here, so the way to the result goes above the stages that are over.
-  const isResultOut = winner && now >= winner.start;
+  // It leads from the day before, so that at midnight it turns into the result where it stands.
+  const isResultNear = winner && now >= kstInstant(winner.firstDay) - DAY;
   return (
     <Page ref={page}>
-      {hasWon && <WonWarning timeline={timeline} now={now} />}
-      <ContentBanner />
       <StatusCallouts timeline={timeline} />
+      {hasWon && <WonWarning timeline={timeline} turn={turn} now={now} />}
+      <ContentBanner />
       {hasWon && slots}
-      {isResultOut && winnerCard}
+      {isResultNear && winnerCard}
       <StageTimeline timeline={timeline} now={now} />
       {turn && !isWinnerNext && !hasWon && (
         <NextTurnCard timeline={timeline} turn={turn} now={now} />
       )}
-      {!isResultOut && winnerCard}
+      {!isResultNear && winnerCard}
       {(!isCancelled || progress.status) && (
         <ProgressCard timeline={timeline} isStarred={isStarred} now={now} onAddAppointment={book} />
       )}
-      {!hasWon && !isCancelled && <ContractWarning timeline={timeline} now={now} />}
+      {warning === 'ifWon' && <ContractWarning timeline={timeline} now={now} />}
       {!hasWon && slots}
       {isStarred && <UpcomingAlerts complexId={complex.id} />}
       <OpenInApp complexId={complex.id} />

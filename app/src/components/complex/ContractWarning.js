@@ -1,5 +1,5 @@
 import { contractDue, deadlineLabel, describeDuty, describeTiming, kstDay } from '@aptcal/core';
-import { useProgress } from '../../hooks/useProgress';
+import { useAct } from '../../hooks/useAct';
 import { useWords } from '../../hooks/useWords';
 import { ActionButton, Body, Callout, Figure } from '../common';
 import { MissCosts } from './MissCosts';
@@ -8,7 +8,7 @@ import { MissCosts } from './MissCosts';
 export function ContractWarning({ timeline, now }) {
   const words = useWords();
   const { t } = words;
-  const contract = contractDue(timeline.segments, now);
+  const contract = contractDue(timeline, now);
   const isAhead = contract && now < contract.over;
   return (
     <Callout
@@ -27,17 +27,17 @@ export function ContractWarning({ timeline, now }) {
 }
 
 /** The warning after "Won". It counts down to the nearest duty until the user has signed. */
-export function WonWarning({ timeline, now }) {
+export function WonWarning({ timeline, turn, now }) {
   const words = useWords();
   const { t } = words;
-  const { progress, setStatus } = useProgress(timeline.complex.id);
-  const { title, left, text } = describeDuty(words, timeline, progress, now);
-  // Signing ends every alert, so its button stays quiet until any contract day has come.
+  const act = useAct(timeline.complex.id);
+  const { hitch, title, left, text } = describeDuty(words, turn, timeline, now);
+  // Signing ends the contract's alerts, so its button stays quiet until any contract day has come.
   const firstContract = timeline.segments.find(({ stage }) => stage === 'contract');
   const isEarly = kstDay(now) < firstContract?.firstDay;
   const lacksDocuments = isEarly && timeline.items.some((item) => item.documentsExpected);
   return (
-    <Callout testID="won-warning" tone="danger" title={title}>
+    <Callout testID="won-warning" tone="danger" title={hitch ?? title} text={hitch && title}>
       {left && <Figure>{left}</Figure>}
       {text ? <Body $tone="danger">{text}</Body> : null}
       {lacksDocuments && (
@@ -49,7 +49,7 @@ export function WonWarning({ timeline, now }) {
       <ActionButton
         kind={isEarly ? 'outlined' : 'danger'}
         label={t('complex.duty.signed')}
-        onPress={() => setStatus('signed')}
+        onPress={() => act({ type: 'answer', status: 'signed' })}
       />
     </Callout>
   );

@@ -1,7 +1,20 @@
-import { hasAppliedIn, isFinished, isMuted, stageLabel, whenLabel } from '@aptcal/core';
+import {
+  ANSWERS,
+  hasAppliedIn,
+  isClaimed,
+  isFinished,
+  isMuted,
+  seemsForOthers,
+  stageLabel,
+  whenLabel,
+  withSegment,
+} from '@aptcal/core';
 import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import { useAct } from '../../hooks/useAct';
 import { useProgress } from '../../hooks/useProgress';
 import { useWords } from '../../hooks/useWords';
+import { selectUserIn } from '../../store/turns';
 import {
   ActionButton,
   Body,
@@ -16,13 +29,6 @@ import {
   Sheet,
   SwitchRow,
 } from '../common';
-
-const STATUSES = ['applied', 'notApplied', 'won', 'reserve', 'notSelected', 'signed'];
-
-function toggled(itemIds, segment, isOn) {
-  const own = segment.items.map(({ id }) => id);
-  return [...itemIds.filter((id) => !own.includes(id)), ...(isOn ? own : [])];
-}
 
 function WindowSwitches({ complex, windows, isOn, onChange }) {
   const words = useWords();
@@ -54,22 +60,20 @@ function AppliedSheet({ complex, windows, progress, onSave, onClose }) {
         complex={complex}
         windows={windows}
         isOn={(segment) => hasAppliedIn(segment, { appliedItemIds })}
-        onChange={(segment, isOn) => setItemIds(toggled(appliedItemIds, segment, isOn))}
+        onChange={(segment, isOn) => setItemIds(withSegment(appliedItemIds, segment, isOn))}
       />
     </Sheet>
   );
 }
 
 /** How far the user is with this complex, and which application windows are theirs. */
-export function ProgressCard({
-  timeline: { complex, segments },
-  isStarred,
-  now,
-  onAddAppointment,
-}) {
+export function ProgressCard({ timeline, isStarred, now, onAddAppointment }) {
   const words = useWords();
   const { t } = words;
-  const { progress, change, setStatus } = useProgress(complex.id);
+  const { complex, segments } = timeline;
+  const act = useAct(complex.id);
+  const progress = useProgress(complex.id);
+  const { ownSegments } = useSelector(selectUserIn)(timeline);
   const [isChoosing, setChoosing] = useState(false);
   const windows = segments.filter((segment) => segment.isApplication);
   const entered = windows.filter((segment) => hasAppliedIn(segment, progress));
@@ -80,14 +84,16 @@ export function ProgressCard({
     stillOpen.length > 0 &&
     [null, 'applied'].includes(progress.status);
 
+  const doubtful = stillOpen.filter((segment) => seemsForOthers(segment, segments, ownSegments));
+
   function saveApplied(appliedItemIds) {
     setChoosing(false);
-    setStatus('applied', { appliedItemIds });
+    act({ type: 'answer', status: 'applied', appliedItemIds });
   }
 
   function choose(status) {
-    if (status === progress.status) change({ status: null, appliedItemIds: [] });
-    else if (status !== 'applied') setStatus(status);
+    if (status === progress.status) act({ type: 'takeBack' });
+    else if (status !== 'applied') act({ type: 'answer', status });
     else if (windows.length > 1) setChoosing(true);
     else saveApplied(windows.flatMap(({ items }) => items.map(({ id }) => id)));
   }
@@ -99,7 +105,7 @@ export function ProgressCard({
         <Note>{t('complex.progress.private')}</Note>
       </Row>
       <ChipRow>
-        {STATUSES.map((status) => (
+        {ANSWERS.map((status) => (
           <Chip
             key={status}
             label={t(`complex.progress.status.${status}`)}
@@ -140,10 +146,19 @@ export function ProgressCard({
             complex={complex}
             windows={stillOpen}
             isOn={(segment) => !isMuted(segment, progress)}
-            onChange={(segment, isOn) =>
-              change({ mutedItemIds: toggled(progress.mutedItemIds, segment, !isOn) })
-            }
+            onChange={(segment, isOn) => act({ type: 'tick', segment, isOn })}
           />
+          {doubtful.length > 0 && <Note>{t('complex.progress.claimHelp')}</Note>}
+          <ChipRow>
+            {doubtful.map((segment) => (
+              <Chip
+                key={segment.id}
+                label={t('complex.progress.claim', { window: stageLabel(words, segment, complex) })}
+                selected={isClaimed(segment, progress)}
+                onPress={() => act({ type: 'claim', segment, isOn: !isClaimed(segment, progress) })}
+              />
+            ))}
+          </ChipRow>
         </>
       )}
       {isChoosing && (

@@ -1,4 +1,4 @@
-import { daysBetween, eachDay, holidayName, kstDay, stageLabel } from '@aptcal/core';
+import { DAYS_BEFORE_FOLD, foldDays, holidayName, kstDay, stageLabel } from '@aptcal/core';
 import { useState } from 'react';
 import { useWords } from '../../hooks/useWords';
 import { hoursAround } from '../../utils/barGeometry';
@@ -6,27 +6,14 @@ import { ActionButton, Body, Column, Note, Pill, Row } from '../common';
 import { HourTicks } from '../schedule/HourBar';
 import { SegmentDay } from '../schedule/SegmentDay';
 
-const FOLDED_FROM = 8;
 const DAYS_PER_UNFOLD = 30;
-
-/** A long period shows its next few days and its last. */
-function shownDays(segment, today, count) {
-  const days = eachDay(segment.firstDay, segment.lastDay);
-  if (days.length < FOLDED_FROM) return { leading: days, hidden: 0, last: [] };
-  const first = Math.max(
-    0,
-    Math.min(daysBetween(segment.firstDay, today), days.length - 1 - count),
-  );
-  const leading = days.slice(first, Math.min(first + count, days.length - 1));
-  return { leading, hidden: days.length - 1 - leading.length, last: days.slice(-1) };
-}
 
 /** Each day of a documents or contract period on its own hour bar. */
 export function SlotDays({ complex, segment, now }) {
   const words = useWords();
   const { t, format } = words;
-  const [count, setCount] = useState(3);
-  const { leading, hidden, last } = shownDays(segment, kstDay(now), count);
+  const [count, setCount] = useState(DAYS_BEFORE_FOLD);
+  const { leading, hidden, last } = foldDays(segment, kstDay(now), count);
   const isAssumed = segment.hours === 'assumed';
   const hours = hoursAround(segment.daily);
   const draw = (day) => (
@@ -46,6 +33,7 @@ export function SlotDays({ complex, segment, now }) {
       />
     </Column>
   );
+  const caution = segment.due < segment.end ? 'schedule.mayCloseAtNoon' : 'complex.slots.assumed';
   const source = segment.page
     ? t('complex.announcementPage', { page: segment.page })
     : t('complex.slots.stated');
@@ -53,7 +41,7 @@ export function SlotDays({ complex, segment, now }) {
     <Column $gap="none">
       <Row $spread $wrap>
         <Pill stage={segment.stage} label={stageLabel(words, segment, complex)} />
-        <Note>{isAssumed ? t('complex.slots.assumed') : source}</Note>
+        <Note>{isAssumed ? t(caution) : source}</Note>
       </Row>
       {leading.map(draw)}
       {hidden > 0 && (

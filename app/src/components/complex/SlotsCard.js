@@ -1,23 +1,18 @@
-import { isOutsidePeriod } from '@aptcal/core';
+import { appointmentSegment, describeStep, isOutsidePeriod } from '@aptcal/core';
+import { useAct } from '../../hooks/useAct';
 import { useProgress } from '../../hooks/useProgress';
 import { useWords } from '../../hooks/useWords';
-import { showToast } from '../../utils/showToast';
 import { ActionButton, Body, Card, Column, Heading, IconButton, Note, Row } from '../common';
 import { SlotDays } from './SlotDays';
 
-function Appointments({ timeline: { complex, segments } }) {
-  const { t, format } = useWords();
-  const { progress, change } = useProgress(complex.id);
-  const { appointments } = progress;
-
-  function remove(id) {
-    change({ appointments: appointments.filter((other) => other.id !== id) });
-    const undo = { label: t('common.undo'), onPress: () => change({ appointments }) };
-    showToast(t('complex.appointment.removed'), { action: undo });
-  }
-
-  return appointments.map(({ id, kind, at }) => {
-    const label = `${t(`schedule.appointment.${kind}`)}: ${format.instant(Date.parse(at))}`;
+function Appointments({ timeline: { complex, segments }, now }) {
+  const words = useWords();
+  const { t } = words;
+  const act = useAct(complex.id);
+  return useProgress(complex.id).appointments.map((appointment) => {
+    const { id, kind, at } = appointment;
+    const step = describeStep(words, { segment: appointmentSegment(appointment) }, complex, now);
+    const label = `${step.label}: ${step.when}`;
     return (
       <Row key={id} testID="appointment">
         <Column $grow $gap="none">
@@ -32,7 +27,7 @@ function Appointments({ timeline: { complex, segments } }) {
           icon="trash-outline"
           color="muted"
           label={t('complex.appointment.remove', { label })}
-          onPress={() => remove(id)}
+          onPress={() => act({ type: 'removeAppointment', id })}
         />
       </Row>
     );
@@ -60,7 +55,7 @@ export function SlotsCard({ timeline, now, onAddAppointment }) {
       <Card testID="contract-slots" $gap="xl">
         <Heading>{format.zoned(t('complex.slots.contract'))}</Heading>
         {contracts.length ? contracts.map(drawDays) : <Body>{t('schedule.noDates')}</Body>}
-        <Appointments timeline={timeline} />
+        <Appointments timeline={timeline} now={now} />
         <ActionButton
           kind="outlined"
           label={t('complex.appointment.add')}

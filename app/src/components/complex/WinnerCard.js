@@ -1,8 +1,8 @@
-import { HOUR, MINUTE, addDays, kstTime, winnerPhase } from '@aptcal/core';
+import { HOUR, MINUTE, addDays, isPostedAtMidnight, kstTime, winnerPhase } from '@aptcal/core';
 import styled from 'styled-components/native';
+import { useAct } from '../../hooks/useAct';
 import { useNow } from '../../hooks/useNow';
 import { useOpenLink } from '../../hooks/useOpenLink';
-import { useProgress } from '../../hooks/useProgress';
 import { useWords } from '../../hooks/useWords';
 import {
   ActionButton,
@@ -36,15 +36,18 @@ function LiveCountdown({ to }) {
 /** When the result is posted. At 00:00 it names both days, since people misread which night that is. */
 function postingText({ t, format }, segment, phase) {
   const day = format.day(segment.firstDay);
-  return t(`complex.winner.posting.${phase === 'past' ? phase : segment.hours}`, {
-    day,
-    eve: format.day(addDays(segment.firstDay, -1)),
-    time: format.zoned(kstTime(segment.start)),
-  });
+  return t(
+    `complex.winner.posting.${phase === 'past' ? phase : isPostedAtMidnight(segment) ? 'standard' : segment.hours}`,
+    {
+      day,
+      eve: format.day(addDays(segment.firstDay, -1)),
+      time: format.zoned(kstTime(segment.start)),
+    },
+  );
 }
 
-function titleText({ t, format }, { smsAt, hours }, phase) {
-  const key = phase === 'posted' && hours === 'standard' ? 'postedWithText' : phase;
+function titleText({ t, format }, { smsAt }, phase) {
+  const key = phase === 'posted' && smsAt ? 'postedWithText' : phase;
   return t(`complex.winner.title.${key}`, {
     tonight: format.zoned(t('schedule.tonight')),
     text: smsAt && format.zoned(kstTime(smsAt)),
@@ -56,7 +59,7 @@ export function WinnerCard({ timeline: { complex }, segment, isNextTurn, now }) 
   const words = useWords();
   const { t, format } = words;
   const openLink = useOpenLink();
-  const { setStatus } = useProgress(complex.id);
+  const act = useAct(complex.id);
   const phase = winnerPhase(segment, now);
   const isOut = now >= segment.start;
   const resultUrl = complex.resultUrl ?? complex.announcementUrl;
@@ -101,7 +104,7 @@ export function WinnerCard({ timeline: { complex }, segment, isNextTurn, now }) 
               key={status}
               role="button"
               label={t(`complex.winner.answer.${status}`)}
-              onPress={() => setStatus(status)}
+              onPress={() => act({ type: 'answer', status })}
             />
           ))}
         </ChipRow>

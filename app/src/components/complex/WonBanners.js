@@ -1,44 +1,39 @@
-import { describeDuty, workOutMissPenalty } from '@aptcal/core';
-import { shallowEqual, useSelector } from 'react-redux';
+import { describeDuty, missWarning } from '@aptcal/core';
+import { useSelector } from 'react-redux';
 import { useNow } from '../../hooks/useNow';
 import { useOpenComplex } from '../../hooks/useOpenComplex';
 import { useWords } from '../../hooks/useWords';
-import { selectStarredTimelines } from '../../store/content';
-import { selectProgress } from '../../store/preferences';
+import { selectAllProgress } from '../../store/preferences';
+import { selectStarTurns } from '../../store/turns';
 import { Body, Callout, Touchable } from '../common';
 
-function WonBanner({ timeline }) {
+function WonBanner({ timeline, turn, now }) {
   const words = useWords();
-  const now = useNow();
   const openComplex = useOpenComplex();
   const { complex } = timeline;
-  const progress = useSelector((state) => selectProgress(state, complex.id));
-  const { title, left, text } = describeDuty(words, timeline, progress, now);
+  const { hitch, title, left, text } = describeDuty(words, turn, timeline, now);
+  const isMissable = left && complex.status !== 'cancelled';
   return (
     <Touchable testID="won-banner" onPress={() => openComplex(complex.id)}>
       <Callout
         tone="danger"
-        title={title}
-        text={[complex.name, left].filter(Boolean).join(' · ')}
+        title={hitch ?? title}
+        text={[complex.name, hitch && title, left].filter(Boolean).join(' · ')}
         $gap="xs"
       >
         <Body $tone="danger">
-          {[text, left && words.t(`message.miss.${workOutMissPenalty(complex).kind}`)]
-            .filter(Boolean)
-            .join(' ')}
+          {[text, isMissable && missWarning(words, complex)].filter(Boolean).join(' ')}
         </Body>
       </Callout>
     </Touchable>
   );
 }
 
-const selectWonTimelines = (state) =>
-  selectStarredTimelines(state).filter(
-    ({ complex }) => selectProgress(state, complex.id).status === 'won',
-  );
-
 /** The contract-miss warning of each won complex, for the top of a list. */
 export function WonBanners() {
-  const won = useSelector(selectWonTimelines, shallowEqual);
-  return won.map((timeline) => <WonBanner key={timeline.complex.id} timeline={timeline} />);
+  const now = useNow();
+  const progress = useSelector(selectAllProgress);
+  return useSelector((state) => selectStarTurns(state, now))
+    .filter(({ timeline }) => progress[timeline.complex.id]?.status === 'won')
+    .map((star) => <WonBanner key={star.timeline.complex.id} {...star} now={now} />);
 }

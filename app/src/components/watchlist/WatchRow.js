@@ -1,14 +1,14 @@
-import { WATCH_EVENTS } from '@aptcal/core';
-import { memo } from 'react';
+import { WATCH_EVENTS, isFinished } from '@aptcal/core';
+import { memo, useRef } from 'react';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import styled from 'styled-components/native';
+import { useAct } from '../../hooks/useAct';
 import { useNow } from '../../hooks/useNow';
-import { useStar } from '../../hooks/useStar';
-import { useFindTurn } from '../../hooks/useFindTurn';
+import { useProgress } from '../../hooks/useProgress';
+import { useTurn } from '../../hooks/useTurn';
 import { useWords } from '../../hooks/useWords';
-import { selectProgress } from '../../store/preferences';
-import { setEnabledEvents } from '../../store/watch';
+import { selectWatchItem } from '../../store/watch';
 import { placeLabel } from '../../utils/placeLabel';
 import { UpcomingAlerts } from '../alerts/UpcomingAlerts';
 import {
@@ -25,8 +25,9 @@ import {
   SwitchRow,
   Touchable,
 } from '../common';
-import { StatusCallouts } from '../complex/StatusCallouts';
 import { StarButton } from '../complex/StarButton';
+import { ClashCallout } from '../complex/StatusCallouts';
+import { StatusFlags } from '../schedule/StatusFlags';
 import { TurnSummary } from '../schedule/TurnSummary';
 
 const Behind = styled.View(({ theme }) => ({
@@ -37,7 +38,7 @@ const Behind = styled.View(({ theme }) => ({
   backgroundColor: theme.colors.dangerFill,
 }));
 const Opener = styled(Touchable)({ flex: 1 });
-const CornerStar = styled(StarButton)({ margin: '-10px -10px -10px 0' });
+const Face = styled(Row)(({ theme }) => ({ backgroundColor: theme.colors.card }));
 const SwitchCell = styled.View({ flexGrow: 1, flexBasis: 130 });
 
 function Summary({ timeline, watchItem }) {
@@ -45,38 +46,36 @@ function Summary({ timeline, watchItem }) {
   const { t } = words;
   const now = useNow();
   const { complex } = timeline;
-  const { status } = useSelector((state) => selectProgress(state, complex.id));
-  const turn = useFindTurn()(timeline, now);
+  const progress = useProgress(complex.id);
+  const turn = useTurn(timeline, now);
   return (
     <Column $gap="xs">
       <Strong>{complex.name}</Strong>
       <Row $wrap $gap="sm">
         <Note>{placeLabel(complex)}</Note>
-        {status && <Pill label={t(`complex.progress.status.${status}`)} />}
+        <StatusFlags words={words} timeline={timeline} />
+        {progress.status && <Pill label={t(`complex.progress.status.${progress.status}`)} />}
         {watchItem.source === 'web' && <Pill tone="success" label={t('watchlist.fromWeb')} />}
       </Row>
-      {(turn || !status) && <TurnSummary words={words} timeline={timeline} turn={turn} now={now} />}
+      {!isFinished(progress) && (
+        <TurnSummary words={words} timeline={timeline} progress={progress} turn={turn} now={now} />
+      )}
     </Column>
   );
 }
 
-function EventSwitches({ watchItem: { complexId, enabledEvents } }) {
+function EventSwitches({ name, watchItem: { complexId, enabledEvents } }) {
   const { t } = useWords();
-  const dispatch = useDispatch();
-  function set(event, isOn) {
-    const events = WATCH_EVENTS.filter((other) =>
-      other === event ? isOn : enabledEvents.includes(other),
-    );
-    dispatch(setEnabledEvents({ complexId, enabledEvents: events }));
-  }
+  const act = useAct(complexId);
   return (
     <Row $wrap $gap="xxl" $rowGap="none">
       {WATCH_EVENTS.map((event) => (
         <SwitchCell key={event}>
           <SwitchRow
             label={t(`watchlist.event.${event}`)}
+            spokenLabel={`${t(`watchlist.event.${event}`)}, ${name}`}
             value={enabledEvents.includes(event)}
-            onChange={(isOn) => set(event, isOn)}
+            onChange={(isOn) => act({ type: 'switch', events: [event], isOn })}
           />
         </SwitchCell>
       ))}
@@ -85,10 +84,19 @@ function EventSwitches({ watchItem: { complexId, enabledEvents } }) {
 }
 
 /** A star with its switches. `timeline` is missing until a star from another device has been fetched. */
-export const WatchRow = memo(function WatchRow({ watchItem, timeline, onOpen }) {
+export const WatchRow = memo(function WatchRow({ complexId, timeline, onOpen }) {
   const { t } = useWords();
-  const { complexId } = watchItem;
-  const { unstar } = useStar(complexId);
+  const act = useAct(complexId);
+  const watchItem = useSelector((state) => selectWatchItem(state, complexId));
+  const swipeable = useRef(null);
+  if (!watchItem) return null;
+  const complex = timeline?.complex ?? { id: complexId, name: complexId };
+
+  function remove() {
+    // The row stays if the user is asked first and says no.
+    swipeable.current.reset();
+    act({ type: 'unstar' });
+  }
   const behind = () => (
     <Behind aria-hidden>
       <Icon name="trash-outline" size={24} color="onFill" />
@@ -99,14 +107,16 @@ export const WatchRow = memo(function WatchRow({ watchItem, timeline, onOpen }) 
   );
   return (
     <PageColumn testID="watch-row" $above="none">
-      <ReanimatedSwipeable
-        key={complexId}
-        renderRightActions={behind}
-        rightThreshold={90}
-        onSwipeableOpen={unstar}
-      >
-        <Card $gap="md">
-          <Row $top $gap="none">
+      <Card $gap="md">
+        {/* The switches stay outside it, so that dragging one never removes the star. */}
+        <ReanimatedSwipeable
+          key={complexId}
+          ref={swipeable}
+          renderRightActions={behind}
+          rightThreshold={90}
+          onSwipeableOpen={remove}
+        >
+          <Face $top $gap="none">
             <Opener onPress={() => onOpen(complexId)}>
               {timeline ? (
                 <Summary timeline={timeline} watchItem={watchItem} />
@@ -114,14 +124,14 @@ export const WatchRow = memo(function WatchRow({ watchItem, timeline, onOpen }) 
                 <Body>{t('watchlist.unknown', { id: complexId })}</Body>
               )}
             </Opener>
-            <CornerStar complex={timeline?.complex ?? { id: complexId, name: complexId }} />
-          </Row>
-          {timeline && <StatusCallouts timeline={timeline} />}
-          <Divider />
-          <EventSwitches watchItem={watchItem} />
-          <UpcomingAlerts compact complexId={complexId} />
-        </Card>
-      </ReanimatedSwipeable>
+            <StarButton complex={complex} />
+          </Face>
+        </ReanimatedSwipeable>
+        <ClashCallout complex={complex} />
+        <Divider />
+        <EventSwitches name={complex.name} watchItem={watchItem} />
+        <UpcomingAlerts compact complexId={complexId} />
+      </Card>
     </PageColumn>
   );
 });

@@ -3,17 +3,31 @@ import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { BatteryHelp } from '../../components/alerts/BatteryHelp';
 import { ArmingFailure, WrongClock } from '../../components/alerts/DeliveryWarnings';
-import { PermissionBanner, isAllowed } from '../../components/alerts/PermissionBanner';
-import { ActionButton, Body, Card, Heading, Note, Page, Pill, Row } from '../../components/common';
+import { PermissionBanner } from '../../components/alerts/PermissionBanner';
+import { Silencer } from '../../components/alerts/Silencers';
+import {
+  ActionButton,
+  Body,
+  Card,
+  Heading,
+  Note,
+  Page,
+  Pill,
+  Row,
+  Strong,
+} from '../../components/common';
 import { useAlertDevice } from '../../hooks/useAlertDevice';
 import { useNow } from '../../hooks/useNow';
 import { useWords } from '../../hooks/useWords';
 import {
   TEST_DELAY_SECONDS,
+  isAllowed,
   reconcileAlerts,
   selectArmedInstants,
   selectClockError,
   selectDelivery,
+  selectSilence,
+  selectStars,
   sendTestAlert,
 } from '../../store/alerts';
 import { refreshContent, selectFreshness } from '../../store/content';
@@ -37,20 +51,44 @@ function Check({ name, isGood, text, children }) {
   );
 }
 
+function SilencedStar({ complexId, causes }) {
+  const name = useSelector((state) => selectStars(state).get(complexId).timeline.complex.name);
+  return (
+    <>
+      <Strong>{name}</Strong>
+      {causes.map((cause) => (
+        <Silencer key={cause} cause={cause} complexId={complexId} />
+      ))}
+    </>
+  );
+}
+
 function ArmedCheck() {
   const { t, format } = useWords();
   const now = useNow();
   const { uncoveredFrom, failure, permission } = useSelector(selectDelivery);
   const coming = [...useSelector(selectArmedInstants)].filter((at) => at > now);
-  if (failure !== null && isAllowed(permission)) return <ArmingFailure />;
+  const { isSwitchedOff, stars } = useSelector((state) => selectSilence(state, now));
+  const hasStars = useSelector(selectStars).size > 0;
+  if (!isAllowed(permission)) {
+    return <Check name="armed" text={t('alerts.silencer.permission.text')} />;
+  }
+  if (failure !== null) return <ArmingFailure />;
   const when = coming.length > 0 && format.instant(uncoveredFrom ?? coming.at(-1));
-  const key = uncoveredFrom ? 'banner.covered' : `checkup.armed.${when ? 'all' : 'none'}`;
+  const isSilenced = isSwitchedOff || stars.length > 0;
+  const none = isSilenced ? 'silenced' : hasStars ? 'noneLeft' : 'none';
+  const key = uncoveredFrom ? 'banner.covered' : `checkup.armed.${when ? 'all' : none}`;
   return (
     <Check
       name="armed"
-      isGood={isAllowed(permission)}
+      isGood={!isSilenced}
       text={t(`alerts.${key}`, { when, count: coming.length })}
-    />
+    >
+      {isSwitchedOff && <Silencer cause="globalSwitch" />}
+      {stars.map((star) => (
+        <SilencedStar key={star.complexId} {...star} />
+      ))}
+    </Check>
   );
 }
 
@@ -112,10 +150,17 @@ export function AlertCheckupScreen() {
 
   const sendTest = () =>
     dispatch(sendTestAlert()).then(
-      () =>
-        showToast(
-          t(`alerts.checkup.test.${isWeb ? 'sentOnWeb' : 'sent'}`, { count: TEST_DELAY_SECONDS }),
-        ),
+      (isSent) =>
+        isSent
+          ? showToast(
+              t(`alerts.checkup.test.${isWeb ? 'sentOnWeb' : 'sent'}`, {
+                count: TEST_DELAY_SECONDS,
+              }),
+            )
+          : showToast(
+              t('alerts.checkup.test.failed', { reason: t('alerts.silencer.permission.text') }),
+              { tone: 'danger' },
+            ),
       ({ message: reason }) =>
         showToast(t('alerts.checkup.test.failed', { reason }), { tone: 'danger' }),
     );

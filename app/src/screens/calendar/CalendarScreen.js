@@ -10,9 +10,10 @@ import { Fill } from '../../components/common';
 import { useToday } from '../../hooks/useNow';
 import { useOpenComplex } from '../../hooks/useOpenComplex';
 import { useVisibleTimelines } from '../../hooks/useVisibleTimelines';
-import { lookUpMonth, selectIsMonthCached } from '../../store/content';
+import { lookUpMonth, selectIsMonthCached, selectLookupState } from '../../store/content';
 
 const SWIPE_DISTANCE = 60;
+const NONE = [];
 
 const monthSwipe = (page) =>
   Gesture.Pan()
@@ -49,7 +50,9 @@ export function CalendarScreen() {
     if (!isCached) dispatch(lookUpMonth(month));
   }, [dispatch, month, isCached]);
 
-  const shared = { timelines, today, top, onOpen: openComplex };
+  // Without its own request, an old month would show only its long-running complexes.
+  const isWhole = useSelector((state) => isCached || selectLookupState(state, month) === 'loaded');
+  const shared = { timelines: isWhole ? timelines : NONE, today, top, onOpen: openComplex };
   return (
     <Fill>
       <CalendarHeader month={month} onPage={page} onToday={() => chooseDay(null)} />

@@ -6,7 +6,7 @@ import { NotLoaded } from '../../components/calendar/NotLoaded';
 import { ActionButton, EmptyState } from '../../components/common';
 import { ComplexDetail } from '../../components/complex/ComplexDetail';
 import { StarButton } from '../../components/complex/StarButton';
-import { useStar } from '../../hooks/useStar';
+import { useAct } from '../../hooks/useAct';
 import { useWords } from '../../hooks/useWords';
 import { lookUpComplex, selectTimeline, selectLookupState } from '../../store/content';
 
@@ -16,7 +16,7 @@ export function ComplexScreen({ navigation, route: { params } }) {
   const timeline = useSelector((state) => selectTimeline(state, params.id));
   const lookup = useSelector((state) => selectLookupState(state, params.id));
   const complex = timeline?.complex;
-  const { star } = useStar(complex?.id);
+  const act = useAct(complex?.id);
   const shouldLookUp = !timeline && v.is(ComplexIdField, params.id);
 
   useEffect(() => {
@@ -34,7 +34,7 @@ export function ComplexScreen({ navigation, route: { params } }) {
   // The web companion hands a complex over with `?star=1`.
   const takeHandover = useEffectEvent(() => {
     navigation.setParams({ star: undefined });
-    star();
+    act({ type: 'star' });
   });
   useEffect(() => {
     if (complex && params.star) takeHandover();

@@ -1,5 +1,6 @@
-import { LONGEST_QUERY, groupedBy, inOrderOfTurn, searchTimelines } from '@aptcal/core';
+import { LONGEST_QUERY, inOrderOfTurn, searchTimelines } from '@aptcal/core';
 import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
+import { useSelector } from 'react-redux';
 import { ComplexList } from '../../components/calendar/ComplexList';
 import { ContentBanner } from '../../components/calendar/ContentBanner';
 import { FilterBar } from '../../components/calendar/FilterBar';
@@ -8,9 +9,9 @@ import { Note, PageColumn, TextField } from '../../components/common';
 import { SearchRow } from '../../components/search/SearchRow';
 import { useNow } from '../../hooks/useNow';
 import { useOpenComplex } from '../../hooks/useOpenComplex';
-import { useFindTurn } from '../../hooks/useFindTurn';
 import { useVisibleTimelines } from '../../hooks/useVisibleTimelines';
 import { useWords } from '../../hooks/useWords';
+import { selectFindTurn } from '../../store/turns';
 
 const rowKey = ({ complex }) => complex.id;
 
@@ -20,25 +21,25 @@ export function SearchScreen() {
   const list = useRef(null);
   const now = useNow();
   const timelines = useVisibleTimelines();
-  const findTurn = useFindTurn();
+  const findTurn = useSelector(selectFindTurn);
   const open = useOpenComplex();
   const [typed, setTyped] = useState('');
   // The field answers at once, and the list follows.
   const query = useDeferredValue(typed);
   // Searched apart, so that a better match that has ended never comes before one that has not.
-  const liveThenEnded = useMemo(() => {
-    const ordered = inOrderOfTurn(timelines, (timeline) => findTurn(timeline, now));
-    return [...groupedBy(ordered, (timeline) => !findTurn(timeline, now)).values()];
-  }, [timelines, findTurn, now]);
+  const { live, rest } = useMemo(
+    () => inOrderOfTurn(timelines, (timeline) => findTurn(timeline, now)),
+    [timelines, findTurn, now],
+  );
   const found = useMemo(
-    () => liveThenEnded.flatMap((group) => searchTimelines(group, query)),
-    [liveThenEnded, query],
+    () => [live, rest].flatMap((group) => searchTimelines(group, query)),
+    [live, rest, query],
   );
   useEffect(() => void list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
 
   const renderRow = useCallback(
-    ({ item }) => <SearchRow words={words} timeline={item} findTurn={findTurn} onOpen={open} />,
-    [words, findTurn, open],
+    ({ item }) => <SearchRow words={words} timeline={item} onOpen={open} />,
+    [words, open],
   );
 
   return (

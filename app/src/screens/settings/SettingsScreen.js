@@ -1,4 +1,4 @@
-import { LANGUAGES } from '@aptcal/core';
+import { ALERT_TYPES, LANGUAGES } from '@aptcal/core';
 import { useDispatch, useSelector } from 'react-redux';
 import { AccountRow } from '../../components/account/AccountRow';
 import { StorageBanner } from '../../components/calendar/StorageBanner';
@@ -16,10 +16,18 @@ import {
   SwitchRow,
 } from '../../components/common';
 import { ProfileSettings } from '../../components/profile/ProfileSettings';
+import { useAct } from '../../hooks/useAct';
 import { useWords } from '../../hooks/useWords';
 import { WINNER_ALERTS, selectSettings, settingsChanged } from '../../store/preferences';
 
-function Choices({ label, values, choiceLabel, value, onChange }) {
+const GLOBAL_SWITCHES = ['dayBeforeOn', 'atEndOn'];
+
+const governedBy = (t, globalSwitch) =>
+  ALERT_TYPES.filter((type) => type.globalSwitch === globalSwitch)
+    .map(({ name }) => t(`alerts.type.${name}`))
+    .join(' · ');
+
+function Choices({ label, values, choiceLabel, value, disabled, onChange }) {
   return (
     <ChipRow role="radiogroup" aria-label={label}>
       {values.map((choice) => (
@@ -28,6 +36,7 @@ function Choices({ label, values, choiceLabel, value, onChange }) {
           role="radio"
           label={choiceLabel(choice)}
           selected={choice === value}
+          disabled={disabled}
           onPress={() => onChange(choice)}
         />
       ))}
@@ -38,6 +47,7 @@ function Choices({ label, values, choiceLabel, value, onChange }) {
 export function SettingsScreen({ navigation }) {
   const { t } = useWords();
   const dispatch = useDispatch();
+  const act = useAct();
   const settings = useSelector(selectSettings);
   const bound = (name) => ({
     label: t(`settings.${name}`),
@@ -49,8 +59,14 @@ export function SettingsScreen({ navigation }) {
       <StorageBanner />
       <Card>
         <Heading>{t('settings.alerts')}</Heading>
-        <SwitchRow {...bound('dayBeforeOn')} hint={t('settings.dayBeforeHint')} />
-        <SwitchRow {...bound('atEndOn')} hint={t('settings.atEndHint')} />
+        {GLOBAL_SWITCHES.map((name) => (
+          <SwitchRow
+            key={name}
+            {...bound(name)}
+            hint={governedBy(t, name)}
+            onChange={(isOn) => act({ type: 'settings', change: { [name]: isOn } })}
+          />
+        ))}
         <Note>{t('settings.alwaysOn')}</Note>
         <Divider />
         <Column $gap="hair">
@@ -58,9 +74,12 @@ export function SettingsScreen({ navigation }) {
           <Choices
             {...bound('winnerAlert')}
             values={WINNER_ALERTS}
+            disabled={!settings.atEndOn}
             choiceLabel={(choice) => t(`settings.winnerAlerts.${choice}`)}
           />
-          <Note>{t('settings.winnerAlertHint')}</Note>
+          <Note>
+            {t(settings.atEndOn ? 'settings.winnerAlertHint' : 'settings.winnerAlertOff')}
+          </Note>
         </Column>
         <Divider />
         <LinkRow

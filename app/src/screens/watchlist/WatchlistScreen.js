@@ -1,25 +1,26 @@
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { AccountRow } from '../../components/account/AccountRow';
+import { LossCallouts } from '../../components/acts/LossCallouts';
 import { AlertBanners } from '../../components/alerts/AlertBanners';
+import { NewsCallouts } from '../../components/alerts/NewsCallouts';
 import { ContentBanner } from '../../components/calendar/ContentBanner';
 import { ActionButton, EmptyState, List, PageColumn } from '../../components/common';
 import { WonBanners } from '../../components/complex/WonBanners';
 import { WatchRow } from '../../components/watchlist/WatchRow';
 import { useNow } from '../../hooks/useNow';
 import { useOpenComplex } from '../../hooks/useOpenComplex';
-import { useFindTurn } from '../../hooks/useFindTurn';
 import { useWords } from '../../hooks/useWords';
-import { selectStarredTimelines } from '../../store/content';
+import { selectStarTurns } from '../../store/turns';
 import { selectIsSessionExpired, selectWatchItems } from '../../store/watch';
-
-const LAST = Number.MAX_SAFE_INTEGER;
 
 function Banners() {
   const isSessionExpired = useSelector(selectIsSessionExpired);
   return (
     <PageColumn>
       <WonBanners />
+      <NewsCallouts />
+      <LossCallouts />
       <ContentBanner />
       <AlertBanners />
       {isSessionExpired && <AccountRow />}
@@ -30,27 +31,24 @@ function Banners() {
 export function WatchlistScreen({ navigation }) {
   const { t } = useWords();
   const now = useNow();
-  const findTurn = useFindTurn();
   const openComplex = useOpenComplex();
   const watchItems = useSelector(selectWatchItems);
-  const timelines = useSelector(selectStarredTimelines);
+  const stars = useSelector((state) => selectStarTurns(state, now));
 
   const rows = useMemo(() => {
-    const timelineFor = new Map(timelines.map((timeline) => [timeline.complex.id, timeline]));
-    return watchItems
-      .map((watchItem) => {
-        const timeline = timelineFor.get(watchItem.complexId);
-        return { watchItem, timeline, at: (timeline && findTurn(timeline, now)?.at) ?? LAST };
-      })
-      .sort((a, b) => a.at - b.at);
-  }, [watchItems, timelines, findTurn, now]);
+    const known = new Set(stars.map(({ timeline }) => timeline.complex.id));
+    return [
+      ...stars.map(({ timeline }) => ({ complexId: timeline.complex.id, timeline })),
+      ...watchItems.filter(({ complexId }) => !known.has(complexId)),
+    ];
+  }, [watchItems, stars]);
 
   return (
     <List
       data={rows}
-      keyExtractor={({ watchItem }) => watchItem.complexId}
+      keyExtractor={({ complexId }) => complexId}
       renderItem={({ item }) => (
-        <WatchRow watchItem={item.watchItem} timeline={item.timeline} onOpen={openComplex} />
+        <WatchRow complexId={item.complexId} timeline={item.timeline} onOpen={openComplex} />
       )}
       ListHeaderComponent={Banners}
       ListEmptyComponent={

@@ -1,8 +1,8 @@
 // What the user does about alerts.
-import { progressChanged, selectProgress, selectWords } from '../preferences';
+import { selectWords } from '../preferences';
 import { selectWatchItems } from '../watch';
 import { reconcileAlerts } from './reconcile';
-import { selectStars } from './selectors';
+import { selectPermission } from './selectors';
 import { alertMemoryChanged, deliveryChanged, selectAlertMemory } from './slices';
 import { notifierLabels, testNotification } from './notifications';
 
@@ -34,11 +34,17 @@ export const prepareForAlerts =
 
 export const batteryHelpClosed = () => deliveryChanged({ isOfferingBatteryHelp: false });
 
+/** Resolves to false, sending nothing, when the device would not show it. */
 export const sendTestAlert =
   () =>
   async (dispatch, getState, { notifier, now }) => {
+    await dispatch(reconcileAlerts());
+    const permission = selectPermission(getState());
+    if (permission?.status !== 'granted' || permission.blockedChannels.includes('deadline'))
+      return false;
     const at = now() + TEST_DELAY_SECONDS * 1000;
     await notifier.schedule(testNotification(selectWords(getState()), at));
+    return true;
   };
 
 /** Takes these complexes' alerts so far off the catch-up list. Only stars are remembered. */
@@ -54,20 +60,6 @@ export const markAlertsSeen =
       .filter(([, at]) => at !== undefined);
     dispatch(alertMemoryChanged({ seenAt: Object.fromEntries(seen) }));
   };
-
-/**
- * The "Didn't apply" button. Returns `{name, undo}`, or null if the notification is out of date:
- * one left in the tray must not undo a later "Won".
- */
-export const declineComplex = (complexId) => (dispatch, getState) => {
-  const star = selectStars(getState()).get(complexId);
-  if (!star || selectProgress(getState(), complexId).status !== null) return null;
-  dispatch(progressChanged({ complexId, status: 'notApplied' }));
-  return {
-    name: star.timeline.complex.name,
-    undo: () => dispatch(progressChanged({ complexId, status: null })),
-  };
-};
 
 /** `listeners` is `{onTap, onShown}`. Returns how to stop. */
 export const listenToNotifications =

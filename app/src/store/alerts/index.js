@@ -1,14 +1,17 @@
-import { selectStarredTimelines } from '../content';
+import { selectLastTold, selectStarredTimelines } from '../content';
 import { appWoke } from '../events';
 import { selectIsStorageUnreadable } from '../persistence/storageSlice';
 import { progressChanged, selectAllProgress, selectSettings } from '../preferences';
 import { selectWatchItems } from '../watch';
 import { markAlertsSeen } from './actions';
+import { tellOfChanges } from './news';
 import { reconcileAlerts } from './reconcile';
-import { AlertMemorySchema, alertMemorySlice, deliveryChanged, deliverySlice } from './slices';
+import { STORED_ALERT_MEMORY, alertMemorySlice, deliveryChanged, deliverySlice } from './slices';
+import { noteSwitchedPast } from './switchedPast';
 
 export * from './actions';
 export { refreshInBackground } from './background';
+export { selectUnseenNews } from './news';
 export { reconcileAlerts } from './reconcile';
 export * from './selectors';
 export { selectDelivery } from './slices';
@@ -52,6 +55,17 @@ function listen(startListening) {
       ]);
     },
   });
+  startListening({
+    predicate: (action, state, before) =>
+      appWoke.match(action) || selectLastTold(state) !== selectLastTold(before),
+    effect: (action, { dispatch }) => dispatch(tellOfChanges()),
+  });
+  startListening({
+    predicate: (action, state, before) =>
+      [selectWatchItems, selectSettings].some((select) => select(state) !== select(before)),
+    effect: (action, { dispatch, getOriginalState }) =>
+      dispatch(noteSwitchedPast(getOriginalState())),
+  });
   // "Won" adds alerts to days gone by, which the user, looking at the complex, has not missed.
   startListening({
     actionCreator: progressChanged,
@@ -61,7 +75,6 @@ function listen(startListening) {
 
 export const alertsArea = {
   slices: [alertMemorySlice, deliverySlice],
-  // Losing it only shows some alerts again, so it must never block the stars from syncing.
-  stored: { alertMemory: { schema: AlertMemorySchema, disposable: true } },
+  stored: { alertMemory: STORED_ALERT_MEMORY },
   listen,
 };

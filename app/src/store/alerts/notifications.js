@@ -64,9 +64,9 @@ export function alertsNotification(words, { at, alerts, urgency, held }, stars) 
   };
 }
 
-export const changesNotification = (words, parts, now) => ({
+export const changesNotification = (words, parts, version) => ({
   ...PLAIN,
-  id: `changes-${kstIso(now)}`,
+  id: `changes-${version}`,
   kind: 'changes',
   at: null,
   ...titleAndBody(words, parts),

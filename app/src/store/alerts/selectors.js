@@ -2,17 +2,19 @@ import {
   MINUTE,
   NO_PROGRESS,
   catchUpList,
+  findSilencers,
   findWinnerClashes,
   groupByInstant,
   groupedBy,
   isFinished,
+  kstIso,
   planAlerts,
 } from '@aptcal/core';
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { selectFreshness, selectStarredTimelines } from '../content';
 import { selectAllProgress, selectSettings } from '../preferences';
-import { selectWatchItems } from '../watch';
+import { selectWatchItem, selectWatchItems } from '../watch';
 import { selectAlertMemory, selectDelivery } from './slices';
 
 /** A slow reply alone can put the two clocks some seconds apart. */
@@ -29,7 +31,7 @@ const selectKnownWatchItems = createSelector(
 );
 
 /** Past alerts too: it then changes only with its inputs, and each reader cuts it at its own now. */
-const selectPlan = createSelector(
+export const selectPlan = createSelector(
   [
     selectKnownWatchItems,
     selectStarredTimelines,
@@ -80,10 +82,18 @@ export const selectCatchUp = createSelector(
     selectWatchItems,
     selectAllProgress,
     (state) => selectAlertMemory(state).seenAt,
+    (state) => selectAlertMemory(state).switchedPast,
     (state, now) => now,
   ],
-  (plan, watchItems, progress, seenAt, now) =>
-    catchUpList({ plan, watchItems, progress, seenAt, now }),
+  (plan, watchItems, progress, seenAt, switchedPast, now) =>
+    catchUpList({
+      plan,
+      watchItems,
+      progress,
+      seenAt,
+      now,
+      wasSet: ({ id }) => switchedPast[id]?.wasSet ?? true,
+    }),
   { memoize: lruMemoize, argsMemoize: lruMemoize },
 );
 
@@ -95,6 +105,48 @@ export function selectClockError(state) {
 
 /** Null until the phone has been asked. */
 export const selectPermission = (state) => selectDelivery(state).permission;
+
+export const isAllowed = (permission) =>
+  permission?.status === 'granted' && !permission.blockedChannels.length;
+
+export function selectIsPermissionMissing(state) {
+  const permission = selectPermission(state);
+  return permission !== null && !isAllowed(permission);
+}
+
+/** What holds back a star's alerts: `permission`, and then whatever `findSilencers` names. */
+export function selectSilencers(state, complexId, now) {
+  const star = selectStars(state).get(complexId);
+  if (!star) return NONE;
+  const watchItem = selectWatchItem(state, complexId);
+  const silencers = findSilencers({ ...star, watchItem, settings: selectSettings(state), now });
+  const present = kstIso(now);
+  const hasAlerts = selectComplexPlan(state, complexId).some(({ fireAt }) => fireAt > present);
+  return hasAlerts && selectIsPermissionMissing(state) ? ['permission', ...silencers] : silencers;
+}
+
+/**
+ * `(state, now)`, for the check-up: whether a global switch is off, and the stars that their own
+ * switches silence altogether, as `{complexId, causes}`.
+ */
+export const selectSilence = createSelector(
+  [(state) => state, (state, now) => now],
+  (state, now) => {
+    const { dayBeforeOn, atEndOn } = selectSettings(state);
+    const present = kstIso(now);
+    const stars = [...selectStars(state).keys()]
+      .filter((id) => !selectComplexPlan(state, id).some(({ fireAt }) => fireAt > present))
+      .map((complexId) => ({ complexId, causes: selectSilencers(state, complexId, now) }))
+      .filter(({ causes }) => causes.includes('starSwitch') && !causes.includes('answer'))
+      .map(({ complexId }) => ({ complexId, causes: ['starSwitch'] }));
+    return { isSwitchedOff: !dayBeforeOn || !atEndOn, stars };
+  },
+  {
+    memoize: lruMemoize,
+    argsMemoize: lruMemoize,
+    devModeChecks: { identityFunctionCheck: 'never' },
+  },
+);
 
 /** The instants whose alerts the phone has accepted, soonest first. */
 export const selectArmedInstants = createSelector(

@@ -2,18 +2,32 @@ import { createSlice } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 import { complexMerged } from '../events';
 
-export const AlertMemorySchema = v.object({
+const AlertMemorySchema = v.object({
   // By complex id: when the user last looked at it.
   seenAt: v.record(v.string(), v.number()),
+  // By alert id, for those already past when their switch moved: whether it was on at their time.
+  switchedPast: v.record(v.string(), v.object({ wasSet: v.boolean(), until: v.string() })),
   // Android reports a user who was never asked as one who refused.
   hasAskedPermission: v.boolean(),
   hasOfferedBatteryHelp: v.boolean(),
 });
 
+export const STORED_ALERT_MEMORY = {
+  schema: AlertMemorySchema,
+  // Losing it only shows some alerts again, so it must never block the stars from syncing.
+  disposable: true,
+  migrations: [(memory) => ({ ...memory, switchedPast: {} })],
+};
+
 /** All that alerts keep on the device. The plan itself is worked out afresh from the stars. */
 export const alertMemorySlice = createSlice({
   name: 'alertMemory',
-  initialState: { seenAt: {}, hasAskedPermission: false, hasOfferedBatteryHelp: false },
+  initialState: {
+    seenAt: {},
+    switchedPast: {},
+    hasAskedPermission: false,
+    hasOfferedBatteryHelp: false,
+  },
   reducers: {
     alertMemoryChanged: (memory, { payload }) => ({ ...memory, ...payload }),
   },

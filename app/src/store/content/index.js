@@ -1,23 +1,23 @@
 import { appWoke } from '../events';
 import { selectIsStorageUnreadable } from '../persistence/storageSlice';
-import { selectStarredIds, selectWatchItems } from '../watch';
+import { selectStarredIds, selectStoredLosses, selectWatchItems } from '../watch';
 import { STORED_CONTENT, contentSlice } from './contentSlice';
-import { FreshnessSchema, freshnessSlice } from './freshnessSlice';
+import { FreshnessSchema, freshnessChanged, freshnessSlice } from './freshnessSlice';
 import { lookupsSlice } from './lookupsSlice';
-import { refreshContent, refreshStarred } from './refresh';
+import { refreshContent, refreshStarred, retryLookups } from './refresh';
 import { selectListing } from './selectors';
 import {
-  StarredSchema,
+  STORED_STARRED,
   starredListingsArrived,
   starredListingsDropped,
   starredSlice,
 } from './starredSlice';
 
 export { selectFreshness, selectIsMonthCached } from './freshnessSlice';
-export { selectLookupState } from './lookupsSlice';
+export { selectFailedLookups, selectLookupState } from './lookupsSlice';
 export * from './refresh';
 export * from './selectors';
-export { changeSeen, selectLastSeen } from './starredSlice';
+export { changeSeen, changesTold, selectLastSeen, selectLastTold } from './starredSlice';
 
 /** A new star keeps what is on screen at once, so that it has alerts even when offline. */
 function keepNewStars({ dispatch, getState }) {
@@ -25,31 +25,34 @@ function keepNewStars({ dispatch, getState }) {
   const missing = selectStarredIds(state).filter((id) => !state.starred.listings[id]);
   const listings = missing.map((id) => selectListing(state, id)).filter(Boolean);
   if (listings.length) dispatch(starredListingsArrived({ listings }));
-  return missing.length > 0;
 }
 
 /** Left until the next wake, so that an undo finds its schedule still there. */
 function dropOldStars({ dispatch, getState }) {
   const state = getState();
-  const wanted = new Set(selectStarredIds(state));
+  const wanted = new Set([...selectStarredIds(state), ...Object.keys(selectStoredLosses(state))]);
   const unwanted = Object.keys(state.starred.listings).filter((id) => !wanted.has(id));
   if (unwanted.length && !selectIsStorageUnreadable(state))
     dispatch(starredListingsDropped(unwanted));
 }
 
-function listen(startListening) {
+function listen(startListening, { dispatch, onOutage }) {
+  onOutage((problem) => dispatch(freshnessChanged({ problem })));
   startListening({
     actionCreator: appWoke,
     effect: async (action, api) => {
       dropOldStars(api);
       keepNewStars(api);
-      await api.dispatch(refreshContent());
+      await Promise.all([api.dispatch(refreshContent()), api.dispatch(retryLookups())]);
     },
   });
   startListening({
     predicate: (action, state, before) => selectWatchItems(state) !== selectWatchItems(before),
     effect: async (action, api) => {
-      if (keepNewStars(api)) await api.dispatch(refreshStarred());
+      const before = new Set(selectStarredIds(api.getOriginalState()));
+      if (selectStarredIds(api.getState()).every((id) => before.has(id))) return;
+      keepNewStars(api);
+      await api.dispatch(refreshStarred());
     },
   });
 }
@@ -59,7 +62,7 @@ export const contentArea = {
   stored: {
     content: STORED_CONTENT,
     freshness: { schema: FreshnessSchema, disposable: true },
-    starred: { schema: StarredSchema, place: 'files' },
+    starred: STORED_STARRED,
   },
   listen,
 };

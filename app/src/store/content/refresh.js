@@ -1,10 +1,10 @@
 import { monthRange, withLastGoodCopies } from '@aptcal/core';
-import { complexMerged } from '../events';
+import { complexMerged, scheduleCorrected } from '../events';
 import { takingTurns } from '../takingTurns';
 import { selectStarredIds } from '../watch';
 import { contentArrived } from './contentSlice';
 import { freshnessChanged } from './freshnessSlice';
-import { lookupChanged, selectLookupState } from './lookupsSlice';
+import { lookupChanged, selectFailedLookups, selectLookupState } from './lookupsSlice';
 import { starredListingsArrived, starredListingsDropped } from './starredSlice';
 
 const SLOW_AFTER_MS = 3000;
@@ -32,6 +32,8 @@ async function readStarred(contentApi, ids, starred) {
   };
 }
 
+const itemIds = (items) => items.map(({ id }) => id).join();
+
 // In turns, so that an older reply never lands on a newer one.
 const refreshStarredInTurn = takingTurns(async (dispatch, getState, { contentApi }) => {
   const ids = [...selectStarredIds(getState())].sort();
@@ -46,8 +48,14 @@ const refreshStarredInTurn = takingTurns(async (dispatch, getState, { contentApi
   const listings = batches.flatMap((batch) => batch.listings);
   if (!listings.length) return null;
   const etags = Object.fromEntries(batches.map((batch) => batch.etags));
+  const kept = getState().starred.listings;
   dispatch(starredListingsArrived({ listings, etags }));
-  for (const { complex } of listings) {
+  for (const { complex, items: after } of listings) {
+    for (const complexId of [complex.id, ...complex.aliases]) {
+      const before = kept[complexId]?.items ?? [];
+      const isRenamed = before.length && after.length && itemIds(before) !== itemIds(after);
+      if (isRenamed) dispatch(scheduleCorrected({ complexId, before, after }));
+    }
     for (const from of complex.aliases.filter((alias) => ids.includes(alias))) {
       dispatch(complexMerged({ from, to: complex.id }));
       dispatch(starredListingsDropped([from]));
@@ -96,15 +104,20 @@ const lookUp =
   (key, params) =>
   async (dispatch, getState, { contentApi }) => {
     if (['loading', 'loaded'].includes(selectLookupState(getState(), key))) return;
-    dispatch(lookupChanged({ key, state: 'loading' }));
+    dispatch(lookupChanged({ key, params, state: 'loading' }));
     try {
       const { news } = await contentApi.read(params);
       const listings = withLastGoodCopies(news, (id) => getState().lookups.listings[id]);
-      dispatch(lookupChanged({ key, state: 'loaded', listings }));
+      dispatch(lookupChanged({ key, params, state: 'loaded', listings }));
     } catch (error) {
-      dispatch(lookupChanged({ key, state: classifyFailure(error) && 'failed' }));
+      dispatch(lookupChanged({ key, params, state: classifyFailure(error) && 'failed' }));
     }
   };
+
+export const retryLookups = () => (dispatch, getState) =>
+  Promise.all(
+    selectFailedLookups(getState()).map(({ key, params }) => dispatch(lookUp(key, params))),
+  );
 
 export const lookUpMonth = (month) => lookUp(month, monthRange(month));
 

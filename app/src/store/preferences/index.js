@@ -1,5 +1,5 @@
 import { FiltersSchema, filtersSlice } from './filtersSlice';
-import { StoredProgressSchema, progressSlice } from './progressSlice';
+import { STORED_PROGRESS, progressSlice } from './progressSlice';
 import { SettingsSchema, settingsSlice } from './settingsSlice';
 
 export * from './filtersSlice';
@@ -11,6 +11,6 @@ export const preferencesArea = {
   stored: {
     settings: { schema: SettingsSchema },
     filters: { schema: FiltersSchema, disposable: true },
-    progress: { schema: StoredProgressSchema },
+    progress: STORED_PROGRESS,
   },
 };

@@ -1,9 +1,26 @@
-import { NO_PROGRESS, ProgressSchema } from '@aptcal/core';
+import { NO_ANSWER, NO_PROGRESS, ProgressSchema, followCorrection } from '@aptcal/core';
 import { createSlice } from '@reduxjs/toolkit';
 import * as v from 'valibot';
-import { complexMerged } from '../events';
+import { complexMerged, scheduleCorrected } from '../events';
 
-export const StoredProgressSchema = v.object({ byComplex: v.record(v.string(), ProgressSchema) });
+/** Format 1 kept no history, but each answer implies the ones before it. */
+function withEarlierAnswers(progress) {
+  const { status, appliedItemIds } = progress;
+  const hasApplied = appliedItemIds.length > 0 && ![null, 'applied'].includes(status);
+  const earlier = [hasApplied && 'applied', status === 'signed' && 'won'].filter(Boolean);
+  return { ...NO_PROGRESS, ...progress, earlier };
+}
+
+export const STORED_PROGRESS = {
+  schema: v.object({ byComplex: v.record(v.string(), ProgressSchema) }),
+  migrations: [
+    ({ byComplex }) => ({
+      byComplex: Object.fromEntries(
+        Object.entries(byComplex).map(([id, progress]) => [id, withEarlierAnswers(progress)]),
+      ),
+    }),
+  ],
+};
 
 /** Kept apart from the watch items, so that sync cannot carry it off the device. */
 export const progressSlice = createSlice({
@@ -14,22 +31,30 @@ export const progressSlice = createSlice({
     progressChanged({ byComplex }, { payload: { complexId, ...change } }) {
       byComplex[complexId] = { ...NO_PROGRESS, ...byComplex[complexId], ...change };
     },
+    /** So that a new star starts clean. What the user typed stays. */
+    answersForgotten({ byComplex }, { payload: complexId }) {
+      if (byComplex[complexId]) Object.assign(byComplex[complexId], NO_ANSWER);
+    },
   },
   extraReducers: (builder) =>
-    builder.addCase(complexMerged, ({ byComplex }, { payload: { from, to } }) => {
-      const dropped = byComplex[from];
-      if (!dropped) return;
-      const kept = byComplex[to] ?? NO_PROGRESS;
-      byComplex[to] = {
-        ...kept,
-        status: dropped.status === 'won' ? 'won' : (kept.status ?? dropped.status),
-        appointments: [...kept.appointments, ...dropped.appointments],
-      };
-      delete byComplex[from];
-    }),
+    builder
+      .addCase(scheduleCorrected, ({ byComplex }, { payload: { complexId, before, after } }) => {
+        const progress = byComplex[complexId];
+        if (progress) Object.assign(progress, followCorrection(progress, before, after));
+      })
+      .addCase(complexMerged, ({ byComplex }, { payload: { from, to } }) => {
+        const dropped = byComplex[from];
+        if (!dropped) return;
+        const kept = byComplex[to] ?? NO_PROGRESS;
+        byComplex[to] = {
+          ...(dropped.status === 'won' || !kept.status ? dropped : kept),
+          appointments: [...kept.appointments, ...dropped.appointments],
+        };
+        delete byComplex[from];
+      }),
 });
 
-export const { progressChanged } = progressSlice.actions;
+export const { progressChanged, answersForgotten } = progressSlice.actions;
 
 export const selectAllProgress = (state) => state.progress.byComplex;
 

@@ -6,7 +6,7 @@ import { syncWatchlist } from './sync';
 import { syncSlice } from './syncSlice';
 import { forgetToken } from './token';
 import {
-  StoredWatchSchema,
+  STORED_WATCH,
   accountDeleted,
   leftoverStarsRemoved,
   signedIn,
@@ -21,7 +21,7 @@ export * from './session';
 export * from './stars';
 export { syncWatchlist } from './sync';
 export { selectSyncStatus } from './syncSlice';
-export { leftoverStarsRemoved } from './watchSlice';
+export { leftoverStarsRemoved, lossSettled } from './watchSlice';
 
 function listen(startListening) {
   startListening({
@@ -44,6 +44,6 @@ function listen(startListening) {
 
 export const watchArea = {
   slices: [watchSlice, syncSlice],
-  stored: { watch: { schema: StoredWatchSchema } },
+  stored: { watch: STORED_WATCH },
   listen,
 };

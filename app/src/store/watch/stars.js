@@ -1,9 +1,9 @@
 import { MAX_STARS, WATCH_EVENTS, kstIso } from '@aptcal/core';
 import { nanoid } from 'nanoid/non-secure';
-import { selectUserId, selectWatchItem, selectWatchItems } from './selectors';
-import { starsEdited } from './watchSlice';
+import { selectStarState, selectUserId, selectWatchItem, selectWatchItems } from './selectors';
+import { heldStarRestored, starsEdited } from './watchSlice';
 
-/** Also the undo of an unstar. Returns false, changing nothing, when the list is full. */
+/** Returns false, changing nothing, when the list is full. */
 export const restoreStar = (star) => (dispatch, getState) => {
   const state = getState();
   if (selectWatchItem(state, star.complexId)) return true;
@@ -44,4 +44,16 @@ export const setEnabledEvents =
     if (on.length || off.length) {
       dispatch(starsEdited({ type: 'switch', item: { id: star.id, complexId }, on, off }));
     }
+  };
+
+/** The undo of anything done to a star since `selectStarState`. Returns false when the list is full. */
+export const restoreStarState =
+  (complexId, { item, held, loss }) =>
+  (dispatch, getState) => {
+    dispatch(heldStarRestored({ complexId }));
+    if (!item && selectStarState(getState(), complexId).item) dispatch(unstarComplex(complexId));
+    if (item && !dispatch(restoreStar(item))) return false;
+    if (item) dispatch(setEnabledEvents(item));
+    dispatch(heldStarRestored({ complexId, held, loss }));
+    return true;
   };

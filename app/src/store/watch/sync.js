@@ -1,6 +1,6 @@
-import { MAX_STARS, kstIso, replayOutbox } from '@aptcal/core';
+import { MAX_STARS, isAtStake, kstIso, replayOutbox } from '@aptcal/core';
 import { selectIsStorageUnreadable } from '../persistence/storageSlice';
-import { settingsChanged } from '../preferences';
+import { selectAllProgress, settingsChanged } from '../preferences';
 import { takingTurns } from '../takingTurns';
 import { classifyFailure } from './failures';
 import { selectOutbox, selectUserId } from './selectors';
@@ -12,8 +12,13 @@ const MAX_ROUNDS = 8;
 
 const syncingUser = (state) => (selectIsStorageUnreadable(state) ? null : selectUserId(state));
 
+const selectAtStakeIds = (state, now) =>
+  Object.entries(selectAllProgress(state))
+    .filter(([, progress]) => isAtStake(progress, now))
+    .map(([complexId]) => complexId);
+
 /** Reads the list, replays the outbox on it and writes it back. Resolves to a problem, or null. */
-async function exchange(token, userId, { dispatch, getState, accountApi, storage }) {
+async function exchange(token, userId, { dispatch, getState, accountApi, storage, now }) {
   const caller = { token, deviceId: getState().watch.deviceId };
 
   /**
@@ -24,7 +29,7 @@ async function exchange(token, userId, { dispatch, getState, accountApi, storage
     const { items } = getState().watch;
     const list = await request;
     if (syncingUser(getState()) !== userId || getState().watch.items !== items) return null;
-    dispatch(listArrived(list));
+    dispatch(listArrived({ ...list, atStakeIds: selectAtStakeIds(getState(), now()) }));
     return list;
   }
 

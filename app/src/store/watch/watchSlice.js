@@ -13,8 +13,9 @@ import { createSlice, original } from '@reduxjs/toolkit';
 import { nanoid } from 'nanoid/non-secure';
 import * as v from 'valibot';
 import { complexMerged } from '../events';
+import { LOSS_FIELDS, recordLosses } from './losses';
 
-export const StoredWatchSchema = v.object({
+const WatchSchema = v.object({
   // Every star on the device, with its changes applied. `userId` says whose it is.
   items: v.array(tolerant(WatchItemSchema)),
   // The account that signed in last. Changes to its stars are queued even while it is signed out.
@@ -24,7 +25,13 @@ export const StoredWatchSchema = v.object({
   deviceId: v.nullable(RandomIdField),
   // By user id, so that an account's changes wait for it while another is signed in.
   outboxes: v.record(v.string(), OutboxSchema),
+  ...LOSS_FIELDS,
 });
+
+export const STORED_WATCH = {
+  schema: WatchSchema,
+  migrations: [(watch) => ({ ...watch, held: [], losses: {} })],
+};
 
 const enqueue = (watch, change) =>
   (watch.outboxes[watch.owner] ??= []).push({ number: null, change });
@@ -41,7 +48,11 @@ function setItems(watch, items) {
 }
 
 function applyEdit(watch, change) {
-  const { items, owner } = original(watch);
+  const { items, owner, held } = original(watch);
+  const isHeld = change.type !== 'star' && held.some((star) => isSameStar(star, change.item));
+  if (isHeld) watch.held = applyWatchChange(held, change);
+  // What the user does here settles what another device did.
+  delete watch.losses[change.item.complexId];
   const touched =
     change.type === 'star' ? [change.item] : items.filter((item) => isSameStar(item, change.item));
   if (owner && touched.some(({ userId }) => userId === owner)) enqueue(watch, change);
@@ -50,7 +61,15 @@ function applyEdit(watch, change) {
 
 export const watchSlice = createSlice({
   name: 'watch',
-  initialState: { items: [], owner: null, session: 'none', deviceId: null, outboxes: {} },
+  initialState: {
+    items: [],
+    owner: null,
+    session: 'none',
+    deviceId: null,
+    outboxes: {},
+    held: [],
+    losses: {},
+  },
   reducers: {
     starsEdited: (watch, { payload: change }) => applyEdit(watch, change),
 
@@ -78,13 +97,26 @@ export const watchSlice = createSlice({
     },
 
     /** The owner's list as the server has it, and the highest outbox number that it includes. */
-    listArrived(watch, { payload: { items, applied } }) {
+    listArrived(watch, { payload: { items, applied, atStakeIds } }) {
       const { owner, outboxes, items: before } = original(watch);
       const outbox = outboxAfter(outboxes[owner] ?? [], applied);
       if (outbox.length) watch.outboxes[owner] = numberOutbox(outbox, applied);
       else delete watch.outboxes[owner];
       const others = before.filter(({ userId }) => userId !== owner);
-      setItems(watch, [...replayOutbox(items, outbox), ...others]);
+      const after = replayOutbox(items, outbox);
+      const own = before.filter(({ userId }) => userId === owner);
+      recordLosses(watch, own, after, atStakeIds);
+      setItems(watch, [...after, ...others]);
+    },
+
+    lossSettled(watch, { payload: complexId }) {
+      delete watch.losses[complexId];
+    },
+    /** The undo's share of `held` and `losses` for one complex. */
+    heldStarRestored(watch, { payload: { complexId, held, loss } }) {
+      const others = watch.held.filter((star) => star.complexId !== complexId);
+      if (held || others.length < watch.held.length) watch.held = held ? [...others, held] : others;
+      if (loss) watch.losses[complexId] = loss;
     },
 
     /** Takes them off this device only: their accounts keep them, and their queued changes. */
@@ -96,7 +128,7 @@ export const watchSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder.addCase(complexMerged, (watch, { payload: { from, to } }) => {
-      const star = watch.items.find(({ complexId }) => complexId === from);
+      const star = [...watch.items, ...watch.held].find(({ complexId }) => complexId === from);
       if (star) applyEdit(watch, { type: 'move', item: { id: star.id, complexId: from }, to });
     }),
 });
@@ -108,5 +140,7 @@ export const {
   sessionExpired,
   accountDeleted,
   listArrived,
+  lossSettled,
+  heldStarRestored,
   leftoverStarsRemoved,
 } = watchSlice.actions;

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import fc from 'fast-check';
 import ICAL from 'ical.js';
-import { kstDay, kstTime } from '#core';
+import { addDays, kstDay, kstTime } from '#core';
 import { makeListing, rankedPeriods } from '../../../../core/testing/index.js';
 import { openApi, publish } from '../../../test/support/api.js';
 import { openTestDatabase } from '../../../test/support/database.js';
@@ -147,6 +147,18 @@ test('a correction keeps every UID and raises SEQUENCE, and a cancellation keeps
   }
 });
 
+test('a long period is folded to its next three days and its last, which has the alarms', async () => {
+  const events = await eventsFor({
+    periods: [{ stage: 'priority1', from: '2026-11-02', to: '2028-12-29' }],
+  });
+  assert.deepEqual(
+    events.map(({ when }) => when.slice(0, 5)),
+    ['01-06', '01-07', '01-08', '12-29'],
+  );
+  assert.deepEqual(events.at(-1).alarms, ['12-28 09:00', '12-29 16:30']);
+  assert.match(events[0].description, /runs on 785 more days/);
+});
+
 test('any name and group survives an independent parser, in lines of at most 75 bytes', async () => {
   const unit = fc.constantFrom(
     '가',
@@ -180,7 +192,11 @@ test('any name and group survives an independent parser, in lines of at most 75 
 });
 
 test('refuses a request with no id, no known id, an unknown language or too many events', async () => {
-  const periods = [{ stage: 'contract', from: '2027-01-01', to: '2029-12-31' }];
+  const periods = Array.from({ length: 150 }, (_, week) => ({
+    stage: 'priority1',
+    from: addDays('2027-01-01', week * 7),
+    to: addDays('2027-01-07', week * 7),
+  }));
   const ids = ['lh-1', 'lh-2', 'lh-3'];
   const { get } = await openApi(
     db,

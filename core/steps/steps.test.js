@@ -7,22 +7,24 @@ import {
   isOutsidePeriod,
   kstIso,
   workOutMissPenalty,
-  nextDuty,
-  nextTurn,
-  remainingSegments,
+  findTurn,
+  listSteps,
   toTimeline,
 } from '../index.js';
 import { at, makeComplex, makeListing, rankedPeriods } from '../testing/index.js';
 
-const { segments, items } = toTimeline(makeListing());
+const ranked = toTimeline(makeListing());
+const { segments, items } = ranked;
 const shortId = (segment) => segment?.id.replace('applyhome-1:', '') ?? null;
 const remaining = (progress) =>
-  remainingSegments(segments, { ...NO_PROGRESS, ...progress }).map(shortId);
+  listSteps(ranked, { progress: { ...NO_PROGRESS, ...progress } }, 0)
+    .filter(({ role }) => role !== 'done')
+    .map(({ segment }) => shortId(segment));
 const appliedIn = (name) => ({ status: 'applied', appliedItemIds: [`applyhome-1:${name}`] });
 
 test('the next turn moves on as each stage closes', () => {
   const turnAt = (time) => {
-    const turn = nextTurn(segments, at(`2027-01-${time}`));
+    const turn = findTurn(ranked, {}, at(`2027-01-${time}`));
     return turn && [shortId(turn.segment), turn.state, kstIso(turn.at).slice(8, 16)];
   };
   assert.deepEqual(turnAt('05 17:29'), ['priority1:local', 'open', '05T17:30']);
@@ -37,7 +39,7 @@ test('an open application comes before a result that is posted on its closing da
     { stage: 'winnerAnnounce', from: '2027-03-04' },
   ];
   const timeline = toTimeline(makeListing({ applySite: 'lh', periods }));
-  assert.equal(nextTurn(timeline.segments, at('2027-01-06 12:00')).segment.stage, 'priority1');
+  assert.equal(findTurn(timeline, {}, at('2027-01-06 12:00')).segment.stage, 'priority1');
 });
 
 test('a general application ends the other general windows, and a special one does not', () => {
@@ -66,11 +68,12 @@ test("a winner's nearest duty is documents, then their appointment, then the con
   ];
   const timeline = toTimeline(makeListing({ periods }));
   const progress = {
+    status: 'won',
     appointments: [{ id: 'a', kind: 'contract', at: '2027-01-26T11:00:00+09:00' }],
   };
   const duties = ['13 09:00', '21 00:00', '26 11:00', '28 00:00'].map((time) => {
-    const duty = nextDuty(timeline.segments, progress, at(`2027-01-${time}`));
-    return duty && (duty.segment?.stage ?? duty.appointment.id);
+    const duty = findTurn(timeline, { progress }, at(`2027-01-${time}`));
+    return duty && (duty.segment.appointment?.id ?? duty.segment.stage);
   });
   assert.deepEqual(duties, ['documents', 'a', 'contract', null]);
 });
@@ -109,7 +112,7 @@ for (const [offer, rules, kind, years] of [
   ['unranked', { ...FREE, priceCapped: true }, 'none', 0],
   ['unranked', { ...UNKNOWN, rewinYears: 10 }, 'restricted', 10],
   ['unranked', { ...UNKNOWN, rewinYears: 0 }, 'none', 0],
-  ['remaining', UNKNOWN, 'unknown', null],
+  ['remaining', UNKNOWN, 'restricted', null],
   ['convertibleRental', FREE, 'restricted', null],
   ['officetel', { speculationZone: true }, 'none', 0],
   ['random', UNKNOWN, 'none', 0],

@@ -1,0 +1,62 @@
+import { MAX_STARS, describeAlert, distinct, kstIso } from '@aptcal/core';
+import { useStore } from 'react-redux';
+import { requestAct } from '../store/acts';
+import { prepareForAlerts, selectComplexPlan, selectSilencers, selectStars } from '../store/alerts';
+import { selectWords } from '../store/preferences';
+import { showToast } from '../utils/showToast';
+
+/** What a new star will really bring on this device. */
+function newStarText(state, complexId, now) {
+  const words = selectWords(state);
+  const { t, format } = words;
+  const star = selectStars(state).get(complexId);
+  const present = kstIso(now);
+  const alerts = selectComplexPlan(state, complexId).filter(({ fireAt }) => fireAt > present);
+  const [silencer] = selectSilencers(state, complexId, now);
+  if (silencer === 'permission' || (silencer && !alerts.length)) {
+    return t('alerts.star.silenced', { cause: t(`alerts.silencer.${silencer}.text`) });
+  }
+  if (alerts.length) {
+    const stages = alerts.map((alert) => describeAlert(words, alert, star, { asOf: now }).stage);
+    return t('alerts.star.remaining', {
+      count: distinct(alerts.map(({ fireAt }) => fireAt)).length,
+      stages: distinct(stages).join(', '),
+      when: format.instant(Date.parse(alerts[0].fireAt)),
+    });
+  }
+  const awaitsDates = !star?.timeline.days && star?.timeline.complex.status !== 'cancelled';
+  return t(awaitsDates ? 'alerts.star.noDates' : 'alerts.star.none');
+}
+
+async function welcomeStar(store, complexId) {
+  const text = () => newStarText(store.getState(), complexId, Date.now());
+  const first = text();
+  showToast(first);
+  try {
+    await store.dispatch(prepareForAlerts());
+    // The answer to the permission prompt may have changed what is true.
+    const isStarred = selectStars(store.getState()).has(complexId);
+    if (isStarred && text() !== first) showToast(text());
+  } catch ({ message: reason }) {
+    const { t } = selectWords(store.getState());
+    showToast(t('alerts.banner.askFailed', { reason }), { tone: 'danger' });
+  }
+}
+
+/** Returns a function that tells the user what came of an act, where it starred a complex. */
+export function useActOutcome() {
+  const store = useStore();
+  return ({ complexId, star }) => {
+    if (star === 'new') welcomeStar(store, complexId);
+    if (star !== 'full') return;
+    const { t } = selectWords(store.getState());
+    showToast(t('watchlist.full', { count: MAX_STARS }), { tone: 'danger' });
+  };
+}
+
+/** Returns `act({type, …})`, the only way that a screen changes a star, an answer or a switch. */
+export function useAct(complexId) {
+  const store = useStore();
+  const report = useActOutcome();
+  return (act) => report(store.dispatch(requestAct({ complexId, ...act })));
+}

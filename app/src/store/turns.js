@@ -1,0 +1,30 @@
+import { compareTurns, findTurn } from '@aptcal/core';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { selectStarredTimelines } from './content';
+import { selectAllProgress } from './preferences';
+import { selectJudge } from './profile';
+
+/** A function from a timeline to the `user` that core's steps take: their progress and windows. */
+export const selectUserIn = createSelector(
+  [selectJudge, selectAllProgress],
+  (judge, progress) => (timeline) => ({
+    progress: progress[timeline.complex.id],
+    ownSegments: judge?.(timeline).ownTimeline.segments,
+  }),
+);
+
+/** `(timeline, now)` gives the user's turn in that complex, or null. */
+export const selectFindTurn = createSelector(
+  [selectUserIn],
+  (userIn) => (timeline, now) => findTurn(timeline, userIn(timeline), now),
+);
+
+/** `(state, now)` gives the stars as `{timeline, turn}`, the most pressing first. */
+export const selectStarTurns = createSelector(
+  [selectStarredTimelines, selectFindTurn, (state, now) => now],
+  (timelines, findStarTurn, now) =>
+    timelines
+      .map((timeline) => ({ timeline, turn: findStarTurn(timeline, now) }))
+      .sort((a, b) => compareTurns(a.turn, b.turn)),
+  { memoize: lruMemoize, argsMemoize: lruMemoize },
+);

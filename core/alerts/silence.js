@@ -1,0 +1,27 @@
+import { isFinished } from '../steps/index.js';
+import { WATCH_EVENTS } from '../watch/index.js';
+import { planAlerts } from './planAlerts.js';
+
+const BOTH_ON = { dayBeforeOn: true, atEndOn: true };
+
+/**
+ * What is holding back alerts that a star could still give: any of `answer`, `starSwitch` and
+ * `globalSwitch`. Each is named if lifting all three would give more than lifting the other two.
+ */
+export function findSilencers({ timeline, watchItem, progress, settings, now }) {
+  const count = (kept) =>
+    planAlerts({
+      watchItems: [
+        kept === 'starSwitch' ? watchItem : { ...watchItem, enabledEvents: WATCH_EVENTS },
+      ],
+      schedule: timeline.items,
+      settings: kept === 'globalSwitch' ? settings : { ...settings, ...BOTH_ON },
+      progress: {
+        [watchItem.complexId]:
+          kept !== 'answer' && isFinished(progress) ? { ...progress, status: null } : progress,
+      },
+      now,
+    }).length;
+  const most = count(null);
+  return ['answer', 'starSwitch', 'globalSwitch'].filter((cause) => count(cause) < most);
+}

@@ -1,0 +1,5 @@
+export * from './appointments.js';
+export * from './listSteps.js';
+export * from './progress.js';
+export * from './stakes.js';
+export * from './turns.js';

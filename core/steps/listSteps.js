@@ -1,0 +1,70 @@
+// One complex as the list of what its user must do. The home card, the lists, the complex's page,
+// the alert plan and the calendar file all read it, so that none can disagree with another.
+import { isDuty, isPosting } from '../records/index.js';
+import { stateAt } from '../schedule/index.js';
+import { appointmentSegment } from './appointments.js';
+import { hasAppliedIn, hasResult, isClaimed, isFinished, isMuted } from './progress.js';
+
+/** Groups that an earlier draw or a resettlement has already filled. */
+const CLOSED_GROUP = /사전\s?(청약|당첨)|이주자|철거민|협의\s?양도/;
+
+const isGeneral = (segment) => segment.isApplication && segment.stage !== 'special';
+
+const isForClosedGroup = ({ audiences }) =>
+  audiences.length > 0 && audiences.every((name) => CLOSED_GROUP.test(name));
+
+/** Whether a window seems to be for other people. `ownSegments` are those that the profile allows. */
+export const seemsForOthers = (segment, segments, ownSegments) =>
+  segment.isApplication &&
+  ((Boolean(ownSegments) && !ownSegments.includes(segment)) ||
+    (isForClosedGroup(segment) &&
+      segments.some((other) => other.isApplication && !isForClosedGroup(other))));
+
+function roleFinder(segments, progress, ownSegments) {
+  if (isFinished(progress)) return () => 'done';
+  if (hasResult(progress)) {
+    return (segment) => {
+      if (segment.task === 'sign' && progress.status === 'reserve') return 'others';
+      return isDuty(segment) || ['attend', 'deadline'].includes(segment.task) ? 'mine' : 'done';
+    };
+  }
+  const entered =
+    progress?.status === 'applied' ? segments.filter((one) => hasAppliedIn(one, progress)) : [];
+  // Two general applications void both, while a special one leaves the general windows open.
+  const isGeneralUsed = entered.some(isGeneral);
+  return (segment) => {
+    if (!segment.isApplication) return 'mine';
+    if (isMuted(segment, progress) || entered.includes(segment)) return 'done';
+    if (isGeneralUsed && isGeneral(segment)) return 'done';
+    const isOthers =
+      seemsForOthers(segment, segments, ownSegments) && !isClaimed(segment, progress);
+    return isOthers ? 'others' : 'mine';
+  };
+}
+
+function nextEdge(segment, now) {
+  if (segment.appointment) return { edge: 'begins', at: segment.start };
+  if (isPosting(segment)) return { edge: 'posted', at: segment.start };
+  if (now < segment.start) return { edge: 'opens', at: segment.start };
+  return { edge: 'closes', at: segment.due };
+}
+
+/**
+ * The steps in order, as `{segment, role, state, edge, at}`. `at` is the step's next instant, at
+ * which it `opens`, `closes`, `begins` or is `posted`. `role` is:
+ * - `mine`;
+ * - `others`: never the user's turn, but it still alerts, since a wrong guess would cost a deadline;
+ * - `done`: ruled out by what the user has said.
+ */
+export function listSteps({ segments }, { progress, ownSegments } = {}, now) {
+  const roleOf = roleFinder(segments, progress, ownSegments);
+  const all = progress?.appointments?.length
+    ? [...segments, ...progress.appointments.map(appointmentSegment)].sort(
+        (a, b) => a.start - b.start,
+      )
+    : segments;
+  return all.map((segment) => {
+    const { edge, at } = nextEdge(segment, now);
+    return { segment, role: roleOf(segment), state: stateAt(segment, now), edge, at };
+  });
+}
