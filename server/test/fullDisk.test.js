@@ -33,6 +33,7 @@ test('on a nearly full disk writes get 503 and reads go on, also after a restart
   assert.deepEqual(await save(1, etag), [503, 'disk_full']);
   await databaseIs('disk_full');
   assert.match((await server.run(['import'])).output, /disk is full: less than 32 MB/);
+  assert.equal((await server.run(['backup', path.join(DATA_DIR, 'backup')])).code, 0);
   const { code, output } = await server.stop();
   assert.equal(code, 0);
   assert.match(output, /"level":"error".*nearly full/);

@@ -70,6 +70,17 @@ test('a source goes stale by the clock alone, which a 304 tells under the same E
   }
 });
 
+test('each failed read of a source is one warning', async () => {
+  const { content, logged } = await openApi(db, []);
+  await db.insert(sourceRuns).values([runOf('lh', 2, 'timed out'), runOf('deals', 0)]);
+  await content.refresh();
+  await content.refresh();
+  assert.deepEqual(
+    logged.map(({ level, msg }) => [level, msg.split('.')[0]]),
+    [['warn', 'The source lh could not be read']],
+  );
+});
+
 test('an address has one allowance for content and calendars, which nothing else uses', async () => {
   const { app, get } = await openApi(db, [], { env: { RATE_LIMIT_PER_MINUTE: '2' } });
   await Promise.all(

@@ -35,7 +35,8 @@ function endThreadOnPanic(database) {
   }
 }
 
-const NEEDS_NO_ROOM = /^\s*(select|set|show|fetch|close|savepoint|release|rollback)\b/i;
+// A backup's cursors are let through: a full disk is when one is wanted.
+const NEEDS_NO_ROOM = /^\s*(select|set|show|declare|fetch|close|savepoint|release|rollback)\b/i;
 
 function answerOn(port) {
   const transactions = new Map();

@@ -30,12 +30,21 @@ export async function openContent(db, { log = console, hasRoom = () => true } = 
     else log.info('The database is back.');
   }
 
+  function warnOfNewFailures(sources) {
+    for (const { name, ok, lastAttemptAt } of content.sources ? sources : []) {
+      const before = content.sources.find((source) => source.name === name);
+      if (ok || before?.lastAttemptAt === lastAttemptAt) continue;
+      log.warn(`The source ${name} could not be read. aptcal status says why.`);
+    }
+  }
+
   async function reload() {
     // Read first, so that /health never claims content that is not yet served.
     const sources = await readFreshness(db);
     if ((await readContentVersion(db)) !== content.snapshot?.version) {
       content.snapshot = await readSnapshot(db, content.snapshot);
     }
+    warnOfNewFailures(sources);
     Object.assign(content, { sources, isCurrent: true });
     if (hasRoom()) enter('ok');
     else enter('disk_full', 'The disk of DATA_DIR is nearly full. Writes are refused meanwhile.');
