@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { eventually } from '../server/test/support/server.js';
 import { moveClockTo } from './support/browser.js';
 import { button, listsInOrder, sees, swipe } from './support/looking.js';
 import { useTimetableSite } from './support/timetables.js';
@@ -164,6 +165,7 @@ test('a restart with nothing changed gets only 304s', async () => {
     'response',
     (response) => CONTENT.test(response.url()) && statuses.push(response.status()),
   );
-  await page.reload({ waitUntil: 'networkidle' });
+  await page.reload();
+  await eventually(() => statuses.length >= 4);
   assert.deepEqual(statuses, [304, 304, 304, 304]);
 });

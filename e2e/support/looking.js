@@ -24,11 +24,18 @@ export async function listsInOrder(locator, expected) {
   assert.deepEqual(await read(), expected);
 }
 
-/** Drags the pointer across an element, by `distance` pixels from its middle. */
-export async function swipe(locator, distance) {
+/** Two presses on one spot, whatever lies there by the second. */
+export async function doubleTap(locator) {
+  await locator.hover();
+  const { x, y, width, height } = await locator.boundingBox();
+  await locator.page().mouse.click(x + width / 2, y + height / 2, { clickCount: 2, delay: 40 });
+}
+
+/** Drags the pointer by `distance` pixels, across an element's middle or `from` it. */
+export async function swipe(locator, distance, { from = 'side' } = {}) {
   const { x, y, width, height } = await locator.boundingBox();
   const { mouse } = locator.page();
-  const [startX, middleY] = [x + width / 2 - distance / 2, y + height / 2];
+  const [startX, middleY] = [x + width / 2 - (from === 'side' ? distance / 2 : 0), y + height / 2];
   await mouse.move(startX, middleY);
   await mouse.down();
   await mouse.move(startX + distance, middleY, { steps: 12 });

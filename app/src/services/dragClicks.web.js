@@ -12,7 +12,10 @@ document.addEventListener(
       event.detail > 0 &&
       event.pointerType === 'mouse' &&
       Math.abs(event.clientX - pressedAtX) > DRAG_DISTANCE;
-    if (isDrag) event.stopPropagation();
+    if (!isDrag) return;
+    event.stopPropagation();
+    // Or a checkbox that was dragged would flip back.
+    event.preventDefault();
   },
   true,
 );
