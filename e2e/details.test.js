@@ -2,10 +2,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { FIELD_NAMES } from '../core/index.js';
+import { makeProfile } from '../core/testing/index.js';
+import { tap, withProfile } from './support/profile.js';
 import { useSite } from './support/site.js';
 
 const site = useSite();
-const DETAIL_ROUTES = /\/(benchmarks|past-results|summaries|score-tables)\?/;
+const DETAIL_ROUTES =
+  /\/(benchmarks|past-results|summaries|score-tables|terms|price-comparisons)\?/;
 
 // An owner with no account and two dependants has 15 points on any day.
 const PROFILE = {
@@ -53,6 +56,9 @@ test('an estimate says which way it points, its source, its period and its neare
     await shown(card, 'estimate');
     await shown(card, `${record.dealCount} deals in this neighbourhood (${record.scopeName})`);
     await shown(card, `${record.periodEnd.replaceAll('-', '.')} · Source: ${record.source}`);
+    await card.getByRole('img', { name: /Sale price .*deals from/ }).waitFor();
+    await shown(card, /(below|above) homes up to 10 years old$/);
+    await shown(card, 'built 2008–2023');
     await card.getByRole('button', { name: 'Show the nearest deals' }).click();
     await shown(card, record.compareName);
   }
@@ -86,7 +92,8 @@ test("past results show rates, shortfalls and cut-offs, beside the user's own po
     .filter({ hasText: label });
   const cells = async () => (await row.getByRole('cell').allInnerTexts()).slice(1);
   await page.getByRole('button', { name: 'Take the check to compare my points' }).waitFor();
-  assert.deepEqual(await cells(), [`${competitionRate.toFixed(2)}:1`, String(cutoffPoints)]);
+  const [rate, cutoff] = await cells();
+  assert.deepEqual([rate, parseInt(cutoff)], [`${competitionRate.toFixed(2)}:1`, cutoffPoints]);
 
   await page.evaluate(
     (saved) =>
@@ -126,7 +133,7 @@ test('the rental score sums the choices, keeps them on the device, and flags a c
   const sent = [];
   const card = page.getByTestId('rental-score');
   const choose = (group, option) =>
-    card.getByRole('radiogroup', { name: group }).getByRole('radio', { name: option }).click();
+    tap(card.getByRole('radiogroup', { name: group }).getByRole('radio', { name: option }));
   await shown(card, 'Total: 0 points');
   page.on('request', (request) => sent.push(request.method() + request.url()));
   await choose('해당 지역 거주 기간', '5년 이상');
@@ -152,4 +159,65 @@ test('the rental score sums the choices, keeps them on the device, and flags a c
   await page.reload();
   await shown(card, /^The score table has changed/);
   await shown(card, 'Total: -5 points');
+});
+
+/** For a device's `prepare`: the server's records of one route, each changed by `change`. */
+const changing = (route, change) => (page) =>
+  page.route(`**/${route}?*`, async (asked) => {
+    const records = await (await fetch(asked.request().url())).json();
+    await asked.fulfill({ json: records.flatMap(change) });
+  });
+
+test('a land lease, and deals that were never read, each say so in place of an estimate', async () => {
+  for (const [reason, words] of [
+    ['landLease', 'the price buys only the building'],
+    ['unread', 'Prices could not be read yet'],
+  ]) {
+    const prepare = async (page) => {
+      await changing('benchmarks', () => [])(page);
+      await changing('price-comparisons', (one) => ({ ...one, reason, sizes: [] }))(page);
+    };
+    const complexes = await read('/complexes');
+    const isRecent = ({ complexId }) =>
+      complexes.find(({ id }) => id === complexId).noticeDate > '2026-12-28';
+    const { page } = await openWhere('/benchmarks', isRecent, { prepare });
+    const card = page.getByTestId('price-benefit');
+    await shown(card, words);
+    assert.doesNotMatch(await card.innerText(), /Not enough data|below nearby/);
+  }
+});
+
+test('a type is open by the supplies that the deposit allows for its size', async () => {
+  const isLarge = ({ areaM2 }) => areaM2 > 85;
+  const terms = await read('/terms');
+  const { id } = (await read('/complexes')).find(
+    ({ id: own, offer, region, rules }) =>
+      offer === 'ranked' &&
+      rules.national === false &&
+      ['서울', '경기', '인천'].includes(region) &&
+      terms.find(({ complexId }) => complexId === own)?.unitTypes.some(isLarge),
+  );
+  const prepare = withProfile(makeProfile({ depositTotal: 3_000_000 }));
+  const page = await site.open(`/complex/${id}`, { prepare });
+  const types = page.getByTestId('open-types').getByRole('listitem');
+  await shown(types.first(), '1st priority');
+  await shown(types.last(), '2nd priority');
+  await shown(types.last(), /need a deposit of/);
+});
+
+test('a score table asks the rank first, and offers only its criteria', async () => {
+  const prepare = changing('score-tables', (table) => ({
+    ...table,
+    criteria: table.criteria.map((one, index) => ({ ...one, onlyFor: index ? null : ['1순위'] })),
+  }));
+  const { page } = await openWhere('/score-tables', ({ lottery }) => !lottery, { prepare });
+  const card = page.getByTestId('rental-score');
+  const kept = card.getByRole('radiogroup', { name: '해당 지역 거주 기간' });
+  await shown(card, 'choose yours first');
+  await tap(card.getByRole('radio', { name: '1순위' }));
+  await tap(kept.getByRole('radio', { name: '5년 이상' }));
+  await shown(card, 'Total: 3 points');
+  await tap(card.getByRole('radio', { name: 'Another rank' }));
+  await shown(card, 'Total: 0 points');
+  assert.equal(await kept.count(), 0);
 });

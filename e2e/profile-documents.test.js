@@ -187,3 +187,18 @@ test('"Get documents" leads to 정부24, and a second link to 청약홈', async 
   await press(page, 'Get the 순위확인서 at 청약홈');
   assert.deepEqual(await page.evaluate(() => window.opened), ['www.gov.kr', 'www.applyhome.co.kr']);
 });
+
+test('a stay typed for one city is asked again when a 등본 gives another', async () => {
+  const page = await site.open('/eligibility');
+  await press(page, 'Skip');
+  await answer(page, {
+    'Province or metropolitan city': { option: '부산' },
+    'Living there since': '2010.3.2',
+  });
+  await press(page, 'Fill from documents');
+  await choose(page, toPdf(inventedHousehold(FAMILY)));
+  await press(page, 'Save');
+  await page.getByRole('progressbar', { name: '2 of 8' }).waitFor();
+  assert.equal(await page.getByRole('combobox', { name: 'Province' }).inputValue(), '서울');
+  assert.equal(await field(page, 'Living there since').inputValue(), '');
+});

@@ -1,6 +1,7 @@
 // What the finished check tells: where the user can apply, and what stands in the way elsewhere.
 import { distinct } from '../collections.js';
 import { canStillApply, explainVerdicts, standingAt } from './judge.js';
+import { suppliesStillOpen } from './openings.js';
 import { QUESTIONS } from './questions.js';
 import { MET, NOTE, SKIPPED, UNMET, UNSURE } from './reasons.js';
 
@@ -19,13 +20,17 @@ const CHANGEABLE = ['account', 'head', 'homes'];
 
 const questionOf = ({ key }) => QUESTIONS.find((name) => TESTS_BY_QUESTION[name].includes(key));
 
-/** `{timeline, segment}` with each one's first window that is not over, those that close soonest first. */
-export const soonestFirst = (timelines, now) =>
+/** The first window, not yet over, that gives the timeline its standing. */
+function nextOwnWindow(profile, timeline, judge, now) {
+  const supplies = suppliesStillOpen(profile, timeline, standingAt(judge(timeline), now), now);
+  const isOwn = ({ stage }) => supplies.some((supply) => supply.stage === stage);
+  return timeline.segments.find((segment) => now < segment.over && isOwn(segment));
+}
+
+/** `{timeline, segment}` with each one's next window for the user, those that close soonest first. */
+export const soonestFirst = (profile, timelines, judge, now) =>
   timelines
-    .map((timeline) => ({
-      timeline,
-      segment: timeline.segments.find(({ isApplication, over }) => isApplication && now < over),
-    }))
+    .map((timeline) => ({ timeline, segment: nextOwnWindow(profile, timeline, judge, now) }))
     .filter(({ segment }) => segment)
     .sort((a, b) => a.segment.end - b.segment.end);
 

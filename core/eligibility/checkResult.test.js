@@ -40,9 +40,13 @@ function tellingFor(answers) {
   return telling && Object.values(telling).join(' ');
 }
 
-test('complexes are listed by the window that closes soonest', () => {
-  const names = soonestFirst(TIMELINES, NOW).map(({ timeline }) => timeline.complex.name);
-  assert.deepEqual(names, ['soon', 'unranked', 'late']);
+test('complexes are listed by the window that the user is eligible in, soonest first', () => {
+  const listFor = (profile) =>
+    soonestFirst(profile, TIMELINES, createJudge(profile), NOW).map(
+      ({ timeline, segment }) => `${timeline.complex.name} ${segment.stage}`,
+    );
+  assert.deepEqual(listFor(makeProfile()), ['soon special', 'unranked unranked', 'late special']);
+  assert.equal(listFor(makeProfile({ marriedAt: null }))[0], 'soon priority1');
 });
 
 test('the answer that stands before the most complexes is named', () => {

@@ -1,6 +1,23 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { QUESTIONS } from '../../core/index.js';
 
-export const press = (scope, name) => scope.getByRole('button', { name, exact: true }).click();
+// The app takes a second press on one spot within half a second for a slip of the finger.
+const BETWEEN_PRESSES_MS = 550;
+const SAME_SPOT_PX = 48;
+let last = { x: 0, y: 0, at: 0 };
+
+export async function tap(target) {
+  await target.scrollIntoViewIfNeeded();
+  const box = await target.boundingBox();
+  const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
+  if (Math.hypot(x - last.x, y - last.y) < SAME_SPOT_PX) {
+    await sleep(Math.max(0, last.at + BETWEEN_PRESSES_MS - performance.now()));
+  }
+  await target.click();
+  last = { x, y, at: performance.now() };
+}
+
+export const press = (scope, name) => tap(scope.getByRole('button', { name, exact: true }));
 
 export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 
@@ -33,11 +50,10 @@ export async function answer(page, answers) {
   for (const [name, value] of Object.entries(answers)) {
     if (typeof value === 'string') await field(page, name).fill(value);
     else if (value.option) await page.getByRole('combobox', { name }).selectOption(value.option);
-    else
-      await page
-        .getByRole('radiogroup', { name })
-        .getByRole('radio', { name: value ? 'Yes' : 'No' })
-        .click();
+    else {
+      const group = page.getByRole('radiogroup', { name });
+      await tap(group.getByRole('radio', { name: value ? 'Yes' : 'No' }));
+    }
   }
 }
 
@@ -51,3 +67,13 @@ export async function completeCheck(page, changes) {
 }
 
 export const storedText = (page) => page.evaluate(() => JSON.stringify({ ...localStorage }));
+
+/** For a device's `prepare`: it starts with this profile saved. */
+export const withProfile = (saved) => (page) =>
+  page.addInitScript(
+    (state) => {
+      if (localStorage.getItem('aptcal.profile')) return;
+      localStorage.setItem('aptcal.profile', JSON.stringify({ version: 1, state }));
+    },
+    { saved },
+  );

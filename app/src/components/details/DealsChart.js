@@ -25,8 +25,8 @@ const centred = (width, height) => ({
 
 const useStyles = themedStyles(({ colors }) => ({
   axis: { ...centred(0, 2), width: '100%', backgroundColor: colors.rail },
-  dot: { ...centred(DOT, DOT), borderRadius: DOT, backgroundColor: colors.primary, opacity: 0.7 },
-  older: { opacity: 0.22 },
+  dot: { ...centred(DOT, DOT), borderRadius: DOT, backgroundColor: colors.link, opacity: 0.8 },
+  older: { opacity: 0.28 },
   median: { ...centred(2, HEIGHT), backgroundColor: colors.strong },
   sale: {
     ...centred(DOT + 4, DOT + 4),

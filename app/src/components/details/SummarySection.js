@@ -5,6 +5,7 @@ import { useWords } from '../../hooks/useWords';
 import { Body, Column, Icon, Note, Row, Touchable } from '../common';
 import { Cell, Table, TableRow } from './Table';
 import { PageNote, useFolded } from './parts';
+import { LABEL_JOINT } from './summarySections';
 
 const ROWS_AT_FIRST = 6;
 // Folding anything this short would save no room.
@@ -20,7 +21,7 @@ const head = ({ theme }) => ({
   flexDirection: 'row',
   alignItems: 'center',
   gap: theme.space.md,
-  padding: `${theme.space.xs}px 0`,
+  padding: `${theme.space.sm}px 0`,
 });
 const FoldingHead = styled(Touchable)(head);
 const PlainHead = styled.View(head);
@@ -94,7 +95,12 @@ const Lists = ({ rows }) =>
     </Column>
   ));
 
-const Texts = ({ rows }) => rows.map(({ text }, index) => <Item key={index} text={text} />);
+const Texts = ({ rows }) =>
+  rows.length === 1 ? (
+    <Body>{rows[0].text}</Body>
+  ) : (
+    rows.map(({ text }, index) => <Item key={index} text={text} />)
+  );
 
 const BLOCKS = { price: PriceTable, figure: FigureTable, list: Lists, text: Texts };
 
@@ -122,23 +128,33 @@ function Rows({ label, rows, pages }) {
   );
 }
 
+/** Neighbours differ at the end of their labels, so that part leads. */
+function Label({ label }) {
+  const parts = label.split(LABEL_JOINT);
+  return (
+    <Column $grow $gap="none">
+      <Body $bold $color="strong">
+        {parts.at(-1)}
+      </Body>
+      {parts.length > 1 && <Note>{parts.slice(0, -1).join(LABEL_JOINT)}</Note>}
+    </Column>
+  );
+}
+
 export function SummarySection({ section, startsOpen }) {
   const [isUnfolded, setUnfolded] = useState(startsOpen);
   const { label, rows } = section;
   const isShort = rows.length === 1 && rows[0].text?.length <= LONGEST_UNFOLDED;
   const isOpen = isShort || isUnfolded;
-  const title = (
-    <Body $bold $grow $color="strong">
-      {label}
-    </Body>
-  );
   return (
     <Frame $gap="xs" $isOpen={isOpen}>
       {isShort ? (
-        <PlainHead>{title}</PlainHead>
+        <PlainHead>
+          <Label label={label} />
+        </PlainHead>
       ) : (
         <FoldingHead aria-expanded={isOpen} onPress={() => setUnfolded(!isOpen)}>
-          {title}
+          <Label label={label} />
           <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={18} />
         </FoldingHead>
       )}

@@ -48,7 +48,8 @@ export function Disclosure({ isOpen, label, onChange }) {
 export function useFolded(values, count) {
   const { t } = useWords();
   const [isOpen, setOpen] = useState(false);
-  if (values.length <= count) return [values, null];
+  // The button takes as much room as one more value would.
+  if (values.length <= count + 1) return [values, null];
   const label = t('details.showAll', { count: values.length });
   const button = <Disclosure isOpen={isOpen} label={label} onChange={setOpen} />;
   return [isOpen ? values : values.slice(0, count), button];

@@ -6,7 +6,7 @@ const PRICE_LINE = new RegExp(`^(?:(.+): )?((?:${AMOUNT.source}(?:, |$))+)$`);
 const FIGURE_LINE = /^([^:]{1,30}): (.{1,40})$/;
 const PAPERS_LINE = /^(?:\[(.+?)\] )?(.*)$/s;
 const LEADING_SIZE = /^0*(\d{2,3})(?:\.\d+)?(?![\d.]| ?(?:~|%|인|세|동|호|층))/;
-const LABEL_JOINT = ' · ';
+export const LABEL_JOINT = ' · ';
 const LONGEST_GROUP_NAME = 10;
 
 function toRow(line, category) {

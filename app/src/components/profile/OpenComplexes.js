@@ -1,10 +1,10 @@
-import { soonestFirst, stageLabel } from '@aptcal/core';
+import { stageLabel } from '@aptcal/core';
 import { useSelector } from 'react-redux';
 import styled from 'styled-components/native';
 import { useNow } from '../../hooks/useNow';
 import { useOpenComplex } from '../../hooks/useOpenComplex';
 import { useWords } from '../../hooks/useWords';
-import { selectEligible } from '../../store/profile';
+import { selectOwnWindows } from '../../store/profile';
 import { Card, Column, Heading, Icon, Note, Row, Strong, Touchable } from '../common';
 import { useFolded } from '../details/parts';
 import { VerdictBadge } from './VerdictBadge';
@@ -43,8 +43,8 @@ function OpenComplex({ timeline, segment }) {
 export function OpenComplexes() {
   const { t } = useWords();
   const now = useNow();
-  const { passing } = useSelector((state) => selectEligible(state, now));
-  const [shown, foldButton] = useFolded(soonestFirst(passing, now), COMPLEXES_AT_FIRST);
+  const windows = useSelector((state) => selectOwnWindows(state, now));
+  const [shown, foldButton] = useFolded(windows, COMPLEXES_AT_FIRST);
   if (shown.length === 0) return null;
   return (
     <Card $gap="sm">

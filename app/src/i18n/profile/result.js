@@ -17,7 +17,7 @@ export default {
     topic: {
       birth: '생년월일',
       residence: '거주지',
-      head: '세대주',
+      head: '세대주 여부',
       homes: '주택 소유',
       marriage: '혼인',
       family: '가족',

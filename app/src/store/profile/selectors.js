@@ -4,6 +4,7 @@ import {
   lastClosing,
   matchesFilters,
   mostTellingAnswer,
+  soonestFirst,
   sortOutEligible,
   toAnswers,
 } from '@aptcal/core';
@@ -64,6 +65,17 @@ export const selectEligible = createLatestSelector(
 export const selectMostTellingAnswer = createLatestSelector(
   [selectProfile, selectMatching, selectJudge, selectLastClosing],
   mostTellingAnswer,
+);
+
+/** `(state, now)`: see `soonestFirst`. */
+export const selectOwnWindows = createLatestSelector(
+  [
+    selectProfile,
+    (state, now) => selectEligible(state, now).passing,
+    selectJudge,
+    selectLastClosing,
+  ],
+  soonestFirst,
 );
 
 export const selectShowsMaybes = (state) =>
