@@ -188,21 +188,21 @@ test('a land lease, and deals that were never read, each say so in place of an e
 });
 
 test('a type is open by the supplies that the deposit allows for its size', async () => {
-  const isLarge = ({ areaM2 }) => areaM2 > 85;
-  const terms = await read('/terms');
   const { id } = (await read('/complexes')).find(
-    ({ id: own, offer, region, rules }) =>
-      offer === 'ranked' &&
-      rules.national === false &&
-      ['서울', '경기', '인천'].includes(region) &&
-      terms.find(({ complexId }) => complexId === own)?.unitTypes.some(isLarge),
+    ({ offer, region, rules }) =>
+      offer === 'ranked' && region === '서울' && rules.national === false,
   );
-  const prepare = withProfile(makeProfile({ depositTotal: 3_000_000 }));
+  const withLargeType = changing('terms', (terms) => ({
+    ...terms,
+    unitTypes: [...terms.unitTypes, { ...terms.unitTypes[0], name: '101A', areaM2: 101 }],
+  }));
+  const profile = withProfile(makeProfile({ depositTotal: 3_000_000 }));
+  const prepare = (page) => Promise.all([profile(page), withLargeType(page)]);
   const page = await site.open(`/complex/${id}`, { prepare });
   const types = page.getByTestId('open-types').getByRole('listitem');
   await shown(types.first(), '1st priority');
   await shown(types.last(), '2nd priority');
-  await shown(types.last(), /need a deposit of/);
+  await shown(types.last(), 'need a deposit of 600만 원');
 });
 
 test('a score table asks the rank first, and offers only its criteria', async () => {
