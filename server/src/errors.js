@@ -15,7 +15,7 @@ const withoutQuery = (error) => (error.query && error.cause) || error;
 const OUTAGE_CODE = /^(E(CONN\w+|PIPE|TIMEDOUT|\w+UNREACH|NOTFOUND|AI_AGAIN)|08...|57P0.|53300)$/;
 // node-postgres gives these no code.
 const OUTAGE_MESSAGE =
-  /^Connection terminated|trying to connect$|is not queryable$|^Query read timeout$/;
+  /^Connection terminated|trying to connect$|is not queryable$|^Query read timeout$|^timeout expired$/;
 
 /** PostgreSQL's own code for it. */
 export const DISK_FULL = '53100';
