@@ -13,10 +13,10 @@ import { markerLevel, oneLine, squeezed, unmarked, withoutNotes } from '../docum
 import { findCaption, labelText } from './items.js';
 
 const DOCUMENTS_HEADER =
-  /^(?:(?:해당|제출|구비|증빙|필요|신청)서류(?:및내용|명|목록|\(.*\))?|서류(?:명|목록))$/;
+  /^(?:(?:해당|제출|구비|증빙|필요|신청)서류(?:및내용|명|목록|\(.*\))?|구비사항|서류(?:명|목록))$/;
 const HOLDER_HEADER = /^발급(?:기준|대상)$/;
 const LIST_TITLE = /(?:서류|제출)(?:의 종류| ?안내)? ?(?:\(.*\)|[:：].*)?$/;
-const OTHER_OCCASION = /계약|현장|방문|대리|우편 ?청약/;
+const OTHER_OCCASION = /계약|현장|방문|대리|창구|(?:우편|인터넷)청약/;
 const DOCUMENT_NAME = /(?:증명서|확인서|동의서|등본|초본|사본|각서)(?: ?\(.*\))?$/;
 const NEED = /^(?:필 ?수|추 ?가|선 ?택|해당자)/;
 export const SEE_ANNOUNCEMENT = '공고문 참고';
@@ -139,7 +139,10 @@ function documentsIn(table) {
   const title = [findCaption(table), ...table.headings]
     .find((each) => LIST_TITLE.test(each))
     ?.replace(/ ?[:：].*/, '');
-  if (!header || [title ?? '', table.headings[0] ?? ''].some(isForOtherOccasion)) return [];
+  const occasions = [title ?? '', table.headings[0] ?? ''].filter(isForOtherOccasion);
+  const isForContractDay = occasions.some((each) => /계약/.test(each));
+  const isAside = occasions.some((each) => /대리|옵션|전자/.test(each));
+  if (!header || (occasions.length && (!isForContractDay || isAside))) return [];
   const list = { table, holderHeader: headerIn(headed, HOLDER_HEADER) };
   // Under a header that spans several columns, the last one names the document.
   return table.cells
@@ -153,6 +156,7 @@ function documentsIn(table) {
     .map((cell) => ({
       title: title ?? '제출서류',
       groups: groupsNamedAbove(table),
+      isForContractDay,
       ...listedDocument(list, cell),
     }));
 }
@@ -160,6 +164,7 @@ function documentsIn(table) {
 /**
  * Each cell that names documents: its list's `title` and `groups`, its `names`, the labels of `who`
  * hands them in, its `need` and `holder`, and the same again for each of its `cases`.
+ * `isForContractDay` marks what is brought to the signing.
  */
 export const findListedDocuments = (nodes) =>
   nodes.filter(({ cells }) => cells).flatMap(documentsIn);

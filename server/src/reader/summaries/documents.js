@@ -63,5 +63,11 @@ function asLines(quotes) {
 
 export const documentItems = (nodes, periods) => [
   ...periodItems(periods),
-  ...quotesToItems(asLines(findListedDocuments(nodes).map(quoteOf))),
+  ...quotesToItems(
+    asLines(
+      findListedDocuments(nodes)
+        .filter(({ isForContractDay }) => !isForContractDay)
+        .map(quoteOf),
+    ),
+  ),
 ];

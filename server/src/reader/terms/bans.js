@@ -6,6 +6,11 @@ const LONGEST_CELL = 140;
 const LENGTH = String.raw`(?<![\d.])(?:\d\d?년(?:\d\d?개월)?|\d\d?개월)`;
 const DATES = /['‘’]?\d{2,4}[.년]\d\d?[.월]\d\d?[.일]?(?:\([월화수목금토일]\))?/g;
 
+/** An officetel's ban lasts until registration, and a year after completion is only its ceiling. */
+const AFTER_COMPLETION = /사용승인일?(?:로?부터|이?후)\d년/g;
+
+const withoutDays = (text) => text.replace(DATES, '').replace(AFTER_COMPLETION, '');
+
 const monthsIn = (length) =>
   12 * (length.match(/(\d+)년/)?.[1] ?? 0) + Number(length.match(/(\d+)개월/)?.[1] ?? 0);
 
@@ -21,15 +26,17 @@ const afterLabel = (text, label) =>
   text.match(new RegExp(`^[^가-힣]*${label}(?:기간)?[:：](.*)`))?.[1];
 
 const NO_BAN = { months: 0, untilRegistration: false };
-const OPENS_AS_BAN = /^\(?(?:\d|적용|최초|본|당첨|입주자로|해당주택|소유권|전매제한|기간|도과)/;
+const OPENS_AS_BAN =
+  /^\(?(?:\d|적용|최초|본|당첨|입주자로|해당주택|소유권|전매제한|기간|도과|사용승인|(?:분양)?계약)/;
 /** A re-offer's ban ran from the first offer's winner day, and may be over. */
 const IS_OVER =
   /도과(?!시|[후전]|[한된](?:후|때|경우)|하[지여기])|(?:제한|기간)[이은]?(?:이미)?(?:경과|만료|종료|해제)(?:[됨)]|되어|되었|하였|$)|현재[는,]?전매(?:에?제한이없|가?가능)/;
-const UNTIL_REGISTRATION = /소유권(?:이전)?등기.{0,24}(?:까지|지난것|경과한것|도래한것)/;
+const UNTIL_REGISTRATION = /소유권(?:이전)?등기.{0,40}(?:까지|지난것|경과한것|도래한것)/;
 const BAN_LENGTH = new RegExp(
   `전매(?:행위)?(?:제한|금지)(?:기간)?[은는이]?\\(?(?:[^.,]{0,30}?부터)?(${LENGTH})|(${LENGTH})(?:간|동안)?(?:분양권)?전매(?:행위)?[가를]?(?:금지|제한|불가|할수없)`,
   'g',
 );
+const BANNED_UNTIL = /까지.{0,30}전매.{0,20}(?:금지|제한|불가|할수없)/;
 const DENIES_BAN =
   /전매(?:행위)?에?제한(?:기간)?(?:및[가-힣]{2,8}?)?[이은을]?(?:없|적용[되받]지않|받지않|대상이아[니닙])/;
 /** Breaking the ban has a penalty with years of its own. */
@@ -47,7 +54,7 @@ const RESALE_BAN = {
   label: /^(?:분양권)?전매(?:행위)?제한(?:기간|여부)?$/,
   keyOf: ({ months }) => months,
   inCell(printed) {
-    const text = printed.replace(DATES, '');
+    const text = withoutDays(printed);
     if (NONE.test(text)) return lengthsIn(text).length && !IS_OVER.test(text) ? null : NO_BAN;
     if (text.length > LONGEST_CELL || !OPENS_AS_BAN.test(text)) return null;
     return banOf(text, lengthsIn(text));
@@ -57,10 +64,9 @@ const RESALE_BAN = {
     if (labelled) return RESALE_BAN.inCell(labelled);
     if (!THIS_OFFER.test(printed) || !printed.includes('전매') || PENALTY.test(printed))
       return null;
-    const text = printed.replace(DATES, '');
+    const text = withoutDays(printed);
     const lengths = lengthsMatching(text, BAN_LENGTH);
-    if (lengths.length || /까지.{0,12}전매.{0,4}(?:금지|제한|불가|할수없)/.test(text))
-      return banOf(text, lengths);
+    if (lengths.length || BANNED_UNTIL.test(text)) return banOf(text, lengths);
     return DENIES_BAN.test(text) || (/전매제한/.test(text) && IS_OVER.test(text)) ? NO_BAN : null;
   },
 };

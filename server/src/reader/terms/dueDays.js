@@ -8,8 +8,17 @@ const LENGTH = String.raw`(?<![\d.])(?:(?<days>\d+)일|(?<months>\d+|한)(?:개�
 const AFTER_SIGNING = new RegExp(`계약(?:체결)?일?(?:이?후|로?부터)\\D{0,2}?${LENGTH}`);
 const WITHIN = new RegExp(`${LENGTH}이?내`);
 
+/** A narrow column can wrap a date inside its day: `2027.03.1 6`. */
+const WRAPPED_DAY = /(?<=[.-]\d\d?[.-]\d) (?=\d(?![\d차회%]))/g;
+const SINCE_SIGNING = `계약(?:체결)?일(?:로?부터|이?후)${LENGTH}`;
+const BALANCE_IN_PROSE = [
+  `(?:잔금(?:납부)?(?:기한|일|은)?|입주지정기간)[(:：은는]{0,2}${SINCE_SIGNING}`,
+  `${SINCE_SIGNING}이?내에?(?:입주)?잔금을?(?:완납|납부)(?!하지|시|한)`,
+].map((source) => new RegExp(source));
+
 /** The last day of each date or period in the text. */
-export const daysIn = (text) => findPrintedPeriods(oneLine(text)).flatMap(({ to }) => to ?? []);
+export const daysIn = (text) =>
+  findPrintedPeriods(oneLine(text).replace(WRAPPED_DAY, '')).flatMap(({ to }) => to ?? []);
 
 /** A month counts as 30 days, or fewer where the calendar's is shorter: never late. */
 function monthsAsDays(months, signingDay) {
@@ -19,13 +28,22 @@ function monthsAsDays(months, signingDay) {
     : usual;
 }
 
+const lengthInDays = ({ days, months }, signingDay) =>
+  days ? Number(days) : monthsAsDays(months === '한' ? 1 : Number(months), signingDay);
+
 function daysAfterSigningIn(texts, signingDay) {
   const text = squeezed(texts.join(''));
   // A bare `30일 이내` counts from signing, unless it could count from moving in.
   const match = text.match(AFTER_SIGNING) ?? (/입주/.test(text) ? null : text.match(WITHIN));
-  if (!match) return null;
-  const { days, months } = match.groups;
-  return days ? Number(days) : monthsAsDays(months === '한' ? 1 : Number(months), signingDay);
+  return match && lengthInDays(match.groups, signingDay);
+}
+
+/** A finished home's table may leave its balance's due day to a sentence. */
+export function balanceDaysInProse(nodes, signingDay) {
+  const lengths = nodes
+    .flatMap(({ text = '' }) => BALANCE_IN_PROSE.map((pattern) => squeezed(text).match(pattern)))
+    .flatMap((match) => (match ? lengthInDays(match.groups, signingDay) : []));
+  return distinct(lengths).length === 1 ? lengths[0] : null;
 }
 
 /** `{day, daysAfterSigning}`, both null where no day is printed. Null where several are. */

@@ -26,6 +26,12 @@ for (const [block, months, untilRegistration = false] of [
   [box('1년 (전매제한 기간 경과)'), 0],
   [box('3년(그 안에 소유권이전등기를 마치면 그때까지)'), 36, true],
   [box('소유권이전등기일까지'), null, true],
+  [box('소유권이전등기 시까지(사용승인일부터 1년 한도)'), null, true],
+  [
+    '■ 본 오피스텔은 소유권이전등기 시(사용승인일부터 1년)까지 전매하는 행위가 제한됩니다.',
+    null,
+    true,
+  ],
   ['■ 전매제한 : 당첨자발표일로부터 10년', 120],
   ['■ 본 아파트는 입주자로 선정된 날부터 3년간 전매가 금지됩니다.', 36],
   ['■ 금회 공급되는 주택은 전매제한이 1년 적용되나, 현재는 전매에 제한이 없습니다.', 0],
@@ -183,4 +189,25 @@ test('each paper has its group and its condition', async () => {
       ['임신진단서', '신혼부부 특별공급', '해당자'],
     ],
   );
+});
+
+test('the papers for the signing count only where none are due before it', async () => {
+  const list = (name) =>
+    table([
+      ['구분', '구비서류'],
+      ['공통', name],
+    ]);
+  const signing = ['■ 계약 시 구비서류', list('인감증명서')];
+  const namesIn = async (...blocks) => (await termsIn(...blocks)).papers.map(({ name }) => name);
+  assert.deepEqual(await namesIn(...signing), ['인감증명서']);
+  assert.deepEqual(await namesIn('■ 당첨자 제출서류', list('신분증'), ...signing), ['신분증']);
+});
+
+test('advice beside a paper that all must bring is no condition', async () => {
+  const rows = [
+    ['구분', '제출서류', '비고'],
+    ['공통', '신분증', '여권인 경우 원본'],
+  ];
+  const { papers } = await termsIn('■ 제출서류', table(rows));
+  assert.deepEqual(papers, [{ name: '신분증', group: null, condition: null, page: 1 }]);
 });

@@ -13,6 +13,7 @@ const KINDS = {
   deferred: /^할부|^(?:잔금)?유예/,
 };
 const TOTAL = /^[합총소]?계$/;
+const FIRST_ROWS = 3;
 const LONGEST_HEADER = 60;
 const OPTIONS = /발코니|옵션|선택품목|에어컨|확장/;
 const HOME_PRICE = /(?:공급|분양|주택|매매)(?:금액|가격|대금|가)/;
@@ -70,9 +71,11 @@ function columnsIn(cells) {
         sharesColumn(cell, other) &&
         (other.right - other.left - (cell.right - cell.left) || place - at) < 0,
     );
-  const leaves = amounts.length
-    ? amounts.filter(({ top }) => top === bodyTop)
-    : head.filter(isNarrowest);
+  // A missing rule can push an amount into its header, and leave the first row short.
+  const [fullestRow] = [...groupedBy(amounts, ({ top }) => top).values()]
+    .slice(0, FIRST_ROWS)
+    .sort((a, b) => b.length - a.length);
+  const leaves = fullestRow ?? head.filter(isNarrowest);
   const columns = leaves
     .toSorted((a, b) => a.left - b.left)
     .map((leaf) => {

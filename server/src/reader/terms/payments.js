@@ -1,7 +1,7 @@
 // The payment plan: shares of the price, a split 계약금, and the days on which they are due.
-import { distinct } from '#core';
+import { distinct, groupedBy } from '#core';
 import { squeezed } from '../document/text.js';
-import { daysIn, dueOf } from './dueDays.js';
+import { balanceDaysInProse, daysIn, dueOf } from './dueDays.js';
 import { findInterimLoan } from './loan.js';
 import { readPaymentTable, sum } from './paymentTable.js';
 
@@ -118,13 +118,28 @@ function planIn(table, signingDay) {
   };
 }
 
+/** A price list that repeats its headers on each page is one table. */
+function withRepeatsJoined(tables) {
+  const headersOf = ({ columns }) =>
+    squeezed(columns.map(({ headers }) => headers.map(({ text }) => text)).join('|'));
+  return Array.from(groupedBy(tables, headersOf).values(), (parts) => ({
+    ...parts[0],
+    rows: parts.flatMap(({ rows }) => rows),
+    laterTexts: parts.flatMap(({ laterTexts }) => laterTexts),
+  }));
+}
+
 /** The one plan that all of the homes' tables print, or null. */
 export function findPayments(nodes, signingDay) {
   const all = nodes.flatMap((node) => (node.cells && readPaymentTable(node)) || []);
   const priced = all.filter(({ rows }) => rows.length);
-  const tables = priced.length ? priced : all;
+  const tables = withRepeatsJoined(priced.length ? priced : all);
   const plans = tables.map((table) => planIn(table, signingDay));
   if (!plans[0] || distinct(plans.map((plan) => JSON.stringify(plan))).length > 1) return null;
-  const hasInterimLoan = plans[0].interimPercent ? findInterimLoan(nodes) : null;
-  return { ...plans[0], hasInterimLoan, page: tables[0].page };
+  const plan = { ...plans[0], hasInterimLoan: null, page: tables[0].page };
+  if (plan.interimPercent) return { ...plan, hasInterimLoan: findInterimLoan(nodes) };
+  const isUndated = !plan.balanceDay && !plan.balanceDaysAfterSigning;
+  return isUndated
+    ? { ...plan, balanceDaysAfterSigning: balanceDaysInProse(nodes, signingDay) }
+    : plan;
 }

@@ -131,6 +131,17 @@ for (const [name, blocks, expected] of [
     ],
     plan(20, 0, 80, { balanceDay: '2027-06-30' }),
   ],
+  [
+    'a balance due by a sentence',
+    [finished('입주 시'), '• 잔금납부기한(계약일로부터 45일) 안에 내셔야 합니다.'],
+    plan(10, 0, 90, { balanceDaysAfterSigning: 45 }),
+  ],
+  [
+    'a date wrapped inside its day',
+    [finished('2027.06.3\n0')],
+    plan(10, 0, 90, { balanceDay: '2027-06-30' }),
+  ],
+  ['a first row that lacks a rule', [table(SPLIT.with(3, SPLIT[3].with(3, '^')))], SPLIT_PLAN],
   ['an option alone', BALCONY, null],
   [
     'an option with no amounts',

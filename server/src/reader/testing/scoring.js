@@ -93,16 +93,18 @@ function markPayments(labels, payments) {
       second?.day ?? second?.daysAfterSigning,
     ),
     mark('instalments', labels.interimDays?.join() || null, payments?.interimDays.join() || null),
-    mark('loan', LOANS[labels.interimLoan], payments?.hasInterimLoan),
+    // The label names a loan's interest terms, and is null for a loan offered without them.
+    labels.interimLoan ? mark('loan', LOANS[labels.interimLoan], payments?.hasInterimLoan) : [],
   ];
 }
 
 export function markTerms(labels, { terms }) {
+  const ban = terms?.resaleBan;
   const namesPlace = (keys, text) =>
     [keys].flat().some((key) => squeezed(text).includes(squeezed(key)));
   return [
     ...markPayments(labels, terms?.payments),
-    mark('resale ban', labels.resaleBanMonths, terms?.resaleBan?.months),
+    mark('resale ban', labels.resaleBanMonths, ban && (ban.months ?? 'untilRegistration')),
     mark('residence duty', labels.residenceDutyYears, terms?.residenceDuty?.years),
     'contractPlaceKey' in labels
       ? mark('place', labels.contractPlaceKey, terms?.contractPlace?.text, namesPlace)
