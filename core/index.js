@@ -3,6 +3,7 @@ export * from './alerts/index.js';
 export * from './calendarFile/index.js';
 export * from './certificates/index.js';
 export * from './eligibility/index.js';
+export * from './offers/index.js';
 export * from './points/index.js';
 export * from './prices/index.js';
 export * from './records/index.js';

@@ -3,6 +3,8 @@ import { remembering } from '../collections.js';
 import calendarFile from './strings/calendarFile.js';
 import duty from './strings/duty.js';
 import message from './strings/message.js';
+import offer from './strings/offer.js';
+import place from './strings/place.js';
 import schedule from './strings/schedule.js';
 import time from './strings/time.js';
 import { timeFormats } from './timeFormats.js';
@@ -11,7 +13,7 @@ export const LANGUAGES = ['ko', 'en'];
 
 // Each area's file holds `{ko, en}`, and a key starts with its area: `t('schedule.today')`.
 // Hermes has no plural rules, so a count's plural is the plain key, and English adds `key_one`.
-const SHARED_AREAS = { calendarFile, duty, message, schedule, time };
+const SHARED_AREAS = { calendarFile, duty, message, offer, place, schedule, time };
 
 /**
  * `{language, t, format, i18n, portable}` over the shared strings and any more `areas`. Times say

@@ -8,8 +8,10 @@ import common from './common';
 import complex from './complex';
 import details from './details';
 import profile from './profile';
+import searches from './searches';
 import settings from './settings';
 import watchlist from './watchlist';
+import winner from './winner';
 
 const KST_MINUTES_FROM_UTC = -540;
 
@@ -23,8 +25,10 @@ const areas = {
   complex,
   details,
   profile,
+  searches,
   settings,
   watchlist,
+  winner,
 };
 
 const isInKorea = () => new Date().getTimezoneOffset() === KST_MINUTES_FROM_UTC;
