@@ -10,6 +10,7 @@ const STAGE_FILLS = {
   documents: '#be185d',
   contract: '#dc2626',
   appointment: '#4338ca',
+  payment: '#86198f',
 };
 
 const channels = (hex) => [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16));
@@ -128,6 +129,7 @@ export const darkTheme = {
       unranked: '#cbd5e1',
       shortlist: '#bef264',
       appointment: '#a5b4fc',
+      payment: '#f0abfc',
       winnerAnnounce: '#fcd34d',
       documents: '#f9a8d4',
       contract: '#fca5a5',
