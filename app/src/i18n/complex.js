@@ -2,6 +2,7 @@ export default {
   ko: {
     units: '{{count}}세대',
     timesAreKst: '{{years}}년 · 모두 한국 시간',
+    share: '{{name}} 공유하기',
     nextTurn: '다음 차례',
     finishBeforeClosing: '{{site}}에서 마감 전에 모든 단계를 끝내야 접수됩니다.',
     announcementPage: '모집공고 {{page}}쪽',
@@ -122,6 +123,7 @@ export default {
     units: '{{count}} units',
     units_one: '1 unit',
     timesAreKst: '{{years}} · All times are KST',
+    share: 'Share {{name}}',
     nextTurn: 'Next turn',
     finishBeforeClosing: 'Finish every step on {{site}} before it closes.',
     announcementPage: 'From the announcement, p. {{page}}',

@@ -1,7 +1,6 @@
 import {
   APPOINTMENT_KINDS,
   appointmentSegment,
-  contractDue,
   describeTiming,
   isOutsidePeriod,
   kstDay,
@@ -14,19 +13,19 @@ import { useAct } from '../../hooks/useAct';
 import { useWords } from '../../hooks/useWords';
 import { ActionButton, Body, Callout, Chip, ChipRow, Sheet, TextField } from '../common';
 
-function suggestedDay(timeline, now) {
-  const contract = contractDue(timeline, now);
-  if (!contract || now >= contract.over) return '';
-  return (now < contract.start ? contract.firstDay : kstDay(now)).replaceAll('-', '.');
+function suggestedDay({ segments }, kind, now) {
+  const period = segments.find(({ stage, over }) => stage === kind && now < over);
+  if (!period) return '';
+  return (now < period.start ? period.firstDay : kstDay(now)).replaceAll('-', '.');
 }
 
 /** Adds a time that the issuer gave the user alone. Any future time will do. */
-export function AppointmentSheet({ timeline, now, onClose }) {
+export function AppointmentSheet({ timeline, now, kind: firstKind = 'contract', onClose }) {
   const words = useWords();
   const { t } = words;
   const act = useAct(timeline.complex.id);
-  const [kind, setKind] = useState('contract');
-  const [dayText, setDayText] = useState(suggestedDay(timeline, now));
+  const [kind, setKind] = useState(firstKind);
+  const [dayText, setDayText] = useState(suggestedDay(timeline, firstKind, now));
   const [timeText, setTimeText] = useState('');
   const [wasSubmitted, setSubmitted] = useState(false);
 

@@ -13,6 +13,7 @@ import { DetailCards } from '../details/DetailCards';
 import { EligibilityCard } from '../profile/EligibilityCard';
 import { AppointmentSheet } from './AppointmentSheet';
 import { ContractWarning, WonWarning } from './ContractWarning';
+import { HeaderActions } from './HeaderActions';
 import { NextTurnCard } from './NextTurnCard';
 import { StatusCallouts } from './StatusCallouts';
 import { ProgressCard } from './ProgressCard';
@@ -21,7 +22,7 @@ import { SourceLinks } from './SourceLinks';
 import { StageTimeline } from './StageTimeline';
 import { WinnerCard } from './WinnerCard';
 
-export function ComplexDetail({ timeline }) {
+export function ComplexDetail({ timeline, embedded }) {
   const { complex } = timeline;
   const now = useNow();
   const progress = useProgress(complex.id);
@@ -51,6 +52,7 @@ export function ComplexDetail({ timeline }) {
   const isResultNear = winner && now >= kstInstant(winner.firstDay) - DAY;
   return (
     <Page ref={page}>
+      {embedded && <HeaderActions complex={complex} />}
       <StatusCallouts timeline={timeline} />
       {hasWon && <WonWarning timeline={timeline} turn={turn} now={now} />}
       <ContentBanner />

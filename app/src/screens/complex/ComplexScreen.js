@@ -5,7 +5,7 @@ import * as v from 'valibot';
 import { NotLoaded } from '../../components/calendar/NotLoaded';
 import { ActionButton, EmptyState } from '../../components/common';
 import { ComplexDetail } from '../../components/complex/ComplexDetail';
-import { StarButton } from '../../components/complex/StarButton';
+import { HeaderActions } from '../../components/complex/HeaderActions';
 import { useAct } from '../../hooks/useAct';
 import { useWords } from '../../hooks/useWords';
 import { lookUpComplex, selectTimeline, selectLookupState } from '../../store/content';
@@ -27,7 +27,7 @@ export function ComplexScreen({ navigation, route: { params } }) {
     if (!complex) return;
     navigation.setOptions({
       title: complex.name,
-      headerRight: () => <StarButton complex={complex} />,
+      headerRight: () => <HeaderActions complex={complex} />,
     });
   }, [navigation, complex]);
 
