@@ -41,6 +41,19 @@ export const PastResultSchema = v.object({
   noticeDate: v.optional(v.nullable(DayField)),
   audience: v.optional(v.nullable(v.picklist(['local', 'gyeonggi', 'other']))),
   shortfall: v.optional(v.nullable(CountField)),
+  // A `special` line only: each of SPECIAL_GROUPS that had units. Those filled by nomination have no
+  // rate, and are left out of the line's own. A rate ignores income tiers and residence, so it is
+  // not anyone's odds.
+  groups: v.optional(
+    v.array(
+      v.object({
+        group: v.string(),
+        units: CountField,
+        applicants: CountField,
+        competitionRate: v.nullable(v.number()),
+      }),
+    ),
+  ),
   // An area's lines only.
   noticeCount: v.optional(CountField),
 });

@@ -64,7 +64,7 @@ function detailRow(notice) {
   };
 }
 
-function specialUnits(units, { isNational }) {
+export function specialUnits(units, { isNational }) {
   const tenth = units / 10;
   return {
     SUPLY_HSHLDCO: units / 2,

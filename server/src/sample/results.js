@@ -1,5 +1,6 @@
 // Invented results for the invented notices whose applications are over.
 import { addDays } from '#core';
+import { specialUnits } from './applyhomeRows.js';
 
 const OPERATIONS = {
   officetel: 'getUrbtyOfctlLttotPblancCmpet',
@@ -12,6 +13,22 @@ const inventOutcome = (units, applicants) => ({
   REQ_CNT: String(applicants),
   CMPET_RATE: applicants < units ? `(△${units - applicants})` : (applicants / units).toFixed(2),
 });
+
+function specialCounts(allUnits, demand, isNational) {
+  const units = specialUnits(allUnits, { isNational });
+  const group = (name, count, popularity) => ({
+    [`${name}_HSHLDCO`]: count,
+    [`CRSPAREA_${name}_CNT`]: Math.round(count * demand * popularity),
+  });
+  return {
+    ...group('NWWDS_NMTW', units.NWWDS_HSHLDCO, 0.6),
+    ...group('NWBB_NWBBSHR', units.NWBB_HSHLDCO, 0.5),
+    ...group('LFE_FRST', units.LFE_FRST_HSHLDCO, 1.1),
+    ...group('MNYCH', units.MNYCH_HSHLDCO, 0.15),
+    INSTT_RECOMEND_HSHLDCO: units.INSTT_RECOMEND_HSHLDCO,
+    INSTT_RECOMEND_DCSN_CNT: units.INSTT_RECOMEND_HSHLDCO - 1,
+  };
+}
 
 function tableRows({ key, feed, homes, isRegulated, isNational }) {
   return homes.flatMap(([area, allUnits], index) => {
@@ -29,6 +46,7 @@ function tableRows({ key, feed, homes, isRegulated, isNational }) {
     const cutoff = demand < 1 || isNational ? 0 : Math.round(38 + Math.sqrt(demand) * 3.4);
     return [
       ['getAPTLttotPblancCmpet', local],
+      ['getAPTSpsplyReqstStus', { ...row, ...specialCounts(allUnits, demand, isNational) }],
       ['getAptLttotPblancScore', { ...local, LWET_SCORE: String(cutoff) }],
     ];
   });

@@ -1,7 +1,6 @@
 // What each complex shows: its own results, those of its earlier notices, and its area's by year.
-import BigNumber from 'bignumber.js';
 import { REGIONS, complexNameKey, groupedBy, medianOf } from '#core';
-import { sumKnown } from '../read/facts/cells.js';
+import { rateOf, sumKnown } from '../read/facts/cells.js';
 
 const MOST_EARLIER_NOTICES = 3;
 const YEARS_OF_AN_AREA = 3;
@@ -20,19 +19,22 @@ const AREA_KEYS = {
 };
 
 const noticeRecords = (complexId, scope, { year, noticeDate, result }) =>
-  result.lines.map(([label, supplyType, audience, competitionRate, shortfall, cutoffPoints]) => ({
-    complexId,
-    region: null,
-    year,
-    cutoffPoints,
-    competitionRate,
-    supplyType,
-    scope,
-    label,
-    noticeDate,
-    audience,
-    shortfall,
-  }));
+  result.lines.map(
+    ([label, supplyType, audience, competitionRate, shortfall, cutoffPoints, groups]) => ({
+      complexId,
+      region: null,
+      year,
+      cutoffPoints,
+      competitionRate,
+      supplyType,
+      scope,
+      label,
+      noticeDate,
+      audience,
+      shortfall,
+      ...(groups && { groups }),
+    }),
+  );
 
 function yearRecord(scope, complexes) {
   const [first] = complexes;
@@ -47,7 +49,7 @@ function yearRecord(scope, complexes) {
     region: first.region,
     year: first.year,
     cutoffPoints: medianOf(localCutoffs),
-    competitionRate: new BigNumber(total('applicants')).div(total('units')).dp(2).toNumber(),
+    competitionRate: rateOf(total('applicants'), total('units')),
     supplyType: lines.some(([, supplyType]) => supplyType === 'priority1')
       ? 'priority1'
       : 'general',

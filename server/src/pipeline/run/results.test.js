@@ -123,6 +123,32 @@ test('a later offer shows the earlier notices of the same complex only', async (
   assert.deepEqual(await lines(1, 'earlier'), []);
 });
 
+test('special supply is one line for each type, with a rate for each group that competes', async () => {
+  await holdOnly(db, [notice(1, '2026-12-21')]);
+  const special = row(1, {
+    SUBSCRPT_RESULT_NM: '청약접수 종료',
+    ...{ NWWDS_NMTW_HSHLDCO: 8, CRSPAREA_NWWDS_NMTW_CNT: 22, ETC_AREA_NWWDS_NMTW_CNT: 36 },
+    ...{ OLD_PARNTS_SUPORT_HSHLDCO: 2, CTPRVN_OPS_CNT: 1 },
+    ...{ INSTT_RECOMEND_HSHLDCO: 3, INSTT_RECOMEND_DCSN_CNT: 2, INSTT_RECOMEND_PREPAR_CNT: 4 },
+    YGMN_HSHLDCO: 0,
+  });
+  const stillOpen = { ...special, HOUSE_TY: '059.0000A', SUBSCRPT_RESULT_NM: '청약접수 중' };
+  await read({
+    getAPTSpsplyReqstStus: [special, stillOpen],
+    getAPTLttotPblancCmpet: [rate(1, LOCAL, 10, '20', '2.00')],
+  });
+  const expected = ['2026 84.99A priority1 local 2 - -', '2026 84.99A special - 5.9 - -'];
+  assert.deepEqual(await lines(1, 'own', 'region'), [...expected, '2026 서울 priority1 - 2 - -']);
+  assert.deepEqual((await publishedFor(db, 'past-results', 'applyhome-1'))[1].groups, [
+    { group: 'newlywed', units: 8, applicants: 58, competitionRate: 7.25 },
+    { group: 'parents', units: 2, applicants: 1, competitionRate: 0.5 },
+    { group: 'agency', units: 3, applicants: 6, competitionRate: null },
+  ]);
+
+  await read({ getAPTSpsplyReqstStus: [special] }, { day: '2027-01-07' });
+  assert.deepEqual(await lines(1, 'own'), expected);
+});
+
 test('every other kind of notice is read from its own table', async () => {
   const sources = ['officetels', 'rentals', 'random', 'unranked'];
   await holdOnly(
@@ -148,9 +174,9 @@ test('every other kind of notice is read from its own table', async () => {
 
 test('results are asked for daily until they settle, and an empty reply deletes nothing', async () => {
   await holdOnly(db, [notice(1, '2026-12-21'), notice(2, '2025-03-03')]);
-  assert.equal((await read({})).urls.length, 4);
+  assert.equal((await read({})).urls.length, 6);
   const tables = { getAPTLttotPblancCmpet: [rate(1, LOCAL, 1, '2', '2.00')] };
-  assert.equal((await read(tables, { day: '2027-01-07' })).urls.length, 2);
+  assert.equal((await read(tables, { day: '2027-01-07' })).urls.length, 3);
   const version = await readContentVersion(db);
   assert.equal((await read(tables, { day: '2027-01-07' })).urls.length, 0);
   assert.match(

@@ -19,7 +19,7 @@ export function loadDueNotices(db, today, complexId) {
     or(isNull(readOn), and(lt(readOn, today), isUnsettled)),
   );
   return db
-    .select({ id: notices.id, source: notices.source, hasLines: sql`${lines} <> '[]'::jsonb` })
+    .select({ id: notices.id, source: notices.source, storedLines: lines })
     .from(notices)
     .innerJoin(complexes, eq(complexes.id, notices.complexId))
     .leftJoin(noticeResults, eq(noticeResults.noticeId, notices.id))
@@ -33,7 +33,10 @@ export function loadDueNotices(db, today, complexId) {
 
 /** Stores the `result` of each due notice, and resolves to its warnings. */
 export async function storeResults(db, read, today) {
-  const hasEmptied = ({ result, hasLines }) => hasLines && result.lines.length === 0;
+  // Special supply comes from a table of its own, so either part can come back empty.
+  const partsOf = (lines) => lines.map(([, supplyType]) => supplyType === 'special');
+  const hasEmptied = ({ result, storedLines }) =>
+    partsOf(storedLines ?? []).some((part) => !partsOf(result.lines).includes(part));
   const rows = read
     .filter((notice) => !hasEmptied(notice))
     .map(({ id, result }) => ({ noticeId: id, ...result, readOn: today }));

@@ -1,4 +1,5 @@
 // The values in a feed's row. What cannot be read throws, naming its field.
+import BigNumber from 'bignumber.js';
 import { NATIONWIDE, dayFromParts, findRegion, locateAddress } from '#core';
 
 /** One line of text. PostgreSQL's JSON takes no control characters or half surrogates. */
@@ -22,6 +23,9 @@ export function parseNumber(value) {
 export const parseAmount = (value, unit = 1) => Math.round(parseNumber(value) * unit) || null;
 
 export const sumKnown = (numbers) => numbers.reduce((sum, number) => sum + (number ?? 0), 0);
+
+export const rateOf = (applicants, units) =>
+  units > 0 ? new BigNumber(applicants).div(units).dp(2).toNumber() : null;
 
 export function leastKnown(numbers) {
   const known = numbers.filter((number) => number !== null);

@@ -13,7 +13,8 @@ const shortTypeName = (type) => type.replace(/^0+/, '').replace(/(\.\d\d)\d+/, '
 
 /**
  * One notice's result, from `[readRow, rows]` for each of its tables. A line is `[label,
- * supplyType, audience, rate, shortfall, cutoff]`. Throws if a row cannot be read.
+ * supplyType, audience, rate, shortfall, cutoff]`, and then `groups` for special supply.
+ * Throws if a row cannot be read.
  */
 export function parseNoticeResult(tables) {
   const parts = tables.flatMap(([readRow, rows]) =>
@@ -32,7 +33,7 @@ export function parseNoticeResult(tables) {
   );
   return {
     lines: outcomes
-      .filter(({ rate, shortfall, cutoff }) => rate || shortfall || cutoff)
+      .filter(({ rate, shortfall, cutoff, groups }) => rate || shortfall || cutoff || groups)
       .map((one) => [
         shortTypeName(one.type),
         one.supplyType,
@@ -40,6 +41,7 @@ export function parseNoticeResult(tables) {
         one.rate,
         one.shortfall,
         one.cutoff,
+        ...(one.groups ? [one.groups] : []),
       ]),
     units: sumKnown(unitsOfType),
     applicants: sumKnown(firstRound.map(({ applicants }) => applicants)),

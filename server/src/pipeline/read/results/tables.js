@@ -1,5 +1,6 @@
 // 청약홈's tables of results. Each row becomes outcomes: a unit type in one round, for one audience.
 import { cellError, parseNumber, cleanText } from '../facts/cells.js';
+import { parseSpecialSupply } from './specialSupply.js';
 
 const MOST_POINTS = 84;
 const AUDIENCES = { 1: 'local', 2: 'other', 3: 'gyeonggi' };
@@ -62,6 +63,7 @@ export const RESULT_TABLES = {
       audience: parseAudience(row),
       cutoff: parseCutoff(row),
     }),
+    getAPTSpsplyReqstStus: parseSpecialSupply,
   },
   'applyhome-officetels': {
     getUrbtyOfctlLttotPblancCmpet: (row) =>
