@@ -1,33 +1,21 @@
 // Joins what an announcement prints to what is known of its complex. Any doubt leaves a period as it was.
-import { daysBetween, eachDay } from '#core';
+import { daysBetween } from '#core';
 import { overallRange, stageFamily } from '../read/facts/periods.js';
+import {
+  agreed,
+  datesKey,
+  hasDatesOf,
+  lastDayOf,
+  onChannel,
+  withPrintedHours,
+  withoutParts,
+} from './printedHours.js';
 
 const CHANNELS = ['online', 'inPerson'];
 /** Further apart than this, the second period is another round of contracts. */
 const DAYS_BETWEEN_CHANNELS = 7;
 
-const lastDayOf = ({ from, to }) => to ?? from;
-const datesKey = (period) => `${period.from} ${lastDayOf(period)}`;
-const hasDatesOf = (period) => (other) => datesKey(other) === datesKey(period);
 const ofKind = (periods, kind) => periods.filter((period) => stageFamily(period) === kind);
-
-/** The first reading, if all of them agree on `valueOf`. */
-const agreed = (readings, valueOf) =>
-  new Set(readings.map(valueOf)).size === 1 ? readings[0] : undefined;
-
-function statedHours(readings) {
-  const timed = readings.filter(({ hours }) => hours);
-  // A summary often repeats the hours without their lunch break.
-  const withLunch = timed.filter(({ hours }) => hours.lunch);
-  // But one day's break says nothing of another day.
-  const hasBreak = (day) => withLunch.some(({ from, to }) => from <= day && day <= to);
-  if (withLunch.length && !timed.every(({ from, to }) => eachDay(from, to).every(hasBreak)))
-    return undefined;
-  const reading =
-    agreed(timed, ({ hours }) => `${hours.open} ${hours.close} ${hours.continuous}`) &&
-    agreed(withLunch.length ? withLunch : timed, ({ hours }) => JSON.stringify(hours.lunch));
-  return reading && { hours: reading.hours, page: reading.page };
-}
 
 function statedTime(readings, day) {
   const timed = readings.filter(({ from, time }) => from === day && time);
@@ -35,50 +23,11 @@ function statedTime(readings, day) {
   return reading && { time: reading.time, page: reading.page };
 }
 
-/** The readings with the period's dates, or else daily ones that cover each of its days. */
-function covering(readings, period) {
-  const timed = readings.filter(({ hours }) => hours);
-  const whole = timed.filter(hasDatesOf(period));
-  // A day within the period may print hours of its own.
-  const isPart = (each) =>
-    whole.some(
-      ({ from, to, channel, hours }) =>
-        !hours.continuous && channel === each.channel && from <= each.from && each.to <= to,
-    );
-  if (whole.length) return [...whole, ...timed.filter(isPart)];
-  const byDay = eachDay(period.from, lastDayOf(period)).map((day) =>
-    timed.filter(({ from, to }) => from <= day && day <= to),
-  );
-  const isCovered = byDay.every(
-    (each) => each.length && each.every(({ hours }) => !hours.continuous),
-  );
-  return isCovered ? byDay.flat() : [];
-}
-
-const onChannel = (readings, channel) => readings.filter((each) => each.channel === channel);
-
-/** Readings that name the channel come before those that name none. */
-function hoursOnChannel(readings, channel) {
-  const named = onChannel(readings, channel).filter(({ hours }) => hours);
-  return statedHours(named.length ? named : onChannel(readings, null));
-}
-
-function applicationHours(period, readings) {
-  const [named, unnamed] = [period.channel ?? 'online', null].map((channel) =>
-    covering(onChannel(readings, channel), period),
-  );
-  return statedHours(named.length ? named : unnamed);
-}
-
-function windowHours(period, readings) {
-  const within = readings.filter(({ from, to }) => period.from <= from && to <= lastDayOf(period));
-  const matching = covering(within, period);
-  return period.channel ? hoursOnChannel(matching, period.channel) : statedHours(matching);
-}
-
 /** An online and an in-person period, if the known dates are either one's or span both. */
 function contractsByChannel(period, readings) {
-  const both = CHANNELS.map((channel) => agreed(onChannel(readings, channel), datesKey));
+  const both = CHANNELS.map((channel) =>
+    agreed(onChannel(withoutParts(readings), channel), datesKey),
+  );
   if (both.includes(undefined) || ![...both, overallRange(both)].some(hasDatesOf(period)))
     return null;
   const [online, inPerson] = both;
@@ -87,11 +36,11 @@ function contractsByChannel(period, readings) {
     daysBetween(inPerson.to, online.from),
   );
   if (apart > DAYS_BETWEEN_CHANNELS) return null;
-  return both.map(({ from, to, channel, page }) => {
+  return both.flatMap(({ from, to, channel, page }) => {
     const dated = { ...period, from, to, channel, page };
     // Hours that name no channel could be the other one's, unless the dates tell them apart.
     const own = both.every(hasDatesOf(dated)) ? onChannel(readings, channel) : readings;
-    return { ...dated, ...windowHours(dated, own) };
+    return withPrintedHours(dated, own);
   });
 }
 
@@ -131,7 +80,7 @@ function fitsBetween(periods, { from, to }) {
 
 /** Blocks with winner days and contracts of their own, of which only some print a document period. */
 function lacksSomeDocuments(readings) {
-  const countPeriods = (kind) => new Set(ofKind(readings, kind).map(datesKey)).size;
+  const countPeriods = (kind) => new Set(withoutParts(ofKind(readings, kind)).map(datesKey)).size;
   return (
     Math.min(countPeriods('winnerAnnounce'), countPeriods('contract')) > countPeriods('documents')
   );
@@ -139,7 +88,9 @@ function lacksSomeDocuments(readings) {
 
 function missingDocuments(periods, readings) {
   if (ofKind(periods, 'documents').length || !isSameOffer(periods, readings)) return [];
-  const fitting = ofKind(readings, 'documents').filter((each) => fitsBetween(periods, each));
+  const fitting = withoutParts(ofKind(readings, 'documents')).filter((each) =>
+    fitsBetween(periods, each),
+  );
   const reading = agreed(fitting, datesKey);
   return reading && !lacksSomeDocuments(readings)
     ? [{ stage: 'documents', from: reading.from, to: reading.to, page: reading.page }]
@@ -167,20 +118,19 @@ function withHours(period, periods, readings) {
   const printed = ofKind(readings, kind);
   if (period.hours || period.time) return [period];
   if (kind === 'winnerAnnounce') return [{ ...period, ...statedTime(printed, period.from) }];
-  if (kind === 'application') return [{ ...period, ...applicationHours(period, printed) }];
   const canSplit = kind === 'contract' && !period.channel && ofKind(periods, kind).length === 1;
   const split = canSplit && contractsByChannel(period, printed);
-  return split || [{ ...period, ...windowHours(period, printed) }];
+  return split || withPrintedHours(period, printed);
 }
 
 /** A complex's periods, as `buildSchedule` takes them, with what its announcement adds. */
 export function applyFindings(periods, { periods: readings }) {
   if (isAnotherOffer(periods, readings)) return periods;
   return [...periods, ...missingDocuments(periods, readings)]
-    .flatMap((period) => withHours(period, periods, readings))
     .map((period) =>
       period.stage === 'documents'
         ? { ...period, ...printedShortlist(period, periods, readings) }
         : period,
-    );
+    )
+    .flatMap((period) => withHours(period, periods, readings));
 }

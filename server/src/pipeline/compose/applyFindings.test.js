@@ -41,6 +41,51 @@ test('an application’s hours go to whichever window has their dates', () => {
   ]);
 });
 
+const withEarlyClose = (stage, [first, before, last], channel) => [
+  reading(stage, `${first}~${last}`, channel),
+  reading(stage, `${first}~${before} 10:00~17:00`, channel),
+  reading(stage, `${last} 10:00~12:00`, channel),
+];
+
+test('a last day with hours of its own becomes a second period of its stage', () => {
+  const printed = [
+    ...SAME_NOTICE.slice(0, 2),
+    ...withEarlyClose('documents', ['3.25', '3.27', '3.28']),
+    ...withEarlyClose('contract', ['4.5', '4.6', '4.7']),
+  ];
+  assert.deepEqual(applied(SALE, ...printed).slice(2), [
+    'contract 2027-04-05~2027-04-06 10:00-17:00',
+    'contract 2027-04-07 10:00-12:00',
+    'documents 2027-03-25~2027-03-27 10:00-17:00',
+    'documents 2027-03-28 10:00-12:00',
+  ]);
+});
+
+test('an early close in person leaves the online contract whole', () => {
+  const periods = [
+    reading('contract', '4.5 10:00 ~ 4.7 17:00', 'online'),
+    ...withEarlyClose('contract', ['4.5', '4.6', '4.7'], 'inPerson'),
+  ];
+  assert.deepEqual(
+    applyFindings(SALE, { periods })
+      .slice(2)
+      .map(({ channel, to, hours }) => `${channel} ${to} ${hours.close}`),
+    ['online 2027-04-07 17:00', 'inPerson 2027-04-06 17:00', 'inPerson 2027-04-07 12:00'],
+  );
+});
+
+test('closed days get no slots, unless one of them prints hours of its own', () => {
+  const slotDays = (...periods) =>
+    buildSchedule(
+      { id: 'applyhome-1' },
+      applyFindings(knownDates({ contract: '2027-04-02~2027-04-05' }), { periods }),
+    ).flatMap(({ slots }) => slots.map(({ start }) => start.slice(8, 10)));
+  const weekdays = reading('contract', '4.2~4.5 10:00~17:00 (토·일 제외)');
+  assert.deepEqual(slotDays(weekdays, reading('contract', '4.2~4.5')), ['02', '05']);
+  assert.deepEqual(slotDays(reading('contract', '4.2~4.5 (토·일 제외)')), ['02', '05']);
+  assert.equal(slotDays(weekdays, reading('contract', '4.3 10:00~12:00')).length, 4);
+});
+
 test('an overnight window is not taken for some of its days', () => {
   const known = knownDates({ priority1: '2027-03-16' });
   assert.deepEqual(applied(known, reading('application', '3.15 10:00~3.17 16:00')), [

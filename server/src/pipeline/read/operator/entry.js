@@ -97,8 +97,9 @@ const Summaries = v.pipe(
   v.transform((tabs) => Object.entries(tabs).map(([category, items]) => ({ category, items }))),
 );
 
+const OnlyFor = orNull(oneOrMore(FilledText));
 const Options = v.pipe(
-  listOf(mapping({ label: FilledText, points: Points })),
+  listOf(mapping({ label: FilledText, points: Points }, { onlyFor: OnlyFor })),
   v.nonEmpty('is empty'),
 );
 const ScoreTable = v.pipe(
@@ -107,7 +108,7 @@ const ScoreTable = v.pipe(
     {
       lottery: Flag,
       page: Count,
-      criteria: listOf(mapping({ label: FilledText, options: Options })),
+      criteria: listOf(mapping({ label: FilledText, options: Options }, { onlyFor: OnlyFor })),
     },
   ),
   v.transform(({ title, lottery = false, page = null, criteria = [] }) => ({

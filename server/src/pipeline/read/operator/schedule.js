@@ -6,14 +6,19 @@ import { FilledText, mapping, oneOf, oneOrMore, readWith } from './values.js';
 
 const MOST_PERIODS = 60;
 
-/** `{from, to, hours, time}`, with only what the text gives. */
+/** `{from, to, hours, time, closedOn}`, with only what the text gives. */
 function printedIn(text, nearDay) {
-  const { from, to, hours, time } = parsePrintedPeriod(text, { nearDay });
-  return { ...(from && { from, to }), ...(hours && { hours }), ...(time && { time }) };
+  const { from, to, hours, time, closedOn } = parsePrintedPeriod(text, { nearDay });
+  return {
+    ...(from && { from, to }),
+    ...(hours && { hours }),
+    ...(time && { time }),
+    ...(closedOn && { closedOn }),
+  };
 }
 
 function postingIn(text, nearDay) {
-  const printed = printedIn(text, nearDay);
+  const { closedOn, ...printed } = printedIn(text, nearDay);
   if (printed.from !== printed.to || printed.hours) {
     throw new Error(`"${text}" must be one day, with at most one time`);
   }
