@@ -18,10 +18,11 @@ const sourceLines = (source) => [
 
 async function showStatus({ db, settings }, print) {
   const { readStatus } = await import('../pipeline/index.js');
-  const { sources, missingAnnouncements } = await readStatus({ db, now: Date.now() });
+  const { sources, missingAnnouncements, warnings } = await readStatus({ db, now: Date.now() });
   if (settings.isSample) print('Sample data: PORTAL_SERVICE_KEY is not set.');
   if (!sources.length) print('Nothing has been imported yet. Run aptcal import.');
   for (const line of sources.flatMap(sourceLines)) print(line);
+  for (const warning of warnings) print(`warning: ${warning}`);
   if (missingAnnouncements.length) {
     print('Open complexes with no announcement. Save each as DATA_DIR/notices/<id>.pdf:');
     for (const { id, name } of missingAnnouncements) print(`  ${id}  ${name}`);

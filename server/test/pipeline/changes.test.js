@@ -83,6 +83,36 @@ test('a title that comes round again, or two candidates, is no evidence', async 
   assert.deepEqual(await ids(), ['lh-1', 'lh-10', 'lh-11', 'lh-12', 'lh-13']);
 });
 
+const NEXT_DOOR = { PAN_NM: TITLE.replace('A-2', 'A-3') };
+
+test('a retitled correction keeps the star, and the block next door is left alone', async () => {
+  portal.lh = [original('10'), original('20', NEXT_DOOR)];
+  await run();
+  portal.lh = [
+    replaced('10'),
+    original('20', NEXT_DOOR),
+    correction('11', { PAN_NM: `[정정공고]${TITLE}(2차)` }),
+    correction('31', { PAN_NM: `[정정공고]${TITLE.replace('A-2', 'A-4')}` }),
+  ];
+  await run({ now: NOW + DAY, complexId: 'lh-10' });
+  assert.deepEqual(closingAlertTimes(await complex('lh-10'), NOW), ['03-15 16:00']);
+  await run({ now: NOW + DAY });
+  assert.deepEqual([await ids(), await statusOf('lh-10')], [['lh-10', 'lh-20', 'lh-31'], 'listed']);
+  assert.deepEqual(closingAlertTimes(await complex('lh-20'), NOW), ['03-13 15:00']);
+});
+
+test('a likeness joins nothing when two originals share it, or when it would cancel', async () => {
+  portal.lh = [
+    original('10', { PAN_NM: `${TITLE}(1차)` }),
+    original('11', { PAN_NM: `${TITLE}(2차)` }),
+    correction('12', { PAN_NM: `[정정공고]${TITLE} 공고` }),
+    original('20', NEXT_DOOR),
+    correction('21', { PAN_NM: `[취소공고]${NEXT_DOOR.PAN_NM}(2차)` }),
+  ];
+  await run();
+  assert.deepEqual(await ids(), ['lh-10', 'lh-11', 'lh-12', 'lh-20', 'lh-21']);
+});
+
 test('마이홈 corrections follow their link, then a cancellation keeps the stored stages', async () => {
   const version = (id, before, fields) => [
     myhomeRow(id, { beforePblancId: before, sttusNm: '정정공고', ...fields }),

@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 import { readFile, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { test } from 'node:test';
-import { distinct } from '#core';
 import { useImporter } from '../support/importHarness.js';
 import { apartmentRow, unitTypeRow } from '../support/inventedRows.js';
 
@@ -76,6 +75,7 @@ test('it is read the same however it was saved', async () => {
     BY_HAND.replaceAll(': ', ':\u00a0'),
     BY_HAND.normalize('NFD'),
     `---${BY_HAND}---\n`,
+    BY_HAND.replace('장기전세', '장기전세 # 메모').replace('publicRental', 'publicRental #메모'),
   ]) {
     await save('manual/sh.yaml', text);
     assert.deepEqual((await run()).of['operator-files'].rejected, []);
@@ -100,7 +100,7 @@ summaries:
   rent: [{ label: 계약금, value: 10%, page: 4 }]
 scoreTables:
   - title: 일반
-    criteria: [{ label: 감점, options: [{ label: 최근 계약, points: -5점 }] }]
+    criteria: [{ label: 감점, onlyFor: 1순위, options: [{ label: 최근 계약, points: -5점 }] }]
   - { title: 청년, lottery: true }`,
   );
   await run();
@@ -129,9 +129,10 @@ scoreTables:
   );
   const tables = await importer.details('score-tables', 'applyhome-1');
   assert.deepEqual([tables[0].criteria[0].options[0].points, tables[1].lottery], [-5, true]);
+  assert.deepEqual(tables[0].criteria[0].onlyFor, ['1순위']);
 });
 
-test("hours alone follow the feed's dates, and dates that override it are pointed out", async () => {
+test("hours alone follow the feed's dates, and dates that it has moved from are pointed out", async () => {
   listApartment();
   await save(
     'manual/a.yaml',
@@ -143,7 +144,7 @@ test("hours alone follow the feed's dates, and dates that override it are pointe
   assert.equal((await lines('applyhome-1')).at(-1), 'contract 03-30 09:30 → 04-03 17:00 stated');
   assert.deepEqual((await operatorStatus()).warnings.sort(), [
     'applyhome-1: schedule.documents has hours but no known dates',
-    'applyhome-1: schedule.winnerAnnounce overrides the feed, which says 2030-03-19 to 2030-03-19',
+    'applyhome-1: schedule.winnerAnnounce is no longer used: the issuer has since changed it to 2030-03-19',
   ]);
 });
 
@@ -161,7 +162,11 @@ const MISTAKES = [
   [`${BY_HAND}scoreTables: [{ title: 일반 }]`, /^scoreTables\.0: needs either criteria/],
   [`${BY_HAND}name: 또`, /unique at line 20/],
   [changed('  documents', '\tdocuments'), /line 12/],
-  [Buffer.from([0xc0, 0xcc, 0xb8, 0xa7]), /utf-8/],
+  [Buffer.from([0xc0, 0xcc, 0xb8, 0xa7]), /save it as UTF-8/],
+  [changed('강가 장기전세', '강가 #2단지'), /^name: .* "강가 #2단지" in double quotes/],
+  [changed('고덕동 9999', '고덕동 # 9999'), /^address: # starts a remark/],
+  [`- name: ${'['.repeat(5000)}\n`.repeat(2), /nested over 20 deep at line 1/],
+  [`${BY_HAND}units:\n${'- '.repeat(5000)}`, /nested over 20 deep at line 21/],
   ['', /holds no entry/],
   ['#'.repeat(300_000), /over 256 KB/],
 ];
@@ -172,7 +177,7 @@ test('a mistake is reported with its file and field, and the last good version s
   const good = await importer.content();
   for (const [text, reason] of MISTAKES) {
     await save('manual/sh.yaml', text);
-    await run();
+    assert.equal((await run()).ok, false);
     const [mistake] = (await operatorStatus()).rejected;
     assert.equal(mistake?.id, 'manual/sh.yaml', String(reason));
     assert.match(mistake.reason, reason);
@@ -209,15 +214,53 @@ test('a missing file takes nothing away; only "withdrawn" does', async () => {
     '- { id: manual-riverside, withdrawn: true }\n- { id: applyhome-1, withdrawn: true }',
   );
   await run();
-  const [version, rows, details] = await importer.content();
+  const [version, rows] = await importer.content();
   assert.deepEqual(
-    [
-      rows.map(({ id, record }) => `${id} ${record.status}`),
-      distinct(details.map(({ complexId }) => complexId)),
-    ],
-    [['applyhome-1 listed'], ['applyhome-1']],
+    rows.map(({ id, record }) => `${id} ${record.status}`),
+    ['applyhome-1 listed', 'manual-riverside unlisted'],
   );
+  // Its stars keep their alerts.
+  assert.deepEqual(rows[1].schedule, withEntries[1][1].schedule);
   assert.ok(version > withEntries[0]);
+
+  await save('manual/gone.yaml', BY_HAND);
+  await run();
+  assert.equal((await complex('manual-riverside')).record.status, 'listed');
+});
+
+test("importing one complex fails on its own entry's mistake, and not on another's", async () => {
+  listApartment();
+  await save('manual/a.yaml', 'id: applyhome-2\nunits: many');
+  assert.equal((await run({ complexId: 'applyhome-1' })).ok, true);
+  await save('manual/a.yaml', 'id: applyhome-1\nunits: many');
+  assert.equal((await run({ complexId: 'applyhome-1' })).ok, false);
+});
+
+test('a file whose name is not read is listed by the import and the status', async () => {
+  const names = ['manual/sh.yaml.txt', 'notices/lh-1.hwp', 'notices/2030/lh-2.pdf'];
+  for (const name of [...names, 'manual/.sh.yaml.swp', 'notices/Thumbs.db']) await save(name, 'x');
+  assert.equal((await run()).ok, true);
+  const status = (await importer.status()).sources.flatMap(({ warnings }) => warnings);
+  for (const told of [importer.printed, status]) {
+    assert.deepEqual(told.flatMap((line) => line.match(/(\S+) is not read/)?.[1] ?? []).sort(), [
+      'manual/sh.yaml.txt',
+      'notices/2030',
+      'notices/lh-1.hwp',
+    ]);
+  }
+});
+
+test('days that a period leaves out get no slots, with its own dates or on the feed’s', async () => {
+  listApartment({ CNTRCT_CNCLS_BGNDE: '2030-04-05', CNTRCT_CNCLS_ENDDE: '2030-04-08' });
+  const schedule =
+    'contract: 10:00~16:00 (토·일 제외)\n  documents: 2030.03.22~03.25 10:00~16:00 (토·일 제외)';
+  await save('manual/a.yaml', `id: applyhome-1\nschedule:\n  ${schedule}`);
+  await run();
+  const slots = (await complex('applyhome-1')).schedule.flatMap((item) => item.slots);
+  assert.deepEqual(
+    slots.map(({ start }) => start.slice(5, 10)),
+    ['03-22', '03-25', '04-05', '04-08'],
+  );
 });
 
 test('an entry waits for a notice that has not arrived, and says so', async () => {

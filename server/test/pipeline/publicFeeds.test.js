@@ -63,6 +63,15 @@ test('every housing category of LH is read, and land and shops are not', async (
   );
 });
 
+test('a daycare lease is no home, in either feed, and costs no call', async () => {
+  portal.lh = [lhNotice('1', { list: { AIS_TP_CD: '40' } }), lhNotice('2')];
+  portal.items.rsdtRcritNtcList = [
+    myhomeRow('1', { pblancNm: '가람뜰 가정어린이집 운영예정자 모집' }),
+  ];
+  await run();
+  assert.deepEqual([await importer.ids(), detailCalls().length], [['lh-2'], 1]);
+});
+
 test("a sale's groups become stages, and share one winner day, document period and contract", async () => {
   const group = (name, day) => ({
     HS_SBSC_ACP_TRG_CD_NM: name,

@@ -1,15 +1,16 @@
 // The real notices, through the portal replay.
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { APPLICATION_STAGES, HOUR, closingDay, distinct } from '#core';
+import { APPLICATION_STAGES, HOUR, closingDay, distinct, groupedBy, isForRent } from '#core';
 import { planEveryAlert, closingAlertTimes, useImporter } from '../support/importHarness.js';
 import { startReplay, withoutRealData as skip } from '../support/realData.js';
 
 const importer = await useImporter();
-const replay = skip ? null : await startReplay();
+const replay = skip ? null : await startReplay({ more: true });
 after(() => replay?.close());
 
 const AFTERWARDS = Date.parse('2027-01-06T12:00:00+09:00');
+const NOTICES = 2594 + 4 + 177;
 const BANPO = 'applyhome-2025000527';
 const run = (options) =>
   importer.run({
@@ -43,7 +44,66 @@ const datesInSchedule = (schedule) =>
     }),
   );
 
-test('the full import', { skip }, async () => {
+const SPECIAL_FIELDS = {
+  newlywed: 'NWWDS',
+  firstTime: 'LFE_FRST',
+  multiChild: 'MNYCH',
+  parents: 'OLD_PARNTS_SUPORT',
+};
+const numberIn = (cell) => Number(String(cell ?? 0).replaceAll(',', ''));
+
+const typeInRow = (row) => [
+  Number(row.EXCLUSE_AR ?? parseFloat(row.HOUSE_TY)),
+  numberIn(row.SUPLY_AR),
+  numberIn(row.LTTOT_TOP_AMOUNT ?? row.SUPLY_AMOUNT) * 10_000,
+  row.SUPLY_HSHLDCO,
+  numberIn(row.SPSPLY_HSHLDCO),
+  ...Object.values(SPECIAL_FIELDS).map((field) => row[`${field}_HSHLDCO`]),
+];
+
+const typeInTerms = ({ areaM2, supplyAreaM2, price, generalUnits, specialUnits }) => [
+  areaM2,
+  supplyAreaM2 ?? 0,
+  price ?? 0,
+  generalUnits,
+  Object.values(specialUnits).reduce((sum, count) => sum + count, 0),
+  ...Object.keys(SPECIAL_FIELDS).map((group) => specialUnits[group]),
+];
+
+function assertTermsOfSales([, rows, details], t) {
+  const terms = new Map(
+    details.flatMap(({ kind, complexId, records }) =>
+      kind === 'terms' ? [[complexId, records[0]]] : [],
+    ),
+  );
+  const typeRows = groupedBy(
+    Object.entries(replay.rows.applyhome).flatMap(([name, all]) =>
+      name.endsWith('Mdl') ? all : [],
+    ),
+    (row) => `applyhome-${row.HOUSE_MANAGE_NO}`,
+  );
+  const sales = rows.filter(({ id, record }) => typeRows.has(id) && !isForRent(record));
+  for (const { id } of sales) {
+    const served = terms.get(id).unitTypes.map(typeInTerms).map(String).sort();
+    assert.deepEqual(served, typeRows.get(id).map(typeInRow).map(String).sort(), id);
+  }
+  const lhSales = replay.rows.lh.filter(({ supply }) => supply?.dsList01?.[0]?.SIL_AMT);
+  for (const { listRow, supply } of lhSales) {
+    assert.deepEqual(
+      terms
+        .get(`lh-${listRow.PAN_ID}`)
+        .unitTypes.map((type) => `${type.name} ${type.price} ${type.units}`),
+      supply.dsList01.map((row) => `${row.HTY_NM} ${row.SIL_AMT} ${row.SIL_HSH_CNT}`),
+    );
+  }
+  assert.ok(sales.length > 2000 && lhSales.length > 0);
+  const types = sales.flatMap(({ unitTypes }) => unitTypes);
+  t.diagnostic(
+    `${sales.length} sales on 청약홈 with ${types.length} types, and ${lhSales.length} of LH's`,
+  );
+}
+
+test('the full import', { skip }, async (t) => {
   const { ok, of } = await run({ from: '2020-01-01' });
   const feeds = Object.values(of).filter(({ name }) => /^(applyhome|lh|myhome)/.test(name));
   assert.deepEqual([ok, feeds.flatMap(({ rejected }) => rejected)], [true, []]);
@@ -54,7 +114,7 @@ test('the full import', { skip }, async () => {
   const sourceRows = Object.entries(replay.rows.applyhome).flatMap(([name, rows]) =>
     name.endsWith('Detail') ? rows : [],
   );
-  assert.deepEqual([sourceRows.length, from('applyhome-').length], [2594 + 4, 2594 + 4]);
+  assert.deepEqual([sourceRows.length, from('applyhome-').length], [NOTICES, NOTICES]);
   for (const row of sourceRows) {
     const { id, schedule } = byId.get(`applyhome-${row.HOUSE_MANAGE_NO}`);
     assert.deepEqual(datesInSchedule(schedule).sort(), datesInRow(row).sort(), id);
@@ -63,13 +123,15 @@ test('the full import', { skip }, async () => {
     from('applyhome-').filter(({ record }) => record.applySite !== 'applyhome').length,
     354,
   );
-  assert.equal(from('applyhome-').flatMap(({ unitTypes }) => unitTypes).length, 13_210 + 9);
+  assert.equal(from('applyhome-').flatMap(({ unitTypes }) => unitTypes).length, 13_210 + 9 + 487);
   assert.ok(
     importer.printed.some((line) =>
       line.includes('applyhome-2020000540: winners are announced before'),
     ),
   );
   assert.equal(replay.calls.filter((path) => path.endsWith('getAPTLttotPblancMdl')).length, 14);
+
+  assertTermsOfSales(content, t);
 
   assert.deepEqual([from('lh-').length, from('myhome-').length], [16, 6]);
   assert.equal(from('lh-').filter(({ schedule }) => schedule[0]?.hours === 'stated').length, 9);

@@ -11,14 +11,28 @@ const isDropped = ({ origin }) => origin === 'folder';
 export const isMisfiled = (announcement, periods) =>
   isDropped(announcement) && contradicts(announcement, periods);
 
-/** What to take from a complex's `announcements`, given its known `periods`. The operator's file wins. */
+/** A draw is held with the contracts, so its printed day goes when theirs move. */
+function withoutStaleDraw(announcement, periods) {
+  const { findings } = announcement;
+  const contracts = periods.filter(({ stage }) => stage === 'contract');
+  return findings.terms && contradicts(announcement, contracts)
+    ? { ...findings, terms: { ...findings.terms, reserveDraw: null } }
+    : findings;
+}
+
+/**
+ * What to take from a complex's `announcements`, given its known `periods`. The operator's file
+ * wins, unless some of its dates have moved and the download has them all.
+ */
 export function chooseFindings(announcements, periods) {
-  const own = announcements.filter((each) => !isMisfiled(each, periods));
-  const dropped = own.find(isDropped);
-  if (!dropped) return own[0]?.findings;
-  // Most offers share two of their dates with another, so rules and terms need every stage to agree.
   const stages = [...groupedBy(periods, stageFamily).values()];
-  return stages.some((ofStage) => contradicts(dropped, ofStage))
-    ? { ...dropped.findings, rewin: null, residence: null, terms: undefined }
-    : dropped.findings;
+  const agreesFully = (each) => !stages.some((ofStage) => contradicts(each, ofStage));
+  const own = announcements.filter((each) => !isMisfiled(each, periods));
+  const [dropped, downloaded] = [own.find(isDropped), own.find((each) => !isDropped(each))];
+  if (dropped && agreesFully(dropped)) return dropped.findings;
+  if (downloaded && (!dropped || agreesFully(downloaded))) {
+    return withoutStaleDraw(downloaded, periods);
+  }
+  // Most offers share two of their dates with another, so rules and terms need every stage to agree.
+  return dropped && { ...dropped.findings, rewin: null, residence: null, terms: undefined };
 }

@@ -88,13 +88,24 @@ function mergeStated({ id, notices, entry }) {
 export const findMisfiled = (layers) =>
   layers.announcements.filter((each) => isMisfiled(each, mergeStated(layers).stated));
 
+const findingsOf = ({ announcements, entry }, stated) =>
+  entry?.usePdf === false ? null : chooseFindings(announcements, stated);
+
+/** Whether the entry corrects a part of the payments, and nothing gives the rest. */
+export function lacksPayments(layers) {
+  const given = layers.entry.terms;
+  if (!given?.payments) return false;
+  const { facts, stated } = mergeStated(layers);
+  return !composeTerms(facts, findingsOf(layers, stated)?.terms, given).payments;
+}
+
 /**
  * What to publish for a complex, from its `notices`, its `announcements` and the operator's
  * `entry`. The operator wins over the feeds, and findings only add what neither has stated.
  */
 export function composeComplex({ id, notices, announcements, entry, now, isSample }) {
   const { facts, stated } = mergeStated({ id, notices, entry });
-  const findings = entry?.usePdf === false ? null : chooseFindings(announcements, stated);
+  const findings = findingsOf({ announcements, entry }, stated);
   const isRemoved = ({ stage }) => entry?.stages?.[stage]?.length === 0;
   const periods = findings
     ? applyFindings(stated, findings).filter((each) => !isRemoved(each))

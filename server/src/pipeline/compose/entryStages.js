@@ -33,7 +33,7 @@ export const withEntryStages = (periods, stages = {}) => [
   ),
 ];
 
-/** The entry wins, so a feed that has since been corrected would otherwise go unnoticed. */
+/** Where an entry that is in force differs from the feed, one of the two is mistaken. */
 export function describeDisagreements(stages, periods) {
   return Object.entries(stages).flatMap(([stage, given]) => {
     const fed = overallRange(ofStage(periods, stage));

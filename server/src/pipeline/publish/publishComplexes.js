@@ -3,12 +3,18 @@ import { desc, inArray, lt } from 'drizzle-orm';
 import { raiseContentVersion } from '../../db/contentVersion.js';
 import { complexes, details } from '../../db/schema/content.js';
 import { COMPOSITION_VERSION, composeComplex } from '../compose/composeComplex.js';
-import { loadLayers } from '../store/layers.js';
+import { weighLayers } from '../compose/newerWord.js';
+import { loadLayers, storeStandings } from '../store/layers.js';
 import { selectAmong, upsert } from '../store/queries.js';
 import { publishDetails } from './publishDetails.js';
 
+function compose(layers, { now, isSample }) {
+  const { inForce, changed } = weighLayers(layers);
+  return { ...composeComplex({ ...inForce, now, isSample }), standings: changed };
+}
+
 /** The row to write, or none if the stored one says the same. */
-function changedRow({ summaries, scoreTables, terms, ...row }, stored) {
+function changedRow({ summaries, scoreTables, terms, standings, ...row }, stored) {
   if (!stored) return { ...row, revision: 1 };
   const { revision, compositionVersion, ...old } = stored;
   const record = { ...row.record, updatedAt: old.record.updatedAt };
@@ -35,6 +41,8 @@ async function writeComplexes(tx, composed) {
   );
   if (changed.length > 0) await raiseContentVersion(tx);
 
+  for (const { standings } of composed) await storeStandings(tx, standings);
+
   const byId = (field) => new Map(composed.map((row) => [row.id, row[field]]));
   await publishDetails(tx, 'summaries', byId('summaries'), ids.length);
   await publishDetails(tx, 'score-tables', byId('scoreTables'), ids.length);
@@ -55,10 +63,8 @@ async function withdrawComplexes(tx, ids) {
  * Publishes the complexes from their stored layers, and withdraws an id that is no longer one.
  * Call it in the transaction that changed a layer, so that no half-imported complex is served.
  */
-export async function publishComplexes(tx, ids, { now, isSample }) {
-  const composed = (await loadLayers(tx, ids)).map((layers) =>
-    composeComplex({ ...layers, now, isSample }),
-  );
+export async function publishComplexes(tx, ids, context) {
+  const composed = (await loadLayers(tx, ids)).map((layers) => compose(layers, context));
   await writeComplexes(tx, composed);
   await withdrawComplexes(
     tx,
@@ -80,11 +86,11 @@ export async function loadOutdatedIds(db) {
  * Publishes complexes whose layers have not changed, so it withdraws none. One that cannot be
  * composed stays as it is, and is among the `{id, reason}` that this resolves to.
  */
-export async function republishComplexes(tx, ids, { now, isSample }) {
+export async function republishComplexes(tx, ids, context) {
   const [composed, failures] = [[], []];
   for (const layers of await loadLayers(tx, ids)) {
     try {
-      composed.push(composeComplex({ ...layers, now, isSample }));
+      composed.push(compose(layers, context));
     } catch (error) {
       failures.push({ id: layers.id, reason: error.message });
     }

@@ -3,6 +3,7 @@ import { and, eq, inArray } from 'drizzle-orm';
 import { raiseContentVersion } from '../../db/contentVersion.js';
 import { details } from '../../db/schema/content.js';
 import { inBatches } from '../../batches.js';
+import { upsert } from '../store/queries.js';
 
 /**
  * Publishes one kind of detail from a Map of complex id to records, writing only what changed.
@@ -20,9 +21,11 @@ export async function publishDetails(db, kind, recordsByComplexId, batchSize) {
     if (changed.length === 0) continue;
 
     const filled = changed.filter(({ records }) => records.length > 0);
+    const emptied = changed.flatMap(({ complexId, records }) => (records.length ? [] : complexId));
     await db.transaction(async (tx) => {
-      await tx.delete(details).where(among(changed.map(({ complexId }) => complexId)));
-      if (filled.length > 0) await tx.insert(details).values(filled);
+      if (emptied.length > 0) await tx.delete(details).where(among(emptied));
+      // Another import may be writing the same rows.
+      await upsert(tx, details, [details.complexId, details.kind], filled);
       await raiseContentVersion(tx);
     });
   }

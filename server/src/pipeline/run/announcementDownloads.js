@@ -1,38 +1,70 @@
 // Follows the feed's own link to the announcement of each complex that has not ended.
-import { kstDay } from '#core';
+import { addDays, kstDay } from '#core';
 import { MAX_PDF_BYTES } from '../../reader/index.js';
-import { readAnnouncementLink } from '../read/downloads/announcementLink.js';
+import { readAnnouncementLink, withMirror } from '../read/downloads/announcementLink.js';
 import { RobotsRefusal, createDownloader } from '../read/downloads/issuerSites.js';
 import { PortalError } from '../read/portal/index.js';
-import { loadAttempts, stampForReader, storeAttempt } from '../store/findings.js';
+import {
+  isByThisReader,
+  loadAttempts,
+  stampForReader,
+  storeFailure,
+  storeSuccess,
+} from '../store/findings.js';
 import { loadLinkingNotices } from '../store/notices/loadNotices.js';
-import { importAnnouncement } from './importAnnouncement.js';
+import { importAnnouncement, isSettled, planRetry, sideBySide } from './importAnnouncement.js';
 
 const origin = 'download';
+// For this long after posting, a page with no link is taken to be waiting for its file.
+const LINK_EXPECTED_DAYS = 2;
 
-/** Resolves to the problem, if any. A page is asked once a day, or when the notice's dates move. */
-async function importLinked(context, notice, last, download) {
-  const dates = JSON.stringify(notice.facts.periods);
-  const lastCheck = stampForReader(`${kstDay(context.now)} ${notice.id} ${dates}`);
-  if (last?.lastCheck === lastCheck) return last.problem;
+/** Resolves to the `PortalError` that `work` throws, if it does. */
+const faultOf = (work) =>
+  work().catch((error) => (error instanceof PortalError ? error : Promise.reject(error)));
 
-  const attempt = { complexId: notice.complexId, origin, lastCheck };
-  let problem = null;
-  try {
-    const link = await readAnnouncementLink(notice, download);
-    // A file can be replaced under the same link when its dates are corrected.
-    const version = link && stampForReader(`${link} ${dates}`);
-    if (link && version !== last?.version) {
-      const { body } = await download(link, MAX_PDF_BYTES);
-      return await importAnnouncement(context, { ...attempt, version }, body);
-    }
-    if (link) problem = last.problem;
-  } catch (error) {
-    if (!(error instanceof PortalError)) throw error;
-    if (error.transient) return error.message;
-    if (!(error instanceof RobotsRefusal)) problem = error.message;
+/** Resolves to null once the stored findings are those of the file behind `link`, or to the fault. */
+async function importFile({ download, ...context }, attempt, link, last) {
+  const known = isByThisReader(last?.version) && last.validators?.link === link && last.validators;
+  const unreadable = new Set();
+  const faults = [];
+  for (const address of withMirror(link)) {
+    const fault = await faultOf(async () => {
+      const { body, validators, isUnchanged } = await download(address, MAX_PDF_BYTES, known);
+      const version = isUnchanged ? last.version : stampForReader(body);
+      const checked = { ...attempt, version, validators: { ...validators, link } };
+      if (version === last?.version) {
+        await storeSuccess(context.db, checked);
+        return null;
+      }
+      if (unreadable.has(version)) return faults[0];
+      unreadable.add(version);
+      const problem = await importAnnouncement(context, checked, body);
+      return problem && new PortalError(problem);
+    });
+    if (!fault) return null;
+    faults.push(fault);
   }
-  await storeAttempt(context.db, attempt, problem);
+  return faults[0];
+}
+
+/** Resolves to the problem, if any. A notice is checked once a day, or when its dates move. */
+async function importLinked(context, notice, last) {
+  const { db, now, download } = context;
+  const today = kstDay(now);
+  const lastCheck = stampForReader(`${today} ${notice.id} ${JSON.stringify(notice.facts.periods)}`);
+  const attempt = { complexId: notice.complexId, origin, lastCheck };
+  if (isSettled(last, attempt, now)) return last.problem;
+
+  const link = await faultOf(() => readAnnouncementLink(notice, download));
+  const fault = typeof link === 'string' ? await importFile(context, attempt, link, last) : link;
+  if (link && !fault) return null;
+  // A site that is down is no fault of this file's.
+  if (fault?.transient) return fault.message;
+
+  const problem = fault && !(fault instanceof RobotsRefusal) ? fault.message : null;
+  const isAwaited = !link && notice.facts.noticeDate >= addDays(today, -LINK_EXPECTED_DAYS);
+  const retry = problem || isAwaited ? planRetry(last, now) : { retryAt: null };
+  await storeFailure(db, attempt, { problem, ...retry });
   return problem;
 }
 
@@ -43,15 +75,15 @@ export const announcementDownloadsSource = {
     const notices = isSample ? [] : await loadLinkingNotices(db, kstDay(now), onlyId);
     const before = onlyId ? new Map() : await loadAttempts(db, origin);
 
-    const download = createDownloader(portal);
-    const rejected = [];
-    for (const [index, notice] of notices.entries()) {
-      const reason = await importLinked(context, notice, before.get(notice.complexId), download);
-      if (reason) rejected.push({ id: notice.complexId, reason });
-      if (index % 25 === 24) report(`announcement-downloads: ${index + 1} of ${notices.length}`);
-    }
+    const downloading = { ...context, download: createDownloader(portal) };
+    let done = 0;
+    const rejected = await sideBySide(notices, async (notice) => {
+      const reason = await importLinked(downloading, notice, before.get(notice.complexId));
+      if (++done % 25 === 0) report(`announcement-downloads: ${done} of ${notices.length}`);
+      return reason ? { id: notice.complexId, reason } : [];
+    });
     const after = await loadAttempts(db, origin);
     const read = notices.filter(({ complexId }) => after.get(complexId)?.hasFindings);
-    return { rows: read.length, rejected, warnings: [] };
+    return { rows: read.length, rejected: rejected.flat(), warnings: [] };
   },
 };

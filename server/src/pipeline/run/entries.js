@@ -1,4 +1,4 @@
-import { groupedBy } from '#core';
+import { distinct, groupedBy } from '#core';
 import { causeOf, isDatabaseOutage } from '../../errors.js';
 import { publishComplexes } from '../publish/publishComplexes.js';
 import { orderWarnings } from '../read/facts/periods.js';
@@ -6,21 +6,25 @@ import { readEntries } from '../read/operator/entryFolder.js';
 import { resolveComplexId } from '../store/complexes.js';
 import { storeEntry } from '../store/entries.js';
 
-async function importEntry(context, result) {
-  const complexId = await resolveComplexId(context.db, result.id);
-  if (context.complexId && context.complexId !== complexId) return false;
-  await context.db.transaction(async (tx) => {
-    await storeEntry(tx, result);
-    await publishComplexes(tx, [complexId], context);
-  });
-  return true;
+/** With one complex asked for: its entries, and the mistakes that cannot be told to be another's. */
+async function ofAskedComplex({ db, complexId }, results) {
+  if (!complexId) return results;
+  const ids = await Promise.all(results.map(({ id }) => id && resolveComplexId(db, id)));
+  return results.filter((_, index) => !ids[index] || ids[index] === complexId);
 }
+
+const importEntry = (context, result) =>
+  context.db.transaction(async (tx) => {
+    await storeEntry(tx, result);
+    await publishComplexes(tx, [await resolveComplexId(tx, result.id)], context);
+  });
 
 export const entriesSource = {
   name: 'operator-files',
   async run(context) {
-    const results = await readEntries(context.settings.dataDir, context.sampleEntries);
-    const outcome = { rows: 0, rejected: [], warnings: [] };
+    const read = await readEntries(context.settings.dataDir, context.sampleEntries);
+    const results = await ofAskedComplex(context, read.results);
+    const outcome = { rows: 0, rejected: [], warnings: read.warnings };
     const reject = ({ file }, reason) => outcome.rejected.push({ id: file, reason });
     for (const result of results.filter(({ reason }) => reason)) reject(result, result.reason);
 
@@ -31,7 +35,8 @@ export const entriesSource = {
         continue;
       }
       try {
-        if (await context.inTurn(() => importEntry(context, result))) outcome.rows++;
+        await context.inTurn(() => importEntry(context, result));
+        outcome.rows++;
       } catch (error) {
         if (isDatabaseOutage(error)) throw error;
         reject(result, causeOf(error));
@@ -41,6 +46,10 @@ export const entriesSource = {
         .filter(({ from }) => from);
       outcome.warnings.push(...orderWarnings(periods).map((text) => `${result.file}: ${text}`));
     }
-    return outcome;
+    const files = distinct(outcome.rejected.map(({ id }) => id));
+    return {
+      ...outcome,
+      error: files.length > 0 ? `Mend the mistakes in ${files.join(', ')}` : null,
+    };
   },
 };

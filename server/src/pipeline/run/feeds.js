@@ -19,6 +19,13 @@ function startOfRange({ now, from, readThrough }, toReread) {
   return from ?? [recent, ...toReread.flatMap(({ noticeDate }) => noticeDate ?? [])].sort()[0];
 }
 
+/** A read between imports goes back only as far as the feed's quota lets it go so often. */
+function shortened(since, stored, mostRows) {
+  const days = stored.flatMap(({ noticeDate }) => noticeDate ?? []).sort();
+  const cut = days.at(-mostRows);
+  return cut > since ? cut : since;
+}
+
 /** The `ids` of the `expected` notices that a complete list lacks, or a `warning` if in doubt. */
 function findUnlisted(expected, listedIds) {
   const listed = new Set(listedIds);
@@ -30,10 +37,10 @@ function findUnlisted(expected, listedIds) {
   return { warning: `The list ${doubt}, so ${ids.length} notices that it lacks stay listed` };
 }
 
-const storeAndPublish = (context, source, read, unlistedIds) =>
+const storeAndPublish = (context, reading) =>
   context.inTurn(async () => {
     const { db, now, complexesPerTransaction } = context;
-    const plan = await planNotices(db, { source, read, unlistedIds: new Set(unlistedIds), now });
+    const plan = await planNotices(db, { ...reading, now });
     for (const changes of inBatches(plan.changes, complexesPerTransaction)) {
       await db.transaction(async (tx) =>
         publishComplexes(tx, await storeNotices(tx, changes), context),
@@ -45,8 +52,8 @@ const storeAndPublish = (context, source, read, unlistedIds) =>
 const noticeWarnings = ({ id, facts }) =>
   orderWarnings(facts.periods).map((text) => `${id}: ${text}`);
 
-async function importFeed({ name, prefix, read }, context) {
-  const { db, portal, now, from, complexId, report } = context;
+async function importFeed({ name, prefix, read, mostRowsBetweenImports = Infinity }, context) {
+  const { db, portal, now, from, complexId, report, isScheduled, isListsOnly } = context;
   const stored = await loadFeedNotices(db, name, kstDay(now));
   const keyOf = (id) => id.slice(prefix.length);
   const toReread = stored.filter((row) => (complexId ? row.complexId === complexId : row.isLive));
@@ -54,14 +61,23 @@ async function importFeed({ name, prefix, read }, context) {
   const wantedKeys = complexId && wantedIds.filter((id) => id.startsWith(prefix)).map(keyOf);
   if (wantedKeys?.length === 0) return null;
 
-  const since = startOfRange(context, toReread);
+  const start = startOfRange(context, toReread);
+  const since = isListsOnly ? shortened(start, stored, mostRowsBetweenImports) : start;
   const expected = stored.filter(({ listed, noticeDate }) => listed && noticeDate >= since);
   const byKey = new Map(stored.map((row) => [keyOf(row.id), row]));
   const outcome = { rows: 0, rejected: [], warnings: [] };
-  for await (const part of read({ portal, since, from, stored: byKey, wantedKeys })) {
+  const readBefore = new Map(stored.map(({ id, lastReadAt }) => [id, lastReadAt]));
+  const setAside = isListsOnly ? context.lastRejected : [];
+  const request = { portal, now, since, from, isScheduled, stored: byKey, wantedKeys, setAside };
+  for await (const part of read(request)) {
     const listedIds = !complexId && part.listedKeys?.map((key) => prefix + key);
     const unlisted = listedIds ? findUnlisted(expected, listedIds) : {};
-    const { accepted, rejected } = await storeAndPublish(context, name, part.notices, unlisted.ids);
+    const { accepted, rejected } = await storeAndPublish(context, {
+      source: name,
+      read: part.notices,
+      unlistedIds: new Set(unlisted.ids),
+      readBefore,
+    });
     outcome.rejected.push(...rejected);
     outcome.warnings = outcome.warnings.concat(
       accepted.flatMap(noticeWarnings),
@@ -77,5 +93,9 @@ async function importFeed({ name, prefix, read }, context) {
 
 export const feedSources = FEEDS.map((feed) => ({
   name: feed.name,
-  run: (context) => importFeed(feed, context),
+  // Two imports reading one feed would spend its quota twice. One complex costs too little to wait.
+  run: (context) =>
+    context.complexId
+      ? importFeed(feed, context)
+      : context.exclusively(feed.name, () => importFeed(feed, context)),
 }));

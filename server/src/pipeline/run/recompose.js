@@ -1,10 +1,10 @@
 import { inBatches } from '../../batches.js';
 import { loadOutdatedIds, republishComplexes } from '../publish/publishComplexes.js';
 
-/** After an upgrade, composes the stored complexes again. It asks no source. */
+/** After an upgrade, composes the stored complexes, or the one asked for, again. It asks no source. */
 export async function recomposeOutdated(context) {
-  const { db, report } = context;
-  const ids = await loadOutdatedIds(db);
+  const { db, report, complexId } = context;
+  const ids = (await loadOutdatedIds(db)).filter((id) => !complexId || id === complexId);
   if (ids.length > 0) report(`Composing ${ids.length} stored complexes again for this version`);
   for (const batch of inBatches(ids, context.complexesPerTransaction)) {
     const failures = await context.inTurn(() =>

@@ -8,8 +8,8 @@ import { announcementDownloadsSource } from './announcementDownloads.js';
 import { announcementFolderSource } from './announcementFolder.js';
 import { dealsSource } from './deals.js';
 import { entriesSource } from './entries.js';
-import { findEntryWarnings } from './entryWarnings.js';
 import { feedSources } from './feeds.js';
+import { findOperatorWarnings } from './operatorWarnings.js';
 import { recomposeOutdated } from './recompose.js';
 import { resultsSource } from './results.js';
 import { runSource } from './runSource.js';
@@ -37,16 +37,24 @@ async function settlesWithin(promise, milliseconds) {
 /** A slow feed holds nobody up: the followers start without it, and run again once it is done. */
 async function importAll(context, feedWaitMs) {
   await recomposeOutdated(context);
-  const notices = runAll(context, [entriesSource, ...feedSources]);
+  // Entries come first, so that a change which the feeds bring now is the newer word.
+  const entries = await runAll(context, [entriesSource]);
+  const notices = runAll(context, feedSources);
   if (!(await settlesWithin(notices, feedWaitMs))) {
     await Promise.all([notices, runAll(context, FOLLOWERS)]);
   }
-  return [...(await notices), ...(await runAll(context, FOLLOWERS))];
+  return [...entries, ...(await notices), ...(await runAll(context, FOLLOWERS))];
+}
+
+async function importLists(context) {
+  await recomposeOutdated(context);
+  return runAll(context, feedSources);
 }
 
 async function importOne(context, askedId) {
   const { db, report } = context;
   const forComplex = async () => ({ ...context, complexId: await resolveComplexId(db, askedId) });
+  await recomposeOutdated(await forComplex());
   const feeds = await runAll(await forComplex(), feedSources);
   // The feeds may have shown that it is part of another complex.
   const resolved = await forComplex();
@@ -60,8 +68,9 @@ async function importOne(context, askedId) {
 }
 
 /**
- * One import: of notices announced since `from`, of one complex, or of whatever is due.
- * With no key, an invented portal answers. `limits` overrides the portal client's waits and sizes.
+ * One import: of notices announced since `from`, of one complex, of only the notice lists, or of
+ * whatever is due. `exclusively(name, work)` takes turns with the imports that run beside this one.
+ * With no key, an invented portal answers. `limits` overrides the client's, and under `reader` the reader's.
  * `isAlone` says that this process answers no requests.
  */
 export async function runImport({
@@ -73,7 +82,11 @@ export async function runImport({
   report = () => {},
   limits,
   isAlone,
+  isScheduled,
+  isListsOnly,
+  exclusively = (_name, work) => work(),
 }) {
+  const inTurnHere = pLimit(1);
   const sample = settings.portalServiceKey ? null : await openSample({ db, now });
   const portalSettings = sample ? { portalServiceKey: 'no key' } : settings;
   const context = {
@@ -82,17 +95,24 @@ export async function runImport({
     now,
     from,
     report,
+    limits,
+    isScheduled,
+    isListsOnly,
+    exclusively,
     isSample: Boolean(sample),
     sampleEntries: sample?.entries,
     complexesPerTransaction: COMPLEXES_PER_TRANSACTION[isAlone ? 'alone' : 'whileServing'],
     // Sources read side by side, and take turns to publish.
-    inTurn: pLimit(1),
+    inTurn: (work) => inTurnHere(() => exclusively('publish', work)),
     portalFor: (source) =>
       createPortal({ db, now, source, limits, settings: portalSettings, send: sample?.send }),
   };
-  const sources = complexId
-    ? await importOne(context, complexId)
-    : await importAll(context, limits?.feedWaitMs ?? DEFAULT_LIMITS.feedWaitMs);
-  for (const warning of await findEntryWarnings(db, now)) report(`warning: ${warning}`);
+  const sources = isListsOnly
+    ? await importLists(context)
+    : complexId
+      ? await importOne(context, complexId)
+      : await importAll(context, limits?.feedWaitMs ?? DEFAULT_LIMITS.feedWaitMs);
+  const { ofEntries, ofFiles } = await findOperatorWarnings(db, now);
+  for (const warning of [...ofEntries, ...ofFiles]) report(`warning: ${warning}`);
   return { ok: sources.every(({ ok }) => ok), sources };
 }

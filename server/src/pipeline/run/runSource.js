@@ -6,19 +6,23 @@ import { loadRun, storeRun } from '../store/sourceRuns.js';
 const MOST_REMARKS_KEPT = 200;
 const MOST_REMARKS_PRINTED = 20;
 
-function successfulRun({ now, from }, name, { rows, rejected, warnings }) {
+function successfulRun(
+  { now, from, isListsOnly },
+  name,
+  { rows, rejected, warnings, error = null },
+) {
   return {
     name,
     lastAttemptAt: kstIso(now),
     lastSuccessAt: kstIso(now),
-    // A range that the operator chose may leave a gap before it.
-    ...(!from && { readThrough: kstDay(now) }),
+    // A range that the operator chose, or a shortened one, may leave a gap before it.
+    ...(!from && !isListsOnly && { readThrough: kstDay(now) }),
     rows,
     rejected: rejected
       .slice(0, MOST_REMARKS_KEPT)
       .map(({ id, reason }) => ({ id: cleanText(id), reason: cleanText(reason) })),
     warnings: warnings.slice(0, MOST_REMARKS_KEPT).map(cleanText),
-    error: null,
+    error,
   };
 }
 
@@ -34,7 +38,8 @@ function printOutcome(report, name, { rows, rejected, warnings }) {
 
 /**
  * Runs one source, whose `run(context)` takes it through the four steps and resolves to
- * `{rows, rejected, warnings}`, and records how it went.
+ * `{rows, rejected, warnings}`, and records how it went. An `error` among those fails a source
+ * that was read to its end.
  * Its failure is its own: this rejects only if the database does. Resolves to null if the source
  * has nothing to do with the one complex asked for.
  */
@@ -48,11 +53,13 @@ export async function runSource(context, { name, run }) {
       ...context,
       portal: context.portalFor(name),
       readThrough: last?.readThrough,
+      lastRejected: last?.rejected ?? [],
     });
     if (!outcome) return null;
     await record(successfulRun(context, name, outcome));
     printOutcome(report, name, outcome);
-    return { name, ok: true, rows: outcome.rows, rejected: outcome.rejected, error: null };
+    const { rows, rejected, error = null } = outcome;
+    return { name, ok: !error, rows, rejected, error };
   } catch (cause) {
     const error = cleanText(causeOf(cause));
     await record({ name, lastAttemptAt: kstIso(now), error });

@@ -1,3 +1,4 @@
+import { and, eq } from 'drizzle-orm';
 import { groupedBy } from '#core';
 import { findings, manualEntries, notices } from '../../db/schema/pipeline.js';
 import { isManualId } from '../read/operator/entry.js';
@@ -7,7 +8,7 @@ const byComplex = (rows) => groupedBy(rows, ({ complexId }) => complexId);
 
 /**
  * `{id, notices, announcements, entry}` for each id that is a complex. An announcement or an entry
- * may be filed under any of its ids.
+ * may be filed under any of its ids, and `entryId` says which.
  */
 export async function loadLayers(db, ids) {
   const noticeRows = await selectAmong(db, notices.complexId, ids);
@@ -19,12 +20,25 @@ export async function loadLayers(db, ids) {
   return ids.flatMap((id) => {
     const own = noticesById.get(id) ?? [];
     const names = [id, ...own.map((notice) => notice.id).sort()];
-    const entry = names.flatMap((name) => entriesById.get(name) ?? [])[0]?.entry;
+    const [{ entry, complexId: entryId, standing: entryStanding } = {}] = names.flatMap(
+      (name) => entriesById.get(name) ?? [],
+    );
     const announcements = names
       .flatMap((name) => findingsById.get(name) ?? [])
       .filter(({ content }) => content)
-      .map(({ complexId, origin, content }) => ({ complexId, origin, findings: content }));
+      .map(({ content, ...row }) => ({ ...row, findings: content }));
     const exists = own.length > 0 || (entry && isManualId(id));
-    return exists ? { id, notices: own, announcements, entry } : [];
+    return exists ? { id, notices: own, announcements, entry, entryId, entryStanding } : [];
   });
+}
+
+/** Stores how the operator's `entries` and `files` stand against the issuer's word. */
+export async function storeStandings(tx, { entries, files }) {
+  for (const { complexId, standing } of entries) {
+    await tx.update(manualEntries).set({ standing }).where(eq(manualEntries.complexId, complexId));
+  }
+  for (const { complexId, standing } of files) {
+    const isThis = and(eq(findings.complexId, complexId), eq(findings.origin, 'folder'));
+    await tx.update(findings).set({ standing }).where(isThis);
+  }
 }

@@ -27,3 +27,11 @@ export async function readAnnouncementLink({ id, facts: { pdf } }, download) {
   const { body, url } = await download(pdf.page, MAX_PAGE_BYTES);
   return findLinkInPage(body.toString(), url, id.slice(id.indexOf('-') + 1));
 }
+
+/** The addresses to try in turn: 청약홈's main site also serves what its file host does. */
+export function withMirror(link) {
+  const url = new URL(link);
+  if (url.hostname !== 'static.applyhome.co.kr') return [link];
+  url.hostname = 'www.applyhome.co.kr';
+  return [link, url.href];
+}

@@ -1,5 +1,6 @@
 // Requests to the issuers' own sites: only there, only where robots.txt allows, and slowly.
 import { setTimeout as sleep } from 'node:timers/promises';
+import pLimit from 'p-limit';
 import robotsParser from 'robots-parser';
 import { PortalError } from '../portal/index.js';
 import { USER_AGENT } from '../portal/transport.js';
@@ -26,23 +27,32 @@ const refusal = ({ host }, status) =>
     transient: status === 429 || status >= 500,
   });
 
-/** `download(link, maxBytes)` for one import. A transient error closes that site until the next. */
+const conditionsOf = ({ etag, lastModified }) => ({
+  ...(etag && { 'if-none-match': etag }),
+  ...(lastModified && { 'if-modified-since': lastModified }),
+});
+
+/**
+ * `download(link, maxBytes, known)` for one import. It resolves to `{body, url, validators}`, or to
+ * `{isUnchanged, validators}` if the `known` validators still hold. Each site is asked one thing at
+ * a time, and a transient error closes it until the next import.
+ */
 export function createDownloader({ get, limits }) {
   const sites = new Map();
   const siteState = ({ origin }) => {
     if (!sites.has(origin))
-      sites.set(origin, { lastReplyAt: -Infinity, restMs: 0, crawlDelayMs: 0 });
+      sites.set(origin, { inTurn: pLimit(1), lastReplyAt: -Infinity, restMs: 0, crawlDelayMs: 0 });
     return sites.get(origin);
   };
 
-  async function politeGet(url, maxBytes) {
+  async function politeGet(url, maxBytes, headers) {
     const site = siteState(url);
     if (site.outage) throw site.outage;
     const restsUntil = site.lastReplyAt + Math.max(site.restMs, site.crawlDelayMs);
     await sleep(Math.max(0, restsUntil - performance.now()));
     const start = performance.now();
     try {
-      const reply = await get(url, maxBytes);
+      const reply = await get(url, maxBytes, headers);
       if (refusal(url, reply.status).transient) throw refusal(url, reply.status);
       return reply;
     } catch (error) {
@@ -56,13 +66,13 @@ export function createDownloader({ get, limits }) {
   }
 
   /** Each hop is checked as the first was. */
-  async function follow(link, maxBytes, check) {
+  async function follow(link, maxBytes, { check, headers } = {}) {
     let url = new URL(link);
     for (let hops = 0; hops <= MOST_REDIRECTS; hops++) {
       if (!isIssuer(url))
         throw new PortalError(`${url.host || url.protocol} is not an issuer's site`);
       await check?.(url);
-      const reply = await politeGet(url, maxBytes);
+      const reply = await siteState(url).inTurn(politeGet, url, maxBytes, headers);
       const location = reply.status >= 300 && reply.status < 400 && reply.headers.get('location');
       if (!location) return { ...reply, url };
       url = new URL(location, url);
@@ -92,9 +102,12 @@ export function createDownloader({ get, limits }) {
     }
   }
 
-  return async function download(link, maxBytes) {
-    const { status, body, url } = await follow(link, maxBytes, checkRobots);
+  return async function download(link, maxBytes, known) {
+    const options = { check: checkRobots, headers: known ? conditionsOf(known) : {} };
+    const { status, headers, body, url } = await follow(link, maxBytes, options);
+    if (status === 304 && known) return { isUnchanged: true, validators: known };
     if (status !== 200) throw refusal(url, status);
-    return { body, url };
+    const validators = { etag: headers.get('etag'), lastModified: headers.get('last-modified') };
+    return { body, url, validators };
   };
 }

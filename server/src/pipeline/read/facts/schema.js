@@ -54,6 +54,9 @@ export const FactsSchema = v.strictObject({
     v.union([v.strictObject({ file: WebLinkField }), v.strictObject({ page: WebLinkField })]),
   ),
 
+  // What LH's list said of it. The list is cheap to read, and a change there is worth two calls.
+  listEntry: v.optional(v.string()),
+
   // What links a notice to its other versions, and to its copies in other feeds.
   state: v.optional(v.picklist(['listed', 'corrected', 'cancelled'])),
   isAmendment: v.optional(v.boolean()),

@@ -34,6 +34,9 @@ export const parseLhState = (row) => {
   return status === '정정공고중' ? 'corrected' : 'listed';
 };
 
+export const describeListEntry = (row) =>
+  [row.PAN_SS, row.PAN_NT_ST_DT, row.CLSG_DT, row.PAN_NM].map(cleanText).join(' ');
+
 function classifyOffer(row, title) {
   if (HAPPY_HOUSING_TYPES.includes(row.AIS_TP_CD)) {
     return { housingType: 'happyHousing', offer: 'publicRental' };
@@ -142,6 +145,7 @@ export function lhFacts(row, detail, supply) {
     summaries: parseSummaries(detail, homes),
     pdf: findAnnouncementFile(detail.dsAhflInfo),
     state: parseLhState(row),
+    listEntry: describeListEntry(row),
     isAmendment,
     series: `lh ${row.UPP_AIS_TP_CD} ${cleanText(row.CNP_CD_NM)}`,
   };

@@ -2,9 +2,11 @@ import { groupedBy } from '#core';
 import { inBatches } from '../../../batches.js';
 import { compactDay, cleanText } from '../facts/cells.js';
 import { parseNotice } from '../facts/notice.js';
-import { splitTitle } from '../facts/titles.js';
+import { isRetitled } from '../facts/retitled.js';
+import { isNoHome, splitTitle } from '../facts/titles.js';
 import { PortalError, QuotaError } from '../portal/index.js';
-import { lhFacts, parseLhState } from './facts.js';
+import { chooseDueRows, countRereads, keyOf } from './due.js';
+import { lhFacts } from './facts.js';
 
 const PREFIX = 'lh-';
 const LIST = 'B552555/lhLeaseNoticeInfo1/lhLeaseNoticeInfo1';
@@ -20,16 +22,20 @@ const NOTICE_CODES = [
 
 // Sales, rentals, housing welfare and 신혼희망타운. The others are land and shops.
 const HOUSING_CATEGORIES = ['05', '06', '13', '39'];
+// It is filed under rentals.
+const DAYCARE_TYPE = '40';
 // The list wants both ends of a range.
 const FAR_FUTURE = '20991231';
-// At one import an hour, this leaves a quarter of the day's 10,000 calls for new notices.
-const MOST_REREADS = 300;
+// The list comes in pages of 100, and is read 72 times a day between the imports.
+const MOST_ROWS_BETWEEN_IMPORTS = 2000;
 const NOTICES_AT_ONCE = 4;
 const NOTICES_PER_YIELD = 100;
 const MOST_FAILURES_IN_A_ROW = 8;
 
-const keyOf = (row) => cleanText(row?.PAN_ID);
 const parseTitle = (row) => splitTitle(cleanText(row?.PAN_NM));
+const isHome = (row) =>
+  cleanText(row?.AIS_TP_CD) !== DAYCARE_TYPE &&
+  !isNoHome({ title: cleanText(row?.PAN_NM), kind: cleanText(row?.AIS_TP_CD_NM) });
 
 async function readList(portal, since) {
   const rows = [];
@@ -43,25 +49,15 @@ async function readList(portal, since) {
 function wantedWithCorrections(rows, wantedKeys) {
   const isWanted = (row) => wantedKeys.includes(keyOf(row));
   const names = rows.filter(isWanted).map((row) => parseTitle(row).name);
-  return rows.filter(
-    (row) => isWanted(row) || (parseTitle(row).isAmendment && names.includes(parseTitle(row).name)),
-  );
+  const corrects = ({ name, isAmendment }) =>
+    isAmendment && names.some((each) => each === name || isRetitled(each, name));
+  return rows.filter((row) => isWanted(row) || corrects(parseTitle(row)));
 }
 
-/** Each notice costs two calls, so: new and changed ones, newest first, then the longest unread. */
-function dueRows(rows, { stored, from }) {
-  const storedNotice = (row) => stored.get(keyOf(row));
-  const isNews = (row) =>
-    !storedNotice(row)?.listed || storedNotice(row).state !== parseLhState(row);
-  const rereads = rows
-    .filter((row) => !isNews(row) && (from || storedNotice(row).isLive))
-    .sort((a, b) => storedNotice(a).lastReadAt - storedNotice(b).lastReadAt);
-  return [
-    ...rows
-      .filter(isNews)
-      .sort((a, b) => cleanText(b.PAN_NT_ST_DT).localeCompare(cleanText(a.PAN_NT_ST_DT))),
-    ...(from ? rereads : rereads.slice(0, MOST_REREADS)),
-  ];
+async function dueRows(rows, { portal, now, from, isScheduled, stored }) {
+  const callsToday = await portal.countCalls(DETAIL);
+  const rereads = from ? Infinity : countRereads({ now, callsToday, isScheduled });
+  return chooseDueRows(rows, { stored, now, rereads, includesEnded: Boolean(from) });
 }
 
 /** `{notice}`, or the portal's `{error}`: the other notices are still worth reading. */
@@ -106,14 +102,23 @@ async function* readNotices(portal, rows) {
 export const lhFeed = {
   name: 'lh',
   prefix: PREFIX,
-  async *read({ portal, since, from, stored, wantedKeys }) {
-    const list = await readList(portal, since);
+  mostRowsBetweenImports: MOST_ROWS_BETWEEN_IMPORTS,
+  async *read(request) {
+    const { portal, since, wantedKeys, setAside } = request;
+    const list = (await readList(portal, since)).filter(isHome);
     const rows = [...groupedBy(list, keyOf).values()].map(([row]) => row);
+    const asideAs = (row) => setAside.find(({ id }) => id === PREFIX + keyOf(row));
     const due = wantedKeys
       ? wantedWithCorrections(rows, wantedKeys)
-      : dueRows(rows, { stored, from });
+      : await dueRows(
+          rows.filter((row) => !asideAs(row)),
+          request,
+        );
     const { notices, failure } = yield* readNotices(portal, due);
-    yield { notices, listedKeys: list.map(keyOf) };
+    yield {
+      notices: [...notices, ...rows.flatMap((row) => asideAs(row) ?? [])],
+      listedKeys: list.map(keyOf),
+    };
     if (failure) throw failure;
   },
 };

@@ -1,6 +1,7 @@
 import { groupedBy } from '#core';
 import { cleanText } from '../facts/cells.js';
 import { parseNotice } from '../facts/notice.js';
+import { isNoHome } from '../facts/titles.js';
 import { myhomeFacts } from './facts.js';
 
 function myhomeFeed(kind, operation) {
@@ -15,6 +16,8 @@ function myhomeFeed(kind, operation) {
       for (const [key, ofNotice] of groupedBy(rows, (row) => cleanText(row?.pblancId))) {
         const keys = [key, cleanText(ofNotice[0]?.beforePblancId)];
         if (wantedKeys && !keys.some((each) => wantedKeys.includes(each))) continue;
+        const [title, programme] = [ofNotice[0]?.pblancNm, ofNotice[0]?.suplyTyNm].map(cleanText);
+        if (isNoHome({ title, kind: programme })) continue;
         notices.push(
           parseNotice(prefix + key, () =>
             myhomeFacts(ofNotice, { prefix, isSale: kind === 'sale' }),

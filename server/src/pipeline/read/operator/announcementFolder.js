@@ -5,10 +5,11 @@ import { listFolder, readFileUpTo } from './folders.js';
 
 const FOLDER = 'notices';
 
-/** `{id, file}` for each, where `file` is its path within `dataDir`. */
+/** `files` has `{id, file}` for each, where `file` is its path within `dataDir`. */
 export async function listAnnouncementFiles(dataDir) {
-  const names = await listFolder(path.join(dataDir, FOLDER), /\.pdf$/i);
-  return names.map((name) => ({ id: path.parse(name).name, file: `${FOLDER}/${name}` }));
+  const { names, warnings } = await listFolder(dataDir, FOLDER, ['.pdf']);
+  const files = names.map((name) => ({ id: path.parse(name).name, file: `${FOLDER}/${name}` }));
+  return { files, warnings };
 }
 
 export const readAnnouncementFile = (dataDir, file) => readFileUpTo(MAX_PDF_BYTES, dataDir, file);

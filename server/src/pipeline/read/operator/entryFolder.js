@@ -1,25 +1,34 @@
 // The operator's files in DATA_DIR/manual.
-import path from 'node:path';
+import { isUtf8 } from 'node:buffer';
 import { listFolder, readFileUpTo } from './folders.js';
 import { parseOperatorFile } from './parseFile.js';
 
 const MAX_FILE_BYTES = 256 * 1024;
+const FOLDER = 'manual';
+const NOT_UTF8 = 'The file is in another encoding, such as CP949 (ANSI): save it as UTF-8';
 
-/** `{file, id, entry}` for each entry, or `{file, reason}`. A file overrides the sample's entry. */
+/**
+ * `results` has `{file, id, entry}` for each entry, or `{file, reason}` with the `id` if that could
+ * be read. A file overrides the sample's entry.
+ */
 export async function readEntries(dataDir, sampleEntries = []) {
-  const folder = path.join(dataDir, 'manual');
+  const { names, warnings } = await listFolder(dataDir, FOLDER, ['.yaml', '.yml']);
   const results = [];
-  for (const name of await listFolder(folder, /\.ya?ml$/i)) {
-    const file = `manual/${name}`;
+  for (const name of names) {
+    const file = `${FOLDER}/${name}`;
     try {
-      const bytes = await readFileUpTo(MAX_FILE_BYTES, folder, name);
-      const text = new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+      const bytes = await readFileUpTo(MAX_FILE_BYTES, dataDir, file);
+      if (!isUtf8(bytes)) throw new Error(NOT_UTF8);
+      const text = new TextDecoder().decode(bytes);
       results.push(...parseOperatorFile(text).map((result) => ({ file, ...result })));
     } catch (error) {
       results.push({ file, reason: error.message });
     }
   }
-  const isOverridden = ({ id }) => results.some((result) => result.id === id);
+  const isOverridden = ({ id }) => results.some((result) => result.id === id && !result.reason);
   const samples = sampleEntries.flatMap(parseOperatorFile).filter((each) => !isOverridden(each));
-  return [...results, ...samples.map((result) => ({ file: 'sample', ...result }))];
+  return {
+    results: [...results, ...samples.map((result) => ({ file: 'sample', ...result }))],
+    warnings,
+  };
 }

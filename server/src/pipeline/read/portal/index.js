@@ -97,6 +97,9 @@ export function createPortal({ db, settings, now, source, send = fetch, limits: 
     /** One LH reply, as an object of its named blocks. */
     lhBlocks: (path, parameters) => call(`${DATA_GO_KR}/${path}`, parameters, lhBlocks),
 
+    /** How many calls the service at `path` has taken today, from every source and replica. */
+    countCalls: async (path) => (await quota.readUse(path.split('/')[1])).calls,
+
     /** A keyless request to an issuer's site, which resolves to `{status, headers, body}`. */
     get,
     limits,

@@ -20,13 +20,19 @@ export function createQuota({ db, day, source }) {
         set,
       });
 
+  async function readUse(service) {
+    const [{ calls, refused }] = await db
+      .select({ calls: sum(portalCalls.calls), refused: sql`bool_or(${portalCalls.refused})` })
+      .from(portalCalls)
+      .where(and(eq(portalCalls.day, day), eq(portalCalls.service, service)));
+    return { calls: Number(calls), refused };
+  }
+
   return {
+    readUse,
     async spendCall(service) {
-      const [{ calls, refused }] = await db
-        .select({ calls: sum(portalCalls.calls), refused: sql`bool_or(${portalCalls.refused})` })
-        .from(portalCalls)
-        .where(and(eq(portalCalls.day, day), eq(portalCalls.service, service)));
-      if (refused || Number(calls) >= (DAILY_CALLS[service] ?? DEFAULT_DAILY_CALLS)) {
+      const { calls, refused } = await readUse(service);
+      if (refused || calls >= (DAILY_CALLS[service] ?? DEFAULT_DAILY_CALLS)) {
         throw new QuotaError();
       }
       await record(service, { calls: 1 }, { calls: sql`${portalCalls.calls} + 1` });

@@ -26,11 +26,11 @@ async function readAtMost(response, maxBytes) {
 
 /** Every outside request of the pipeline goes through the function that this returns. */
 export function createTransport({ baseUrl, send, limits }) {
-  return async function get(url, maxBytes = limits.maxReplyBytes) {
+  return async function get(url, maxBytes = limits.maxReplyBytes, conditions = {}) {
     const target = baseUrl ? `${new URL(baseUrl).origin}${url.pathname}${url.search}` : url.href;
     try {
       const response = await send(target, {
-        headers: { 'user-agent': USER_AGENT },
+        headers: { 'user-agent': USER_AGENT, ...conditions },
         // A redirect could carry the key, or the request, to a host that we did not choose.
         redirect: 'manual',
         signal: AbortSignal.timeout(limits.timeoutMs),

@@ -2,6 +2,7 @@
 // needs firm evidence and exactly one candidate.
 import { addDays, groupedBy } from '#core';
 import { UNDATED_LIFE_DAYS } from '../../../db/schema/content.js';
+import { isRetitled } from '../../read/facts/retitled.js';
 import { byAge, byFeed, feedOf } from './versions.js';
 
 class Groups {
@@ -29,20 +30,53 @@ function wasRunningOn({ noticeDate, lastDay }, day) {
   return day <= (lastDay ?? addDays(noticeDate, UNDATED_LIFE_DAYS));
 }
 
+/** The one complex among a correction's `earlier` notices that it can be of, if there is one. */
+function findOriginal({ clues }, earlier, groups) {
+  const running = earlier
+    .filter((each) => each.clues.state !== 'cancelled')
+    .filter((each) => wasRunningOn(each.clues, clues.noticeDate));
+  const marked = running.filter((each) => each.clues.state === 'corrected');
+  const candidates = marked.length > 0 ? marked : running;
+  return {
+    original: groups.areOne(candidates) ? candidates[0] : null,
+    isAnyRunning: running.length > 0,
+  };
+}
+
+// A title is its series, which is the feed, the category and the region, and then one word.
+const seriesOf = ({ clues }) => clues.title.slice(0, clues.title.lastIndexOf(' '));
+
+function findRetitledOriginal(correction, ofSeries, groups) {
+  const { name, isRental, state, noticeDate } = correction.clues;
+  const earlier = ofSeries.filter(
+    (each) => wasRunningOn(each.clues, noticeDate) && byAge(each, correction) < 0,
+  );
+  if (earlier.some((each) => groups.areOne([each, correction]))) return null;
+  const alike = earlier.filter(
+    ({ clues }) => clues.isRental === isRental && isRetitled(clues.name, name),
+  );
+  const { original } = findOriginal(correction, alike, groups);
+  // A cancellation ends alerts, so a likeness alone is not enough for it.
+  const isDoubtful = state === 'cancelled' && original?.listed && original.clues.state === 'listed';
+  return !isDoubtful && original;
+}
+
 /** No field links an LH correction to its original, and 마이홈's link may name a version we missed. */
 function joinCorrections(notices, groups, isKnown) {
   const titled = notices.filter(({ clues }) => clues.title);
+  const unmatched = [];
   for (const namesakes of groupedBy(titled, ({ clues }) => clues.title).values()) {
-    for (const [index, { id, clues }] of namesakes.sort(byAge).entries()) {
-      if (!clues.isAmendment || isKnown(clues.replaces)) continue;
-      const running = namesakes
-        .slice(0, index)
-        .filter((each) => each.clues.state !== 'cancelled')
-        .filter((each) => wasRunningOn(each.clues, clues.noticeDate));
-      const marked = running.filter((each) => each.clues.state === 'corrected');
-      const candidates = marked.length > 0 ? marked : running;
-      if (groups.areOne(candidates)) groups.join(id, candidates[0].id);
+    for (const [index, notice] of namesakes.sort(byAge).entries()) {
+      if (!notice.clues.isAmendment || isKnown(notice.clues.replaces)) continue;
+      const { original, isAnyRunning } = findOriginal(notice, namesakes.slice(0, index), groups);
+      if (original) groups.join(notice.id, original.id);
+      else if (!isAnyRunning) unmatched.push(notice);
     }
+  }
+  const bySeries = groupedBy(titled, seriesOf);
+  for (const notice of unmatched.sort(byAge)) {
+    const original = findRetitledOriginal(notice, bySeries.get(seriesOf(notice)), groups);
+    if (original) groups.join(notice.id, original.id);
   }
 }
 

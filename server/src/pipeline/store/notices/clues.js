@@ -1,4 +1,4 @@
-import { isApplication, isForRent } from '#core';
+import { distinct, isApplication, isForRent, isPosting } from '#core';
 import { overallRange } from '../../read/facts/periods.js';
 
 // Words that the feeds add to an estate's name as they please. A bracket with a digit may name a block.
@@ -8,7 +8,10 @@ const SHORTEST_NAME = 4;
 
 const squeezed = (text) => text.replace(/[^\p{L}\d]/gu, '').toUpperCase();
 
-/** What tells whether a notice is a version, or another feed's copy, of some other notice. */
+/**
+ * What tells whether a notice is a version, or another feed's copy, of some other notice,
+ * and whether it is due to be read again.
+ */
 export function extractClues(facts) {
   const { name, estateNames = [], periods, series } = facts;
   const winners = overallRange(periods.filter(({ stage }) => stage === 'winnerAnnounce'));
@@ -18,6 +21,7 @@ export function extractClues(facts) {
     isAmendment: facts.isAmendment ?? false,
     replaces: facts.replaces ?? null,
     sameAs: facts.sameAs ?? null,
+    name,
     title: series ? `${series} ${squeezed(name)}` : null,
     estates: names
       .map((each) => squeezed(each.replace(FILLER, '')))
@@ -27,5 +31,7 @@ export function extractClues(facts) {
     applications: overallRange(periods.filter(isApplication)),
     winnerDay: winners?.from ?? null,
     lastDay: overallRange(periods)?.to ?? null,
+    closingDays: distinct(periods.filter((period) => !isPosting(period)).map(({ to }) => to)),
+    listEntry: facts.listEntry ?? null,
   };
 }

@@ -13,7 +13,7 @@ const datesKey = ({ periods }) =>
 /** A reply that has lost its dates or its unit types does not take the stored ones away. */
 function keeping(old, facts) {
   const hasLost = (field) => facts[field]?.length === 0 && old?.[field]?.length > 0;
-  if (hasLost('periods')) return { ...old, state: facts.state };
+  if (hasLost('periods')) return { ...old, state: facts.state, listEntry: facts.listEntry };
   if (!hasLost('unitTypes')) return facts;
   const { unitTypes, estateNames, units, rent, categories, rules, summaries } = old;
   return {

@@ -13,11 +13,14 @@ export async function loadFeedNotices(db, source, today) {
     .from(notices)
     .innerJoin(complexes, eq(complexes.id, complexId))
     .where(eq(notices.source, source));
-  return rows.map(({ clues: { state, noticeDate }, ...row }) => ({ ...row, state, noticeDate }));
+  return rows.map(({ clues: { state, noticeDate, listEntry, closingDays = [] }, ...row }) => ({
+    ...row,
+    state,
+    noticeDate,
+    listEntry,
+    closingDays,
+  }));
 }
-
-export const loadComplexNotices = (db, complexId) =>
-  db.select().from(notices).where(eq(notices.complexId, complexId));
 
 /**
  * For each open complex, or just `onlyId`, the newest notice that links to its announcement.

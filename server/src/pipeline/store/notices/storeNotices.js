@@ -25,8 +25,9 @@ function withFault(notice) {
 /**
  * What to write for the notices that a feed has `read`, and for those that it no longer lists.
  * Each of the `changes` is one complex's rows, and the `rejected` notices are left out of them.
+ * `readBefore` has each notice's `lastReadAt` from before the feed was asked.
  */
-export async function planNotices(db, { source, read, unlistedIds, now }) {
+export async function planNotices(db, { source, read, unlistedIds, readBefore, now }) {
   const judged = read.map(withFault);
   const rejected = judged.filter(({ reason }) => reason);
   const accepted = judged.filter(({ reason }) => !reason);
@@ -35,6 +36,9 @@ export async function planNotices(db, { source, read, unlistedIds, now }) {
   const { facts: _facts, ...withoutFacts } = getTableColumns(notices);
   const all = new Map((await db.select(withoutFacts).from(notices)).map((row) => [row.id, row]));
   for (const { id, facts } of await withKeptFacts(db, accepted)) {
+    // An import that began after this one has stored it meanwhile.
+    const lastReadAt = all.get(id)?.lastReadAt;
+    if (lastReadAt > now && lastReadAt !== readBefore?.get(id)) continue;
     const fresh = { id, source, facts, clues: extractClues(facts), listed: true, lastReadAt: now };
     all.set(id, { firstReadAt: now, ...all.get(id), ...fresh });
   }
