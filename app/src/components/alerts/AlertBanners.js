@@ -1,16 +1,13 @@
 import { distinct } from '@aptcal/core';
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
-import styled from 'styled-components/native';
 import { useAlertDevice } from '../../hooks/useAlertDevice';
 import { useNow } from '../../hooks/useNow';
 import { useWords } from '../../hooks/useWords';
 import { selectCatchUp, selectDelivery } from '../../store/alerts';
-import { Card, LinkRow } from '../common';
+import { Column, Strip } from '../common';
 import { ArmingFailure, WrongClock } from './DeliveryWarnings';
 import { PermissionBanner } from './PermissionBanner';
-
-const Strip = styled(Card)({ paddingTop: 4, paddingBottom: 4 });
 
 function CatchUpLink() {
   const { t } = useWords();
@@ -22,13 +19,12 @@ function CatchUpLink() {
   );
   if (!count) return null;
   return (
-    <Strip $tone="info">
-      <LinkRow
-        icon="notifications"
-        label={t('alerts.banner.catchUp', { count })}
-        onPress={() => navigation.navigate('DueAlerts')}
-      />
-    </Strip>
+    <Strip
+      tone="info"
+      icon="notifications"
+      title={t('alerts.banner.catchUp', { count })}
+      onPress={() => navigation.navigate('DueAlerts')}
+    />
   );
 }
 
@@ -39,31 +35,30 @@ function CheckupLink() {
   const { isWeb, isSureToBeExact } = useAlertDevice();
   const uncoveredFrom = useSelector((state) => selectDelivery(state).uncoveredFrom);
   const limits = [
-    isWeb && t('alerts.banner.webLimit'),
+    isWeb && t('alerts.banner.webLimitBrief'),
     !isWeb && uncoveredFrom && t('alerts.banner.covered', { when: format.instant(uncoveredFrom) }),
     !isSureToBeExact && t('alerts.banner.mayBeLate'),
   ];
   return (
-    <Strip>
-      <LinkRow
-        icon="pulse-outline"
-        label={t('common.screens.AlertCheckup')}
-        hint={limits.filter(Boolean).join(' ')}
-        onPress={() => navigation.navigate('AlertCheckup')}
-      />
-    </Strip>
+    <Strip
+      icon="pulse-outline"
+      title={t('common.screens.AlertCheckup')}
+      text={limits.filter(Boolean).join(' ')}
+      onPress={() => navigation.navigate('AlertCheckup')}
+    />
   );
 }
 
+/** One slim line each, so that the stars stay in view. The check-up has the particulars. */
 export function AlertBanners({ catchUpOnly }) {
   if (catchUpOnly) return <CatchUpLink />;
   return (
-    <>
-      <PermissionBanner />
-      <ArmingFailure />
-      <WrongClock />
+    <Column $gap="sm">
+      <PermissionBanner compact />
+      <ArmingFailure compact />
+      <WrongClock compact />
       <CatchUpLink />
       <CheckupLink />
-    </>
+    </Column>
   );
 }

@@ -1,7 +1,7 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { useWords } from '../../hooks/useWords';
 import { reconcileAlerts, selectClockError, selectDelivery } from '../../store/alerts';
-import { ActionButton, Callout } from '../common';
+import { ActionButton, Callout, Strip, StripAction } from '../common';
 
 /** A phone that has refused permission may refuse alerts too, and that has its own banner. */
 function selectArmingFailure(state) {
@@ -9,33 +9,39 @@ function selectArmingFailure(state) {
   return !permission || permission.status === 'granted' ? failure : null;
 }
 
-export function ArmingFailure() {
+export function ArmingFailure({ compact }) {
   const { t } = useWords();
   const dispatch = useDispatch();
   const reason = useSelector(selectArmingFailure);
   if (reason === null) return null;
+  const title = t('alerts.banner.failedTitle');
+  const retry = { label: t('common.retry'), onPress: () => dispatch(reconcileAlerts()) };
+  if (compact) {
+    return (
+      <Strip role="alert" tone="danger" icon="alert-circle" title={title}>
+        <StripAction {...retry} />
+      </Strip>
+    );
+  }
   return (
     <Callout
       role="alert"
       tone="danger"
-      title={t('alerts.banner.failedTitle')}
+      title={title}
       text={t('alerts.banner.failedText', { reason })}
     >
-      <ActionButton
-        kind="outlined"
-        label={t('common.retry')}
-        onPress={() => dispatch(reconcileAlerts())}
-      />
+      <ActionButton kind="outlined" {...retry} />
     </Callout>
   );
 }
 
-export function WrongClock() {
+export function WrongClock({ compact }) {
   const { t, format } = useWords();
   const error = useSelector(selectClockError);
   if (!error) return null;
+  const Frame = compact ? Strip : Callout;
   return (
-    <Callout
+    <Frame
       role="alert"
       tone="warning"
       icon="time-outline"

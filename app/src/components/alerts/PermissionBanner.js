@@ -9,7 +9,7 @@ import {
   selectPermission,
 } from '../../store/alerts';
 import { showToast } from '../../utils/showToast';
-import { ActionButton, Body, Callout, Note, Sheet } from '../common';
+import { ActionButton, Body, Callout, Note, Sheet, Strip, StripAction } from '../common';
 
 function BrowserHelp({ onClose }) {
   const { t } = useWords();
@@ -28,7 +28,7 @@ function BrowserHelp({ onClose }) {
 }
 
 /** Why no notification can be shown, and the way to mend it. Nothing when all is well. */
-export function PermissionBanner() {
+export function PermissionBanner({ compact }) {
   const { t } = useWords();
   const dispatch = useDispatch();
   const permission = useSelector(selectPermission);
@@ -43,26 +43,33 @@ export function PermissionBanner() {
     dispatch(requestAlertPermission()).catch(({ message: reason }) =>
       showToast(t('alerts.banner.askFailed', { reason }), { tone: 'danger' }),
     );
+  const [Frame, Action] = compact ? [Strip, StripAction] : [Callout, ActionButton];
   return (
-    <Callout
+    <Frame
       testID="permission-banner"
       role="alert"
       tone="warning"
       icon="notifications-off-outline"
       title={t(`alerts.banner.${problem}Title`)}
-      text={t(`alerts.banner.${problem}Text`, { channels })}
+      text={!compact && t(`alerts.banner.${problem}Text`, { channels })}
     >
-      {canAsk && <ActionButton label={t('alerts.banner.allow')} onPress={ask} />}
+      {canAsk && (
+        <Action
+          aria-label={t('alerts.banner.allow')}
+          label={t(compact ? 'alerts.banner.allowBrief' : 'alerts.banner.allow')}
+          onPress={ask}
+        />
+      )}
       {/* An iPhone lists an app's notifications in its settings only once the app has asked. */}
       {status !== 'unsupported' && (isWeb || status !== 'undetermined') && (
-        <ActionButton
+        <Action
           role="link"
-          kind="outlined"
+          {...(!compact && { kind: 'outlined' })}
           label={t('alerts.banner.openSettings')}
           onPress={() => (isWeb ? setHelping(true) : openSettings('notifications'))}
         />
       )}
       {isHelping && <BrowserHelp onClose={() => setHelping(false)} />}
-    </Callout>
+    </Frame>
   );
 }

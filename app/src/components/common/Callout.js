@@ -1,6 +1,7 @@
 import { Icon } from './Icon';
 import { Card, Column, Row } from './Layout';
 import { Body, Strong } from './Typography';
+import { useAnnouncement } from './useAnnouncement';
 
 const ICONS = {
   info: 'information-circle-outline',
@@ -11,6 +12,7 @@ const ICONS = {
 
 /** A tinted message. Its children, such as buttons, go below the text. */
 export function Callout({ tone = 'info', icon = ICONS[tone], title, text, children, ...props }) {
+  useAnnouncement(props.role === 'alert', title, text);
   return (
     <Card $tone={tone} {...props}>
       <Row $top>

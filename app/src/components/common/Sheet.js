@@ -31,19 +31,25 @@ const Content = styled.ScrollView.attrs({
   contentContainerStyle: { gap: 12 },
 })({ flexGrow: 0 });
 
-/** A panel from the bottom edge. It is open for as long as it is rendered. */
-export function Sheet({ title, onClose, footer, children }) {
+const stayOpen = () => {};
+
+/**
+ * A panel from the bottom edge. It is open for as long as it is rendered. While it is `busy` with
+ * something that cannot be stopped, it offers no way out, which would pass for stopping it.
+ */
+export function Sheet({ title, busy, onClose, footer, children }) {
   const { t } = useWords();
   const { bottom } = useSafeAreaInsets();
   useEffect(() => trackSheet(onClose), [onClose]);
+  const dismiss = busy ? stayOpen : onClose;
   return (
-    <Modal transparent animationType="fade" aria-label={title} onRequestClose={onClose}>
+    <Modal transparent animationType="fade" aria-label={title} onRequestClose={dismiss}>
       <Scrim behavior="padding">
-        <Outside aria-hidden tabIndex={-1} onPress={(event) => isSecondTap(event) || onClose()} />
+        <Outside aria-hidden tabIndex={-1} onPress={(event) => isSecondTap(event) || dismiss()} />
         <Panel $bottom={bottom}>
           <Row $spread>
             <Heading>{title}</Heading>
-            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+            <IconButton icon="close" label={t('common.close')} disabled={busy} onPress={onClose} />
           </Row>
           <Content>{children}</Content>
           {footer}
@@ -56,10 +62,10 @@ export function Sheet({ title, onClose, footer, children }) {
 export function ConfirmSheet({ title, text, confirmLabel, busy, onConfirm, onClose }) {
   const { t } = useWords();
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} busy={busy} onClose={onClose}>
       <Body>{text}</Body>
       <ActionButton kind="danger" label={confirmLabel} busy={busy} onPress={onConfirm} />
-      <ActionButton kind="quiet" label={t('common.cancel')} onPress={onClose} />
+      <ActionButton kind="quiet" label={t('common.cancel')} disabled={busy} onPress={onClose} />
     </Sheet>
   );
 }

@@ -1,10 +1,9 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 import styled from 'styled-components/native';
 import { ActionButton } from './ActionButton';
 import { Card } from './Layout';
 import { Body } from './Typography';
+import { useAnnouncement } from './useAnnouncement';
 
 const Floating = styled(Card)(({ theme }) => ({
   width: '92%',
@@ -19,8 +18,7 @@ const Floating = styled(Card)(({ theme }) => ({
 
 /** A passing message, with an `action` (`{label, onPress}`) if it has one. */
 export function FloatingMessage({ text, tone, action, ...props }) {
-  // On a phone, a role announces nothing by itself.
-  useEffect(() => void AccessibilityInfo.announceForAccessibility(text), [text]);
+  useAnnouncement(true, text);
   return (
     <Floating role="status" $tone={tone} {...props}>
       <Body $color="strong">{text}</Body>
