@@ -54,6 +54,8 @@ const shared = {
   touchTarget: 44,
   pageWidth: 720,
   wideScreen: 900,
+  threeColumns: 1200,
+  widestPage: 1440,
 };
 
 const fills = { primary: '#0284c7', primaryFill: '#0369a1', dangerFill: '#dc2626', onFill: '#fff' };

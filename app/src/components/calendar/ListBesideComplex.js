@@ -1,0 +1,86 @@
+import { useCallback, useState } from 'react';
+import { useSelector, useStore } from 'react-redux';
+import styled from 'styled-components/native';
+import { ChosenComplex, ShowBeside } from '../../hooks/useOpenComplex';
+import { useWords } from '../../hooks/useWords';
+import { selectTimeline } from '../../store/content';
+import { EmptyState, IconButton } from '../common';
+import { ComplexDetail } from '../complex/ComplexDetail';
+import { useIsWide } from './useIsWide';
+import { usePaneKeys } from './usePaneKeys';
+
+const LIST_SHARE = 0.42;
+
+const Columns = styled.View(({ theme }) => ({
+  flex: 1,
+  flexDirection: 'row',
+  width: '100%',
+  maxWidth: theme.widestPage,
+  alignSelf: 'center',
+}));
+const ListSide = styled.View(({ $share }) => ({ width: `${$share * 100}%` }));
+const Pane = styled.View(({ theme }) => ({
+  flex: 1,
+  justifyContent: 'center',
+  borderLeftWidth: 1,
+  borderColor: theme.colors.border,
+  outlineWidth: 0,
+}));
+const CloseBar = styled.View(({ theme }) => ({
+  alignItems: 'flex-end',
+  backgroundColor: theme.colors.card,
+}));
+
+function ComplexPane({ timeline, onClose }) {
+  const { t } = useWords();
+  const { name } = timeline.complex;
+  return (
+    <Pane testID="complex-pane" role="region" aria-label={name} {...usePaneKeys(onClose)}>
+      <CloseBar>
+        <IconButton icon="close" label={t('calendar.closeComplex')} onPress={onClose} />
+      </CloseBar>
+      <ComplexDetail embedded timeline={timeline} />
+    </Pane>
+  );
+}
+
+/**
+ * On a wide screen, whatever its children open with `useOpenComplex` stands beside them. They take
+ * `listShare` of the width, or with `fillsUntilChosen` all of it until a complex is opened.
+ */
+export function ListBesideComplex({ listShare = LIST_SHARE, fillsUntilChosen, children }) {
+  const { t } = useWords();
+  const store = useStore();
+  const isWide = useIsWide();
+  const [chosenId, choose] = useState(null);
+  const timeline = useSelector((state) =>
+    isWide && chosenId ? selectTimeline(state, chosenId) : undefined,
+  );
+  // A complex that has not been fetched opens on its own screen, which fetches it.
+  const show = useCallback(
+    (id) => {
+      const isKnown = Boolean(selectTimeline(store.getState(), id));
+      if (isKnown) choose(id);
+      return isKnown;
+    },
+    [store],
+  );
+  const isSplit = Boolean(timeline) || (isWide && !fillsUntilChosen);
+  return (
+    <Columns>
+      <ListSide $share={isSplit ? listShare : 1}>
+        <ShowBeside value={isWide ? show : null}>
+          <ChosenComplex value={timeline?.complex.id ?? null}>{children}</ChosenComplex>
+        </ShowBeside>
+      </ListSide>
+      {timeline && (
+        <ComplexPane key={timeline.complex.id} timeline={timeline} onClose={() => choose(null)} />
+      )}
+      {isSplit && !timeline && (
+        <Pane>
+          <EmptyState icon="business-outline" title={t('calendar.chooseComplex')} />
+        </Pane>
+      )}
+    </Columns>
+  );
+}
