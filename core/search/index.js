@@ -1,2 +1,6 @@
-export * from './searchTimelines.js';
+export * from './describeNotice.js';
+export * from './filters.js';
 export * from './inOrderOfTurn.js';
+export * from './newNotices.js';
+export * from './places.js';
+export * from './searchTimelines.js';

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState } from 'react';
 import { useTheme } from 'styled-components/native';
 import { AlertEffects } from '../components/alerts/AlertEffects';
+import { SeenOnOpening } from '../components/searches/SeenOnOpening';
 import { useWords } from '../hooks/useWords';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { AlertCheckupScreen } from '../screens/alerts/AlertCheckupScreen';
@@ -13,6 +14,8 @@ import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { DocumentImportScreen } from '../screens/profile/DocumentImportScreen';
 import { EligibilityScreen } from '../screens/profile/EligibilityScreen';
 import { PointsScreen } from '../screens/profile/PointsScreen';
+import { NewNoticesScreen } from '../screens/searches/NewNoticesScreen';
+import { SavedSearchScreen } from '../screens/searches/SavedSearchScreen';
 import { withBoundary } from './ScreenBoundary';
 import { TabsNavigator } from './TabsNavigator';
 import { linking } from './linking';
@@ -20,6 +23,13 @@ import { linking } from './linking';
 const Stack = createNativeStackNavigator();
 
 const NO_HEADER = { headerShown: false };
+
+const OpenedComplex = (props) => (
+  <>
+    <ComplexScreen {...props} />
+    <SeenOnOpening complexId={props.route.params.id} />
+  </>
+);
 
 function navigationTheme({ isDark, colors, font }) {
   const base = isDark ? DarkTheme : DefaultTheme;
@@ -67,7 +77,7 @@ export function RootNavigator() {
       >
         <Stack.Screen name="Tabs" component={TabsNavigator} options={NO_HEADER} />
         <Stack.Screen name="Onboarding" component={OnboardingScreen} options={NO_HEADER} />
-        <Stack.Screen name="Complex" component={ComplexScreen} />
+        <Stack.Screen name="Complex" component={OpenedComplex} />
         <Stack.Screen name="Announcement" component={AnnouncementScreen} />
         <Stack.Screen name="Eligibility" component={EligibilityScreen} />
         <Stack.Screen name="DocumentImport" component={DocumentImportScreen} />
@@ -75,6 +85,16 @@ export function RootNavigator() {
         <Stack.Screen name="Account" component={AccountScreen} />
         <Stack.Screen name="AlertCheckup" component={AlertCheckupScreen} />
         <Stack.Screen name="DueAlerts" component={DueAlertsScreen} />
+        <Stack.Screen
+          name="NewNotices"
+          component={NewNoticesScreen}
+          options={{ title: t('searches.new') }}
+        />
+        <Stack.Screen
+          name="SavedSearch"
+          component={SavedSearchScreen}
+          options={{ title: t('searches.title') }}
+        />
       </Stack.Navigator>
       {isReady && <AlertEffects />}
     </NavigationContainer>

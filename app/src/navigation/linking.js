@@ -16,6 +16,8 @@ export const linking = {
       Account: 'account',
       AlertCheckup: 'alerts/check',
       DueAlerts: 'alerts',
+      NewNotices: 'new',
+      SavedSearch: 'searches/:id',
     },
   },
 };

@@ -6,6 +6,7 @@ import { createContentApi } from './contentApi';
 import { createDetailsApi } from './detailsApi';
 import { createDocumentServices } from './documents';
 import { fileStorage } from './fileStorage';
+import { createGainsApi } from './gainsApi';
 import { rowStorage } from './rowStorage';
 
 /** Everything outside the app. Thunks and listeners get it as their extra argument. */
@@ -18,6 +19,7 @@ export function createServices(backend = createBackend()) {
     onOutage: backend.onOutage,
     contentApi: createContentApi(backend),
     detailsApi: createDetailsApi(backend),
+    gainsApi: createGainsApi(backend),
     ...createAccountServices(backend),
     ...createAlertServices(),
     ...createDocumentServices(),

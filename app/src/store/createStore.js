@@ -7,6 +7,7 @@ import { faultsSlice, reportFault } from './faultsSlice';
 import { createPersistence } from './persistence/createPersistence';
 import { preferencesArea } from './preferences';
 import { profileArea } from './profile';
+import { searchesArea } from './searches';
 import { watchArea } from './watch';
 
 // An area is `{slices, stored, listen}`. `stored` says how its slices are kept on the device (see
@@ -17,6 +18,7 @@ const AREAS = [
   watchArea,
   alertsArea,
   profileArea,
+  searchesArea,
   detailsArea,
   actsArea,
   { slices: [faultsSlice] },

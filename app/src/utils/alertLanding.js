@@ -7,5 +7,6 @@ export function whereTapLeads({ kind, at, parts }) {
     const [{ complexId: id }] = parts;
     return { route: ['Complex', { id }], path: `/complex/${id}` };
   }
+  if (kind === 'notices') return { route: ['NewNotices'], path: '/new' };
   return kind === 'alerts' ? { route: ['DueAlerts', { at }], path: `/alerts?at=${at}` } : WATCHLIST;
 }

@@ -12,6 +12,7 @@ const CHANNELS = {
   deadline: { importance: AndroidImportance.HIGH },
   normal: { importance: AndroidImportance.HIGH },
   silent: { importance: AndroidImportance.DEFAULT, sound: null, enableVibrate: false },
+  notices: { importance: AndroidImportance.DEFAULT },
 };
 
 const isAndroid = () => Platform.OS === 'android';
@@ -73,11 +74,15 @@ async function blockedChannels() {
 }
 
 // `granted` is not read: on Android 13 it can be true while notifications are switched off.
-const describePermission = async ({ status, canAskAgain, ios }) => ({
-  status: status === 'granted' && ios?.allowsAlert === false ? 'denied' : status,
-  canAsk: status !== 'granted' && canAskAgain,
-  blockedChannels: await blockedChannels(),
-});
+async function describePermission({ status, canAskAgain, ios }) {
+  const blocked = await blockedChannels();
+  return {
+    status: status === 'granted' && ios?.allowsAlert === false ? 'denied' : status,
+    canAsk: status !== 'granted' && canAskAgain,
+    blockedChannels: blocked.filter((id) => id !== 'notices'),
+    blocksNotices: blocked.includes('notices'),
+  };
+}
 
 function listen({ onTap }) {
   let lastTap;

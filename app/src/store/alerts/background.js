@@ -1,19 +1,26 @@
-import { refreshStarred } from '../content';
+import { refreshContent, selectFreshness } from '../content';
+import { lookForNewNotices } from '../searches/actions';
+import { tellOfNotices } from '../searches/telling';
 import { syncWatchlist } from '../watch';
 import { tellOfChanges } from './news';
 import { reconcileAlerts } from './reconcile';
+import { alertMemoryChanged } from './slices';
 
 /** The work of a background run. Resolves to whether the backend was reached. */
 export const refreshInBackground =
   () =>
-  async (dispatch, getState, { storage }) => {
+  async (dispatch, getState, { now, storage }) => {
     // The system may end the run at any moment, so what needs no network comes first.
+    dispatch(alertMemoryChanged({ ranInBackgroundAt: now() }));
     await dispatch(reconcileAlerts({ afresh: true }));
     await dispatch(tellOfChanges());
     await dispatch(syncWatchlist());
-    const problem = await dispatch(refreshStarred());
+    // Also with no saved search, or the request itself would show that there is one.
+    await dispatch(refreshContent());
+    dispatch(lookForNewNotices());
+    await dispatch(tellOfNotices());
     await dispatch(reconcileAlerts());
     await dispatch(tellOfChanges());
     await storage.flush();
-    return problem === null;
+    return selectFreshness(getState()).problem === null;
   };

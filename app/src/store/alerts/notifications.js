@@ -94,6 +94,9 @@ export const testNotification = (words, at) => ({
 });
 
 export const notifierLabels = ({ t }) => ({
-  channels: Object.fromEntries(URGENCIES.map((level) => [level, t(`alerts.channel.${level}`)])),
+  channels: {
+    ...Object.fromEntries(URGENCIES.map((level) => [level, t(`alerts.channel.${level}`)])),
+    notices: t('searches.channel'),
+  },
   decline: t('alerts.decline'),
 });

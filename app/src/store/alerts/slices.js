@@ -10,6 +10,8 @@ const AlertMemorySchema = v.object({
   // Android reports a user who was never asked as one who refused.
   hasAskedPermission: v.boolean(),
   hasOfferedBatteryHelp: v.boolean(),
+  // Being allowed to run in the background is no proof that the system ever starts a run.
+  ranInBackgroundAt: v.optional(v.nullable(v.number()), null),
 });
 
 export const STORED_ALERT_MEMORY = {
@@ -27,6 +29,7 @@ export const alertMemorySlice = createSlice({
     switchedPast: {},
     hasAskedPermission: false,
     hasOfferedBatteryHelp: false,
+    ranInBackgroundAt: null,
   },
   reducers: {
     alertMemoryChanged: (memory, { payload }) => ({ ...memory, ...payload }),

@@ -1,6 +1,8 @@
 import { HOUR, armingWindow } from '@aptcal/core';
 import { selectIsStorageUnreadable } from '../persistence/storageSlice';
 import { selectWords } from '../preferences';
+import { GIVING_WAY, wantedForSearches } from '../searches/notifications';
+import { selectIsUnopened, selectNotifiesOfNotices } from '../searches/selectors';
 import { selectWatchItem } from '../watch';
 import { selectInstants, selectStars } from './selectors';
 import { alertsNotification, renewalNotification } from './notifications';
@@ -49,14 +51,19 @@ export function compareWithPhone(state, listed, now) {
     alertsNotification(words, instant, selectStars(state)),
   );
   if (window.renewAt) wanted.push(renewalNotification(words, window));
+  wanted.push(...wantedForSearches(state, window, from, now));
 
   const wantedIds = new Set(wanted.map(({ id }) => id));
   // Too late to arm again, but it may yet arrive, and cancelling it would lose it.
-  const isOnItsWay = ({ kind, at, parts }) =>
-    kind === 'alerts' &&
-    at <= from &&
-    at > now - STILL_ON_ITS_WAY &&
-    parts.some(({ complexId }) => mentions(planned.get(at), complexId));
+  const isOwed = ({ kind, at }, complexId) =>
+    kind === 'notices'
+      ? at <= from + GIVING_WAY &&
+        selectNotifiesOfNotices(state) &&
+        selectIsUnopened(state, complexId)
+      : kind === 'alerts' && at <= from && mentions(planned.get(at), complexId);
+  const isOnItsWay = (notification) =>
+    notification.at > now - STILL_ON_ITS_WAY &&
+    notification.parts.some(({ complexId }) => isOwed(notification, complexId));
   const isStray = (notification) =>
     !wantedIds.has(notification.id) &&
     !isOnItsWay(notification) &&

@@ -1,4 +1,12 @@
-import { HOUSING_TYPES, REGIONS, SUPPLY_TYPES } from '@aptcal/core';
+import {
+  HOUSING_TYPES,
+  NO_OFFER_FILTERS,
+  OfferFiltersSchema,
+  REGIONS,
+  SUPPLY_TYPES,
+  narrowsOffers,
+  withToggled,
+} from '@aptcal/core';
 import { createSlice } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 
@@ -9,18 +17,18 @@ export const FILTER_CHOICES = {
 };
 
 export const FiltersSchema = v.object({
-  regions: v.array(v.picklist(REGIONS)),
-  housingTypes: v.array(v.picklist(HOUSING_TYPES)),
-  supplyTypes: v.array(v.picklist(SUPPLY_TYPES)),
+  ...OfferFiltersSchema.entries,
+  openNow: v.optional(v.boolean(), false),
   eligibleOnly: v.boolean(),
 });
 
 const NO_FILTERS = {
-  regions: [],
-  housingTypes: [],
-  supplyTypes: [],
+  ...NO_OFFER_FILTERS,
+  openNow: false,
   eligibleOnly: false,
   showMaybes: false,
+  // Whether to list those whose price or size is asked about, but unknown.
+  showUnknown: false,
 };
 
 /** Shared by the calendar and the search. */
@@ -28,12 +36,9 @@ export const filtersSlice = createSlice({
   name: 'filters',
   initialState: NO_FILTERS,
   reducers: {
-    filterToggled(filters, { payload: { group, choice } }) {
-      const chosen = filters[group];
-      filters[group] = chosen.includes(choice)
-        ? chosen.filter((other) => other !== choice)
-        : [...chosen, choice];
-    },
+    /** `choice` may be a list, which then goes on and off as one. */
+    filterToggled: (filters, { payload: { group, choice } }) =>
+      withToggled(filters, group, [choice].flat()),
     filtersChanged: (filters, { payload }) => ({ ...filters, ...payload }),
     filtersCleared: () => NO_FILTERS,
   },
@@ -43,5 +48,7 @@ export const { filterToggled, filtersChanged, filtersCleared } = filtersSlice.ac
 
 export const selectFilters = (state) => state.filters;
 
-export const selectHasFilters = ({ filters }) =>
-  filters.eligibleOnly || Object.keys(FILTER_CHOICES).some((group) => filters[group].length > 0);
+/** Whether anything but "Eligible only" is chosen. */
+export const selectIsNarrowed = ({ filters }) => filters.openNow || narrowsOffers(filters);
+
+export const selectHasFilters = (state) => state.filters.eligibleOnly || selectIsNarrowed(state);

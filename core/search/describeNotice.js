@@ -1,0 +1,17 @@
+import { describeTiming, placeName, priceRange, sizeRange, stageLabel } from '../words/index.js';
+
+/** `{timing, facts}`: when a new complex takes applications as seen from `asOf`, and what it is. */
+export function describeNotice(words, { complex, segments }, asOf) {
+  const next = segments.find(({ isApplication, over }) => isApplication && asOf < over);
+  const facts = [
+    placeName(words, complex),
+    sizeRange(complex),
+    priceRange(words, complex, { isShort: true }),
+  ];
+  return {
+    timing: next
+      ? `${stageLabel(words, next, complex)}: ${describeTiming(words, next, asOf).sentence}`
+      : words.t('schedule.noDates'),
+    facts: facts.filter(Boolean).join(' · '),
+  };
+}
