@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { Lexer, Parser, isSeq, parseAllDocuments, visit } from 'yaml';
+import { Lexer, LineCounter, Parser, isSeq, parseAllDocuments, visit } from 'yaml';
 import { ComplexIdField } from '#core';
 import { readEntry } from './entry.js';
 
@@ -7,20 +7,30 @@ const QUOTING_ADVICE =
   'Indent with spaces, and put "double quotes" around a value that starts with \' or [ or holds ": "';
 // A score table's option, the deepest value of an entry, is nine levels down.
 const DEEPEST_NESTING = 20;
+const MOST_ITEMS = 1000;
 /** The fields that take any text, and so would take the front part of one without complaint. */
 const FREE_TEXT = new Set(
   `name address district dong operator audience label value title estate builder contractPlace text
   papers group condition`.split(/\s+/),
 );
 
-/** The library builds values by recursion, so a deep enough file would overflow the stack. */
-function refuseDeepNesting(text) {
+/**
+ * The library builds values by recursion and compares each key with every other, so a file that
+ * is deep or wide enough would overflow the stack or take minutes.
+ */
+function refuseOversized(text) {
   const parser = new Parser();
+  let parts = 0;
   for (const lexeme of new Lexer().lex(text)) {
-    Array.from(parser.next(lexeme));
-    if (parser.stack.length > DEEPEST_NESTING) {
+    const done = Array.from(parser.next(lexeme));
+    parts += done.filter(({ type }) => type === 'document' || type === 'error').length;
+    const isDeep = parser.stack.length > DEEPEST_NESTING;
+    const isWide =
+      parts > MOST_ITEMS || parser.stack.some(({ items }) => items?.length > MOST_ITEMS);
+    if (isDeep || isWide) {
+      const fault = isDeep ? `nested over ${DEEPEST_NESTING} deep` : `over ${MOST_ITEMS} in a row`;
       const line = text.slice(0, parser.offset).split('\n').length;
-      throw new Error(`Values are nested over ${DEEPEST_NESTING} deep at line ${line}`);
+      throw new Error(`Values are ${fault} at line ${line}`);
     }
   }
 }
@@ -46,11 +56,19 @@ function findCutValues(node, text) {
 function writtenEntries(text) {
   // Text pasted from a web page or a word processor brings spaces that YAML does not know.
   const plain = text.replace(/\r\n?/g, '\n').replace(/[\u00a0\u3000]/g, ' ');
-  refuseDeepNesting(plain);
-  const documents = parseAllDocuments(plain, { schema: 'failsafe' });
+  if (/^```/m.test(plain)) throw new Error('Remove the lines that start with ```');
+  refuseOversized(plain);
+  const lineCounter = new LineCounter();
+  const documents = parseAllDocuments(plain, {
+    schema: 'failsafe',
+    prettyErrors: false,
+    lineCounter,
+  });
   const [error] = documents.flatMap(({ errors }) => errors);
-  if (error)
-    throw new Error(`${error.message.split('\n')[0].replace(/:$/, '')}. ${QUOTING_ADVICE}`);
+  if (error) {
+    const { line, col } = lineCounter.linePos(error.pos[0]);
+    throw new Error(`${error.message} at line ${line}, column ${col}. ${QUOTING_ADVICE}`);
+  }
   return documents.flatMap((document) => {
     const nodes = isSeq(document.contents) ? document.contents.items : [document.contents];
     return [document.toJS() || []]

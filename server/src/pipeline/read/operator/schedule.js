@@ -1,14 +1,13 @@
 // The `schedule` of an operator's entry: each stage's periods, as the announcement prints them.
 import * as v from 'valibot';
 import { SPECIAL_CATEGORIES, STAGES } from '#core';
-import { parsePrintedPeriod } from '../../../reader/index.js';
-import { FilledText, mapping, oneOf, oneOrMore, readWith } from './values.js';
+import { FilledText, mapping, oneOf, oneOrMore, parsePeriodText, readWith } from './values.js';
 
 const MOST_PERIODS = 60;
 
 /** `{from, to, hours, time, closedOn}`, with only what the text gives. */
 function printedIn(text, nearDay) {
-  const { from, to, hours, time, closedOn } = parsePrintedPeriod(text, { nearDay });
+  const { from, to, hours, time, closedOn } = parsePeriodText(text, nearDay);
   return {
     ...(from && { from, to }),
     ...(hours && { hours }),

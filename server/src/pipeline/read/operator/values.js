@@ -82,10 +82,21 @@ export const Region = reading('a province, or 전국', (text) =>
 );
 export const Link = v.pipe(Text, WebLinkField);
 
+const YEAR_LAST = /(?<![\d./-])\d\d?([./-]) ?\d\d?\1 ?20\d\d(?![./-]\d| ?년)/;
+
+export function parsePeriodText(text, nearDay) {
+  try {
+    return parsePrintedPeriod(text, { nearDay });
+  } catch (cause) {
+    if (!YEAR_LAST.test(text)) throw cause;
+    throw new Error(`Cannot read "${text}": write the year first, as in 2030.03.01`, { cause });
+  }
+}
+
 export const Day = v.pipe(
   Text,
   readWith((text) => {
-    const { from, to } = parsePrintedPeriod(text);
+    const { from, to } = parsePeriodText(text);
     if (!from || from !== to) throw new Error(`"${text}" is not one date`);
     return from;
   }),
