@@ -11,10 +11,11 @@ export const DISTRICT_PLACES = distinct(
   DISTRICTS.flatMap(({ region, city, name }) => [pathOf(region, city), pathOf(region, name)]),
 ).filter((place) => place.includes(' '));
 
+export const FORMER_PLACES = FORMER_DISTRICTS.map(({ region, name }) => pathOf(region, name));
+
 export const isWithin = (place, outer) => place === outer || place.startsWith(`${outer} `);
 
-/** The place one step up, or '' above a region. */
-export const parentPlace = (place) => place.split(' ').slice(0, -1).join(' ');
+const parentPlace = (place) => place.split(' ').slice(0, -1).join(' ');
 
 export const placesIn = remembering((outer) =>
   DISTRICT_PLACES.filter((place) => parentPlace(place) === outer),
