@@ -4,3 +4,4 @@ export * from './inOrderOfTurn.js';
 export * from './newNotices.js';
 export * from './places.js';
 export * from './searchTimelines.js';
+export * from './sortTimelines.js';

@@ -5,7 +5,7 @@ import fc from 'fast-check';
 import { toTimeline } from '../schedule/index.js';
 import { findTurn } from '../steps/index.js';
 import { at, makeListing, rankedPeriods } from '../testing/index.js';
-import { inOrderOfTurn, searchTimelines } from './index.js';
+import { inOrderOfTurn, searchTimelines, sortTimelines } from './index.js';
 
 const ENTRIES = [
   ['래미안 가온숲', '서울', '서초구'],
@@ -14,7 +14,9 @@ const ENTRIES = [
   ['서울숲 가온', '경기', '광주시'],
   ['첨단 누리', '광주', '북구'],
   ['바다 누리', '전남', '여수시'],
-].map(([name, region, district]) => toTimeline(makeListing({ name, region, district })));
+].map(([name, region, district]) =>
+  toTimeline(makeListing({ name, region, district, address: '' })),
+);
 
 function finds(indexes, ...queries) {
   for (const query of queries) {
@@ -50,6 +52,64 @@ test('a region by any of its names, with or without a district', () => {
   finds([4, 5], '전남광주통합특별시');
   finds([3, 4], '광주');
   finds([5], '전남', '전라남도');
+});
+
+test("in people's own words: a dong, a city and its 구, a former district, a kind, English", () => {
+  const unranked = (kind) => ({ offer: kind, supplyTypes: [kind] });
+  const rental = { offer: 'publicRental', supplyTypes: ['general'] };
+  const complexes = {
+    banpo: { dong: '반포동', address: '서울특별시 서초구 반포동 1, 잠원동 2 일원' },
+    suwon: { region: '경기', district: '수원시 영통구', ...unranked('unranked') },
+    yongin: { region: '경기', district: '용인시 수지구', ...unranked('remaining') },
+    geomdan: { region: '인천', district: '검단구', ...unranked('random') },
+    seohae: { region: '인천', district: '서해구', housingType: 'officetel', supplyTypes: [] },
+    busan: {
+      region: '부산',
+      district: '서구',
+      housingType: 'happyHousing',
+      ...rental,
+      households: ['newlywed'],
+    },
+  };
+  const timelines = Object.entries(complexes).map(([id, fields]) =>
+    toTimeline(makeListing({ id, address: '', ...fields })),
+  );
+  for (const [queries, expected] of [
+    ['반포동|반포|잠원동|서초구반포동|서초 반포|Seoul', 'banpo'],
+    ['수원영통|수원시영통구|경기수원영통|수원 영통구', 'suwon'],
+    ['용인수지|재공급', 'yongin'],
+    ['인천 서구|인천서구|인천광역시 서구', 'geomdan seohae'],
+    ['무순위|줍줍|잔여|unranked', 'suwon yongin geomdan'],
+    ['Gyeonggi|gyeong|경기 줍줍', 'suwon yongin'],
+    ['오피스텔', 'seohae'],
+    ['행복주택|임대', 'busan'],
+    ['신혼|신혼부부', 'banpo busan'],
+  ]) {
+    for (const query of queries.split('|')) {
+      const found = searchTimelines(timelines, query).map(({ complex }) => complex.id);
+      assert.equal(found.join(' '), expected, query);
+    }
+  }
+});
+
+test('each order puts the unknown last, and what has closed after that', () => {
+  const timelines = [
+    { id: 'a', salePriceMin: null, noticeDate: '2027-01-02' },
+    { id: 'b', salePriceMin: 9e8, noticeDate: null },
+    { id: 'c', offer: 'publicRental', rent: { deposit: 5e7 }, noticeDate: '2027-01-03' },
+    { id: 'z', salePriceMin: 1, noticeDate: '2027-01-04', periods: rankedPeriods('2026-12-01') },
+  ].map((fields) => toTimeline(makeListing(fields)));
+  const options = { now: at('2027-01-04 12:00'), gains: { a: 1e7, b: -2e8, z: -9e8 } };
+  const sorted = (order) =>
+    sortTimelines(timelines, order, options)
+      .map(({ complex }) => complex.id)
+      .join('');
+  assert.deepEqual(['deadline', 'newest', 'price', 'benefit'].map(sorted), [
+    'abcz',
+    'cabz',
+    'cbaz',
+    'bacz',
+  ]);
 });
 
 test('a name comes before a place', () => finds([3, 0], '서울'));

@@ -1,0 +1,81 @@
+// What a complex is found by besides its name, in the words that applicants type.
+import { distinct, remembering } from '../collections.js';
+import { regionSpellings } from '../regions/index.js';
+import { FORMER_DISTRICTS } from '../regions/reforms.js';
+import placeNames from '../words/strings/place.js';
+import { fold } from './hangulPattern.js';
+
+/** 전남광주통합특별시 counts only once it is being typed, or 광주 would find all of 전남. */
+export const MERGED_START = '전남광';
+
+const FAMILY = '무순위청약 줍줍 잔여세대 unranked';
+
+// By housing type, supply type or household. A word is found by any part of it.
+const KIND_WORDS = {
+  privateApt: '민간분양 민영아파트 private apartment',
+  publicApt: '공공분양 공공아파트 public apartment',
+  officetel: '오피스텔 officetel',
+  urbanHousing: '도시형생활주택 urban housing',
+  privateRental: '민간임대주택 private rental',
+  publicRental: '공공임대주택 public rental',
+  happyHousing: '행복주택 공공임대주택 happy housing rental',
+  newlywed: '신혼부부 신혼특공 특별공급 newlyweds',
+  firstTime: '생애최초특공 생초 특별공급 firsttime',
+  multiChild: '다자녀특공 특별공급 multichild',
+  newborn: '신생아특공 특별공급 newborn',
+  youth: '청년 youth',
+  unranked: FAMILY,
+  remaining: `${FAMILY} 불법행위재공급 취소후재공급 remaining`,
+  random: `${FAMILY} 임의공급 random`,
+};
+
+const DONG = /[가-힣]+\d*[동읍면리가](?![가-힣])/g;
+
+/** "수원시 영통구" is also 수원영통구, and 검단구 is also the 서구 that it was part of. */
+function districtSpellings(region, district) {
+  const former = FORMER_DISTRICTS.filter(
+    (one) => one.region === region && one.successors.includes(district),
+  );
+  return distinct([district, district.replace(/시 /, ''), ...former.map(({ name }) => name)]);
+}
+
+/** The district under every name that it and its region have had. */
+const placeWords = remembering((key) => {
+  const [region, district, withMerged] = key.split('|');
+  const regions = distinct([...regionSpellings(region), region]).filter(
+    (spelling) => withMerged || !spelling.startsWith(MERGED_START),
+  );
+  const districts = districtSpellings(region, district);
+  return [
+    ...regions.flatMap((name) => districts.map((own) => name + own)),
+    placeNames.en[region] ?? '',
+  ]
+    .map(fold)
+    .join(' ');
+});
+
+const kindWords = remembering((kinds) =>
+  distinct(kinds.split(',').flatMap((kind) => KIND_WORDS[kind]?.split(' ') ?? [])).join(' '),
+);
+
+function listKeywords(complex, withMerged) {
+  const { region, district, dong, address, housingType, supplyTypes, households } = complex;
+  return [
+    placeWords(`${region}|${district}|${withMerged || ''}`),
+    // A large site lies in several, and only the first is the complex's own `dong`.
+    dong ? `${district}${dong}`.replaceAll(' ', '') : '',
+    address.match(DONG)?.join(' ') ?? '',
+    kindWords(`${housingType},${supplyTypes},${households}`),
+  ].join(' ');
+}
+
+const usualKeywords = new WeakMap();
+
+/** Folded words with spaces between them, so that no pattern can run from one into the next. */
+export function keywordsOf(complex, withMerged) {
+  if (withMerged && regionSpellings(complex.region)[0]?.startsWith(MERGED_START)) {
+    return listKeywords(complex, true);
+  }
+  if (!usualKeywords.has(complex)) usualKeywords.set(complex, listKeywords(complex, false));
+  return usualKeywords.get(complex);
+}
