@@ -8,5 +8,12 @@ ArrayBuffer.prototype.transferToFixedLength ??= function transferToFixedLength(l
   return this.slice(0, length);
 };
 
+const { push } = Array.prototype;
+
 export const { AnnotationMode, OPS, Util, getDocument } =
   await import('pdfjs-dist/legacy/build/pdf.mjs');
+// Loaded now, pdf.js finds its parser in place and does not load it at the first file.
+await import('pdfjs-dist/legacy/build/pdf.worker.mjs');
+
+// Both replace `push` to mend a corner that no PDF reaches, which makes all reading far slower.
+Array.prototype.push = push;

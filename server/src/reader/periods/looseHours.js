@@ -20,9 +20,9 @@ import { decideChannel, isAboutTextMessage, isPostingStage } from './stages.js';
 const isLunch = ({ label, after, hours }) => !hours?.lunch && namesLunch(label, after);
 
 /** Outside a schedule's table: a show house's opening hours, or hours that open some sentence. */
-const isAside = ({ label, headers, node }) =>
+const isAside = ({ label, after, headers, node }) =>
   !headers.length &&
-  (namesOpeningHours(label) || (!/[가-힣]/.test(label) && endsSentence(node.text)));
+  (namesOpeningHours(label + after) || (!/[가-힣]/.test(label) && endsSentence(node.text)));
 
 const isUntimed = ({ hours, time }) => !hours && !time;
 

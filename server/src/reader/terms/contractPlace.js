@@ -19,7 +19,7 @@ const ONLINE = /전자계약|시스템|https?:|www\.|청약홈|청약플러스/;
 const PLACE_LABEL = /(?:장소|위치)(?:\(.*\)|및(?:문의처?|연락처))?$/;
 const PHONE =
   /[,/(]? ?(?:[☎☏]|(?:문의|전화|Tel)[가-힣 ]{0,4}[:：.]).*|\(?\b\d{2,4} ?- ?\d{3,4}-\d{4}\)?/i;
-const TIMES = /\(?\d\d?:\d\d ?[~∼～-] ?\d\d?:\d\d\)?/g;
+const TIMES = /\(?(?:운영 ?시간[ :：]*)?\d\d?:\d\d ?[~∼～-] ?\d\d?:\d\d\)?/g;
 
 const namesContract = (label) => stagesIn(label).includes('contract');
 
@@ -67,7 +67,9 @@ function inTable(table) {
       placeIn(withoutNotes(cell.nodes).map((node) => node.text));
     if (!text) return [];
     const [left, above] = [cellsLeftOf, cellsAbove].map((near) => labelsIn(near(table, cell)));
-    if ([...left, ...above, ...table.headings.slice(0, 1)].some(isAnotherOccasion)) return [];
+    // One cell may serve the winners' row and the reserves' below it.
+    const ownRow = labelsIn(cellsLeftOf(table, cell).filter(({ top }) => top <= cell.top));
+    if ([...ownRow, ...above, ...table.headings.slice(0, 1)].some(isAnotherOccasion)) return [];
     const firstRow = labelsIn(table.cells.filter(({ top }) => top === table.top));
     const heading = table.headings.slice(0, 1);
     const isLabelled =

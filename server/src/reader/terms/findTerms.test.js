@@ -109,6 +109,17 @@ for (const [name, blocks, text] of [
     ['■ 계약 장소 : 당사 견본주택', '■ 견본주택 위치 : 나래시 가람로 12'],
     PLACE,
   ],
+  [
+    'shared with the reserves',
+    [
+      table([
+        ['구분', '계약일', '장소'],
+        ['당첨자', DAY, `${PLACE}\n운영시간 10:00~18:00`],
+        ['예비입주자', '추후', '^'],
+      ]),
+    ],
+    PLACE,
+  ],
   ['without an address', ['■ 계약 장소 : 당사 견본주택'], '당사 견본주택'],
   ['of the documents only', ['■ 서류접수', `- 장소 : ${PLACE}`], undefined],
   ['of an option', [`■ 옵션 계약 장소 : ${PLACE}`], undefined],

@@ -12,6 +12,18 @@ export const findingsIn = async (pages, options) =>
     extractFindings(await readDrawings(new Uint8Array(writePdf(pages, options)), LIMITS.pages)),
   );
 
+const PROSE = '이 공고문은 시험에 쓰려고 지어낸 것이며 실제로 공급하는 주택과는 관계가 없습니다.';
+
+/** The same, with enough prose around the pages to set the body's type size. */
+export const findingsAmidProse = (...pages) =>
+  findingsIn(pages.map((page, at) => (at ? [...page, PROSE] : [PROSE, ...page])));
+
+/** One summary tab's items, each on a line. */
+export const tabIn = async (category, ...pages) =>
+  (await findingsAmidProse(...pages)).summaries
+    .find((summary) => summary.category === category)
+    ?.items.map(({ label, value }) => `${label} => ${value}`);
+
 /** A period on one line, such as `contract online 2026-12-15~2026-12-16 10:00-16:00`. */
 export function described({ stage, channel, from, to, hours, time, shortlist }) {
   const window = hours && `${hours.open}${hours.continuous ? '→' : '-'}${hours.close}`;
