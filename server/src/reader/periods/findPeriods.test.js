@@ -234,7 +234,7 @@ for (const [name, ...blocks] of [
     `■ 계약기간 : ${DATES} 10:00~16:00`,
     `※ 계약기간(${DATES} 10:00~17:00)을 지켜야 합니다.`,
   ],
-  ['that differ on the last day', `■ 계약기간 : ${DATES} 10:00~17:00 (마지막 날은 14:00까지)`],
+  ['that differ on the first day', `■ 계약기간 : ${DATES} 10:00~17:00 (첫날은 14:00까지)`],
   ['of a help desk', `■ 계약기간 : ${DATES}`, '- 문의 : 콜센터 (평일 09:00~18:00)'],
   [
     'for checking a payment',

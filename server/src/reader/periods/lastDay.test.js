@@ -58,3 +58,8 @@ for (const exception of [
     assert.deepEqual(periods, [WHOLE]);
   });
 }
+
+test('the last day’s hours may stand a few lines down', async () => {
+  const page = [CONTRACT, '- 장소 : 견본주택', '- 4월 10일(토)은 14:00에 마감합니다.'];
+  assert.deepEqual(await periodsIn(page), [WHOLE, ...PARTS]);
+});

@@ -34,10 +34,10 @@ for (const [name, blocks, dates = SALE] of [
     'an options contract deep in its chapter',
     [heading('8. 발코니 확장'), '■ 납부 일정', '○ 계약 안내', `- 계약기간 : ${DATES} 11:00~15:00`],
   ],
-  ['hours with a dated exception', [`${CONTRACT} 10:00~17:00 (단, 04.07.(수)은 15:00까지)`]],
+  ['hours with a dated exception', [`${CONTRACT} 10:00~17:00 (단, 04.06.(화)은 15:00까지)`]],
   [
     'hours with an exception further down',
-    [`${CONTRACT} 10:00~17:00`, '- 장소 : 견본주택', '- 4월 7일(수)은 14:00에 마감합니다.'],
+    [`${CONTRACT} 10:00~17:00`, '- 장소 : 견본주택', '- 4월 6일(화)은 14:00에 마감합니다.'],
   ],
   ['documents for joint title', [WINNERS, CONTRACT, `■ 부부 공동명의 서류접수 : ${LATER}`]],
   ['hours with a weekend exception', [`${CONTRACT} 평일 10:00~17:00, 토·일 10:00~13:00`]],
