@@ -198,3 +198,20 @@ test('a chosen type keeps its own lines, its size in earlier notices, and the ar
   const kept = resultsFor(results, { name: '84.9961A', areaM2: 84.9961 }).map(({ line }) => line);
   assert.deepEqual(kept, ['own 84.99A', 'earlier 84.12', 'region 서울']);
 });
+
+test("a type's special supply becomes a line for each group", () => {
+  const groups = [
+    { group: 'newlywed', units: 8, applicants: 58, competitionRate: 7.25 },
+    { group: 'agency', units: 3, applicants: 5, competitionRate: null },
+  ];
+  const lines = resultsFor([
+    { label: '66.00A', supplyType: 'special', competitionRate: 7.25, groups },
+  ]);
+  assert.deepEqual(
+    lines.map(({ label, supplyType, competitionRate }) => [label, supplyType, competitionRate]),
+    [
+      ['66.00A', 'newlywed', 7.25],
+      ['66.00A', 'agency', null],
+    ],
+  );
+});

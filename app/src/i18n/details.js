@@ -54,6 +54,9 @@ export default {
       },
       notices: '공고 {{count}}건',
       shortfall: '{{units}}세대 미달',
+      counts: '{{units}}세대에 {{applicants}}명',
+      specialNote:
+        '특별공급 경쟁률은 소득 구간과 거주지를 나누지 않은 값이라 내 당첨 확률과는 달라요.',
       myPoints: '내 가점은 {{points}}점이에요({{day}} 기준).',
       addPoints: '자격 확인하고 내 가점 비교하기',
       noPoints: '이 공고는 가점으로 뽑지 않아요.',
@@ -143,6 +146,9 @@ export default {
       notices: '{{count}} notices',
       notices_one: '1 notice',
       shortfall: '{{units}} unfilled',
+      counts: '{{applicants}} for {{units}}',
+      specialNote:
+        'A special-supply rate ignores income tiers and residence, so it is not your odds.',
       myPoints: 'Your points: {{points}}, as of {{day}}.',
       addPoints: 'Take the check to compare my points',
       noPoints: 'This offer is not decided by points.',

@@ -1,7 +1,6 @@
-import { gainInWords } from '@aptcal/core';
+import { gainInWords, shortWon } from '@aptcal/core';
 import { useWords } from '../../hooks/useWords';
 import { Pill } from '../common';
-import { roughWon } from './parts';
 import { useBenefit } from './useBenefit';
 
 /** The price benefit in one line, for a complex's header. */
@@ -15,7 +14,7 @@ export function BenefitLine({ complex }) {
   return (
     <Pill
       tone={direction === 'below' ? 'info' : 'plain'}
-      label={t(`details.price.line.${direction}`, { amount: roughWon(gap) })}
+      label={t(`details.price.line.${direction}`, { amount: shortWon(gap) })}
     />
   );
 }

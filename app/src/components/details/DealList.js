@@ -10,7 +10,7 @@ function Deal({ deal: { name, price, day, areaM2, floor, presale, buildYear } })
   const { t } = useWords();
   const facts = [
     dottedDay(day),
-    `${squareMetres(areaM2)} m²`,
+    `${squareMetres(areaM2)}\u00a0m²`,
     floor !== null && t('details.price.floor', { floor }),
     presale
       ? t('details.price.presale')
@@ -24,11 +24,15 @@ function Deal({ deal: { name, price, day, areaM2, floor, presale, buildYear } })
   );
 }
 
-function Deals({ deals, dealCount }) {
+function Deals({ deals, dealCount, salePrice, medianPrice }) {
   const { t } = useWords();
   const [shown, foldButton] = useFolded(deals, DEALS_AT_FIRST);
   return (
     <>
+      <FactRow label={t('details.price.sale')} value={formatWon(salePrice)} />
+      {medianPrice !== null && (
+        <FactRow label={t('details.price.median')} value={formatWon(medianPrice)} />
+      )}
       {shown.map((deal, index) => (
         <Fragment key={index}>
           <Divider />

@@ -1,9 +1,8 @@
-import { isNewerHome } from '@aptcal/core';
+import { isNewerHome, shortWon } from '@aptcal/core';
 import styled from 'styled-components/native';
 import { useWords } from '../../hooks/useWords';
 import { themedStyles } from '../../theme/themedStyles';
 import { Column, LightView, Note } from '../common';
-import { roughWon } from './parts';
 
 const DOT = 10;
 const HEIGHT = 34;
@@ -51,11 +50,11 @@ export function DealsChart({ size: { deals, salePrice, medianPrice }, day }) {
     .sort(([, a], [, b]) => a - b)
     .map(([name, price]) => ({
       share: shareOf(price),
-      label: t(`details.price.chart.${name}`, { amount: roughWon(price, 2) }),
+      label: t(`details.price.chart.${name}`, { amount: shortWon(price) }),
     }));
   const spoken = t('details.price.chart.range', {
-    least: roughWon(Math.min(...prices.slice(2)), 2),
-    most: roughWon(Math.max(...prices.slice(2)), 2),
+    least: shortWon(Math.min(...prices.slice(2))),
+    most: shortWon(Math.max(...prices.slice(2))),
   });
 
   return (

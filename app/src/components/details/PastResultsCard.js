@@ -46,6 +46,7 @@ export function PastResultsCard({ complex, unitType }) {
   const tables = groupedBy(results, (result) => groupTitle(t, result));
   const notes = [
     results.some(({ noticeCount }) => noticeCount) && t('details.results.areaNote'),
+    results.some(({ units }) => units) && t('details.results.specialNote'),
     hasCutoffs && usesPoints && t('details.results.belowCutoff'),
     hasCutoffs && !usesPoints && t('details.results.noPoints'),
     t('details.source', {

@@ -56,7 +56,7 @@ function Basis({ size, comparison: { periodStart, periodEnd, source } }) {
   const years = buildYears && distinct([buildYears.from, buildYears.to]).join('–');
   const facts = [
     dealsText(t, size),
-    `${least}–${most} m²`,
+    `${least}–${most}\u00a0m²`,
     years && t('details.price.built', { years }),
   ];
   const period = `${dottedDay(periodStart)}–${dottedDay(periodEnd)}`;

@@ -17,7 +17,9 @@ function rowNames(words, { label, year, supplyType, audience, noticeCount }) {
   return [label, [round, audience && audienceName(words, audience)].filter(Boolean).join(' · ')];
 }
 
-function rateText(t, { competitionRate, shortfall }) {
+function rateText(t, { competitionRate, shortfall, units, applicants }) {
+  // A group that is filled by nomination has no rate.
+  if (competitionRate === null && units) return t('details.results.counts', { units, applicants });
   if (shortfall)
     return t('details.results.shortfall', { units: new BigNumber(shortfall).toFormat() });
   return competitionRate === null ? NOTHING : `${new BigNumber(competitionRate).toFormat(2)}:1`;
@@ -48,7 +50,7 @@ function ResultLine({ complex, result, columns, points }) {
         <Note>{hint}</Note>
       </>
     ),
-    rate: <Body>{rateText(t, result)}</Body>,
+    rate: <Body $right>{rateText(t, result)}</Body>,
     cutoff: (
       <>
         {' '}

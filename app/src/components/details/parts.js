@@ -1,8 +1,6 @@
-import BigNumber from 'bignumber.js';
 import { useState } from 'react';
 import styled from 'styled-components/native';
 import { useWords } from '../../hooks/useWords';
-import { formatWon } from '../../utils/formatWon';
 import { ActionButton, Body, Column, Note, Row, Strong } from '../common';
 
 const Amount = styled(Body).attrs({ $bold: true, $color: 'strong' })({ marginLeft: 'auto' });
@@ -11,14 +9,6 @@ const Amount = styled(Body).attrs({ $bold: true, $color: 'strong' })({ marginLef
 export const dottedDay = (day) => day.replaceAll('-', '.');
 
 export const squareMetres = (area) => Math.floor(Number((area * 100).toFixed(6))) / 100;
-
-const EOK = 100_000_000;
-
-/** 1.9억 where room is short. Under 1억, in 만 원. */
-export const roughWon = (amount, decimals = 1) =>
-  amount < EOK
-    ? formatWon(new BigNumber(amount).shiftedBy(-4).integerValue().shiftedBy(4).toNumber())
-    : `${new BigNumber(amount).dividedBy(EOK).decimalPlaces(decimals).toFormat()}억`;
 
 export const signed = (points) => (points < 0 ? `−${-points}` : `+${points}`);
 

@@ -20,7 +20,8 @@ const CHIPS = {
   company: LIVES_WITH.map((value) => [value, `profile.livesWith.${value}`]),
 };
 
-const toOptions = (names) => names.map((name) => ({ value: name, label: name }));
+const toOptions = (t, places) =>
+  places.map((value) => ({ value, label: t(`place.${value}`, { defaultValue: value }) }));
 
 function AnswerField({ name, answer, reading, showsError, onChange }) {
   const { t } = useWords();
@@ -35,7 +36,7 @@ function AnswerField({ name, answer, reading, showsError, onChange }) {
     return <ChipsField {...{ label, hint, options, onChange }} value={answer} />;
   }
   if (!TYPED[kind]) {
-    const options = toOptions(kind === 'region' ? REGIONS : citiesIn(profile.residenceRegion));
+    const options = toOptions(t, kind === 'region' ? REGIONS : citiesIn(profile.residenceRegion));
     return <ChoiceField {...{ label, hint, options, onChange }} value={profile[name]} />;
   }
   return (

@@ -11,6 +11,7 @@ function fieldInBrief(t, profile, name) {
   const { kind } = PROFILE_FIELDS[name];
   const value = profile[name];
   if (kind === 'flag') return t(`profile.brief.${name}.${value ? 'yes' : 'no'}`);
+  if (kind === 'region') return t(`place.${value}`);
   if (kind === 'company') return t(`profile.livesWith.${value}`);
   const shown = kind === 'won' ? formatWon(value) : toAnswers(profile)[name];
   return t(`profile.brief.${name}`, { value: shown, defaultValue: shown });

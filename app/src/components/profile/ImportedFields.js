@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { useNow } from '../../hooks/useNow';
 import { useWords } from '../../hooks/useWords';
 import { profileSaved, selectAnswers } from '../../store/profile';
-import { ActionButton, Body, Card, Heading, Note } from '../common';
+import { ActionButton, Body, Callout, Card, Heading } from '../common';
 import { AnswerFields } from './AnswerFields';
 
 /** What the certificates say, to confirm and edit. Saving keeps the other answers, saved or only typed. */
@@ -44,9 +44,7 @@ export function ImportedFields({ values, onSaved }) {
         onChange={(change) => setEdits({ ...edits, ...withConsequences(answers, change) })}
       />
       {wasRefused && Object.keys(reading.errors).length > 0 && (
-        <Note role="alert" $color="danger">
-          {t('profile.documents.fixFirst')}
-        </Note>
+        <Callout role="alert" tone="danger" text={t('profile.documents.fixFirst')} />
       )}
       <ActionButton label={t('common.save')} onPress={save} />
     </Card>

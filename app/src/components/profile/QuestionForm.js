@@ -1,9 +1,8 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useWords } from '../../hooks/useWords';
 import { selectHasChangedAnswers } from '../../store/profile';
 import { Card, Title } from '../common';
+import { useAnnouncement } from '../common/useAnnouncement';
 import { AnswerFields } from './AnswerFields';
 import { SaveOnLeaving } from './SaveOnLeaving';
 
@@ -11,10 +10,7 @@ import { SaveOnLeaving } from './SaveOnLeaving';
 export function QuestionForm({ question, names, form, showsErrors }) {
   const title = useWords().t(`profile.question.${question}`);
   const hasChanges = useSelector(selectHasChangedAnswers);
-  // `aria-live` speaks only in a browser, and this only on a phone.
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(true, title);
   return (
     <>
       <Title aria-live="polite">{title}</Title>

@@ -34,7 +34,7 @@ export default {
       over: '내가 넣을 접수는 끝났어요',
     },
     types: {
-      title: '내가 넣을 수 있는 주택형',
+      title: '주택형별로 넣을 수 있는 공급',
       eligible: '{{name}}',
       check: '{{name}} (확인 필요)',
       maybe: '{{name}} (조건 확인 필요)',
@@ -127,7 +127,7 @@ export default {
       over: 'Your windows have closed',
     },
     types: {
-      title: 'Types open to me',
+      title: 'What is open, by unit type',
       eligible: '{{name}}',
       check: '{{name}} (check)',
       maybe: '{{name}} (maybe)',
