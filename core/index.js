@@ -14,4 +14,5 @@ export * from './steps/index.js';
 export * from './time/index.js';
 export * from './typed/index.js';
 export * from './watch/index.js';
+export * from './winning/index.js';
 export * from './words/index.js';

@@ -44,6 +44,7 @@ export function contentRoutes(listings) {
   return {
     'GET /complexes': route(({ complex }) => complex),
     'GET /schedule': route(({ items }) => items),
+    'GET /terms': route(({ terms }) => terms ?? []),
   };
 }
 

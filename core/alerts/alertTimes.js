@@ -11,6 +11,8 @@ const withTask = (segments, ...tasks) => segments.filter(({ task }) => tasks.inc
 export const dayBeforeFirst = ({ firstDay }) => nineOClock(firstDay) - DAY;
 export const dayBeforeLast = ({ lastDay }) => nineOClock(lastDay) - DAY;
 export const dayAfterFirst = ({ firstDay }) => nineOClock(firstDay) + DAY;
+export const weekBefore = ({ firstDay }) => nineOClock(firstDay) - 7 * DAY;
+export const onItsMorning = ({ firstDay }) => nineOClock(firstDay);
 export const lastHour = ({ due }) => due - HOUR;
 
 export const opening = ({ hours, firstDay, start }) =>
@@ -21,6 +23,12 @@ export function lastMorning(segment) {
   const morning = nineOClock(segment.lastDay);
   return morning < lastHour(segment) ? morning : null;
 }
+
+export const hourBeforeAppointment = (segment) => (segment.isWholeDay ? null : lastHour(segment));
+
+/** Latecomers are left out of a draw, and an hour is too little to get there. */
+export const drawMorning = (segment) =>
+  segment.appointment.isPrinted ? lastMorning(segment) : null;
 
 /** A winner's mornings before the last: of a long period, those at its two ends. */
 export function winnerMornings(segment, { hasWon }) {

@@ -2,12 +2,16 @@ import {
   dayAfterFirst,
   dayBeforeFirst,
   dayBeforeLast,
+  drawMorning,
+  hourBeforeAppointment,
   lastHour,
   lastMorning,
+  onItsMorning,
   opening,
   resultPosting,
   secondResultAlert,
   shortlistPosting,
+  weekBefore,
   whileHintMatters,
   whileOpen,
   whileResultMatters,
@@ -27,6 +31,7 @@ const TOPICS = {
   documents: { task: 'documents', until: whileOpen },
   sign: { task: 'sign', until: whileOpen },
   attend: { task: 'attend', until: whileOpen },
+  pay: { task: 'pay', until: whileOpen },
   deadline: { task: 'deadline', until: whileOpen },
 };
 
@@ -35,7 +40,7 @@ const EITHER_DEADLINE = ['appEnd', 'contractStart'];
 
 // A type rings while any of its star's switches is on, and its global switch too, which a win
 // overrides. `at` gives an instant, several or null. Settings lists it as `alerts.type.<name>`. It
-// says its segment's times, or else the sentence that the last column names.
+// says its segment's times, unless the last column names another `sentence`, or adds a `note`.
 // prettier-ignore
 const ROWS = [
   // name                 topic        eventType           offset       at                 star's switches  global switch  channel
@@ -48,23 +53,27 @@ const ROWS = [
   ['beforeResult',        'result',    'winner',           'dayBefore', dayBeforeFirst,    ['winner'],      'dayBeforeOn', 'normal'],
   ['result',              'result',    'winner',           'atEnd',     resultPosting,     ['winner'],      'atEndOn',     'normal'],
   ['resultText',          'result',    'winnerText',       'onTheDay',  secondResultAlert, ['winner'],      'atEndOn',     'normal'],
-  ['documentsHint',       'hint',      'documentsHint',    'dayAfter',  dayAfterFirst,     DUTY,            'dayBeforeOn', 'normal', 'documentsHint'],
+  ['documentsHint',       'hint',      'documentsHint',    'dayAfter',  dayAfterFirst,     DUTY,            'dayBeforeOn', 'normal', { sentence: 'documentsHint' }],
   ['beforeDocuments',     'documents', 'documents',        'dayBefore', dayBeforeFirst,    DUTY,            'dayBeforeOn', 'normal'],
   ['documentsLastDay',    'documents', 'documentsLastDay', 'onTheDay',  lastMorning,       DUTY,            'atEndOn',     'normal'],
   ['documentsClosing',    'documents', 'documents',        'atEnd',     lastHour,          DUTY,            'atEndOn',     'deadline'],
   ['documentsDay',        'documents', 'documentsDay',     'onTheDay',  winnerMornings,    DUTY,            null,          'normal'],
-  ['beforeContract',      'sign',      'contractStart',    'dayBefore', dayBeforeFirst,    DUTY,            'dayBeforeOn', 'normal'],
+  ['beforeContract',      'sign',      'contractStart',    'dayBefore', dayBeforeFirst,    DUTY,            'dayBeforeOn', 'normal', { note: 'transferLimit' }],
   ['contractLastDay',     'sign',      'contractLastDay',  'onTheDay',  lastMorning,       DUTY,            'atEndOn',     'normal'],
   ['contractClosing',     'sign',      'contractStart',    'atEnd',     lastHour,          DUTY,            'atEndOn',     'deadline'],
   ['contractDay',         'sign',      'contractDay',      'onTheDay',  winnerMornings,    DUTY,            null,          'normal'],
   ['beforeAppointment',   'attend',    'appointment',      'dayBefore', dayBeforeFirst,    null,            null,          'normal'],
-  ['appointment',         'attend',    'appointment',      'atEnd',     lastHour,          null,            null,          'deadline'],
+  ['appointment',         'attend',    'appointment',      'atEnd',     hourBeforeAppointment, null,        null,          'deadline'],
+  ['drawDay',             'attend',    'drawDay',          'onTheDay',  drawMorning,       null,            null,          'normal'],
+  ['paymentWeek',         'pay',       'payment',          'weekBefore', weekBefore,       DUTY,            null,          'normal'],
+  ['beforePayment',       'pay',       'payment',          'dayBefore', dayBeforeFirst,    DUTY,            null,          'normal'],
+  ['payment',             'pay',       'payment',          'onTheDay',  onItsMorning,      DUTY,            null,          'deadline'],
   ['beforeOtherDeadline', 'deadline',  'deadline',         'dayBefore', dayBeforeLast,     EITHER_DEADLINE, 'dayBeforeOn', 'normal'],
   ['otherDeadline',       'deadline',  'deadline',         'atEnd',     lastHour,          EITHER_DEADLINE, 'atEndOn',     'deadline'],
 ];
 
 export const ALERT_TYPES = ROWS.map(
-  ([name, topic, eventType, offset, at, starSwitches, globalSwitch, channel, sentence]) => ({
+  ([name, topic, eventType, offset, at, starSwitches, globalSwitch, channel, words]) => ({
     name,
     topic,
     ...TOPICS[topic],
@@ -74,7 +83,7 @@ export const ALERT_TYPES = ROWS.map(
     starSwitches,
     globalSwitch,
     channel,
-    sentence,
+    ...words,
   }),
 );
 

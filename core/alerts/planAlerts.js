@@ -1,7 +1,7 @@
 import { groupedBy } from '../collections.js';
 import { isPosting } from '../records/index.js';
 import { toSegments } from '../schedule/index.js';
-import { isFinished, listSteps } from '../steps/index.js';
+import { isFinished, isGivenUp, listSteps } from '../steps/index.js';
 import { kstIso } from '../time/index.js';
 import { ALERT_TYPES } from './alertTypes.js';
 
@@ -12,14 +12,15 @@ const isSwitchedOn = ({ starSwitches, globalSwitch }, { enabledEvents }, setting
   (!globalSwitch || hasWon || settings[globalSwitch]);
 
 /** Calls `visit(segment, type, at, until)` for each alert that one star is owed. */
-function eachAlert(watchItem, items, progress, settings, visit) {
-  if (isFinished(progress)) return;
+function eachAlert(watchItem, items, user, settings, visit) {
+  const { progress } = user;
+  if (isGivenUp(progress)) return;
   const segments = toSegments(items);
   const hasWon = progress?.status === 'won';
   const situation = { segments, hasWon, winnerAlert: settings.winnerAlert };
-  for (const { segment, role } of listSteps({ segments }, { progress }, 0)) {
+  for (const { segment, role } of listSteps({ segments }, user, 0)) {
     for (const type of TYPES_BY_TASK.get(segment.task)) {
-      const isOwed = type.isOwed ? type.isOwed(segment) : role !== 'done';
+      const isOwed = type.isOwed ? type.isOwed(segment) && !isFinished(progress) : role !== 'done';
       if (!isOwed || !isSwitchedOn(type, watchItem, settings, situation)) continue;
       const times = type.at(segment, situation) ?? [];
       const until = type.until(segment, situation);
@@ -31,10 +32,12 @@ function eachAlert(watchItem, items, progress, settings, visit) {
 
 /**
  * The ScheduledAlert records that lie after `now`, sorted by `fireAt`. `progress` is by complex id.
- * Each also has `closesAt`, the deadline that it warns of if any, and `mattersUntil`.
+ * `terms` is what `/terms` returns, without which no printed payment alerts.
+ * Each record also has `closesAt`, the deadline that it warns of if any, and `mattersUntil`.
  */
-export function planAlerts({ watchItems, schedule, settings, progress, now }) {
+export function planAlerts({ watchItems, schedule, settings, progress, terms = [], now }) {
   const itemsByComplex = groupedBy(schedule, ({ complexId }) => complexId);
+  const termsById = new Map(terms.map((record) => [record.complexId, record]));
   // Thousands of alerts share a few hundred instants, so only the instants are written and sorted.
   const instants = new Map();
   function instant(at) {
@@ -46,16 +49,17 @@ export function planAlerts({ watchItems, schedule, settings, progress, now }) {
   for (const watchItem of watchItems) {
     const { id: watchItemId, complexId } = watchItem;
     const items = itemsByComplex.get(complexId) ?? [];
-    eachAlert(watchItem, items, progress?.[complexId], settings, (segment, type, at, until) => {
+    const user = { progress: progress?.[complexId], terms: termsById.get(complexId) };
+    eachAlert(watchItem, items, user, settings, (segment, type, at, until) => {
       if (at <= now || at >= until) return;
       const { iso: fireAt, alerts } = instant(at);
-      const { id: segmentId, appointment } = segment;
+      const { id: segmentId, appointment, payment } = segment;
       alerts.push({
         id: `${watchItemId}/${segmentId}/${type.eventType}/${fireAt}`,
         watchItemId,
         complexId,
         segmentId,
-        scheduleItemId: appointment ? null : (segment.items[0].carrierId ?? segmentId),
+        scheduleItemId: appointment || payment ? null : (segment.items[0].carrierId ?? segmentId),
         appointmentId: appointment?.id ?? null,
         type: type.name,
         eventType: type.eventType,

@@ -1,4 +1,4 @@
-import { isFinished } from '../steps/index.js';
+import { isGivenUp } from '../steps/index.js';
 import { WATCH_EVENTS } from '../watch/index.js';
 import { planAlerts } from './planAlerts.js';
 
@@ -8,7 +8,7 @@ const BOTH_ON = { dayBeforeOn: true, atEndOn: true };
  * What is holding back alerts that a star could still give: any of `answer`, `starSwitch` and
  * `globalSwitch`. Each is named if lifting all three would give more than lifting the other two.
  */
-export function findSilencers({ timeline, watchItem, progress, settings, now }) {
+export function findSilencers({ timeline, watchItem, progress, terms, settings, now }) {
   const count = (kept) =>
     planAlerts({
       watchItems: [
@@ -18,8 +18,9 @@ export function findSilencers({ timeline, watchItem, progress, settings, now }) 
       settings: kept === 'globalSwitch' ? settings : { ...settings, ...BOTH_ON },
       progress: {
         [watchItem.complexId]:
-          kept !== 'answer' && isFinished(progress) ? { ...progress, status: null } : progress,
+          kept !== 'answer' && isGivenUp(progress) ? { ...progress, status: null } : progress,
       },
+      terms: terms ? [terms] : [],
       now,
     }).length;
   const most = count(null);

@@ -42,9 +42,11 @@ function segmentEvents(words, segment, star, alerts, now) {
     isFolded && t('calendarFile.folded', { count: hidden }),
     ...segmentNotes(words, segment, star, 0),
   ];
+  // Only a schedule item's id names its complex.
+  const ownerPrefix = segment.appointment || segment.payment ? `${star.timeline.complex.id}:` : '';
   return windows.map((window) => ({
     // Numbered, not dated, so that a calendar moves the event when its date is corrected.
-    key: `${segment.id}:${window.number}`,
+    key: `${ownerPrefix}${segment.id}:${window.number}`,
     start: window.start,
     end: window.end,
     notes,
@@ -53,12 +55,13 @@ function segmentEvents(words, segment, star, alerts, now) {
 }
 
 /** Every alert that the steps can give, past ones included: a calendar has switches of its own. */
-const everyAlert = ({ complex: { id }, items }, progress, winnerAlert) =>
+const everyAlert = ({ complex: { id }, items }, { progress, terms }, winnerAlert) =>
   planAlerts({
     watchItems: [{ id, complexId: id, enabledEvents: WATCH_EVENTS }],
     schedule: items,
     settings: { dayBeforeOn: true, atEndOn: true, winnerAlert },
     progress: { [id]: progress },
+    terms: terms ? [terms] : [],
     now: 0,
   });
 
@@ -67,7 +70,14 @@ const everyAlert = ({ complex: { id }, items }, progress, winnerAlert) =>
  * those that the user has not ruled out, and `revision` rises when the complex changes.
  */
 export function listEvents(words, timeline, options) {
-  const { progress = NO_PROGRESS, winnerAlert, isWanted = () => true, revision = 0, now } = options;
+  const {
+    progress = NO_PROGRESS,
+    terms,
+    winnerAlert,
+    isWanted = () => true,
+    revision = 0,
+    now,
+  } = options;
   const { t, format } = words;
   const { complex } = timeline;
   const isCancelled = complex.status === 'cancelled';
@@ -81,8 +91,8 @@ export function listEvents(words, timeline, options) {
     }),
     complex.announcementUrl,
   ];
-  const alerts = isCancelled ? [] : everyAlert(timeline, progress, winnerAlert);
-  return listSteps(timeline, { progress }, now)
+  const alerts = isCancelled ? [] : everyAlert(timeline, { progress, terms }, winnerAlert);
+  return listSteps(timeline, { progress, terms }, now)
     .filter((step) => step.role !== 'done' && isWanted(step))
     .flatMap(({ segment }) => {
       const caveat = segment.hours === 'assumed' && t('calendarFile.assumed');

@@ -4,6 +4,7 @@ import * as v from 'valibot';
 import { groupedBy } from '../collections.js';
 import { ComplexSchema } from './complex.js';
 import { ScheduleItemSchema } from './scheduleItem.js';
+import { TermsSchema } from './terms.js';
 import { tolerant } from './tolerant.js';
 
 const Complex = tolerant(ComplexSchema);
@@ -43,6 +44,15 @@ export function readListings(complexRecords, itemRecords) {
   }
   return { listings, unreadableIds };
 }
+
+const Terms = tolerant(TermsSchema);
+
+/** What `/terms` sent. A record that cannot be read is left out, so its last good copy stays. */
+export const readTerms = (records) =>
+  records
+    .map((record) => read(Terms, record))
+    .filter(({ success }) => success)
+    .map(({ output }) => output);
 
 /** The reply's listings, with `findKept(id)`, the last good copy, for each that was unreadable. */
 export function withLastGoodCopies({ listings, unreadableIds }, findKept) {

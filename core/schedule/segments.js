@@ -20,6 +20,7 @@ const TASKS = {
   documents: 'documents',
   contract: 'sign',
   appointment: 'attend',
+  payment: 'pay',
   [UNKNOWN]: 'deadline',
 };
 const STAGE_ORDER = Object.keys(TASKS);

@@ -2,7 +2,8 @@
 // the alert plan and the calendar file all read it, so that none can disagree with another.
 import { isDuty, isPosting } from '../records/index.js';
 import { stateAt } from '../schedule/index.js';
-import { appointmentSegment } from './appointments.js';
+import { isSettled } from '../winning/index.js';
+import { personalSegments } from './personalSegments.js';
 import { hasAppliedIn, hasResult, isClaimed, isFinished, isMuted } from './progress.js';
 
 /** Groups that an earlier draw or a resettlement has already filled. */
@@ -21,10 +22,14 @@ export const seemsForOthers = (segment, segments, ownSegments) =>
       segments.some((other) => other.isApplication && !isForClosedGroup(other))));
 
 function roleFinder(segments, progress, ownSegments) {
-  if (isFinished(progress)) return () => 'done';
+  if (isFinished(progress))
+    return ({ payment }) => (payment && !isSettled(payment) ? 'mine' : 'done');
   if (hasResult(progress)) {
     return (segment) => {
-      if (segment.task === 'sign' && progress.status === 'reserve') return 'others';
+      const isWinnersOnly = progress.isAllotted
+        ? isDuty(segment)
+        : segment.task === 'sign' && progress.status === 'reserve';
+      if (isWinnersOnly) return 'others';
       return isDuty(segment) || ['attend', 'deadline'].includes(segment.task) ? 'mine' : 'done';
     };
   }
@@ -43,6 +48,7 @@ function roleFinder(segments, progress, ownSegments) {
 }
 
 function nextEdge(segment, now) {
+  if (segment.payment) return { edge: 'closes', at: segment.due };
   if (segment.appointment) return { edge: 'begins', at: segment.start };
   if (isPosting(segment)) return { edge: 'posted', at: segment.start };
   if (now < segment.start) return { edge: 'opens', at: segment.start };
@@ -55,16 +61,18 @@ function nextEdge(segment, now) {
  * - `mine`;
  * - `others`: never the user's turn, but it still alerts, since a wrong guess would cost a deadline;
  * - `done`: ruled out by what the user has said.
+ *
+ * `user` is `{progress, ownSegments, terms}`, any of which may be missing.
  */
-export function listSteps({ segments }, { progress, ownSegments } = {}, now) {
-  const roleOf = roleFinder(segments, progress, ownSegments);
-  const all = progress?.appointments?.length
-    ? [...segments, ...progress.appointments.map(appointmentSegment)].sort(
-        (a, b) => a.start - b.start,
-      )
+export function listSteps(timeline, user = {}, now) {
+  const { segments } = timeline;
+  const findRole = roleFinder(segments, user.progress, user.ownSegments);
+  const personal = user.progress ? personalSegments(timeline, user) : [];
+  const all = personal.length
+    ? [...segments, ...personal].sort((a, b) => a.start - b.start)
     : segments;
   return all.map((segment) => {
     const { edge, at } = nextEdge(segment, now);
-    return { segment, role: roleOf(segment), state: stateAt(segment, now), edge, at };
+    return { segment, role: findRole(segment), state: stateAt(segment, now), edge, at };
   });
 }

@@ -1,6 +1,6 @@
 // Progress is what the user says of a starred complex. It stays on the device.
 import * as v from 'valibot';
-import { InstantField } from '../records/index.js';
+import { CountField, DayField, InstantField } from '../records/index.js';
 import { findPredecessors } from '../schedule/index.js';
 
 export const APPOINTMENT_KINDS = ['contract', 'documents', 'draw'];
@@ -10,6 +10,15 @@ const FINISHED = ['notApplied', 'notSelected', 'signed'];
 const MOST_REMEMBERED_ANSWERS = 10;
 
 const ItemIds = v.array(v.string());
+
+const PaymentEdit = v.partial(
+  v.object({
+    day: v.nullable(DayField),
+    amount: v.nullable(CountField),
+    isPaid: v.boolean(),
+    isByLoan: v.boolean(),
+  }),
+);
 
 export const ProgressSchema = v.object({
   status: v.nullable(v.picklist(ANSWERS)),
@@ -22,6 +31,22 @@ export const ProgressSchema = v.object({
   appointments: v.array(
     v.object({ id: v.string(), kind: v.picklist(APPOINTMENT_KINDS), at: InstantField }),
   ),
+  // A reserve's number, and whether the win came by being allotted a unit.
+  reserveNumber: v.nullable(CountField),
+  isAllotted: v.boolean(),
+  // A winner's kind of supply, the papers that they have, and their home.
+  supply: v.nullable(v.string()),
+  tickedPapers: v.array(v.string()),
+  unitType: v.nullable(v.string()),
+  price: v.nullable(CountField),
+  // Typed where the announcement's were not read.
+  percents: v.nullable(
+    v.object({ downPercent: v.number(), interimPercent: v.number(), balancePercent: v.number() }),
+  ),
+  signedOn: v.nullable(DayField),
+  // By payment id, for the planned payments and those that the user added.
+  paymentEdits: v.record(v.string(), PaymentEdit),
+  addedPaymentIds: v.array(v.string()),
 });
 
 /** What removing a star forgets. */
@@ -31,11 +56,27 @@ export const NO_ANSWER = {
   appliedItemIds: [],
   mutedItemIds: [],
   claimedItemIds: [],
+  isAllotted: false,
 };
 
-export const NO_PROGRESS = { ...NO_ANSWER, appointments: [] };
+export const NO_PROGRESS = {
+  ...NO_ANSWER,
+  appointments: [],
+  reserveNumber: null,
+  supply: null,
+  tickedPapers: [],
+  unitType: null,
+  price: null,
+  percents: null,
+  signedOn: null,
+  paymentEdits: {},
+  addedPaymentIds: [],
+};
 
+/** The schedule has nothing left for the user, though a signed contract still has its payments. */
 export const isFinished = (progress) => FINISHED.includes(progress?.status);
+
+export const isGivenUp = (progress) => isFinished(progress) && progress.status !== 'signed';
 
 export const hasResult = (progress) =>
   ['won', 'reserve', 'notSelected', 'signed'].includes(progress?.status);
@@ -43,14 +84,22 @@ export const hasResult = (progress) =>
 export function withAnswer(progress, status) {
   if (status === progress.status) return progress;
   const earlier = [...progress.earlier, progress.status].filter(Boolean);
-  return { ...progress, status, earlier: earlier.slice(-MOST_REMEMBERED_ANSWERS) };
+  const isAllotted = progress.isAllotted && status === 'signed';
+  return { ...progress, status, earlier: earlier.slice(-MOST_REMEMBERED_ANSWERS), isAllotted };
 }
 
 /** Taking an answer back restores the one before it. */
 export function withoutAnswer(progress) {
   const status = progress.earlier.at(-1) ?? null;
   const appliedItemIds = status ? progress.appliedItemIds : [];
-  return { ...progress, status, earlier: progress.earlier.slice(0, -1), appliedItemIds };
+  const isAllotted = progress.isAllotted && status === 'won';
+  return {
+    ...progress,
+    status,
+    earlier: progress.earlier.slice(0, -1),
+    appliedItemIds,
+    isAllotted,
+  };
 }
 
 /** A correction can add an audience to an unticked window. That window then alerts again. */

@@ -1,12 +1,34 @@
 // What the user stands to lose in a complex, and so when to warn or to ask first.
+import { toSegments } from '../schedule/index.js';
+import { kstDay } from '../time/index.js';
+import { isSettled, listPayments } from '../winning/index.js';
+import { listSteps } from './listSteps.js';
 import { hasResult, isFinished } from './progress.js';
 
 const withTask = (segments, wanted) => segments.filter(({ task }) => task === wanted);
 
 /** While it is, its star and its contract switch go only after a question. */
-export const isAtStake = (progress, now) =>
-  ['won', 'reserve'].includes(progress.status) ||
-  (!isFinished(progress) && progress.appointments.some(({ at }) => Date.parse(at) > now));
+export function isAtStake(progress, now, { items = [], terms } = {}) {
+  const { status } = progress;
+  const user = { progress, terms };
+  if (status === 'won' || status === 'reserve') return true;
+  const timeline = { segments: toSegments(items) };
+  if (status === 'signed') {
+    // One with no day yet is still ahead, and until the terms arrive any may be.
+    return (
+      !terms ||
+      listPayments(timeline, user).some(
+        (payment) =>
+          !payment.isOnSigning &&
+          !isSettled(payment) &&
+          (!payment.day || payment.day >= kstDay(now)),
+      )
+    );
+  }
+  return listSteps(timeline, user, now).some(
+    ({ segment, role, state }) => segment.appointment && role === 'mine' && state !== 'ended',
+  );
+}
 
 /** Whether an answer claims a result that cannot be out yet. */
 export function isAnswerEarly({ segments }, progress, status, now) {

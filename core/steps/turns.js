@@ -32,13 +32,14 @@ function chooseStep(live, now) {
   );
 }
 
-/** What has come between the user and an appointment: `cancelled`, `outside` its period, or null. */
+/** What has come between the user and an appointment or payment: `cancelled`, `outside` its period, or null. */
 function findHitch({ complex, segments }, live) {
-  const booked = live.filter(({ segment }) => segment.appointment);
+  const booked = live.filter(({ segment }) => segment.appointment || segment.payment);
   if (!booked.length) return null;
   if (complex.status === 'cancelled') return { kind: 'cancelled' };
-  const stray = booked.find(({ segment }) =>
-    isOutsidePeriod(segments, segment.appointment.kind, segment.start),
+  const stray = booked.find(
+    ({ segment }) =>
+      segment.appointment && isOutsidePeriod(segments, segment.appointment.kind, segment.start),
   );
   if (!stray) return null;
   const periods = segments.filter(({ stage }) => stage === stray.segment.appointment.kind);

@@ -7,13 +7,14 @@ import offer from './strings/offer.js';
 import place from './strings/place.js';
 import schedule from './strings/schedule.js';
 import time from './strings/time.js';
+import * as winning from './strings/winning.js';
 import { timeFormats } from './timeFormats.js';
 
 export const LANGUAGES = ['ko', 'en'];
 
 // Each area's file holds `{ko, en}`, and a key starts with its area: `t('schedule.today')`.
 // Hermes has no plural rules, so a count's plural is the plain key, and English adds `key_one`.
-const SHARED_AREAS = { calendarFile, duty, message, offer, place, schedule, time };
+const SHARED_AREAS = { calendarFile, duty, message, offer, place, schedule, time, ...winning };
 
 /**
  * `{language, t, format, i18n, portable}` over the shared strings and any more `areas`. Times say

@@ -2,9 +2,10 @@
 // notification, the list of those to come, and the catch-up list days later.
 import { alertType } from '../alerts/index.js';
 import { spansOn, workOutMissPenalty } from '../schedule/index.js';
-import { appointmentSegment } from '../steps/index.js';
+import { personalSegments } from '../steps/index.js';
 import { kstDay, kstTime } from '../time/index.js';
 import { describeTiming } from './describeTiming.js';
+import { describeConflict, drawCost } from './describeWinning.js';
 import { stageLabel } from './stageLabel.js';
 
 /** "A", or "A and 2 more". */
@@ -34,15 +35,30 @@ function todaysHours({ t, format }, segment, now) {
 }
 
 /** What goes with a segment's times wherever they are read outside the complex's own page. */
-export function segmentNotes(words, segment, { timeline: { complex }, progress, clash }, now) {
+export function segmentNotes(
+  words,
+  segment,
+  { timeline: { complex }, progress, clash, conflict },
+  now,
+) {
   const { t } = words;
-  const forReserve = progress.status === 'reserve' && t('message.note.reserve');
+  const forReserve =
+    (progress.status === 'reserve' || progress.isAllotted) && t('message.note.reserve');
   const notes = {
-    apply: () => [clash && t('message.note.clash', { others: firstAndMore(words, clash.others) })],
+    apply: () => [
+      clash && t('message.note.clash', { others: firstAndMore(words, clash.others) }),
+      conflict && describeConflict(words, conflict).title,
+    ],
     result: () => [textMessageNote(words, segment, now)],
     documents: () => [todaysHours(words, segment, now), forReserve, t('message.note.documents')],
     sign: () => [todaysHours(words, segment, now), forReserve, missWarning(words, complex)],
-    attend: () => [segment.appointment.kind === 'contract' && missWarning(words, complex)],
+    attend: () => [
+      segment.appointment.kind === 'contract' && missWarning(words, complex),
+      segment.appointment.kind === 'draw' &&
+        progress.status === 'reserve' &&
+        drawCost(words, complex),
+    ],
+    pay: () => [t('payment.note')],
   };
   return (notes[segment.task]?.() ?? []).filter(Boolean);
 }
@@ -63,20 +79,18 @@ function conditionFor(segment, { timeline: { segments }, progress }) {
 const onCondition = ({ t }, condition, line) =>
   condition ? t(`message.${condition}`, { text: line[0].toLowerCase() + line.slice(1) }) : line;
 
-function alertSegment({ segmentId, appointmentId }, { timeline, progress }) {
-  const appointment = progress.appointments.find(({ id }) => id === appointmentId);
-  return appointment
-    ? appointmentSegment(appointment)
-    : timeline.segments.find(({ id }) => id === segmentId);
-}
+const alertSegment = ({ segmentId }, star) =>
+  [...star.timeline.segments, ...personalSegments(star.timeline, star)].find(
+    ({ id }) => id === segmentId,
+  );
 
 /**
- * `{line, notes, stage}` for an alert, as it reads at `asOf`. `star` is `{timeline, progress, clash}`.
+ * `{line, notes, stage}` for an alert, as it reads at `asOf`. `star` is `{timeline, progress, terms, clash, conflict}`.
  * It never holds anything from the profile.
  */
 export function describeAlert(words, alert, star, { asOf, style }) {
   const { t } = words;
-  const { sentence } = alertType(alert);
+  const { sentence, note } = alertType(alert);
   if (sentence) {
     const condition = star.progress.status === 'won' ? 'yours' : 'ifWon';
     const line = onCondition(words, condition, t(`message.${sentence}`));
@@ -97,7 +111,12 @@ export function describeAlert(words, alert, star, { asOf, style }) {
   return {
     line: onCondition(words, condition, `${label}: ${text.filter(Boolean).join(', ')}`),
     notes:
-      segment.isApplication && asOf >= segment.over ? [] : segmentNotes(words, segment, star, asOf),
+      segment.isApplication && asOf >= segment.over
+        ? []
+        : [
+            ...(note ? [t(`message.note.${note}`)] : []),
+            ...segmentNotes(words, segment, star, asOf),
+          ],
     stage: label.split(' · ')[0],
   };
 }

@@ -8,8 +8,8 @@ import { stageLabel } from './stageLabel.js';
 function daysAndHours({ format }, segment, namesYear) {
   const { firstDay, lastDay, start, end, daily } = segment;
   const days = format.dayRange(firstDay, lastDay, namesYear);
-  if (segment.hours === 'assumed') return days;
-  if (isPosting(segment)) return format.zoned(`${days} ${kstTime(start)}`);
+  if (segment.hours === 'assumed' || segment.isWholeDay) return days;
+  if (isPosting(segment) || segment.appointment) return format.zoned(`${days} ${kstTime(start)}`);
   const isSameEachDay =
     firstDay === lastDay || `${daily?.open}–${daily?.close}` === format.hours(segment);
   if (isSameEachDay) return format.zoned(`${days} ${format.hours(segment)}`);

@@ -2,7 +2,7 @@
 // It never claims more than is known: an hour that is only assumed is never given as a fact.
 import { isPosting } from '../records/index.js';
 import { winnerPhase } from '../schedule/index.js';
-import { closingTime, kstDay, kstTime } from '../time/index.js';
+import { DAY, closingTime, kstDay, kstTime } from '../time/index.js';
 
 /** How to write a day, and a day with its time, for a reader on `today`. */
 const STYLES = {
@@ -58,13 +58,30 @@ function postingTiming(words, say, segment, now, style) {
   return { when: t(key, { when: say.when(firstDay, kstTime(start)) }), ...count };
 }
 
-function appointmentTiming(words, say, { start, firstDay }, now) {
+/** For what is due on a day, at no known hour. */
+function wholeDayTiming({ t, format }, say, { start, firstDay, payment }, now) {
+  const day = say.day(firstDay);
+  const isToday = firstDay === kstDay(now);
+  const countdown = isToday ? t('schedule.today') : format.countdown(now, start);
+  const countdownTo = isToday ? t('payment.dueToday') : t('payment.countdown', { countdown });
+  return {
+    when: payment ? t('payment.due', { day }) : t('draw.sometime', { day }),
+    deadline: day,
+    ...(now >= start + DAY
+      ? inWords(t('schedule.over'))
+      : inWords(countdown, payment ? countdownTo : countdown)),
+    timeLeft: countdown,
+    isUrgent: isToday,
+  };
+}
+
+function appointmentTiming(words, say, { start, firstDay, appointment }, now) {
   const { t, format } = words;
   // The user typed it, so a slip in the year must show.
   const isOtherYear = firstDay.slice(0, 4) !== kstDay(now).slice(0, 4);
   const when = (isOtherYear ? STYLES.dated(format) : say).when(firstDay, kstTime(start));
   return {
-    when,
+    when: appointment.isPrinted ? t('draw.entryBy', { when }) : when,
     deadline: when,
     ...counting(words, 'begins', now, start),
     timeLeft: t('schedule.timeLeft', { time: format.duration(start - now) }),
@@ -127,6 +144,12 @@ function windowTiming(words, say, segment, now) {
   };
 }
 
+function chooseTiming(segment) {
+  if (segment.isWholeDay) return wholeDayTiming;
+  if (segment.appointment) return appointmentTiming;
+  return isPosting(segment) ? postingTiming : windowTiming;
+}
+
 /**
  * Where a segment stands at `now`, in one of STYLES.
  * - `when`: its next instant, as in "opens tomorrow (Thu 7 Jan) 09:00". `sentence` adds the
@@ -136,11 +159,7 @@ function windowTiming(words, say, segment, now) {
  */
 export function describeTiming(words, segment, now, style = 'relative') {
   const say = STYLES[style](words.format, kstDay(now));
-  const describe = segment.appointment
-    ? appointmentTiming
-    : isPosting(segment)
-      ? postingTiming
-      : windowTiming;
+  const describe = chooseTiming(segment);
   const timing = describe(words, say, segment, now, style);
   return { sentence: timing.when, isUrgent: false, caution: null, ...timing };
 }

@@ -1,4 +1,6 @@
 import { contractDue } from '../steps/index.js';
+import { kstDay } from '../time/index.js';
+import { reserveListEnd } from '../winning/index.js';
 import { whenLabel } from './describeSegment.js';
 import { describeTiming } from './describeTiming.js';
 import { stageLabel } from './stageLabel.js';
@@ -25,9 +27,10 @@ function describeHitch(words, hitch, complex) {
   });
 }
 
-function whyNoTurn({ complex, days, isStale }, status) {
+function whyNoTurn(timeline, status, now) {
+  const { complex, days, isStale } = timeline;
   if (complex.status === 'cancelled') return 'schedule.cancelled';
-  if (status === 'reserve') return 'duty.waiting';
+  if (status === 'reserve' && !(kstDay(now) > reserveListEnd(timeline))) return 'duty.waiting';
   if (days) return 'schedule.ended';
   return isStale ? 'schedule.status.stale' : 'schedule.noDates';
 }
@@ -38,7 +41,7 @@ function whyNoTurn({ complex, days, isStale }, status) {
  */
 export function describeTurn(words, turn, { timeline, progress }, now) {
   const { complex } = timeline;
-  if (!turn) return { label: words.t(whyNoTurn(timeline, progress?.status)), alsoToday: [] };
+  if (!turn) return { label: words.t(whyNoTurn(timeline, progress?.status, now)), alsoToday: [] };
   return {
     ...describeStep(words, turn, complex, now),
     hitch: describeHitch(words, turn.hitch, complex),
@@ -50,10 +53,10 @@ export function describeTurn(words, turn, { timeline, progress }, now) {
 }
 
 /** A winner's turn as `{hitch, title, left, text}`. It never says that they missed anything. */
-export function describeDuty(words, turn, timeline, now) {
+export function describeDuty(words, turn, timeline, now, progress) {
   const { t } = words;
   const { complex } = timeline;
-  const contract = contractDue(timeline, now);
+  const contract = progress?.isAllotted ? null : contractDue(timeline, now);
   const isCancelled = complex.status === 'cancelled';
   if (!turn) {
     const state = isCancelled ? 'cancelled' : contract ? 'over' : 'noDates';

@@ -5,5 +5,6 @@ export * from './describeOffer.js';
 export * from './describeSegment.js';
 export * from './describeTiming.js';
 export * from './describeTurn.js';
+export * from './describeWinning.js';
 export * from './money.js';
 export * from './stageLabel.js';

@@ -8,6 +8,8 @@ export default {
       answer: '{{name}}: 내 상황을 바꿨어요({{answer}}).',
       takeBack: '{{name}}: 이전 상황으로 돌렸어요.',
       tick: '{{name}}: 접수 알림을 껐어요.',
+      note: '{{name}}: 내용을 바꿨어요.',
+      editPayment: '{{name}}: 납부 내역을 바꿨어요.',
       removeAppointment: '{{name}}: 예약을 지웠어요.',
       settings: '{{name}}: 기본 알림을 껐어요.',
       removeLeftovers: '{{name}}: 이 기기에서 지웠어요.',
@@ -21,7 +23,7 @@ export default {
     },
     why: {
       atStake:
-        '{{name}}에는 당첨, 예비 순번 또는 내 예약이 걸려 있어요. 알림이 꺼지면 기한을 놓쳐 집을 잃을 수 있어요.',
+        '{{name}}에는 당첨, 예비 순번, 예약 또는 납부 일정이 남아 있어요. 알림이 꺼지면 기한을 놓쳐 집을 잃을 수 있어요.',
       early: '{{name}}의 당첨자는 아직 발표되지 않았어요. 지금 바꾸면 접수와 발표 알림이 꺼져요.',
       leftovers: '{{name}}의 알림이 이 기기에서 꺼져요. 계정에 저장된 목록은 그대로예요.',
     },
@@ -51,6 +53,8 @@ export default {
       answer: '{{name}}: marked “{{answer}}”.',
       takeBack: '{{name}}: answer taken back.',
       tick: '{{name}}: window unticked.',
+      note: '{{name}}: details changed.',
+      editPayment: '{{name}}: payment changed.',
       removeAppointment: '{{name}}: appointment removed.',
       settings: '{{name}}: switched off in Settings.',
       removeLeftovers: '{{name}}: removed from this device.',
@@ -64,7 +68,7 @@ export default {
     },
     why: {
       atStake:
-        'You have a win, a reserve place or an appointment at stake in {{name}}. Without its alerts you could miss a deadline and lose the home.',
+        'You have a win, a reserve place, an appointment or a payment at stake in {{name}}. Without its alerts you could miss a deadline and lose the home.',
       early:
         'The result for {{name}} is not out. Answering now ends its application and winner alerts.',
       leftovers:

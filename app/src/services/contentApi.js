@@ -1,4 +1,4 @@
-import { readListings } from '@aptcal/core';
+import { readListings, readTerms } from '@aptcal/core';
 import * as v from 'valibot';
 import { APP_VERSION } from './appVersion';
 
@@ -39,6 +39,12 @@ export const createContentApi = (backend) => ({
     );
     const etags = { complexes: complexes.etag, schedule: schedule.etag };
     return { serverTime, news: { etags, ...readListings(complexes.records, schedule.records) } };
+  },
+
+  /** Resolves to `{etag, records}`, with no records if `knownEtag` still holds. */
+  async readTerms(complexId, knownEtag) {
+    const { etag, records } = await readRoute(backend, '/terms', { complexId }, knownEtag);
+    return { etag, records: records && readTerms(records) };
   },
 
   calendarUrl: (params) => backend.getUri({ url: '/calendar.ics', params }),

@@ -1,5 +1,6 @@
 import { listEvents, writeCalendar } from '@aptcal/core';
 import { selectProgress, selectSettings, selectWords } from './preferences';
+import { selectStarTerms } from './terms';
 
 /** Saves the user's steps that are still to come. It is built here, as it holds their progress. */
 export const saveToCalendar =
@@ -10,6 +11,7 @@ export const saveToCalendar =
     const words = selectWords(state).portable;
     const events = listEvents(words, timeline, {
       progress: selectProgress(state, id),
+      terms: selectStarTerms(state, id),
       winnerAlert: selectSettings(state).winnerAlert,
       isWanted: (step) => step.state !== 'ended',
       now: now(),

@@ -3,12 +3,14 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { selectStarredTimelines } from './content';
 import { selectAllProgress } from './preferences';
 import { selectJudge } from './profile';
+import { selectAllTerms } from './terms';
 
-/** A function from a timeline to the `user` that core's steps take: their progress and windows. */
+/** A function from a timeline to the `user` that core's steps take: their progress, terms and windows. */
 export const selectUserIn = createSelector(
-  [selectJudge, selectAllProgress],
-  (judge, progress) => (timeline) => ({
+  [selectJudge, selectAllProgress, selectAllTerms],
+  (judge, progress, terms) => (timeline) => ({
     progress: progress[timeline.complex.id],
+    terms: terms[timeline.complex.id],
     ownSegments: judge?.(timeline).ownTimeline.segments,
   }),
 );

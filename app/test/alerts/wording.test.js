@@ -58,6 +58,7 @@ test('a ranked sale, from the eve of applying to the last hour of the contract',
     [
       '01-24 09:00',
       'If you won, contract: opens tomorrow (Mon 25 Jan) (hours not published), may close as early as Wed 27 Jan 16:00 KST',
+      "The down payment is transferred before signing: check your bank's transfer limit.",
       warning,
     ],
     [
@@ -73,9 +74,9 @@ test('a ranked sale, from the eve of applying to the last hour of the contract',
 test('in Korean', async () => {
   const shown = await notificationsFor([makeListing()], { settings: { language: 'ko' } });
   expect(shown('01-05 16:30').body).toBe('1순위 · 해당지역: 오늘 17:30 KST 마감');
-  expect(shown('01-12 09:00').body).toMatch(/^당첨자 발표: 오늘 밤 자정.*\n08:00에 문자가 옵니다/);
+  expect(shown('01-12 09:00').body).toMatch(/^당첨자 발표: 오늘 밤 자정.*\n08:00에 문자가 와요/);
   expect(shown('01-27 09:00').body).toBe(
-    '당첨됐다면 계약: 마지막 날, 빠르면 오늘 16:00 KST 마감\n계약 기간을 놓치면 당첨이 취소되고 재당첨이 10년간 제한됩니다.',
+    '당첨됐다면 계약: 마지막 날, 이르면 오늘 16:00 KST 마감\n계약 기간을 놓치면 당첨이 취소되고 재당첨이 10년간 제한돼요.',
   );
 });
 

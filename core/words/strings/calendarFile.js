@@ -3,10 +3,10 @@ export default {
     name: '청약 일정',
     sample: '예시',
     cancelled: '취소됨',
-    assumed: '시간 미공개',
-    assumedWindow: '시간이 공개되지 않았습니다. 보통의 시간인 {{hours}}로 가정했습니다.',
+    assumed: '시간은 공고문 확인',
+    assumedWindow: '공고에 시간이 없어 보통의 시간({{hours}})으로 넣었어요.',
     folded: '기간이 길어 {{count}}일은 캘린더에 넣지 않았어요.',
-    asOf: '{{when}} 기준 참고용 정보이며 법적 효력이 없습니다. 공고 원문을 꼭 확인하세요.',
+    asOf: '{{when}} 기준 참고용 정보로, 법적 효력이 없어요. 공고문을 꼭 확인하세요.',
   },
   en: {
     name: 'Housing subscription schedule',

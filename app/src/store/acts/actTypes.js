@@ -1,8 +1,8 @@
 import {
   distinct,
   isAnswerEarly,
-  isAtStake,
   isFinished,
+  isGivenUp,
   withAnswer,
   withAppointment,
   withSegment,
@@ -11,6 +11,7 @@ import {
 import { nanoid } from 'nanoid/non-secure';
 import { selectTimeline } from '../content';
 import { answersForgotten, progressChanged, selectProgress, settingsChanged } from '../preferences';
+import { selectIsAtStake } from '../stakes';
 import {
   leftoverStarsRemoved,
   lossSettled,
@@ -46,13 +47,16 @@ const unstar =
     dispatch(answersForgotten(complexId));
   };
 
-const answer = changing((progress, { status, appliedItemIds = progress.appliedItemIds }) => ({
-  ...withAnswer(progress, status),
-  appliedItemIds,
-}));
+const answer = changing(
+  (progress, { status, appliedItemIds = progress.appliedItemIds, isAllotted }) => ({
+    ...withAnswer(progress, status),
+    appliedItemIds,
+    ...(isAllotted && { isAllotted }),
+  }),
+);
 
 const ifAtStake = (state, complexIds, now) =>
-  complexIds.some((id) => isAtStake(selectProgress(state, id), now)) && 'atStake';
+  complexIds.some((id) => selectIsAtStake(state, id, now)) && 'atStake';
 
 /**
  * An act is `{type, complexId, …}`. For each type:
@@ -77,12 +81,13 @@ export const ACT_TYPES = {
     question: ({ complexId, events, isOn }, state, now) =>
       !isOn && events.includes(DUTY_EVENT) && ifAtStake(state, [complexId], now),
   },
-  // {status, appliedItemIds?}
+  // {status, appliedItemIds?, isAllotted?}
   answer: {
-    needsStar: (act) => !isFinished(act),
+    needsStar: (act) => !isGivenUp(act),
     run: (act) => (dispatch, getState) => {
       dispatch(answer(act));
-      if (act.status === 'won') setSwitches(dispatch, getState, act.complexId, [DUTY_EVENT], true);
+      if (['won', 'signed'].includes(act.status))
+        setSwitches(dispatch, getState, act.complexId, [DUTY_EVENT], true);
     },
     question({ complexId, status }, state, now) {
       const timeline = selectTimeline(state, complexId);
@@ -115,6 +120,26 @@ export const ACT_TYPES = {
       appointments: appointments.filter((other) => other.id !== id),
     })),
     isRemoval: () => true,
+  },
+  // {fields}: of a winner's or a reserve's own particulars.
+  note: { run: changing((progress, { fields }) => fields) },
+  // {id, edit}. With no id it adds one, and with no edit it takes the user's word back.
+  editPayment: {
+    run: changing(({ paymentEdits, addedPaymentIds }, { id, edit }) => {
+      const paymentId = id ?? nanoid();
+      const { [paymentId]: earlier, ...others } = paymentEdits;
+      if (!edit) {
+        return {
+          paymentEdits: others,
+          addedPaymentIds: addedPaymentIds.filter((one) => one !== id),
+        };
+      }
+      return {
+        paymentEdits: { ...others, [paymentId]: { ...earlier, ...edit } },
+        addedPaymentIds: id ? addedPaymentIds : [...addedPaymentIds, paymentId],
+      };
+    }),
+    isRemoval: ({ edit }) => !edit,
   },
   // {change}: of the two global switches.
   settings: { complexIds: () => [], run: ({ change }) => settingsChanged(change) },

@@ -2,6 +2,7 @@ import { planAlerts } from '@aptcal/core';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectTimeline } from '../content';
 import { answersForgotten, selectAllProgress, selectSettings } from '../preferences';
+import { selectAllTerms } from '../terms';
 import { lossSettled, selectHeldStars, selectStoredLosses } from '../watch';
 
 /** What other devices took away, as `{complexId, isRemoved, events, isHeld}`. */
@@ -20,6 +21,7 @@ const endsAlerts = (state, { complexId, star, events, isRemoved, isHeld }, now) 
     schedule: selectTimeline(state, complexId)?.items ?? [],
     settings: selectSettings(state),
     progress: selectAllProgress(state),
+    terms: Object.values(selectAllTerms(state)),
     now,
   }).some(({ appointmentId }) => isRemoved || !appointmentId);
 

@@ -2,6 +2,13 @@ import { selectLastTold, selectStarredTimelines } from '../content';
 import { appWoke } from '../events';
 import { selectIsStorageUnreadable } from '../persistence/storageSlice';
 import { progressChanged, selectAllProgress, selectSettings } from '../preferences';
+import {
+  STORED_TERMS,
+  listenForTerms,
+  selectAllTerms,
+  selectTermsLastTold,
+  termsSlice,
+} from '../terms';
 import { selectWatchItems } from '../watch';
 import { markAlertsSeen } from './actions';
 import { tellOfChanges } from './news';
@@ -21,6 +28,7 @@ const PLANNED_FROM = [
   selectWatchItems,
   selectStarredTimelines,
   selectAllProgress,
+  selectAllTerms,
   selectSettings,
   selectIsStorageUnreadable,
 ];
@@ -35,6 +43,7 @@ async function startBackgroundRefresh({ dispatch, extra: { alertDevice } }) {
 }
 
 function listen(startListening) {
+  listenForTerms(startListening);
   startListening({
     predicate: (action, state, before) =>
       PLANNED_FROM.some((select) => select(state) !== select(before)),
@@ -57,7 +66,8 @@ function listen(startListening) {
   });
   startListening({
     predicate: (action, state, before) =>
-      appWoke.match(action) || selectLastTold(state) !== selectLastTold(before),
+      appWoke.match(action) ||
+      [selectLastTold, selectTermsLastTold].some((select) => select(state) !== select(before)),
     effect: (action, { dispatch }) => dispatch(tellOfChanges()),
   });
   startListening({
@@ -74,7 +84,7 @@ function listen(startListening) {
 }
 
 export const alertsArea = {
-  slices: [alertMemorySlice, deliverySlice],
-  stored: { alertMemory: STORED_ALERT_MEMORY },
+  slices: [alertMemorySlice, deliverySlice, termsSlice],
+  stored: { alertMemory: STORED_ALERT_MEMORY, terms: STORED_TERMS },
   listen,
 };

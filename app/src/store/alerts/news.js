@@ -1,29 +1,45 @@
 // Changes to a star are shown until they are seen, and notified once, whichever run finds them.
-import { describeNews, isFinished, newsSince } from '@aptcal/core';
+import { describeNews, isGivenUp, newsSince, termMoves } from '@aptcal/core';
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { changesTold, selectLastSeen, selectLastTold } from '../content';
 import { selectWords } from '../preferences';
 import { takingTurns } from '../takingTurns';
+import { selectTermsLastSeen, selectTermsLastTold, termChangesTold } from '../terms';
 import { changesNotification } from './notifications';
 import { selectStars } from './selectors';
 
-const listNews = (stars, versions, now) =>
-  Object.entries(versions).flatMap(([complexId, version]) => {
-    const star = stars.get(complexId);
-    const news = star && !isFinished(star.progress) && newsSince(version, star.timeline, now);
-    return news ? [{ complex: star.timeline.complex, news }] : [];
-  });
+function starNews(star, version, oldTerms, now) {
+  const { timeline, progress, terms } = star;
+  const news = version && !isGivenUp(progress) ? newsSince(version, timeline, now) : null;
+  const status = news?.status ?? null;
+  // After signing, only the terms hold anything that is still to do.
+  const moves = [
+    ...(news && progress.status !== 'signed' ? news.moves : []),
+    ...(oldTerms ? termMoves(timeline, progress, oldTerms, terms, now) : []),
+  ];
+  return status || moves.length ? [{ complex: timeline.complex, news: { status, moves } }] : [];
+}
+
+const listNews = (stars, versions, oldTerms, now) =>
+  Object.keys({ ...versions, ...oldTerms })
+    .filter((id) => stars.has(id))
+    .flatMap((id) => starNews(stars.get(id), versions[id], oldTerms[id], now));
 
 /** `(state, now)` gives `{complex, news}` for each star with a change that the user has not seen. */
 export const selectUnseenNews = createSelector(
-  [selectStars, selectLastSeen, (state, now) => now],
+  [selectStars, selectLastSeen, selectTermsLastSeen, (state, now) => now],
   listNews,
   { memoize: lruMemoize, argsMemoize: lruMemoize },
 );
 
 const tellInTurn = takingTurns(async (dispatch, getState, { notifier, now, storage }) => {
   const state = getState();
-  const untold = listNews(selectStars(state), selectLastTold(state), now());
+  const untold = listNews(
+    selectStars(state),
+    selectLastTold(state),
+    selectTermsLastTold(state),
+    now(),
+  );
   if (!untold.length) return;
   const words = selectWords(state).portable;
   const parts = untold.map(({ complex, news }) => ({
@@ -41,6 +57,7 @@ const tellInTurn = takingTurns(async (dispatch, getState, { notifier, now, stora
     return;
   }
   dispatch(changesTold(untold.map(({ complex }) => state.starred.listings[complex.id])));
+  dispatch(termChangesTold(untold.map(({ complex }) => complex.id)));
   await storage.flush();
 });
 

@@ -3,6 +3,7 @@ import {
   NO_PROGRESS,
   catchUpList,
   findSilencers,
+  findWinConflicts,
   findWinnerClashes,
   groupByInstant,
   groupedBy,
@@ -14,6 +15,7 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { selectFreshness, selectStarredTimelines } from '../content';
 import { selectAllProgress, selectSettings } from '../preferences';
+import { selectAllTerms } from '../terms';
 import { selectWatchItem, selectWatchItems } from '../watch';
 import { selectAlertMemory, selectDelivery } from './slices';
 
@@ -36,16 +38,18 @@ export const selectPlan = createSelector(
     selectKnownWatchItems,
     selectStarredTimelines,
     selectAllProgress,
+    selectAllTerms,
     (state) => selectSettings(state).dayBeforeOn,
     (state) => selectSettings(state).atEndOn,
     (state) => selectSettings(state).winnerAlert,
   ],
-  (watchItems, timelines, progress, dayBeforeOn, atEndOn, winnerAlert) =>
+  (watchItems, timelines, progress, terms, dayBeforeOn, atEndOn, winnerAlert) =>
     planAlerts({
       watchItems,
       schedule: timelines.flatMap(({ items }) => items),
       settings: { dayBeforeOn, atEndOn, winnerAlert },
       progress,
+      terms: Object.values(terms),
       now: 0,
     }),
 );
@@ -59,17 +63,22 @@ const selectPlanByComplex = createSelector([selectPlan], (plan) =>
 export const selectComplexPlan = (state, complexId) =>
   selectPlanByComplex(state).get(complexId) ?? NONE;
 
-/** By complex id, for each star whose schedule is known: `{timeline, progress, clash}`. */
+/** By complex id, for each star whose schedule is known: `{timeline, progress, terms, clash, conflict}`. */
 export const selectStars = createSelector(
-  [selectStarredTimelines, selectAllProgress],
-  (timelines, progress) => {
+  [selectStarredTimelines, selectAllProgress, selectAllTerms],
+  (timelines, progress, terms) => {
+    const stars = timelines.map((timeline) => {
+      const { id } = timeline.complex;
+      return { timeline, progress: progress[id] ?? NO_PROGRESS, terms: terms[id] };
+    });
     const clashes = findWinnerClashes(
-      timelines.filter(({ complex }) => !isFinished(progress[complex.id])),
+      stars.filter((star) => !isFinished(star.progress)).map(({ timeline }) => timeline),
     );
+    const conflicts = findWinConflicts(stars);
     return new Map(
-      timelines.map((timeline) => {
-        const { id } = timeline.complex;
-        return [id, { timeline, progress: progress[id] ?? NO_PROGRESS, clash: clashes.get(id) }];
+      stars.map((star) => {
+        const { id } = star.timeline.complex;
+        return [id, { ...star, clash: clashes.get(id), conflict: conflicts.get(id) }];
       }),
     );
   },
