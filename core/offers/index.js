@@ -1,1 +1,4 @@
-export {};
+export * from './keyTerms.js';
+export * from './links.js';
+export * from './mainAction.js';
+export * from './unitTypes.js';
