@@ -102,6 +102,6 @@ export async function buildApp({
     sendSms,
   });
   await app.register(openApiRoutes, { send });
-  await app.register(webRoutes, { root: settings.webRoot });
+  await app.register(webRoutes, { root: settings.webRoot, content, clock });
   return app;
 }

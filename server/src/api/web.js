@@ -1,10 +1,13 @@
 import { existsSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import { ApiError, notFound } from './errors.js';
+import { previewOf, withPreview } from './linkPreview.js';
 
 const APP_LINK = /^(|search|watchlist|settings|complex\/[^/]+)\/?$/;
+const COMPLEX_LINK = /^complex\/([^/]+)\/?$/;
 const API_OR_ASSET = /^(auth|watch|assets|_expo)(\/|$)|\.\w+$/;
 const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
 
@@ -32,7 +35,7 @@ const SECURITY_HEADERS = {
 const isPage = (file, accept = '') =>
   APP_LINK.test(file) || (accept.includes('text/html') && !API_OR_ASSET.test(file));
 
-export async function webRoutes(app, { root }) {
+export async function webRoutes(app, { root, content, clock }) {
   await app.register(helmet, SECURITY_HEADERS);
   await app.register(fastifyStatic, {
     root,
@@ -49,14 +52,19 @@ export async function webRoutes(app, { root }) {
     },
   });
 
-  app.get('/*', ({ params: { '*': file }, headers }, reply) => {
+  const page = path.join(root, 'index.html');
+  app.get('/*', async ({ params: { '*': file }, query, headers }, reply) => {
     if (!isPage(file, headers.accept)) {
       if (!path.extname(file)) throw notFound();
       return reply.sendFile(file);
     }
-    if (!existsSync(path.join(root, 'index.html'))) {
+    if (!existsSync(page)) {
       throw new ApiError(503, 'web_app_missing', 'The web app is not built. Run `npm start`.');
     }
-    return reply.sendFile('index.html');
+    const id = file.match(COMPLEX_LINK)?.[1];
+    const preview = id && previewOf(content.snapshot, id, { language: query.lang, now: clock() });
+    if (!preview) return reply.sendFile('index.html');
+    reply.type('text/html; charset=utf-8').header('cache-control', 'no-cache');
+    return withPreview(await readFile(page, 'utf8'), preview);
   });
 }
