@@ -1,81 +1,118 @@
-import { DAY, awaitedResult, kstInstant, warningFor } from '@aptcal/core';
+import { unitTypeKey, usualUnitType } from '@aptcal/core';
 import { useEffect, useRef, useState } from 'react';
-import { useSelector } from 'react-redux';
+import styled from 'styled-components/native';
+import { useDetails } from '../../hooks/useDetails';
 import { useNow } from '../../hooks/useNow';
 import { useProgress } from '../../hooks/useProgress';
 import { useTurn } from '../../hooks/useTurn';
-import { selectWatchItem } from '../../store/watch';
-import { OpenInApp } from '../account/OpenInApp';
-import { UpcomingAlerts } from '../alerts/UpcomingAlerts';
+import { useWords } from '../../hooks/useWords';
 import { ContentBanner } from '../calendar/ContentBanner';
-import { Page } from '../common';
-import { DetailCards } from '../details/DetailCards';
-import { EligibilityCard } from '../profile/EligibilityCard';
-import { AppointmentSheet } from './AppointmentSheet';
-import { ContractWarning, WonWarning } from './ContractWarning';
+import { Column, Fill, Heading, Row, Title } from '../common';
+import { ActionBar } from './ActionBar';
+import { WonWarning } from './ContractWarning';
+import { CostTab, EligibilityTab, SummaryTab } from './DetailTabs';
 import { HeaderActions } from './HeaderActions';
-import { NextTurnCard } from './NextTurnCard';
+import { OfferHeader } from './OfferHeader';
+import { ScheduleTab } from './ScheduleTab';
+import { SourceFooter } from './SourceFooter';
 import { StatusCallouts } from './StatusCallouts';
-import { ProgressCard } from './ProgressCard';
-import { SlotsCard } from './SlotsCard';
-import { SourceLinks } from './SourceLinks';
-import { StageTimeline } from './StageTimeline';
-import { WinnerCard } from './WinnerCard';
+import { TabbedPage } from './TabbedPage';
 
-export function ComplexDetail({ timeline, embedded }) {
+/** By the name that a link gives as `?tab=`. */
+const TABS = new Map([
+  ['schedule', ScheduleTab],
+  ['cost', CostTab],
+  ['eligibility', EligibilityTab],
+  ['summary', SummaryTab],
+]);
+
+/** With one of these answers the page is about what comes next, and no longer about the offer. */
+const CHOSEN = ['won', 'reserve', 'signed'];
+
+const TopBar = styled(Row)(({ theme }) => ({
+  paddingLeft: theme.gutter,
+  backgroundColor: theme.colors.card,
+}));
+
+function useTypeChoice(terms) {
+  const [key, setKey] = useState(null);
+  const unitTypes = terms?.unitTypes ?? [];
+  return {
+    unitTypes,
+    unitType: unitTypes.find((type) => unitTypeKey(type) === key) ?? usualUnitType(unitTypes),
+    onChoose: (type) => setKey(unitTypeKey(type)),
+  };
+}
+
+/**
+ * A complex's page. Under a route, that keeps the `tab` and shows the name once `onNameHidden` says
+ * so. `embedded`, beside a list, it does both itself.
+ */
+export function ComplexDetail({ timeline, embedded, tab: linkedTab, onTabChange, onNameHidden }) {
+  const { t } = useWords();
   const { complex } = timeline;
   const now = useNow();
   const progress = useProgress(complex.id);
-  const isStarred = useSelector((state) => Boolean(selectWatchItem(state, complex.id)));
   const turn = useTurn(timeline, now);
-  const [isBooking, setBooking] = useState(false);
+  const { details, terms, status } = useDetails(complex);
+  const choice = useTypeChoice(terms);
   const page = useRef(null);
-  const warning = warningFor(timeline, progress);
-  const hasWon = warning === 'won';
-  const isCancelled = complex.status === 'cancelled';
-  const winner = awaitedResult(timeline, progress, now);
-  const isWinnerNext = Boolean(winner) && turn?.segment === winner;
-  const book = () => setBooking(true);
+  const [ownTab, setOwnTab] = useState(null);
+  const [isPastTitle, setPastTitle] = useState(false);
 
-  // The warning moves to the top on "Won", and the user goes with it.
+  const wanted = onTabChange ? linkedTab : ownTab;
+  const tab = TABS.has(wanted) ? wanted : 'schedule';
+  const showTab = onTabChange ?? setOwnTab;
+  const Panel = TABS.get(tab);
+  const isChosen = CHOSEN.includes(progress.status);
+  const hasOwnTitle = isChosen && complex.status !== 'cancelled';
+  const isNameHidden = isPastTitle || isChosen;
+  const state = { timeline, progress, turn, now };
+
+  useEffect(() => void onNameHidden?.(isNameHidden), [onNameHidden, isNameHidden]);
+
+  // What to do next moves to the top with such an answer, and the user goes with it.
   useEffect(() => {
-    if (hasWon) page.current.scrollTo({ y: 0 });
-  }, [hasWon]);
+    if (isChosen) page.current.scrollToTop();
+  }, [isChosen, progress.status]);
 
-  const slots = (!isCancelled || progress.appointments.length > 0) && (
-    <SlotsCard timeline={timeline} now={now} onAddAppointment={book} />
-  );
-  const winnerCard = winner && (
-    <WinnerCard timeline={timeline} segment={winner} isNextTurn={isWinnerNext} now={now} />
-  );
-  // It leads from the day before, so that at midnight it turns into the result where it stands.
-  const isResultNear = winner && now >= kstInstant(winner.firstDay) - DAY;
-  return (
-    <Page ref={page}>
-      {embedded && <HeaderActions complex={complex} />}
+  const header = (
+    <>
       <StatusCallouts timeline={timeline} />
-      {hasWon && <WonWarning timeline={timeline} turn={turn} now={now} />}
+      {hasOwnTitle && <Title>{t(`complex.chosen.${progress.status}`)}</Title>}
+      {progress.status === 'won' && <WonWarning {...state} />}
       <ContentBanner />
-      {hasWon && slots}
-      {isResultNear && winnerCard}
-      <StageTimeline timeline={timeline} now={now} />
-      {turn && !isWinnerNext && !hasWon && (
-        <NextTurnCard timeline={timeline} turn={turn} now={now} />
+      {!isChosen && (
+        <OfferHeader
+          timeline={timeline}
+          terms={terms}
+          isLoading={!details && !['offline', 'failed'].includes(status.request)}
+        />
       )}
-      {!isResultNear && winnerCard}
-      {(!isCancelled || progress.status) && (
-        <ProgressCard timeline={timeline} isStarred={isStarred} now={now} onAddAppointment={book} />
+    </>
+  );
+  return (
+    <Fill>
+      {embedded && (
+        <TopBar>
+          <Column $grow>
+            {isNameHidden && <Heading numberOfLines={1}>{complex.name}</Heading>}
+          </Column>
+          <HeaderActions complex={complex} />
+        </TopBar>
       )}
-      {warning === 'ifWon' && <ContractWarning timeline={timeline} now={now} />}
-      {!hasWon && slots}
-      {isStarred && <UpcomingAlerts complexId={complex.id} />}
-      <OpenInApp complexId={complex.id} />
-      <EligibilityCard timeline={timeline} />
-      <DetailCards complex={complex} />
-      <SourceLinks timeline={timeline} />
-      {isBooking && (
-        <AppointmentSheet timeline={timeline} now={now} onClose={() => setBooking(false)} />
-      )}
-    </Page>
+      <TabbedPage
+        ref={page}
+        header={header}
+        tabs={Array.from(TABS.keys(), (name) => ({ name, label: t(`complex.tab.${name}`) }))}
+        tab={tab}
+        onTabChange={showTab}
+        onPastTitle={setPastTitle}
+        footer={<ActionBar {...state} terms={terms} embedded={embedded} />}
+      >
+        <Panel {...state} details={details} status={status} choice={choice} onTabChange={showTab} />
+        <SourceFooter complex={complex} />
+      </TabbedPage>
+    </Fill>
   );
 }

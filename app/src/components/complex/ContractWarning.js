@@ -1,8 +1,40 @@
-import { contractDue, deadlineLabel, describeDuty, describeTiming, kstDay } from '@aptcal/core';
-import { useAct } from '../../hooks/useAct';
+import {
+  contractDue,
+  deadlineLabel,
+  describeDuty,
+  describeTiming,
+  kstDay,
+  missWarning,
+} from '@aptcal/core';
+import { useState } from 'react';
 import { useWords } from '../../hooks/useWords';
-import { ActionButton, Body, Callout, Figure } from '../common';
+import { Body, Card, Row, Strong } from '../common';
 import { MissCosts } from './MissCosts';
+import { Opener } from './Opener';
+
+/** A deadline over the one sentence on missing the contract, which opens to the particulars. */
+function Warning({ timeline, tone, hitch, title, left, notes, testID }) {
+  const words = useWords();
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <Card testID={testID} $tone={tone} $gap="sm">
+      {hitch && <Strong $tone={tone}>{hitch}</Strong>}
+      <Opener isOpen={isOpen} onChange={setOpen} tone={tone}>
+        <Row $spread $wrap $rowGap="none">
+          <Strong $tone={tone}>{title}</Strong>
+          {left && <Strong $tone={tone}>{left}</Strong>}
+        </Row>
+        <Body $tone={tone}>{missWarning(words, timeline.complex)}</Body>
+      </Opener>
+      {notes.filter(Boolean).map((note) => (
+        <Body key={note} $bold $tone={tone}>
+          {note}
+        </Body>
+      ))}
+      {isOpen && <MissCosts timeline={timeline} tone={tone} />}
+    </Card>
+  );
+}
 
 /** The contract-miss warning before a win. */
 export function ContractWarning({ timeline, now }) {
@@ -11,46 +43,34 @@ export function ContractWarning({ timeline, now }) {
   const contract = contractDue(timeline, now);
   const isAhead = contract && now < contract.over;
   return (
-    <Callout
+    <Warning
       testID="contract-warning"
+      timeline={timeline}
       tone="warning"
       title={
         isAhead
           ? t('complex.miss.title', { when: deadlineLabel(words, contract, now) })
           : t('complex.miss.titleUndated')
       }
-      text={isAhead && describeTiming(words, contract, now).caution}
-    >
-      <MissCosts timeline={timeline} tone="warning" />
-    </Callout>
+      notes={[isAhead && describeTiming(words, contract, now).caution]}
+    />
   );
 }
 
 /** The warning after "Won". It counts down to the nearest duty until the user has signed. */
 export function WonWarning({ timeline, turn, now }) {
   const words = useWords();
-  const { t } = words;
-  const act = useAct(timeline.complex.id);
-  const { hitch, title, left, text } = describeDuty(words, turn, timeline, now);
-  // Signing ends the contract's alerts, so its button stays quiet until any contract day has come.
+  const { text, ...duty } = describeDuty(words, turn, timeline, now);
   const firstContract = timeline.segments.find(({ stage }) => stage === 'contract');
-  const isEarly = kstDay(now) < firstContract?.firstDay;
-  const lacksDocuments = isEarly && timeline.items.some((item) => item.documentsExpected);
+  const lacksDocuments =
+    kstDay(now) < firstContract?.firstDay && timeline.items.some((item) => item.documentsExpected);
   return (
-    <Callout testID="won-warning" tone="danger" title={hitch ?? title} text={hitch && title}>
-      {left && <Figure>{left}</Figure>}
-      {text ? <Body $tone="danger">{text}</Body> : null}
-      {lacksDocuments && (
-        <Body $bold $tone="danger">
-          {t('complex.duty.documentsExpected')}
-        </Body>
-      )}
-      <MissCosts timeline={timeline} tone="danger" />
-      <ActionButton
-        kind={isEarly ? 'outlined' : 'danger'}
-        label={t('complex.duty.signed')}
-        onPress={() => act({ type: 'answer', status: 'signed' })}
-      />
-    </Callout>
+    <Warning
+      testID="won-warning"
+      timeline={timeline}
+      tone="danger"
+      notes={[text, lacksDocuments && words.t('complex.duty.documentsExpected')]}
+      {...duty}
+    />
   );
 }

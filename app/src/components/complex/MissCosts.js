@@ -15,7 +15,7 @@ function rewinCost(t, { years, kind }, winnerDay) {
   });
 }
 
-/** What missing the contract costs for this kind of offer, and the law that says so. */
+/** The particulars of what missing the contract costs, and the law that says so. */
 export function MissCosts({ timeline: { complex, segments }, tone }) {
   const { t } = useWords();
   const penalty = workOutMissPenalty(complex);
@@ -31,7 +31,6 @@ export function MissCosts({ timeline: { complex, segments }, tone }) {
   ];
   return (
     <Column $gap="xs">
-      <Body $tone={tone}>{t(`message.miss.${penalty.kind}`)}</Body>
       {penalty.accountSpent && (
         <Body $bold $tone={tone}>
           {t('complex.miss.stillAWinner')}

@@ -8,18 +8,23 @@ import { SegmentDay } from '../schedule/SegmentDay';
 
 const DAYS_PER_UNFOLD = 30;
 
-/** Each day of a documents or contract period on its own hour bar. */
-export function SlotDays({ complex, segment, now }) {
+function sourceOfHours(t, { hours, due, end, page }) {
+  if (hours === 'assumed')
+    return t(due < end ? 'schedule.mayCloseAtNoon' : 'complex.slots.assumed');
+  return page ? t('complex.announcementPage', { page }) : t(`complex.slots.${hours}`);
+}
+
+/** Each day of a period on its own hour bar. `hideLabel` is for where its stage is already named. */
+export function SlotDays({ complex, segment, now, hideLabel }) {
   const words = useWords();
   const { t, format } = words;
   const [count, setCount] = useState(DAYS_BEFORE_FOLD);
   const { leading, hidden, last } = foldDays(segment, kstDay(now), count);
-  const isAssumed = segment.hours === 'assumed';
   const hours = hoursAround(segment.daily);
   const draw = (day) => (
     <Column key={day} testID="slot-day" $gap="none">
       <SegmentDay
-        hideNote
+        hideNote={segment.hours === 'assumed'}
         words={words}
         segment={segment}
         day={day}
@@ -33,15 +38,11 @@ export function SlotDays({ complex, segment, now }) {
       />
     </Column>
   );
-  const caution = segment.due < segment.end ? 'schedule.mayCloseAtNoon' : 'complex.slots.assumed';
-  const source = segment.page
-    ? t('complex.announcementPage', { page: segment.page })
-    : t('complex.slots.stated');
   return (
     <Column $gap="none">
       <Row $spread $wrap>
-        <Pill stage={segment.stage} label={stageLabel(words, segment, complex)} />
-        <Note>{isAssumed ? t(caution) : source}</Note>
+        {!hideLabel && <Pill stage={segment.stage} label={stageLabel(words, segment, complex)} />}
+        <Note>{sourceOfHours(t, segment)}</Note>
       </Row>
       {leading.map(draw)}
       {hidden > 0 && (

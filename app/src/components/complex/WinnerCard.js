@@ -1,4 +1,12 @@
-import { HOUR, MINUTE, addDays, isPostedAtMidnight, kstTime, winnerPhase } from '@aptcal/core';
+import {
+  HOUR,
+  MINUTE,
+  addDays,
+  isPostedAtMidnight,
+  kstTime,
+  resultLink,
+  winnerPhase,
+} from '@aptcal/core';
 import styled from 'styled-components/native';
 import { useAct } from '../../hooks/useAct';
 import { useNow } from '../../hooks/useNow';
@@ -54,6 +62,28 @@ function titleText({ t, format }, { smsAt }, phase) {
   });
 }
 
+/** When a result or a shortlist is posted, and whether a text message follows. */
+export function Posting({ segment, now }) {
+  const words = useWords();
+  const phase = winnerPhase(segment, now);
+  const message = !segment.smsAt ? 'noText' : now < segment.smsAt ? 'textFollows' : 'textSent';
+  return (
+    <Column>
+      <Body>{postingText(words, segment, phase)}</Body>
+      {phase !== 'past' && (
+        <Column $gap="none">
+          <HourBar words={words} segment={segment} day={segment.firstDay} now={now} />
+          <HourTicks />
+        </Column>
+      )}
+      <Row $top $gap="sm">
+        <Icon name="chatbubble-outline" size={16} color="body" />
+        <Note $color="body">{words.t(`complex.winner.${message}`)}</Note>
+      </Row>
+    </Column>
+  );
+}
+
 /** The winner announcement, which changes with the clock. See `winnerPhase`. */
 export function WinnerCard({ timeline: { complex }, segment, isNextTurn, now }) {
   const words = useWords();
@@ -62,10 +92,10 @@ export function WinnerCard({ timeline: { complex }, segment, isNextTurn, now }) 
   const act = useAct(complex.id);
   const phase = winnerPhase(segment, now);
   const isOut = now >= segment.start;
-  const resultUrl = complex.resultUrl ?? complex.announcementUrl;
+  const resultUrl = resultLink(complex);
   return (
-    <Card testID="winner-card" $tone={isNextTurn || isOut ? 'info' : 'plain'}>
-      <Column $gap="xs">
+    <Card testID="winner-card" $tone={isNextTurn || isOut ? 'info' : 'plain'} $gap="sm">
+      <Column $gap="none">
         {isNextTurn && <Note $color="body">{t('complex.nextTurn')}</Note>}
         <Row $spread $wrap>
           <Heading>{titleText(words, segment, phase)}</Heading>
@@ -74,25 +104,11 @@ export function WinnerCard({ timeline: { complex }, segment, isNextTurn, now }) 
             <Strong $color="link">{format.countdown(now, segment.start)}</Strong>
           )}
         </Row>
-        <Body>{postingText(words, segment, phase)}</Body>
       </Column>
-      {phase !== 'past' && (
-        <Column $gap="none">
-          <HourBar words={words} segment={segment} day={segment.firstDay} now={now} />
-          <HourTicks />
-        </Column>
-      )}
-      <Row $top>
-        <Icon name="chatbubble-outline" size={18} color="body" />
-        <Body>
-          {t(
-            `complex.winner.${!segment.smsAt ? 'noText' : now < segment.smsAt ? 'textFollows' : 'textSent'}`,
-          )}
-        </Body>
-      </Row>
-      {resultUrl && (
+      <Posting segment={segment} now={now} />
+      {isOut && resultUrl && (
         <ActionButton
-          kind={phase === 'ahead' ? 'outlined' : 'filled'}
+          kind="outlined"
           label={t('complex.winner.check', { site: t(`schedule.site.${complex.applySite}`) })}
           onPress={() => openLink(resultUrl)}
         />

@@ -25,6 +25,7 @@ function OpenInBrowser({ url }) {
 /** The issuer's own page. Its attachments and certificate sign-in need the browser, a tap away. */
 export function AnnouncementScreen({ navigation, route }) {
   const { t } = useWords();
+  const openLink = useOpenLink();
   const url = useSelector(
     (state) => selectTimeline(state, route.params.id)?.complex.announcementUrl,
   );
@@ -46,6 +47,8 @@ export function AnnouncementScreen({ navigation, route }) {
       source={{ uri: url }}
       originWhitelist={ALL_ADDRESSES}
       onShouldStartLoadWithRequest={isWebPage}
+      // On iOS, an attachment that the web view cannot show would otherwise do nothing.
+      onFileDownload={({ nativeEvent }) => openLink(nativeEvent.downloadUrl)}
       startInLoadingState
       renderError={() => failure}
     />

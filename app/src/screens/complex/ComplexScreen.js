@@ -1,11 +1,12 @@
 import { ComplexIdField } from '@aptcal/core';
-import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import * as v from 'valibot';
 import { NotLoaded } from '../../components/calendar/NotLoaded';
 import { ActionButton, EmptyState } from '../../components/common';
 import { ComplexDetail } from '../../components/complex/ComplexDetail';
 import { HeaderActions } from '../../components/complex/HeaderActions';
+import { HeaderName } from '../../components/complex/HeaderName';
 import { useAct } from '../../hooks/useAct';
 import { useWords } from '../../hooks/useWords';
 import { lookUpComplex, selectTimeline, selectLookupState } from '../../store/content';
@@ -17,6 +18,7 @@ export function ComplexScreen({ navigation, route: { params } }) {
   const lookup = useSelector((state) => selectLookupState(state, params.id));
   const complex = timeline?.complex;
   const act = useAct(complex?.id);
+  const [isNameHidden, setNameHidden] = useState(false);
   const shouldLookUp = !timeline && v.is(ComplexIdField, params.id);
 
   useEffect(() => {
@@ -27,9 +29,11 @@ export function ComplexScreen({ navigation, route: { params } }) {
     if (!complex) return;
     navigation.setOptions({
       title: complex.name,
+      headerShadowVisible: false,
+      headerTitle: () => isNameHidden && <HeaderName name={complex.name} />,
       headerRight: () => <HeaderActions complex={complex} />,
     });
-  }, [navigation, complex]);
+  }, [navigation, complex, isNameHidden]);
 
   // The web companion hands a complex over with `?star=1`.
   const takeHandover = useEffectEvent(() => {
@@ -40,7 +44,17 @@ export function ComplexScreen({ navigation, route: { params } }) {
     if (complex && params.star) takeHandover();
   }, [complex, params.star]);
 
-  if (timeline) return <ComplexDetail key={complex.id} timeline={timeline} />;
+  if (timeline) {
+    return (
+      <ComplexDetail
+        key={complex.id}
+        timeline={timeline}
+        tab={params.tab}
+        onTabChange={(tab) => navigation.setParams({ tab })}
+        onNameHidden={setNameHidden}
+      />
+    );
+  }
   if (lookup === 'failed') return <NotLoaded onRetry={() => dispatch(lookUpComplex(params.id))} />;
   if (shouldLookUp && lookup !== 'loaded') return <EmptyState busy title={t('common.loading')} />;
   return (

@@ -1,0 +1,48 @@
+import { DAY, awaitedResult, kstInstant, warningFor } from '@aptcal/core';
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import { selectWatchItem } from '../../store/watch';
+import { OpenInApp } from '../account/OpenInApp';
+import { UpcomingAlerts } from '../alerts/UpcomingAlerts';
+import { AppointmentSheet } from './AppointmentSheet';
+import { CalendarLinks } from './CalendarLinks';
+import { ContractWarning } from './ContractWarning';
+import { NextTurnCard } from './NextTurnCard';
+import { ProgressCard } from './ProgressCard';
+import { StageTimeline } from './StageTimeline';
+import { WinnerCard } from './WinnerCard';
+
+export function ScheduleTab({ timeline, progress, turn, now }) {
+  const { complex, days } = timeline;
+  const isStarred = useSelector((state) => Boolean(selectWatchItem(state, complex.id)));
+  const [isBooking, setBooking] = useState(false);
+  const book = () => setBooking(true);
+  const warning = warningFor(timeline, progress);
+  const isCancelled = complex.status === 'cancelled';
+  const winner = awaitedResult(timeline, progress, now);
+  const isWinnerNext = Boolean(winner) && turn?.segment === winner;
+  // It leads from the day before, so that at midnight it turns into the result where it stands.
+  const isResultNear = winner && now >= kstInstant(winner.firstDay) - DAY;
+  const mayBook = !isCancelled || progress.appointments.length > 0;
+  return (
+    <>
+      {(isResultNear || isWinnerNext) && (
+        <WinnerCard timeline={timeline} segment={winner} isNextTurn={isWinnerNext} now={now} />
+      )}
+      {turn && !isWinnerNext && warning !== 'won' && (
+        <NextTurnCard timeline={timeline} turn={turn} now={now} />
+      )}
+      <StageTimeline timeline={timeline} now={now} onAddAppointment={mayBook && book} />
+      {warning === 'ifWon' && <ContractWarning timeline={timeline} now={now} />}
+      {(!isCancelled || progress.status) && (
+        <ProgressCard timeline={timeline} isStarred={isStarred} now={now} onAddAppointment={book} />
+      )}
+      {isStarred && <UpcomingAlerts complexId={complex.id} />}
+      {days && <CalendarLinks timeline={timeline} />}
+      <OpenInApp complexId={complex.id} />
+      {isBooking && (
+        <AppointmentSheet timeline={timeline} now={now} onClose={() => setBooking(false)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import { useOpenAnnouncement } from '../../hooks/useOpenAnnouncement';
+import { useWords } from '../../hooks/useWords';
+import { ActionButton, Column, Note } from '../common';
+
+/** The foot of every tab: the original announcement and the disclaimer. */
+export function SourceFooter({ complex }) {
+  const { t } = useWords();
+  const openAnnouncement = useOpenAnnouncement();
+  return (
+    <Column>
+      {complex.announcementUrl ? (
+        <ActionButton
+          role="link"
+          kind="outlined"
+          icon="document-text-outline"
+          label={t('complex.original')}
+          onPress={() => openAnnouncement(complex)}
+        />
+      ) : (
+        <Note>{t('complex.noOriginal')}</Note>
+      )}
+      <Note>{t('common.disclaimer')}</Note>
+    </Column>
+  );
+}
