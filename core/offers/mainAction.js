@@ -2,6 +2,9 @@ import { awaitedResult, listSteps } from '../steps/index.js';
 import { kstDay } from '../time/index.js';
 import { applyLink, resultLink } from './links.js';
 
+/** With one of these answers a page is about what comes next, and no longer about the offer. */
+export const wasChosen = ({ status }) => ['won', 'reserve', 'signed'].includes(status);
+
 function signing({ segments }, now) {
   const contract = segments.find(({ task }) => task === 'sign');
   return { kind: 'sign', isReady: !contract || kstDay(now) >= contract.firstDay };

@@ -148,9 +148,6 @@ export default {
       myWindows: '알림 받을 접수 일정이에요. 해당하지 않는 건 꺼 두세요.',
       claimHelp: '아래 일정은 대상이 아닌 것 같아 다음 차례에서 뺐어요. 해당된다면 눌러 주세요.',
       claim: '저도 해당돼요: {{window}}',
-      reserveTitle: '예비입주자 일정은 따로 안내가 와요',
-      reserveText:
-        '추첨에서 동·호수를 배정받으면 계약하지 않아도 당첨자로 남아요. 안내받은 일정을 추가해 두세요.',
       finished: '이 단지 알림은 꺼져 있어요. 고른 답을 한 번 더 누르면 다시 켜져요.',
     },
     miss: {
@@ -345,9 +342,6 @@ export default {
       claimHelp:
         'These seem to be for others, so they are not given as your turn unless you say so.',
       claim: 'This is mine: {{window}}',
-      reserveTitle: 'Your dates come separately',
-      reserveText:
-        'Being allotted a unit in the draw counts as winning, even if you do not sign. Add the time that you are given.',
       finished: 'Its alerts are off. Tap your answer again to turn them back on.',
     },
     miss: {

@@ -1,18 +1,19 @@
-import { unitTypeKey, usualUnitType } from '@aptcal/core';
+import { unitTypeKey, usualUnitType, wasChosen } from '@aptcal/core';
 import { useEffect, useRef, useState } from 'react';
 import styled from 'styled-components/native';
 import { useDetails } from '../../hooks/useDetails';
 import { useNow } from '../../hooks/useNow';
 import { useProgress } from '../../hooks/useProgress';
+import { useTerms } from '../../hooks/useTerms';
 import { useTurn } from '../../hooks/useTurn';
 import { useWords } from '../../hooks/useWords';
 import { ContentBanner } from '../calendar/ContentBanner';
-import { Column, Fill, Heading, Row, Title } from '../common';
+import { Column, Fill, Heading, Row } from '../common';
 import { ActionBar } from './ActionBar';
-import { WonWarning } from './ContractWarning';
 import { CostTab, EligibilityTab, SummaryTab } from './DetailTabs';
 import { HeaderActions } from './HeaderActions';
 import { OfferHeader } from './OfferHeader';
+import { ResultHeader } from './ResultHeader';
 import { ScheduleTab } from './ScheduleTab';
 import { SourceFooter } from './SourceFooter';
 import { StatusCallouts } from './StatusCallouts';
@@ -26,20 +27,21 @@ const TABS = new Map([
   ['summary', SummaryTab],
 ]);
 
-/** With one of these answers the page is about what comes next, and no longer about the offer. */
-const CHOSEN = ['won', 'reserve', 'signed'];
-
 const TopBar = styled(Row)(({ theme }) => ({
   paddingLeft: theme.gutter,
   backgroundColor: theme.colors.card,
 }));
 
-function useTypeChoice(terms) {
+/** The type that the tabs are about: the one chosen here, the user's own, or the commonest. */
+function useTypeChoice(terms, progress) {
   const [key, setKey] = useState(null);
   const unitTypes = terms?.unitTypes ?? [];
   return {
     unitTypes,
-    unitType: unitTypes.find((type) => unitTypeKey(type) === key) ?? usualUnitType(unitTypes),
+    unitType:
+      unitTypes.find((type) => unitTypeKey(type) === key) ??
+      unitTypes.find(({ name }) => name === progress.unitType) ??
+      usualUnitType(unitTypes),
     onChoose: (type) => setKey(unitTypeKey(type)),
   };
 }
@@ -54,8 +56,9 @@ export function ComplexDetail({ timeline, embedded, tab: linkedTab, onTabChange,
   const now = useNow();
   const progress = useProgress(complex.id);
   const turn = useTurn(timeline, now);
-  const { details, terms, status } = useDetails(complex);
-  const choice = useTypeChoice(terms);
+  const { details, status } = useDetails(complex);
+  const terms = useTerms(complex.id);
+  const choice = useTypeChoice(terms, progress);
   const page = useRef(null);
   const [ownTab, setOwnTab] = useState(null);
   const [isPastTitle, setPastTitle] = useState(false);
@@ -64,10 +67,9 @@ export function ComplexDetail({ timeline, embedded, tab: linkedTab, onTabChange,
   const tab = TABS.has(wanted) ? wanted : 'schedule';
   const showTab = onTabChange ?? setOwnTab;
   const Panel = TABS.get(tab);
-  const isChosen = CHOSEN.includes(progress.status);
-  const hasOwnTitle = isChosen && complex.status !== 'cancelled';
+  const isChosen = wasChosen(progress);
   const isNameHidden = isPastTitle || isChosen;
-  const state = { timeline, progress, turn, now };
+  const state = { timeline, terms, progress, turn, now };
 
   useEffect(() => void onNameHidden?.(isNameHidden), [onNameHidden, isNameHidden]);
 
@@ -79,14 +81,13 @@ export function ComplexDetail({ timeline, embedded, tab: linkedTab, onTabChange,
   const header = (
     <>
       <StatusCallouts timeline={timeline} />
-      {hasOwnTitle && <Title>{t(`complex.chosen.${progress.status}`)}</Title>}
-      {progress.status === 'won' && <WonWarning {...state} />}
+      {isChosen && <ResultHeader {...state} />}
       <ContentBanner />
       {!isChosen && (
         <OfferHeader
           timeline={timeline}
           terms={terms}
-          isLoading={!details && !['offline', 'failed'].includes(status.request)}
+          isLoading={!terms && !details && !['offline', 'failed'].includes(status.request)}
         />
       )}
     </>
@@ -108,7 +109,7 @@ export function ComplexDetail({ timeline, embedded, tab: linkedTab, onTabChange,
         tab={tab}
         onTabChange={showTab}
         onPastTitle={setPastTitle}
-        footer={<ActionBar {...state} terms={terms} embedded={embedded} />}
+        footer={<ActionBar {...state} embedded={embedded} />}
       >
         <Panel {...state} details={details} status={status} choice={choice} onTabChange={showTab} />
         <SourceFooter complex={complex} />

@@ -10,6 +10,7 @@ import { RentCard } from '../details/RentCard';
 import { RentalScoreCard } from '../details/RentalScoreCard';
 import { SummaryCard } from '../details/SummaryCard';
 import { EligibilityCard } from '../profile/EligibilityCard';
+import { PaymentPlanCard } from '../winner/PaymentPlanCard';
 import { AboutCard } from './AboutCard';
 import { TypeChooser } from './TypeChooser';
 import { UnitTypeTable } from './UnitTypeTable';
@@ -59,10 +60,11 @@ export function CostTab({ timeline, details, status, choice, onTabChange }) {
   return (
     <>
       <DetailsStatus {...status} />
-      {details && <UnitTypesCard complex={complex} choice={choice} />}
+      {(details || unitType) && <UnitTypesCard complex={complex} choice={choice} />}
+      {unitType && <PaymentPlanCard timeline={timeline} unitType={unitType} />}
       {isForRent(complex) && !hasRentsByType && <RentCard rent={complex.rent} />}
       <PriceBenefitCard complex={complex} unitType={unitType} />
-      {unitType && details.pastResults.length > 0 && (
+      {unitType && details?.pastResults.length > 0 && (
         <Card>
           <LinkRow
             icon="podium-outline"
@@ -87,14 +89,14 @@ export function EligibilityTab({ timeline, details, status, choice }) {
   );
 }
 
-export function SummaryTab({ timeline: { complex }, details, status, choice }) {
+export function SummaryTab({ timeline: { complex }, terms, details, status, choice }) {
   return (
     <>
       <DetailsStatus {...status} />
       {details?.summaries.length > 0 && <TypeChooser complex={complex} {...choice} />}
       <SummaryCard complex={complex} unitType={choice.unitType} />
       <RentalScoreCard complex={complex} />
-      <AboutCard complex={complex} terms={details?.terms} />
+      <AboutCard complex={complex} terms={terms} />
     </>
   );
 }

@@ -6,6 +6,7 @@ import {
   isMuted,
   seemsForOthers,
   stageLabel,
+  wasChosen,
   whenLabel,
   withSegment,
 } from '@aptcal/core';
@@ -18,7 +19,6 @@ import { selectUserIn } from '../../store/turns';
 import {
   ActionButton,
   Body,
-  Callout,
   Card,
   Chip,
   ChipRow,
@@ -67,7 +67,7 @@ function AppliedSheet({ complex, windows, progress, onSave, onClose }) {
 }
 
 /** How far the user is with this complex, and which application windows are theirs. */
-export function ProgressCard({ timeline, isStarred, now, onAddAppointment }) {
+export function ProgressCard({ timeline, isStarred, now }) {
   const words = useWords();
   const { t } = words;
   const { complex, segments } = timeline;
@@ -124,20 +124,9 @@ export function ProgressCard({ timeline, isStarred, now, onAddAppointment }) {
           onPress={() => setChoosing(true)}
         />
       )}
-      {progress.status === 'reserve' && (
-        <Callout
-          tone="warning"
-          title={t('complex.progress.reserveTitle')}
-          text={t('complex.progress.reserveText')}
-        >
-          <ActionButton
-            kind="outlined"
-            label={t('complex.appointment.add')}
-            onPress={onAddAppointment}
-          />
-        </Callout>
+      {isFinished(progress) && !wasChosen(progress) && (
+        <Note>{t('complex.progress.finished')}</Note>
       )}
-      {isFinished(progress) && <Note>{t('complex.progress.finished')}</Note>}
       {mayUntick && (
         <>
           <Divider />

@@ -1,9 +1,10 @@
-import { DAY, awaitedResult, kstInstant, warningFor } from '@aptcal/core';
+import { DAY, awaitedResult, kstInstant, warningFor, wasChosen } from '@aptcal/core';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { selectWatchItem } from '../../store/watch';
 import { OpenInApp } from '../account/OpenInApp';
 import { UpcomingAlerts } from '../alerts/UpcomingAlerts';
+import { WinnerSteps } from '../winner/WinnerSteps';
 import { AppointmentSheet } from './AppointmentSheet';
 import { CalendarLinks } from './CalendarLinks';
 import { ContractWarning } from './ContractWarning';
@@ -16,26 +17,33 @@ export function ScheduleTab({ timeline, progress, turn, now }) {
   const { complex, days } = timeline;
   const isStarred = useSelector((state) => Boolean(selectWatchItem(state, complex.id)));
   const [isBooking, setBooking] = useState(false);
-  const book = () => setBooking(true);
-  const warning = warningFor(timeline, progress);
+  const isChosen = wasChosen(progress);
   const isCancelled = complex.status === 'cancelled';
   const winner = awaitedResult(timeline, progress, now);
   const isWinnerNext = Boolean(winner) && turn?.segment === winner;
   // It leads from the day before, so that at midnight it turns into the result where it stands.
   const isResultNear = winner && now >= kstInstant(winner.firstDay) - DAY;
-  const mayBook = !isCancelled || progress.appointments.length > 0;
+  // A winner's steps hold their appointments.
+  const mayBook = !isChosen && (!isCancelled || progress.appointments.length > 0);
   return (
     <>
+      {isChosen && <WinnerSteps timeline={timeline} />}
       {(isResultNear || isWinnerNext) && (
         <WinnerCard timeline={timeline} segment={winner} isNextTurn={isWinnerNext} now={now} />
       )}
-      {turn && !isWinnerNext && warning !== 'won' && (
+      {turn && !isWinnerNext && !isChosen && (
         <NextTurnCard timeline={timeline} turn={turn} now={now} />
       )}
-      <StageTimeline timeline={timeline} now={now} onAddAppointment={mayBook && book} />
-      {warning === 'ifWon' && <ContractWarning timeline={timeline} now={now} />}
+      <StageTimeline
+        timeline={timeline}
+        now={now}
+        onAddAppointment={mayBook && (() => setBooking(true))}
+      />
+      {warningFor(timeline, progress) === 'ifWon' && (
+        <ContractWarning timeline={timeline} now={now} />
+      )}
       {(!isCancelled || progress.status) && (
-        <ProgressCard timeline={timeline} isStarred={isStarred} now={now} onAddAppointment={book} />
+        <ProgressCard timeline={timeline} isStarred={isStarred} now={now} />
       )}
       {isStarred && <UpcomingAlerts complexId={complex.id} />}
       {days && <CalendarLinks timeline={timeline} />}

@@ -6,6 +6,7 @@ import { selectStars } from '../../store/alerts';
 import { LossCallouts } from '../acts/LossCallouts';
 import { NewsCallouts } from '../alerts/NewsCallouts';
 import { Callout } from '../common';
+import { WinConflictCallout } from '../winner/WinConflictCallout';
 
 export function ClashCallout({ complex }) {
   const { t, format } = useWords();
@@ -39,6 +40,7 @@ export function StatusCallouts({ timeline }) {
       ))}
       <NewsCallouts complexId={complex.id} />
       <LossCallouts complexId={complex.id} />
+      <WinConflictCallout complex={complex} />
       <ClashCallout complex={complex} />
     </>
   );

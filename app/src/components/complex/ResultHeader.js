@@ -1,0 +1,31 @@
+import { ownSupply, shortTypeName } from '@aptcal/core';
+import { useWords } from '../../hooks/useWords';
+import { Note, Row, Title } from '../common';
+import { WonWarning } from './ContractWarning';
+import { NextTurnCard } from './NextTurnCard';
+
+/** Takes the offer's place for a winner or a reserve: where they stand, and what is due next. */
+export function ResultHeader({ timeline, progress, turn, now }) {
+  const { t } = useWords();
+  const { status, unitType } = progress;
+  const supply = ownSupply(timeline, progress);
+  const own = [
+    unitType && shortTypeName({ name: unitType }),
+    supply && t(`winner.supply.${supply}`),
+  ];
+  return (
+    <>
+      {timeline.complex.status !== 'cancelled' && (
+        <Row $wrap $rowGap="none">
+          <Title>{t(`complex.chosen.${status}`)}</Title>
+          <Note>{own.filter(Boolean).join(' · ')}</Note>
+        </Row>
+      )}
+      {status === 'won' ? (
+        <WonWarning timeline={timeline} turn={turn} now={now} />
+      ) : (
+        turn && <NextTurnCard timeline={timeline} turn={turn} now={now} />
+      )}
+    </>
+  );
+}
