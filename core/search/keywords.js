@@ -10,7 +10,7 @@ export const MERGED_START = '전남광';
 
 const FAMILY = '무순위청약 줍줍 잔여세대 unranked';
 
-// By housing type, supply type or household. A word is found by any part of it.
+// By housing type, offer, supply type or household. A word is found by any part of it.
 const KIND_WORDS = {
   privateApt: '민간분양 민영아파트 private apartment',
   publicApt: '공공분양 공공아파트 public apartment',
@@ -59,13 +59,13 @@ const kindWords = remembering((kinds) =>
 );
 
 function listKeywords(complex, withMerged) {
-  const { region, district, dong, address, housingType, supplyTypes, households } = complex;
+  const { region, district, dong, address, housingType, offer, supplyTypes, households } = complex;
   return [
     placeWords(`${region}|${district}|${withMerged || ''}`),
     // A large site lies in several, and only the first is the complex's own `dong`.
     dong ? `${district}${dong}`.replaceAll(' ', '') : '',
     address.match(DONG)?.join(' ') ?? '',
-    kindWords(`${housingType},${supplyTypes},${households}`),
+    kindWords(`${housingType},${offer},${supplyTypes},${households}`),
   ].join(' ');
 }
 

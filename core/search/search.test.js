@@ -112,7 +112,13 @@ test('each order puts the unknown last, and what has closed after that', () => {
   ]);
 });
 
-test('a name comes before a place', () => finds([3, 0], '서울'));
+test('a name comes before a place, unless the list is sorted', () => {
+  finds([3, 0], '서울');
+  assert.deepEqual(searchTimelines(ENTRIES, '서울', { keepsOrder: true }), [
+    ENTRIES[0],
+    ENTRIES[3],
+  ]);
+});
 
 test('an empty query keeps the list, and pattern syntax is only text', () => {
   assert.equal(searchTimelines(ENTRIES, '  '), ENTRIES);

@@ -12,15 +12,15 @@ function foldedName(complex) {
 
 /**
  * The timelines in whose name, place or kind every word of the query is found. Those with all of them in
- * the name come first, and otherwise the order is kept.
+ * the name come first, unless the caller `keepsOrder`.
  */
-export function searchTimelines(timelines, query) {
+export function searchTimelines(timelines, query, { keepsOrder = false } = {}) {
   if (!query.trim()) return timelines;
   const patterns = wordPatterns(query.slice(0, LONGEST_QUERY));
   if (!patterns.length) return [];
   const withMerged = fold(query).includes(MERGED_START);
   const byName = [];
-  const byKeyword = [];
+  const byKeyword = keepsOrder ? byName : [];
   for (const timeline of timelines) {
     const name = foldedName(timeline.complex);
     const missing = patterns.filter((pattern) => !pattern.test(name));
@@ -29,5 +29,5 @@ export function searchTimelines(timelines, query) {
       byKeyword.push(timeline);
     }
   }
-  return byName.concat(byKeyword);
+  return keepsOrder ? byName : byName.concat(byKeyword);
 }

@@ -1,52 +1,61 @@
 export default {
   ko: {
-    intro: '알림이 늦거나 빠질 수 있는 원인을 확인합니다.',
+    intro: '알림이 늦거나 안 올 만한 이유가 있는지 살펴봐요.',
     good: '정상',
     look: '확인 필요',
-    permission: { title: '알림 권한', good: '알림이 허용돼 있습니다.' },
-    web: { title: '웹의 한계' },
+    permission: { title: '알림 권한', good: '알림이 허용돼 있어요.' },
+    web: { title: '웹에서 받는 알림' },
     faults: {
       title: '앱 오류',
-      text: '앱의 일부가 제대로 동작하지 않았어요. 앱을 다시 시작하고 예약된 알림을 확인해 주세요.',
+      text: '앱에 문제가 생겼어요. 앱을 다시 열고 알림이 예약돼 있는지 확인해 주세요.',
     },
-    exact: { title: '정확한 시각', open: '알람 및 리마인더 열기' },
+    exact: { title: '제시간에 받기', open: '‘알람 및 리마인더’ 설정 열기' },
     battery: {
       title: '배터리 절약',
       samsung:
-        '삼성 휴대폰은 며칠 쓰지 않은 앱을 절전 상태로 만들어 알림을 막습니다. 설정 > 배터리 > 백그라운드 사용 제한 > ‘절전 예외 앱’에 이 앱을 추가하세요.',
+        '삼성 휴대폰은 며칠 안 쓴 앱을 절전 상태로 바꿔서 알림이 안 올 수 있어요. 설정 > 배터리 > 백그라운드 사용 제한 > ‘절전 예외 앱’에 이 앱을 추가해 주세요.',
       other:
-        '일부 휴대폰은 절전을 위해 알림을 늦추거나 막습니다. 이 앱의 배터리 설정을 ‘제한 없음’으로 하고, 자동 시작 항목이 있으면 허용하세요.',
-      secondRoute: '중요한 단지는 상세 화면에서 내 캘린더에도 추가해 두세요.',
+        '휴대폰이 배터리를 아끼느라 알림을 늦추거나 막을 수 있어요. 이 앱의 배터리 설정을 ‘제한 없음’으로 바꾸고, 자동 시작 항목이 있으면 켜 주세요.',
+      secondRoute: '꼭 챙길 단지는 단지 화면에서 내 캘린더에도 넣어 두세요.',
       open: '배터리 설정 열기',
-      offer: '알림이 제때 오게 하려면',
+      offer: '알림을 제때 받으려면',
     },
     clock: {
       title: '기기 시계',
-      good: '서버 시계와 맞습니다.',
-      unknown: '서버에 연결되면 시계를 비교합니다.',
+      good: '시간이 잘 맞아요.',
+      unknown: '인터넷에 연결되면 시간이 맞는지 확인해요.',
     },
     data: {
-      title: '일정 정보',
-      updated: '{{when}}에 받은 일정입니다.',
-      never: '아직 일정을 받지 못했습니다.',
-      background:
-        '앱이 닫혀 있으면 바뀐 일정이 늦게 반영될 수 있습니다. 마감 전에는 앱을 열어 보세요.',
-      noBackground: '백그라운드 새로 고침이 꺼져 있어, 바뀐 일정은 앱을 열어야 반영됩니다.',
-      unreachable: '지금은 서버에서 새 일정을 받을 수 없습니다.',
+      title: '청약 일정',
+      updated: '{{when}}에 받은 일정이에요.',
+      never: '아직 일정을 받지 못했어요.',
+      unreachable: '지금은 새 일정을 받을 수 없어요.',
       refresh: '지금 새로 고침',
+    },
+    background: {
+      title: '앱을 닫아 둔 동안',
+      ran: '{{when}}에 마지막으로 자동 확인했어요.',
+      never: '아직 자동으로 확인한 적이 없어요.',
+      mayBeLate:
+        '언제 확인할지는 휴대폰이 정해서, 바뀐 일정과 새 공고를 늦게 알 수 있어요. 마감 전에는 앱을 한번 열어 보세요.',
+      off: '백그라운드 새로 고침이 꺼져 있어서, 바뀐 일정과 새 공고는 앱을 열어야 알 수 있어요.',
+    },
+    notices: {
+      title: '새 공고 알림',
+      looked: '{{when}}에 조건 {{count}}개로 새 공고를 찾아봤어요.',
     },
     armed: {
       title: '예약된 알림',
-      all: '{{when}}까지 {{count}}건을 모두 예약했습니다.',
+      all: '{{when}}까지 알림 {{count}}개를 모두 예약했어요.',
       noneLeft: '관심 단지에 남은 알림이 없어요.',
       silenced: '예약된 알림이 없어요.',
-      none: '예약할 알림이 없습니다. 단지의 별을 눌러 보세요.',
+      none: '아직 예약할 알림이 없어요. 마음에 드는 단지에 별을 눌러 보세요.',
     },
     test: {
       send: '테스트 알림 보내기',
-      sent: '{{count}}초 뒤에 보냅니다. 화면을 끄고 기다려 보세요.',
-      sentOnWeb: '{{count}}초 뒤에 보냅니다. 페이지를 열어 두세요.',
-      failed: '테스트 알림을 보내지 못했습니다. 원인: {{reason}}',
+      sent: '{{count}}초 뒤에 보낼게요. 화면을 끄고 기다려 보세요.',
+      sentOnWeb: '{{count}}초 뒤에 보낼게요. 이 페이지를 열어 두세요.',
+      failed: '테스트 알림을 보내지 못했어요. {{reason}}',
     },
   },
   en: {
@@ -79,11 +88,21 @@ export default {
       title: 'Schedules',
       updated: 'Last updated {{when}}.',
       never: 'No schedules have been fetched yet.',
-      background:
-        'A change may reach a closed app late, or not at all. Open the app before a deadline.',
-      noBackground: 'Background refresh is off, so changes arrive only when you open the app.',
       unreachable: "The server can't be reached just now.",
       refresh: 'Refresh now',
+    },
+    background: {
+      title: 'While the app is closed',
+      ran: 'It last ran in the background {{when}}.',
+      never: 'It has not run in the background yet.',
+      mayBeLate:
+        'The phone decides when, so a change or a new notice may come late, or not at all. Open the app before a deadline.',
+      off: 'Background refresh is off, so changes and new notices arrive only when you open the app.',
+    },
+    notices: {
+      title: 'New-notice alerts',
+      looked: 'Last looked {{when}}, for {{count}} searches.',
+      looked_one: 'Last looked {{when}}, for one search.',
     },
     armed: {
       title: 'Alerts set',

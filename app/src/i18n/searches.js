@@ -4,7 +4,6 @@ export default {
     clear: '필터 초기화',
     done: '완료',
     group: {
-      openNow: '접수 상태',
       regions: '지역',
       districts: '{{place}} 안에서 더 좁히기',
       housingTypes: '주택 유형',
@@ -19,7 +18,7 @@ export default {
     openNow: '지금 접수 중',
     upTo: '{{amount}} 이하',
     from: '{{amount}} 이상',
-    supply: { family: '무순위', unranked: '무순위(잔여세대)', youth: '청년' },
+    supply: { family: '무순위', unranked: '일반 무순위', youth: '청년' },
     unknown: '가격·면적이 안 나온 {{count}}곳도 보기',
     unknownTold: '가격이나 면적이 안 나온 공고도 빠뜨리지 않고 알려 드려요.',
 
@@ -28,9 +27,7 @@ export default {
     nothing: '찾는 단지가 없어요. 이름을 짧게 쓰거나 동 이름, 초성으로 찾아보세요',
     empty: '아직 공고가 없어요',
     hidden: '필터에 가려진 {{count}}곳 보기',
-    unfiltered: '필터 없이 찾은 결과예요',
-    refilter: '필터 다시 적용',
-    sortBy: '정렬',
+    refilter: '필터 다시 켜기',
     sort: { deadline: '마감순', newest: '최신순', price: '가격순', benefit: '차익순' },
     benefit: {
       loading: '주변 시세를 불러오고 있어요.',
@@ -90,7 +87,6 @@ export default {
     clear: 'Clear filters',
     done: 'Done',
     group: {
-      openNow: 'Applications',
       regions: 'Region',
       districts: 'Narrow down {{place}}',
       housingTypes: 'Housing type',
@@ -105,7 +101,7 @@ export default {
     openNow: 'Open now',
     upTo: 'Up to {{amount}}',
     from: 'From {{amount}}',
-    supply: { family: 'Unranked', unranked: 'Unranked sale', youth: 'Youth' },
+    supply: { family: 'Unranked', unranked: 'Plain unranked', youth: 'Youth' },
     unknown: 'Show {{count}} more with no price or size given',
     unknownTold: 'You are also told of those with no price or size given.',
 
@@ -115,9 +111,7 @@ export default {
     nothing: 'No complex found. Try a shorter name, its dong, or its initial consonants',
     empty: 'No announcements yet',
     hidden: 'Show {{count}} that the filters hide',
-    unfiltered: 'Found without the filters',
     refilter: 'Use the filters again',
-    sortBy: 'Sort by',
     sort: { deadline: 'Deadline', newest: 'Newest', price: 'Price', benefit: 'Benefit' },
     benefit: {
       loading: 'Loading nearby deals.',

@@ -21,15 +21,16 @@ function supplyNames(words, { supplyTypes, households }) {
   );
 }
 
-export function nameOfPlace(words, place) {
+export function nameOfPlace(words, place, { isShort = false } = {}) {
   const [region, ...district] = place.split(' ');
+  if (isShort && district.length) return district.at(-1);
   return placeName(words, { region, district: district.join(' ') });
 }
 
 /** The names of what is chosen, as a list for each group that has any. */
-export const nameFilters = (words, filters) =>
+export const nameFilters = (words, filters, options) =>
   [
-    narrowestPlaces(filters).map((place) => nameOfPlace(words, place)),
+    narrowestPlaces(filters).map((place) => nameOfPlace(words, place, options)),
     filters.housingTypes.map((type) => words.t(`schedule.housingType.${type}`)),
     supplyNames(words, filters),
     [filters.maxPrice && priceCeilingName(words, filters.maxPrice)],

@@ -10,7 +10,7 @@ import { makeTempDir, removeDir } from './server.js';
 const [year] = process.argv.slice(2);
 const [{ db, close }, portal, dataDir] = await Promise.all([
   openTestDatabase(),
-  startReplay(),
+  startReplay({ more: true }),
   makeTempDir(),
 ]);
 const settings = {

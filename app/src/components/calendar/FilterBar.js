@@ -1,80 +1,109 @@
-import { useState } from 'react';
+import { searchTimelines } from '@aptcal/core';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+import styled from 'styled-components/native';
+import { useNow } from '../../hooks/useNow';
+import { useUnknownTimelines } from '../../hooks/useVisibleTimelines';
 import { useWords } from '../../hooks/useWords';
-import {
-  FILTER_CHOICES,
-  filterToggled,
-  filtersCleared,
-  selectFilters,
-} from '../../store/preferences';
-import { ActionButton, Chip, ChipRow, Column, Row, Sheet, Strong } from '../common';
-import { EligibleChip } from '../profile/EligibleChip';
+import { filtersChanged, selectFilters } from '../../store/preferences';
+import { selectIsEligibleOnly, selectProfile } from '../../store/profile';
+import { selectUnseenFinds } from '../../store/searches';
+import { nameFilters } from '../../utils/filterNames';
+import { ChipRow } from '../common';
+import { BarChip } from '../searches/BarChip';
+import { FilterSheet } from '../searches/FilterSheet';
+import { TextButton } from '../searches/TextButton';
 
-const GROUPS = Object.keys(FILTER_CHOICES);
-const NAME_KEYS = { housingTypes: 'schedule.housingType', supplyTypes: 'schedule.supplyType' };
+const Chips = styled(ChipRow)(({ theme }) => ({ columnGap: theme.space.xs }));
 
-const choiceName = (t, group, choice) =>
-  NAME_KEYS[group] ? t(`${NAME_KEYS[group]}.${choice}`) : choice;
-
-function FilterSheet({ onClose }) {
-  const { t } = useWords();
-  const dispatch = useDispatch();
-  const filters = useSelector(selectFilters);
-  const buttons = (
-    <Row>
-      <ActionButton
-        kind="quiet"
-        label={t('calendar.clearFilters')}
-        onPress={() => dispatch(filtersCleared())}
-      />
-      <Column $grow>
-        <ActionButton label={t('calendar.done')} onPress={onClose} />
-      </Column>
-    </Row>
-  );
-  return (
-    <Sheet title={t('calendar.filters')} onClose={onClose} footer={buttons}>
-      {GROUPS.map((group) => (
-        <Column key={group} $gap="hair" role="group" aria-label={t(`calendar.group.${group}`)}>
-          <Strong>{t(`calendar.group.${group}`)}</Strong>
-          <ChipRow>
-            {FILTER_CHOICES[group].map((choice) => (
-              <Chip
-                key={choice}
-                label={choiceName(t, group, choice)}
-                selected={filters[group].includes(choice)}
-                onPress={() => dispatch(filterToggled({ group, choice }))}
-              />
-            ))}
-          </ChipRow>
-        </Column>
-      ))}
-    </Sheet>
-  );
-}
-
-/** The filters that the calendar and the search share. Children go before them, in the same row. */
-export function FilterBar({ children }) {
-  const { t } = useWords();
+function FiltersChip() {
+  const words = useWords();
+  const { t } = words;
   const filters = useSelector(selectFilters);
   const [isOpen, setOpen] = useState(false);
-  const [first, ...more] = GROUPS.flatMap((group) =>
-    filters[group].map((choice) => choiceName(t, group, choice)),
-  );
+  const names = nameFilters(words, filters, { isShort: true }).flat();
+  const [first, ...more] = filters.openNow ? [...names, t('searches.openNow')] : names;
   const summary = more.length ? `${first} +${more.length}` : first;
   return (
-    <ChipRow>
-      {children}
-      <Chip
-        role="button"
-        icon="options-outline"
-        label={summary ?? t('calendar.filters')}
-        aria-label={summary && `${t('calendar.filters')}: ${summary}`}
+    <>
+      <BarChip
+        icon={summary ? null : 'options-outline'}
+        label={summary ?? t('searches.filters')}
+        aria-label={summary && `${t('searches.filters')}: ${summary}`}
         selected={Boolean(summary)}
         onPress={() => setOpen(true)}
       />
-      <EligibleChip />
       {isOpen && <FilterSheet onClose={() => setOpen(false)} />}
-    </ChipRow>
+    </>
+  );
+}
+
+function EligibleChip() {
+  const { t } = useWords();
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const profile = useSelector(selectProfile);
+  const isOn = useSelector(selectIsEligibleOnly);
+  const toggle = () =>
+    profile
+      ? dispatch(filtersChanged({ eligibleOnly: !isOn, showMaybes: false }))
+      : navigation.navigate('Eligibility');
+  return (
+    <BarChip role="checkbox" label={t('profile.eligibleOnly')} selected={isOn} onPress={toggle} />
+  );
+}
+
+function NewChip() {
+  const { t } = useWords();
+  const navigation = useNavigation();
+  const now = useNow();
+  const count = useSelector((state) => selectUnseenFinds(state, now).length);
+  if (!count) return null;
+  return (
+    <BarChip
+      label={t('searches.newChip')}
+      count={count}
+      aria-label={`${t('searches.newChip')} ${count}`}
+      onPress={() => navigation.navigate('NewNotices')}
+    />
+  );
+}
+
+/** Counts those that match but for a price or a size that is unknown, and lists them on a tap. */
+function UnknownFigures({ query }) {
+  const { t } = useWords();
+  const dispatch = useDispatch();
+  const { showUnknown } = useSelector(selectFilters);
+  const unknown = useUnknownTimelines();
+  const count = useMemo(() => searchTimelines(unknown, query).length, [unknown, query]);
+  if (!count) return null;
+  return (
+    <TextButton
+      role="checkbox"
+      aria-checked={showUnknown}
+      icon={showUnknown ? 'checkbox' : 'square-outline'}
+      label={t('searches.unknown', { count })}
+      onPress={() => dispatch(filtersChanged({ showUnknown: !showUnknown }))}
+    />
+  );
+}
+
+/**
+ * The filters that the calendar and the search share. Children go before them, in the same row.
+ * `query` is what narrows the list further.
+ */
+export function FilterBar({ query = '', children }) {
+  return (
+    <View>
+      <Chips>
+        {children}
+        <FiltersChip />
+        <EligibleChip />
+        <NewChip />
+      </Chips>
+      <UnknownFigures query={query} />
+    </View>
   );
 }

@@ -4,15 +4,12 @@ import { useEligibleCounts } from '../../hooks/useEligibleCounts';
 import { useNow } from '../../hooks/useNow';
 import { useWords } from '../../hooks/useWords';
 import { selectFreshness } from '../../store/content';
-import { FILTER_CHOICES, filtersChanged, selectFilters } from '../../store/preferences';
+import { filtersChanged, selectIsNarrowed } from '../../store/preferences';
 import { selectMostTellingAnswer } from '../../store/profile';
 import { ContentBanner } from '../calendar/ContentBanner';
 import { ActionButton, Body, Card, LinkRow, Note, Page, Title } from '../common';
 import { AnswerList } from './AnswerList';
 import { OpenComplexes } from './OpenComplexes';
-
-const selectIsNarrowed = (state) =>
-  Object.keys(FILTER_CHOICES).some((group) => selectFilters(state)[group].length);
 
 function TellingAnswer() {
   const { t } = useWords();

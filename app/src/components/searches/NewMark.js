@@ -1,9 +1,12 @@
+import { use } from 'react';
 import { useSelector } from 'react-redux';
 import { useNow } from '../../hooks/useNow';
+import { ChosenComplex } from '../../hooks/useOpenComplex';
 import { useWords } from '../../hooks/useWords';
 import { selectIsUnopened, selectUnseenFinds } from '../../store/searches';
 import { themedStyles } from '../../theme/themedStyles';
 import { LightText } from '../common';
+import { SeenOnOpening } from './SeenOnOpening';
 
 const useStyles = themedStyles(({ colors, radius, space, type }) => ({
   badge: {
@@ -27,6 +30,8 @@ function MarkWhileOnOffer({ complexId }) {
   const isNew = useSelector((state) =>
     selectUnseenFinds(state, now).some(({ timeline }) => timeline.complex.id === complexId),
   );
+  // On a wide screen, a complex opens beside its row and not on a screen of its own.
+  if (use(ChosenComplex) === complexId) return <SeenOnOpening complexId={complexId} />;
   return isNew ? <NewBadge>{t('searches.mark')}</NewBadge> : null;
 }
 

@@ -7,13 +7,13 @@ import { useOpenComplex } from '../../hooks/useOpenComplex';
 import { useWords } from '../../hooks/useWords';
 import { selectUnseenFinds } from '../../store/searches';
 import { selectFindTurn } from '../../store/turns';
+import { ListBesideComplex } from '../calendar/ListBesideComplex';
 import { List, PageColumn } from '../common';
 import { SearchRow } from '../search/SearchRow';
 
 const rowKey = ({ complex }) => complex.id;
 
-/** Complexes by their deadlines, the new ones first. A row keeps its place once it is seen. */
-export function NoticeList({ timelines, empty, children }) {
+function Rows({ timelines, empty, children }) {
   const words = useWords();
   const now = useNow();
   const { bottom } = useSafeAreaInsets();
@@ -45,3 +45,10 @@ export function NoticeList({ timelines, empty, children }) {
     />
   );
 }
+
+/** Complexes by their deadlines, the new ones first. A row keeps its place once it is seen. */
+export const NoticeList = (props) => (
+  <ListBesideComplex fillsUntilChosen>
+    <Rows {...props} />
+  </ListBesideComplex>
+);

@@ -16,6 +16,8 @@ import {
   Row,
   Strong,
 } from '../../components/common';
+import { NoticeSilencer } from '../../components/searches/NoticeSilencer';
+import { selectNoticeSilencer } from '../../components/searches/useSaveSearch';
 import { useAlertDevice } from '../../hooks/useAlertDevice';
 import { useNow } from '../../hooks/useNow';
 import { useWords } from '../../hooks/useWords';
@@ -30,8 +32,10 @@ import {
   selectStars,
   sendTestAlert,
 } from '../../store/alerts';
+import { selectAlertMemory } from '../../store/alerts/slices';
 import { refreshContent, selectFreshness } from '../../store/content';
 import { selectFaults } from '../../store/faultsSlice';
+import { selectSearches } from '../../store/searches';
 import { showToast } from '../../utils/showToast';
 
 function Check({ name, isGood, text, children }) {
@@ -111,29 +115,57 @@ function ClockCheck() {
   return <Check name="clock" isGood={isCompared} text={text} />;
 }
 
-function DataCheck({ isWeb }) {
+function DataCheck() {
   const { t, format } = useWords();
   const dispatch = useDispatch();
   const now = useNow();
   const { updatedAt, isRefreshing, problem } = useSelector(selectFreshness);
-  const { refreshesInBackground } = useSelector(selectDelivery);
   const text = updatedAt
     ? t('alerts.checkup.data.updated', { when: format.instant(updatedAt) })
     : t('alerts.checkup.data.never');
   return (
     <Check name="data" isGood={!problem && now - updatedAt < DAY} text={text}>
       {problem && <Note $color="danger">{t('alerts.checkup.data.unreachable')}</Note>}
-      {!isWeb && (
-        <Note>
-          {t(`alerts.checkup.data.${refreshesInBackground ? 'background' : 'noBackground'}`)}
-        </Note>
-      )}
       <ActionButton
         kind="outlined"
         label={t('alerts.checkup.data.refresh')}
         busy={isRefreshing}
         onPress={() => dispatch(refreshContent())}
       />
+    </Check>
+  );
+}
+
+/** A phone reports background runs as allowed whether or not it ever starts one. */
+function BackgroundCheck() {
+  const { t, format } = useWords();
+  const now = useNow();
+  const ranAt = useSelector(selectAlertMemory).ranInBackgroundAt;
+  const { refreshesInBackground } = useSelector(selectDelivery);
+  const text = ranAt
+    ? t('alerts.checkup.background.ran', { when: format.instant(ranAt) })
+    : t('alerts.checkup.background.never');
+  return (
+    <Check name="background" isGood={refreshesInBackground && now - ranAt < DAY} text={text}>
+      <Note>{t(`alerts.checkup.background.${refreshesInBackground ? 'mayBeLate' : 'off'}`)}</Note>
+    </Check>
+  );
+}
+
+function NoticesCheck() {
+  const { t, format } = useWords();
+  const now = useNow();
+  const count = useSelector(selectSearches).length;
+  const silencer = useSelector(selectNoticeSilencer);
+  // Every refresh of the content is a look.
+  const { updatedAt } = useSelector(selectFreshness);
+  if (!count) return null;
+  const text = updatedAt
+    ? t('alerts.checkup.notices.looked', { count, when: format.instant(updatedAt) })
+    : t('alerts.checkup.data.never');
+  return (
+    <Check name="notices" isGood={!silencer && now - updatedAt < DAY} text={text}>
+      <NoticeSilencer leadsToCheckup={false} />
     </Check>
   );
 }
@@ -190,7 +222,9 @@ export function AlertCheckupScreen() {
       <FaultsCheck />
       <ArmedCheck />
       <ClockCheck />
-      <DataCheck isWeb={isWeb} />
+      <DataCheck />
+      {!isWeb && <BackgroundCheck />}
+      <NoticesCheck />
       <ActionButton
         icon="notifications-outline"
         label={t('alerts.checkup.test.send')}

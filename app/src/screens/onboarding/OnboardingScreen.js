@@ -5,6 +5,7 @@ import { useDispatch } from 'react-redux';
 import styled from 'styled-components/native';
 import { ActionButton, Body, Callout, Icon, Page, Title } from '../../components/common';
 import { StepProgress } from '../../components/profile/StepProgress';
+import { SavedSearchesCard } from '../../components/searches/SavedSearchesCard';
 import { useWords } from '../../hooks/useWords';
 import { requestAlertPermission } from '../../store/alerts';
 import { settingsChanged } from '../../store/preferences';
@@ -24,7 +25,7 @@ const Panel = styled.View({
   gap: 14,
 });
 
-const Disclaimer = styled(Callout)({ alignSelf: 'stretch' });
+const FullWidth = styled.View({ alignSelf: 'stretch' });
 
 export function OnboardingScreen({ navigation }) {
   const { t } = useWords();
@@ -60,7 +61,10 @@ export function OnboardingScreen({ navigation }) {
         <Icon name={icon} size={56} color="primary" />
         <Title $center>{t(`profile.onboarding.${name}.title`)}</Title>
         <Body $center>{t(`profile.onboarding.${name}.text`)}</Body>
-        {name === 'welcome' && <Disclaimer text={t('common.disclaimer')} />}
+        <FullWidth>
+          {name === 'welcome' && <Callout text={t('common.disclaimer')} />}
+          {name === 'check' && <SavedSearchesCard />}
+        </FullWidth>
       </Panel>
       <ActionButton label={label} onPress={act} />
       {skip && <ActionButton kind="quiet" label={t('profile.skip')} onPress={skip} />}

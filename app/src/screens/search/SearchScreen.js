@@ -1,55 +1,121 @@
-import { LONGEST_QUERY, inOrderOfTurn, searchTimelines } from '@aptcal/core';
-import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
+import { LONGEST_QUERY, SORT_ORDERS } from '@aptcal/core';
+import { memo, useCallback, useDeferredValue, useEffect, useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { ComplexList } from '../../components/calendar/ComplexList';
 import { ContentBanner } from '../../components/calendar/ContentBanner';
 import { FilterBar } from '../../components/calendar/FilterBar';
+import { ListBesideComplex } from '../../components/calendar/ListBesideComplex';
 import { NothingScheduled } from '../../components/calendar/NothingScheduled';
-import { Note, PageColumn, TextField } from '../../components/common';
+import {
+  ActionButton,
+  EmptyState,
+  Note,
+  PageColumn,
+  Row,
+  SegmentPicker,
+  TextField,
+} from '../../components/common';
 import { SearchRow } from '../../components/search/SearchRow';
-import { useNow } from '../../hooks/useNow';
+import { GainCaption, GainsStatus } from '../../components/searches/Gains';
+import { TellMeButton } from '../../components/searches/TellMeButton';
+import { TextButton } from '../../components/searches/TextButton';
 import { useOpenComplex } from '../../hooks/useOpenComplex';
-import { useVisibleTimelines } from '../../hooks/useVisibleTimelines';
 import { useWords } from '../../hooks/useWords';
-import { selectFindTurn } from '../../store/turns';
+import { selectTimelines } from '../../store/content';
+import { useSearchResults } from './useSearchResults';
 
 const rowKey = ({ complex }) => complex.id;
 
-export function SearchScreen() {
+const Results = memo(function Results({ query }) {
   const words = useWords();
   const { t } = words;
   const list = useRef(null);
-  const now = useNow();
-  const timelines = useVisibleTimelines();
-  const findTurn = useSelector(selectFindTurn);
   const open = useOpenComplex();
-  const [typed, setTyped] = useState('');
-  // The field answers at once, and the list follows.
-  const query = useDeferredValue(typed);
-  // Searched apart, so that a better match that has ended never comes before one that has not.
-  const { live, rest } = useMemo(
-    () => inOrderOfTurn(timelines, (timeline) => findTurn(timeline, now)),
-    [timelines, findTurn, now],
-  );
-  const found = useMemo(
-    () => [live, rest].flatMap((group) => searchTimelines(group, query)),
-    [live, rest, query],
-  );
+  const [order, setOrder] = useState('deadline');
+  const [ignoresFilters, setIgnoresFilters] = useState(false);
+  const hasQuery = Boolean(query.trim());
+  // Looking past the filters lasts for one search.
+  if (ignoresFilters && !hasQuery) setIgnoresFilters(false);
+  const { found, hiddenCount } = useSearchResults({ query, order, ignoresFilters });
+  const hasContent = useSelector(selectTimelines).length > 0;
+  const isByBenefit = order === 'benefit';
   useEffect(() => void list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
 
   const renderRow = useCallback(
-    ({ item }) => <SearchRow words={words} timeline={item} onOpen={open} />,
-    [words, open],
+    ({ item }) => (
+      <>
+        {isByBenefit && <GainCaption complexId={item.complex.id} />}
+        <SearchRow words={words} timeline={item} onOpen={open} />
+      </>
+    ),
+    [words, open, isByBenefit],
   );
 
+  const pastFilters = {
+    label: t(ignoresFilters ? 'searches.refilter' : 'searches.hidden', { count: hiddenCount }),
+    onPress: () => setIgnoresFilters(!ignoresFilters),
+  };
+  const header = (
+    <PageColumn $above="none" $below="xs" $gap="xs">
+      <FilterBar query={query} />
+      <ContentBanner />
+      <SegmentPicker
+        options={SORT_ORDERS.map((value) => ({ value, label: t(`searches.sort.${value}`) }))}
+        value={order}
+        onChange={setOrder}
+      />
+      {isByBenefit && <GainsStatus />}
+      <Row $spread $wrap $rowGap="none">
+        <Note role="status">{t('searches.found', { count: found.length })}</Note>
+        {found.length > 0 && hiddenCount > 0 && <TextButton {...pastFilters} />}
+        {/* A search is its filters, so it is not offered beside words that it would leave out. */}
+        {!hasQuery && <TellMeButton as={TextButton} />}
+      </Row>
+    </PageColumn>
+  );
+  const nothing =
+    hasQuery && hasContent ? (
+      <EmptyState icon="search-outline" title={t('searches.nothing')} />
+    ) : (
+      <NothingScheduled title={t('searches.empty')} />
+    );
+
   return (
-    <>
-      <PageColumn $below="sm">
+    <ComplexList
+      ref={list}
+      data={found}
+      keyExtractor={rowKey}
+      renderItem={renderRow}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      automaticallyAdjustKeyboardInsets
+      header={header}
+      empty={
+        hiddenCount > 0 ? (
+          <EmptyState icon="funnel-outline" title={t('calendar.noMatch')}>
+            <ActionButton kind="outlined" {...pastFilters} />
+          </EmptyState>
+        ) : (
+          nothing
+        )
+      }
+    />
+  );
+});
+
+export function SearchScreen() {
+  const { t } = useWords();
+  const [typed, setTyped] = useState('');
+  // The field answers at once, and the list follows.
+  const query = useDeferredValue(typed);
+  return (
+    <ListBesideComplex>
+      <PageColumn $below="xs">
         <TextField
           hideLabel
           role="searchbox"
-          label={t('profile.search.label')}
-          placeholder={t('profile.search.label')}
+          label={t('searches.field')}
+          placeholder={t('searches.field')}
           value={typed}
           onChangeText={setTyped}
           maxLength={LONGEST_QUERY}
@@ -59,29 +125,7 @@ export function SearchScreen() {
           inputMode="search"
         />
       </PageColumn>
-      <ComplexList
-        ref={list}
-        data={found}
-        keyExtractor={rowKey}
-        renderItem={renderRow}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        automaticallyAdjustKeyboardInsets
-        header={
-          <PageColumn $above="none" $below="md" $gap="sm">
-            <FilterBar />
-            <ContentBanner />
-            {found.length > 0 && (
-              <Note role="status">{t('profile.search.found', { count: found.length })}</Note>
-            )}
-          </PageColumn>
-        }
-        empty={
-          <NothingScheduled
-            title={t(query.trim() ? 'profile.search.nothing' : 'profile.search.empty')}
-          />
-        }
-      />
-    </>
+      <Results query={query} />
+    </ListBesideComplex>
   );
 }

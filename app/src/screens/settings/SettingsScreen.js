@@ -19,6 +19,7 @@ import { ProfileSettings } from '../../components/profile/ProfileSettings';
 import { useAct } from '../../hooks/useAct';
 import { useWords } from '../../hooks/useWords';
 import { WINNER_ALERTS, selectSettings, settingsChanged } from '../../store/preferences';
+import { noticesSwitched, selectNotifiesOfNotices } from '../../store/searches';
 
 const GLOBAL_SWITCHES = ['dayBeforeOn', 'atEndOn'];
 
@@ -49,6 +50,7 @@ export function SettingsScreen({ navigation }) {
   const dispatch = useDispatch();
   const act = useAct();
   const settings = useSelector(selectSettings);
+  const notifiesOfNotices = useSelector(selectNotifiesOfNotices);
   const bound = (name) => ({
     label: t(`settings.${name}`),
     value: settings[name],
@@ -81,6 +83,13 @@ export function SettingsScreen({ navigation }) {
             {t(settings.atEndOn ? 'settings.winnerAlertHint' : 'settings.winnerAlertOff')}
           </Note>
         </Column>
+        <Divider />
+        <SwitchRow
+          label={t('searches.title')}
+          hint={t('searches.switchHint')}
+          value={notifiesOfNotices}
+          onChange={(isOn) => dispatch(noticesSwitched(isOn))}
+        />
         <Divider />
         <LinkRow
           icon="pulse-outline"

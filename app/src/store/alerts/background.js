@@ -1,6 +1,7 @@
 import { refreshContent, selectFreshness } from '../content';
 import { lookForNewNotices } from '../searches/actions';
 import { tellOfNotices } from '../searches/telling';
+import { refreshTerms } from '../terms';
 import { syncWatchlist } from '../watch';
 import { tellOfChanges } from './news';
 import { reconcileAlerts } from './reconcile';
@@ -16,7 +17,7 @@ export const refreshInBackground =
     await dispatch(tellOfChanges());
     await dispatch(syncWatchlist());
     // Also with no saved search, or the request itself would show that there is one.
-    await dispatch(refreshContent());
+    await Promise.all([dispatch(refreshContent()), dispatch(refreshTerms())]);
     dispatch(lookForNewNotices());
     await dispatch(tellOfNotices());
     await dispatch(reconcileAlerts());

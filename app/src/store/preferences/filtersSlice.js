@@ -1,20 +1,6 @@
-import {
-  HOUSING_TYPES,
-  NO_OFFER_FILTERS,
-  OfferFiltersSchema,
-  REGIONS,
-  SUPPLY_TYPES,
-  narrowsOffers,
-  withToggled,
-} from '@aptcal/core';
+import { NO_OFFER_FILTERS, OfferFiltersSchema, narrowsOffers } from '@aptcal/core';
 import { createSlice } from '@reduxjs/toolkit';
 import * as v from 'valibot';
-
-export const FILTER_CHOICES = {
-  regions: REGIONS,
-  housingTypes: HOUSING_TYPES,
-  supplyTypes: SUPPLY_TYPES,
-};
 
 export const FiltersSchema = v.object({
   ...OfferFiltersSchema.entries,
@@ -36,15 +22,12 @@ export const filtersSlice = createSlice({
   name: 'filters',
   initialState: NO_FILTERS,
   reducers: {
-    /** `choice` may be a list, which then goes on and off as one. */
-    filterToggled: (filters, { payload: { group, choice } }) =>
-      withToggled(filters, group, [choice].flat()),
     filtersChanged: (filters, { payload }) => ({ ...filters, ...payload }),
     filtersCleared: () => NO_FILTERS,
   },
 });
 
-export const { filterToggled, filtersChanged, filtersCleared } = filtersSlice.actions;
+export const { filtersChanged, filtersCleared } = filtersSlice.actions;
 
 export const selectFilters = (state) => state.filters;
 

@@ -2,15 +2,14 @@ import {
   choosesOnlyRentals,
   createJudge,
   lastClosing,
-  matchesFilters,
   mostTellingAnswer,
   soonestFirst,
   sortOutEligible,
   toAnswers,
 } from '@aptcal/core';
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { selectTimelines } from '../content';
 import { selectFilters } from '../preferences';
+import { selectMatching, selectUnknown } from '../searches/filtered';
 import { selectDraft, selectProfile } from './profileSlice';
 
 // The default memory would keep a result for every minute that has passed.
@@ -39,19 +38,6 @@ export const selectJudge = createSelector(
 /** The filter needs a profile to mean anything. */
 export const selectIsEligibleOnly = (state) =>
   selectFilters(state).eligibleOnly && selectProfile(state) !== null;
-
-const selectMatching = createLatestSelector(
-  [
-    selectTimelines,
-    ...['regions', 'housingTypes', 'supplyTypes'].map(
-      (group) => (state) => selectFilters(state)[group],
-    ),
-  ],
-  (timelines, regions, housingTypes, supplyTypes) =>
-    timelines.filter(({ complex }) =>
-      matchesFilters(complex, { regions, housingTypes, supplyTypes }),
-    ),
-);
 
 const selectLastClosing = createLatestSelector([selectMatching, (state, now) => now], lastClosing);
 
@@ -82,8 +68,21 @@ export const selectShowsMaybes = (state) =>
   selectFilters(state).showMaybes ||
   (choosesOnlyRentals(selectFilters(state)) && !state.profile.foldsRentalMaybes);
 
-export function selectVisibleTimelines(state, now) {
-  if (!selectIsEligibleOnly(state)) return selectMatching(state);
-  const { passing, withMaybes } = selectEligible(state, now);
-  return selectShowsMaybes(state) ? withMaybes : passing;
-}
+const shownOf = (state, { passing, withMaybes }) =>
+  selectShowsMaybes(state) ? withMaybes : passing;
+
+export const selectVisibleTimelines = (state, now) =>
+  selectIsEligibleOnly(state)
+    ? shownOf(state, selectEligible(state, now))
+    : selectMatching(state, now);
+
+const selectEligibleUnknown = createLatestSelector(
+  [selectUnknown, selectJudge, (state, now) => now],
+  sortOutEligible,
+);
+
+/** `(state, now)`: those that would be visible but for an unknown price or size. */
+export const selectUnknownTimelines = (state, now) =>
+  selectIsEligibleOnly(state)
+    ? shownOf(state, selectEligibleUnknown(state, now))
+    : selectUnknown(state, now);

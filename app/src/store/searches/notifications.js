@@ -15,18 +15,17 @@ export function noticesNotification(state, reason, timelines, asOf) {
     const { id: complexId, name } = timeline.complex;
     return { complexId, name, lines: [timing], notes: [facts] };
   });
-  const named = parts.slice(0, MOST_NAMED);
   const lines =
     parts.length === 1
       ? [...parts[0].notes, ...parts[0].lines]
-      : named.map(({ name, lines: [timing] }) => `${name} — ${timing}`);
+      : parts.slice(0, MOST_NAMED).map(({ name, lines: [timing] }) => `${name} — ${timing}`);
   return {
     kind: 'notices',
     at: null,
     title: words.t(`searches.told.${reason}`, { names: firstAndMore(words, parts) }),
     body: lines.join('\n'),
     urgency: 'notices',
-    parts: named,
+    parts,
     canDecline: false,
   };
 }
