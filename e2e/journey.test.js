@@ -31,10 +31,11 @@ test('star, apply, winner night, Won, each contract day, signed', async () => {
   }
 
   await button(page, 'Star 가온숲 1단지').click();
+  await card('contract-warning').getByRole('button').click();
   await sees(
     card('contract-warning'),
     'If you win, sign by Wed 27 Jan 17:00',
-    'Missing the contract period cancels the win and restricts winning again.',
+    'Missing the contract period cancels the win and restricts winning again for 10 years.',
     'restricted for 10 years, to 2059',
     '주택공급에 관한 규칙',
   );
@@ -64,6 +65,7 @@ test('star, apply, winner night, Won, each contract day, signed', async () => {
   await sees(card('winner-card'), 'Did you win?');
 
   await button(page, 'I won').click();
+  await card('won-warning').getByRole('button').press('Enter');
   await sees(
     card('won-warning'),
     'Hand in documents by Tue 19 Jan 17:00',
@@ -77,7 +79,7 @@ test('star, apply, winner night, Won, each contract day, signed', async () => {
     await sees(card('won-warning'), `Sign by ${lastDay} 17:00`);
     await moveClockTo(page, `2049-01-${day} 13:30`);
     await sees(
-      card('contract-slots')
+      card('winner-steps')
         .getByTestId('slot-day')
         .nth(day - 25),
       'open now',
@@ -101,9 +103,11 @@ test('star, apply, winner night, Won, each contract day, signed', async () => {
 test('an appointment takes any future time as typed, and points out one outside the period', async () => {
   const page = await site.open('/complex/manual-gaon', { at: '2049-01-14 12:00' });
   await answer(page, 'Reserve');
-  await sees(page, 'come separately', 'counts as winning');
+  await sees(page, 'You are a reserve');
+  await page.getByTestId('reserve-steps').waitFor();
   await button(page, 'Set my appointment').first().click();
   const sheet = page.getByRole('dialog');
+  await sheet.getByRole('radio', { name: 'Contract appointment' }).press('Space');
   async function enter(day, time) {
     await sheet.getByRole('textbox', { name: 'Date' }).fill(day);
     await sheet.getByRole('textbox', { name: 'Time (KST)' }).fill(time);
@@ -124,6 +128,7 @@ test('an appointment takes any future time as typed, and points out one outside 
 
 test('a long contract is folded, and missing dates are said to be missing', async () => {
   const page = await site.open('/complex/manual-dasom', { at: '2049-03-01 12:00' });
+  await button(page, /^Contract .*1 Feb 2049/).click();
   await sees(
     page.getByTestId('contract-slots'),
     'Hours not published. Check the announcement.',

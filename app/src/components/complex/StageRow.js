@@ -46,25 +46,22 @@ export function StageRow({ complex, segment, now }) {
   const label = stageLabel(words, segment, complex);
   const hours = hoursLabel(words, segment);
   const isFirm = !isOver && segment.hours !== 'assumed';
-  const spoken = [
-    label,
+  const spokenDays = [
     format.dayRange(segment.firstDay, segment.lastDay),
-    hours,
     isOver && t(isPosting(segment) ? 'schedule.wasPosted' : 'schedule.over'),
   ];
   return (
     <Column testID={TEST_IDS[segment.stage]} $gap="none">
-      <Opener
-        testID="stage-row"
-        aria-label={spoken.filter(Boolean).join(', ')}
-        isOpen={isOpen}
-        onChange={setOpen}
-      >
+      <Opener testID="stage-row" isOpen={isOpen} onChange={setOpen}>
         <Line>
           <Stage>
             <Pill label={label} stage={isOver ? undefined : segment.stage} tone="plain" />
           </Stage>
-          <Days $isOver={isOver} $color={isOver ? 'muted' : 'strong'}>
+          <Days
+            aria-label={spokenDays.filter(Boolean).join(', ')}
+            $isOver={isOver}
+            $color={isOver ? 'muted' : 'strong'}
+          >
             {briefDays(words, segment)}
           </Days>
           <Body $grow $right $bold={isFirm} $color={isFirm ? 'strong' : 'muted'}>

@@ -11,6 +11,8 @@ const Rows = styled(Card)(({ theme }) => ({
   paddingBottom: theme.space.sm,
 }));
 
+const AddButton = styled(ActionButton)({ maxWidth: '100%' });
+
 /** A line for each stage and, with `onAddAppointment`, the user's own appointments. */
 export function StageTimeline({ timeline, now, onAddAppointment }) {
   const { t } = useWords();
@@ -33,7 +35,7 @@ export function StageTimeline({ timeline, now, onAddAppointment }) {
           </Body>
         )}
         {onAddAppointment && (
-          <ActionButton
+          <AddButton
             kind="quiet"
             icon="add"
             label={t('complex.appointment.add')}

@@ -38,9 +38,13 @@ const Choice = styled(Touchable)(({ theme, $isChosen }) => ({
   backgroundColor: $isChosen ? theme.tones.info.fill : 'transparent',
 }));
 const NameCell = styled.View({ flexGrow: 1, flexShrink: 1, flexBasis: 56 });
-const Figures = styled(Row).attrs({ $gap: 'xs' })({ marginLeft: 'auto', maxWidth: '100%' });
+const Figures = styled(Row).attrs({ $gap: 'none' })({ marginLeft: 'auto', maxWidth: '100%' });
 const MoneyCell = styled.View({ flexShrink: 1, alignItems: 'flex-end' });
-const CountCell = styled.View({ minWidth: 46, alignItems: 'flex-end' });
+const CountCell = styled.View(({ theme }) => ({
+  minWidth: 50,
+  paddingLeft: theme.space.md,
+  alignItems: 'flex-end',
+}));
 
 const plainWon = (amount) =>
   amount === null ? UNKNOWN : formatWon(amount).replace(/만 원$/, '만');
@@ -62,18 +66,11 @@ function TypeRow({ unitType, columns: { money, counts }, isChosen, onChoose }) {
     unitType.monthlyRent !== null &&
     t('complex.types.monthly', { amount: plainWon(unitType.monthlyRent) });
   const countOf = (column) => COUNTS[column](unitType) ?? UNKNOWN;
-  const spoken = [
-    name,
-    areas,
-    money && `${t(`complex.types.column.${money}`)} ${amount}`,
-    monthly,
-    ...counts.map((column) => `${t(`complex.types.column.${column}`)} ${countOf(column)}`),
-  ];
+  const spoken = (column, value) => `${t(`complex.types.column.${column}`)} ${value}`;
   return (
     <Choice
       role="radio"
       aria-checked={isChosen}
-      aria-label={spoken.filter(Boolean).join(', ')}
       $isChosen={isChosen}
       onPress={() => onChoose(unitType)}
     >
@@ -89,7 +86,7 @@ function TypeRow({ unitType, columns: { money, counts }, isChosen, onChoose }) {
       <Figures>
         {money && (
           <MoneyCell>
-            <Body $right $bold={isChosen} $color="strong">
+            <Body aria-label={spoken(money, amount)} $right $bold={isChosen} $color="strong">
               {amount}
             </Body>
             {monthly && <Note $color="body">{monthly}</Note>}
@@ -97,7 +94,9 @@ function TypeRow({ unitType, columns: { money, counts }, isChosen, onChoose }) {
         )}
         {counts.map((column) => (
           <CountCell key={column}>
-            <Body $color="strong">{countOf(column)}</Body>
+            <Body aria-label={spoken(column, countOf(column))} $color="strong">
+              {countOf(column)}
+            </Body>
           </CountCell>
         ))}
       </Figures>
