@@ -67,6 +67,9 @@ for (const [name, device] of [
       await inspect(path);
     }
     await page.goto(site.server.url);
+    await page.getByTestId('lane').first().click();
+    await inspect('a complex opened from its lane');
+    await page.goto(site.server.url);
     await page.getByText(/^(Lines|단지별)$/).click();
     await inspect('lines');
     await page.getByRole('button', { name: /^(Filters|필터)$/ }).click();

@@ -46,6 +46,11 @@ test('every zone sees the same days and times, with "KST" added abroad', async (
   }
 });
 
+test("abroad, the calendar gives Korea's date and time", async () => {
+  const page = await site.open('/', { at: '2049-03-12 08:00', timezoneId: 'America/Los_Angeles' });
+  await sees(page, /^Fri 12 Mar · 08:0\d KST$/);
+});
+
 test('abroad, winner night and the slots say whose midnight and hours they mean', async () => {
   const page = await site.open('/complex/manual-gaon', {
     at: '2049-09-04 21:00',

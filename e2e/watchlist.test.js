@@ -1,9 +1,20 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { button, listsInOrder, openTab, sees, swipe } from './support/looking.js';
-import { useTimetableSite } from './support/timetables.js';
+import { DASOM, GAON, SOLBIT, useTimetableSite } from './support/timetables.js';
 
-const site = useTimetableSite();
+const applyingOn = (day, name) => ({
+  ...DASOM,
+  id: `manual-${day.replaceAll('.', '-')}`,
+  name,
+  schedule: { priority1: day },
+});
+const MORE = [
+  applyingOn('2049.1.8', '한들 리버파크'),
+  applyingOn('2049.1.20', '온새미로 국제도시 센트럴 파크뷰 더 퍼스트 A2블록'),
+  applyingOn('2049.1.2', '미리내 포레'),
+];
+const site = useTimetableSite([GAON, DASOM, SOLBIT, ...MORE]);
 const NAMES = ['가온숲 1단지', '솔빛 행복주택'];
 
 const rows = (page) => page.getByTestId('watch-row');
@@ -11,9 +22,10 @@ const names = (page) =>
   rows(page)
     .getByRole('button')
     .filter({ hasText: /단지|주택/ });
+const openRow = (page, name) => button(page, new RegExp(`^Alerts for ${name}`)).click();
 
 async function watchlistOfTwo(at) {
-  const page = await site.open('/', { at });
+  const page = await site.open('/', { at, permissions: ['notifications'] });
   for (const name of NAMES) await button(page, `Star ${name}`).click();
   await openTab(page, 'Watchlist');
   return page;
@@ -31,9 +43,52 @@ test('stars are sorted by their next event', async () => {
   await listsInOrder(names(await watchlistOfTwo('2049-01-07 13:00')), NAMES.toReversed());
 });
 
+test('five stars fit the first screen in their groups, and an ended one is folded', async () => {
+  const page = await site.open('/', { at: '2049-01-06 13:00', permissions: ['notifications'] });
+  for (const { id, name } of [GAON, DASOM, SOLBIT, ...MORE]) {
+    await page.goto(`${site.server.url}/complex/${id}?star=1`);
+    await button(page, `Unstar ${name}`).waitFor();
+  }
+  await page.goto(`${site.server.url}/watchlist`);
+  await listsInOrder(page.getByRole('heading', { name: /^(Today|This week|Later)$/ }), [
+    'Today',
+    'This week',
+    'Later',
+  ]);
+  assert.equal(await rows(page).count(), 5);
+  const last = rows(page).filter({ hasText: '온새미로' });
+  const [row, ending, tabs] = await Promise.all(
+    [last, last.getByText(/A2블록$/).last(), page.getByRole('tablist')].map((one) =>
+      one.boundingBox(),
+    ),
+  );
+  // Only a test's device is decades ahead of its server, so that warning's room does not count.
+  const warning = await page.getByRole('alert').filter({ hasText: 'clock is wrong' }).boundingBox();
+  const end = row.y + row.height - warning.height;
+  assert.ok(end <= tabs.y, `the fifth star ends at ${end}`);
+  assert.ok(ending.x + ending.width < row.width);
+  await button(page, 'Ended (1)').click();
+  await sees(rows(page), '미리내 포레');
+});
+
+test("a row's next alert is what will really come", async () => {
+  const page = await watchlistOfTwo('2049-01-06 13:00');
+  const next = rows(page).filter({ hasText: NAMES[0] }).getByTestId('next-alert');
+  await sees(next, /^16:30$/);
+  await openRow(page, NAMES[0]);
+  const [first, ...rest] = ['Application end', 'Application start', 'Winners', 'Documents'];
+  const turnOff = (event) =>
+    page.getByRole('switch', { name: new RegExp(`^${event}.*, ${NAMES[0]}`) }).press('Space');
+  await turnOff(first);
+  await sees(next, /^tomorrow 09:00\s+some off$/);
+  for (const event of rest) await turnOff(event);
+  await sees(next, 'Switched off');
+});
+
 test('a swipe removes a star, and undo brings it back with its switches', async () => {
   const page = await watchlistOfTwo('2049-01-06 13:00');
   const gaon = rows(page).filter({ hasText: NAMES[0] });
+  await openRow(page, NAMES[0]);
   await sees(gaon, 'Wed 6 Jan 16:30');
   await gaon.getByRole('switch', { name: 'Application end' }).click();
   await gaon.getByText('Wed 6 Jan 16:30').waitFor({ state: 'detached' });
@@ -43,6 +98,7 @@ test('a swipe removes a star, and undo brings it back with its switches', async 
   await button(page, 'Undo').last().click();
   await listsInOrder(names(page), NAMES);
   await page.reload();
+  await openRow(page, NAMES[0]);
   assert.equal(await gaon.getByRole('switch', { name: 'Application end' }).isChecked(), false);
 });
 

@@ -1,5 +1,9 @@
-import { addDays, daysBetween, eachDay, monthRange, weekdayOf } from '../time/index.js';
-import { stageOrder } from './segments.js';
+import { groupedBy } from '../collections.js';
+import { UNRANKED_STAGES } from '../records/index.js';
+import { addDays, daysBetween, eachDay, kstDay, monthRange, weekdayOf } from '../time/index.js';
+import { dayRange, stageOrder } from './segments.js';
+
+export * from './starGroups.js';
 
 export const overlaps = (segment, { from, to }) =>
   segment.firstDay <= to && segment.lastDay >= from;
@@ -18,23 +22,34 @@ export function monthWeeks(month) {
   return weeks;
 }
 
-/** For each day of the month, in order, how many complexes have a stage on it. */
-export function countByDay(timelines, month) {
+const takesApplications = ({ complex }, segment) =>
+  segment.isApplication && complex.status !== 'cancelled';
+
+/** The three unranked kinds share a colour, and so a dot. */
+const DOTS = ['special', 'priority1', 'priority2', 'unranked'];
+const dotOf = ({ stage }) => (UNRANKED_STAGES.includes(stage) ? 'unranked' : stage);
+
+/** For each day of the month, in order: how many complexes take applications, and in what `stages`. */
+export function applicationsByDay(timelines, month) {
   const range = monthRange(month);
-  const counts = new Array(daysBetween(range.from, range.to) + 1).fill(0);
+  const days = eachDay(range.from, range.to).map(() => ({ count: 0, dots: new Set() }));
   const dayIndex = (day) => Number(day.slice(8)) - 1;
-  for (const { segments } of timelines) {
+  for (const timeline of timelines) {
     // Segments are in order, so a day before this one has already been counted for the complex.
     let uncounted = 0;
-    for (const segment of segments) {
-      if (!overlaps(segment, range)) continue;
+    for (const segment of timeline.segments) {
+      if (!takesApplications(timeline, segment) || !overlaps(segment, range)) continue;
       const first = segment.firstDay < range.from ? 0 : dayIndex(segment.firstDay);
-      const last = segment.lastDay > range.to ? counts.length - 1 : dayIndex(segment.lastDay);
-      for (let index = Math.max(first, uncounted); index <= last; index++) counts[index]++;
+      const last = segment.lastDay > range.to ? days.length - 1 : dayIndex(segment.lastDay);
+      const dot = dotOf(segment);
+      for (let index = first; index <= last; index++) {
+        days[index].dots.add(dot);
+        if (index >= uncounted) days[index].count++;
+      }
       uncounted = Math.max(uncounted, last + 1);
     }
   }
-  return counts;
+  return days.map(({ count, dots }) => ({ count, stages: DOTS.filter((dot) => dots.has(dot)) }));
 }
 
 /** The timelines with a stage in `range`, starred ones first, then by `rankSegment` their stages in it. */
@@ -53,12 +68,37 @@ function ranked(timelines, range, starredIds, rankSegment) {
     .map(({ timeline }) => timeline);
 }
 
-/** A day's complexes: applications before winners and contracts, and what closes sooner first. */
-export const orderAgenda = (timelines, day, starredIds) =>
-  ranked(timelines, { from: day, to: day }, starredIds, (segment) => {
+/**
+ * A day's complexes. `listed` holds the user's stars and then the applications, those that close
+ * sooner first, and `others` the winners and contracts of the rest. `applying` is the day's count.
+ */
+export function splitAgenda(timelines, day, starredIds) {
+  const range = { from: day, to: day };
+  const ordered = ranked(timelines, range, starredIds, (segment) => {
     const kind = segment.isApplication ? 0 : stageOrder(segment);
     return kind * 1000 + daysBetween(day, segment.lastDay);
   });
+  const agenda = { listed: [], others: [], applying: 0 };
+  for (const timeline of ordered) {
+    const window = timeline.segments.find((one) => one.isApplication && overlaps(one, range));
+    agenda[window || starredIds.has(timeline.complex.id) ? 'listed' : 'others'].push(timeline);
+    if (window && takesApplications(timeline, window)) agenda.applying++;
+  }
+  return agenda;
+}
+
+/**
+ * A complex's stages as stops on a line, one for each `keyOf(segment)`. A stop's `day` is today
+ * while it runs, the start of its next window before that, and its last day once it `isOver`.
+ */
+export function stageStops(segments, now, keyOf) {
+  const today = kstDay(now);
+  return Array.from(groupedBy(segments, keyOf), ([key, own]) => {
+    const next = own.find(({ over }) => now < over);
+    const day = !next ? dayRange(own).to : next.firstDay > today ? next.firstDay : today;
+    return { key, stage: (next ?? own[0]).stage, day, isOver: !next };
+  });
+}
 
 const BAND = 100_000;
 
@@ -73,14 +113,18 @@ export const orderLines = (timelines, month, today, starredIds) =>
     return band * BAND + daysBetween(today, isOver || firstDay >= today ? firstDay : lastDay);
   });
 
-/** A week's lanes: up to `limit` of the timelines that cross it, and how many with a stage are left out. */
+const NO_STARS = new Set();
+
+/**
+ * A week's lanes: up to `limit` of the timelines with a stage in it, and how many are left out. In
+ * a week where none has one, a line that is only waiting carries on through it.
+ */
 export function pickLanes(timelines, week, limit) {
   const crossing = timelines.filter(
     ({ days }) => days && days.from <= week.to && days.to >= week.from,
   );
-  const busy = crossing.filter(({ segments }) =>
-    segments.some((segment) => overlaps(segment, week)),
-  );
-  const waiting = crossing.filter((timeline) => !busy.includes(timeline));
-  return { lanes: [...busy, ...waiting].slice(0, limit), hidden: Math.max(0, busy.length - limit) };
+  // What ends sooner comes first, so that a window of many months cannot take a deadline's lane.
+  const busy = ranked(crossing, week, NO_STARS, ({ lastDay }) => daysBetween(week.from, lastDay));
+  if (!busy.length) return { lanes: crossing.slice(0, 1), hidden: 0 };
+  return { lanes: busy.slice(0, limit), hidden: Math.max(0, busy.length - limit) };
 }

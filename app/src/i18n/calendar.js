@@ -8,7 +8,7 @@ export default {
     starToSee: '별을 눌러 두면 놓치지 않게 알려 드려요.',
     noTurnLeft: '관심 단지에 남은 일정이 없어요.',
     moreStars: '관심 단지 +{{count}}',
-    moreToday: '오늘 마감 {{count}}건 더 보기',
+    moreToday: '오늘 마감\n+{{count}}건',
     chooseComplex: '단지를 고르면 여기에 보여 드려요',
     closeComplex: '단지 상세 닫기',
     dayCount: '{{count}}곳',

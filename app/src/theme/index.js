@@ -21,13 +21,17 @@ const blend = (color, ground, share) =>
 
 const PALE_SHARE = 0.3;
 
-/** `fill` lies under white text, `tint` under `text`, and `pale` under the strong text colour. */
-function stageColors(texts, ground, tintShare) {
+/**
+ * `fill` lies under white text, `tint` under `text`, and `pale` under the strong text colour.
+ * `mark` is for a dot or a thin bar, which must stand out from the ground by itself.
+ */
+function stageColors(texts, ground, tintShare, marks = STAGE_FILLS) {
   const colors = Object.fromEntries(
     Object.entries(STAGE_FILLS).map(([stage, fill]) => [
       stage,
       {
         fill,
+        mark: marks[stage],
         tint: blend(fill, ground, tintShare),
         pale: blend(texts[stage] ?? fill, ground, PALE_SHARE),
         text: texts[stage] ?? fill,
@@ -70,6 +74,7 @@ export const lightTheme = {
     card: '#ffffff',
     border: '#e2e8f0',
     fieldBorder: '#94a3b8',
+    chosen: '#eff6ff',
     track: '#64748b1c',
     rail: '#cbd5e1',
     strong: '#0f172a',
@@ -95,6 +100,19 @@ export const lightTheme = {
   ),
 };
 
+const LIGHT_INKS = {
+  special: '#c4b5fd',
+  priority1: '#7dd3fc',
+  priority2: '#5eead4',
+  unranked: '#cbd5e1',
+  shortlist: '#bef264',
+  appointment: '#a5b4fc',
+  payment: '#f0abfc',
+  winnerAnnounce: '#fcd34d',
+  documents: '#f9a8d4',
+  contract: '#fca5a5',
+};
+
 export const darkTheme = {
   ...shared,
   isDark: true,
@@ -105,6 +123,7 @@ export const darkTheme = {
     card: '#162032',
     border: '#2b3a52',
     fieldBorder: '#64748b',
+    chosen: '#12244a',
     track: '#94a3b826',
     rail: '#475569',
     strong: '#f1f5f9',
@@ -123,20 +142,5 @@ export const darkTheme = {
     warning: tone('#33240b', '#854d0e', '#fde68a'),
     danger: tone('#3a1518', '#991b1b', '#fecaca'),
   },
-  stages: stageColors(
-    {
-      special: '#c4b5fd',
-      priority1: '#7dd3fc',
-      priority2: '#5eead4',
-      unranked: '#cbd5e1',
-      shortlist: '#bef264',
-      appointment: '#a5b4fc',
-      payment: '#f0abfc',
-      winnerAnnounce: '#fcd34d',
-      documents: '#f9a8d4',
-      contract: '#fca5a5',
-    },
-    '#162032',
-    0.3,
-  ),
+  stages: stageColors(LIGHT_INKS, '#162032', 0.3, LIGHT_INKS),
 };

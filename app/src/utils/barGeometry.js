@@ -4,7 +4,6 @@ import {
   HOUR,
   addDays,
   daysBetween,
-  distinct,
   kstDay,
   kstInstant,
   minutesSinceMidnight,
@@ -38,29 +37,12 @@ export const hoursAround = (daily) =>
       }
     : WHOLE_DAY;
 
-/** A day axis is `{from, to, at(day)}`, where `at` gives the start of a day. Here all are equal. */
+/** A day axis is `{from, to, at(day)}`, where `at` gives the start of a day. */
 export const evenAxis = ({ from, to }, origin = from, length = daysBetween(from, to) + 1) => ({
   from,
   to,
   at: (day) => daysBetween(origin, day) / length,
 });
-
-const LONGEST_STRETCH = 4;
-
-/** Shortens waits and long stages, so that a one-day stage still shows beside a 600-day one. */
-export function foldedAxis(segments) {
-  const edges = distinct(
-    segments.flatMap(({ firstDay, lastDay }) => [firstDay, addDays(lastDay, 1)]),
-  ).sort();
-  const widthUpTo = (day) =>
-    edges.slice(1).reduce((sum, edge, index) => {
-      const length = daysBetween(edges[index], edge);
-      const passed = Math.min(Math.max(daysBetween(edges[index], day), 0), length);
-      return sum + (passed / length) * Math.min(length, LONGEST_STRETCH);
-    }, 0);
-  const total = widthUpTo(edges.at(-1));
-  return { from: edges[0], to: addDays(edges.at(-1), -1), at: (day) => widthUpTo(day) / total };
-}
 
 /** Null when the instant is off the axis. */
 export function dayPosition(instant, axis) {
@@ -118,4 +100,34 @@ export function widestGap(bars) {
     covered = Math.max(covered, left + width);
   }
   return widest;
+}
+
+/** Moves labels, each `{left, width}` and in order, just far enough apart and onto the track. */
+export function spreadApart(labels) {
+  // Labels that would touch form a run, which stands where its members want to on average.
+  const runs = [];
+  for (const { left, width } of labels) {
+    let run = { pull: left, size: 1, width };
+    for (;;) {
+      run.left = Math.max(0, Math.min(run.pull / run.size, 1 - run.width));
+      const before = runs.at(-1);
+      if (!before || before.left + before.width <= run.left) break;
+      runs.pop();
+      run = {
+        pull: before.pull + run.pull - before.width * run.size,
+        size: before.size + run.size,
+        width: before.width + run.width,
+      };
+    }
+    runs.push(run);
+  }
+  const spread = [];
+  for (const run of runs) {
+    let { left } = run;
+    for (const label of labels.slice(spread.length, spread.length + run.size)) {
+      spread.push({ ...label, left });
+      left += label.width;
+    }
+  }
+  return spread;
 }

@@ -8,6 +8,7 @@ export default {
     // The date stands as a word of its own, so that voice control finds it by what it shows.
     spokenDay: '{{month}}월 {{date}} 일 {{weekday}}요일',
     shortDay: '{{month}}.{{date}}({{weekday}})',
+    bareDay: '{{month}}.{{date}}',
     withYear: '{{year}}년 {{day}}',
     shortWithYear: '{{year}}.{{day}}',
     today: '오늘',
@@ -24,6 +25,7 @@ export default {
     day: '{{weekday}} {{date}} {{month}}',
     spokenDay: '{{weekday}} {{date}} {{month}}',
     shortDay: '{{date}} {{month}}',
+    bareDay: '{{date}} {{month}}',
     withYear: '{{day}} {{year}}',
     shortWithYear: '{{day}} {{year}}',
     today: 'today',

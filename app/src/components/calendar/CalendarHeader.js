@@ -5,12 +5,19 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { useNow } from '../../hooks/useNow';
 import { useWords } from '../../hooks/useWords';
-import { Body, Column, IconButton, Row, Title, Touchable } from '../common';
+import { Body, IconButton, Row, Title, Touchable } from '../common';
 
 const Band = styled.View(({ theme, $top }) => ({
   backgroundColor: theme.colors.primaryFill,
-  padding: `${$top + 10}px 4px 8px 16px`,
+  padding: `${$top + 8}px 4px 6px 16px`,
 }));
+const Content = styled(Row).attrs({ $gap: 'none', $wrap: true })(({ theme }) => ({
+  width: '100%',
+  maxWidth: theme.widestPage - 20,
+  alignSelf: 'center',
+}));
+// The buttons go under the month where a zoomed page has no room beside it.
+const Name = styled.View({ flexGrow: 1, flexShrink: 1, flexBasis: 150 });
 const TodayButton = styled(Touchable)(({ theme }) => ({
   minWidth: theme.touchTarget,
   minHeight: theme.touchTarget,
@@ -21,14 +28,18 @@ const TodayButton = styled(Touchable)(({ theme }) => ({
 // The header never scrolls away, so at full scale it would take half of a small screen.
 const MOST_SCALE = 1.2;
 
+/** Korea's date and time, for a device that is elsewhere. */
 function Clock() {
   const { format } = useWords();
   const now = useNow();
+  const time = kstTime(now);
+  const zoned = format.zoned(time);
+  if (zoned === time) return null;
   return (
     <Body
       $color="onFill"
       maxFontSizeMultiplier={MOST_SCALE}
-    >{`${format.day(kstDay(now))} · ${kstTime(now)} KST`}</Body>
+    >{`${format.day(kstDay(now))} · ${zoned}`}</Body>
   );
 }
 
@@ -39,33 +50,36 @@ export function CalendarHeader({ month, onPage, onToday }) {
   return (
     <Band $top={top}>
       {isFocused && <StatusBar barStyle="light-content" />}
-      <Row $gap="none">
-        <Column $grow $gap="none">
+      <Content>
+        <Name>
           <Title $color="onFill" maxFontSizeMultiplier={MOST_SCALE} aria-live="polite">
             {format.month(month)}
           </Title>
           <Clock />
-        </Column>
-        <IconButton
-          repeats
-          icon="chevron-back"
-          color="onFill"
-          label={t('calendar.previous')}
-          onPress={() => onPage(-1)}
-        />
-        <TodayButton onPress={onToday}>
-          <Body $color="onFill" $bold maxFontSizeMultiplier={MOST_SCALE}>
-            {t('calendar.today')}
-          </Body>
-        </TodayButton>
-        <IconButton
-          repeats
-          icon="chevron-forward"
-          color="onFill"
-          label={t('calendar.next')}
-          onPress={() => onPage(1)}
-        />
-      </Row>
+        </Name>
+        <Row $gap="none">
+          {' '}
+          <IconButton
+            repeats
+            icon="chevron-back"
+            color="onFill"
+            label={t('calendar.previous')}
+            onPress={() => onPage(-1)}
+          />
+          <TodayButton onPress={onToday}>
+            <Body $color="onFill" $bold maxFontSizeMultiplier={MOST_SCALE}>
+              {t('calendar.today')}
+            </Body>
+          </TodayButton>
+          <IconButton
+            repeats
+            icon="chevron-forward"
+            color="onFill"
+            label={t('calendar.next')}
+            onPress={() => onPage(1)}
+          />
+        </Row>
+      </Content>
     </Band>
   );
 }

@@ -1,6 +1,8 @@
-import { View, useWindowDimensions } from 'react-native';
-import styled, { useTheme } from 'styled-components/native';
+import { View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import styled from 'styled-components/native';
 import { useWords } from '../../hooks/useWords';
+import { CALENDAR_VIEWS, selectCalendarView, settingsChanged } from '../../store/preferences';
 import { LossCallouts } from '../acts/LossCallouts';
 import { AlertBanners } from '../alerts/AlertBanners';
 import { NewsCallouts } from '../alerts/NewsCallouts';
@@ -8,6 +10,7 @@ import { PageColumn, SegmentPicker } from '../common';
 import { WonBanners } from '../complex/WonBanners';
 import { ContentBanner } from './ContentBanner';
 import { FilterBar } from './FilterBar';
+import { useIsWide } from './useIsWide';
 import { YourNextTurn } from './YourNextTurn';
 
 /** Carries the header's colour on behind the first card, which so overlaps its lower edge. */
@@ -19,18 +22,18 @@ const HeaderEdge = styled.View(({ theme }) => ({
   backgroundColor: theme.colors.primaryFill,
 }));
 
-const ViewPicker = styled(SegmentPicker)({ flexGrow: 1, minWidth: 130 });
-
-const VIEWS = ['month', 'lines'];
+const ViewPicker = styled(SegmentPicker)({ flexGrow: 1, minWidth: 120, maxWidth: 240 });
 
 /** Everything above the month or the lines. */
-export function CalendarTop({ view, onChangeView }) {
+export function CalendarTop() {
   const { t } = useWords();
-  const isWide = useWindowDimensions().width >= useTheme().wideScreen;
+  const dispatch = useDispatch();
+  const view = useSelector(selectCalendarView);
+  const isWide = useIsWide();
   return (
     <View>
       {!isWide && <HeaderEdge />}
-      <PageColumn $gap="lg" $above={isWide ? undefined : 'xs'} $below="none">
+      <PageColumn $gap="md" $above={isWide ? undefined : 'none'} $below="none">
         <YourNextTurn />
         <WonBanners />
         <NewsCallouts />
@@ -39,9 +42,9 @@ export function CalendarTop({ view, onChangeView }) {
         <ContentBanner />
         <FilterBar>
           <ViewPicker
-            options={VIEWS.map((value) => ({ value, label: t(`calendar.view.${value}`) }))}
+            options={CALENDAR_VIEWS.map((value) => ({ value, label: t(`calendar.view.${value}`) }))}
             value={view}
-            onChange={onChangeView}
+            onChange={(calendarView) => dispatch(settingsChanged({ calendarView }))}
           />
         </FilterBar>
       </PageColumn>

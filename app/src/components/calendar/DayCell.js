@@ -19,7 +19,7 @@ export const DayCell = memo(function DayCell({
 }) {
   const holiday = holidayName(day);
   const weekday = weekdayOf(day);
-  const spoken = [words.format.spokenDay(day), holiday, words.t('schedule.complexes', { count })];
+  const spoken = [words.format.spokenDay(day), holiday, words.t('calendar.applying', { count })];
   const ink =
     holiday || weekday === 0 ? styles.dayOff : weekday === 6 ? styles.saturday : styles.workday;
   return (

@@ -2,11 +2,10 @@ import styled from 'styled-components/native';
 import { useWords } from '../../hooks/useWords';
 import { Note, PageColumn } from '../common';
 
-const KEYS = [
+const STAGES = [
   'special',
   'priority1',
   'priority2',
-  'application',
   'unranked',
   'shortlist',
   'winnerAnnounce',
@@ -15,26 +14,24 @@ const KEYS = [
 ];
 const UNBROKEN_SPACE = '\u00a0';
 
-const Lines = styled(Note)(({ theme }) => ({ lineHeight: `${theme.type.body.lineHeight}px` }));
-const Letter = styled.Text(({ theme: { stages, colors }, $stage }) => ({
-  backgroundColor: (stages[$stage] ?? stages.priority1).fill,
-  color: colors.onFill,
-  fontWeight: '700',
-}));
+// A word joiner between letters, since Hangul may otherwise break anywhere.
+const unbroken = (text) => [...text.replaceAll(' ', UNBROKEN_SPACE)].join('\u2060');
 
-/** What the letters on the lines stand for. */
+const Dot = styled.Text(({ theme, $stage }) => ({ color: theme.stages[$stage].mark }));
+
+/** What the colours of the dots and lines stand for. */
 export function Legend() {
   const { t } = useWords();
   return (
-    <PageColumn aria-hidden $above="md" $below="md">
-      <Lines>
-        {KEYS.flatMap((key) => [
-          <Letter key={key} $stage={key}>
-            {UNBROKEN_SPACE + t(`schedule.letter.${key}`) + UNBROKEN_SPACE}
-          </Letter>,
-          `${` ${t(`schedule.stage.${key}`)}`.replaceAll(' ', UNBROKEN_SPACE)}   `,
+    <PageColumn aria-hidden $above="sm" $below="md">
+      <Note>
+        {STAGES.flatMap((stage) => [
+          <Dot key={stage} $stage={stage}>
+            ●
+          </Dot>,
+          `${unbroken(` ${t(`schedule.stage.${stage}`)}`)}   `,
         ])}
-      </Lines>
+      </Note>
     </PageColumn>
   );
 }

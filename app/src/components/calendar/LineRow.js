@@ -3,12 +3,15 @@ import { memo } from 'react';
 import { Text } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useNow } from '../../hooks/useNow';
+import { useIsChosen } from '../../hooks/useOpenComplex';
 import { useTurn } from '../../hooks/useTurn';
 import { selectWatchItem } from '../../store/watch';
 import { themedStyles } from '../../theme/themedStyles';
 import { LightText, LightView, Touchable } from '../common';
+import { OfferFacts } from '../schedule/OfferFacts';
 import { StageLine } from '../schedule/StageLine';
 import { StatusFlags } from '../schedule/StatusFlags';
+import { NewMark } from '../searches/NewMark';
 
 export const useLineStyles = themedStyles(({ colors, type, space, gutter, pageWidth }) => {
   const turn = { flexShrink: 1, ...type.note, color: colors.muted };
@@ -17,27 +20,35 @@ export const useLineStyles = themedStyles(({ colors, type, space, gutter, pageWi
       width: '100%',
       maxWidth: pageWidth,
       alignSelf: 'center',
-      gap: space.sm,
       paddingHorizontal: gutter,
       paddingVertical: space.md,
       borderBottomWidth: 1,
       borderColor: colors.border,
       backgroundColor: colors.card,
     },
+    chosen: { backgroundColor: colors.chosen },
+    line: { marginTop: space.sm },
     // The turn goes under a long name, or any at a large text size, so that neither is cut short.
     heading: {
       flexDirection: 'row',
       flexWrap: 'wrap',
       alignItems: 'center',
-      justifyContent: 'flex-end',
-      columnGap: space.md,
+      columnGap: space.sm,
+    },
+    named: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      columnGap: space.sm,
+      flexGrow: 1,
+      flexShrink: 1,
     },
     name: {
-      flexGrow: 1,
       flexShrink: 1,
       ...type.body,
       fontWeight: '700',
       color: colors.strong,
+      textAlign: 'left',
     },
     star: { color: colors.star },
     turn,
@@ -45,11 +56,12 @@ export const useLineStyles = themedStyles(({ colors, type, space, gutter, pageWi
   };
 });
 
-/** A complex's name and next turn, over its line through the month. */
+/** A complex's name, next turn and price, over its line through the month. */
 export const LineRow = memo(function LineRow({ words, timeline, axis, onOpen }) {
   const styles = useLineStyles();
   const now = useNow();
   const { complex } = timeline;
+  const isChosen = useIsChosen(complex.id);
   const isStarred = useSelector((state) => Boolean(selectWatchItem(state, complex.id)));
   const { label, countdownTo, isUrgent } = describeTurn(
     words,
@@ -59,18 +71,27 @@ export const LineRow = memo(function LineRow({ words, timeline, axis, onOpen }) 
   );
   const turn = countdownTo ? `${label} · ${countdownTo}` : label;
   return (
-    <Touchable testID="line-row" style={styles.row} onPress={() => onOpen(complex.id)}>
+    <Touchable
+      testID="line-row"
+      aria-current={isChosen || undefined}
+      style={[styles.row, isChosen && styles.chosen]}
+      onPress={() => onOpen(complex.id)}
+    >
       <LightView style={styles.heading}>
-        <Text numberOfLines={1} style={styles.name}>
-          {isStarred && <Text style={styles.star}>★ </Text>}
-          {complex.name}
-        </Text>
-        <StatusFlags words={words} timeline={timeline} />
-        <LightText numberOfLines={1} style={isUrgent ? styles.urgent : styles.turn}>
-          {turn}
-        </LightText>
+        <LightView style={styles.named}>
+          <Text style={styles.name}>
+            {isStarred && <Text style={styles.star}>★ </Text>}
+            {complex.name}
+          </Text>
+          <NewMark complexId={complex.id} />
+          <StatusFlags words={words} timeline={timeline} />
+        </LightView>
+        <LightText style={isUrgent ? styles.urgent : styles.turn}>{turn}</LightText>
       </LightView>
-      <StageLine words={words} timeline={timeline} axis={axis} now={now} />
+      <OfferFacts words={words} timeline={timeline} />
+      <LightView style={styles.line}>
+        <StageLine words={words} timeline={timeline} axis={axis} now={now} />
+      </LightView>
     </Touchable>
   );
 });

@@ -8,6 +8,7 @@ import { ComplexList } from './ComplexList';
 import { Legend } from './Legend';
 import { LineRow, useLineStyles } from './LineRow';
 import { NothingScheduled } from './NothingScheduled';
+import { useTopOnChange } from './useTopOnChange';
 import { LightText, LightView } from '../common';
 
 const RULER = 'ruler';
@@ -62,6 +63,7 @@ const rowType = (item) => (item === RULER ? RULER : 'line');
 export function LinesView({ timelines, month, today, top, onOpen }) {
   const words = useWords();
   const { t } = words;
+  const list = useTopOnChange(month);
   const readStarredIds = useStarredIdsOnce();
   const axis = useMemo(() => evenAxis(monthRange(month)), [month]);
   const rows = useMemo(() => {
@@ -79,6 +81,7 @@ export function LinesView({ timelines, month, today, top, onOpen }) {
   );
   return (
     <ComplexList
+      ref={list}
       data={rows}
       renderItem={renderItem}
       getItemType={rowType}

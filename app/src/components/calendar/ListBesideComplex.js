@@ -4,7 +4,7 @@ import styled from 'styled-components/native';
 import { ChosenComplex, ShowBeside } from '../../hooks/useOpenComplex';
 import { useWords } from '../../hooks/useWords';
 import { selectTimeline } from '../../store/content';
-import { EmptyState, IconButton } from '../common';
+import { EmptyState, Icon, Touchable } from '../common';
 import { ComplexDetail } from '../complex/ComplexDetail';
 import { useIsWide } from './useIsWide';
 import { usePaneKeys } from './usePaneKeys';
@@ -26,9 +26,23 @@ const Pane = styled.View(({ theme }) => ({
   borderColor: theme.colors.border,
   outlineWidth: 0,
 }));
-const CloseBar = styled.View(({ theme }) => ({
-  alignItems: 'flex-end',
-  backgroundColor: theme.colors.card,
+// It sits on the dividing line, since the page has a bar of its own.
+const Close = styled(Touchable)(({ theme: { touchTarget } }) => ({
+  position: 'absolute',
+  top: 0,
+  left: -touchTarget / 2,
+  zIndex: 1,
+  width: touchTarget,
+  height: touchTarget,
+  alignItems: 'center',
+  justifyContent: 'center',
+}));
+const Disc = styled.View(({ theme: { colors, radius, space } }) => ({
+  padding: space.xs,
+  borderWidth: 1,
+  borderColor: colors.rail,
+  borderRadius: radius.pill,
+  backgroundColor: colors.card,
 }));
 
 function ComplexPane({ timeline, onClose }) {
@@ -36,9 +50,11 @@ function ComplexPane({ timeline, onClose }) {
   const { name } = timeline.complex;
   return (
     <Pane testID="complex-pane" role="region" aria-label={name} {...usePaneKeys(onClose)}>
-      <CloseBar>
-        <IconButton icon="close" label={t('calendar.closeComplex')} onPress={onClose} />
-      </CloseBar>
+      <Close aria-label={t('calendar.closeComplex')} onPress={onClose}>
+        <Disc>
+          <Icon name="close" size={14} color="strong" />
+        </Disc>
+      </Close>
       <ComplexDetail embedded timeline={timeline} />
     </Pane>
   );

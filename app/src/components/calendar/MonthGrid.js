@@ -1,12 +1,13 @@
-import { countByDay, monthWeeks } from '@aptcal/core';
+import { applicationsByDay, monthWeeks } from '@aptcal/core';
 import { Fragment, useMemo } from 'react';
 import { themedStyles } from '../../theme/themedStyles';
 import { percent } from '../../utils/barGeometry';
 import { DayCell, MOST_TEXT_SCALE } from './DayCell';
+import { DayMarks } from './DayMarks';
 import { WeekLanes } from './WeekLanes';
 import { LightText, LightView } from '../common';
 
-const useStyles = themedStyles(({ colors, stages, type, space, radius, touchTarget }) => {
+const useStyles = themedStyles(({ colors, type, space, radius, touchTarget }) => {
   const column = { width: percent(1 / 7), textAlign: 'center' };
   const date = (color) => ({
     ...column,
@@ -22,54 +23,52 @@ const useStyles = themedStyles(({ colors, stages, type, space, radius, touchTarg
     width,
     marginLeft: -width / 2,
   });
-  const disc = { ...centred(26), top: 1, height: 26, borderRadius: 13 };
+  const week = { flexDirection: 'row', borderTopWidth: 1, borderColor: colors.track };
+  const disc = { ...centred(24), top: 2, height: 24, borderRadius: 12 };
   return {
     card: {
       paddingHorizontal: space.xs,
-      paddingVertical: space.md,
+      paddingVertical: space.xs,
       borderWidth: 1,
       borderColor: colors.border,
       borderRadius: radius.card,
       backgroundColor: colors.card,
     },
-    week: { flexDirection: 'row' },
-    firstWeek: { flexDirection: 'row', justifyContent: 'flex-end' },
-    weekday: { ...column, ...type.note, lineHeight: 20, color: colors.muted },
+    weekdays: { flexDirection: 'row' },
+    week,
+    firstWeek: { ...week, justifyContent: 'flex-end' },
+    weekday: { ...column, ...type.note, lineHeight: 22, color: colors.muted },
     workday: date(colors.strong),
     saturday: date(colors.saturday),
     dayOff: date(colors.danger),
     selected: date(colors.onFill),
     todayRing: { ...disc, borderWidth: 1.5, borderColor: colors.primary },
     selectedDisc: { ...disc, backgroundColor: colors.primaryFill },
-    count: {
-      ...centred(24),
-      bottom: 1,
-      overflow: 'hidden',
-      borderRadius: 7,
-      backgroundColor: stages.priority1.tint,
-      ...type.tiny,
-      textAlign: 'center',
-      color: colors.link,
-    },
   };
 });
 
 const CENTRES = Array.from({ length: 7 }, (_, column) => ({ left: percent((column + 0.5) / 7) }));
 
-/** Each day's date and how many complexes have a stage on it, with the stars' lines below. */
-export function MonthGrid({ words, month, timelines, today, selectedDay, onSelect }) {
+/** Each day's date and how many complexes take applications on it, with the stars' lines below. */
+export function MonthGrid({ words, month, timelines, today, selectedDay, onSelect, onOpen }) {
   const styles = useStyles();
   const weeks = useMemo(() => monthWeeks(month), [month]);
-  const counts = useMemo(() => countByDay(timelines, month), [timelines, month]);
-  const countOn = (day) => (day ? counts[Number(day.slice(8)) - 1] : 0);
+  const applications = useMemo(() => applicationsByDay(timelines, month), [timelines, month]);
+  const applicationsOn = (day) => day && applications[Number(day.slice(8)) - 1];
   const mark = (days, day, style) =>
     days.includes(day) && <LightView style={[style, CENTRES[days.indexOf(day)]]} />;
   // Keys are positions, so that paging rewrites the cells and does not replace them.
   return (
     <LightView style={styles.card}>
-      <LightView aria-hidden style={styles.week}>
+      <LightView aria-hidden style={styles.weekdays}>
         {words.format.weekdays.map((name) => (
-          <LightText key={name} maxFontSizeMultiplier={MOST_TEXT_SCALE} style={styles.weekday}>
+          <LightText
+            key={name}
+            numberOfLines={1}
+            ellipsizeMode="clip"
+            maxFontSizeMultiplier={MOST_TEXT_SCALE}
+            style={styles.weekday}
+          >
             {name}
           </LightText>
         ))}
@@ -81,15 +80,13 @@ export function MonthGrid({ words, month, timelines, today, selectedDay, onSelec
             {mark(week.days, selectedDay, styles.selectedDisc)}
             {week.days.map(
               (day, column) =>
-                countOn(day) > 0 && (
-                  <LightText
+                applicationsOn(day)?.count > 0 && (
+                  <DayMarks
                     key={column}
-                    aria-hidden
-                    maxFontSizeMultiplier={MOST_TEXT_SCALE}
-                    style={[styles.count, CENTRES[column]]}
-                  >
-                    {countOn(day)}
-                  </LightText>
+                    words={words}
+                    column={column}
+                    applications={applicationsOn(day)}
+                  />
                 ),
             )}
             {week.days.map(
@@ -100,7 +97,7 @@ export function MonthGrid({ words, month, timelines, today, selectedDay, onSelec
                     words={words}
                     styles={styles}
                     day={day}
-                    count={countOn(day)}
+                    count={applicationsOn(day).count}
                     isToday={day === today}
                     isSelected={day === selectedDay}
                     onSelect={onSelect}
@@ -108,7 +105,7 @@ export function MonthGrid({ words, month, timelines, today, selectedDay, onSelec
                 ),
             )}
           </LightView>
-          <WeekLanes words={words} week={week} />
+          <WeekLanes words={words} week={week} onOpen={onOpen} />
         </Fragment>
       ))}
     </LightView>

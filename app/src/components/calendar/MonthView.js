@@ -1,80 +1,102 @@
-import { orderAgenda, holidayName, monthOf } from '@aptcal/core';
-import { useCallback, useMemo } from 'react';
-import { useWindowDimensions } from 'react-native';
-import styled, { useTheme } from 'styled-components/native';
+import { monthOf, splitAgenda } from '@aptcal/core';
+import { use, useCallback, useMemo, useState } from 'react';
+import styled from 'styled-components/native';
+import { ChosenComplex } from '../../hooks/useOpenComplex';
 import { useStarredIdsOnce } from '../../hooks/useStarredIdsOnce';
 import { useWords } from '../../hooks/useWords';
-import { Body, Fill, Heading, PageColumn, Row } from '../common';
+import { EmptyState, Fill, PageColumn } from '../common';
+import { AgendaHeading } from './AgendaHeading';
 import { AgendaRow } from './AgendaRow';
 import { ComplexList } from './ComplexList';
+import { Legend } from './Legend';
 import { MonthGrid } from './MonthGrid';
 import { NothingScheduled } from './NothingScheduled';
+import { useIsWide } from './useIsWide';
+import { useTopOnChange } from './useTopOnChange';
 
-const SideBySide = styled.View(({ theme }) => ({
+const SideBySide = styled.View({ flex: 1, flexDirection: 'row' });
+const Side = styled.ScrollView(({ $isHidden }) => ({
   flex: 1,
-  flexDirection: 'row',
-  width: '100%',
-  maxWidth: theme.pageWidth * 1.7,
-  alignSelf: 'center',
+  display: $isHidden ? 'none' : 'flex',
 }));
-const Side = styled.ScrollView({ flex: 1 });
-const DayTitle = styled(Row).attrs({ $wrap: true, $gap: 'sm' })({ alignItems: 'baseline' });
 
 /** The month of `day` over that day's agenda, or beside it on a wide screen. `top` scrolls with it. */
 export function MonthView({ timelines, day, today, top, onSelectDay, onOpen }) {
   const words = useWords();
-  const isWide = useWindowDimensions().width >= useTheme().wideScreen;
+  const { t } = words;
+  const isWide = useIsWide();
+  const fitsThree = useIsWide('threeColumns');
+  const chosenId = use(ChosenComplex);
+  // An open complex takes the month's room where three columns do not fit.
+  const isCrowded = !fitsThree && chosenId !== null;
   const month = monthOf(day);
+  const list = useTopOnChange(month, day);
   const readStarredIds = useStarredIdsOnce();
   const agenda = useMemo(
-    () => orderAgenda(timelines, day, readStarredIds()),
+    () => splitAgenda(timelines, day, readStarredIds()),
     [timelines, day, readStarredIds],
   );
+  // By day, so that each day opens on its applications.
+  const [dayOfOthers, setDayOfOthers] = useState(null);
+  const hasOthers = agenda.others.length > 0;
+  const showsOthers = hasOthers && dayOfOthers === day;
   const renderItem = useCallback(
     ({ item }) => <AgendaRow words={words} timeline={item} day={day} onOpen={onOpen} />,
     [words, day, onOpen],
   );
 
-  const grid = (
-    <MonthGrid
-      words={words}
-      month={month}
-      timelines={timelines}
-      today={today}
-      selectedDay={day}
-      onSelect={onSelectDay}
-    />
+  const calendar = (
+    <>
+      {top}
+      <PageColumn $above="xs" $below="none">
+        <MonthGrid
+          words={words}
+          month={month}
+          timelines={timelines}
+          today={today}
+          selectedDay={day}
+          onSelect={onSelectDay}
+          onOpen={onOpen}
+        />
+      </PageColumn>
+    </>
   );
-  const facts = [holidayName(day), words.t('schedule.complexes', { count: agenda.length })].filter(
-    Boolean,
-  );
-  const list = (
-    <ComplexList
-      data={agenda}
-      renderItem={renderItem}
-      header={
-        <>
-          {!isWide && top}
-          <PageColumn>
-            {!isWide && grid}
-            <DayTitle>
-              <Heading>{words.format.day(day)}</Heading>
-              <Body $color="muted">{`· ${facts.join(' · ')}`}</Body>
-            </DayTitle>
-          </PageColumn>
-        </>
-      }
-      empty={<NothingScheduled month={month} title={words.t('calendar.emptyDay')} />}
-    />
-  );
-  if (!isWide) return list;
   return (
     <SideBySide>
-      <Side>
-        {top}
-        <PageColumn>{grid}</PageColumn>
-      </Side>
-      <Fill>{list}</Fill>
+      {isWide && (
+        <Side $isHidden={isCrowded}>
+          {calendar}
+          <Legend />
+        </Side>
+      )}
+      <Fill>
+        <ComplexList
+          ref={list}
+          data={showsOthers ? agenda.others : agenda.listed}
+          renderItem={renderItem}
+          header={
+            <>
+              {!isWide && calendar}
+              <PageColumn $above="none" $below="none">
+                <AgendaHeading
+                  words={words}
+                  day={day}
+                  agenda={agenda}
+                  showsOthers={showsOthers}
+                  onSwap={() => setDayOfOthers(showsOthers ? null : day)}
+                />
+              </PageColumn>
+            </>
+          }
+          empty={
+            hasOthers ? (
+              <EmptyState icon="calendar-clear-outline" title={t('calendar.noApplications')} />
+            ) : (
+              <NothingScheduled month={month} title={t('calendar.emptyDay')} />
+            )
+          }
+        />
+      </Fill>
     </SideBySide>
   );
 }

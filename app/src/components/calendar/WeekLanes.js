@@ -1,30 +1,20 @@
 import { pickLanes } from '@aptcal/core';
 import { memo } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
-import { useNow } from '../../hooks/useNow';
+import styled from 'styled-components/native';
 import { selectStarredTimelines } from '../../store/content';
-import { evenAxis } from '../../utils/barGeometry';
+import { styledType } from '../../theme/scales';
 import { Note } from '../common';
-import { StageLine } from '../schedule/StageLine';
+import { Lane } from './Lane';
 
 const MOST_LANES = 3;
 
-const Lane = memo(function Lane({ words, timeline, week }) {
-  return (
-    <StageLine
-      named
-      words={words}
-      timeline={timeline}
-      axis={evenAxis(week, week.sunday, 7)}
-      now={useNow()}
-    />
-  );
-});
+const More = styled(Note).attrs({ $right: true })({ ...styledType('tiny'), marginRight: 4 });
 
 const areSame = (a, b) => a.hidden === b.hidden && shallowEqual(a.lanes, b.lanes);
 
 /** The starred complexes' lines under a week's dates. Filters never hide a star here. */
-export const WeekLanes = memo(function WeekLanes({ words, week }) {
+export const WeekLanes = memo(function WeekLanes({ words, week, onOpen }) {
   const { lanes, hidden } = useSelector(
     (state) => pickLanes(selectStarredTimelines(state), week, MOST_LANES),
     areSame,
@@ -32,9 +22,15 @@ export const WeekLanes = memo(function WeekLanes({ words, week }) {
   return (
     <>
       {lanes.map((timeline) => (
-        <Lane key={timeline.complex.id} words={words} timeline={timeline} week={week} />
+        <Lane
+          key={timeline.complex.id}
+          words={words}
+          timeline={timeline}
+          week={week}
+          onOpen={onOpen}
+        />
       ))}
-      {hidden > 0 && <Note>{words.t('calendar.moreStars', { count: hidden })}</Note>}
+      {hidden > 0 && <More>{words.t('calendar.moreStars', { count: hidden })}</More>}
     </>
   );
 });

@@ -6,11 +6,26 @@ import { useNow } from '../../hooks/useNow';
 import { useOpenComplex } from '../../hooks/useOpenComplex';
 import { useWords } from '../../hooks/useWords';
 import { selectStarTurns } from '../../store/turns';
-import { ActionButton, Body, Card, Note, Row, Strong, Touchable } from '../common';
+import { Body, Card, Note, Row, Strong, Touchable } from '../common';
 
-const Lifted = styled(Card).attrs({ $gap: 'hair' })(({ theme }) => ({
+const Lifted = styled(Card).attrs({ $gap: 'none' })(({ theme }) => ({
   padding: `${theme.space.lg}px ${theme.gutter}px`,
   boxShadow: '0 3px 10px #0f172a24',
+}));
+const Halves = styled(Row).attrs({ $wrap: true, $gap: 'lg' })({ alignItems: 'stretch' });
+const Turn = styled(Touchable)({ flexGrow: 100, flexShrink: 1, flexBasis: 170 });
+const Line = styled(Row).attrs({ $spread: true, $wrap: true, $rowGap: 'none' })({
+  alignItems: 'baseline',
+});
+const MoreToday = styled(Touchable)(({ theme }) => ({
+  flexGrow: 1,
+  minWidth: theme.touchTarget,
+  minHeight: theme.touchTarget,
+  alignItems: 'center',
+  justifyContent: 'center',
+  padding: theme.space.sm,
+  borderRadius: theme.radius.control,
+  backgroundColor: theme.tones.danger.fill,
 }));
 
 /** The most pressing turn among the starred complexes. */
@@ -36,26 +51,30 @@ export function YourNextTurn() {
   const count = countMoreToday(stars.flatMap(({ turn }) => turn ?? []));
   return (
     <Lifted testID="your-next-turn">
-      <Touchable onPress={() => openComplex(complex.id)}>
-        <Row $spread $wrap $rowGap="none">
-          <Note>{t('calendar.nextTurn')}</Note>
-          <Strong $color={isUrgent ? 'danger' : 'link'}>{countdown}</Strong>
-        </Row>
-        <Strong numberOfLines={2}>{complex.name}</Strong>
-        {hitch && (
-          <Body $bold $tone="danger">
-            {hitch}
-          </Body>
+      <Halves>
+        <Turn onPress={() => openComplex(complex.id)}>
+          <Line>
+            <Note>{t('calendar.nextTurn')}</Note>
+            <Strong $color={isUrgent ? 'danger' : 'link'}>{countdown}</Strong>
+          </Line>
+          {hitch && (
+            <Body $bold $tone="danger">
+              {hitch}
+            </Body>
+          )}
+          <Line>
+            <Strong>{complex.name}</Strong>
+            <Note $color="body">{`${label} · ${when}`}</Note>
+          </Line>
+        </Turn>
+        {count > 0 && (
+          <MoreToday onPress={() => navigation.navigate('Watchlist')}>
+            <Note $bold $center $tone="danger">
+              {t('calendar.moreToday', { count })}
+            </Note>
+          </MoreToday>
         )}
-        <Body>{`${label} · ${when}`}</Body>
-      </Touchable>
-      {count > 0 && (
-        <ActionButton
-          kind="quiet"
-          label={t('calendar.moreToday', { count })}
-          onPress={() => navigation.navigate('Watchlist')}
-        />
-      )}
+      </Halves>
     </Lifted>
   );
 }

@@ -19,9 +19,14 @@ jest.mock('@aptcal/core', () => {
 jest.mock('../profile/VerdictBadge', () => ({
   VerdictBadge: ({ timeline }) => void mockRedrawn.rows.push(timeline.complex.name),
 }));
-jest.mock('../schedule/StageLine', () => ({
-  StageLine: ({ timeline }) => void mockRedrawn.lanes.push(timeline.complex.name),
-}));
+jest.mock('../../utils/barGeometry', () => {
+  const geometry = jest.requireActual('../../utils/barGeometry');
+  function layOutLine(timeline, axis) {
+    mockRedrawn.lanes.push(timeline.complex.name);
+    return geometry.layOutLine(timeline, axis);
+  }
+  return { ...geometry, layOutLine };
+});
 
 const Stack = createNativeStackNavigator();
 const settle = () => act(() => jest.advanceTimersByTimeAsync(500));
@@ -68,7 +73,7 @@ test("a star redraws no day and no row, and only that complex's lanes", async ()
 
 test('choosing a day redraws two days, and only the rows on screen', async () => {
   await redrawnBy('Star 단지 0');
-  const { days, rows, lanes } = await redrawnBy(/^Wed 20 Jan, 120 complexes/);
+  const { days, rows, lanes } = await redrawnBy(/^Wed 20 Jan, 96 to apply for/);
   expect({ days, lanes }).toEqual({ days: ['2027-01-04', '2027-01-20'], lanes: [] });
   expect(rows.length).toBeGreaterThan(0);
   expect(rows.length).toBeLessThan(20);

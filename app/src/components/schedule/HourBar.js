@@ -12,6 +12,7 @@ import {
   widestGap,
 } from '../../utils/barGeometry';
 import { Hatch } from './Hatch';
+import { MOST_TRACK_SCALE, textWidth, trackWidth } from './textRoom';
 import { LightText, LightView } from '../common';
 
 const useStyles = themedStyles(({ colors, type, space }) => {
@@ -21,29 +22,39 @@ const useStyles = themedStyles(({ colors, type, space }) => {
     bar: { position: 'absolute', top: 0, bottom: 0, borderRadius: 6, overflow: 'hidden' },
     onTrack: { ...label, position: 'absolute', lineHeight: 24, textAlign: 'center' },
     underTrack: { ...label, marginTop: space.hair },
-    now: { position: 'absolute', top: -4, bottom: -4, width: 2, backgroundColor: colors.strong },
+    now: {
+      position: 'absolute',
+      top: 0,
+      bottom: 0,
+      width: 2,
+      marginLeft: -1,
+      backgroundColor: colors.strong,
+    },
+    // A bar covers the line, so that it cannot strike through the hours. This still points at now.
+    pointer: {
+      position: 'absolute',
+      top: -6,
+      marginLeft: -4,
+      borderWidth: 4,
+      borderTopWidth: 6,
+      borderBottomWidth: 0,
+      borderColor: 'transparent',
+      borderTopColor: colors.strong,
+    },
     ticks: { flexDirection: 'row', justifyContent: 'space-between', marginTop: space.hair },
     tick: { ...type.tiny, fontWeight: '400', color: colors.muted },
   };
 });
 
-const CARD_MARGINS = 60;
-const NARROWEST_WIDE_TRACK = 480;
-
-/** Estimated, because measuring would draw every row twice. Hangul is about twice as wide. */
-function fits(text, share) {
-  const { width, fontScale } = Dimensions.get('window');
-  const letters = text.length + (text.match(/[가-힣→]/g)?.length ?? 0) * 0.8;
-  return (
-    fontScale <= 1.2 &&
-    letters * 7.2 * fontScale + 4 <= share * (Math.min(width, NARROWEST_WIDE_TRACK) - CARD_MARGINS)
-  );
+function fits(text, share, face) {
+  const { fontScale } = Dimensions.get('window');
+  return fontScale <= MOST_TRACK_SCALE && textWidth(text, face) + 4 <= share * trackWidth();
 }
 
 /** A segment's open hours on one day. The hours are written on the bars, beside them or below. */
 export function HourBar({ words, segment, day, now, hours = WHOLE_DAY }) {
   const styles = useStyles();
-  const { stages, colors } = useTheme();
+  const { stages, colors, type } = useTheme();
   const { fill, pale, text } = stages[segment.stage];
   const isAssumed = segment.hours === 'assumed';
   const bars = spansOn(segment, day).map((span) => ({
@@ -52,17 +63,18 @@ export function HourBar({ words, segment, day, now, hours = WHOLE_DAY }) {
     isPale: isAssumed || now >= span.end,
   }));
   const nowAt = hourPosition(now, day, hours);
-  const areInside = bars.every(({ label, width }) => fits(label, width));
+  const areInside = bars.every(({ label, width }) => fits(label, width, type.label));
   const together = bars.map(({ label }) => label).join(', ');
   const hasNow = nowAt >= 0 && nowAt < 1;
   // The line for now must not strike through the hours.
   const gap = widestGap(hasNow ? [...bars, { left: nowAt, width: 0 }] : bars);
-  const isBeside = !areInside && fits(together, gap.width);
+  const isBeside = !areInside && fits(together, gap.width, type.label);
 
   return (
     <>
       <LightView style={styles.track}>
         {hasNow && <LightView style={[styles.now, { left: percent(nowAt) }]} />}
+        {hasNow && <LightView style={[styles.pointer, { left: percent(nowAt) }]} />}
         {bars.map((bar) => (
           <LightView
             key={bar.left}

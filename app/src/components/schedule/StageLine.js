@@ -1,94 +1,97 @@
 import { overlaps, spokenLine, stageKey } from '@aptcal/core';
-import { Text } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { themedStyles } from '../../theme/themedStyles';
-import { dayPosition, layOutLine, percent, placed, widestGap } from '../../utils/barGeometry';
+import { dayPosition, layOutLine, percent, placed, spreadApart } from '../../utils/barGeometry';
 import { LightText, LightView } from '../common';
+import { MOST_TRACK_SCALE, textWidth, trackWidth } from './textRoom';
 
-const BAR_HEIGHT = 16;
+const BAR_HEIGHT = 10;
 const ROW_HEIGHT = BAR_HEIGHT + 2;
-const NAMED_FROM = 0.28;
+const WORD_HEIGHT = 16;
+const WORD_GAP = 4;
 
-const useStyles = themedStyles(({ colors, type }) => {
-  const text = {
+const useStyles = themedStyles(({ colors, type }) => ({
+  rail: { position: 'absolute', top: BAR_HEIGHT / 2 - 1, height: 2, backgroundColor: colors.rail },
+  bar: { position: 'absolute', height: BAR_HEIGHT, borderRadius: 3 },
+  word: {
     position: 'absolute',
-    height: BAR_HEIGHT,
+    bottom: 0,
     ...type.tiny,
-    lineHeight: BAR_HEIGHT,
+    lineHeight: WORD_HEIGHT,
     textAlign: 'center',
-  };
-  return {
-    rail: {
-      position: 'absolute',
-      top: BAR_HEIGHT / 2 - 1,
-      height: 2,
-      backgroundColor: colors.rail,
-    },
-    bar: { ...text, borderRadius: 4, overflow: 'hidden' },
-    name: { ...text, color: colors.body, fontWeight: '600' },
-    // Static, or on the web it would cover the ellipsis of a long name.
-    nameGround: { position: 'static', backgroundColor: colors.card },
-    now: { position: 'absolute', top: -3, bottom: -1, width: 2, backgroundColor: colors.strong },
-  };
-});
+  },
+  now: {
+    position: 'absolute',
+    top: -3,
+    bottom: WORD_HEIGHT - 1,
+    width: 2,
+    backgroundColor: colors.strong,
+  },
+}));
 
-/**
- * A complex as one line along a day `axis`, with a lettered bar for each stage. `named` writes
- * its name on the line too.
- */
-export function StageLine({ words, timeline, axis, now, named }) {
-  const { t } = words;
-  const styles = useStyles();
-  const { stages, colors } = useTheme();
-  const { complex } = timeline;
-  const { rail, bars, rows } = layOutLine(timeline, axis);
-  const spoken = spokenLine(
+export const stageWord = ({ t }, segment, complex) =>
+  t(`schedule.word.${stageKey(segment, complex)}`);
+
+/** What a screen reader says of the part of a complex's line that is on `axis`. */
+export const spokenPart = (words, { complex, segments }, axis) =>
+  spokenLine(
     words,
     complex,
-    timeline.segments.filter((segment) => overlaps(segment, axis)),
+    segments.filter((segment) => overlaps(segment, axis)),
   );
-  const nowAt = named ? null : dayPosition(now, axis);
-  const gap = named && widestGap(bars);
-  const nameBar = named && bars.find(({ width }) => width > gap.width);
 
-  function barLabel(bar) {
-    const key = stageKey(bar.segment, complex);
-    if (bar === nameBar) return `${t(`schedule.stage.${key}`)} · ${complex.name}`;
-    return t(`schedule.${bar.width >= NAMED_FROM ? 'stage' : 'letter'}.${key}`);
+/** Each word once, under its first bar. A day of a month is too narrow to hold one. */
+function placeWords(words, bars, complex, face) {
+  const labels = new Map();
+  for (const bar of bars) {
+    const word = stageWord(words, bar.segment, complex);
+    if (labels.has(word)) continue;
+    const width = (textWidth(word, face) + WORD_GAP) / trackWidth();
+    labels.set(word, { word, stage: bar.stage, width, left: bar.left + (bar.width - width) / 2 });
   }
+  const centre = ({ left, width }) => left + width / 2;
+  return spreadApart([...labels.values()].sort((a, b) => centre(a) - centre(b)));
+}
 
+/** A complex as one line along a day `axis`, with a bar for each stage over its word. */
+export function StageLine({ words, timeline, axis, now }) {
+  const styles = useStyles();
+  const { stages, type } = useTheme();
+  const { rail, bars, rows } = layOutLine(timeline, axis);
+  const nowAt = dayPosition(now, axis);
   return (
     <LightView
       accessible
       role="img"
-      aria-label={named ? `${complex.name}. ${spoken}` : spoken}
-      style={{ height: rows * ROW_HEIGHT }}
+      aria-label={spokenPart(words, timeline, axis)}
+      style={{ height: rows * ROW_HEIGHT + WORD_HEIGHT }}
     >
       <LightView style={[styles.rail, placed(rail)]} />
+      {bars.map((bar, index) => (
+        <LightView
+          key={index}
+          style={[
+            styles.bar,
+            {
+              ...placed(bar),
+              top: bar.row * ROW_HEIGHT,
+              backgroundColor: stages[bar.stage][now >= bar.over ? 'pale' : 'mark'],
+            },
+          ]}
+        />
+      ))}
       {nowAt !== null && <LightView style={[styles.now, { left: percent(nowAt) }]} />}
-      {named && !nameBar && (
-        <Text numberOfLines={1} maxFontSizeMultiplier={1.2} style={[styles.name, placed(gap)]}>
-          <Text style={styles.nameGround}>{`\u00a0${complex.name}\u00a0`}</Text>
-        </Text>
-      )}
-      {bars.map((bar) => {
-        const { fill, tint, text } = stages[bar.stage];
-        const look =
-          now >= bar.over
-            ? { backgroundColor: tint, color: text }
-            : { backgroundColor: fill, color: colors.onFill };
-        return (
-          <LightText
-            key={bar.segment.id}
-            numberOfLines={1}
-            ellipsizeMode="clip"
-            maxFontSizeMultiplier={1.2}
-            style={[styles.bar, { ...placed(bar), ...look, top: bar.row * ROW_HEIGHT }]}
-          >
-            {barLabel(bar)}
-          </LightText>
-        );
-      })}
+      {placeWords(words, bars, timeline.complex, type.tiny).map((label, index) => (
+        <LightText
+          key={index}
+          numberOfLines={1}
+          ellipsizeMode="clip"
+          maxFontSizeMultiplier={MOST_TRACK_SCALE}
+          style={[styles.word, { ...placed(label), color: stages[label.stage].text }]}
+        >
+          {label.word}
+        </LightText>
+      ))}
     </LightView>
   );
 }

@@ -1,96 +1,136 @@
-import { WATCH_EVENTS, isFinished } from '@aptcal/core';
+import { describeDuty, describeTiming, describeTurn, isPosting } from '@aptcal/core';
 import { memo, useRef } from 'react';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useSelector } from 'react-redux';
 import styled from 'styled-components/native';
 import { useAct } from '../../hooks/useAct';
 import { useNow } from '../../hooks/useNow';
+import { useIsChosen } from '../../hooks/useOpenComplex';
 import { useProgress } from '../../hooks/useProgress';
 import { useTurn } from '../../hooks/useTurn';
 import { useWords } from '../../hooks/useWords';
 import { selectWatchItem } from '../../store/watch';
-import { placeLabel } from '../../utils/placeLabel';
-import { UpcomingAlerts } from '../alerts/UpcomingAlerts';
-import {
-  Body,
-  Card,
-  Column,
-  Divider,
-  Icon,
-  Note,
-  PageColumn,
-  Pill,
-  Row,
-  Strong,
-  SwitchRow,
-  Touchable,
-} from '../common';
+import { Body, Icon, Note, PageColumn, Row, Touchable } from '../common';
 import { StarButton } from '../complex/StarButton';
-import { ClashCallout } from '../complex/StatusCallouts';
-import { StatusFlags } from '../schedule/StatusFlags';
-import { TurnSummary } from '../schedule/TurnSummary';
+import { TurnLines } from '../schedule/TurnLines';
+import { AlertToggle } from './AlertToggle';
+import { StarAlerts } from './StarAlerts';
+import { StarMarks } from './StarMarks';
+import { StarName } from './StarName';
 
+/** A group's rows are separate cells of the list, which join up into one card. */
+const Slice = styled.View(({ theme: { colors, radius }, $isFirst, $isLast }) => ({
+  overflow: 'hidden',
+  borderWidth: 1,
+  borderBottomWidth: $isLast ? 1 : 0,
+  borderColor: colors.border,
+  borderTopLeftRadius: $isFirst ? radius.card : 0,
+  borderTopRightRadius: $isFirst ? radius.card : 0,
+  borderBottomLeftRadius: $isLast ? radius.card : 0,
+  borderBottomRightRadius: $isLast ? radius.card : 0,
+  backgroundColor: colors.card,
+}));
 const Behind = styled.View(({ theme }) => ({
   width: 110,
   alignItems: 'center',
   justifyContent: 'center',
-  borderRadius: theme.radius.card,
   backgroundColor: theme.colors.dangerFill,
 }));
-const Opener = styled(Touchable)({ flex: 1 });
-const Face = styled(Row)(({ theme }) => ({ backgroundColor: theme.colors.card }));
-const SwitchCell = styled.View({ flexGrow: 1, flexBasis: 130 });
+const Face = styled(Row).attrs({ $top: true, $gap: 'none' })(({ theme, $isChosen }) => ({
+  backgroundColor: theme.colors[$isChosen ? 'chosen' : 'card'],
+}));
+// The countdown goes under the name where the two don't fit side by side.
+const Halves = styled(Row).attrs({ $top: true, $wrap: true, $grow: true, $gap: 'none' })(
+  ({ theme }) => ({ marginLeft: -theme.space.xs }),
+);
+const Opener = styled(Touchable)(({ theme }) => ({
+  flexGrow: 1,
+  flexShrink: 1,
+  flexBasis: 120,
+  minHeight: theme.touchTarget,
+  padding: `${theme.space.md}px ${theme.space.xs}px ${theme.space.md}px 0`,
+}));
 
-function Summary({ timeline, watchItem }) {
+function wordTurn(words, turn, { timeline, progress }, now) {
+  const described = describeTurn(words, turn, { timeline, progress }, now);
+  // The group's heading already says "today". The brief wording has no "tonight" and no "KST".
+  const isInKorea = !words.format.zoned('');
+  if (turn && !isPosting(turn.segment) && isInKorea) {
+    return { ...described, when: describeTiming(words, turn.segment, now, 'brief').when };
+  }
+  // A winner who has no contract dates yet must not read "Ended".
+  if (turn || progress.status !== 'won') return described;
+  return { ...described, label: describeDuty(words, turn, timeline, now, progress).title };
+}
+
+function Summary({ timeline, watchItem, isOpen, onOpen, onToggle }) {
   const words = useWords();
-  const { t } = words;
   const now = useNow();
-  const { complex } = timeline;
-  const progress = useProgress(complex.id);
+  const { id, name } = timeline.complex;
+  const progress = useProgress(id);
   const turn = useTurn(timeline, now);
+  const described = wordTurn(words, turn, { timeline, progress }, now);
   return (
-    <Column $gap="xs">
-      <Strong>{complex.name}</Strong>
-      <Row $wrap $gap="sm">
-        <Note>{placeLabel(complex)}</Note>
-        <StatusFlags words={words} timeline={timeline} />
-        {progress.status && <Pill label={t(`complex.progress.status.${progress.status}`)} />}
-        {watchItem.source === 'web' && <Pill tone="success" label={t('watchlist.fromWeb')} />}
-      </Row>
-      {!isFinished(progress) && (
-        <TurnSummary words={words} timeline={timeline} progress={progress} turn={turn} now={now} />
-      )}
-    </Column>
+    <Halves>
+      <Opener onPress={onOpen}>
+        <StarName name={name} isWhole={isOpen} />
+        <TurnLines
+          turn={described}
+          stage={turn?.segment.stage}
+          after={
+            <StarMarks
+              words={words}
+              timeline={timeline}
+              progress={progress}
+              watchItem={watchItem}
+            />
+          }
+        />
+      </Opener>
+      <AlertToggle
+        name={name}
+        watchItem={watchItem}
+        turn={described}
+        now={now}
+        isOpen={isOpen}
+        onPress={onToggle}
+      />
+    </Halves>
   );
 }
 
-function EventSwitches({ name, watchItem: { complexId, enabledEvents } }) {
+function Unfetched({ watchItem, isOpen, onOpen, onToggle }) {
   const { t } = useWords();
-  const act = useAct(complexId);
+  const now = useNow();
+  const { complexId: id } = watchItem;
   return (
-    <Row $wrap $gap="xxl" $rowGap="none">
-      {WATCH_EVENTS.map((event) => (
-        <SwitchCell key={event}>
-          <SwitchRow
-            label={t(`watchlist.event.${event}`)}
-            spokenLabel={`${t(`watchlist.event.${event}`)}, ${name}`}
-            value={enabledEvents.includes(event)}
-            onChange={(isOn) => act({ type: 'switch', events: [event], isOn })}
-          />
-        </SwitchCell>
-      ))}
-    </Row>
+    <Halves>
+      <Opener onPress={onOpen}>
+        <Note>{t('watchlist.unknown', { id })}</Note>
+      </Opener>
+      <AlertToggle name={id} watchItem={watchItem} now={now} isOpen={isOpen} onPress={onToggle} />
+    </Halves>
   );
 }
 
-/** A star with its switches. `timeline` is missing until a star from another device has been fetched. */
-export const WatchRow = memo(function WatchRow({ complexId, timeline, onOpen }) {
+/** A star that opens to its switches. One from another device has no `timeline` until it is fetched. */
+export const WatchRow = memo(function WatchRow({
+  complexId,
+  timeline,
+  isFirst,
+  isLast,
+  isOpen,
+  onOpen,
+  onToggle,
+}) {
   const { t } = useWords();
   const act = useAct(complexId);
+  const isChosen = useIsChosen(complexId);
   const watchItem = useSelector((state) => selectWatchItem(state, complexId));
   const swipeable = useRef(null);
   if (!watchItem) return null;
   const complex = timeline?.complex ?? { id: complexId, name: complexId };
+  const Content = timeline ? Summary : Unfetched;
 
   function remove() {
     // The row stays if the user is asked first and says no.
@@ -99,15 +139,15 @@ export const WatchRow = memo(function WatchRow({ complexId, timeline, onOpen }) 
   }
   const behind = () => (
     <Behind aria-hidden>
-      <Icon name="trash-outline" size={24} color="onFill" />
+      <Icon name="trash-outline" color="onFill" />
       <Body $color="onFill" $bold>
         {t('watchlist.remove')}
       </Body>
     </Behind>
   );
   return (
-    <PageColumn testID="watch-row" $above="none">
-      <Card $gap="md">
+    <PageColumn testID="watch-row" $above="none" $below="none">
+      <Slice $isFirst={isFirst} $isLast={isLast}>
         {/* The switches stay outside it, so that dragging one never removes the star. */}
         <ReanimatedSwipeable
           key={complexId}
@@ -116,22 +156,19 @@ export const WatchRow = memo(function WatchRow({ complexId, timeline, onOpen }) 
           rightThreshold={90}
           onSwipeableOpen={remove}
         >
-          <Face $top $gap="none">
-            <Opener onPress={() => onOpen(complexId)}>
-              {timeline ? (
-                <Summary timeline={timeline} watchItem={watchItem} />
-              ) : (
-                <Body>{t('watchlist.unknown', { id: complexId })}</Body>
-              )}
-            </Opener>
+          <Face $isChosen={isChosen}>
             <StarButton complex={complex} />
+            <Content
+              timeline={timeline}
+              watchItem={watchItem}
+              isOpen={isOpen}
+              onOpen={() => onOpen(complexId)}
+              onToggle={() => onToggle(complexId, !isOpen)}
+            />
           </Face>
         </ReanimatedSwipeable>
-        <ClashCallout complex={complex} />
-        <Divider />
-        <EventSwitches name={complex.name} watchItem={watchItem} />
-        <UpcomingAlerts compact complexId={complexId} />
-      </Card>
+        {isOpen && <StarAlerts complex={complex} timeline={timeline} watchItem={watchItem} />}
+      </Slice>
     </PageColumn>
   );
 });

@@ -5,15 +5,20 @@ import { useDispatch, useSelector } from 'react-redux';
 import { CalendarHeader } from '../../components/calendar/CalendarHeader';
 import { CalendarTop } from '../../components/calendar/CalendarTop';
 import { LinesView } from '../../components/calendar/LinesView';
+import { ListBesideComplex } from '../../components/calendar/ListBesideComplex';
 import { MonthView } from '../../components/calendar/MonthView';
+import { useIsWide } from '../../components/calendar/useIsWide';
 import { Fill } from '../../components/common';
 import { useToday } from '../../hooks/useNow';
 import { useOpenComplex } from '../../hooks/useOpenComplex';
 import { useVisibleTimelines } from '../../hooks/useVisibleTimelines';
 import { lookUpMonth, selectIsMonthCached, selectLookupState } from '../../store/content';
+import { selectCalendarView } from '../../store/preferences';
 
 const SWIPE_DISTANCE = 60;
 const NONE = [];
+const MONTH_AND_AGENDA_SHARE = 0.63;
+const TOP = <CalendarTop />;
 
 const monthSwipe = (page) =>
   Gesture.Pan()
@@ -24,26 +29,12 @@ const monthSwipe = (page) =>
       if (Math.abs(translationX) >= SWIPE_DISTANCE) page(translationX < 0 ? 1 : -1);
     });
 
-export function CalendarScreen() {
+function Schedules({ view, day, today, onSelectDay, onPage }) {
   const dispatch = useDispatch();
-  const today = useToday();
   const timelines = useVisibleTimelines();
   const openComplex = useOpenComplex();
-  const [view, setView] = useState('month');
-  // Null follows today, so that an open calendar moves on at midnight.
-  const [chosenDay, chooseDay] = useState(null);
-  const day = chosenDay ?? today;
+  const swipe = useMemo(() => monthSwipe(onPage), [onPage]);
   const month = monthOf(day);
-
-  const page = useMemo(
-    () => (step) => {
-      const next = shiftMonth(month, step);
-      chooseDay(next === monthOf(today) ? null : `${next}-01`);
-    },
-    [month, today],
-  );
-  const swipe = useMemo(() => monthSwipe(page), [page]);
-  const top = useMemo(() => <CalendarTop view={view} onChangeView={setView} />, [view]);
 
   const isCached = useSelector((state) => selectIsMonthCached(state, month, today));
   useEffect(() => {
@@ -52,19 +43,46 @@ export function CalendarScreen() {
 
   // Without its own request, an old month would show only its long-running complexes.
   const isWhole = useSelector((state) => isCached || selectLookupState(state, month) === 'loaded');
-  const shared = { timelines: isWhole ? timelines : NONE, today, top, onOpen: openComplex };
+  const shared = { timelines: isWhole ? timelines : NONE, today, top: TOP, onOpen: openComplex };
+  return (
+    <GestureDetector gesture={swipe} touchAction="pan-y">
+      <Fill collapsable={false}>
+        {view === 'month' ? (
+          <MonthView {...shared} day={day} onSelectDay={onSelectDay} />
+        ) : (
+          <LinesView {...shared} month={month} />
+        )}
+      </Fill>
+    </GestureDetector>
+  );
+}
+
+export function CalendarScreen() {
+  const today = useToday();
+  const view = useSelector(selectCalendarView);
+  const fitsThree = useIsWide('threeColumns');
+  // Null follows today, so that an open calendar moves on at midnight.
+  const [chosenDay, chooseDay] = useState(null);
+  const day = chosenDay ?? today;
+  const month = monthOf(day);
+  const isMonth = view === 'month';
+
+  const page = useMemo(
+    () => (step) => {
+      const next = shiftMonth(month, step);
+      chooseDay(next === monthOf(today) ? null : `${next}-01`);
+    },
+    [month, today],
+  );
   return (
     <Fill>
       <CalendarHeader month={month} onPage={page} onToday={() => chooseDay(null)} />
-      <GestureDetector gesture={swipe} touchAction="pan-y">
-        <Fill collapsable={false}>
-          {view === 'month' ? (
-            <MonthView {...shared} day={day} onSelectDay={chooseDay} />
-          ) : (
-            <LinesView {...shared} month={month} />
-          )}
-        </Fill>
-      </GestureDetector>
+      <ListBesideComplex
+        fillsUntilChosen={isMonth}
+        listShare={isMonth && fitsThree ? MONTH_AND_AGENDA_SHARE : undefined}
+      >
+        <Schedules view={view} day={day} today={today} onSelectDay={chooseDay} onPage={page} />
+      </ListBesideComplex>
     </Fill>
   );
 }

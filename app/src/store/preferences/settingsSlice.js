@@ -4,6 +4,7 @@ import * as v from 'valibot';
 import { languageFor, wordsIn } from '../../i18n';
 
 export const WINNER_ALERTS = ['midnight', 'morning', 'both'];
+export const CALENDAR_VIEWS = ['month', 'lines'];
 
 export const SettingsSchema = v.object({
   dayBeforeOn: v.boolean(),
@@ -13,6 +14,7 @@ export const SettingsSchema = v.object({
   language: v.nullable(v.picklist(LANGUAGES)),
   isOnboarded: v.boolean(),
   lastSyncAt: v.nullable(InstantField),
+  calendarView: v.optional(v.picklist(CALENDAR_VIEWS)),
 });
 
 export const settingsSlice = createSlice({
@@ -33,5 +35,7 @@ export const settingsSlice = createSlice({
 export const { settingsChanged } = settingsSlice.actions;
 
 export const selectSettings = (state) => state.settings;
+
+export const selectCalendarView = (state) => state.settings.calendarView ?? 'month';
 
 export const selectWords = (state) => wordsIn(languageFor(state.settings.language));

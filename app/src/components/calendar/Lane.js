@@ -1,0 +1,88 @@
+import { memo } from 'react';
+import { Text } from 'react-native';
+import { useTheme } from 'styled-components/native';
+import { useNow } from '../../hooks/useNow';
+import { themedStyles } from '../../theme/themedStyles';
+import { evenAxis, layOutLine, placed, widestGap } from '../../utils/barGeometry';
+import { LightText, LightView, Touchable } from '../common';
+import { spokenPart, stageWord } from '../schedule/StageLine';
+import { MOST_TRACK_SCALE, nameWithin, trackWidth } from '../schedule/textRoom';
+
+const BAR_HEIGHT = 17;
+const INSET = 2;
+const ROW_HEIGHT = BAR_HEIGHT + 2 * INSET;
+const WORD_ROOM = 36;
+
+const useStyles = themedStyles(({ colors, type }) => {
+  const text = {
+    position: 'absolute',
+    height: BAR_HEIGHT,
+    ...type.tiny,
+    lineHeight: BAR_HEIGHT,
+    textAlign: 'center',
+  };
+  return {
+    rail: {
+      position: 'absolute',
+      top: ROW_HEIGHT / 2 - 1,
+      height: 2,
+      backgroundColor: colors.rail,
+    },
+    bar: { ...text, borderRadius: 4, overflow: 'hidden' },
+    name: { ...text, top: INSET, color: colors.body, fontWeight: '600' },
+    // Static, or on the web it would cover the ellipsis of a long name.
+    nameGround: { position: 'static', backgroundColor: colors.card },
+  };
+});
+
+/** A starred complex's line through a week. Its name is in a bar or between two, where more fits. */
+export const Lane = memo(function Lane({ words, timeline, week, onOpen }) {
+  const styles = useStyles();
+  const { stages, colors, type } = useTheme();
+  const now = useNow();
+  const { complex } = timeline;
+  const axis = evenAxis(week, week.sunday, 7);
+  const { rail, bars, rows } = layOutLine(timeline, axis);
+  const gap = widestGap(bars);
+  const roomIn = (bar) => bar.width * trackWidth() - (bar === gap ? 0 : WORD_ROOM);
+  const host = bars.reduce((best, bar) => (roomIn(bar) > roomIn(best) ? bar : best), gap);
+  const name = nameWithin(complex.name, roomIn(host), type.tiny) ?? complex.name;
+  return (
+    <Touchable
+      testID="lane"
+      aria-label={`${complex.name}. ${spokenPart(words, timeline, axis)}`}
+      style={{ height: rows * ROW_HEIGHT }}
+      onPress={() => onOpen(complex.id)}
+    >
+      <LightView style={[styles.rail, placed(rail)]} />
+      {host === gap && (
+        <Text
+          numberOfLines={1}
+          maxFontSizeMultiplier={MOST_TRACK_SCALE}
+          style={[styles.name, placed(gap)]}
+        >
+          <Text style={styles.nameGround}>{`\u00a0${name}\u00a0`}</Text>
+        </Text>
+      )}
+      {bars.map((bar) => {
+        const { fill, tint, text } = stages[bar.stage];
+        const word = stageWord(words, bar.segment, complex);
+        const look =
+          now >= bar.over
+            ? { backgroundColor: tint, color: text }
+            : { backgroundColor: fill, color: colors.onFill };
+        return (
+          <LightText
+            key={bar.segment.id}
+            numberOfLines={1}
+            ellipsizeMode={bar === host ? 'tail' : 'clip'}
+            maxFontSizeMultiplier={MOST_TRACK_SCALE}
+            style={[styles.bar, { ...placed(bar), ...look, top: bar.row * ROW_HEIGHT + INSET }]}
+          >
+            {bar === host ? `${word} · ${name}` : word}
+          </LightText>
+        );
+      })}
+    </Touchable>
+  );
+});
