@@ -94,7 +94,7 @@ test('a search shows what exists, gives a calendar link, and can be deleted and 
 
 test("the onboarding's last panel saves a search by keyboard, and leaves the filters alone", async () => {
   const page = await site.open('/', { ...NOON, isOnboarded: false });
-  for (const name of ['Next', 'Skip', 'Tell me of new ones'])
+  for (const name of ['Next', 'Skip', /^Tell me of new ones/])
     await button(page, name).press('Enter');
   await page.getByRole('checkbox', { name: 'Gyeonggi' }).press('Space');
   await button(page, 'Narrow down Gyeonggi').press('Enter');

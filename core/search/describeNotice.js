@@ -1,8 +1,10 @@
 import { describeTiming, placeName, priceRange, sizeRange, stageLabel } from '../words/index.js';
+import { nextApplication } from './newNotices.js';
 
 /** `{timing, facts}`: when a new complex takes applications as seen from `asOf`, and what it is. */
-export function describeNotice(words, { complex, segments }, asOf) {
-  const next = segments.find(({ isApplication, over }) => isApplication && asOf < over);
+export function describeNotice(words, timeline, asOf) {
+  const { complex } = timeline;
+  const next = nextApplication(timeline, asOf);
   const facts = [
     placeName(words, complex),
     sizeRange(complex),

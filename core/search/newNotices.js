@@ -16,6 +16,9 @@ const MOST_DEPARTED = 2000;
 const WITHDRAWN = ['cancelled', 'unlisted'];
 const NO_FIND = { tellAt: null, remindAt: null, isSeen: false };
 
+export const nextApplication = ({ segments }, now) =>
+  segments.find(({ isApplication, over }) => isApplication && now < over);
+
 const isOnOffer = (timeline, now) =>
   !WITHDRAWN.includes(timeline.complex.status) && (!timeline.days || canStillApply(timeline, now));
 
@@ -81,14 +84,16 @@ export function lookForNotices(memory, timelines, judge, now) {
   return { saved: memory.saved.map((search) => ({ ...search, hasLooked: true })), arrivals, finds };
 }
 
-/** The finds that still match and can be applied for, each with its `timeline` and `searchIds`. */
+/** The finds that can still be applied for, soonest first, each with its `timeline` and `searchIds`. */
 export function listFinds(memory, timelines, judge, now) {
   const searchesFinding = createFinder(memory, judge, now);
-  return timelines.flatMap((timeline) => {
+  const finds = timelines.flatMap((timeline) => {
     const find = memory.finds[timeline.complex.id];
     const searchIds = find ? searchesFinding(timeline) : [];
     return searchIds.length ? [{ ...find, timeline, searchIds }] : [];
   });
+  const closesAt = ({ timeline }) => nextApplication(timeline, now)?.end ?? Number.MAX_SAFE_INTEGER;
+  return finds.sort((a, b) => closesAt(a) - closesAt(b));
 }
 
 /** `now`, or the coming 08:00 if it is past 22:00. The last minute is too short to set an alarm. */

@@ -21,10 +21,8 @@ export function NoticeSilencer({ leadsToCheckup = true }) {
     channel: () => openSettings('notifications'),
   }[cause];
   return (
-    <Row $spread>
-      <Note $grow $color="danger">
-        {t(`searches.silencer.${cause}`)}
-      </Note>
+    <Row $spread $wrap $rowGap="none">
+      <Note $color="danger">{t(`searches.silencer.${cause}`)}</Note>
       {cure && <TextButton label={t(`searches.cure.${cause}`)} onPress={cure} />}
     </Row>
   );

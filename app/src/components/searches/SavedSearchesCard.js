@@ -93,7 +93,7 @@ export function SavedSearchesCard() {
           <SearchLines searches={searches} />
         </>
       ) : (
-        <Offer aria-label={t('searches.tellMe')} onPress={add}>
+        <Offer onPress={add}>
           <Icon name="notifications-outline" color="link" />
           <Column $grow $gap="none">
             <Body $bold $color="link">

@@ -1,4 +1,4 @@
-import { LONGEST_QUERY, SORT_ORDERS } from '@aptcal/core';
+import { LONGEST_QUERY } from '@aptcal/core';
 import { memo, useCallback, useDeferredValue, useEffect, useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { ComplexList } from '../../components/calendar/ComplexList';
@@ -12,11 +12,11 @@ import {
   Note,
   PageColumn,
   Row,
-  SegmentPicker,
   TextField,
 } from '../../components/common';
 import { SearchRow } from '../../components/search/SearchRow';
 import { GainCaption, GainsStatus } from '../../components/searches/Gains';
+import { SortPicker } from '../../components/searches/SortPicker';
 import { TellMeButton } from '../../components/searches/TellMeButton';
 import { TextButton } from '../../components/searches/TextButton';
 import { useOpenComplex } from '../../hooks/useOpenComplex';
@@ -59,11 +59,7 @@ const Results = memo(function Results({ query }) {
     <PageColumn $above="none" $below="xs" $gap="xs">
       <FilterBar query={query} />
       <ContentBanner />
-      <SegmentPicker
-        options={SORT_ORDERS.map((value) => ({ value, label: t(`searches.sort.${value}`) }))}
-        value={order}
-        onChange={setOrder}
-      />
+      <SortPicker value={order} onChange={setOrder} />
       {isByBenefit && <GainsStatus />}
       <Row $spread $wrap $rowGap="none">
         <Note role="status">{t('searches.found', { count: found.length })}</Note>

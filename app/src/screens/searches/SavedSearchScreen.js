@@ -48,9 +48,10 @@ function Matches({ search, onRemoved }) {
       timelines={matches}
       empty={<EmptyState icon="notifications-outline" title={t('searches.noMatching')} />}
     >
-      <Card $gap="sm">
+      <Card $gap="md">
         <Heading>{name}</Heading>
         <NoticeSilencer />
+        <Divider />
         <LinkRow
           icon="calendar-outline"
           label={t('searches.subscribe')}
