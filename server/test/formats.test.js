@@ -10,6 +10,7 @@ import * as core from '#core';
 import { buildApp } from '../src/api/app.js';
 import { migrate, readMigrations } from '../src/db/migrate.js';
 import { complexes } from '../src/db/schema/content.js';
+import { noticeResults } from '../src/db/schema/market.js';
 import { findings, notices } from '../src/db/schema/pipeline.js';
 import { COMPOSITION_VERSION } from '../src/pipeline/compose/composeComplex.js';
 import { readStatus, runImport } from '../src/pipeline/index.js';
@@ -116,6 +117,23 @@ for (const file of readdirSync(FOLDER)) {
     assert.deepEqual(new Set(rows.map(timesOf)), new Set(tables.complexes.map(timesOf)));
   });
 }
+
+test("release 1.0's titles, downloads and results are made ready for this one", async (t) => {
+  const { db } = await openSaved(t, '1.json', ({ announcements }) =>
+    announcements.push({ ...announcements[0], origin: 'download' }),
+  );
+  for (const { facts, clues } of await db.select().from(notices))
+    assert.equal(clues.name, facts.name);
+  const read = await db.select().from(findings).orderBy(findings.origin);
+  assert.deepEqual(
+    read.map(({ origin, version, content }) => [origin, version, Boolean(content)]),
+    [
+      ['download', null, true],
+      ['folder', '1 invented', true],
+    ],
+  );
+  assert.equal((await db.select().from(noticeResults))[0].readOn, '2000-01-01');
+});
 
 const [SALE, RENTAL] = ['applyhome-9270108000', 'lh-9261228003'];
 
