@@ -9,7 +9,7 @@ import {
   inventedPage,
   toPdf,
 } from '../core/testing/certificates.js';
-import { answer, field, press, storedText } from './support/profile.js';
+import { answer, field, press, storedText, tap } from './support/profile.js';
 import { useSite } from './support/site.js';
 
 const site = useSite();
@@ -17,7 +17,7 @@ const UNREADABLE = "Couldn't read this file; enter manually";
 
 async function choose(page, bytes) {
   const chooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: /Choose a PDF|Add another document/ }).click();
+  await tap(page.getByRole('button', { name: /Choose a PDF|Add another document/ }));
   await (
     await chooser
   ).setFiles({ name: '증명서.pdf', mimeType: 'application/pdf', buffer: Buffer.from(bytes) });

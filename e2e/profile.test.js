@@ -121,7 +121,7 @@ test('a wrong date is refused at its field, and typed answers survive going away
 
 test('the detail gives reasons, and "Delete my profile" leaves nothing in storage', async () => {
   const complexes = await read('/complexes');
-  const detail = (fits) => `${site.server.url}/complex/${complexes.find(fits).id}`;
+  const detail = (fits) => `${site.server.url}/complex/${complexes.find(fits).id}?tab=eligibility`;
   const page = await site.open('/eligibility');
   await completeCheck(page, NO_ACCOUNT);
   await page.goto(
