@@ -11,8 +11,17 @@ export function memoryStorage(saved = []) {
     texts,
     read: async (key) => texts.get(key) ?? null,
     write: async (key, text) => void texts.set(key, text),
-    onChangedElsewhere() {},
   };
+}
+
+export function memoryKeychain() {
+  const keychain = {
+    token: null,
+    read: async () => keychain.token,
+    write: async (token) => void (keychain.token = token),
+    clear: async () => void (keychain.token = null),
+  };
+  return keychain;
 }
 
 /**
@@ -55,6 +64,8 @@ export async function openTestStore({ routes = {}, ...overrides } = {}) {
     now: () => at('2027-01-06 12:00'),
     rows: memoryStorage(),
     files: memoryStorage(),
+    tokenVault: memoryKeychain(),
+    signOutVault: memoryKeychain(),
     ...overrides,
   };
   return { store: await createStore(services), services };

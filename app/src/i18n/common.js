@@ -13,6 +13,12 @@ export default {
     save: '저장',
     screenFailed: '이 화면을 열지 못했어요',
     screenFailedHelp: '관심 단지와 알림은 그대로예요. 다른 화면은 계속 쓸 수 있어요.',
+    stale: {
+      title: '최신 정보가 아닐 수 있어요',
+      text: '{{sources}} 정보를 받아 오지 못하고 있어요. 바뀐 일정이 없는지 공고문을 확인해 주세요.',
+      sources: { applyhome: '청약홈', lh: 'LH', myhome: '마이홈', manual: '직접 등록된 공고' },
+      other: '일부 공고',
+    },
     undo: '되돌리기',
     disclaimer:
       '이 앱은 공공기관이 운영하지 않는 민간 서비스예요. 정보는 참고용이고 법적 효력이 없으니, 모집공고 원문을 꼭 확인해 주세요.',
@@ -46,6 +52,17 @@ export default {
     save: 'Save',
     screenFailed: "Couldn't show this screen",
     screenFailedHelp: 'Your stars and alerts are not affected, and the other screens still work.',
+    stale: {
+      title: 'This may be out of date',
+      text: "Updates from {{sources}} aren't coming through. Check the announcement for changes.",
+      sources: {
+        applyhome: '청약홈',
+        lh: 'LH',
+        myhome: '마이홈',
+        manual: "this service's own entries",
+      },
+      other: 'another source',
+    },
     undo: 'Undo',
     disclaimer:
       'This is a private service, not run by a public body. Its information is for reference only and has no legal effect. Always check the original announcement.',

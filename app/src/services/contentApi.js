@@ -8,6 +8,21 @@ const ROUTES = ['complexes', 'schedule'];
 // An earlier release dropped the fields that it did not know, so its copy must be read again.
 const OWN_TAG = `${APP_VERSION} `;
 
+const Sources = v.pipe(
+  v.string(),
+  v.parseJson(),
+  v.record(
+    v.string(),
+    v.object({
+      readAt: v.nullable(v.pipe(v.string(), v.transform(Date.parse), v.number())),
+      isStale: v.boolean(),
+    }),
+  ),
+);
+
+/** An earlier server does not say, and a header that cannot be read must not cost the records. */
+const sourcesIn = (headers) => v.parse(v.fallback(Sources, {}), headers['x-sources']);
+
 /** Reads a content route as `{etag, records}`. It has no records if `knownEtag` still holds. */
 export async function readRoute(backend, route, params, knownEtag) {
   const { status, data, headers } = await backend.get(route, {
@@ -21,24 +36,29 @@ export async function readRoute(backend, route, params, knownEtag) {
     etag: headers.etag ? OWN_TAG + headers.etag : null,
     records: status === 304 ? null : data,
     serverTime: Date.parse(headers.date) || null,
+    sources: sourcesIn(headers),
   };
 }
 
 export const createContentApi = (backend) => ({
   /**
-   * Resolves to `{serverTime, news}`. `news` is null if `knownEtags` still hold, and otherwise
+   * Resolves to `{serverTime, sources, news}`. `news` is null if `knownEtags` still hold, and otherwise
    * `{etags, listings, unreadableIds}`. No complex is ever kept without its schedule.
    */
   async read(params, knownEtags) {
     const read = (route, etag) => readRoute(backend, `/${route}`, params, etag);
     const replies = await Promise.all(ROUTES.map((route) => read(route, knownEtags?.[route])));
-    const { serverTime } = replies[0];
-    if (replies.every(({ records }) => !records)) return { serverTime, news: null };
+    const { serverTime, sources } = replies[0];
+    if (replies.every(({ records }) => !records)) return { serverTime, sources, news: null };
     const [complexes, schedule] = await Promise.all(
       replies.map((reply, index) => (reply.records ? reply : read(ROUTES[index]))),
     );
     const etags = { complexes: complexes.etag, schedule: schedule.etag };
-    return { serverTime, news: { etags, ...readListings(complexes.records, schedule.records) } };
+    return {
+      serverTime,
+      sources,
+      news: { etags, ...readListings(complexes.records, schedule.records) },
+    };
   },
 
   /** Resolves to `{etag, records}`, with no records if `knownEtag` still holds. */

@@ -7,6 +7,7 @@ import { createDetailsApi } from './detailsApi';
 import { createDocumentServices } from './documents';
 import { fileStorage } from './fileStorage';
 import { createGainsApi } from './gainsApi';
+import { createLocks } from './locks';
 import { rowStorage } from './rowStorage';
 
 /** Everything outside the app. Thunks and listeners get it as their extra argument. */
@@ -15,6 +16,7 @@ export function createServices(backend = createBackend()) {
     now: () => Date.now(),
     rows: rowStorage,
     files: fileStorage,
+    exclusively: createLocks(),
     saveCalendarFile,
     onOutage: backend.onOutage,
     contentApi: createContentApi(backend),

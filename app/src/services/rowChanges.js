@@ -1,2 +1,2 @@
 // On a phone, nothing but this app writes its rows.
-export const onRowChanged = () => {};
+export const onRowChanged = null;

@@ -1,7 +1,7 @@
 import { MINUTE } from '@aptcal/core';
 import { selectFailedLookups, selectFreshness } from './content';
 import { appWoke } from './events';
-import { selectSyncStatus } from './watch';
+import { selectIsSignOutWaiting, selectSyncStatus } from './watch';
 
 const FIRST_WAIT = 2000;
 const LONGEST_WAIT = 5 * MINUTE;
@@ -10,7 +10,8 @@ const QUIET = MINUTE;
 
 const isFailing = (state) =>
   ['network', 'refused', 'malformed'].includes(selectFreshness(state).problem) ||
-  ['network', 'server'].includes(selectSyncStatus(state).problem) ||
+  ['network', 'server', 'keychain'].includes(selectSyncStatus(state).problem) ||
+  selectIsSignOutWaiting(state) ||
   selectFailedLookups(state).length > 0;
 
 const isBusy = (state) => selectFreshness(state).isRefreshing || selectSyncStatus(state).isSyncing;
@@ -30,7 +31,14 @@ export function retryWhileFailing(store) {
 
   const unsubscribe = store.subscribe(() => {
     const state = store.getState();
-    if (timer !== null || isBusy(state) || !isFailing(state)) return;
+    if (isBusy(state)) return;
+    if (!isFailing(state)) {
+      // Something else has mended it, and the next failure must not sit out this wait.
+      clearTimeout(timer);
+      timer = null;
+      return;
+    }
+    if (timer !== null) return;
     if (Date.now() - retriedAt > QUIET) wait = FIRST_WAIT;
     // Spread out, so that every phone does not come back to a restarted server at once.
     timer = setTimeout(retry, wait * (0.75 + Math.random() / 2));

@@ -66,6 +66,22 @@ describe.each([
     expect(await api.readList(caller)).toEqual(saved);
   });
 
+  test('a list that has not changed is not sent again', async () => {
+    const caller = await signIn();
+    const saved = await save(caller, [STAR]);
+    const headers = { Authorization: `Bearer ${caller.token}`, 'If-None-Match': saved.etag };
+    expect((await backend.get('/watch', { headers })).status).toBe(304);
+  });
+
+  test('signing out ends that token alone', async () => {
+    const phone = newNumber();
+    const [caller, other] = [await signIn(phone), await signIn(phone)];
+    await api.signOut(caller.token);
+    await expectRefusal(api.readList(caller), 401, 'not_signed_in');
+    await expectRefusal(api.signOut(caller.token), 401, 'not_signed_in');
+    expect((await api.readList(other)).items).toEqual([]);
+  });
+
   test('an altered token and a deleted account’s get 401', async () => {
     const phone = newNumber();
     const caller = await signIn(phone);

@@ -5,20 +5,12 @@ import {
   starComplex,
   syncWatchlist,
 } from '../../src/store/watch';
-import { memoryStorage, openTestStore } from '../testStore';
+import { memoryKeychain, memoryStorage, openTestStore } from '../testStore';
 
 let serial = 0;
 export const newNumber = () => `010${20_000_000 + ++serial}`;
 
-export function memoryKeychain() {
-  const keychain = {
-    token: null,
-    read: async () => keychain.token,
-    write: async (token) => void (keychain.token = token),
-    clear: async () => void (keychain.token = null),
-  };
-  return keychain;
-}
+export { memoryKeychain };
 
 /**
  * The real store, talking to `server`. Set `isOffline`, or `intercept(route, send, request)` to
@@ -39,6 +31,7 @@ export async function openDevice(server, overrides) {
   const device = {
     rows: memoryStorage(),
     tokenVault: memoryKeychain(),
+    signOutVault: memoryKeychain(),
     ...overrides,
     dispatch: (action) => device.store.dispatch(action),
     select: (selector, ...args) => selector(device.store.getState(), ...args),
@@ -64,11 +57,11 @@ export async function openDevice(server, overrides) {
       return device;
     },
     async restart(rows = device.rows) {
-      const { tokenVault } = device;
+      const { tokenVault, signOutVault } = device;
       Object.assign(
         device,
         { rows },
-        await openTestStore({ routes, ...overrides, rows, tokenVault }),
+        await openTestStore({ routes, ...overrides, rows, tokenVault, signOutVault }),
       );
       return device;
     },

@@ -7,7 +7,8 @@ const Stars = v.pipe(v.array(WatchItemSchema), v.maxLength(MAX_STARS));
 
 const refusal = (status, error) => ({ status, data: { error, message: `Refused: ${error}` } });
 const encoded = (value) => Buffer.from(JSON.stringify(value)).toString('base64url');
-const tokenOf = ({ id }) => [{ alg: 'none' }, { sub: id }, 'stand-in'].map(encoded).join('.');
+const newToken = ({ id }) => [{ alg: 'none' }, { sub: id }, randomUUID()].map(encoded).join('.');
+const etagOf = ({ id, revision }) => `"${id} ${revision}"`;
 
 /**
  * The account routes from memory, as `routes` for `openTestStore`. It has no limits, and always
@@ -15,6 +16,7 @@ const tokenOf = ({ id }) => [{ alg: 'none' }, { sub: id }, 'stand-in'].map(encod
  */
 export function createStandIn() {
   const accounts = new Map();
+  const sessions = new Map();
 
   const withPhone = (answer) => (request) => {
     const body = JSON.parse(request.data);
@@ -23,19 +25,20 @@ export function createStandIn() {
   };
 
   const signedIn = (answer) => (request) => {
-    const isCaller = (account) =>
-      request.headers.get('authorization') === `Bearer ${tokenOf(account)}`;
-    const account = [...accounts.values()].find(isCaller);
-    return account ? answer(account, request) : refusal(401, 'not_signed_in');
+    const account = sessions.get(request.headers.get('authorization'));
+    const exists = account && accounts.get(account.phone) === account;
+    return exists ? answer(account, request) : refusal(401, 'not_signed_in');
   };
 
-  const listReply = ({ id, stars, revision, applied }, { headers }) => ({
-    data: stars.map((star) => ({ ...star, userId: id })),
-    headers: {
-      etag: `"${revision}"`,
-      'x-outbox-applied': String(applied.get(headers.get('x-device-id')) ?? 0),
-    },
-  });
+  function listReply(account, request) {
+    const { id, stars, applied } = account;
+    const headers = {
+      etag: etagOf(account),
+      'x-outbox-applied': String(applied.get(request.headers.get('x-device-id')) ?? 0),
+    };
+    if (request.headers.get('if-none-match') === headers.etag) return { status: 304, headers };
+    return { data: stars.map((star) => ({ ...star, userId: id })), headers };
+  }
 
   function verify(phone, { code }) {
     if (code !== CODE) return refusal(400, 'wrong_code');
@@ -43,7 +46,9 @@ export function createStandIn() {
       accounts.set(phone, { phone, id: randomUUID(), stars: [], revision: 0, applied: new Map() });
     }
     const account = accounts.get(phone);
-    return { data: { token: tokenOf(account), userId: account.id } };
+    const token = newToken(account);
+    sessions.set(`Bearer ${token}`, account);
+    return { data: { token, userId: account.id } };
   }
 
   function replaceList(account, request) {
@@ -51,7 +56,7 @@ export function createStandIn() {
     const { success, output } = v.safeParse(Stars, JSON.parse(request.data));
     if (!success) return refusal(400, 'invalid_request');
     if (!headers.has('if-match')) return refusal(428, 'if_match_required');
-    if (headers.get('if-match') !== `"${account.revision}"`) return refusal(412, 'list_changed');
+    if (headers.get('if-match') !== etagOf(account)) return refusal(412, 'list_changed');
     Object.assign(account, { stars: output, revision: account.revision + 1 });
     if (headers.has('x-outbox-number')) {
       account.applied.set(headers.get('x-device-id'), headers.get('x-outbox-number'));
@@ -66,6 +71,10 @@ export function createStandIn() {
         data: { resendAfterSeconds: 60, isOnConsole: false },
       })),
       'POST /auth/verify': withPhone(verify),
+      'POST /auth/sign-out': signedIn((account, { headers }) => {
+        sessions.delete(headers.get('authorization'));
+        return { status: 204 };
+      }),
       'GET /watch': signedIn(listReply),
       'PUT /watch': signedIn(replaceList),
       'DELETE /account': signedIn(({ phone }) => {

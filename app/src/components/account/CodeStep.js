@@ -29,12 +29,18 @@ export function CodeStep({ phone, request, error, busyWith, onEdit, onSubmit, on
   const { t } = useWords();
   const [code, setCode] = useState('');
 
+  async function submit(whole) {
+    const failure = await onSubmit(whole);
+    // A full field takes no more digits. After any other failure the code may still be right.
+    if (failure?.body?.error === 'wrong_code') setCode((typed) => (typed === whole ? '' : typed));
+  }
+
   function change(typed) {
     const next = codeIn(typed);
     setCode(next);
     if (next === code) return;
     onEdit();
-    if (next.length === CODE_LENGTH) onSubmit(next);
+    if (next.length === CODE_LENGTH) submit(next);
   }
 
   return (
@@ -47,19 +53,26 @@ export function CodeStep({ phone, request, error, busyWith, onEdit, onSubmit, on
         inputMode="numeric"
         autoComplete={Platform.OS === 'android' ? 'sms-otp' : 'one-time-code'}
         textContentType="oneTimeCode"
+        submitBehavior="submit"
+        blurOnSubmit={false}
         value={code}
         error={error}
         onChangeText={change}
-        onSubmitEditing={() => onSubmit(code)}
+        onSubmitEditing={() => submit(code)}
       />
       <ActionButton
         label={t('account.signIn')}
         busy={busyWith === 'verify'}
-        onPress={() => onSubmit(code)}
+        onPress={() => submit(code)}
       />
       <Row $spread $wrap $gap="none">
         <ResendButton resendAt={request.resendAt} busy={busyWith === 'send'} onPress={onResend} />
-        <ActionButton kind="quiet" label={t('account.changeNumber')} onPress={onBack} />
+        <ActionButton
+          kind="quiet"
+          label={t('account.changeNumber')}
+          disabled={Boolean(busyWith)}
+          onPress={onBack}
+        />
       </Row>
     </>
   );

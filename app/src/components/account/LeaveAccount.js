@@ -23,7 +23,7 @@ export function LeaveAccount() {
       if (isDeleted) showToast(t('account.deleted'));
       else showToast(t('account.notDeleted'), { tone: 'danger' });
     } catch (error) {
-      showToast(failureText(words, error), { tone: 'danger' });
+      showToast(`${t('account.deleteFailed')} ${failureText(words, error)}`, { tone: 'danger' });
     } finally {
       close();
     }
@@ -58,7 +58,7 @@ export function LeaveAccount() {
         <ConfirmSheet
           title={t('account.delete')}
           text={t('account.deleteText')}
-          confirmLabel={t('account.deleteConfirm')}
+          confirmLabel={t(asking === 'deleting' ? 'account.deleting' : 'account.deleteConfirm')}
           busy={asking === 'deleting'}
           onConfirm={confirmDeletion}
           onClose={close}

@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 import { useAct } from '../../hooks/useAct';
 import { useWords } from '../../hooks/useWords';
-import { selectIsQueueingSignedOut, selectLeftoverStars } from '../../store/watch';
+import { selectLeftoverStars, selectQueueingCount } from '../../store/watch';
 import { ActionButton, Callout } from '../common';
 
 /** Says what became of an earlier account's stars. Only the user ever takes them off the device. */
@@ -9,12 +9,13 @@ export function LeftoverStars() {
   const { t } = useWords();
   const act = useAct();
   const count = useSelector(selectLeftoverStars).length;
-  const isQueueing = useSelector(selectIsQueueingSignedOut);
+  const queueing = useSelector(selectQueueingCount);
   if (!count) return null;
 
-  const text = [t('account.leftover'), isQueueing && t('account.leftoverEdits')];
+  const edits = !queueing ? 'stay' : queueing < count ? 'someReach' : 'reach';
+  const text = `${t('account.leftover')} ${t(`account.leftoverEdits.${edits}`, { queueing })}`;
   return (
-    <Callout title={t('account.leftoverTitle', { count })} text={text.filter(Boolean).join(' ')}>
+    <Callout title={t('account.leftoverTitle', { count })} text={text}>
       <ActionButton
         kind="outlined"
         label={t('account.removeLeftover')}

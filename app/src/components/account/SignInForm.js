@@ -21,6 +21,7 @@ export function SignInForm() {
   const [busyWith, setBusyWith] = useState(null);
   const [error, setError] = useState(null);
 
+  /** Resolves to the failure, if there was one. */
   async function attempt(name, work) {
     if (busyWith) return;
     setBusyWith(name);
@@ -32,6 +33,7 @@ export function SignInForm() {
       // A code sent a moment ago still works, so a refused resend leads to its field all the same.
       const wait = failure.body?.retryAfterSeconds;
       if (wait) setRequest((earlier) => ({ ...earlier, resendAt: secondsFromNow(wait) }));
+      return failure;
     } finally {
       setBusyWith(null);
     }

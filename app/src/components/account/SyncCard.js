@@ -1,6 +1,6 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { useWords } from '../../hooks/useWords';
-import { selectLeftoverStars, selectWatchItems, syncWatchlist } from '../../store/watch';
+import { selectAccountStarCount, syncWatchlist } from '../../store/watch';
 import { ActionButton, Body, Callout, Card, Column, Heading, Note } from '../common';
 import { useSyncSummary } from './useSyncSummary';
 
@@ -8,7 +8,7 @@ export function SyncCard() {
   const { t } = useWords();
   const dispatch = useDispatch();
   const { tone, title, details, isSyncing } = useSyncSummary();
-  const count = useSelector(selectWatchItems).length - useSelector(selectLeftoverStars).length;
+  const count = useSelector(selectAccountStarCount);
   return (
     <Card $gap="xl">
       <Column $gap="hair">

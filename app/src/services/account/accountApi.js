@@ -2,17 +2,14 @@ import { CountField, WatchItemSchema, tolerant } from '@aptcal/core';
 import * as v from 'valibot';
 
 const CodeSent = v.object({ resendAfterSeconds: CountField, isOnConsole: v.boolean() });
-const SignedIn = v.object({ token: v.pipe(v.string(), v.regex(/^[\w-]+\.[\w-]+\.[\w-]+$/)) });
+const Token = v.pipe(v.string(), v.regex(/^[\w-]+\.[\w-]+\.[\w-]+$/));
+const SignedIn = v.object({ token: Token });
+// A Wi-Fi sign-in page answers 200 to anything, which must not pass for done.
+const NoBody = v.nullish(v.literal(''));
 const WatchList = v.array(tolerant(WatchItemSchema));
 
 // Given with each call and never set on the client, so that content requests stay anonymous.
 const bearing = (token) => ({ Authorization: `Bearer ${token}` });
-
-const listIn = ({ data, headers }) => ({
-  items: data,
-  etag: headers.etag,
-  applied: Number(headers['x-outbox-applied'] ?? 0),
-});
 
 const withWait = (body, headers, status) =>
   status === 429 ? { ...body, retryAfterSeconds: Number(headers['retry-after']) } : body;
@@ -23,25 +20,54 @@ async function post(backend, route, body, schema) {
   return (await backend.post(route, body, { schema: () => schema, transformResponse })).data;
 }
 
+/** A list is `{items, etag, applied, renewedToken}`, the last only when the server sent one. */
+function createListApi(backend) {
+  // The last list that arrived. No two accounts share an ETag, so it never passes for another's.
+  let latest = null;
+
+  function listIn({ status, data, headers }, known) {
+    const renewed = headers['x-renewed-token'];
+    latest = status === 304 ? known : { items: data, etag: headers.etag };
+    return {
+      ...latest,
+      applied: Number(headers['x-outbox-applied'] ?? 0),
+      renewedToken: v.is(Token, renewed) ? renewed : undefined,
+    };
+  }
+
+  return {
+    async readList({ token, deviceId }) {
+      const known = latest;
+      const headers = { ...bearing(token), 'X-Device-Id': deviceId, 'If-None-Match': known?.etag };
+      return listIn(await backend.get('/watch', { headers, schema: () => WatchList }), known);
+    },
+
+    async replaceList({ token, deviceId }, { items, etag, outboxNumber }) {
+      const headers = {
+        ...bearing(token),
+        'If-Match': etag,
+        'X-Device-Id': deviceId,
+        'X-Outbox-Number': outboxNumber,
+      };
+      return listIn(await backend.put('/watch', items, { headers, schema: () => WatchList }));
+    },
+  };
+}
+
 export const createAccountApi = (backend) => ({
   requestCode: (phone) => post(backend, '/auth/code', { phone }, CodeSent),
 
   verifyCode: (phone, code) => post(backend, '/auth/verify', { phone, code }, SignedIn),
 
-  deleteAccount: (token) => backend.delete('/account', { headers: bearing(token) }),
+  // axios would otherwise call the empty body a form.
+  signOut: (token) =>
+    backend.post('/auth/sign-out', undefined, {
+      headers: { ...bearing(token), 'Content-Type': false },
+      schema: () => NoBody,
+    }),
 
-  async readList({ token, deviceId }) {
-    const headers = { ...bearing(token), 'X-Device-Id': deviceId };
-    return listIn(await backend.get('/watch', { headers, schema: () => WatchList }));
-  },
+  deleteAccount: (token) =>
+    backend.delete('/account', { headers: bearing(token), schema: () => NoBody }),
 
-  async replaceList({ token, deviceId }, { items, etag, outboxNumber }) {
-    const headers = {
-      ...bearing(token),
-      'If-Match': etag,
-      'X-Device-Id': deviceId,
-      'X-Outbox-Number': outboxNumber,
-    };
-    return listIn(await backend.put('/watch', items, { headers, schema: () => WatchList }));
-  },
+  ...createListApi(backend),
 });

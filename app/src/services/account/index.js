@@ -1,9 +1,10 @@
 import { Platform } from 'react-native';
 import { createAccountApi } from './accountApi';
-import { tokenVault } from './tokenVault';
+import { createVault } from './tokenVault';
 
 export const createAccountServices = (backend) => ({
   accountApi: createAccountApi(backend),
-  tokenVault,
+  tokenVault: createVault('aptcal.token'),
+  signOutVault: createVault('aptcal.signOuts'),
   starSource: Platform.OS === 'web' ? 'web' : 'app',
 });

@@ -1,17 +1,16 @@
 import * as Keychain from 'react-native-keychain';
 
-const ITEM = { service: 'aptcal.token' };
-
-export const tokenVault = {
+/** One secret text, kept under `service`. */
+export const createVault = (service) => ({
   async read() {
-    const saved = await Keychain.getGenericPassword(ITEM);
+    const saved = await Keychain.getGenericPassword({ service });
     return saved ? saved.password : null;
   },
-  async write(token) {
+  async write(text) {
     // Readable by the background refresh on a locked phone, and never restored to another phone.
     const accessible = Keychain.ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY;
-    const isSaved = await Keychain.setGenericPassword('token', token, { ...ITEM, accessible });
+    const isSaved = await Keychain.setGenericPassword('token', text, { service, accessible });
     if (!isSaved) throw new Error('The keychain refused the token.');
   },
-  clear: async () => Keychain.resetGenericPassword(ITEM),
-};
+  clear: async () => Keychain.resetGenericPassword({ service }),
+});

@@ -138,3 +138,18 @@ test('an older month that failed to load can be asked for again', async () => {
   await store.dispatch(lookUpMonth('2020-06'));
   expect(selectTimelines(store.getState())).toHaveLength(1);
 });
+
+test('among 120 stars, a new one is read alone, and the next refresh re-reads only the last batch', async () => {
+  const listings = Array.from({ length: 121 }, (_, serial) =>
+    makeListing({ id: `lh-${100 + serial}` }),
+  );
+  const routes = contentRoutes(listings);
+  const { store } = await openTestStore({ routes });
+  listings.slice(1).forEach(({ complex }) => store.dispatch(starComplex(complex.id)));
+  await store.dispatch(refreshContent());
+  const { mock } = jest.spyOn(routes, 'GET /complexes');
+  store.dispatch(starComplex('lh-100'));
+  await new Promise(setImmediate);
+  await store.dispatch(refreshContent());
+  expect(mock.results.flatMap(({ value }) => value.data?.length ?? [])).toEqual([1, 21]);
+});

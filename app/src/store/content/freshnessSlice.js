@@ -2,15 +2,28 @@ import { addDays, kstDay, kstInstant } from '@aptcal/core';
 import { createSlice } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 
-export const FreshnessSchema = v.object({ updatedAt: v.nullable(v.number()) });
+export const FreshnessSchema = v.object({
+  updatedAt: v.nullable(v.number()),
+  sources: v.optional(
+    v.record(v.string(), v.object({ readAt: v.nullable(v.number()), isStale: v.boolean() })),
+    () => ({}),
+  ),
+});
 
 /**
- * `updatedAt` is the last time that the backend confirmed the cache. `problem` is null, `slow`,
- * `network`, `refused`, `tooOld` or `malformed`. `clockSkew` is the device's clock less the backend's.
+ * `updatedAt` is when the oldest source behind the cache was last read, and null before the first
+ * refresh. `sources` is what the backend last said of each. `problem` is null, `slow`, `network`,
+ * `refused`, `tooOld` or `malformed`. `clockSkew` is the device's clock less the backend's.
  */
 export const freshnessSlice = createSlice({
   name: 'freshness',
-  initialState: { updatedAt: null, isRefreshing: false, problem: null, clockSkew: null },
+  initialState: {
+    updatedAt: null,
+    sources: {},
+    isRefreshing: false,
+    problem: null,
+    clockSkew: null,
+  },
   reducers: {
     freshnessChanged: (freshness, { payload }) => ({ ...freshness, ...payload }),
   },

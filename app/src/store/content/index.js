@@ -4,7 +4,7 @@ import { selectStarredIds, selectStoredLosses, selectWatchItems } from '../watch
 import { STORED_CONTENT, contentSlice } from './contentSlice';
 import { FreshnessSchema, freshnessChanged, freshnessSlice } from './freshnessSlice';
 import { lookupsSlice } from './lookupsSlice';
-import { refreshContent, refreshStarred, retryLookups } from './refresh';
+import { readNewStars, refreshContent, retryLookups } from './refresh';
 import { selectListing } from './selectors';
 import {
   STORED_STARRED,
@@ -17,6 +17,7 @@ export { selectFreshness, selectIsMonthCached } from './freshnessSlice';
 export { selectFailedLookups, selectLookupState } from './lookupsSlice';
 export * from './refresh';
 export * from './selectors';
+export { selectLastUpdated, selectStaleSources } from './sources';
 export { changeSeen, changesTold, selectLastSeen, selectLastTold } from './starredSlice';
 
 /** A new star keeps what is on screen at once, so that it has alerts even when offline. */
@@ -50,9 +51,10 @@ function listen(startListening, { dispatch, onOutage }) {
     predicate: (action, state, before) => selectWatchItems(state) !== selectWatchItems(before),
     effect: async (action, api) => {
       const before = new Set(selectStarredIds(api.getOriginalState()));
-      if (selectStarredIds(api.getState()).every((id) => before.has(id))) return;
+      const added = selectStarredIds(api.getState()).filter((id) => !before.has(id));
+      if (!added.length) return;
       keepNewStars(api);
-      await api.dispatch(refreshStarred());
+      await api.dispatch(readNewStars(added));
     },
   });
 }

@@ -5,15 +5,11 @@ import { selectStarredIds } from '../watch';
 import { contentArrived } from './contentSlice';
 import { freshnessChanged } from './freshnessSlice';
 import { lookupChanged, selectFailedLookups, selectLookupState } from './lookupsSlice';
+import { selectOldestRead } from './sources';
+import { inBatches } from './starBatches';
 import { starredListingsArrived, starredListingsDropped } from './starredSlice';
 
 const SLOW_AFTER_MS = 3000;
-const IDS_PER_REQUEST = 50;
-
-const inBatches = (ids) =>
-  Array.from({ length: Math.ceil(ids.length / IDS_PER_REQUEST) }, (_, batch) =>
-    ids.slice(batch * IDS_PER_REQUEST, (batch + 1) * IDS_PER_REQUEST),
-  );
 
 /** Only the backend's failures are expected. Anything else is a fault, and is thrown on. */
 function classifyFailure(error) {
@@ -34,20 +30,31 @@ async function readStarred(contentApi, ids, starred) {
 
 const itemIds = (items) => items.map(({ id }) => id).join();
 
+/** What the next read of the stars is to cover, for each store: `{isAll, newIds}`. */
+const wanted = new WeakMap();
+
 // In turns, so that an older reply never lands on a newer one.
-const refreshStarredInTurn = takingTurns(async (dispatch, getState, { contentApi }) => {
-  const ids = [...selectStarredIds(getState())].sort();
+const readStarsInTurn = takingTurns(async (dispatch, getState, { contentApi }) => {
+  const { starred } = getState();
+  const { isAll, newIds } = wanted.get(contentApi);
+  wanted.delete(contentApi);
+  const ids = selectStarredIds(getState()).filter((id) => isAll || newIds.includes(id));
   let batches;
   try {
     batches = await Promise.all(
-      inBatches(ids).map((batch) => readStarred(contentApi, batch, getState().starred)),
+      inBatches(ids, Object.keys(starred.etags)).map((batch) =>
+        readStarred(contentApi, batch, starred),
+      ),
     );
   } catch (error) {
     return classifyFailure(error);
   }
   const listings = batches.flatMap((batch) => batch.listings);
   if (!listings.length) return null;
-  const etags = Object.fromEntries(batches.map((batch) => batch.etags));
+  const etags = {
+    ...(!isAll && getState().starred.etags),
+    ...Object.fromEntries(batches.map((batch) => batch.etags)),
+  };
   const kept = getState().starred.listings;
   dispatch(starredListingsArrived({ listings, etags }));
   for (const { complex, items: after } of listings) {
@@ -64,11 +71,22 @@ const refreshStarredInTurn = takingTurns(async (dispatch, getState, { contentApi
   return null;
 });
 
+const readStars =
+  (change) =>
+  (dispatch, getState, { contentApi }) => {
+    const earlier = wanted.get(contentApi) ?? { isAll: false, newIds: [] };
+    wanted.set(contentApi, { ...earlier, ...change(earlier) });
+    return dispatch(readStarsInTurn);
+  };
+
+/** Reads these alone, so that a star costs as little with 300 others as with none. */
+export const readNewStars = (ids) => readStars(({ newIds }) => ({ newIds: [...newIds, ...ids] }));
+
 /**
  * Re-reads every star by id, whatever its dates. A star that the backend leaves out keeps what it
  * had. Resolves to null, or to the problem that stopped it.
  */
-export const refreshStarred = () => refreshStarredInTurn;
+export const refreshStarred = () => readStars(() => ({ isAll: true }));
 
 async function refreshCache(dispatch, getState, { contentApi, now }) {
   const askedAt = now();
@@ -78,9 +96,9 @@ async function refreshCache(dispatch, getState, { contentApi, now }) {
   } catch (error) {
     return classifyFailure(error);
   }
-  const { news, serverTime } = reply;
+  const { news, serverTime, sources } = reply;
   if (news) dispatch(contentArrived(news));
-  if (serverTime) dispatch(freshnessChanged({ clockSkew: askedAt - serverTime }));
+  dispatch(freshnessChanged({ sources, ...(serverTime && { clockSkew: askedAt - serverTime }) }));
   return null;
 }
 
@@ -90,7 +108,8 @@ const refreshAllInTurn = takingTurns(async (dispatch, getState, { now }) => {
   try {
     const problems = await Promise.all([dispatch(refreshStarred()), dispatch(refreshCache)]);
     const problem = problems.find(Boolean) ?? null;
-    dispatch(freshnessChanged(problem ? { problem } : { problem, updatedAt: now() }));
+    const updatedAt = selectOldestRead(getState(), now());
+    dispatch(freshnessChanged(problem ? { problem } : { problem, updatedAt }));
   } finally {
     clearTimeout(slow);
     dispatch(freshnessChanged({ isRefreshing: false }));

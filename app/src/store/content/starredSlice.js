@@ -61,7 +61,9 @@ export const starredSlice = createSlice({
       for (const id of complexIds) {
         for (const name of ['listings', 'lastSeen', 'lastTold']) delete starred[name][id];
       }
-      starred.etags = {};
+      for (const key of Object.keys(starred.etags)) {
+        if (key.split(',').some((id) => complexIds.includes(id))) delete starred.etags[key];
+      }
     },
     changeSeen(starred, { payload: complexId }) {
       delete starred.lastSeen[complexId];

@@ -1,11 +1,13 @@
 import { REHYDRATE, persistReducer, persistStore } from 'redux-persist';
 import { createSliceVault } from './sliceVault';
 import { storageChecked, storageSlice } from './storageSlice';
+import { storedPart } from './storedFormat';
+import { trackUnsavedEdits } from './unsavedEdits';
 
 /**
  * Builds the areas' reducers, keeping on the device each slice that an area lists in `stored`, as
- * `{[slice name]: {schema, migrations?, place?, disposable?}}`. `place` is `rows` (the default:
- * small and private) or `files` (large and public). Only the schema's keys are kept.
+ * `{[slice name]: {schema, migrations?, place?, disposable?, replayed?}}`. `place` is `rows` (the
+ * default: small and private) or `files` (large and public). Only the schema's keys are kept.
  */
 export function createPersistence(areas, services) {
   const reducers = { storage: storageSlice.reducer };
@@ -14,8 +16,18 @@ export function createPersistence(areas, services) {
   let persistor;
 
   function persisted({ name, reducer }, format) {
-    const report = (problem) => store.dispatch(storageChecked({ name, problem }));
-    const vault = createSliceVault(name, format, services[format.place ?? 'rows'], report);
+    const place = services[format.place ?? 'rows'];
+    const sharing = place.onChangedElsewhere && {
+      edits: trackUnsavedEdits(reducer, format),
+      exclusively: (work) => services.exclusively(name, work, { isUrgent: true }),
+    };
+    const slice = {
+      name,
+      current: () => storedPart(format, store.getState()[name]),
+      show: (payload) => store.dispatch({ type: REHYDRATE, key: name, payload }),
+      report: (problem) => store.dispatch(storageChecked({ name, problem })),
+    };
+    const vault = createSliceVault(slice, format, place, sharing);
     vaults.set(name, vault);
     const config = {
       key: name,
@@ -28,10 +40,10 @@ export function createPersistence(areas, services) {
       storage: {
         // Deferred, because redux-persist asks from inside a reducer.
         getItem: () => Promise.resolve().then(vault.load),
-        setItem: (key, { _persist, ...state }) => vault.save(state),
+        setItem: vault.save,
       },
     };
-    return persistReducer(config, reducer);
+    return persistReducer(config, sharing?.edits.reducer ?? reducer);
   }
 
   for (const { slices, stored = {} } of areas) {
@@ -41,12 +53,7 @@ export function createPersistence(areas, services) {
     }
   }
 
-  async function reload(name) {
-    const payload = await vaults.get(name).load();
-    if (payload) store.dispatch({ type: REHYDRATE, key: name, payload });
-  }
-
-  const eachVault = (act) => Promise.all(Array.from(vaults, ([name, vault]) => act(vault, name)));
+  const eachVault = (act) => Promise.all(Array.from(vaults.values(), act));
 
   return {
     reducers,
@@ -54,17 +61,19 @@ export function createPersistence(areas, services) {
     async load(createdStore) {
       store = createdStore;
       await new Promise((resolve) => (persistor = persistStore(store, null, resolve)));
-      services.rows.onChangedElsewhere((key) =>
-        eachVault((vault, name) => vault.key === key && reload(name)),
+      services.rows.onChangedElsewhere?.((key) =>
+        eachVault((vault) => vault.key === key && vault.refresh()),
       );
     },
 
     storage: {
       /** Resolves once every change so far has been written, or reported as unsaved. */
       flush: () => persistor.flush(),
+      /** Takes in what other tabs have saved, without waiting to be told of it. */
+      refresh: (name) => vaults.get(name).refresh(),
       erase: (name, emptyState) => vaults.get(name).erase(emptyState),
-      retry: () => eachVault((vault, name) => (vault.isBlocked() ? reload(name) : vault.save())),
-      abandonUnreadable: () => eachVault((vault) => vault.isBlocked() && vault.abandon()),
+      retry: () => eachVault((vault) => vault.retry()),
+      abandonUnreadable: () => eachVault((vault) => vault.abandon()),
     },
   };
 }

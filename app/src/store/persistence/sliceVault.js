@@ -5,25 +5,38 @@ import { NewerFormatError, decode, encode } from './storedFormat';
  * Keeps one slice on the device. Left to itself, redux-persist answers a failed load by saving
  * the empty state over the user's. Here a slice that did not load is never written, and a second
  * copy stands in for it. A `disposable` slice is a cache: it has no copy, and just starts empty.
+ *
+ * `slice` is `{name, current(), show(state), report(problem)}`. Where other tabs write to `place`
+ * too, `sharing` is `{edits, exclusively(work)}`.
  */
-export function createSliceVault(name, format, place, report) {
-  const key = `aptcal.${name}`;
+export function createSliceVault(slice, format, place, sharing) {
+  const key = `aptcal.${slice.name}`;
   const copyKey = `${key}.copy`;
   const asideKey = `${key}.unreadable`;
   let isBlocked = true;
-  let saved;
-  let latest;
-  let writing = Promise.resolve();
+  // The row as it was last read or written: `{state, text}`. Only a shared row keeps its text.
+  let saved = {};
+  let queue = Promise.resolve();
 
-  /** `{state}`, with none on a first run, or `{failure}`: `damaged` or `inaccessible`. */
-  async function readFrom(source) {
+  const remember = (state, text) => (saved = { state, text: sharing && text });
+
+  function inTurn(work) {
+    const done = queue.then(work);
+    queue = done.catch(() => {});
+    return done;
+  }
+
+  const alone = (work) => (sharing ? sharing.exclusively(work) : work());
+
+  /** `{state, text}`, with no state on a first run, or `{failure}`: `damaged`, `newer` or `inaccessible`. */
+  async function readFrom(source, knownText = null) {
     let text;
     try {
       text = await place.read(source);
-      return { state: text === null ? undefined : decode(format, text) };
+      return text === null || text === knownText ? {} : { text, state: decode(format, text) };
     } catch (error) {
-      const isDamaged = text !== undefined && !(error instanceof NewerFormatError);
-      return { failure: isDamaged ? 'damaged' : 'inaccessible' };
+      if (error instanceof NewerFormatError) return { failure: 'newer' };
+      return { failure: text === undefined ? 'inaccessible' : 'damaged' };
     }
   }
 
@@ -31,31 +44,55 @@ export function createSliceVault(name, format, place, report) {
     const main = await readFrom(key);
     const copy = main.state || format.disposable ? {} : await readFrom(copyKey);
     // The copy is written first, so it is never older than a main row that is damaged or gone.
-    const isRecovered = copy.state && main.failure !== 'inaccessible';
+    const isRecovered = copy.state && [undefined, 'damaged'].includes(main.failure);
     isBlocked = Boolean(main.failure || copy.failure) && !isRecovered && !format.disposable;
-    saved = main.state;
-    report(isBlocked ? 'unreadable' : null);
+    remember(main.state, main.text);
+    sharing?.edits.forget();
+    slice.report(isBlocked ? 'unreadable' : null);
     return main.state ?? copy.state;
   }
 
-  async function writeLatest() {
-    const state = latest;
-    if (isBlocked || !state || shallowEqual(state, saved)) return;
+  async function reload() {
+    const state = await load();
+    if (state) slice.show(state);
+  }
+
+  /** Takes in what another tab has saved, and keeps this tab's unsaved edits on top of it. */
+  async function catchUp() {
+    const { state, text, failure } = await readFrom(key, saved.text);
+    if (failure === 'newer' && !format.disposable) {
+      isBlocked = true;
+      slice.report('unreadable');
+    }
+    if (!state) return;
+    remember(state, text);
+    slice.show(sharing.edits.redoOn(state));
+  }
+
+  async function write() {
+    const state = slice.current();
+    const editCount = sharing?.edits.count();
     const text = encode(format, state);
     try {
-      if (!format.disposable) await place.write(copyKey, text);
-      await place.write(key, text);
-      saved = state;
-      report(null);
+      if (text !== saved.text) {
+        if (!format.disposable) await place.write(copyKey, text);
+        await place.write(key, text);
+      }
+      remember(state, text);
+      sharing?.edits.forget(editCount);
+      slice.report(null);
     } catch {
       // A cache that cannot be kept loses nothing: the next start fetches it again.
-      if (!format.disposable) report('unsaved');
+      if (!format.disposable) slice.report('unsaved');
     }
   }
 
-  function save(state = latest) {
-    latest = state;
-    return (writing = writing.then(writeLatest));
+  async function saveChanges() {
+    if (isBlocked || shallowEqual(slice.current(), saved.state)) return;
+    await alone(async () => {
+      if (sharing) await catchUp();
+      if (!isBlocked) await write();
+    });
   }
 
   /** Gives up on what could not be read, keeping its text aside, and saves what is on screen. */
@@ -63,18 +100,26 @@ export function createSliceVault(name, format, place, report) {
     const text = await place.read(key).catch(() => null);
     if (text) await place.write(asideKey, text);
     isBlocked = false;
-    await save();
+    await write();
   }
 
   /** Overwrites every trace with `state`, also those that could not be read. It rejects on failure. */
   async function erase(state) {
-    await writing;
     const text = encode(format, state);
     await Promise.all([copyKey, key, asideKey].map((target) => place.write(target, text)));
     isBlocked = false;
-    latest = saved = state;
-    report(null);
+    remember(state, text);
+    sharing?.edits.forget();
+    slice.report(null);
   }
 
-  return { key, erase, load, save, abandon, isBlocked: () => isBlocked };
+  return {
+    key,
+    load,
+    save: () => inTurn(saveChanges),
+    retry: () => inTurn(() => (isBlocked ? reload() : saveChanges())),
+    refresh: () => sharing && inTurn(() => (isBlocked ? reload() : catchUp())),
+    abandon: () => inTurn(() => isBlocked && alone(abandon)),
+    erase: (state) => inTurn(() => alone(() => erase(state))),
+  };
 }

@@ -5,6 +5,9 @@ export class NewerFormatError extends Error {}
 /** `migrations[n]` turns version n + 1 into n + 2, so a slice with none is at version 1. */
 const currentVersion = ({ migrations = [] }) => migrations.length + 1;
 
+export const storedPart = ({ schema }, state) =>
+  Object.fromEntries(Object.keys(schema.entries).map((key) => [key, state[key]]));
+
 export const encode = (format, state) => JSON.stringify({ version: currentVersion(format), state });
 
 const Envelope = v.object({ version: v.pipe(v.number(), v.minValue(1)), state: v.unknown() });

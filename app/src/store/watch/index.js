@@ -1,16 +1,14 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { appWoke, complexMerged } from '../events';
-import { selectIsStorageUnreadable } from '../persistence/storageSlice';
-import { selectUserId } from './selectors';
+import { retireToken } from './signOuts';
 import { syncWatchlist } from './sync';
 import { syncSlice } from './syncSlice';
-import { forgetToken } from './token';
 import {
   STORED_WATCH,
   accountDeleted,
   leftoverStarsRemoved,
+  leftoverStarsRestored,
   signedIn,
-  signedOut,
   starsEdited,
   watchSlice,
 } from './watchSlice';
@@ -20,12 +18,12 @@ export * from './selectors';
 export * from './session';
 export * from './stars';
 export { syncWatchlist } from './sync';
-export { selectSyncStatus } from './syncSlice';
+export { selectIsSignOutWaiting, selectSyncStatus } from './syncSlice';
 export { leftoverStarsRemoved, lossSettled } from './watchSlice';
 
 function listen(startListening) {
   startListening({
-    matcher: isAnyOf(starsEdited, signedIn, signedOut, accountDeleted, leftoverStarsRemoved),
+    matcher: isAnyOf(starsEdited, accountDeleted, leftoverStarsRemoved, leftoverStarsRestored),
     effect: (action, { extra }) => extra.storage.flush(),
   });
   startListening({
@@ -35,10 +33,7 @@ function listen(startListening) {
   // The iOS keychain outlives an uninstall, and the stored session does not: it marks the install.
   startListening({
     actionCreator: appWoke,
-    effect: ({ payload: reason }, { dispatch, getState }) => {
-      const isGuest = !selectUserId(getState()) && !selectIsStorageUnreadable(getState());
-      if (reason === 'start' && isGuest) return dispatch(forgetToken());
-    },
+    effect: ({ payload: reason }, { dispatch }) => reason === 'start' && dispatch(retireToken()),
   });
 }
 

@@ -1,8 +1,8 @@
 import { WATCH_EVENTS } from '@aptcal/core';
 import { openDevice } from '../../../test/accounts/device';
 import { createStandIn } from '../../../test/accounts/standIn';
-import { memoryStorage } from '../../../test/testStore';
-import { appWoke } from '../events';
+import { confirmAct, requestAct, selectEndings, undoEnding } from '../acts';
+import { progressChanged } from '../preferences';
 import * as watch from '.';
 
 const [ANNA, BORA] = ['010-1111-2222', '010-3333-4444'];
@@ -84,6 +84,7 @@ test.each([
   await phone.sync();
   expect(phone.select(watch.selectUserId)).not.toBeNull();
   expect([phone.stars(), await starsOnServer(BORA)]).toEqual([[A, B], []]);
+  expect(phone.select(watch.selectSyncStatus).problem).toBeNull();
 });
 
 test('deleting it signs out every device, and each keeps its stars', async () => {
@@ -94,14 +95,70 @@ test('deleting it signs out every device, and each keeps its stars', async () =>
     expect([device.select(watch.selectUserId), device.tokenVault.token]).toEqual([null, null]);
     expect(device.stars()).toEqual([A, B]);
   }
-  await phone.signIn(ANNA);
   expect(await starsOnServer(ANNA)).toEqual([]);
 });
 
-test('a token that outlives an uninstall is cleared, never used', async () => {
-  const requests = phone.recordRequests();
-  await phone.restart(memoryStorage());
-  phone.dispatch(appWoke('start'));
+test('a deleted account’s stars become a guest’s, and join the next account', async () => {
+  await phone.dispatch(watch.deleteAccount());
+  expect((await phone.restart()).select(watch.selectLeftoverStars)).toEqual([]);
+  await phone.signIn(ANNA);
+  expect(await starsOnServer(ANNA)).toEqual([A, B]);
+});
+
+test('a device that missed the deletion gives its stars to the same number, and no other', async () => {
+  await (await signedInAs(ANNA)).dispatch(watch.deleteAccount());
   await phone.sync();
-  expect([phone.tokenVault.token, requests]).toEqual([null, []]);
+  await phone.signIn(BORA);
+  await phone.dispatch(watch.signOut());
+  await (await phone.restart()).signIn('+82 10 1111 2222');
+  expect([await starsOnServer(ANNA), await starsOnServer(BORA)]).toEqual([[A, B], []]);
+  expect([...phone.rows.texts.values()].join()).not.toMatch(/1111.?2222/);
+});
+
+test('nothing done after signing out changes the account, and what came before does', async () => {
+  phone.isOffline = true;
+  phone.star(C);
+  await phone.dispatch(watch.signOut());
+  phone.dispatch(watch.setEnabledEvents({ complexId: B, enabledEvents: [] }));
+  [A, C].forEach((id) => phone.dispatch(watch.unstarComplex(id)));
+  phone.isOffline = false;
+  await phone.signIn(ANNA);
+  const stars = (await signedInAs(ANNA)).select(watch.selectWatchItems);
+  expect(stars).toMatchObject(
+    [A, B, C].map((complexId) => ({ complexId, enabledEvents: WATCH_EVENTS })),
+  );
+  expect(phone.stars()).toEqual([A, B, C]);
+});
+
+test.each([
+  ['signing out', () => phone.dispatch(watch.signOut())],
+  ['a 401', () => ((phone.intercept = () => ({ status: 401 })), phone.sync())],
+])('after %s, undoing a removal brings the stars back, and queues nothing', async (name, leave) => {
+  const tablet = await signedInAs(ANNA);
+  await leave();
+  const before = phone.select(watch.selectWatchItems);
+  phone.dispatch(requestAct({ type: 'removeLeftovers' }));
+  phone.dispatch(confirmAct());
+  expect(phone.stars()).toEqual([]);
+  phone.dispatch(undoEnding(phone.select(selectEndings)[0].id));
+  await phone.sync();
+  expect((await phone.restart()).select(watch.selectWatchItems)).toEqual(before);
+
+  tablet.dispatch(watch.unstarComplex(A));
+  await tablet.sync();
+  phone.intercept = null;
+  await phone.signIn(ANNA);
+  expect(await starsOnServer(ANNA)).toEqual([B]);
+});
+
+test('a held star is not the account’s, and is uploaded to no account', async () => {
+  phone.dispatch(progressChanged({ complexId: A, status: 'won' }));
+  const tablet = await signedInAs(ANNA);
+  tablet.dispatch(watch.unstarComplex(A));
+  await tablet.sync();
+  await phone.sync();
+  expect([phone.stars(), phone.select(watch.selectAccountStarCount)]).toEqual([[A, B], 1]);
+  await phone.dispatch(watch.deleteAccount());
+  await phone.signIn(ANNA);
+  expect([phone.stars(), await starsOnServer(ANNA)]).toEqual([[A, B], [B]]);
 });

@@ -40,9 +40,15 @@ export const selectUserId = ({ watch }) => (watch.session === 'active' ? watch.o
 
 export const selectIsSessionExpired = ({ watch }) => watch.session === 'expired';
 
-/** Signed out, with stars whose changes will reach their account when it signs in again. */
-export const selectIsQueueingSignedOut = ({ watch: { session, owner, items } }) =>
-  session !== 'active' && items.some(({ userId }) => userId && userId === owner);
+/** How many stars belong to an expired session, whose changes will reach its account on signing in. */
+export const selectQueueingCount = ({ watch: { session, owner, items } }) =>
+  session === 'expired' ? items.filter(({ userId }) => userId === owner).length : 0;
+
+/** How many stars the signed-in account has. A held star is not among them. */
+export function selectAccountStarCount(state) {
+  const signedInId = selectUserId(state);
+  return selectStoredItems(state).filter(({ userId }) => userId === signedInId).length;
+}
 
 export const selectOutbox = ({ watch }) => watch.outboxes[watch.owner] ?? NOTHING_QUEUED;
 

@@ -1,15 +1,14 @@
 import { MAX_STARS, WATCH_EVENTS, kstIso } from '@aptcal/core';
 import { nanoid } from 'nanoid/non-secure';
-import { selectStarState, selectUserId, selectWatchItem, selectWatchItems } from './selectors';
-import { heldStarRestored, starsEdited } from './watchSlice';
+import { selectStarState, selectWatchItem, selectWatchItems } from './selectors';
+import { heldStarRestored, leftoverStarsRestored, starsEdited } from './watchSlice';
 
 /** Returns false, changing nothing, when the list is full. */
 export const restoreStar = (star) => (dispatch, getState) => {
   const state = getState();
   if (selectWatchItem(state, star.complexId)) return true;
   if (selectWatchItems(state).length >= MAX_STARS) return false;
-  const item = { ...star, userId: star.userId ?? selectUserId(state) };
-  dispatch(starsEdited({ type: 'star', item }));
+  dispatch(starsEdited({ type: 'star', item: star }));
   return true;
 };
 
@@ -51,9 +50,15 @@ export const restoreStarState =
   (complexId, { item, held, loss }) =>
   (dispatch, getState) => {
     dispatch(heldStarRestored({ complexId }));
-    if (!item && selectStarState(getState(), complexId).item) dispatch(unstarComplex(complexId));
-    if (item && !dispatch(restoreStar(item))) return false;
-    if (item) dispatch(setEnabledEvents(item));
+    const { takenOff } = getState().watch;
+    if (takenOff.includes(item)) {
+      dispatch(leftoverStarsRestored(takenOff.filter((star) => star.complexId === complexId)));
+    } else if (item) {
+      if (!dispatch(restoreStar(item))) return false;
+      dispatch(setEnabledEvents(item));
+    } else if (selectStarState(getState(), complexId).item) {
+      dispatch(unstarComplex(complexId));
+    }
     dispatch(heldStarRestored({ complexId, held, loss }));
     return true;
   };

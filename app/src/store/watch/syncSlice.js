@@ -6,14 +6,20 @@ const AT_REST = { isSyncing: false, problem: null };
 
 export const syncSlice = createSlice({
   name: 'sync',
-  initialState: AT_REST,
+  initialState: { status: AT_REST, isSignOutWaiting: false },
   reducers: {
-    syncStatusChanged: (status, { payload }) => ({ ...status, ...payload }),
+    syncStatusChanged: (sync, { payload }) => void Object.assign(sync.status, payload),
+    signOutsChecked: (sync, { payload }) => void (sync.isSignOutWaiting = payload),
   },
   extraReducers: (builder) =>
-    builder.addMatcher(isAnyOf(signedIn, signedOut, accountDeleted), () => AT_REST),
+    builder.addMatcher(isAnyOf(signedIn, signedOut, accountDeleted), (sync) => {
+      sync.status = AT_REST;
+    }),
 });
 
-export const { syncStatusChanged } = syncSlice.actions;
+export const { syncStatusChanged, signOutsChecked } = syncSlice.actions;
 
-export const selectSyncStatus = (state) => state.sync;
+export const selectSyncStatus = (state) => state.sync.status;
+
+/** Whether a sign-out made here has failed to reach the server. */
+export const selectIsSignOutWaiting = (state) => state.sync.isSignOutWaiting;
