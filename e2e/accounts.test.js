@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomBytes } from 'node:crypto';
 import { test } from 'node:test';
 import { phoneNumber, starOn } from '../server/test/support/accounts.js';
 import { eventually } from '../server/test/support/server.js';
@@ -27,6 +28,14 @@ async function codeFrom(ask) {
   );
 }
 
+/** Random ids and scattered times, as real stars have, since those are what cannot be compressed. */
+const starMadeInApp = ({ id: complexId }, index) =>
+  starOn('app', {
+    complexId,
+    id: randomBytes(16).toString('base64url').slice(0, 21),
+    createdAt: new Date(Date.UTC(2026, 0) + index * 98_765_000).toISOString(),
+  });
+
 /** Another client of the same account, as a phone would call the routes. */
 async function openAccount(phone) {
   const call = (method, path, body, headers) =>
@@ -44,9 +53,9 @@ async function openAccount(phone) {
     read,
     stars,
     ids: async () => (await stars()).map(({ complexId }) => complexId).sort(),
-    async save({ id }) {
+    async save(...some) {
       const headers = { authorization, 'if-match': (await read()).headers.get('etag') };
-      await call('PUT', '/watch', [starOn('app', { complexId: id })], headers);
+      await call('PUT', '/watch', some.map(starMadeInApp), headers);
     },
   };
 }
@@ -147,10 +156,13 @@ test('the form names each failure, takes a pasted text, and keeps the token to i
   await button(page, 'Send code').click();
   await page.getByText('Network unavailable', { exact: true }).waitFor();
   await page.context().setOffline(false);
+  // Sooner, and the next press would be the second half of a double tap.
+  await page.clock.runFor(500);
 
   const code = await codeFrom(() => button(page, 'Send code').click());
   await page.getByLabel('Six-digit code').fill(code === '123456' ? '654321' : '123456');
   await page.getByText('That code is wrong or has expired').waitFor();
+  assert.equal(await page.getByLabel('Six-digit code').inputValue(), '');
   assert.ok(await button(page, /^New code in/).isDisabled());
 
   await page.getByLabel('Six-digit code').fill(`[Web발신] 인증번호는 ${code}입니다. 5분`);
@@ -158,6 +170,53 @@ test('the form names each failure, takes a pasted text, and keeps the token to i
   await go(page, '/watchlist');
   await page.waitForLoadState('networkidle');
   assert.deepEqual([...withToken], ['/watch']);
+});
+
+test('after signing out, the token is dead and the account stays whole', async () => {
+  const [a] = await complexes();
+  const phone = newNumber();
+  const account = await openAccount(phone);
+  await account.save(a);
+  const page = await site.open();
+  await signIn(page, phone);
+  const headers = {
+    authorization: `Bearer ${await page.evaluate(() => localStorage['aptcal.token'])}`,
+  };
+  const status = async () => (await fetch(`${site.server.url}/watch`, { headers })).status;
+
+  await page.context().setOffline(true);
+  await button(page, /Sign out/).click();
+  await page.getByText(/The server is told as soon as/).waitFor();
+  assert.equal(await status(), 200);
+  await page.context().setOffline(false);
+  await eventually(async () => (await status()) === 401);
+
+  await go(page, `/complex/${a.id}`);
+  await button(page, `Unstar ${a.name}`).click();
+  await button(page, `Star ${a.name}`).waitFor();
+  await signIn(page, phone);
+  assert.deepEqual(await account.ids(), [a.id]);
+  await assertWatchlist(page, [a]);
+});
+
+test('a tap on the offline banner sends the stars that waited', async () => {
+  const [a] = await complexes();
+  const phone = newNumber();
+  const account = await openAccount(phone);
+  const page = await site.open();
+  await signIn(page, phone);
+  await go(page, `/complex/${a.id}`);
+  await button(page, `Star ${a.name}`).waitFor();
+  // With the clock stopped, no timer can be what retries.
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
+  await page.route('**/watch', (route) => route.abort());
+  await tapStar(page, a);
+  const banner = button(page, /^Last updated/);
+  await banner.waitFor();
+  await page.unroute('**/watch');
+  await banner.click();
+  await eventually(async () => (await account.ids()).length);
+  await banner.waitFor({ state: 'detached' });
 });
 
 test('a second account gets none of the first’s stars, and says so', async () => {
@@ -190,6 +249,9 @@ test('deleting the account signs out its other devices, and all keep their stars
   await button(other, 'Sync now').click();
   await other.getByText('You were signed out', { exact: true }).waitFor();
   for (const device of [page, other]) await assertWatchlist(device, [a]);
+
+  await signIn(other, phone);
+  assert.deepEqual(await (await openAccount(phone)).ids(), [a.id]);
 });
 
 test('two tabs share one session and one outbox', async () => {
@@ -211,6 +273,57 @@ test('two tabs share one session and one outbox', async () => {
   await first.context().setOffline(false);
   await eventually(async () => (await account.ids()).length === 2);
   await assertWatchlist(first, [a, b]);
+});
+
+test('two tabs that save in the same instant both keep their stars', async () => {
+  const some = (await complexes()).slice(0, 8);
+  const first = await site.open();
+  const tabs = [first, await first.context().newPage()];
+  /** Runs in the page: presses the button when the word comes, in every tab at once. */
+  const pressOnCue = (star) => {
+    window.cue = new BroadcastChannel('cue');
+    window.cue.onmessage = () => star.click();
+  };
+  for (let done = 0; done < some.length; done += 2) {
+    for (const [index, tab] of tabs.entries()) {
+      const { id, name } = some[done + index];
+      await go(tab, `/complex/${id}`);
+      await button(tab, `Star ${name}`).evaluate(pressOnCue);
+    }
+    await first.evaluate(() => new BroadcastChannel('cue').postMessage('now'));
+    for (const [index, tab] of tabs.entries()) {
+      await button(tab, `Unstar ${some[done + index].name}`).waitFor();
+    }
+  }
+  await go(first, '/account');
+  const stored = () => first.evaluate(() => JSON.parse(localStorage['aptcal.watch']).state.items);
+  await eventually(async () => (await stored()).length >= some.length);
+  assert.deepEqual((await stored()).map(({ complexId }) => complexId).sort(), sortedIds(...some));
+});
+
+test('with 300 stars, a tap downloads under 10 KB', async (t) => {
+  const [a] = await complexes();
+  const phone = newNumber();
+  const others = Array.from({ length: 299 }, (_, serial) => ({
+    id: `applyhome-${2026000001 + serial * 3}`,
+  }));
+  await (await openAccount(phone)).save(...others);
+  const page = await site.open();
+  await signIn(page, phone);
+  await go(page, `/complex/${a.id}`);
+  await page.waitForLoadState('networkidle');
+
+  const requests = [];
+  page.on('request', (request) => requests.push(request));
+  const saved = page.waitForResponse((reply) => reply.request().method() === 'PUT');
+  await tapStar(page, a);
+  await saved;
+  const sizes = await Promise.all(requests.map((request) => request.sizes()));
+  const total = (part) => sizes.reduce((sum, size) => sum + size[part], 0);
+  t.diagnostic(
+    `${total('responseBodySize')} bytes, and ${total('responseHeadersSize')} of headers`,
+  );
+  assert.ok(total('responseBodySize') < 10_000);
 });
 
 test('a guest hands a complex over to the app, which stars it', async () => {

@@ -127,7 +127,7 @@ export default {
       clockSlow: 'It is {{duration}} slow, so alerts are late. Set the date and time to automatic.',
       webLimit:
         'On the web, alerts come only while this page is open. Once closed, it cannot alert you.',
-      webLimitBrief: 'Keep this page open. Once closed, it cannot alert you.',
+      webLimitBrief: 'Keep this open. Once closed, it cannot alert you.',
       covered: 'Alerts before {{when}} are set. Each time you open the app, the next ones follow.',
       mayBeLate: 'Alerts may be late unless “Alarms & reminders” is allowed.',
       catchUp: '{{count}} alerts you may have missed',

@@ -1,6 +1,9 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
+import { createAccountApi } from '../../src/services/account/accountApi';
+import { backendAnswering } from '../testStore';
+import { newNumber } from './device';
 import { createStandIn } from './standIn';
 
 const SERVER = path.join(__dirname, '../../../server/test/support/accountProcess.js');
@@ -28,6 +31,11 @@ export async function startRealRoutes() {
   return {
     lastCode: () => lastCode,
     routes: Object.fromEntries(Object.keys(createStandIn().routes).map((name) => [name, forward])),
+    /** The server's clock moves on three hours with each code that it sends. */
+    async letADayPass() {
+      const api = createAccountApi(backendAnswering({ 'POST /auth/code': forward }));
+      for (let codes = 0; codes < 9; codes++) await api.requestCode(newNumber());
+    },
     stop() {
       child.disconnect();
       return exited;

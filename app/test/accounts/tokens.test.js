@@ -23,11 +23,6 @@ const isAlive = (token) =>
     .readList({ token })
     .then(Boolean, ({ status }) => status !== 401);
 
-/** The server's clock moves on three hours with each code that it sends. */
-async function letADayPass() {
-  for (let codes = 0; codes < 9; codes++) await phone.dispatch(watch.requestCode(newNumber()));
-}
-
 const until = (isDone) =>
   new Promise((resolve) => {
     const stop = phone.store.subscribe(() => isDone() && resolve(stop()));
@@ -78,7 +73,7 @@ test('a token that outlives an uninstall is signed out, and never used', async (
 
 test('a token renews itself, and signing out ends the earlier one too', async () => {
   const first = phone.tokenVault.token;
-  await letADayPass();
+  await server.letADayPass();
   await phone.sync();
   const second = phone.tokenVault.token;
   expect([second === first, await isAlive(second)]).toEqual([false, true]);
@@ -87,7 +82,7 @@ test('a token renews itself, and signing out ends the earlier one too', async ()
 });
 
 test('a renewal that arrives after a sign-out is dropped', async () => {
-  await letADayPass();
+  await server.letADayPass();
   phone.intercept = async (route, send) => {
     phone.intercept = null;
     const reply = await send();

@@ -26,6 +26,7 @@ const Panel = styled.View(({ theme, $bottom }) => ({
   borderTopRightRadius: 20,
   backgroundColor: theme.colors.card,
 }));
+const TitleRow = styled(Row)(({ theme }) => ({ minHeight: theme.touchTarget }));
 const Content = styled.ScrollView.attrs({
   keyboardShouldPersistTaps: 'handled',
   contentContainerStyle: { gap: 12 },
@@ -47,10 +48,10 @@ export function Sheet({ title, busy, onClose, footer, children }) {
       <Scrim behavior="padding">
         <Outside aria-hidden tabIndex={-1} onPress={(event) => isSecondTap(event) || dismiss()} />
         <Panel $bottom={bottom}>
-          <Row $spread>
+          <TitleRow $spread>
             <Heading>{title}</Heading>
-            <IconButton icon="close" label={t('common.close')} disabled={busy} onPress={onClose} />
-          </Row>
+            {!busy && <IconButton icon="close" label={t('common.close')} onPress={onClose} />}
+          </TitleRow>
           <Content>{children}</Content>
           {footer}
         </Panel>
@@ -65,7 +66,7 @@ export function ConfirmSheet({ title, text, confirmLabel, busy, onConfirm, onClo
     <Sheet title={title} busy={busy} onClose={onClose}>
       <Body>{text}</Body>
       <ActionButton kind="danger" label={confirmLabel} busy={busy} onPress={onConfirm} />
-      <ActionButton kind="quiet" label={t('common.cancel')} disabled={busy} onPress={onClose} />
+      {!busy && <ActionButton kind="quiet" label={t('common.cancel')} onPress={onClose} />}
     </Sheet>
   );
 }

@@ -123,7 +123,7 @@ test('a deletion under way offers no way to cancel it', async () => {
   device.intercept = (route, send) => new Promise((done) => setTimeout(done, 5000)).then(send);
   await press(/Delete account/);
   await press('Delete permanently');
-  for (const name of ['Cancel', 'Close']) expect(button(name)).toBeDisabled();
+  for (const name of ['Cancel', 'Close']) expect(screen.queryByRole('button', { name })).toBeNull();
   fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
   expect(button('Deleting')).toBeBusy();
   await pass(5000);

@@ -26,7 +26,11 @@ export const selectStaleSources = (state, complex) =>
   );
 
 /** When what is shown of `complex`, or in the lists, was last read from its source. Null if never. */
-export function selectLastUpdated({ freshness: { sources, updatedAt } }, complex) {
-  const own = complex && sources[sourceOf(complex)];
-  return own?.readAt ?? (own?.isStale ? null : updatedAt);
+export function selectLastUpdated(state, complex) {
+  const { sources, updatedAt } = state.freshness;
+  const stale = selectStaleSources(state, complex);
+  const names = complex ? [sourceOf(complex)] : stale;
+  const reads = names.flatMap((name) => sources[name]?.readAt ?? []);
+  if (reads.length) return Math.min(...reads);
+  return stale.length ? null : updatedAt;
 }

@@ -1,5 +1,6 @@
 // Every change to the keychain is made under one lock, so that a renewal or a sign-out that comes
 // late cannot overwrite or take away the token of a later sign-in.
+import { distinct } from '@aptcal/core';
 import { jwtDecode } from 'jwt-decode';
 import { selectIsStorageUnreadable } from '../persistence/storageSlice';
 import { keychainFailure } from './failures';
@@ -22,7 +23,9 @@ export const writeSignOuts = ({ signOutVault }, tokens) =>
 export async function setTokenAside(services) {
   const token = await services.tokenVault.read();
   if (!token) return;
-  await writeSignOuts(services, [...new Set([...(await readSignOuts(services)), token])]);
+  // The keychain has just answered, so a list that it cannot read is damaged, and not locked away.
+  const waiting = await readSignOuts(services).catch(() => []);
+  await writeSignOuts(services, distinct([...waiting, token]));
   await services.tokenVault.clear();
 }
 
@@ -40,11 +43,12 @@ export const ifSignedOut = (work) =>
 /** For a token that the server no longer takes. */
 export const forgetToken = () => ifSignedOut(({ tokenVault }) => tokenVault.clear());
 
-/** The earlier token works until it expires, so a failure costs nothing. */
+/** The earlier token works until it expires. iOS deletes it before it writes, so a failure puts it back. */
 export const renewToken = (sent, renewed) =>
   changingTokens(async (dispatch, getState, { tokenVault }) => {
     const isStillInUse = (await tokenVault.read().catch(() => null)) === sent;
-    if (isStillInUse) await tokenVault.write(renewed).catch(() => {});
+    if (isStillInUse)
+      await tokenVault.write(renewed).catch(() => tokenVault.write(sent).catch(keychainFailure));
   });
 
 /** The refusal of an earlier session must not end this one. */
