@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import fc from 'fast-check';
-import { nextTurn, toTimeline } from '../schedule/index.js';
+import { toTimeline } from '../schedule/index.js';
+import { findTurn } from '../steps/index.js';
 import { at, makeListing } from '../testing/index.js';
 import { NO_ACCOUNT, SILENT_PROFILE, makeProfile } from '../testing/profile.js';
 import {
@@ -116,7 +117,7 @@ describe('the 1st-priority day', () => {
 
   test('is the next turn, and both days being possible still reads eligible', () => {
     const { ownTimeline } = createJudge(makeProfile(gyeonggi('수원시')))(seoul(24));
-    assert.equal(nextTurn(ownTimeline.segments, at('2027-01-04 18:00')).at, at('2027-01-06 09:00'));
+    assert.equal(findTurn(ownTimeline, {}, at('2027-01-04 18:00')).at, at('2027-01-06 09:00'));
     const { verdict, reasons } = explainVerdicts(makeProfile(recent), seoul(null)).stages[1];
     assert.deepEqual([verdict, reasons.at(-1).key], ['eligible', 'dayUnsure']);
   });
