@@ -203,7 +203,7 @@ export default {
       rent: 'Deposit and rent',
       size: 'Size',
     },
-    timesAreKst: '{{years}} · All times are KST',
+    timesAreKst: '{{years}} · Times in KST',
     share: 'Share {{name}}',
     nextTurn: 'Next turn',
     finishBeforeClosing: 'Finish every step before it closes.',
