@@ -47,7 +47,10 @@ async function assertOnFirstScreen(page, facts) {
   const { y: pinnedAt, height } = await mainAction(page).boundingBox();
   assert.ok(pinnedAt + height <= 844);
   for (const fact of facts) {
-    const box = await (fact.boundingBox ? fact : page.getByText(fact)).first().boundingBox();
+    const box = await (fact.boundingBox ? fact : page.getByText(fact))
+      .filter({ visible: true })
+      .first()
+      .boundingBox();
     assert.ok(box.y >= 0 && box.y + box.height <= pinnedAt, `${fact} is at ${box.y}`);
   }
 }

@@ -21,6 +21,8 @@ export function SlotDays({ complex, segment, now, hideLabel }) {
   const [count, setCount] = useState(DAYS_BEFORE_FOLD);
   const { leading, hidden, last } = foldDays(segment, kstDay(now), count);
   const hours = hoursAround(segment.daily);
+  // "KST", on a device outside Korea.
+  const zone = format.zoned('').trim();
   const draw = (day) => (
     <Column key={day} testID="slot-day" $gap="none">
       <SegmentDay
@@ -42,7 +44,7 @@ export function SlotDays({ complex, segment, now, hideLabel }) {
     <Column $gap="none">
       <Row $spread $wrap>
         {!hideLabel && <Pill stage={segment.stage} label={stageLabel(words, segment, complex)} />}
-        <Note>{sourceOfHours(t, segment)}</Note>
+        <Note>{[sourceOfHours(t, segment), zone].filter(Boolean).join(' · ')}</Note>
       </Row>
       {leading.map(draw)}
       {hidden > 0 && (
