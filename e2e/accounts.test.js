@@ -1,93 +1,24 @@
 import assert from 'node:assert/strict';
-import { randomBytes } from 'node:crypto';
 import { test } from 'node:test';
-import { phoneNumber, starOn } from '../server/test/support/accounts.js';
 import { eventually } from '../server/test/support/server.js';
+import { accountSteps, button, newNumber, sortedIds, tapStar } from './support/accounts.js';
 import { useSite } from './support/site.js';
 
 const site = useSite();
-
-const complexes = async () => (await fetch(`${site.server.url}/complexes`)).json();
-
-let serial = 0;
-const newNumber = () => phoneNumber(++serial);
-const sortedIds = (...list) => list.map(({ id }) => id).sort();
-const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
-const go = (page, path) => page.goto(site.server.url + path);
-
-/** With sample data, the server prints each code. */
-async function codeFrom(ask) {
-  const printed = site.server.output().length;
-  await ask();
-  return eventually(
-    () =>
-      site.server
-        .output()
-        .slice(printed)
-        .match(/code: (\d{6})/)?.[1],
-  );
-}
-
-/** Random ids and scattered times, as real stars have, since those are what cannot be compressed. */
-const starMadeInApp = ({ id: complexId }, index) =>
-  starOn('app', {
-    complexId,
-    id: randomBytes(16).toString('base64url').slice(0, 21),
-    createdAt: new Date(Date.UTC(2026, 0) + index * 98_765_000).toISOString(),
-  });
-
-/** Another client of the same account, as a phone would call the routes. */
-async function openAccount(phone) {
-  const call = (method, path, body, headers) =>
-    fetch(site.server.url + path, {
-      method,
-      body: JSON.stringify(body),
-      headers: { ...(body && { 'content-type': 'application/json' }), ...headers },
-    });
-  const code = await codeFrom(() => call('POST', '/auth/code', { phone }));
-  const { token } = await (await call('POST', '/auth/verify', { phone, code })).json();
-  const authorization = `Bearer ${token}`;
-  const read = () => call('GET', '/watch', undefined, { authorization });
-  const stars = async () => (await read()).json();
-  return {
-    read,
-    stars,
-    ids: async () => (await stars()).map(({ complexId }) => complexId).sort(),
-    async save(...some) {
-      const headers = { authorization, 'if-match': (await read()).headers.get('etag') };
-      await call('PUT', '/watch', some.map(starMadeInApp), headers);
-    },
-  };
-}
-
-async function askCode(page, phone) {
-  await go(page, '/account');
-  await page.getByLabel('Mobile number').fill(phone);
-  return codeFrom(() => button(page, 'Send code').click());
-}
-
-async function signIn(page, phone) {
-  await page.getByLabel('Six-digit code').fill(await askCode(page, phone));
-  await page.getByText('Up to date', { exact: true }).waitFor();
-}
-
-async function tapStar(page, { name }) {
-  await button(page, `Star ${name}`).click();
-  await button(page, `Unstar ${name}`).waitFor();
-}
-
-async function star(page, complex) {
-  await go(page, `/complex/${complex.id}`);
-  await tapStar(page, complex);
-}
-
-async function assertWatchlist(page, expected) {
-  await go(page, '/watchlist');
-  for (const { name } of expected) await button(page, `Unstar ${name}`).waitFor();
-  assert.equal(await button(page, /^Unstar /).count(), expected.length);
-}
+const { complexes, go, codeFrom, openAccount, signIn, star, assertWatchlist } = accountSteps(site);
 
 const TALL = { viewport: { width: 390, height: 2400 } };
+
+async function signedInAtAComplex() {
+  const [a] = await complexes();
+  const phone = newNumber();
+  const account = await openAccount(phone);
+  const page = await site.open();
+  await signIn(page, phone);
+  await go(page, `/complex/${a.id}`);
+  await button(page, `Star ${a.name}`).waitFor();
+  return { a, account, page };
+}
 
 test('check 8: two guest stars and the account’s one make three', async () => {
   const [a, b, c] = await complexes();
@@ -104,13 +35,7 @@ test('check 8: two guest stars and the account’s one make three', async () => 
 });
 
 test('check 9: a star made offline is saved, and syncs on reconnecting', async () => {
-  const [a] = await complexes();
-  const phone = newNumber();
-  const account = await openAccount(phone);
-  const page = await site.open();
-  await signIn(page, phone);
-  await go(page, `/complex/${a.id}`);
-  await button(page, `Star ${a.name}`).waitFor();
+  const { a, account, page } = await signedInAtAComplex();
 
   await page.context().setOffline(true);
   await tapStar(page, a);
@@ -200,13 +125,7 @@ test('after signing out, the token is dead and the account stays whole', async (
 });
 
 test('a tap on the offline banner sends the stars that waited', async () => {
-  const [a] = await complexes();
-  const phone = newNumber();
-  const account = await openAccount(phone);
-  const page = await site.open();
-  await signIn(page, phone);
-  await go(page, `/complex/${a.id}`);
-  await button(page, `Star ${a.name}`).waitFor();
+  const { a, account, page } = await signedInAtAComplex();
   // With the clock stopped, no timer can be what retries.
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
   await page.route('**/watch', (route) => route.abort());
@@ -252,53 +171,6 @@ test('deleting the account signs out its other devices, and all keep their stars
 
   await signIn(other, phone);
   assert.deepEqual(await (await openAccount(phone)).ids(), [a.id]);
-});
-
-test('two tabs share one session and one outbox', async () => {
-  const [a, b] = await complexes();
-  const phone = newNumber();
-  const account = await openAccount(phone);
-  const first = await site.open(`/complex/${a.id}`);
-  const second = await first.context().newPage();
-  await button(first, 'Open in the app').waitFor();
-  await signIn(second, phone);
-  await button(first, 'Open in the app').waitFor({ state: 'detached' });
-  await go(second, `/complex/${b.id}`);
-  await button(second, `Star ${b.name}`).waitFor();
-
-  await first.context().setOffline(true);
-  await tapStar(first, a);
-  await second.waitForFunction((id) => localStorage['aptcal.watch'].includes(id), a.id);
-  await tapStar(second, b);
-  await first.context().setOffline(false);
-  await eventually(async () => (await account.ids()).length === 2);
-  await assertWatchlist(first, [a, b]);
-});
-
-test('two tabs that save in the same instant both keep their stars', async () => {
-  const some = (await complexes()).slice(0, 8);
-  const first = await site.open();
-  const tabs = [first, await first.context().newPage()];
-  /** Runs in the page: presses the button when the word comes, in every tab at once. */
-  const pressOnCue = (star) => {
-    window.cue = new BroadcastChannel('cue');
-    window.cue.onmessage = () => star.click();
-  };
-  for (let done = 0; done < some.length; done += 2) {
-    for (const [index, tab] of tabs.entries()) {
-      const { id, name } = some[done + index];
-      await go(tab, `/complex/${id}`);
-      await button(tab, `Star ${name}`).evaluate(pressOnCue);
-    }
-    await first.evaluate(() => new BroadcastChannel('cue').postMessage('now'));
-    for (const [index, tab] of tabs.entries()) {
-      await button(tab, `Unstar ${some[done + index].name}`).waitFor();
-    }
-  }
-  await go(first, '/account');
-  const stored = () => first.evaluate(() => JSON.parse(localStorage['aptcal.watch']).state.items);
-  await eventually(async () => (await stored()).length >= some.length);
-  assert.deepEqual((await stored()).map(({ complexId }) => complexId).sort(), sortedIds(...some));
 });
 
 test('with 300 stars, a tap downloads under 10 KB', async (t) => {

@@ -1,0 +1,91 @@
+import assert from 'node:assert/strict';
+import { randomBytes } from 'node:crypto';
+import { phoneNumber, starOn } from '../../server/test/support/accounts.js';
+import { eventually } from '../../server/test/support/server.js';
+
+let serial = 0;
+export const newNumber = () => phoneNumber(++serial);
+export const sortedIds = (...list) => list.map(({ id }) => id).sort();
+export const button = (page, name) =>
+  page.getByRole('button', { name, exact: typeof name === 'string' });
+
+/** Random ids and scattered times, as real stars have, since those are what cannot be compressed. */
+const starMadeInApp = ({ id: complexId }, index) =>
+  starOn('app', {
+    complexId,
+    id: randomBytes(16).toString('base64url').slice(0, 21),
+    createdAt: new Date(Date.UTC(2026, 0) + index * 98_765_000).toISOString(),
+  });
+
+export async function tapStar(page, { name }) {
+  await button(page, `Star ${name}`).click();
+  await button(page, `Unstar ${name}`).waitFor();
+}
+
+/** What a user, and another client of their account, can do on `site`. */
+export function accountSteps(site) {
+  const complexes = async () => (await fetch(`${site.server.url}/complexes`)).json();
+
+  const go = (page, path) => page.goto(site.server.url + path);
+
+  /** With sample data, the server prints each code. */
+  async function codeFrom(ask) {
+    const printed = site.server.output().length;
+    await ask();
+    return eventually(
+      () =>
+        site.server
+          .output()
+          .slice(printed)
+          .match(/code: (\d{6})/)?.[1],
+    );
+  }
+
+  /** Another client of the same account, as a phone would call the routes. */
+  async function openAccount(phone) {
+    const call = (method, path, body, headers) =>
+      fetch(site.server.url + path, {
+        method,
+        body: JSON.stringify(body),
+        headers: { ...(body && { 'content-type': 'application/json' }), ...headers },
+      });
+    const code = await codeFrom(() => call('POST', '/auth/code', { phone }));
+    const { token } = await (await call('POST', '/auth/verify', { phone, code })).json();
+    const authorization = `Bearer ${token}`;
+    const read = () => call('GET', '/watch', undefined, { authorization });
+    const stars = async () => (await read()).json();
+    return {
+      read,
+      stars,
+      ids: async () => (await stars()).map(({ complexId }) => complexId).sort(),
+      async save(...some) {
+        const headers = { authorization, 'if-match': (await read()).headers.get('etag') };
+        await call('PUT', '/watch', some.map(starMadeInApp), headers);
+      },
+    };
+  }
+
+  async function askCode(page, phone) {
+    await go(page, '/account');
+    await page.getByLabel('Mobile number').fill(phone);
+    return codeFrom(() => button(page, 'Send code').click());
+  }
+
+  async function signIn(page, phone) {
+    await page.getByLabel('Six-digit code').fill(await askCode(page, phone));
+    await page.getByText('Up to date', { exact: true }).waitFor();
+  }
+
+  async function star(page, complex) {
+    await go(page, `/complex/${complex.id}`);
+    await tapStar(page, complex);
+  }
+
+  async function assertWatchlist(page, expected) {
+    await go(page, '/watchlist');
+    for (const { name } of expected) await button(page, `Unstar ${name}`).waitFor();
+    assert.equal(await button(page, /^Unstar /).count(), expected.length);
+  }
+
+  return { complexes, go, codeFrom, openAccount, signIn, star, assertWatchlist };
+}
