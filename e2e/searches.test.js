@@ -84,7 +84,7 @@ test('a search shows what exists, gives a calendar link, and can be deleted and 
   const url = await page.getByTestId('subscription-url').innerText();
   const calendar = await (await fetch(url)).text();
   assert.ok(calendar.includes(GAON.name) && !calendar.includes(DASOM.name));
-  await page.keyboard.press('Escape');
+  await button(page, 'Close').click();
 
   await button(page, 'Delete this search').click();
   await sees(page, 'Tell me of new ones');

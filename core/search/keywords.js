@@ -6,7 +6,7 @@ import placeNames from '../words/strings/place.js';
 import { fold } from './hangulPattern.js';
 
 /** 전남광주통합특별시 counts only once it is being typed, or 광주 would find all of 전남. */
-export const MERGED_START = '전남광';
+const MERGED_START = '전남광';
 
 const FAMILY = '무순위청약 줍줍 잔여세대 unranked';
 
@@ -39,43 +39,41 @@ function districtSpellings(region, district) {
   return distinct([district, district.replace(/시 /, ''), ...former.map(({ name }) => name)]);
 }
 
-/** The district under every name that it and its region have had. */
-const placeWords = remembering((key) => {
-  const [region, district, withMerged] = key.split('|');
+/** The district under every name that it and its region have had, folded, with spaces between. */
+function placeWords(region, district, withMerged) {
   const regions = distinct([...regionSpellings(region), region]).filter(
     (spelling) => withMerged || !spelling.startsWith(MERGED_START),
   );
   const districts = districtSpellings(region, district);
-  return [
-    ...regions.flatMap((name) => districts.map((own) => name + own)),
-    placeNames.en[region] ?? '',
-  ]
-    .map(fold)
-    .join(' ');
-});
-
-const kindWords = remembering((kinds) =>
-  distinct(kinds.split(',').flatMap((kind) => KIND_WORDS[kind]?.split(' ') ?? [])).join(' '),
-);
-
-function listKeywords(complex, withMerged) {
-  const { region, district, dong, address, housingType, offer, supplyTypes, households } = complex;
-  return [
-    placeWords(`${region}|${district}|${withMerged || ''}`),
-    // A large site lies in several, and only the first is the complex's own `dong`.
-    dong ? `${district}${dong}`.replaceAll(' ', '') : '',
-    address.match(DONG)?.join(' ') ?? '',
-    kindWords(`${housingType},${offer},${supplyTypes},${households}`),
-  ].join(' ');
+  const names = regions.flatMap((name) => districts.map((own) => name + own));
+  return [...names, placeNames.en[region] ?? ''].map(fold).join(' ');
 }
 
-const usualKeywords = new WeakMap();
+const byPlace = (work) =>
+  remembering((region) => remembering((district) => work(region, district)));
 
-/** Folded words with spaces between them, so that no pattern can run from one into the next. */
-export function keywordsOf(complex, withMerged) {
-  if (withMerged && regionSpellings(complex.region)[0]?.startsWith(MERGED_START)) {
-    return listKeywords(complex, true);
-  }
-  if (!usualKeywords.has(complex)) usualKeywords.set(complex, listKeywords(complex, false));
-  return usualKeywords.get(complex);
+const USUAL_PLACES = byPlace((region, district) => placeWords(region, district, false));
+const MERGED_PLACES = byPlace((region, district) => placeWords(region, district, true));
+const squeezed = remembering((text) => text.replaceAll(' ', ''));
+
+/** A large site lies in several, and only the first is the complex's own `dong`. */
+const namesDong = (pattern, { district, dong, address }) =>
+  (dong && pattern.test(squeezed(district) + squeezed(dong))) ||
+  (pattern.test(address) && pattern.test(address.match(DONG)?.join(' ') ?? ''));
+
+/**
+ * Whether a complex's place or kind holds the `pattern` of one word of the `query`. Each place and
+ * kind is tried once, however many complexes share it.
+ */
+export function createKeywordTest(pattern, query) {
+  const places = fold(query).includes(MERGED_START) ? MERGED_PLACES : USUAL_PLACES;
+  const namesPlace = byPlace((region, district) => pattern.test(places(region)(district)));
+  const kinds = new Set(Object.keys(KIND_WORDS).filter((kind) => pattern.test(KIND_WORDS[kind])));
+  const isKind = (kind) => kinds.has(kind);
+  const namesKind = ({ housingType, offer, supplyTypes, households }) =>
+    isKind(housingType) || isKind(offer) || supplyTypes.some(isKind) || households?.some(isKind);
+  return (complex) =>
+    namesPlace(complex.region)(complex.district) ||
+    (kinds.size > 0 && namesKind(complex)) ||
+    namesDong(pattern, complex);
 }

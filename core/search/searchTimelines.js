@@ -1,5 +1,5 @@
 import { fold, wordPatterns } from './hangulPattern.js';
-import { MERGED_START, keywordsOf } from './keywords.js';
+import { createKeywordTest } from './keywords.js';
 
 export const LONGEST_QUERY = 60;
 
@@ -16,18 +16,20 @@ function foldedName(complex) {
  */
 export function searchTimelines(timelines, query, { keepsOrder = false } = {}) {
   if (!query.trim()) return timelines;
-  const patterns = wordPatterns(query.slice(0, LONGEST_QUERY));
-  if (!patterns.length) return [];
-  const withMerged = fold(query).includes(MERGED_START);
+  const typed = query.slice(0, LONGEST_QUERY);
+  const words = wordPatterns(typed).map((pattern) => ({
+    pattern,
+    isKeyword: createKeywordTest(pattern, typed),
+  }));
+  if (!words.length) return [];
   const byName = [];
   const byKeyword = keepsOrder ? byName : [];
   for (const timeline of timelines) {
     const name = foldedName(timeline.complex);
-    const missing = patterns.filter((pattern) => !pattern.test(name));
+    const missing = words.filter(({ pattern }) => !pattern.test(name));
     if (!missing.length) byName.push(timeline);
-    else if (missing.every((pattern) => pattern.test(keywordsOf(timeline.complex, withMerged)))) {
+    else if (missing.every(({ isKeyword }) => isKeyword(timeline.complex)))
       byKeyword.push(timeline);
-    }
   }
   return keepsOrder ? byName : byName.concat(byKeyword);
 }
