@@ -183,10 +183,13 @@ test('with 300 stars, a tap downloads under 10 KB', async (t) => {
   const page = await site.open();
   await signIn(page, phone);
   await go(page, `/complex/${a.id}`);
-  await page.waitForLoadState('networkidle');
+  await button(page, `Star ${a.name}`).waitFor();
 
   const requests = [];
   page.on('request', (request) => requests.push(request));
+  // A start goes on reading the stars' details for a while, and that is no part of the tap.
+  do await page.waitForTimeout(3000);
+  while (requests.splice(0).length);
   const saved = page.waitForResponse((reply) => reply.request().method() === 'PUT');
   await tapStar(page, a);
   await saved;
