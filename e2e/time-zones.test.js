@@ -32,7 +32,7 @@ async function textIn(timezoneId) {
 }
 
 test('every zone sees the same days and times, with "KST" added abroad', async () => {
-  const withoutZone = (text) => text.replaceAll(' KST', '');
+  const withoutZone = (text) => text.replace(/( ·)? KST/g, '');
   const inSeoul = await textIn('Asia/Seoul');
   assert.match(inSeoul, /sign by Mon 8 Nov 17:00\n/);
   for (const zone of ZONES.slice(1)) {
@@ -52,7 +52,8 @@ test('abroad, winner night and the slots say whose midnight and hours they mean'
     at: '2049-09-04 21:00',
     timezoneId: 'America/Los_Angeles',
   });
-  await sees(page, 'Winners, tonight at midnight KST', 'All times are KST');
+  await page.getByTestId('contract-slots').getByRole('button').press('Enter');
+  await sees(page, 'Winners, tonight at midnight KST', 'From the announcement · KST');
   await moveClockTo(page, '2049-09-05 00:01');
   await sees(page, 'Posted now, a text follows at 08:00 KST');
 });

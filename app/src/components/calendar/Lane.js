@@ -48,41 +48,42 @@ export const Lane = memo(function Lane({ words, timeline, week, onOpen }) {
   const host = bars.reduce((best, bar) => (roomIn(bar) > roomIn(best) ? bar : best), gap);
   const name = nameWithin(complex.name, roomIn(host), type.tiny) ?? complex.name;
   return (
-    <Touchable
-      testID="lane"
-      aria-label={`${complex.name}. ${spokenPart(words, timeline, axis)}`}
-      style={{ height: rows * ROW_HEIGHT }}
-      onPress={() => onOpen(complex.id)}
-    >
-      <LightView style={[styles.rail, placed(rail)]} />
-      {host === gap && (
-        <Text
-          numberOfLines={1}
-          maxFontSizeMultiplier={MOST_TRACK_SCALE}
-          style={[styles.name, placed(gap)]}
-        >
-          <Text style={styles.nameGround}>{`\u00a0${name}\u00a0`}</Text>
-        </Text>
-      )}
-      {bars.map((bar) => {
-        const { fill, tint, text } = stages[bar.stage];
-        const word = stageWord(words, bar.segment, complex);
-        const look =
-          now >= bar.over
-            ? { backgroundColor: tint, color: text }
-            : { backgroundColor: fill, color: colors.onFill };
-        return (
-          <LightText
-            key={bar.segment.id}
+    <Touchable testID="lane" onPress={() => onOpen(complex.id)}>
+      <LightView
+        role="img"
+        aria-label={`${complex.name}. ${spokenPart(words, timeline, axis)}`}
+        style={{ height: rows * ROW_HEIGHT }}
+      >
+        <LightView style={[styles.rail, placed(rail)]} />
+        {host === gap && (
+          <Text
             numberOfLines={1}
-            ellipsizeMode={bar === host ? 'tail' : 'clip'}
             maxFontSizeMultiplier={MOST_TRACK_SCALE}
-            style={[styles.bar, { ...placed(bar), ...look, top: bar.row * ROW_HEIGHT + INSET }]}
+            style={[styles.name, placed(gap)]}
           >
-            {bar === host ? `${word} · ${name}` : word}
-          </LightText>
-        );
-      })}
+            <Text style={styles.nameGround}>{`\u00a0${name}\u00a0`}</Text>
+          </Text>
+        )}
+        {bars.map((bar) => {
+          const { fill, tint, text } = stages[bar.stage];
+          const word = stageWord(words, bar.segment, complex);
+          const look =
+            now >= bar.over
+              ? { backgroundColor: tint, color: text }
+              : { backgroundColor: fill, color: colors.onFill };
+          return (
+            <LightText
+              key={bar.segment.id}
+              numberOfLines={1}
+              ellipsizeMode={bar === host ? 'tail' : 'clip'}
+              maxFontSizeMultiplier={MOST_TRACK_SCALE}
+              style={[styles.bar, { ...placed(bar), ...look, top: bar.row * ROW_HEIGHT + INSET }]}
+            >
+              {bar === host ? `${word} · ${name}` : word}
+            </LightText>
+          );
+        })}
+      </LightView>
     </Touchable>
   );
 });
