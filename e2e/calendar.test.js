@@ -73,7 +73,7 @@ test("a day counts and lists its applications, and others' winners are a tap awa
   const page = await site.open('/', WEDNESDAY);
   await button(page, 'Wed 6 Jan, 2 to apply for').waitFor();
   const gaon = agendaRow(page, '가온숲');
-  await sees(gaon, 'Seoul 서초구 · 9.8–13.4억');
+  await sees(gaon, 'Seoul 서초구', '9.8–13.4억');
   assert.equal(
     (await gaon.getByTestId('stage-stops').innerText()).replaceAll('\n', ' '),
     'Special 4 Jan 1st today 2nd 7 Jan Result 13 Jan Docs 18 Jan Sign 25 Jan',
@@ -161,7 +161,7 @@ test('Lines gives each complex one named line, which opens it, and is remembered
   ]);
   const line = page.getByTestId('line-row').filter({ hasText: '가온숲' });
   assert.deepEqual((await line.innerText()).split('\n').slice(2), [
-    'Seoul 서초구 · 9.8–13.4억',
+    ...['Seoul 서초구 ·', '9.8–13.4억'],
     ...['Special', '1st', '2nd', 'Result', 'Docs', 'Sign'],
   ]);
   await line.click();

@@ -1,10 +1,11 @@
 import { UNRANKED_STAGES, placeName, priceRange, sizeRange } from '@aptcal/core';
-import { Text } from 'react-native';
 import { themedStyles } from '../../theme/themedStyles';
+import { LightText, LightView } from '../common';
 
-const useStyles = themedStyles(({ colors, type }) => ({
-  facts: { flexShrink: 1, ...type.note, color: colors.muted, textAlign: 'left' },
-  price: { fontWeight: '700', color: colors.strong },
+const useStyles = themedStyles(({ colors, type, space }) => ({
+  line: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
+  facts: { flexShrink: 1, ...type.note, color: colors.muted },
+  price: { flexShrink: 1, ...type.label, color: colors.strong },
 }));
 
 /** "서울 서초구 · 59–84㎡ · 9.8–13.4억". What no source gives is left out. */
@@ -21,11 +22,11 @@ export function OfferFacts({ words, timeline: { complex, segments } }) {
     sizeRange(complex),
   ].filter(Boolean);
   const price = priceRange(words, complex, { isShort: true });
+  // Two texts, so that a price moves to the next line whole.
   return (
-    <Text style={styles.facts}>
-      {facts.join(' · ')}
-      {price && ' · '}
-      {price && <Text style={styles.price}>{price}</Text>}
-    </Text>
+    <LightView style={styles.line}>
+      <LightText style={styles.facts}>{facts.join(' · ') + (price ? ' ·' : '')}</LightText>
+      {price && <LightText style={styles.price}>{price}</LightText>}
+    </LightView>
   );
 }
