@@ -177,10 +177,10 @@ test('filters narrow the day, are remembered, and say when nothing matches', asy
   }
   await toggle('Newlywed');
   await listsInOrder(agenda(page), ['가온숲 1단지']);
-  await toggle('제주');
+  await toggle('Jeju');
   await sees(page, 'No schedules match these filters');
   await page.reload();
-  await sees(page, '제주 +1', 'No schedules match these filters');
+  await sees(page, 'Jeju +1', 'No schedules match these filters');
   await button(page, 'Clear filters').click();
   await listsInOrder(agenda(page), ['가온숲 1단지', '솔빛 행복주택']);
 });

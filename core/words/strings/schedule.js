@@ -87,7 +87,6 @@ export default {
     winnerAssumed: '당일 발표, 보통 16시나 17시 이후',
     lastDay: '마지막 날',
     dayOff: '청약홈은 보통 휴일에 접수를 받지 않아요',
-    complexes: '{{count}}곳',
     timeLeft: '{{time}} 남음',
     caution: {
       mayClose: '마감 시간은 공고문에서 확인하세요. 이르면 {{time}}에 끝나요.',
@@ -119,10 +118,8 @@ export default {
     postedFrom: '{{time}} 발표',
     openNow: '진행 중',
     onBreak: '쉬는 시간 · {{time}} 재개',
-    overnight: '밤에도 가능',
     toCome: '예정',
     over: '종료',
-    slots: '시간대 {{count}}개',
   },
   en: {
     stage: {
@@ -210,8 +207,6 @@ export default {
     winnerAssumed: 'posted that day, usually after 16:00 or 17:00',
     lastDay: 'Last day',
     dayOff: '청약홈 is usually closed on days off',
-    complexes: '{{count}} complexes',
-    complexes_one: '1 complex',
     timeLeft: '{{time}} left',
     caution: {
       mayClose: 'Hours not published: it may close as early as {{time}}.',
@@ -247,10 +242,7 @@ export default {
     postedFrom: 'posted at {{time}}',
     openNow: 'open now',
     onBreak: 'break until {{time}}',
-    overnight: 'open overnight',
     toCome: 'to come',
     over: 'ended',
-    slots: '{{count}} slots',
-    slots_one: '1 slot',
   },
 };
