@@ -240,7 +240,7 @@ for (const [name, device] of [
       );
       await page.evaluate(doubleText);
       const cutOff = await page
-        .locator('#root div:not(:has(div), [data-testid=payment-plan] *)')
+        .locator('#root div:not(:has(div))')
         .evaluateAll((texts) =>
           texts
             .filter((text) => text.innerText && text.getBoundingClientRect().right > innerWidth + 1)

@@ -5,6 +5,17 @@ const MOST_ARMED = 60;
 /** So that many wins far ahead cannot crowd out tomorrow. */
 const ALWAYS_SOONEST = 10;
 
+/** Android wipes the alarms of an app that has not been opened for three months. */
+const UNOPENED_FOR = 75 * DAY;
+const ASKS_AGAIN_AFTER = 5 * DAY;
+
+/** When to ask the user to open the app, if an `armed` instant lies beyond its being put to sleep. */
+export function stayAwakeTime(armed, openedAt, now) {
+  let at = kstInstant(kstDay(openedAt + UNOPENED_FOR), '20:00');
+  while (at <= now + MINUTE) at += ASKS_AGAIN_AFTER;
+  return armed.at(-1)?.at > at ? at : null;
+}
+
 /** The evening before the first alert that did not fit, or else halfway to it. */
 function renewalTime(uncoveredFrom, now) {
   const eve = kstInstant(kstDay(uncoveredFrom), '20:00') - DAY;

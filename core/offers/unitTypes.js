@@ -23,19 +23,21 @@ export const specialGroupsOf = ({ specialUnits }) =>
 export const specialUnitsOf = (unitType) =>
   specialGroupsOf(unitType).reduce((sum, [, count]) => sum + count, 0);
 
-const PRICE_COLUMNS = { applyhome: 'highest', lh: 'average' };
+const PRICE_BASES = { applyhome: 'highest', lh: 'average' };
+
+/** What a type's price is: 청약홈's `highest`, LH's `average`, or elsewhere just a `price`. */
+export const priceBasis = ({ id }) => PRICE_BASES[id.split('-')[0]] ?? 'price';
 
 /**
- * What a table of types can show. `money` is `highest` (청약홈's price), `average` (LH's), `price`,
- * `rent` or null. `counts` leaves out what no type has: some feeds give only a total.
+ * What a table of types can show. `money` is the price's basis, `rent` or null. `counts` leaves
+ * out what no type has: some feeds give only a total.
  */
-export function unitTypeColumns({ id }, unitTypes) {
+export function unitTypeColumns(complex, unitTypes) {
   const has = (field) => unitTypes.some((type) => type[field] > 0);
-  const priceColumn = PRICE_COLUMNS[id.split('-')[0]] ?? 'price';
   const rentColumn = has('deposit') || has('monthlyRent') ? 'rent' : null;
   const isSplit = unitTypes.some((type) => specialUnitsOf(type) > 0);
   return {
-    money: has('price') ? priceColumn : rentColumn,
+    money: has('price') ? priceBasis(complex) : rentColumn,
     counts: isSplit ? ['general', 'special'] : has('units') ? ['total'] : [],
   };
 }

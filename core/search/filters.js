@@ -54,7 +54,8 @@ export function createMatcher(filters) {
   const supplies = [...supplyTypes, ...households];
   const offers = (complex, supply) =>
     complex.households?.includes(supply) ||
-    (supplyTypes.includes(supply) && complex.supplyTypes.includes(supply));
+    // LH serves its 무순위 sales with general windows.
+    (supplyTypes.includes(supply) && [complex.offer, ...complex.supplyTypes].includes(supply));
   return (complex) =>
     allows(places, (place) => mayBeIn(complex, place)) &&
     allows(housingTypes, (type) => type === complex.housingType) &&

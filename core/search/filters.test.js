@@ -87,6 +87,12 @@ test('a rental matches by the households that it names', () => {
   assert.ok(!matches({ households: ['youth'] }, forNewlyweds));
 });
 
+test('an unranked sale that LH serves with general windows is still unranked', () => {
+  const sale = { offer: 'unranked', supplyTypes: ['general'] };
+  assert.ok(matches({ supplyTypes: ['unranked'] }, sale));
+  assert.ok(!matches({ supplyTypes: ['unranked'] }, { ...sale, offer: 'ranked' }));
+});
+
 test('the unranked family goes on and off as one, and a kind stored alone stays alone', () => {
   const stored = offerFilters({ regions: [], housingTypes: [], supplyTypes: ['unranked'] });
   const family = withToggled(stored, 'supplyTypes', UNRANKED_STAGES);

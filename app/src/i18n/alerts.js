@@ -5,6 +5,8 @@ export default {
     renew: {
       title: '알림을 계속 받으려면 앱을 열어 주세요',
       body: '휴대폰에 미리 예약해 둘 수 있는 알림이 다 찼어요. {{when}} 알림부터는 앱을 한 번 열어야 받을 수 있어요.',
+      unused:
+        '오래 쓰지 않은 앱의 알림은 휴대폰이 꺼 버려요. 남은 일정의 알림을 지키려면 한 번 열어 주세요.',
     },
     test: { title: '테스트 알림', body: '알림이 잘 왔어요. {{when}}에 오도록 예약한 알림이에요.' },
     channel: { deadline: '마감 알림', normal: '접수 시작·당첨자 발표', silent: '자정 발표(무음)' },
@@ -98,6 +100,8 @@ export default {
     renew: {
       title: 'Open the app to renew your alerts',
       body: 'A phone holds only so many alerts. Those from {{when}} on are set when you open the app.',
+      unused:
+        'A phone turns off the alerts of an app that goes unused. Open it once to keep those ahead.',
     },
     test: { title: 'Test alert', body: 'Alerts reach you. This one was due {{when}}.' },
     channel: {

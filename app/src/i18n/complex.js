@@ -104,7 +104,7 @@ export default {
     change: { title: '일정이 바뀌었어요', added: '없음', withdrawn: '취소됨', seen: '확인했어요' },
     clash: {
       title: '당첨자 발표일이 같아요',
-      text: '{{names}}도 {{day}}에 발표해요. 중복 청약하면 모두 무효가 될 수 있으니 한 곳만 신청하세요.',
+      text: '{{names}}도 {{day}}에 발표해요. 중복 청약하면 모두 무효가 될 수 있으니 한 곳만 신청하세요. 부부는 각자 신청할 수 있지만, 둘 다 재당첨 제한 주택이나 특별공급에 당첨되면 먼저 접수한 쪽만 유효해요.',
     },
     winner: {
       title: {
@@ -298,7 +298,7 @@ export default {
     change: { title: 'The times changed', added: 'none', withdrawn: 'withdrawn', seen: 'Got it' },
     clash: {
       title: 'Same winner date',
-      text: 'Winners for {{names}} are also announced on {{day}}. Applying to both can void both, so choose one.',
+      text: 'Winners for {{names}} are also announced on {{day}}. Applying to both can void both, so choose one. Spouses may both apply, but if both win a restricted home or a special supply, only the earlier application stands.',
     },
     winner: {
       title: {

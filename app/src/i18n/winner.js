@@ -10,6 +10,7 @@ export default {
     checkAnnouncement: '금액과 계좌는 공고문에서 확인하세요.',
     basis: {
       highest: '최고가 기준이에요.',
+      price: '주택형의 가격 기준이에요.',
       average: '평균가 기준이에요.',
       typed: '입력한 분양가 기준이에요.',
     },
@@ -125,6 +126,7 @@ export default {
     basis: {
       highest: "Based on the type's highest price.",
       average: "Based on the type's average price.",
+      price: "Based on the type's price.",
       typed: 'Based on the price that you typed.',
     },
     amount: {

@@ -7,6 +7,7 @@ import {
   missWarning,
 } from '@aptcal/core';
 import { useState } from 'react';
+import { useProgress } from '../../hooks/useProgress';
 import { useWords } from '../../hooks/useWords';
 import { Body, Card, Row, Strong } from '../common';
 import { MissCosts } from './MissCosts';
@@ -60,7 +61,8 @@ export function ContractWarning({ timeline, now }) {
 /** The warning after "Won". It counts down to the nearest duty until the user has signed. */
 export function WonWarning({ timeline, turn, now }) {
   const words = useWords();
-  const { text, ...duty } = describeDuty(words, turn, timeline, now);
+  const progress = useProgress(timeline.complex.id);
+  const { text, ...duty } = describeDuty(words, turn, timeline, now, progress);
   const firstContract = timeline.segments.find(({ stage }) => stage === 'contract');
   const lacksDocuments =
     kstDay(now) < firstContract?.firstDay && timeline.items.some((item) => item.documentsExpected);

@@ -8,13 +8,14 @@ import { kindText, moveInText, unknownText } from './offerWording';
 
 // Public notices have names of forty letters, which would fill the screen at a title's size.
 const LONGEST_TITLE = 15;
+const LONGEST_FIGURE = 25;
 
 function PriceLine({ complex }) {
   const words = useWords();
   const [price, size] = [priceRange(words, complex), sizeRange(complex)];
   const isRental = isForRent(complex);
   const unknown = unknownText(words.t, { [isRental ? 'rent' : 'price']: price, size });
-  const Price = isRental ? Strong : Figure;
+  const Price = isRental || price?.length > LONGEST_FIGURE ? Strong : Figure;
   return (
     <Row $spread $wrap $rowGap="none">
       {price && <Price>{price}</Price>}

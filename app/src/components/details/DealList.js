@@ -1,6 +1,6 @@
+import { formatWon } from '@aptcal/core';
 import { Fragment, useState } from 'react';
 import { useWords } from '../../hooks/useWords';
-import { formatWon } from '../../utils/formatWon';
 import { Column, Divider, Note } from '../common';
 import { Disclosure, FactRow, dottedDay, squareMetres, useFolded } from './parts';
 

@@ -2,13 +2,13 @@ import {
   MIN_DEALS,
   NEWER_HOME_YEARS,
   distinct,
+  formatWon,
   gainInWords,
   sharesGainWithFund,
   similarAreaRange,
   sizeOf,
 } from '@aptcal/core';
 import { useWords } from '../../hooks/useWords';
-import { formatWon } from '../../utils/formatWon';
 import { Body, Card, Column, Figure, Heading, Note, Row } from '../common';
 import { DealList } from './DealList';
 import { DealsChart } from './DealsChart';

@@ -1,5 +1,5 @@
+import { formatWon } from '@aptcal/core';
 import { useWords } from '../../hooks/useWords';
-import { formatWon } from '../../utils/formatWon';
 import { Card, Heading, Note } from '../common';
 import { FactRow } from './parts';
 

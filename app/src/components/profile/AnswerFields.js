@@ -1,7 +1,6 @@
-import { LIVES_WITH, PROFILE_FIELDS, REGIONS, citiesIn } from '@aptcal/core';
+import { LIVES_WITH, PROFILE_FIELDS, REGIONS, citiesIn, formatWon } from '@aptcal/core';
 import { useState } from 'react';
 import { useWords } from '../../hooks/useWords';
-import { formatWon } from '../../utils/formatWon';
 import { Callout, Column, TextField } from '../common';
 import { ChipsField, ChoiceField } from './ChoiceField';
 

@@ -1,10 +1,9 @@
-import { PROFILE_FIELDS, QUESTIONS, answeredFields, toAnswers } from '@aptcal/core';
+import { PROFILE_FIELDS, QUESTIONS, answeredFields, formatWon, toAnswers } from '@aptcal/core';
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { useNow } from '../../hooks/useNow';
 import { useWords } from '../../hooks/useWords';
 import { selectProfile } from '../../store/profile';
-import { formatWon } from '../../utils/formatWon';
 import { ActionButton, Card, Heading, LinkRow } from '../common';
 
 function fieldInBrief(t, profile, name) {

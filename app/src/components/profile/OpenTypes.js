@@ -1,7 +1,6 @@
-import { distinct, judgeUnitTypes, shortTypeName } from '@aptcal/core';
+import { distinct, formatWon, judgeUnitTypes, shortTypeName } from '@aptcal/core';
 import { useMemo } from 'react';
 import { useWords } from '../../hooks/useWords';
-import { formatWon } from '../../utils/formatWon';
 import { Body, Column, Note, Row, Strong } from '../common';
 import { VerdictPill } from './VerdictPill';
 import { shortSupplyLabel } from './supplyLabel';

@@ -1,7 +1,7 @@
+import { formatWon } from '@aptcal/core';
 import { useState } from 'react';
 import styled from 'styled-components/native';
 import { useWords } from '../../hooks/useWords';
-import { formatWon } from '../../utils/formatWon';
 import { Body, Column, Icon, Note, Row, Strong, Touchable } from '../common';
 import { VerdictPill } from './VerdictPill';
 

@@ -65,7 +65,13 @@ export function ContractStep({ number, part, timeline, terms, progress, now }) {
       <Appointments timeline={timeline} now={now} kind="contract" />
       <Appointments timeline={timeline} now={now} kind="draw" />
       {part.steps.map(({ segment }) => (
-        <SlotDays key={segment.id} complex={complex} segment={segment} now={now} />
+        <SlotDays
+          key={segment.id}
+          hideLabel={part.steps.length === 1}
+          complex={complex}
+          segment={segment}
+          now={now}
+        />
       ))}
       {!part.steps.length && (
         <Body>{t(progress.isAllotted ? 'winner.contract.ownDates' : 'schedule.noDates')}</Body>

@@ -4,7 +4,6 @@ import { useAct } from '../../hooks/useAct';
 import { useWords } from '../../hooks/useWords';
 import { ActionButton, Body, Chip, ChipRow, Note, Sheet } from '../common';
 import { Appointments } from '../complex/Appointments';
-import { SlotDays } from '../complex/SlotDays';
 import { NumberedStep } from './NumberedStep';
 import { CheckRow } from './parts';
 
@@ -80,12 +79,6 @@ export function DocumentsStep({ number, part, timeline, terms, progress, now }) 
         />
       }
     >
-      {part.isCurrent &&
-        part.steps
-          .filter(({ state }) => state !== 'ended')
-          .map(({ segment }) => (
-            <SlotDays key={segment.id} complex={complex} segment={segment} now={now} />
-          ))}
       {!part.isDone && <Appointments timeline={timeline} now={now} kind="documents" />}
       {isOpen && (
         <PapersSheet

@@ -1,4 +1,4 @@
-import { formatWon, paymentDay, paymentLabel } from '@aptcal/core';
+import { formatWon, paymentDay, paymentLabel, priceBasis } from '@aptcal/core';
 import styled from 'styled-components/native';
 import { useWords } from '../../hooks/useWords';
 import { Body, Column, Icon, Note, Row, Touchable } from '../common';
@@ -23,6 +23,8 @@ const Box = styled(Touchable)(({ theme }) => ({
   alignItems: 'center',
   justifyContent: 'center',
 }));
+
+const Shrinking = styled(Column)({ flexShrink: 1 });
 
 const Tick = ({ isOn }) => (
   <Icon name={isOn ? 'checkbox' : 'square-outline'} size={24} color="link" />
@@ -64,12 +66,12 @@ export function PaymentFacts({ payment, color = 'strong' }) {
   const notes = [paymentDay(words, payment), isByLoan && words.t('winner.payment.byLoan')];
   return (
     <Row $spread $wrap $rowGap="none">
-      <Column $gap="none">
+      <Shrinking $gap="none">
         <Body $bold $color={color}>
           {paymentLabel(words, payment) + (percent === null ? '' : ` · ${percent}%`)}
         </Body>
         <Note>{notes.filter(Boolean).join(' · ')}</Note>
-      </Column>
+      </Shrinking>
       {amount !== null && (
         <Body $bold $color={color}>
           {formatWon(amount)}
@@ -79,10 +81,10 @@ export function PaymentFacts({ payment, color = 'strong' }) {
   );
 }
 
-/** Where the amounts come from: 청약홈 gives a type's highest price, and LH its average. */
+/** Where the amounts come from. */
 export function PriceBasis({ complex, page, isTyped }) {
   const { t } = useWords();
-  const basis = isTyped ? 'typed' : complex.id.startsWith('lh-') ? 'average' : 'highest';
+  const basis = isTyped ? 'typed' : priceBasis(complex);
   const source = page ? t('winner.checkPage', { page }) : t('winner.checkAnnouncement');
   return <Note>{`${t(`winner.basis.${basis}`)} ${source}`}</Note>;
 }

@@ -20,12 +20,6 @@ const ko = {
     },
     allow: '알림 허용',
   },
-  search: {
-    label: '단지 이름 또는 지역',
-    found: '{{count}}곳',
-    nothing: '찾는 단지가 없어요. 이름을 짧게 쓰거나 초성으로 찾아보세요',
-    empty: '아직 공고가 없어요',
-  },
   settings: {
     title: '내 자격과 가점',
     delete: '내 자격 정보 삭제',
@@ -53,13 +47,6 @@ const en = {
       text: 'Eight questions narrow the announcements to yours. The answers stay on this device, and you can do it later in Settings.',
     },
     allow: 'Allow notifications',
-  },
-  search: {
-    label: 'Complex name or region',
-    found: '{{count}} complexes',
-    found_one: '1 complex',
-    nothing: 'No complex found. Try a shorter name, or its initial consonants',
-    empty: 'No announcements yet',
   },
   settings: {
     title: 'Eligibility and points',

@@ -13,7 +13,13 @@ import { selectWatchItems } from '../watch';
 import { markAlertsSeen } from './actions';
 import { tellOfChanges } from './news';
 import { reconcileAlerts } from './reconcile';
-import { STORED_ALERT_MEMORY, alertMemorySlice, deliveryChanged, deliverySlice } from './slices';
+import {
+  STORED_ALERT_MEMORY,
+  alertMemoryChanged,
+  alertMemorySlice,
+  deliveryChanged,
+  deliverySlice,
+} from './slices';
 import { noteSwitchedPast } from './switchedPast';
 
 export * from './actions';
@@ -58,6 +64,7 @@ function listen(startListening) {
     actionCreator: appWoke,
     effect: ({ payload: reason }, api) => {
       const afresh = REARMING_WAKES.includes(reason);
+      if (afresh) api.dispatch(alertMemoryChanged({ openedAt: api.extra.now() }));
       return Promise.all([
         api.dispatch(reconcileAlerts({ afresh })),
         afresh && startBackgroundRefresh(api),

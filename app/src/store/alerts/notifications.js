@@ -73,14 +73,24 @@ export const changesNotification = (words, parts, version) => ({
   parts,
 });
 
-export const renewalNotification = (words, { renewAt, uncoveredFrom }) => ({
+const askToOpen = ({ t }, at, body) => ({
   ...PLAIN,
   id: 'renewal',
   kind: 'renewal',
-  at: renewAt,
-  title: words.t('alerts.renew.title'),
-  body: words.t('alerts.renew.body', { when: words.portable.format.instant(uncoveredFrom) }),
+  at,
+  title: t('alerts.renew.title'),
+  body,
 });
+
+export const renewalNotification = (words, { renewAt, uncoveredFrom }) =>
+  askToOpen(
+    words,
+    renewAt,
+    words.t('alerts.renew.body', { when: words.portable.format.instant(uncoveredFrom) }),
+  );
+
+export const stayAwakeNotification = (words, at) =>
+  askToOpen(words, at, words.t('alerts.renew.unused'));
 
 /** It takes a closing alert's own route, so that it fails where one would. */
 export const testNotification = (words, at) => ({

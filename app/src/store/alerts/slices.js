@@ -12,6 +12,8 @@ const AlertMemorySchema = v.object({
   hasOfferedBatteryHelp: v.boolean(),
   // Being allowed to run in the background is no proof that the system ever starts a run.
   ranInBackgroundAt: v.optional(v.nullable(v.number()), null),
+  // A background run does not keep the app from being put to sleep. Only the user does.
+  openedAt: v.optional(v.nullable(v.number()), null),
 });
 
 export const STORED_ALERT_MEMORY = {
@@ -30,6 +32,7 @@ export const alertMemorySlice = createSlice({
     hasAskedPermission: false,
     hasOfferedBatteryHelp: false,
     ranInBackgroundAt: null,
+    openedAt: null,
   },
   reducers: {
     alertMemoryChanged: (memory, { payload }) => ({ ...memory, ...payload }),

@@ -1,11 +1,12 @@
-import { HOUR, armingWindow } from '@aptcal/core';
+import { HOUR, armingWindow, stayAwakeTime } from '@aptcal/core';
 import { selectIsStorageUnreadable } from '../persistence/storageSlice';
 import { selectWords } from '../preferences';
 import { GIVING_WAY, wantedForSearches } from '../searches/notifications';
 import { selectIsUnopened, selectNotifiesOfNotices } from '../searches/selectors';
 import { selectWatchItem } from '../watch';
 import { selectInstants, selectStars } from './selectors';
-import { alertsNotification, renewalNotification } from './notifications';
+import { alertsNotification, renewalNotification, stayAwakeNotification } from './notifications';
+import { selectAlertMemory } from './slices';
 
 /** iOS rejects a date that has passed by the time it is read, and Android silently drops it. */
 export const ARMING_MARGIN = 3000;
@@ -50,7 +51,10 @@ export function compareWithPhone(state, listed, now) {
   const wanted = window.armed.map((instant) =>
     alertsNotification(words, instant, selectStars(state)),
   );
-  if (window.renewAt) wanted.push(renewalNotification(words, window));
+  const wakeAt = stayAwakeTime(window.armed, selectAlertMemory(state).openedAt ?? now, now);
+  if (wakeAt && wakeAt < (window.renewAt ?? Infinity)) {
+    wanted.push(stayAwakeNotification(words, wakeAt));
+  } else if (window.renewAt) wanted.push(renewalNotification(words, window));
   wanted.push(...wantedForSearches(state, window, from, now));
 
   const wantedIds = new Set(wanted.map(({ id }) => id));

@@ -1,6 +1,7 @@
-import { MAX_STARS, isAtStake, kstIso, replayOutbox } from '@aptcal/core';
+import { MAX_STARS, kstIso, replayOutbox } from '@aptcal/core';
 import { selectIsStorageUnreadable } from '../persistence/storageSlice';
 import { selectAllProgress, settingsChanged } from '../preferences';
+import { selectIsAtStake } from '../stakes';
 import { takingTurns } from '../takingTurns';
 import { classifyFailure } from './failures';
 import { selectOutbox, selectUserId } from './selectors';
@@ -14,9 +15,7 @@ const MAX_ROUNDS = 8;
 const syncingUser = (state) => (selectIsStorageUnreadable(state) ? null : selectUserId(state));
 
 const selectAtStakeIds = (state, now) =>
-  Object.entries(selectAllProgress(state))
-    .filter(([, progress]) => isAtStake(progress, now))
-    .map(([complexId]) => complexId);
+  Object.keys(selectAllProgress(state)).filter((id) => selectIsAtStake(state, id, now));
 
 /** Reads the list, replays the outbox on it and writes it back. Resolves to a problem, or null. */
 async function exchange(

@@ -91,9 +91,16 @@ function missingDocuments(periods, readings) {
   const fitting = withoutParts(ofKind(readings, 'documents')).filter((each) =>
     fitsBetween(periods, each),
   );
+  if (lacksSomeDocuments(readings)) return [];
+  const periodOf = ({ from, to, page }) => ({ stage: 'documents', from, to, page });
   const reading = agreed(fitting, datesKey);
-  return reading && !lacksSomeDocuments(readings)
-    ? [{ stage: 'documents', from: reading.from, to: reading.to, page: reading.page }]
+  if (reading) return [periodOf(reading)];
+  // Online and in person may each have days of their own.
+  const both = CHANNELS.map((channel) => agreed(onChannel(fitting, channel), datesKey));
+  if (both.includes(undefined)) return [];
+  const known = [...both, overallRange(both)];
+  return fitting.every((each) => known.some(hasDatesOf(each)))
+    ? both.map((each) => ({ ...periodOf(each), channel: each.channel }))
     : [];
 }
 

@@ -146,6 +146,19 @@ test('a document period is added with its page when the other dates agree', () =
   assert.equal(added.page, 7);
 });
 
+test('documents handed in online and in person on different days become two periods', () => {
+  const periods = [
+    ...SAME_NOTICE,
+    reading('documents', '3.25~3.26', 'online'),
+    reading('documents', '3.27~3.29', 'inPerson'),
+  ];
+  const added = applyFindings(SALE, { periods }).filter(({ stage }) => stage === 'documents');
+  assert.deepEqual(added.map(({ channel, from, to }) => [channel, from, to]).sort(), [
+    ['inPerson', '2027-03-27', '2027-03-29'],
+    ['online', '2027-03-25', '2027-03-26'],
+  ]);
+});
+
 for (const [name, periods] of [
   [
     'another stage’s dates differ',

@@ -59,6 +59,7 @@ export function applyhomeFacts(kind, row, unorderedTypes) {
       speculationZone: parseFlag(row.SPECLT_RDN_EARTH_AT),
       adjustmentZone: parseFlag(row.MDAT_TRGET_AREA_SECD),
       priceCapped: parseFlag(row.PARCPRC_ULS_AT),
+      inPublicHousingDistrict: parseFlag(row.PUBLIC_HOUSE_EARTH_AT),
     },
     periods: [
       ...applications,

@@ -30,7 +30,13 @@ const StoredUnitType = v.strictObject({
   ...v.pick(UnitTypeSchema, ['name', 'areaM2', 'units', 'price']).entries,
 });
 
-const FLAGS = ['national', 'speculationZone', 'adjustmentZone', 'priceCapped'];
+const FLAGS = [
+  'national',
+  'speculationZone',
+  'adjustmentZone',
+  'priceCapped',
+  'inPublicHousingDistrict',
+];
 const CONTACTS = ['phone', 'website', 'builder', 'moveInMonth'];
 
 export const FactsSchema = v.strictObject({

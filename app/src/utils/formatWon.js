@@ -1,1 +1,0 @@
-export { formatWon } from '@aptcal/core';
