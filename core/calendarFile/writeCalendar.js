@@ -41,6 +41,23 @@ const toComponent = (event) => [
   event.alarms.map((at) => toAlarm(event, at)),
 ];
 
+// A calendar must hold a component, so an empty one holds its zone.
+const SEOUL = [
+  'vtimezone',
+  [text('tzid', 'Asia/Seoul')],
+  [
+    [
+      'standard',
+      [
+        ['dtstart', {}, 'date-time', '1970-01-01T00:00:00'],
+        ['tzoffsetfrom', {}, 'utc-offset', '+09:00'],
+        ['tzoffsetto', {}, 'utc-offset', '+09:00'],
+      ],
+      [],
+    ],
+  ],
+];
+
 /** The iCalendar text for the events of `listEvents`. */
 export function writeCalendar({ t }, events) {
   const head = [
@@ -51,5 +68,5 @@ export function writeCalendar({ t }, events) {
     ['refresh-interval', { value: 'DURATION' }, 'unknown', REFRESH_EVERY],
     ['x-published-ttl', {}, 'unknown', REFRESH_EVERY],
   ];
-  return ICAL.stringify(['vcalendar', head, events.map(toComponent)]);
+  return ICAL.stringify(['vcalendar', head, events.length ? events.map(toComponent) : [SEOUL]]);
 }

@@ -18,6 +18,7 @@ export default {
     },
     reserveNumber: '예비 {{number}}번',
     clash: '발표일 겹침',
+    conflict: '당첨으로 제한',
     alertsOf: '{{name}} 알림 설정',
     nextAlert: {
       spoken: '다음 알림 {{when}}',
@@ -55,6 +56,7 @@ export default {
     },
     reserveNumber: 'Reserve no. {{number}}',
     clash: 'Date clash',
+    conflict: 'Affected by your win',
     alertsOf: 'Alerts for {{name}}',
     nextAlert: {
       spoken: 'Next alert {{when}}',

@@ -89,10 +89,10 @@ async function attempt(command, onCall) {
 }
 
 /**
- * Resolves to `{release}`, or to `{server}` with an open line if `aptcal serve` holds the folder.
- * Any other holder is waited for. While the lock is held, `onCall` gets each caller's line.
+ * Resolves to `{release}`, or to `{holder}` with an open line if the folder is held by one of the
+ * commands in `handsTo`. Any other is waited for. While it is held, `onCall` gets each caller's line.
  */
-export async function lockFolder({ dataDir, command, onCall }) {
+export async function lockFolder({ dataDir, command, onCall, handsTo = ['serve'] }) {
   try {
     mkdirSync(path.join(dataDir, SOCKETS), { recursive: true, mode: 0o700 });
     // A socket's path holds about 100 bytes, so it is given relative to the folder.
@@ -100,7 +100,7 @@ export async function lockFolder({ dataDir, command, onCall }) {
     for (;;) {
       const { release, holder, line } = (await attempt(command, onCall)) ?? {};
       if (release) return { release };
-      if (holder?.command === 'serve') return { server: { pid: holder.pid, ...line } };
+      if (handsTo.includes(holder?.command)) return { holder: { ...holder, ...line } };
       if (holder) {
         console.log(`Waiting for aptcal ${holder.command} (process ${holder.pid}) to finish.`);
         await line.receive();

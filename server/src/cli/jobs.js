@@ -45,15 +45,13 @@ export async function runJob(job, { db, settings, runImport }, print) {
 }
 
 /** Runs a job in this process, where no server takes it over. */
-export async function runAlone(job, settings) {
+export async function runAlone(job, settings, guests) {
   const database = await openDatabase(settings);
   try {
     const runImport = createImporter({ database, settings }).run;
-    return await runJob(
-      { ...job, isAlone: true },
-      { db: database.db, settings, runImport },
-      console.log,
-    );
+    const run = (one, print) =>
+      runJob({ ...one, isAlone: true }, { db: database.db, settings, runImport }, print);
+    return await guests.during(run, () => run(job, console.log));
   } finally {
     await database.close();
   }

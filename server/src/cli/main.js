@@ -3,29 +3,36 @@ import { OperatorError, describeError } from '../errors.js';
 import { readSettings, withEnvFile } from '../settings.js';
 import { USAGE, UsageError, readJob } from './arguments.js';
 import { lockFolder } from './folderLock.js';
-import { handOver } from './handOver.js';
+import { createGuests, handOver } from './handOver.js';
 
-async function runHere(job, settings) {
+async function runHere(job, settings, guests) {
   if (job.command === 'backup') return (await import('./backup.js')).backUpAlone(job, settings);
   if (job.command === 'restore') return (await import('./backup.js')).restore(job, settings);
-  return (await import('./jobs.js')).runAlone(job, settings);
+  return (await import('./jobs.js')).runAlone(job, settings, guests);
 }
 
 async function runOnce(job, settings) {
   const { dataDir, databaseUrl } = settings;
-  const lock = databaseUrl ? null : await lockFolder({ dataDir, command: job.command });
-  if (lock?.server && job.command === 'restore') {
-    lock.server.close();
+  // A whole import can take minutes, so it takes over the import of one complex, as a server does.
+  const guests = createGuests(settings);
+  const command = job.complexId ? 'import --complex' : job.command;
+  const handsTo = job.complexId ? ['serve', 'import'] : ['serve'];
+  const { holder, release } = databaseUrl
+    ? {}
+    : await lockFolder({ dataDir, command, handsTo, onCall: guests.admit });
+  if (!holder) return runHere(job, settings, guests).finally(release);
+  if (job.command === 'restore') {
+    holder.close();
     throw new OperatorError(
-      `aptcal serve (process ${lock.server.pid}) is using ${dataDir}. Stop it first.`,
+      `aptcal serve (process ${holder.pid}) is using ${dataDir}. Stop it first.`,
     );
   }
-  if (lock?.server) return handOver(lock.server, job, settings);
-  try {
-    return await runHere(job, settings);
-  } finally {
-    lock?.release();
-  }
+  const exitCode = await handOver(holder, job, settings);
+  if (exitCode !== null) return exitCode;
+  if (holder.command !== 'serve') return runOnce(job, settings);
+  throw new OperatorError(
+    'The server stopped before the job was done. What it had saved is kept: run the command again.',
+  );
 }
 
 /** Resolves to the exit code: 0 for success, 1 for a failure, 2 for a mistake in the arguments. */

@@ -96,10 +96,10 @@ async function serveWithLock(settings, log) {
   const onCall = (line) => takeOver(line, async (...job) => (await jobRunner)(...job), settings);
 
   const lock = databaseUrl ? null : await lockFolder({ dataDir, command: 'serve', onCall });
-  if (lock?.server) {
-    lock.server.close();
+  if (lock?.holder) {
+    lock.holder.close();
     throw new OperatorError(
-      `Another aptcal serve (process ${lock.server.pid}) is using ${dataDir}. ` +
+      `Another aptcal serve (process ${lock.holder.pid}) is using ${dataDir}. ` +
         'Stop it, choose another DATA_DIR, or set DATABASE_URL to run replicas.',
     );
   }

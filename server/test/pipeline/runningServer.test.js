@@ -1,4 +1,4 @@
-// Imports that are handed to a real server while its own is under way.
+// Imports that are handed to a real server or command while its own is under way.
 import assert from 'node:assert/strict';
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
@@ -7,9 +7,9 @@ import { getJson } from '../support/client.js';
 import { FILE, PAGE, announcement, link } from '../support/inventedAnnouncement.js';
 import { startInventedPortal } from '../support/inventedPortal.js';
 import { apartmentRow } from '../support/inventedRows.js';
-import { eventually, startServer } from '../support/server.js';
+import { eventually, makeTempDir, removeDir, runCommand, startServer } from '../support/server.js';
 
-test('one complex is imported while the downloads are stuck, and a mistake exits with 1', async (t) => {
+async function startStuckPortal(t) {
   const portal = await startInventedPortal();
   t.after(portal.close);
   portal.tables.getAPTLttotPblancDetail = [apartmentRow('1')];
@@ -17,9 +17,28 @@ test('one complex is imported while the downloads are stuck, and a mistake exits
   const held = [];
   portal.fault = ({ searchParams }, response) =>
     searchParams.get('houseManageNo') === '1' && held.push(response) > 0;
-  const server = await startServer({
-    env: { PORTAL_BASE_URL: portal.url, PORTAL_SERVICE_KEY: 'made-up' },
-  });
+  return { portal, held, env: { PORTAL_BASE_URL: portal.url, PORTAL_SERVICE_KEY: 'made-up' } };
+}
+
+test('with no server, one complex is imported beside a whole import that is stuck', async (t) => {
+  const { portal, held, env } = await startStuckPortal(t);
+  env.DATA_DIR = await makeTempDir();
+  t.after(() => removeDir(env.DATA_DIR));
+  const all = runCommand(['import'], env);
+  await eventually(() => held.length);
+
+  portal.tables.getAPTLttotPblancDetail.push(apartmentRow('2'));
+  const one = await runCommand(['import', '--complex', 'applyhome-2'], env);
+  assert.equal(one.code, 0, one.output);
+  assert.doesNotMatch(one.output, /Waiting/);
+  portal.fault = null;
+  held[0].end();
+  assert.equal((await all).code, 0);
+});
+
+test('one complex is imported while the downloads are stuck, and a mistake exits with 1', async (t) => {
+  const { portal, held, env } = await startStuckPortal(t);
+  const server = await startServer({ env });
   t.after(server.stop);
   await eventually(() => held.length);
 

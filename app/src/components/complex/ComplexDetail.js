@@ -8,7 +8,7 @@ import { useTerms } from '../../hooks/useTerms';
 import { useTurn } from '../../hooks/useTurn';
 import { useWords } from '../../hooks/useWords';
 import { ContentBanner } from '../calendar/ContentBanner';
-import { Column, Fill, Heading, IconButton, Row } from '../common';
+import { Column, Fill, Heading, Row } from '../common';
 import { ActionBar } from './ActionBar';
 import { CostTab, EligibilityTab, SummaryTab } from './DetailTabs';
 import { HeaderActions } from './HeaderActions';
@@ -48,16 +48,9 @@ function useTypeChoice(terms, progress) {
 
 /**
  * A complex's page. Under a route, that keeps the `tab` and shows the name once `onNameHidden` says
- * so. `embedded` beside a list, it does both itself, and with `onClose` has a close button.
+ * so. `embedded` beside a list, it does both itself.
  */
-export function ComplexDetail({
-  timeline,
-  embedded,
-  tab: linkedTab,
-  onTabChange,
-  onNameHidden,
-  onClose,
-}) {
+export function ComplexDetail({ timeline, embedded, tab: linkedTab, onTabChange, onNameHidden }) {
   const { t } = useWords();
   const { complex } = timeline;
   const now = useNow();
@@ -107,9 +100,6 @@ export function ComplexDetail({
             {isNameHidden && <Heading numberOfLines={1}>{complex.name}</Heading>}
           </Column>
           <HeaderActions complex={complex} />
-          {onClose && (
-            <IconButton icon="close" label={t('calendar.closeComplex')} onPress={onClose} />
-          )}
         </TopBar>
       )}
       <TabbedPage

@@ -6,6 +6,7 @@ import { UpcomingAlerts } from '../alerts/UpcomingAlerts';
 import { Column, Row, SwitchRow } from '../common';
 import { ClashCallout } from '../complex/StatusCallouts';
 import { OfferFacts } from '../schedule/OfferFacts';
+import { WinConflictCallout } from '../winner/WinConflictCallout';
 
 const Drawer = styled(Column).attrs({ $gap: 'sm' })(({ theme }) => ({
   padding: `0 ${theme.gutter}px ${theme.space.lg}px`,
@@ -21,6 +22,7 @@ export function StarAlerts({ complex, timeline, watchItem: { complexId, enabledE
     <Drawer>
       {timeline && <OfferFacts words={words} timeline={timeline} />}
       <ClashCallout complex={complex} />
+      <WinConflictCallout complex={complex} />
       <Row $wrap $gap="xxl" $rowGap="none">
         {WATCH_EVENTS.map((event) => (
           <SwitchCell key={event}>

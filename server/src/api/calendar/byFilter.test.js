@@ -80,6 +80,11 @@ test('takes each filter as a list, with the values of /complexes', async () => {
   }
 });
 
+test('a calendar with no match still holds a component, as the format requires', async () => {
+  const { body } = await ask('region=제주');
+  assert.match(body, /BEGIN:VTIMEZONE\r\nTZID:Asia\/Seoul\r\n.*TZOFFSETTO:\+0900/s);
+});
+
 test("the app's link gives what the app's filters show", async () => {
   const filters = fc.record({
     regions: fc.subarray(['서울', '경기', '인천']),

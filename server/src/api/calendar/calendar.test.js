@@ -183,7 +183,7 @@ test('any name and group survives an independent parser, in lines of at most 75 
     const { body } = await get(ADDRESS);
     assert.deepEqual(
       parse(body).map(({ summary }) => summary),
-      [`${name} · 신청 접수 · ${audience} · 시간 미공개`],
+      [`${name} · 신청 접수 · ${audience} · 시간은 공고문 확인`],
     );
     for (const line of body.split('\r\n'))
       assert.ok(Buffer.byteLength(line) <= 75 && !line.includes('\n'));
