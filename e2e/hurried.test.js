@@ -77,6 +77,7 @@ test('the countdown turns into the result where it stands, and "I won" is one ac
   await button(page, 'Unstar 가온숲 1단지').click();
   await sees(page.getByRole('dialog'), 'Remove this star?');
   await button(page, 'Cancel').click();
+  await page.clock.runFor(500);
   await button(page, 'I have signed').click();
   await shown(page, 'won-warning').waitFor({ state: 'detached' });
   assert.equal(await shown(page, 'contract-warning').count(), 0);
