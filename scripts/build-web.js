@@ -14,6 +14,7 @@ const CONFIG = [
   'app/babel.config.js',
   'app/metro.config.js',
 ];
+const SCRIPT_QUALITY = Number(process.env.BROTLI_QUALITY ?? 11);
 const COMPRESSIBLE = /\.(js|html|json|ttf|svg|css)$/;
 
 const output = path.resolve(process.env.WEB_ROOT ?? path.join(ROOT, 'app/dist'));
@@ -29,7 +30,7 @@ function fingerprint() {
     ...SOURCES.flatMap((folder) => filesIn(path.join(ROOT, folder))),
     ...CONFIG.map((file) => path.join(ROOT, file)),
   ].filter((file) => !file.endsWith('.test.js'));
-  const hash = createHash('sha256');
+  const hash = createHash('sha256').update(String(SCRIPT_QUALITY));
   for (const file of files.sort())
     hash.update(path.relative(ROOT, file)).update(readFileSync(file));
   return hash.digest('hex');
@@ -37,7 +38,7 @@ function fingerprint() {
 
 function compress(file) {
   const bytes = readFileSync(file);
-  const quality = file.endsWith('.js') ? Number(process.env.BROTLI_QUALITY ?? 11) : 5;
+  const quality = file.endsWith('.js') ? SCRIPT_QUALITY : 5;
   const params = { [constants.BROTLI_PARAM_QUALITY]: quality };
   writeFileSync(`${file}.br`, brotliCompressSync(bytes, { params }));
   writeFileSync(`${file}.gz`, gzipSync(bytes, { level: 9 }));
