@@ -68,6 +68,11 @@ const APP_ZONES = APP_LAYERS.slice(0, -1).map((target, index) => ({
   from: APP_LAYERS.slice(index + 1),
 }));
 
+const STRAY_SPACE = {
+  selector: ':matches(JSXElement, JSXFragment) > JSXExpressionContainer > Literal[value=" "]',
+  message: 'Text outside a Text is an error on phones, which the web hides. Put it in the string.',
+};
+
 const STYLE_RULES = [
   {
     selector: "JSXAttribute[name.name='style'] Property[value.type='Literal']",
@@ -181,7 +186,7 @@ export default [
   {
     files: ['app/src/**'],
     ignores: [...TESTS, 'app/src/theme/**'],
-    rules: { 'no-restricted-syntax': ['error', LOCAL_TIME, ...STYLE_RULES] },
+    rules: { 'no-restricted-syntax': ['error', LOCAL_TIME, STRAY_SPACE, ...STYLE_RULES] },
   },
   {
     files: ['app/src/services/**'],

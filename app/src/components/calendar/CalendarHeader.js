@@ -58,7 +58,6 @@ export function CalendarHeader({ month, onPage, onToday }) {
           <Clock />
         </Name>
         <Row $gap="none">
-          {' '}
           <IconButton
             repeats
             icon="chevron-back"

@@ -17,7 +17,7 @@ export function ResultHeader({ timeline, progress, turn, now }) {
     <>
       {timeline.complex.status !== 'cancelled' && (
         <Row $wrap $rowGap="none">
-          <Title>{t(`complex.chosen.${status}`)}</Title>
+          <Title maxFontSizeMultiplier={1.4}>{t(`complex.chosen.${status}`)}</Title>
           <Note>{own.filter(Boolean).join(' · ')}</Note>
         </Row>
       )}

@@ -53,7 +53,6 @@ function ResultLine({ complex, result, columns, points }) {
     rate: <Body $right>{rateText(t, result)}</Body>,
     cutoff: (
       <>
-        {' '}
         <Body $bold $color="strong">
           {result.cutoffPoints ?? NOTHING}
         </Body>
