@@ -12,6 +12,9 @@ export function groupedBy(values, keyOf) {
 
 export const distinct = (values) => [...new Set(values)];
 
+/** For plain data whose keys come in one order. */
+export const isAlike = (one, other) => JSON.stringify(one) === JSON.stringify(other);
+
 const MOST_REMEMBERED = 20_000;
 
 /** A calendar converts and words the same few hundred days over and over. */

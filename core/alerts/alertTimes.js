@@ -1,12 +1,17 @@
 // The instants that the rows of ALERT_TYPES use. Each takes a segment and its complex's situation.
-import { isPostedAtMidnight, openDays, shortlistCarriers, spansOn } from '../schedule/index.js';
+import {
+  isPostedAtMidnight,
+  openDays,
+  shortlistCarriers,
+  spansOn,
+  withTask,
+} from '../schedule/index.js';
 import { DAY, HOUR, kstDay, kstInstant } from '../time/index.js';
 
 const DAYS_AT_EACH_END = 3;
 
 const nineOClock = (day) => kstInstant(day) + 9 * HOUR;
 const endOfDay = (day) => kstInstant(day) + DAY;
-const withTask = (segments, ...tasks) => segments.filter(({ task }) => tasks.includes(task));
 
 export const dayBeforeFirst = ({ firstDay }) => nineOClock(firstDay) - DAY;
 export const dayBeforeLast = ({ lastDay }) => nineOClock(lastDay) - DAY;

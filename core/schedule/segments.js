@@ -203,3 +203,5 @@ export const dayRange = (segments) =>
     : null;
 
 export const coveredDays = (items) => dayRange(toSegments(items));
+
+export const withTask = (segments, ...tasks) => segments.filter(({ task }) => tasks.includes(task));

@@ -1,4 +1,5 @@
 // The steps that no schedule holds: they come from the user, or from the terms once they apply.
+import { distinct } from '../collections.js';
 import { toSegments } from '../schedule/index.js';
 import { kstInstant, kstIso } from '../time/index.js';
 import { listPayments } from '../winning/index.js';
@@ -48,7 +49,7 @@ export function termMoves(timeline, progress, oldTerms, newTerms, now) {
     termSegments(timeline, { terms, progress }),
   );
   const find = (segments, id) => segments.find((segment) => segment.id === id) ?? null;
-  return [...new Set([...news, ...olds].map(({ id }) => id))]
+  return distinct([...news, ...olds].map(({ id }) => id))
     .map((id) => ({ before: find(olds, id), after: find(news, id) }))
     .filter(
       ({ before, after }) =>

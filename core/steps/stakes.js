@@ -1,11 +1,9 @@
 // What the user stands to lose in a complex, and so when to warn or to ask first.
-import { toSegments } from '../schedule/index.js';
+import { toSegments, withTask } from '../schedule/index.js';
 import { kstDay } from '../time/index.js';
 import { isSettled, listPayments } from '../winning/index.js';
 import { listSteps } from './listSteps.js';
 import { hasResult, isFinished } from './progress.js';
-
-const withTask = (segments, wanted) => segments.filter(({ task }) => task === wanted);
 
 /** While it is, its star and its contract switch go only after a question. */
 export function isAtStake(progress, now, { items = [], terms } = {}) {

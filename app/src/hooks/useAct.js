@@ -1,7 +1,12 @@
-import { MAX_STARS, describeAlert, distinct, kstIso } from '@aptcal/core';
+import { MAX_STARS, describeAlert, distinct } from '@aptcal/core';
 import { useStore } from 'react-redux';
 import { requestAct } from '../store/acts';
-import { prepareForAlerts, selectComplexPlan, selectSilencers, selectStars } from '../store/alerts';
+import {
+  prepareForAlerts,
+  selectComingAlerts,
+  selectSilencers,
+  selectStars,
+} from '../store/alerts';
 import { selectWords } from '../store/preferences';
 import { showToast } from '../utils/showToast';
 
@@ -10,8 +15,7 @@ function newStarText(state, complexId, now) {
   const words = selectWords(state);
   const { t, format } = words;
   const star = selectStars(state).get(complexId);
-  const present = kstIso(now);
-  const alerts = selectComplexPlan(state, complexId).filter(({ fireAt }) => fireAt > present);
+  const alerts = selectComingAlerts(state, complexId, now);
   const [silencer] = selectSilencers(state, complexId, now);
   if (silencer === 'permission' || (silencer && !alerts.length)) {
     return t('alerts.star.silenced', { cause: t(`alerts.silencer.${silencer}.text`) });

@@ -1,9 +1,9 @@
-import { WATCH_EVENTS, addDays, kstDay, kstIso, kstTime } from '@aptcal/core';
+import { WATCH_EVENTS, addDays, kstDay, kstTime } from '@aptcal/core';
 import { shallowEqual, useSelector } from 'react-redux';
 import { useWords } from '../../hooks/useWords';
 import {
   selectArmedInstants,
-  selectComplexPlan,
+  selectComingAlerts,
   selectIsPermissionMissing,
   selectSilencers,
 } from '../../store/alerts';
@@ -20,8 +20,7 @@ function selectIsHeldBySwitch(state, { complexId, enabledEvents }, now) {
 }
 
 function selectNextAlert(state, watchItem, now) {
-  const present = kstIso(now);
-  const next = selectComplexPlan(state, watchItem.complexId).find(({ fireAt }) => fireAt > present);
+  const [next] = selectComingAlerts(state, watchItem.complexId, now);
   const isHeld = selectIsHeldBySwitch(state, watchItem, now);
   if (!next) return { trouble: isHeld ? 'switchedOff' : null };
   if (selectIsPermissionMissing(state)) return { trouble: 'denied' };

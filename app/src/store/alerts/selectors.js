@@ -63,6 +63,11 @@ const selectPlanByComplex = createSelector([selectPlan], (plan) =>
 export const selectComplexPlan = (state, complexId) =>
   selectPlanByComplex(state).get(complexId) ?? NONE;
 
+export function selectComingAlerts(state, complexId, now) {
+  const present = kstIso(now);
+  return selectComplexPlan(state, complexId).filter(({ fireAt }) => fireAt > present);
+}
+
 /** By complex id, for each star whose schedule is known: `{timeline, progress, terms, clash, conflict}`. */
 export const selectStars = createSelector(
   [selectStarredTimelines, selectAllProgress, selectAllTerms],
@@ -129,8 +134,7 @@ export function selectSilencers(state, complexId, now) {
   if (!star) return NONE;
   const watchItem = selectWatchItem(state, complexId);
   const silencers = findSilencers({ ...star, watchItem, settings: selectSettings(state), now });
-  const present = kstIso(now);
-  const hasAlerts = selectComplexPlan(state, complexId).some(({ fireAt }) => fireAt > present);
+  const hasAlerts = selectComingAlerts(state, complexId, now).length > 0;
   return hasAlerts && selectIsPermissionMissing(state) ? ['permission', ...silencers] : silencers;
 }
 
@@ -142,9 +146,8 @@ export const selectSilence = createSelector(
   [(state) => state, (state, now) => now],
   (state, now) => {
     const { dayBeforeOn, atEndOn } = selectSettings(state);
-    const present = kstIso(now);
     const stars = [...selectStars(state).keys()]
-      .filter((id) => !selectComplexPlan(state, id).some(({ fireAt }) => fireAt > present))
+      .filter((id) => !selectComingAlerts(state, id, now).length)
       .map((complexId) => ({ complexId, causes: selectSilencers(state, complexId, now) }))
       .filter(({ causes }) => causes.includes('starSwitch') && !causes.includes('answer'))
       .map(({ complexId }) => ({ complexId, causes: ['starSwitch'] }));

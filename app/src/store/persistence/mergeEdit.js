@@ -1,13 +1,13 @@
-const isRecord = (value) => typeof value === 'object' && value !== null && !Array.isArray(value);
+import { distinct, isAlike } from '@aptcal/core';
 
-const isAlike = (one, other) => JSON.stringify(one) === JSON.stringify(other);
+const isRecord = (value) => typeof value === 'object' && value !== null && !Array.isArray(value);
 
 const byIdentity = (list) => new Map(list.map((item) => [item?.id ?? JSON.stringify(item), item]));
 
 const byKey = (record) => new Map(Object.entries(record));
 
 function mergeEntries(before, after, theirs) {
-  return [...new Set([...theirs.keys(), ...after.keys()])]
+  return distinct([...theirs.keys(), ...after.keys()])
     .map((key) => [key, mergeEdit(before.get(key), after.get(key), theirs.get(key))])
     .filter(([, value]) => value !== undefined);
 }

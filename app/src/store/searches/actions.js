@@ -1,4 +1,4 @@
-import { MAX_SEARCHES, lookForNotices } from '@aptcal/core';
+import { MAX_SEARCHES, isAlike, lookForNotices } from '@aptcal/core';
 import { selectTimelines } from '../content';
 import { selectJudge } from '../profile';
 import { selectStarredIds } from '../watch';
@@ -26,7 +26,7 @@ export const lookForNewNotices =
     const memory = selectSearchMemory(state);
     if (!memory.saved.length || !hasContent(state)) return;
     const after = lookForNotices(memory, selectTimelines(state), selectJudge(state), now());
-    const hasChanged = (key) => JSON.stringify(after[key]) !== JSON.stringify(memory[key]);
+    const hasChanged = (key) => !isAlike(after[key], memory[key]);
     if (Object.keys(after).some(hasChanged)) dispatch(noticesLookedFor(after));
     // A star has alerts of its own.
     dispatch(markNoticesSeen(selectStarredIds(state)));

@@ -1,4 +1,4 @@
-import { TermsSchema, tolerant } from '@aptcal/core';
+import { TermsSchema, isAlike, tolerant } from '@aptcal/core';
 import { createSlice, original } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 import { changeSeen } from '../content';
@@ -36,13 +36,13 @@ export const termsSlice = createSlice({
         const payments = record.payments ?? kept?.payments ?? null;
         const reserveDraw = record.reserveDraw ?? kept?.reserveDraw ?? null;
         const fresh = { ...record, payments, reserveDraw };
-        if (JSON.stringify(fresh) === JSON.stringify(kept)) continue;
+        if (isAlike(fresh, kept)) continue;
         terms.byId[id] = fresh;
         if (!kept || !waitingIds.includes(id) || datesKey(kept) === datesKey(fresh)) continue;
         terms.lastSeen[id] ??= kept;
         terms.lastTold[id] ??= kept;
       }
-      if (etags && JSON.stringify(etags) !== JSON.stringify(terms.etags)) terms.etags = etags;
+      if (etags && !isAlike(etags, terms.etags)) terms.etags = etags;
     },
     termsDropped(terms, { payload: complexIds }) {
       for (const id of complexIds) for (const name of PER_COMPLEX) delete terms[name][id];

@@ -4,6 +4,7 @@ import {
   RandomIdField,
   WatchItemSchema,
   applyWatchChange,
+  isAlike,
   isSameStar,
   numberOutbox,
   outboxAfter,
@@ -39,8 +40,6 @@ export const STORED_WATCH = {
 
 const enqueue = (watch, change) =>
   (watch.outboxes[watch.owner] ??= []).push({ number: null, change });
-
-const isAlike = (one, other) => JSON.stringify(one) === JSON.stringify(other);
 
 /** Keeps the identity of whatever is unchanged, so that a sync with no news redraws nothing. */
 function setItems(watch, items) {
