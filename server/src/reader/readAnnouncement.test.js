@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { deflateSync } from 'node:zlib';
+import { constants, deflateRawSync, deflateSync } from 'node:zlib';
 import fc from 'fast-check';
 import * as v from 'valibot';
 import { ScoreTableSchema, SummarySchema, isDay } from '#core';
@@ -25,6 +25,15 @@ test('reads in a worker, gives plain data, and leaves the bytes with the caller'
 const picture = deflateSync('q 595 0 0 842 0 0 cm BI /W 1 /H 1 /BPC 8 /CS /G ID \x7f EI Q');
 const drawing = (commands) =>
   writeRawPdf([deflateSync(`BT /F 9 Tf 40 700 Td <ac00> Tj ${commands}`)]);
+
+/** A gigabyte of spaces, so far past the limit that memory freed meanwhile cannot hide it. */
+function hugeStream() {
+  const megabyte = Buffer.alloc(2 ** 20, ' ');
+  const unfinished = { finishFlush: constants.Z_FULL_FLUSH };
+  const more = Array(1023).fill(deflateRawSync(megabyte, unfinished));
+  return Buffer.concat([deflateSync(megabyte, unfinished), ...more, deflateRawSync('')]);
+}
+
 const DAMAGED = /corrupt: page 1 is damaged/;
 
 for (const [name, bytes, message, limits] of [
@@ -45,7 +54,7 @@ for (const [name, bytes, message, limits] of [
   ['a PDF that fills the heap', ANNOUNCEMENT, /too much memory/, { heapMb: 8 }],
   [
     'a stream that inflates past the limit',
-    writeRawPdf([deflateSync(Buffer.alloc(2 ** 27, ' '))]),
+    writeRawPdf([hugeStream()]),
     /too much memory/,
     { growthMb: 96 },
   ],

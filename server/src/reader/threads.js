@@ -12,11 +12,18 @@ export class TooMuchMemory extends Error {
 
 const living = new Set();
 const idle = new Set();
-/** The process's memory when it last had no threads. */
-let memoryAtRest;
+/** The least memory that the process has held since it last had no threads. */
+let leastMemory;
+
+/** Counted from the least, since garbage that is freed during a reading would hide its growth. */
+function growthInMemory() {
+  const memory = process.memoryUsage.rss();
+  leastMemory = Math.min(leastMemory, memory);
+  return memory - leastMemory;
+}
 
 function startThread(heapMb) {
-  if (!living.size) memoryAtRest = process.memoryUsage.rss();
+  if (!living.size) leastMemory = process.memoryUsage.rss();
   const worker = new Worker(new URL('./worker.js', import.meta.url), {
     resourceLimits: { maxOldGenerationSizeMb: heapMb },
     // pdf.js would load a native canvas that reading does not need, and warns that it cannot.
@@ -73,8 +80,7 @@ export async function readInThread(bytes, limits) {
         reject(new Error(`The PDF took over ${limits.seconds} seconds to read`));
       deadline = setTimeout(tooSlow, limits.seconds * 1000);
       memoryWatch = setInterval(() => {
-        if (process.memoryUsage.rss() - memoryAtRest > limits.growthMb * MB)
-          reject(new TooMuchMemory());
+        if (growthInMemory() > limits.growthMb * MB) reject(new TooMuchMemory());
       }, MEMORY_CHECK_MS);
       const data = new Uint8Array(bytes);
       thread.worker.postMessage({ data, maxPages: limits.pages }, [data.buffer]);
