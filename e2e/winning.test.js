@@ -57,7 +57,7 @@ describe('on the real Banpo notice', { skip: withoutRealData }, () => {
     await sees(page, 'issued on or after the notice date, Fri 31 Oct 2025');
     await page.getByRole('radio', { name: 'Newlywed' }).click();
     await page.getByRole('checkbox', { name: '인감도장' }).first().click();
-    await button(page.getByRole('dialog'), 'Close').click();
+    await page.keyboard.press('Escape');
     await steps.getByRole('radio', { name: '59A' }).click();
     await sees(steps, 'Transfer the down payment of 4억 1,760만 원', '충민로 17', '02-401-3301');
     await type(page, /^The contract's real price/, '20억 5천');

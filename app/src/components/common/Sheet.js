@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { Modal } from 'react-native';
+import { Modal, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { useWords } from '../../hooks/useWords';
@@ -32,6 +32,9 @@ const Content = styled.ScrollView.attrs({
   contentContainerStyle: { gap: 12 },
 })({ flexGrow: 0 });
 
+// In a browser, a sheet would ignore Escape and leave the focus behind it until it had faded in.
+const ENTRANCE = Platform.select({ web: 'none', default: 'fade' });
+
 const stayOpen = () => {};
 
 /**
@@ -44,7 +47,7 @@ export function Sheet({ title, busy, onClose, footer, children }) {
   useEffect(() => trackSheet(onClose), [onClose]);
   const dismiss = busy ? stayOpen : onClose;
   return (
-    <Modal transparent animationType="fade" aria-label={title} onRequestClose={dismiss}>
+    <Modal transparent animationType={ENTRANCE} aria-label={title} onRequestClose={dismiss}>
       <Scrim behavior="padding">
         <Outside aria-hidden tabIndex={-1} onPress={(event) => isSecondTap(event) || dismiss()} />
         <Panel $bottom={bottom}>
