@@ -5,6 +5,7 @@ import { toJsonSchema } from '@valibot/to-json-schema';
 import { readFileSync } from 'node:fs';
 import * as v from 'valibot';
 import { weakEtag } from '../cachedReplies.js';
+import { FIELD_MEANINGS, INTRODUCTION, REFUSAL_MEANINGS } from './meanings.js';
 import { OPERATIONS } from './operations.js';
 
 const { version } = JSON.parse(readFileSync(new URL('../../../../package.json', import.meta.url)));
@@ -25,31 +26,49 @@ function describe(schema) {
 }
 
 const mapValues = (object, map) =>
-  Object.fromEntries(Object.entries(object).map(([key, value]) => [key, map(value)]));
+  Object.fromEntries(Object.entries(object).map(([key, value]) => [key, map(value, key)]));
 
-function describeReply({ description, body, type = 'application/json', headers = {} }) {
+const withMeanings = (schema, meanings) =>
+  JSON.parse(JSON.stringify(schema), (key, value) =>
+    key === 'properties'
+      ? mapValues(value, (field, name) => ({ description: meanings[name], ...field }))
+      : value,
+  );
+
+function describeReply(
+  { description, body, type = 'application/json', headers = {} },
+  meanings = {},
+) {
   return {
     description,
     headers: mapValues(headers, (text) => ({ type: 'string', description: text })),
-    ...(body ? { content: { [type]: { schema: describe(body) } } } : { type: 'null' }),
+    ...(body
+      ? { content: { [type]: { schema: withMeanings(describe(body), meanings) } } }
+      : { type: 'null' }),
   };
 }
 
 const describeRefusal = (codes) =>
-  describeReply({ description: codes.map((code) => `\`${code}\``).join(', '), body: Refusal });
+  describeReply({
+    description: codes.map((code) => `- \`${code}\`: ${REFUSAL_MEANINGS[code]}`).join('\n'),
+    body: Refusal,
+  });
 
 function transform({ url, schema = {}, route }) {
   // The web app's pages and files are no part of the API.
   if (url.endsWith('*')) return { url, schema: { hide: true } };
-  const method = [route.method].flat()[0];
-  const { replies = {}, refusals = {}, ...words } = OPERATIONS[`${method} ${url}`] ?? {};
+  const name = `${[route.method].flat()[0]} ${url}`;
+  const { replies = {}, refusals = {}, ...words } = OPERATIONS[name] ?? {};
   const inputs = ['querystring', 'headers', 'params', 'body'].filter((part) => schema[part]);
   return {
     url,
     schema: {
       ...words,
       ...Object.fromEntries(inputs.map((part) => [part, describe(schema[part])])),
-      response: { ...mapValues(replies, describeReply), ...mapValues(refusals, describeRefusal) },
+      response: {
+        ...mapValues(replies, (reply) => describeReply(reply, FIELD_MEANINGS[name])),
+        ...mapValues(refusals, describeRefusal),
+      },
     },
   };
 }
@@ -59,7 +78,7 @@ export async function describeRoutes(app) {
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Apartment Subscription Calendar', version },
+      info: { title: 'Apartment Subscription Calendar', version, description: INTRODUCTION },
       components: { securitySchemes: { token: { type: 'http', scheme: 'bearer' } } },
     },
     transform,

@@ -4,6 +4,7 @@ import * as v from 'valibot';
 import { HOUSING_TYPES, MAX_STARS, WATCH_EVENTS } from '#core';
 import { openAccountApi, phoneNumber, starOn } from '../../../test/support/accounts.js';
 import { openTestDatabase } from '../../../test/support/database.js';
+import { FIELD_MEANINGS, REFUSAL_MEANINGS } from './meanings.js';
 import { OPERATIONS } from './operations.js';
 
 const { db, close } = await openTestDatabase();
@@ -34,6 +35,19 @@ test('parameters, bodies and records come from their schemas', () => {
   assert.deepEqual(complex.properties.housingType.enum, HOUSING_TYPES);
   assert.deepEqual(paths['/account'].delete.security, [{ token: [] }]);
   assert.equal(paths['/account'].delete.responses[204].content, undefined);
+});
+
+test('each meaning reaches its field, and each refusal has one', () => {
+  for (const [name, meanings] of Object.entries(FIELD_MEANINGS)) {
+    const [method, url] = name.split(' ');
+    const reply = JSON.stringify(jsonOf(paths[url][method.toLowerCase()].responses[200]));
+    for (const [field, meaning] of Object.entries(meanings)) {
+      const described = `"${field}":{"description":${JSON.stringify(meaning)}`;
+      assert.ok(reply.includes(described), `${name} ${field}`);
+    }
+  }
+  const codes = Object.values(OPERATIONS).flatMap(({ refusals = {} }) => Object.values(refusals));
+  assert.deepEqual(new Set(codes.flat()), new Set(Object.keys(REFUSAL_MEANINGS)));
 });
 
 test('real replies and refusals are those that are described', async () => {

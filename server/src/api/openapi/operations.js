@@ -33,15 +33,19 @@ const content = (summary, Record) => ({
   tags: ['content'],
   summary,
   description:
-    '`complexId=a,b` chooses complexes whatever their dates. `from` and `to` choose those with a ' +
-    'day in that range. With neither, all but those that ended over 60 days ago.',
+    '`complexId=a,b` chooses up to 300 complexes whatever their dates. An alias gives its complex, ' +
+    'and an unknown id is left out. `from` and `to` choose those with a day in that range, both ' +
+    'ends included. With neither, you get all but those that ended over 60 days ago. A chosen ' +
+    'complex comes with all of its records, even those outside the range.',
   replies: conditional({
     description: 'All the records of the chosen complexes, in the order of their ids',
     body: v.array(Record),
     headers: {
       ETag,
       'X-Sources':
-        'JSON: `{readAt, isStale, hasFailed}` for each of applyhome, lh, myhome, manual and deals',
+        'JSON: `{readAt, isStale, hasFailed}` for each of applyhome, lh, myhome, manual and deals. ' +
+        '`readAt` is when the source was last read whole, or null. It is stale after six hours or ' +
+        'two import intervals, whichever is longer, or if it has only ever failed',
     },
   }),
   refusals: { ...PUBLIC_REFUSALS, 426: ['app_too_old'] },
@@ -73,8 +77,11 @@ const WATCH_LIST = {
   body: v.array(WatchItemSchema),
   headers: {
     ETag: 'Send it as If-Match to write, or as If-None-Match to read only what has changed',
-    'X-Outbox-Applied': 'The highest X-Outbox-Number saved for this X-Device-Id, or 0',
-    'X-Renewed-Token': 'A token to use from now on. Sent once the present one is a day old',
+    'X-Outbox-Applied':
+      'The highest X-Outbox-Number saved for this X-Device-Id, or 0. Drop your changes up to it, ' +
+      'and number the next ones on from it, so that a lost reply never repeats a change',
+    'X-Renewed-Token':
+      'A token to use from now on. Sent once the present one is a day old, which still works',
   },
 };
 
@@ -106,6 +113,11 @@ export const OPERATIONS = {
   'GET /calendar.ics': {
     tags: ['content'],
     summary: 'A calendar to import or subscribe to',
+    description:
+      'Give either `complexId` or filters. Ids give every stage, with the alarms of a new star. ' +
+      'Filters give the application windows of the matching complexes that have not ended, with ' +
+      'one alarm for each complex. An event keeps its UID when its date is corrected, and a ' +
+      'cancelled one stays as STATUS:CANCELLED.',
     replies: conditional({
       description: 'iCalendar',
       type: 'text/calendar',
@@ -123,18 +135,23 @@ export const OPERATIONS = {
   'POST /auth/code': signingIn(
     'Send a sign-in code to a Korean mobile number',
     {
-      description: 'The code was sent',
+      description:
+        'The code was sent. It works once, for five minutes. A number may ask for one a minute, ' +
+        'five an hour and ten a day',
       body: v.object({ resendAfterSeconds: CountField, isOnConsole: v.boolean() }),
     },
     { 400: ['invalid_request'], 429: ['too_many_codes'], 502: ['code_not_sent'] },
   ),
   'POST /auth/verify': signingIn(
     'Exchange a code for a token. The first sign-in makes the account',
-    { description: 'Signed in', body: v.object({ token: v.string(), userId: v.string() }) },
+    {
+      description: 'Signed in. The token is opaque, and lasts 180 days',
+      body: v.object({ token: v.string(), userId: v.string() }),
+    },
     { 400: ['invalid_request', 'wrong_code'], 429: ['too_many_tries'] },
   ),
   'POST /auth/sign-out': signedIn('End this device’s tokens, and no others', {
-    204: { description: 'Signed out' },
+    204: { description: 'Signed out. A 401 also means that the token is dead' },
   }),
   'GET /watch': signedIn('Read the stars', conditional(WATCH_LIST), { 400: ['invalid_request'] }),
   'PUT /watch': signedIn(
@@ -155,7 +172,12 @@ export const OPERATIONS = {
   'GET /health': {
     tags: ['server'],
     summary: 'Whether content can be served, and the state of the database and of each source',
-    replies: { 200: { description: 'Content can be served', body: Health } },
+    replies: {
+      200: {
+        description: 'Content can be served, even if a source or the database is failing',
+        body: Health,
+      },
+    },
     refusals: { 503: ['not_ready'] },
   },
   'GET /openapi.json': {
