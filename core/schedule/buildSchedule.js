@@ -1,10 +1,13 @@
 import { STAGES, isApplication } from '../records/index.js';
 import { DAY, HOUR, eachDay, holidayName, kstInstant, kstIso, weekdayOf } from '../time/index.js';
 
+// True of 청약홈 only: LH and SH often close at 16:00, before a 16:30 alert.
 const STANDARD_HOURS = { open: '09:00', close: '17:30' };
+// 16:00 is the earliest usual closing time.
 const ASSUMED_HOURS = { open: '10:00', close: '16:00' };
 
 const TEXT_MESSAGE_TIME = '08:00';
+// Announcements print the text message's hour. The 00:00 posting is 청약홈's custom.
 const OFFERS_WITH_MIDNIGHT_WINNERS = [
   'ranked',
   'convertibleRental',
@@ -15,6 +18,7 @@ const OFFERS_WITH_MIDNIGHT_WINNERS = [
 
 const interval = (start, end) => ({ start: kstIso(start), end: kstIso(end) });
 
+// Only where a source says so: about a quarter of real contract periods include a day off.
 const CLOSED_DAYS = {
   saturday: (day) => weekdayOf(day) === 6,
   sunday: (day) => weekdayOf(day) === 0,

@@ -62,7 +62,7 @@ test('a backend that is down, or has dropped the complex, takes nothing away', a
   expect([phone.armed(), phone.shown]).toEqual([before, []]);
 });
 
-test('a star made on the web gets its alerts with no screen opened [12]', async () => {
+test('a star made on the web gets its alerts with no screen opened', async () => {
   const server = createStandIn();
   const phoneNumber = newNumber();
   const browser = await (

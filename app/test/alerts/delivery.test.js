@@ -1,4 +1,4 @@
-// The ways that reminders get lost. A number in brackets is the row of docs/alerts.md.
+// The ways that reminders get lost. Each has been reported against other reminder apps.
 import { startPhone } from './simulatedPhone';
 import { DAY, addDays, kstIso } from '@aptcal/core';
 import { at, makeListing, rankedPeriods } from '@aptcal/core/testing';
@@ -32,7 +32,7 @@ async function starring(os, listings, prepare) {
 }
 
 describe.each(['ios', 'android'])('on %s', (os) => {
-  test('each alert is shown at its instant, once [9]', async () => {
+  test('each alert is shown at its instant, once', async () => {
     const { phone, app } = await starring(os, [oneDay('2027-01-05')]);
     const calls = phone.scheduleCalls;
     await Promise.all([1, 2, 3].map(() => app.dispatch(reconcileAlerts())));
@@ -56,7 +56,7 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     }
   });
 
-  test('an alert due while the phone was off, or swept from the tray, is caught up [6, 7]', async () => {
+  test('an alert due while the phone was off, or swept from the tray, is caught up', async () => {
     const { phone, app } = await starring(os, [oneDay('2027-01-05')]);
     const catchUp = () => app.select(selectCatchUp, phone.now).map(({ fireAt }) => fireAt);
     phone.advanceTo(at('2027-01-05 16:20'));
@@ -67,7 +67,7 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     expect(catchUp()).toEqual(['2027-01-05T16:30:00+09:00']);
   });
 
-  test('a deadline that moves earlier, later or into the past takes its alerts along [10]', async () => {
+  test('a deadline that moves earlier, later or into the past takes its alerts along', async () => {
     const listings = [oneDay('2027-01-20')];
     const { app, armed } = await starring(os, listings);
     for (const [day, expected] of [
@@ -81,7 +81,7 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     }
   });
 
-  test('ten complexes make one notification, and leave it one by one [11, 15]', async () => {
+  test('ten complexes make one notification, and leave it one by one', async () => {
     const listings = many(10, (index, id) => oneDay('2027-01-05', id));
     const { phone, app, armed } = await starring(os, listings);
     expect(armed()).toEqual(JAN_5);
@@ -102,7 +102,7 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     expect(phone.listed()).toEqual([]);
   });
 
-  test('of 100 stars the soonest are set, a win is always, and a reminder brings the rest [13]', async () => {
+  test('of 100 stars the soonest are set, a win is always, and a reminder brings the rest', async () => {
     const { phone, app, armed } = await starring(os, spread(100));
     expect(armed()).toHaveLength(61);
     expect(armed()[0]).toBe('01-03 09:00');
@@ -117,7 +117,7 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     expect(phone.armed()).toContain(uncoveredFrom);
   });
 
-  test('one refusal spares the rest, is reported, and is tried again [14]', async () => {
+  test('one refusal spares the rest, is reported, and is tried again', async () => {
     const { phone, app, armed } = await starring(os, [oneDay('2027-01-05')], (phone) => {
       phone.refuses = ({ trigger }) => trigger.timestamp === at('2027-01-04 09:00');
     });
@@ -139,7 +139,7 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     expect(phone.shown.map((shown) => short(shown.at))).toEqual(JAN_5);
   });
 
-  test('stars that cannot be read cancel nothing, and are still set again [21]', async () => {
+  test('stars that cannot be read cancel nothing, and are still set again', async () => {
     const { phone, app, armed } = await starring(os, [oneDay('2027-01-05')]);
     await app.quit();
     for (const key of ['aptcal.watch', 'aptcal.watch.copy']) app.rows.texts.set(key, '{"vers');
@@ -167,7 +167,7 @@ describe.each(['ios', 'android'])('on %s', (os) => {
   });
 });
 
-test('alarms wiped by a force-stop or an update are set again, though still listed [8, 16]', async () => {
+test('alarms wiped by a force-stop or an update are set again, though still listed', async () => {
   const { phone, app, armed } = await starring('android', [oneDay('2027-01-05')]);
   for (const wake of [app.coldStart, app.foreground, app.runInBackground]) {
     phone.forceStop();
@@ -191,7 +191,7 @@ test('an inexact alarm is left to arrive, and turns exact once that is allowed',
   expect(phone.listed()).not.toContain('alerts-2027-01-04T09:00:00+09:00');
 });
 
-test('what was stored before gives the same alerts after a restart with no network [20]', async () => {
+test('what was stored before gives the same alerts after a restart with no network', async () => {
   const { phone, app, armed } = await starring('android', [makeListing()]);
   await app.dispatch(settingsChanged({ dayBeforeOn: false, winnerAlert: 'morning' }));
   const before = armed();

@@ -36,7 +36,7 @@ beforeAll(async () => {
 });
 afterAll(() => rm(folder, { recursive: true }));
 
-test('Android may set exact alarms and restore them at boot, and little else [5, 17]', () => {
+test('Android may set exact alarms and restore them at boot, and little else', () => {
   const always = [
     'INTERNET',
     'POST_NOTIFICATIONS',

@@ -52,7 +52,7 @@ beforeEach(() => {
   jest.spyOn(Linking, 'openSettings').mockResolvedValue();
 });
 
-test('tapping the first of three opens its own complex, cold and warm, and only once [22]', async () => {
+test('tapping the first of three opens its own complex, cold and warm, and only once', async () => {
   await install('android', [
     oneDay(1, '2027-01-05'),
     oneDay(2, '2027-01-08'),
