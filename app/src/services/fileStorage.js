@@ -2,7 +2,7 @@ import { File, Paths } from 'expo-file-system';
 
 const fileFor = (key) => new File(Paths.document, `${key}.json`);
 
-/** For public content of any size. iOS backs this folder up, so nothing private goes here. */
+/** For content of any size. The app's plugins keep this folder out of backups. */
 export const fileStorage = {
   async read(key) {
     const file = fileFor(key);

@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import withNoDataExtraction from '../../plugins/withNoDataExtraction';
+import withNoDocumentsBackup from '../../plugins/withNoDocumentsBackup';
 
 const APP = path.join(__dirname, '../..');
 const { PATH, HOME } = process.env;
@@ -68,6 +69,17 @@ test('nothing leaves an Android phone by backup or by transfer', async () => {
       expect(section).toContain(`<exclude domain="${domain}" path="." />`);
     }
   }
+});
+
+test("an iPhone's backup leaves out the app's files, from the first launch", async () => {
+  expect(usual.config.plugins).toContain('./plugins/withNoDocumentsBackup');
+  const template = path.join(path.dirname(require.resolve('expo/package.json')), 'template.tgz');
+  const file = 'package/ios/HelloWorld/AppDelegate.swift';
+  const { stdout: contents } = await promisify(execFile)('tar', ['-xzOf', template, file]);
+  const { mods } = withNoDocumentsBackup({});
+  const { modResults } = await mods.ios.appDelegate({ modRequest: {}, modResults: { contents } });
+  const [launch] = modResults.contents.match(/didFinishLaunchingWithOptions[^]*?return super/);
+  expect(launch).toContain('isExcludedFromBackup = true');
 });
 
 test('phones stay in portrait', () => {
