@@ -65,7 +65,7 @@ export default {
       byLot: '추첨 {{lottery}}%',
       belowCutoff: '최저 가점에 못 미쳐도 추첨 물량이 있으면 당첨될 수 있어요.',
       areaNote:
-        '지역 수치는 같은 종류의 공고를 모은 값이에요. 경쟁률은 일반공급(1순위) 기준이고, 가점은 해당지역 최저 가점의 중간값이에요.',
+        '지역 수치는 같은 종류의 공고를 모은 값이에요. 경쟁률은 일반공급(1순위) 기준이고, 가점은 미달되지 않은 주택형만 놓고 본 해당지역 최저 가점의 중간값이에요.',
       source: '한국부동산원 청약홈',
     },
     summary: {
@@ -157,7 +157,7 @@ export default {
       byLot: '{{lottery}}% by lot',
       belowCutoff: 'Below a cut-off you can still win the units that go by lot.',
       areaNote:
-        "An area's figures pool offers of this kind: general (1st priority) applicants per unit, and the median cut-off for local residents.",
+        "An area's figures pool offers of this kind: general (1st priority) applicants per unit, and the median cut-off for local residents among the types that filled.",
       source: '한국부동산원 청약홈',
     },
     summary: {
