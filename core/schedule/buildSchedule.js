@@ -84,7 +84,7 @@ const defaultCategory = (stage) =>
  * - `hours: {open, close, continuous?, lunch?: {start, end}}` for a window;
  * - `closedOn`, a list of `saturday`, `sunday` and `holiday`, for days that a source leaves out;
  * - `time` for the winner announcement;
- * - `shortlist: {day, time?}` for documents, or for the winners while those have no dates.
+ * - `shortlist: {day, time?}` for documents, or for another stage while those have no dates.
  *
  * An item's id never holds a date or time, so it survives a correction.
  */
@@ -117,7 +117,7 @@ export function buildSchedule({ id: complexId, offer, applySite }, periods) {
       audience,
       channel,
       page,
-      ...shortlistFields(isWinner && isShortlistPlaced ? null : period.shortlist),
+      ...shortlistFields(isShortlistPlaced && stage !== 'documents' ? null : period.shortlist),
       documentsExpected: isWinner && lacksDocuments,
       ...(isWinner
         ? winnerFields(period, atMidnight)

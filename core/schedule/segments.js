@@ -29,7 +29,7 @@ const EARLIEST_ONE_DAY_CLOSE = '12:00';
 
 export const stageOrder = ({ stage }) => STAGE_ORDER.indexOf(stage) + 1;
 
-/** The routes carry a shortlist on its documents or winner item. From here on it is a stage. */
+/** The routes carry a shortlist on another stage's item. From here on it is a stage. */
 const shortlistItem = ({ id, complexId, audience, shortlistAt, shortlistHours }) => ({
   id: `${id}:shortlist`,
   carrierId: id,
@@ -154,7 +154,7 @@ export function toSegments(items) {
   return segments;
 }
 
-/** The segments that a shortlist was published with: the documents, or else the winners. */
+/** The segments that a shortlist was published with: the documents, where they have dates. */
 export const shortlistCarriers = (shortlist, segments) =>
   segments.filter(({ items }) =>
     items.some(({ id }) => shortlist.items.some(({ carrierId }) => carrierId === id)),

@@ -256,21 +256,26 @@ test('a 마이홈 sale has its own ids and a lowest price, and no winner day on 
   assert.deepEqual([record.salePriceMin, record.salePriceMax, schedule.length], [2.1e8, null, 1]);
 });
 
-test('a shortlist with no document dates still alerts, and once when they become known', async () => {
-  const shortlistAlerts = async () =>
-    planEveryAlert(await complex('lh-1'), NOW)
-      .filter(({ eventType }) => eventType === 'shortlist')
-      .map(({ fireAt }) => fireAt.slice(5, 16));
-  portal.lh = [lhNotice('1', { schedule: { PPR_SBM_OPE_ANC_DT: '2030.03.15' } })];
-  await run();
-  assert.ok(!(await lines('lh-1')).some((line) => line.startsWith('documents')));
-  assert.deepEqual(await shortlistAlerts(), ['03-14T09:00', '03-15T16:00']);
+for (const [lacking, cells] of [
+  ['document dates', {}],
+  ['winner day either', { PZWR_ANC_DT: '' }],
+]) {
+  test(`a shortlist with no ${lacking} still alerts, and once when they become known`, async () => {
+    const shortlistAlerts = async () =>
+      planEveryAlert(await complex('lh-1'), NOW)
+        .filter(({ eventType }) => eventType === 'shortlist')
+        .map(({ fireAt }) => fireAt.slice(5, 16));
+    portal.lh = [lhNotice('1', { schedule: { ...cells, PPR_SBM_OPE_ANC_DT: '2030.03.15' } })];
+    await run();
+    assert.ok(!(await lines('lh-1')).some((line) => line.startsWith('documents')));
+    assert.deepEqual(await shortlistAlerts(), ['03-14T09:00', '03-15T16:00']);
 
-  const documents = '{ when: 2030.03.16 ~ 03.18, shortlist: 2030.03.15 17:00 }';
-  await importer.save('manual/a.yaml', `id: lh-1\nschedule: { documents: ${documents} }`);
-  await run();
-  assert.deepEqual(await shortlistAlerts(), ['03-14T09:00', '03-15T17:00']);
-});
+    const documents = '{ when: 2030.03.16 ~ 03.18, shortlist: 2030.03.15 17:00 }';
+    await importer.save('manual/a.yaml', `id: lh-1\nschedule: { documents: ${documents} }`);
+    await run();
+    assert.deepEqual(await shortlistAlerts(), ['03-14T09:00', '03-15T17:00']);
+  });
+}
 
 test('마이홈 may write an absent date as 0, and an id as a number', async () => {
   portal.items.rsdtRcritNtcList = [myhomeRow(7, { przwnerPresnatnDe: 0, beforePblancId: 0 })];

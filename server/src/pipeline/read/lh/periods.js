@@ -79,6 +79,13 @@ const winnerPeriods = (row) =>
     ...(!shortlistDocuments(row) && parseShortlist(row)),
   });
 
+/** With no winner day either, the window carries it. */
+const windowPeriods = (row, fields) =>
+  periodIn(parseWindow(row), {
+    ...fields,
+    ...(!shortlistDocuments(row) && !winnerPeriods(row).length && parseShortlist(row)),
+  });
+
 const applicantGroup = (row) => cleanText(row.HS_SBSC_ACP_TRG_CD_NM);
 
 export function lhPeriods(rows, { title, isSale }) {
@@ -91,11 +98,11 @@ export function lhPeriods(rows, { title, isSale }) {
     );
   const byGroup = rows
     .filter(applicantGroup)
-    .flatMap((row) => periodIn(parseWindow(row), groupFields(applicantGroup(row), isSale)));
+    .flatMap((row) => windowPeriods(row, groupFields(applicantGroup(row), isSale)));
   return [
     ...uniquePeriods(byGroup),
     ...stageFrom(
-      (row) => periodIn(parseWindow(row), { stage: classifyWindow(title, isSale) }),
+      (row) => windowPeriods(row, { stage: classifyWindow(title, isSale) }),
       rows.filter((row) => !applicantGroup(row)),
     ),
     ...stageFrom(documentPeriods),
