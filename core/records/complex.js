@@ -67,6 +67,8 @@ export const ComplexSchema = v.object({
   // The exclusive areas of its smallest and largest unit types.
   areaMinM2: added(v.number()),
   areaMaxM2: added(v.number()),
+  // Each size on offer in whole ㎡, as type names round it, with its lowest price or deposit.
+  sizes: added(v.array(v.object({ areaM2: CountField, lowestPrice: v.nullable(CountField) }))),
   // The legal dong, such as 반포동 or 배방읍 세교리.
   dong: added(v.string()),
   // Those that a rental's title or groups name. Null for a sale.

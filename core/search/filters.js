@@ -38,18 +38,27 @@ export const entryPrice = (complex) =>
 
 const allows = (chosen, isMatch) => !chosen.length || chosen.some(isMatch);
 
-/** Areas are rounded down, as type names are, so that 84.97㎡ is within "up to 84㎡". */
-const fitsSize = ({ areaMinM2, areaMaxM2 }, { minArea, maxArea }) =>
-  !areaMinM2 ||
-  (Math.floor(areaMaxM2 ?? areaMinM2) >= (minArea ?? 0) &&
-    Math.floor(areaMinM2) <= (maxArea ?? Infinity));
+const asksForSize = ({ minArea, maxArea }) => isSet(minArea) || isSet(maxArea);
+
+const isAffordable = (price, { maxPrice }) => (price ?? 0) <= (maxPrice ?? Infinity);
+
+/** One home must have both the size and the price. */
+const fitsSize = ({ sizes }, filters) =>
+  !asksForSize(filters) ||
+  !sizes ||
+  sizes.some(
+    ({ areaM2, lowestPrice }) =>
+      areaM2 >= (filters.minArea ?? 0) &&
+      areaM2 <= (filters.maxArea ?? Infinity) &&
+      isAffordable(lowestPrice, filters),
+  );
 
 /**
  * A test of a complex. Any choice within a group will do, and every group must match. An unknown
  * price or size rules nothing out.
  */
 export function createMatcher(filters) {
-  const { housingTypes = [], supplyTypes = [], households = [], maxPrice } = filters;
+  const { housingTypes = [], supplyTypes = [], households = [] } = filters;
   const places = narrowestPlaces(filters);
   const supplies = [...supplyTypes, ...households];
   const offers = (complex, supply) =>
@@ -60,16 +69,16 @@ export function createMatcher(filters) {
     allows(places, (place) => mayBeIn(complex, place)) &&
     allows(housingTypes, (type) => type === complex.housingType) &&
     allows(supplies, (supply) => offers(complex, supply)) &&
-    (entryPrice(complex) ?? 0) <= (maxPrice ?? Infinity) &&
+    isAffordable(entryPrice(complex), filters) &&
     fitsSize(complex, filters);
 }
 
 export const matchesFilters = (complex, filters) => createMatcher(filters)(complex);
 
 /** Whether the filters ask about a price or a size that no source gives for the complex. */
-export const lacksFigure = (complex, { maxPrice, minArea, maxArea }) =>
-  (isSet(maxPrice) && entryPrice(complex) === null) ||
-  ((isSet(minArea) || isSet(maxArea)) && !complex.areaMinM2);
+export const lacksFigure = (complex, filters) =>
+  (isSet(filters.maxPrice) && entryPrice(complex) === null) ||
+  (asksForSize(filters) && !complex.sizes);
 
 /** An application has begun and is not over, though it may be closed for the night. */
 export const isOpenNow = ({ segments }, now) =>

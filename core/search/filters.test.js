@@ -69,8 +69,17 @@ test('a size range has to meet the sizes on offer, as their names round them', (
   assert.ok(!matches({ minArea: 39, maxArea: 40 }));
 });
 
+test('one home has to have both the size and the price', () => {
+  assert.ok(!matches({ minArea: 60, maxArea: 74 }));
+  assert.ok(!matches({ minArea: 84, maxPrice: 800_000_000 }));
+  assert.ok(matches({ minArea: 84, maxPrice: 900_000_000 }));
+  assert.ok(matches({ maxArea: 59, maxPrice: 800_000_000 }));
+  const unpriced = { sizes: [{ areaM2: 84, lowestPrice: null }] };
+  assert.ok(matches({ minArea: 84, maxPrice: 800_000_000 }, unpriced));
+});
+
 test('an unknown price or size rules nothing out, and is known to be lacking', () => {
-  const unknown = makeComplex({ salePriceMin: null, areaMinM2: null, areaMaxM2: null });
+  const unknown = makeComplex({ salePriceMin: null, sizes: null });
   for (const filters of [{ maxPrice: 1 }, { minArea: 200 }, { maxArea: 1 }]) {
     assert.ok(matchesFilters(unknown, filters) && lacksFigure(unknown, filters));
     assert.ok(!lacksFigure(makeComplex(), filters));

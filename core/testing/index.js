@@ -32,6 +32,10 @@ export function makeComplex({ rules, ...fields } = {}) {
     sample: false,
     areaMinM2: 59.9,
     areaMaxM2: 84.9,
+    sizes: [
+      { areaM2: 59, lowestPrice: 700_000_000 },
+      { areaM2: 84, lowestPrice: 900_000_000 },
+    ],
     dong: null,
     households: null,
     ...fields,

@@ -54,8 +54,12 @@ test("a sale's types and contacts are the feed's, and its row has its sizes and 
     '2032-11',
   ]);
   assert.deepEqual([terms.payments, terms.resaleBan, terms.papers], [null, null, []]);
-  const { areaMinM2, areaMaxM2, dong, households } = (await complex('applyhome-1')).record;
+  const { areaMinM2, areaMaxM2, sizes, dong, households } = (await complex('applyhome-1')).record;
   assert.deepEqual([areaMinM2, areaMaxM2, dong, households], [59.98, 84.9, '아현동', null]);
+  assert.deepEqual(sizes, [
+    { areaM2: 59, lowestPrice: null },
+    { areaM2: 84, lowestPrice: 9e8 },
+  ]);
 });
 
 test('words in place of a contact are no contact', async () => {

@@ -23,7 +23,11 @@ const offer = (kind, fields) => ({
 const CURRENT = Object.entries({
   A: {},
   B: offer('remaining', { district: '수원시 영통구', salePriceMin: 4e8 }),
-  C: offer('unranked', { district: '하남시', salePriceMin: null, areaMinM2: 101, areaMaxM2: 120 }),
+  C: offer('unranked', {
+    district: '하남시',
+    salePriceMin: null,
+    sizes: [101, 120].map((areaM2) => ({ areaM2, lowestPrice: null })),
+  }),
   D: offer('random', { region: '인천', district: '검단구' }),
   E: {
     region: '부산',

@@ -1,5 +1,5 @@
 // What a list row and a filter need of a complex, so that neither has to ask for its terms.
-import { HOUSEHOLDS, isForRent, locateAddress } from '#core';
+import { HOUSEHOLDS, groupedBy, isForRent, locateAddress, sizeOf } from '#core';
 
 const HOUSEHOLD_WORDS = { newlywed: /신혼/, newborn: /신생아/, youth: /청년|대학생/ };
 
@@ -24,6 +24,15 @@ function rangeOf(unitTypes, field) {
   return known.length > 0 ? [Math.min(...known), Math.max(...known)] : [null, null];
 }
 
+function listSizes(unitTypes, priceField) {
+  const measured = unitTypes.filter(({ areaM2 }) => areaM2 > 0);
+  const sizes = Array.from(
+    groupedBy(measured, ({ areaM2 }) => sizeOf(areaM2)),
+    ([areaM2, types]) => ({ areaM2, lowestPrice: rangeOf(types, priceField)[0] }),
+  );
+  return sizes.length > 0 ? sizes.sort((a, b) => a.areaM2 - b.areaM2) : null;
+}
+
 export function deriveListFields(facts, unitTypes, schedule) {
   const [salePriceMin, salePriceMax] = rangeOf(unitTypes, 'price');
   const [areaMinM2, areaMaxM2] = rangeOf(unitTypes, 'areaM2');
@@ -32,6 +41,7 @@ export function deriveListFields(facts, unitTypes, schedule) {
     salePriceMax,
     areaMinM2,
     areaMaxM2,
+    sizes: listSizes(unitTypes, isForRent(facts) ? 'deposit' : 'price'),
     dong: (facts.address && locateAddress(facts.address, facts.region)?.dong) || null,
     households: isForRent(facts) ? findHouseholds(facts, unitTypes, schedule) : null,
   };
