@@ -128,10 +128,12 @@ describe('replicas on PostgreSQL', { skip: withoutPostgres }, () => {
     const schedule = await getJson(server, '/schedule');
     const databaseIs = (state) =>
       eventually(async () => (await getJson(server, '/health')).database === state);
+    const askForOldYears = () => fetch(`${server.url}/schedule?from=2000-01-01`);
 
     await postgres.stop();
     await databaseIs('unreachable');
     assert.deepEqual(await getJson(server, '/schedule'), schedule);
+    assert.equal((await askForOldYears()).status, 503);
     const refused = await putStars(server, user, starsUpTo(1), etag);
     assert.deepEqual([refused.status, (await refused.json()).error], [503, 'database_unavailable']);
     const { code, output } = await runCommand(['status'], env);
@@ -140,6 +142,7 @@ describe('replicas on PostgreSQL', { skip: withoutPostgres }, () => {
 
     await postgres.start();
     await databaseIs('ok');
+    assert.ok((await (await askForOldYears()).json()).length >= schedule.length);
     assert.equal((await putStars(server, user, starsUpTo(1), etag)).status, 200);
     assert.match(
       (await server.stop()).output,

@@ -42,7 +42,7 @@ export async function buildApp({
   content,
   isReady = () => true,
 }) {
-  content ??= await openContent(db, { log });
+  content ??= await openContent(db, { clock, log });
   const app = Fastify({
     loggerInstance: log,
     // Fastify's own lines would hold the address that was asked for.

@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
-import { hashBytes } from './content/snapshot.js';
+import { hashBytes } from './content/bundles.js';
 import { ENCODERS, chooseEncoding, isHeldByClient } from './encodings.js';
 
 const CACHE_BYTES_PER_ENCODING = 16 * 1024 * 1024;

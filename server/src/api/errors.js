@@ -14,11 +14,15 @@ export const unavailable = (code, message) =>
 export const databaseUnavailable = () =>
   unavailable('database_unavailable', 'The database cannot be reached. Try again soon.');
 
+export const tooManyWaiting = () =>
+  unavailable('busy', 'Too many of these requests are waiting. Try again soon.');
+
 export const notFound = () => new ApiError(404, 'not_found', 'There is nothing at this address.');
 
 const FASTIFY_CODES = { 403: 'forbidden', 413: 'body_too_large', 415: 'unsupported_media_type' };
 
-function refusalFor(error) {
+/** The ApiError that stands for an error, or null for one that nobody expected. */
+export function refusalFor(error) {
   if (error instanceof ApiError) return error;
   const { statusCode, message } = error;
   if (statusCode >= 400 && statusCode < 500) {

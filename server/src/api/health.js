@@ -5,7 +5,7 @@ export async function healthRoutes(app, { content, settings }) {
       status: 'ok',
       database: content.database,
       sample: settings.isSample,
-      complexes: content.snapshot.byId.size,
+      complexes: content.snapshot.total,
       sources: content.sources,
     });
   });

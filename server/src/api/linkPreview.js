@@ -11,7 +11,7 @@ import {
   toTimeline,
 } from '#core';
 import { selectByIds } from './content/selection.js';
-import { parseRecords } from './content/snapshot.js';
+import { parseRecords } from './content/bundles.js';
 
 const WORDS = new Map(LANGUAGES.map((language) => [language, createWords(language)]));
 const LOCALES = { ko: 'ko_KR', en: 'en_GB' };
@@ -29,8 +29,8 @@ function nextDeadline(words, timeline, now) {
 }
 
 /** The Open Graph properties of a complex, or null for an id that no complex has. */
-export function previewOf(snapshot, id, { language, now }) {
-  const [bundle] = selectByIds(snapshot, [id]);
+export async function previewOf(content, id, { language, now }) {
+  const [bundle] = await selectByIds(content, [id]);
   if (!bundle) return null;
   const words = WORDS.get(language) ?? WORDS.get('ko');
   const [complex] = parseRecords(bundle.parts.complexes);

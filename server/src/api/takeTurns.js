@@ -1,6 +1,6 @@
 import { setImmediate as letOthersIn } from 'node:timers/promises';
 import pLimit from 'p-limit';
-import { unavailable } from './errors.js';
+import { tooManyWaiting } from './errors.js';
 
 /**
  * Makes the requests of `scope` queue, for routes that keep the thread busy. However many arrive
@@ -11,9 +11,7 @@ export function takeTurns(scope, { atOnce = 2, mostWaiting = 1000 } = {}) {
   scope.decorateRequest('endTurn', null);
 
   scope.addHook('preHandler', (request, reply, handle) => {
-    if (inTurn.pendingCount >= mostWaiting) {
-      return handle(unavailable('busy', 'Too many of these requests are waiting. Try again soon.'));
-    }
+    if (inTurn.pendingCount >= mostWaiting) return handle(tooManyWaiting());
     inTurn(async () => {
       await letOthersIn();
       // Nobody is left to read the answer.

@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
-import { ApiError, notFound } from './errors.js';
+import { ApiError, notFound, refusalFor } from './errors.js';
 import { previewOf, withPreview } from './linkPreview.js';
 
 const APP_LINK = /^(|search|watchlist|settings|complex\/[^/]+)\/?$/;
@@ -62,9 +62,19 @@ export async function webRoutes(app, { root, content, clock }) {
       throw new ApiError(503, 'web_app_missing', 'The web app is not built. Run `npm start`.');
     }
     const id = file.match(COMPLEX_LINK)?.[1];
-    const preview = id && previewOf(content.snapshot, id, { language: query.lang, now: clock() });
-    if (!preview) return reply.sendFile('index.html');
-    reply.type('text/html; charset=utf-8').header('cache-control', 'no-cache');
-    return withPreview(await readFile(page, 'utf8'), preview);
+    const readPage = () => {
+      reply.type('text/html; charset=utf-8').header('cache-control', 'no-cache');
+      return readFile(page, 'utf8');
+    };
+    try {
+      const preview = id && (await previewOf(content, id, { language: query.lang, now: clock() }));
+      return preview ? withPreview(await readPage(), preview) : reply.sendFile('index.html');
+    } catch (error) {
+      const refusal = refusalFor(error);
+      if (!refusal) throw error;
+      // A browser still opens the app, while a messenger asks again instead of keeping no preview.
+      reply.code(refusal.statusCode).headers(refusal.headers);
+      return readPage();
+    }
   });
 }

@@ -25,10 +25,10 @@ export function createServerImports({ database, settings, content, signal }) {
 
   // Real sources can take minutes, so what the first of them publishes is served at once.
   // The sample takes a moment, and is shown whole.
-  const hadContent = content.snapshot.bundles.length > 0;
+  const hadContent = content.snapshot.total > 0;
   let hasImported = false;
   const isReady = () =>
-    hadContent || hasImported || (!settings.isSample && content.snapshot.bundles.length > 0);
+    hadContent || hasImported || (!settings.isSample && content.snapshot.total > 0);
 
   async function runScheduled(job) {
     try {

@@ -40,10 +40,11 @@ export async function openApi(db, listings, { env = {}, ...options } = {}) {
   await db.delete(details);
   await publish(db, listings);
   const time = { now: at('2027-01-06 12:00') };
+  const clock = () => time.now;
   const settings = readSettings(env);
   const logged = [];
   const log = createLog(settings, { write: (line) => logged.push(JSON.parse(line)) });
-  const content = await openContent(db, { log });
-  const app = await buildApp({ db, clock: () => time.now, settings, log, content, ...options });
+  const content = await openContent(db, { clock, log });
+  const app = await buildApp({ db, clock, settings, log, content, ...options });
   return { app, content, time, logged, get: (url, headers) => app.inject({ url, headers }) };
 }

@@ -10,7 +10,7 @@ import {
 } from '#core';
 import { weakEtag } from '../cachedReplies.js';
 import { selectByIds } from '../content/selection.js';
-import { parseRecords } from '../content/snapshot.js';
+import { parseRecords } from '../content/bundles.js';
 import { ApiError } from '../errors.js';
 import { CalendarQuery, filtersOf } from './query.js';
 
@@ -43,8 +43,8 @@ function rememberedApplications(words, bundle, now) {
   return (known[words.language] ??= applicationEvents(words, bundle, now));
 }
 
-function byIds(snapshot, ids) {
-  const bundles = selectByIds(snapshot, ids);
+async function byIds(content, ids) {
+  const bundles = await selectByIds(content, ids);
   // An empty file would wipe a subscribed calendar.
   if (!bundles.length) throw new ApiError(404, 'complex_not_found', 'No complex has that id.');
   return { bundles, eventsOf: bundleEvents, name: bundles.length === 1 ? bundles[0].id : 'aptcal' };
@@ -63,7 +63,7 @@ export async function calendarRoutes(app, { content, clock, send }) {
     const { complexId, lang } = request.query;
     const now = clock();
     const { bundles, eventsOf, name } = complexId
-      ? byIds(content.snapshot, complexId)
+      ? await byIds(content, complexId)
       : byFilters(content.snapshot, filtersOf(request.query), kstDay(now));
 
     const events = [];

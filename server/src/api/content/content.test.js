@@ -15,6 +15,7 @@ import { readSnapshot } from './snapshot.js';
 const { db, close } = await openTestDatabase();
 after(close);
 
+const KEPT_FROM = '2027-01-02';
 const DETAIL_KINDS = ['benchmarks', 'past-results', 'summaries', 'score-tables'];
 
 const running = (name, from, to, fields) =>
@@ -173,7 +174,7 @@ test('a bad query is refused, naming its parameter', async () => {
 
 test('reading only the changes gives the same snapshot as reading everything', async () => {
   await openApi(db, []);
-  let snapshot = await readSnapshot(db);
+  let snapshot = await readSnapshot(db, KEPT_FROM);
   const edit = fc.tuple(fc.nat(4), fc.constantFrom('move', 'detail', 'remove'), fc.nat(3));
   const property = fc.asyncProperty(fc.array(edit, { maxLength: 4 }), async (edits) => {
     for (const [name, action, value] of edits) {
@@ -185,9 +186,9 @@ test('reading only the changes gives the same snapshot as reading everything', a
       }
     }
     await raiseContentVersion(db);
-    snapshot = await readSnapshot(db, snapshot);
-    assert.deepEqual(snapshot, await readSnapshot(db));
-    const { bundles } = await readSnapshot(db, snapshot);
+    snapshot = await readSnapshot(db, KEPT_FROM, snapshot);
+    assert.deepEqual(snapshot, await readSnapshot(db, KEPT_FROM));
+    const { bundles } = await readSnapshot(db, KEPT_FROM, snapshot);
     assert.ok(bundles.every((bundle, index) => bundle === snapshot.bundles[index]));
   });
   await fc.assert(property, { seed: 1, numRuns: 30 });

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
-import { MAX_STARS, addDays, distinct, isDay } from '#core';
+import { ComplexIdField, MAX_STARS, addDays, distinct, isDay } from '#core';
 import { UNDATED_LIFE_DAYS } from '../../db/schema/content.js';
+import { sortedById } from './bundles.js';
 
 const DAYS_KEPT_AFTER_END = 60;
 
@@ -22,22 +23,47 @@ export const ContentQuery = v.pipe(
   ),
 );
 
-/** An alias gives the complex that it was merged into. An unknown id gives nothing. */
-export const selectByIds = ({ byId, byAlias }, ids) =>
-  distinct(ids.map((id) => byId.get(id) ?? byAlias.get(id)))
-    .filter(Boolean)
-    .sort((a, b) => (a.id < b.id ? -1 : 1));
+/** The first last day of what the default reply holds. */
+export const oldestListedDay = (today) => addDays(today, -DAYS_KEPT_AFTER_END);
 
-export function select(snapshot, { complexId, from, to }, today) {
-  if (complexId) return selectByIds(snapshot, complexId);
-  if (from || to) {
-    return snapshot.bundles.filter(
-      ({ firstDay, lastDay }) => firstDay && (!from || lastDay >= from) && (!to || firstDay <= to),
-    );
-  }
-  const oldest = addDays(today, -DAYS_KEPT_AFTER_END);
+const findKept = ({ byId, byAlias }, id) => byId.get(id) ?? byAlias.get(id);
+
+const couldBeArchived = (snapshot, id) => !findKept(snapshot, id) && v.is(ComplexIdField, id);
+
+/** The archive may be ahead of the snapshot, whose copy of a complex then stands. */
+function joined(snapshot, kept, archived) {
+  const all = [...kept, ...archived.map((bundle) => snapshot.byId.get(bundle.id) ?? bundle)];
+  return sortedById([...new Map(all.map((bundle) => [bundle.id, bundle])).values()]);
+}
+
+/** An alias gives the complex that it was merged into. An unknown id gives nothing. */
+export async function selectByIds({ snapshot, archive }, ids, { withDetails = false } = {}) {
+  const kept = ids.flatMap((id) => findKept(snapshot, id) ?? []);
+  const others = ids.filter((id) => couldBeArchived(snapshot, id));
+  return joined(snapshot, kept, await archive.findBundles(others, { withDetails }));
+}
+
+/** Whether a range of days reaches back beyond the snapshot, and so may take long to read. */
+export const isArchivedRange = ({ keptFrom }, { complexId, from, to }) =>
+  !complexId && (from ? from < keptFrom : Boolean(to));
+
+async function selectByDays({ snapshot, archive }, { from, to }, options) {
+  const kept = snapshot.bundles.filter(
+    ({ firstDay, lastDay }) => firstDay && (!from || lastDay >= from) && (!to || firstDay <= to),
+  );
+  if (!isArchivedRange(snapshot, { from, to })) return kept;
+  const others = (await archive.findIdsBetween({ from, to })).filter(
+    (id) => !snapshot.byId.has(id),
+  );
+  return joined(snapshot, kept, await archive.findBundles(others, options));
+}
+
+export async function select(content, { complexId, from, to }, { today, ...options }) {
+  if (complexId) return selectByIds(content, complexId, options);
+  if (from || to) return selectByDays(content, { from, to }, options);
+  const oldest = oldestListedDay(today);
   const oldestUndated = addDays(today, -UNDATED_LIFE_DAYS);
-  return snapshot.bundles.filter(({ lastDay, noticeDate }) =>
+  return content.snapshot.bundles.filter(({ lastDay, noticeDate }) =>
     lastDay ? lastDay >= oldest : (noticeDate ?? today) >= oldestUndated,
   );
 }

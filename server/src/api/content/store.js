@@ -1,8 +1,11 @@
 import { sql } from 'drizzle-orm';
 import pLimit from 'p-limit';
+import { addDays, kstDay } from '#core';
 import { readContentVersion } from '../../db/contentVersion.js';
 import { sourceRuns } from '../../db/schema/pipeline.js';
 import { describeError, isDatabaseOutage, isDiskFull } from '../../errors.js';
+import { openArchive } from './archive.js';
+import { oldestListedDay } from './selection.js';
 import { readSnapshot } from './snapshot.js';
 
 /** Without the reasons, which may name the operator's files. `aptcal status` gives those. */
@@ -16,10 +19,13 @@ const stateAfter = (error) =>
   isDiskFull(error) ? 'disk_full' : isDatabaseOutage(error) ? 'unreachable' : 'failing';
 
 /**
- * `{snapshot, sources, isCurrent, database, refresh()}`. While the database cannot be read the
+ * `{snapshot, archive, sources, isCurrent, database, refresh()}`. While the database cannot be read the
  * snapshot stays as it is, and `isCurrent` is false. `database` is `ok`, or says what is wrong.
  */
-export async function openContent(db, { log = console, hasRoom = () => true } = {}) {
+export async function openContent(
+  db,
+  { clock = Date.now, log = console, hasRoom = () => true } = {},
+) {
   const inTurn = pLimit(1);
   const content = { database: 'ok', refresh: () => inTurn(reloadOrKeep) };
 
@@ -42,7 +48,10 @@ export async function openContent(db, { log = console, hasRoom = () => true } = 
     // Read first, so that /health never claims content that is not yet served.
     const sources = await readFreshness(db);
     if ((await readContentVersion(db)) !== content.snapshot?.version) {
-      content.snapshot = await readSnapshot(db, content.snapshot);
+      // A day more than the default reply holds, in case the clock is set back.
+      const keptFrom = addDays(oldestListedDay(kstDay(clock())), -1);
+      content.snapshot = await readSnapshot(db, keptFrom, content.snapshot);
+      content.archive = openArchive(db, () => content.isCurrent);
     }
     warnOfNewFailures(sources);
     Object.assign(content, { sources, isCurrent: true });

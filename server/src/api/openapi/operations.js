@@ -19,7 +19,7 @@ const ETag = 'Send it as If-None-Match to get a 304 while nothing has changed';
 const PUBLIC_REFUSALS = {
   400: ['invalid_request'],
   429: ['too_many_requests'],
-  503: ['not_ready', 'database_unavailable'],
+  503: ['not_ready', 'database_unavailable', 'busy'],
 };
 const ACCOUNT_REFUSALS = { 426: ['app_too_old'], 503: ['database_unavailable', 'disk_full'] };
 
@@ -128,7 +128,6 @@ export const OPERATIONS = {
       ...PUBLIC_REFUSALS,
       400: ['invalid_request', 'too_many_events'],
       404: ['complex_not_found'],
-      503: [...PUBLIC_REFUSALS[503], 'busy'],
     },
   },
 

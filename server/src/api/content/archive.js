@@ -1,0 +1,80 @@
+// The complexes that ended too long ago to be kept in memory, read from the database when asked for.
+import { and, gte, inArray, lte, or, sql } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
+import { inBatches } from '../../batches.js';
+import { complexes } from '../../db/schema/content.js';
+import { databaseUnavailable } from '../errors.js';
+import { CONSISTENT_READ, PAGE_SIZE, readBundles } from './bundles.js';
+
+const CACHE_BYTES = 32 * 2 ** 20;
+// About what an entry's key, digests and objects take.
+const BYTES_PER_ENTRY = 1024;
+// PostgreSQL has no year 0, which a query may name.
+const FIRST_DAY = '0001-01-01';
+
+const sizeOf = ({ bundle }) =>
+  Object.values({ ...bundle?.parts, schedule: bundle?.items }).reduce(
+    (sum, part) => sum + (part?.json.length ?? 0),
+    BYTES_PER_ENTRY,
+  );
+
+/** A Map from each of the `ids` that is a complex, or an alias of one, to its bundle. */
+async function readByAnyId(db, ids, options) {
+  const isAlias = sql`${complexes.record} -> 'aliases' ?| string_to_array(${ids.join()}, ',')`;
+  const bundles = await readBundles(db, or(inArray(complexes.id, ids), isAlias), options);
+  return new Map([
+    ...bundles.flatMap((bundle) => bundle.aliases.map((alias) => [alias, bundle])),
+    ...bundles.map((bundle) => [bundle.id, bundle]),
+  ]);
+}
+
+/**
+ * `{findBundles, findIdsBetween}`. What it reads is remembered, so it serves one version of the
+ * content. While `isReachable()` is false, whatever needs the database is refused at once.
+ */
+export function openArchive(db, isReachable) {
+  const cache = new LRUCache({ maxSize: CACHE_BYTES, sizeCalculation: sizeOf });
+
+  function reach() {
+    if (!isReachable()) throw databaseUnavailable();
+    return db;
+  }
+
+  /** The bundles of those `ids` that the database knows. Each must have the form of an id. */
+  async function findBundles(ids, options) {
+    const keyOf = (id) => `${options.withDetails} ${id}`;
+    const [found, unread] = [[], []];
+    for (const id of ids) {
+      const entry = cache.get(keyOf(id));
+      if (entry) found.push(entry.bundle);
+      else unread.push(id);
+    }
+    for (const page of inBatches(unread, PAGE_SIZE)) {
+      const read = (client) => readByAnyId(client, page, options);
+      const bundles = await (options.withDetails
+        ? reach().transaction(read, CONSISTENT_READ)
+        : read(reach()));
+      for (const id of page) {
+        cache.set(keyOf(id), { bundle: bundles.get(id) });
+        found.push(bundles.get(id));
+      }
+    }
+    return found.filter(Boolean);
+  }
+
+  async function findIdsBetween({ from, to }) {
+    if (to < FIRST_DAY) return [];
+    const overlaps = and(
+      gte(complexes.lastDay, from > FIRST_DAY ? from : FIRST_DAY),
+      to && lte(complexes.firstDay, to),
+    );
+    // As one string, because thousands of rows take long to receive.
+    const [{ ids }] = await reach()
+      .select({ ids: sql`string_agg(${complexes.id}, ',')` })
+      .from(complexes)
+      .where(overlaps);
+    return ids?.split(',') ?? [];
+  }
+
+  return { findBundles, findIdsBetween };
+}
