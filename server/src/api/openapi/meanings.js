@@ -13,10 +13,12 @@ export const INTRODUCTION = [
 export const REFUSAL_MEANINGS = {
   app_too_old: 'X-App-Version is older than the operator allows',
   body_too_large: 'The body is over 1 KB for sign-in, or over 256 KB for a list',
-  busy: 'Too many calendar files are waiting to be written',
+  busy: 'Too many requests for calendar files, or for ended years, are waiting',
   code_not_sent: 'The SMS hook failed. The new code and the earlier one both work',
   complex_not_found: 'None of the ids is known. An empty file would wipe a subscribed calendar',
-  database_unavailable: 'The database cannot be reached. A write may or may not have been saved',
+  database_unavailable:
+    'The database cannot be reached. Content needs it only for old complexes and unknown ids. ' +
+    'A write may or may not have been saved',
   disk_full: 'The server has no room to save',
   if_match_required: 'The request has no If-Match',
   invalid_request: 'A parameter, a header or the body is malformed. The message names it',
@@ -67,6 +69,7 @@ export const FIELD_MEANINGS = {
     rent: 'The lowest deposit and monthly rent',
     areaMinM2: 'The smallest exclusive area',
     areaMaxM2: 'The largest exclusive area',
+    sizes: 'Each exclusive area on offer, rounded down, with its lowest price or deposit',
     households: 'Those that a rental’s title or groups name. Null for a sale',
     updatedAt: 'When an import last changed it',
     status:
@@ -86,7 +89,7 @@ export const FIELD_MEANINGS = {
     audience: '`local` (해당지역), `gyeonggi`, `other`, or the issuer’s own name for a group',
     smsAt: 'When winners get their text message',
     shortlistAt:
-      'When those who must send documents are named. It is on the winner item while the ' +
+      'When those who must send documents are named. It is on another stage’s item while the ' +
       'documents have no dates',
     documentsExpected: 'On a winner item: documents will be due, on dates that are not known yet',
     page,
@@ -110,7 +113,7 @@ export const FIELD_MEANINGS = {
       'each complex in the reply',
     label: 'The unit type, or the area’s name',
     competitionRate: 'Applicants over units. For an area, of the first general round',
-    cutoffPoints: 'The lowest winning points. For an area, the median for local residents',
+    cutoffPoints: 'The lowest winning points. For an area, the median among the types that filled',
     shortfall: 'The units that were left over, given in place of a rate',
     groups: 'On a `special` line. Groups that are filled by nomination have no rate',
   },
