@@ -1,4 +1,4 @@
-import { ListingSchema, ReadItemsSchema, differsFrom, toVersion } from '@aptcal/core';
+import { ListingSchema, ReadItemsSchema, differsFrom, isAlike, toVersion } from '@aptcal/core';
 import { createSlice, original } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 import { EtagsSchema } from './contentSlice';
@@ -15,6 +15,7 @@ export const STORED_STARRED = {
     etags: v.record(v.string(), EtagsSchema),
   }),
   place: 'files',
+  patched: true,
   migrations: [
     (starred) => ({
       ...starred,
@@ -49,7 +50,8 @@ export const starredSlice = createSlice({
         const { id, aliases } = listing.complex;
         const keptId = [id, ...aliases].find((known) => before.listings[known]);
         const kept = before.listings[keptId];
-        if (keptId === id && isEmptyByMistake(listing, kept)) continue;
+        // An unchanged one stays the same object, so that nothing is planned, drawn or saved again.
+        if (keptId === id && (isAlike(listing, kept) || isEmptyByMistake(listing, kept))) continue;
         for (const name of ['lastSeen', 'lastTold']) {
           holdAgainst(starred[name], listing, kept && (before[name][keptId] ?? toVersion(kept)));
         }

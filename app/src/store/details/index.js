@@ -11,7 +11,7 @@ export { scoreChoicesDropped, scoreOptionChosen, selectScoreChoices } from './sc
 export const detailsArea = {
   slices: [detailsSlice, scoreChoicesSlice],
   stored: {
-    details: { schema: StoredDetailsSchema, place: 'files', disposable: true },
+    details: { schema: StoredDetailsSchema, place: 'files', patched: true, disposable: true },
     scoreChoices: { schema: StoredScoreChoicesSchema },
   },
   listen: (startListening) =>

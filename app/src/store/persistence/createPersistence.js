@@ -6,8 +6,9 @@ import { trackUnsavedEdits } from './unsavedEdits';
 
 /**
  * Builds the areas' reducers, keeping on the device each slice that an area lists in `stored`, as
- * `{[slice name]: {schema, migrations?, place?, disposable?, replayed?}}`. `place` is `rows` (the
- * default: small and private) or `files` (large and public). Only the schema's keys are kept.
+ * `{[slice name]: {schema, migrations?, place?, disposable?, replayed?, patched?}}`. `place` is
+ * `rows` (the default: small and private) or `files` (large and public). A file is `patched` only if
+ * each of its fields is a record by id. Only the schema's keys are kept.
  */
 export function createPersistence(areas, services) {
   const reducers = { storage: storageSlice.reducer };

@@ -1,4 +1,5 @@
 import { shallowEqual } from 'react-redux';
+import { createPatchedFile } from './patchedFile';
 import { NewerFormatError, decode, encode } from './storedFormat';
 
 /**
@@ -13,12 +14,14 @@ export function createSliceVault(slice, format, place, sharing) {
   const key = `aptcal.${slice.name}`;
   const copyKey = `${key}.copy`;
   const asideKey = `${key}.unreadable`;
+  const patched = format.patched && createPatchedFile(format, place);
   let isBlocked = true;
-  // The row as it was last read or written: `{state, text}`. Only a shared row keeps its text.
+  // The row as it was last read or written: `{state, text, base}`. Only a shared row keeps its
+  // text, and only a patched file has a base.
   let saved = {};
   let queue = Promise.resolve();
 
-  const remember = (state, text) => (saved = { state, text: sharing && text });
+  const remember = ({ state, text, base }) => (saved = { state, text: sharing && text, base });
 
   function inTurn(work) {
     const done = queue.then(work);
@@ -30,13 +33,22 @@ export function createSliceVault(slice, format, place, sharing) {
 
   /** `{state, text}`, with no state on a first run, or `{failure}`: `damaged`, `newer` or `inaccessible`. */
   async function readFrom(source, knownText = null) {
-    let text;
+    let isInaccessible = false;
+    async function readText(name) {
+      try {
+        return await place.read(name);
+      } catch (error) {
+        isInaccessible = true;
+        throw error;
+      }
+    }
     try {
-      text = await place.read(source);
+      if (patched) return await patched.read(source, readText);
+      const text = await readText(source);
       return text === null || text === knownText ? {} : { text, state: decode(format, text) };
     } catch (error) {
       if (error instanceof NewerFormatError) return { failure: 'newer' };
-      return { failure: text === undefined ? 'inaccessible' : 'damaged' };
+      return { failure: isInaccessible ? 'inaccessible' : 'damaged' };
     }
   }
 
@@ -46,7 +58,7 @@ export function createSliceVault(slice, format, place, sharing) {
     // The copy is written first, so it is never older than a main row that is damaged or gone.
     const isRecovered = copy.state && [undefined, 'damaged'].includes(main.failure);
     isBlocked = Boolean(main.failure || copy.failure) && !isRecovered && !format.disposable;
-    remember(main.state, main.text);
+    remember(main);
     sharing?.edits.forget();
     slice.report(isBlocked ? 'unreadable' : null);
     return main.state ?? copy.state;
@@ -65,23 +77,28 @@ export function createSliceVault(slice, format, place, sharing) {
       slice.report('unreadable');
     }
     if (!state) return;
-    remember(state, text);
+    remember({ state, text });
     slice.show(sharing.edits.redoOn(state));
   }
 
-  async function write() {
-    const state = slice.current();
-    const editCount = sharing?.edits.count();
+  /** Resolves to what to remember. The copy is written first. */
+  async function writeToPlace(state) {
+    const keys = format.disposable ? [key] : [copyKey, key];
+    if (patched) return { state, base: await patched.write(keys, state, saved.base) };
     const text = encode(format, state);
+    if (text !== saved.text) for (const target of keys) await place.write(target, text);
+    return { state, text };
+  }
+
+  async function write() {
+    const editCount = sharing?.edits.count();
     try {
-      if (text !== saved.text) {
-        if (!format.disposable) await place.write(copyKey, text);
-        await place.write(key, text);
-      }
-      remember(state, text);
+      remember(await writeToPlace(slice.current()));
       sharing?.edits.forget(editCount);
       slice.report(null);
     } catch {
+      // What the place now holds is not known, so nothing may be patched onto it.
+      saved.base = undefined;
       // A cache that cannot be kept loses nothing: the next start fetches it again.
       if (!format.disposable) slice.report('unsaved');
     }
@@ -108,7 +125,7 @@ export function createSliceVault(slice, format, place, sharing) {
     const text = encode(format, state);
     await Promise.all([copyKey, key, asideKey].map((target) => place.write(target, text)));
     isBlocked = false;
-    remember(state, text);
+    remember({ state, text });
     sharing?.edits.forget();
     slice.report(null);
   }

@@ -8,17 +8,18 @@ const currentVersion = ({ migrations = [] }) => migrations.length + 1;
 export const storedPart = ({ schema }, state) =>
   Object.fromEntries(Object.keys(schema.entries).map((key) => [key, state[key]]));
 
-export const encode = (format, state) => JSON.stringify({ version: currentVersion(format), state });
+export const encode = (format, state, notes) =>
+  JSON.stringify({ version: currentVersion(format), ...notes, state });
 
-const Envelope = v.object({ version: v.pipe(v.number(), v.minValue(1)), state: v.unknown() });
+const Envelope = v.looseObject({ version: v.pipe(v.number(), v.minValue(1)), state: v.unknown() });
 
-/** Throws unless the text holds a whole, valid state. */
-export function decode(format, text) {
-  const { version, state } = v.parse(Envelope, JSON.parse(text));
+/** `{state}` and the notes that were encoded with it. Throws unless the text holds a whole, valid state. */
+export function decodeEnvelope(format, text) {
+  const { version, state, ...notes } = v.parse(Envelope, JSON.parse(text));
   if (version > currentVersion(format)) throw new NewerFormatError();
   const pending = format.migrations?.slice(version - 1) ?? [];
-  return v.parse(
-    format.schema,
-    pending.reduce((older, migrate) => migrate(older), state),
-  );
+  const migrated = pending.reduce((older, migrate) => migrate(older), state);
+  return { ...notes, state: v.parse(format.schema, migrated) };
 }
+
+export const decode = (format, text) => decodeEnvelope(format, text).state;

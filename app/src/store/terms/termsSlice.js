@@ -16,6 +16,7 @@ export const STORED_TERMS = {
     etags: v.record(v.string(), v.nullable(v.string())),
   }),
   place: 'files',
+  patched: true,
 };
 
 const PER_COMPLEX = ['byId', 'lastSeen', 'lastTold'];
