@@ -40,6 +40,12 @@ export async function readRoute(backend, route, params, knownEtag) {
   };
 }
 
+/** The one reader of `/terms`: `{etag, records}`, with no records if `knownEtag` still holds. */
+export async function readTermsRoute(backend, complexId, knownEtag) {
+  const { etag, records } = await readRoute(backend, '/terms', { complexId }, knownEtag);
+  return { etag, records: records && readTerms(records) };
+}
+
 export const createContentApi = (backend) => ({
   /**
    * Resolves to `{serverTime, sources, news}`. `news` is null if `knownEtags` still hold, and otherwise
@@ -61,11 +67,7 @@ export const createContentApi = (backend) => ({
     };
   },
 
-  /** Resolves to `{etag, records}`, with no records if `knownEtag` still holds. */
-  async readTerms(complexId, knownEtag) {
-    const { etag, records } = await readRoute(backend, '/terms', { complexId }, knownEtag);
-    return { etag, records: records && readTerms(records) };
-  },
+  readTerms: (complexId, knownEtag) => readTermsRoute(backend, complexId, knownEtag),
 
   calendarUrl: (params) => backend.getUri({ url: '/calendar.ics', params }),
 });

@@ -1,5 +1,5 @@
 import { HOUR } from '@aptcal/core';
-import { makeListing } from '@aptcal/core/testing';
+import { makeListing, makeTerms } from '@aptcal/core/testing';
 import { contentRoutes, openTestStore } from '../../../test/testStore';
 import { appWoke, complexMerged } from '../events';
 import { profileForgotten } from '../profile';
@@ -11,6 +11,7 @@ import {
   selectDetails,
   selectDetailsRequest,
   selectScoreChoices,
+  selectTerms,
 } from '.';
 
 const ID = 'applyhome-1';
@@ -37,7 +38,7 @@ async function open(overrides) {
     'GET /benchmarks': route(() => []),
     'GET /past-results': route(() => []),
     'GET /score-tables': route(() => []),
-    'GET /terms': route(() => []),
+    'GET /terms': (request) => backend.terms ?? route(() => [])(request),
     'GET /price-comparisons': route(() => []),
     'GET /summaries': (request) => {
       backend.asked.push(request.headers['If-None-Match']);
@@ -84,6 +85,19 @@ test.each([
   store.dispatch(appWoke('reconnect'));
   await settled();
   expect(selectDetailsRequest(store.getState(), ID)).toBeUndefined();
+});
+
+test('terms that cannot be read leave the last good copy, and cost no other detail', async () => {
+  const { store, backend, summaries } = await open();
+  backend.terms = { data: [makeTerms({ complexId: ID, builder: 5 })] };
+  await store.dispatch(loadDetails(ID));
+  expect([selectTerms(store.getState(), ID), summaries()]).toEqual([null, [summaryOf(ID)]]);
+
+  for (const builder of ['가온건설', 5]) {
+    backend.terms = { data: [makeTerms({ complexId: ID, builder })] };
+    await store.dispatch(loadDetails(ID));
+    expect(selectTerms(store.getState(), ID).builder).toBe('가온건설');
+  }
 });
 
 test('a star is fetched at once and again twice a day, and outlasts a full cache', async () => {
