@@ -13,7 +13,8 @@ export function groupedBy(values, keyOf) {
 export const distinct = (values) => [...new Set(values)];
 
 /** For plain data whose keys come in one order. */
-export const isAlike = (one, other) => JSON.stringify(one) === JSON.stringify(other);
+export const isAlike = (one, other) =>
+  one === other || JSON.stringify(one) === JSON.stringify(other);
 
 const MOST_REMEMBERED = 20_000;
 

@@ -1,3 +1,4 @@
+import { DUTY_EVENT } from '../watch/index.js';
 import {
   dayAfterFirst,
   dayBeforeFirst,
@@ -35,8 +36,8 @@ const TOPICS = {
   deadline: { task: 'deadline', until: whileOpen },
 };
 
-const DUTY = ['contractStart'];
-const EITHER_DEADLINE = ['appEnd', 'contractStart'];
+const DUTY = [DUTY_EVENT];
+const EITHER_DEADLINE = ['appEnd', DUTY_EVENT];
 
 // A type rings while any of its star's switches is on, and its global switch too, which a win
 // overrides. `at` gives an instant, several or null. Settings lists it as `alerts.type.<name>`. It

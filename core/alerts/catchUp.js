@@ -7,16 +7,12 @@ import { inOrderOfNeed, onePerTopic } from './instants.js';
  * `wasSet(alert)` is false for one whose switch was off at its time.
  */
 export function catchUpList({ plan, watchItems, progress, seenAt, wasSet = () => true, now }) {
-  const seenUntil = new Map(
-    watchItems.map(({ complexId, createdAt }) => [
-      complexId,
-      kstIso(Math.max(Date.parse(createdAt), seenAt[complexId] ?? 0)),
-    ]),
-  );
+  const starredAt = new Map(watchItems.map(({ complexId, createdAt }) => [complexId, createdAt]));
+  const isUnseen = ({ complexId, fireAt }) =>
+    starredAt.get(complexId) < fireAt && (seenAt[complexId] ?? 0) < Date.parse(fireAt);
   const present = kstIso(now);
   const due = plan.filter(
-    ({ complexId, fireAt, mattersUntil }) =>
-      fireAt <= present && present < mattersUntil && seenUntil.get(complexId) < fireAt,
+    (alert) => alert.fireAt <= present && present < alert.mattersUntil && isUnseen(alert),
   );
   return inOrderOfNeed(onePerTopic(due.filter(wasSet)), progress, kstDay(now)).map((alert) => ({
     ...alert,

@@ -45,17 +45,13 @@ function chooseUrgency(at, alerts, progress) {
   return hasApplied ? 'normal' : 'silent';
 }
 
-/** A plan as the phone gets it, one notification for each instant: `{at, alerts, urgency, hasWin}`. */
-export const groupByInstant = (plan, progress) =>
-  Array.from(
-    groupedBy(plan, ({ fireAt }) => fireAt),
-    ([fireAt, alerts]) => {
-      const at = Date.parse(fireAt);
-      return {
-        at,
-        alerts: inOrderOfNeed(alerts, progress, kstDay(at)),
-        urgency: chooseUrgency(at, alerts, progress),
-        hasWin: alerts.some(({ complexId }) => progress[complexId]?.status === 'won'),
-      };
-    },
-  );
+/** Alerts that share a `fireAt`, as the phone gets them in one notification: `{at, alerts, urgency, hasWin}`. */
+export function toInstant(alerts, progress) {
+  const at = Date.parse(alerts[0].fireAt);
+  return {
+    at,
+    alerts: inOrderOfNeed(alerts, progress, kstDay(at)),
+    urgency: chooseUrgency(at, alerts, progress),
+    hasWin: alerts.some(({ complexId }) => progress[complexId]?.status === 'won'),
+  };
+}

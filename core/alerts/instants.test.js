@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { NO_PROGRESS, catchUpList, groupByInstant, planAlerts } from '../index.js';
+import { NO_PROGRESS, catchUpList, toInstant, planAlerts } from '../index.js';
 import { at, makeListing, makeWatchItem } from '../testing/index.js';
 
 /** `stars` is `{letter: [period, status]}`. */
@@ -22,7 +22,10 @@ function planFor(stars) {
 
 function instantAt(when, stars) {
   const { plan, progress } = planFor(stars);
-  return groupByInstant(plan, progress).find((instant) => instant.at === at(when));
+  return toInstant(
+    plan.filter(({ fireAt }) => Date.parse(fireAt) === at(when)),
+    progress,
+  );
 }
 
 const letters = (alerts) => [...new Set(alerts.map(({ complexId }) => complexId.at(-1)))].join('');

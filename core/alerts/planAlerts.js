@@ -1,8 +1,8 @@
-import { groupedBy } from '../collections.js';
+import { groupedBy, remembering } from '../collections.js';
 import { isPosting } from '../records/index.js';
 import { toSegments } from '../schedule/index.js';
 import { isFinished, isGivenUp, listSteps } from '../steps/index.js';
-import { kstIso } from '../time/index.js';
+import { DAY, kstIso } from '../time/index.js';
 import { ALERT_TYPES } from './alertTypes.js';
 
 const TYPES_BY_TASK = groupedBy(ALERT_TYPES, ({ task }) => task);
@@ -11,11 +11,34 @@ const isSwitchedOn = ({ starSwitches, globalSwitch }, { enabledEvents }, setting
   (!starSwitches || starSwitches.some((event) => enabledEvents.includes(event))) &&
   (!globalSwitch || hasWon || settings[globalSwitch]);
 
-/** Calls `visit(segment, type, at, until)` for each alert that one star is owed. */
-function eachAlert(watchItem, items, user, settings, visit) {
+// Thousands of alerts share a few hundred instants.
+const isoOf = remembering(kstIso);
+
+function toAlert({ id: watchItemId, complexId }, segment, type, at, until) {
+  const { id: segmentId, appointment, payment } = segment;
+  const fireAt = isoOf(at);
+  return {
+    id: `${watchItemId}/${segmentId}/${type.eventType}/${fireAt}`,
+    watchItemId,
+    complexId,
+    segmentId,
+    scheduleItemId: appointment || payment ? null : (segment.items[0].carrierId ?? segmentId),
+    appointmentId: appointment?.id ?? null,
+    type: type.name,
+    eventType: type.eventType,
+    offset: type.offset,
+    fireAt,
+    closesAt: isPosting(segment) ? null : isoOf(segment.due),
+    mattersUntil: isoOf(until),
+    state: 'pending',
+  };
+}
+
+/** The alerts after `now` that one star is owed, in no order. `user` is `{progress, terms}`. */
+export function planStar(watchItem, segments, user, settings, now = 0) {
   const { progress } = user;
-  if (isGivenUp(progress)) return;
-  const segments = toSegments(items);
+  const alerts = [];
+  if (isGivenUp(progress)) return alerts;
   const hasWon = progress?.status === 'won';
   const situation = { segments, hasWon, winnerAlert: settings.winnerAlert };
   for (const { segment, role } of listSteps({ segments }, user, 0)) {
@@ -24,11 +47,31 @@ function eachAlert(watchItem, items, user, settings, visit) {
       if (!isOwed || !isSwitchedOn(type, watchItem, settings, situation)) continue;
       const times = type.at(segment, situation) ?? [];
       const until = type.until(segment, situation);
-      if (Array.isArray(times)) times.forEach((at) => visit(segment, type, at, until));
-      else visit(segment, type, times, until);
+      for (const at of Array.isArray(times) ? times : [times]) {
+        if (now < at && at < until) alerts.push(toAlert(watchItem, segment, type, at, until));
+      }
     }
   }
+  return alerts;
 }
+
+/** Sorted by `fireAt`. The alerts of one instant keep their order. */
+export function inFiringOrder(alerts) {
+  const byInstant = groupedBy(alerts, ({ fireAt }) => fireAt);
+  const sorted = [];
+  for (const fireAt of [...byInstant.keys()].sort()) sorted.push(...byInstant.get(fireAt));
+  return sorted;
+}
+
+/** The documents hint, which outlasts every other alert, matters until the day after a result ends. */
+const LONGEST_AFTERMATH = 2 * DAY;
+
+/**
+ * False only where no alert of a star can be due or still matter after `from`, so that it need not
+ * be planned. A user's own steps can come years after the schedule's.
+ */
+export const mayAlertAfter = ({ segments }, progress, from) =>
+  Boolean(progress) || segments.some(({ over }) => from < over + LONGEST_AFTERMATH);
 
 /**
  * The ScheduledAlert records that lie after `now`, sorted by `fireAt`. `progress` is by complex id.
@@ -38,40 +81,12 @@ function eachAlert(watchItem, items, user, settings, visit) {
 export function planAlerts({ watchItems, schedule, settings, progress, terms = [], now }) {
   const itemsByComplex = groupedBy(schedule, ({ complexId }) => complexId);
   const termsById = new Map(terms.map((record) => [record.complexId, record]));
-  // Thousands of alerts share a few hundred instants, so only the instants are written and sorted.
-  const instants = new Map();
-  function instant(at) {
-    let known = instants.get(at);
-    if (!known) instants.set(at, (known = { iso: kstIso(at), alerts: [] }));
-    return known;
-  }
-
+  const alerts = [];
   for (const watchItem of watchItems) {
-    const { id: watchItemId, complexId } = watchItem;
-    const items = itemsByComplex.get(complexId) ?? [];
+    const { complexId } = watchItem;
+    const segments = toSegments(itemsByComplex.get(complexId) ?? []);
     const user = { progress: progress?.[complexId], terms: termsById.get(complexId) };
-    eachAlert(watchItem, items, user, settings, (segment, type, at, until) => {
-      if (at <= now || at >= until) return;
-      const { iso: fireAt, alerts } = instant(at);
-      const { id: segmentId, appointment, payment } = segment;
-      alerts.push({
-        id: `${watchItemId}/${segmentId}/${type.eventType}/${fireAt}`,
-        watchItemId,
-        complexId,
-        segmentId,
-        scheduleItemId: appointment || payment ? null : (segment.items[0].carrierId ?? segmentId),
-        appointmentId: appointment?.id ?? null,
-        type: type.name,
-        eventType: type.eventType,
-        offset: type.offset,
-        fireAt,
-        closesAt: isPosting(segment) ? null : instant(segment.due).iso,
-        mattersUntil: instant(until).iso,
-        state: 'pending',
-      });
-    });
+    alerts.push(...planStar(watchItem, segments, user, settings, now));
   }
-  const plan = [];
-  for (const at of Float64Array.from(instants.keys()).sort()) plan.push(...instants.get(at).alerts);
-  return plan;
+  return inFiringOrder(alerts);
 }

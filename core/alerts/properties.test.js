@@ -9,6 +9,7 @@ import {
   WATCH_EVENTS,
   addDays,
   armingWindow,
+  mayAlertAfter,
   planAlerts,
   toSegments,
 } from '../index.js';
@@ -72,6 +73,16 @@ test('time passing only takes alerts off the front', () => {
     const now = START + (halfHours * HOUR) / 2;
     const rest = planAlerts(given).filter(({ fireAt }) => Date.parse(fireAt) > now);
     assert.deepEqual(planAlerts({ ...given, now }), rest);
+  });
+});
+
+test('a star may alert for as long as any of its alerts matters', () => {
+  check(input, (given) => {
+    const timeline = { segments: toSegments(given.schedule) };
+    for (const { mattersUntil } of planAlerts({ ...everythingOn(given), progress: undefined })) {
+      assert.ok(mayAlertAfter(timeline, undefined, Date.parse(mattersUntil) - 1));
+    }
+    assert.equal(mayAlertAfter(timeline, undefined, START + 50 * DAY), false);
   });
 });
 

@@ -3,6 +3,9 @@ import { ComplexIdField, InstantField, asItIs, choice } from '../records/index.j
 
 export const WATCH_EVENTS = ['appStart', 'appEnd', 'winner', 'contractStart'];
 
+/** The switch of the documents, the contract and the payments. */
+export const DUTY_EVENT = 'contractStart';
+
 export const MAX_STARS = 300;
 
 export const RandomIdField = v.pipe(

@@ -3,6 +3,7 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { selectStarredTimelines } from './content';
 import { selectAllProgress } from './preferences';
 import { selectJudge } from './profile';
+import { reusing } from './reusing';
 import { selectAllTerms } from './terms';
 
 /** A function from a timeline to the `user` that core's steps take: their progress, terms and windows. */
@@ -21,12 +22,23 @@ export const selectFindTurn = createSelector(
   (userIn) => (timeline, now) => findTurn(timeline, userIn(timeline), now),
 );
 
+const withTurn = reusing(
+  (timeline, user, now) => ({ timeline, turn: findTurn(timeline, user, now) }),
+  (timeline, { progress, terms, ownSegments }, now) => [
+    timeline,
+    progress,
+    terms,
+    ownSegments,
+    now,
+  ],
+);
+
 /** `(state, now)` gives the stars as `{timeline, turn}`, the most pressing first. */
 export const selectStarTurns = createSelector(
-  [selectStarredTimelines, selectFindTurn, (state, now) => now],
-  (timelines, findStarTurn, now) =>
+  [selectStarredTimelines, selectUserIn, (state, now) => now],
+  (timelines, userIn, now) =>
     timelines
-      .map((timeline) => ({ timeline, turn: findStarTurn(timeline, now) }))
+      .map((timeline) => withTurn(timeline, userIn(timeline), now))
       .sort((a, b) => compareTurns(a.turn, b.turn)),
   { memoize: lruMemoize, argsMemoize: lruMemoize },
 );

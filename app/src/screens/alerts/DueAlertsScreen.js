@@ -51,7 +51,9 @@ export function DueAlertsScreen({ navigation, route }) {
   const tappedAt = Number(route.params?.at);
   const stars = useSelector(selectStars);
   const unseen = useSelector((state) => selectCatchUp(state, now));
-  const tapped = useSelector((state) => selectInstants(state).find(({ at }) => at === tappedAt));
+  const tapped = useSelector((state) =>
+    tappedAt ? selectInstants(state, tappedAt).get(tappedAt) : null,
+  );
   const parts = useMemo(
     () => toParts(words, [...(tapped?.alerts ?? []), ...unseen], stars, now),
     [words, tapped, unseen, stars, now],

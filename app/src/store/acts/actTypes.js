@@ -1,4 +1,5 @@
 import {
+  DUTY_EVENT,
   distinct,
   isAnswerEarly,
   isFinished,
@@ -23,8 +24,6 @@ import {
   starComplex,
   unstarComplex,
 } from '../watch';
-
-const DUTY_EVENT = 'contractStart';
 
 function setSwitches(dispatch, getState, complexId, events, isOn) {
   const current = selectWatchItem(getState(), complexId)?.enabledEvents ?? [];

@@ -1,6 +1,6 @@
 import { describeAlert, distinct, kstIso } from '@aptcal/core';
 import { nanoid } from 'nanoid/non-secure';
-import { selectPlan, selectStars } from '../alerts';
+import { alertsOnlyIn, selectPlan, selectStars } from '../alerts';
 import { selectTimeline } from '../content';
 import {
   progressChanged,
@@ -40,8 +40,8 @@ function takeSnapshot(state, act) {
 /** The future alerts that were in the plan and are not now. */
 function endedAlerts(before, after, now) {
   const present = kstIso(now);
-  const kept = new Set(selectPlan(after).map(({ id }) => id));
-  return selectPlan(before).filter(({ id, fireAt }) => fireAt > present && !kept.has(id));
+  const gone = alertsOnlyIn(selectPlan(before, now), selectPlan(after, now));
+  return gone.filter(({ fireAt }) => fireAt > present);
 }
 
 /** Whether two acts changed the same thing, so that the later must be undone first. */

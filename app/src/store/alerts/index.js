@@ -25,6 +25,7 @@ import { noteSwitchedPast } from './switchedPast';
 export * from './actions';
 export { refreshInBackground } from './background';
 export { selectUnseenNews } from './news';
+export * from './plan';
 export { reconcileAlerts } from './reconcile';
 export * from './selectors';
 export { selectDelivery } from './slices';

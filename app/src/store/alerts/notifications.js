@@ -8,25 +8,30 @@ import {
   kstIso,
   onePerTopic,
 } from '@aptcal/core';
+import { reusing } from '../reusing';
 
 const PLAIN = { urgency: 'normal', parts: [], canDecline: false };
 const URGENCIES = ['deadline', 'normal', 'silent'];
 const NOT_DECLINABLE = ['apply', 'attend'];
 
+const toPart = reusing(
+  (words, alerts, star, asOf) => {
+    const described = alerts.map((alert) => describeAlert(words.portable, alert, star, { asOf }));
+    return {
+      complexId: alerts[0].complexId,
+      name: star.timeline.complex.name,
+      lines: described.map(({ line }) => line),
+      notes: distinct(described.flatMap(({ notes }) => notes)),
+    };
+  },
+  (words, alerts, star, asOf) => [...alerts, words, star, asOf],
+);
+
 /** `stars` is a Map from complex id to what `describeAlert` needs. */
 export const toParts = (words, alerts, stars, asOf) =>
   Array.from(
     groupedBy(onePerTopic(alerts), ({ complexId }) => complexId),
-    ([complexId, own]) => {
-      const star = stars.get(complexId);
-      const described = own.map((alert) => describeAlert(words.portable, alert, star, { asOf }));
-      return {
-        complexId,
-        name: star.timeline.complex.name,
-        lines: described.map(({ line }) => line),
-        notes: distinct(described.flatMap(({ notes }) => notes)),
-      };
-    },
+    ([complexId, own]) => toPart(words, own, stars.get(complexId), asOf),
   );
 
 /** With several complexes, every deadline comes before any note, since a phone shows few lines. */
@@ -49,8 +54,7 @@ const isDeclinable = (alerts, stars) =>
       !NOT_DECLINABLE.includes(alertType(alert).task),
   );
 
-/** The one notification for an instant. `held` is what the phone has there and must keep. */
-export function alertsNotification(words, { at, alerts, urgency, held }, stars) {
+function wordInstant(words, { at, alerts, urgency, held }, stars) {
   const parts = [...toParts(words, alerts, stars, at), ...(held?.parts ?? [])];
   return {
     // The same id replaces what is pending, so no instant can ever have two.
@@ -63,6 +67,13 @@ export function alertsNotification(words, { at, alerts, urgency, held }, stars) 
     canDecline: parts.length === 1 && !held && isDeclinable(alerts, stars),
   };
 }
+
+/** The one notification for an instant. Its `held` is what the phone has there and must keep. */
+export const alertsNotification = reusing(wordInstant, (words, instant, stars) => [
+  instant,
+  words,
+  ...instant.alerts.map(({ complexId }) => stars.get(complexId)),
+]);
 
 export const changesNotification = (words, parts, version) => ({
   ...PLAIN,

@@ -1,10 +1,9 @@
+import { isAlike } from '@aptcal/core';
 import { selectWords } from '../preferences';
 import { takingTurns } from '../takingTurns';
 import { deliveryChanged, selectDelivery } from './slices';
 import { ARMING_MARGIN, compareWithPhone } from './wanted';
 import { notifierLabels } from './notifications';
-
-const isSame = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 
 const reconcile = takingTurns(async (dispatch, getState, { notifier, now }) => {
   let failure = null;
@@ -24,7 +23,7 @@ const reconcile = takingTurns(async (dispatch, getState, { notifier, now }) => {
   if (mustRearm) await attempt(() => notifier.prepare(notifierLabels(selectWords(getState()))));
   const permission = (await attempt(notifier.permission)) ?? before.permission;
   // Shown at once: arming can take a moment.
-  if (!isSame(permission, before.permission)) dispatch(deliveryChanged({ permission }));
+  if (!isAlike(permission, before.permission)) dispatch(deliveryChanged({ permission }));
 
   const listed = (await attempt(notifier.list)) ?? [];
   const { wanted, strays, uncoveredFrom } = compareWithPhone(getState(), listed, now());
@@ -35,7 +34,8 @@ const reconcile = takingTurns(async (dispatch, getState, { notifier, now }) => {
   const confirmed = {};
   for (const notification of wanted) {
     const { id, at } = notification;
-    const isInPlace = !mustRearm && listedIds.has(id) && isSame(before.confirmed[id], notification);
+    const isInPlace =
+      !mustRearm && listedIds.has(id) && isAlike(before.confirmed[id], notification);
     if (isInPlace) confirmed[id] = before.confirmed[id];
     else if (at > now() + ARMING_MARGIN && (await attempt(() => notifier.schedule(notification)))) {
       confirmed[id] = notification;

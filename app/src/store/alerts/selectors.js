@@ -5,68 +5,35 @@ import {
   findSilencers,
   findWinConflicts,
   findWinnerClashes,
-  groupByInstant,
-  groupedBy,
   isFinished,
-  kstIso,
-  planAlerts,
 } from '@aptcal/core';
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { selectFreshness, selectStarredTimelines } from '../content';
 import { selectAllProgress, selectSettings } from '../preferences';
+import { reusing } from '../reusing';
 import { selectAllTerms } from '../terms';
 import { selectWatchItem, selectWatchItems } from '../watch';
+import { selectComingAlerts, selectPlan } from './plan';
 import { selectAlertMemory, selectDelivery } from './slices';
 
 /** A slow reply alone can put the two clocks some seconds apart. */
 const TOLERATED_SKEW = 2 * MINUTE;
 const NONE = [];
 
-/** Even an appointment cannot be worded until its complex is known. */
-const selectKnownWatchItems = createSelector(
-  [selectWatchItems, selectStarredTimelines],
-  (watchItems, timelines) => {
-    const known = new Set(timelines.map(({ complex }) => complex.id));
-    return watchItems.filter(({ complexId }) => known.has(complexId));
-  },
-);
-
-/** Past alerts too: it then changes only with its inputs, and each reader cuts it at its own now. */
-export const selectPlan = createSelector(
-  [
-    selectKnownWatchItems,
-    selectStarredTimelines,
-    selectAllProgress,
-    selectAllTerms,
-    (state) => selectSettings(state).dayBeforeOn,
-    (state) => selectSettings(state).atEndOn,
-    (state) => selectSettings(state).winnerAlert,
+/** A star stays the same object until something in it changes, so that its words can be reused. */
+const sameWhileUnchanged = reusing(
+  (star) => star,
+  ({ timeline, progress, terms, clash, conflict }) => [
+    timeline,
+    progress,
+    terms,
+    conflict?.won,
+    conflict?.reasons.join(),
+    clash?.day,
+    ...(clash?.others ?? NONE),
   ],
-  (watchItems, timelines, progress, terms, dayBeforeOn, atEndOn, winnerAlert) =>
-    planAlerts({
-      watchItems,
-      schedule: timelines.flatMap(({ items }) => items),
-      settings: { dayBeforeOn, atEndOn, winnerAlert },
-      progress,
-      terms: Object.values(terms),
-      now: 0,
-    }),
 );
-
-export const selectInstants = createSelector([selectPlan, selectAllProgress], groupByInstant);
-
-const selectPlanByComplex = createSelector([selectPlan], (plan) =>
-  groupedBy(plan, ({ complexId }) => complexId),
-);
-
-export const selectComplexPlan = (state, complexId) =>
-  selectPlanByComplex(state).get(complexId) ?? NONE;
-
-export function selectComingAlerts(state, complexId, now) {
-  const present = kstIso(now);
-  return selectComplexPlan(state, complexId).filter(({ fireAt }) => fireAt > present);
-}
 
 /** By complex id, for each star whose schedule is known: `{timeline, progress, terms, clash, conflict}`. */
 export const selectStars = createSelector(
@@ -81,9 +48,10 @@ export const selectStars = createSelector(
     );
     const conflicts = findWinConflicts(stars);
     return new Map(
-      stars.map((star) => {
-        const { id } = star.timeline.complex;
-        return [id, { ...star, clash: clashes.get(id), conflict: conflicts.get(id) }];
+      stars.map(({ timeline, progress, terms }) => {
+        const { id } = timeline.complex;
+        const [clash, conflict] = [clashes.get(id), conflicts.get(id)];
+        return [id, sameWhileUnchanged({ timeline, progress, terms, clash, conflict })];
       }),
     );
   },

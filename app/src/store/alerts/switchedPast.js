@@ -1,6 +1,6 @@
 import { kstIso } from '@aptcal/core';
 import { selectWatchItem } from '../watch';
-import { selectPlan } from './selectors';
+import { alertsOnlyIn, selectPlan } from './plan';
 import { alertMemoryChanged, selectAlertMemory } from './slices';
 
 /**
@@ -11,20 +11,16 @@ export const noteSwitchedPast =
   (before) =>
   (dispatch, getState, { now }) => {
     const after = getState();
-    const present = kstIso(now());
-    const due = (state, other) =>
-      selectPlan(state).filter(
-        ({ complexId, fireAt, mattersUntil }) =>
-          fireAt <= present && present < mattersUntil && selectWatchItem(other, complexId),
-      );
-    const onlyIn = (alerts, others, wasSet) => {
-      const otherIds = new Set(others.map(({ id }) => id));
-      return alerts
-        .filter(({ id }) => !otherIds.has(id))
+    const at = now();
+    const present = kstIso(at);
+    const dueOnlyIn = (state, other, wasSet) =>
+      alertsOnlyIn(selectPlan(state, at), selectPlan(other, at))
+        .filter(
+          ({ complexId, fireAt, mattersUntil }) =>
+            fireAt <= present && present < mattersUntil && selectWatchItem(other, complexId),
+        )
         .map(({ id, mattersUntil }) => [id, { wasSet, until: mattersUntil }]);
-    };
-    const [was, is] = [due(before, after), due(after, before)];
-    const noted = [...onlyIn(was, is, true), ...onlyIn(is, was, false)];
+    const noted = [...dueOnlyIn(before, after, true), ...dueOnlyIn(after, before, false)];
     if (!noted.length) return;
     // The first note on an alert is the true one.
     const known = Object.entries(selectAlertMemory(after).switchedPast);

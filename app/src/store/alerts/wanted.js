@@ -4,7 +4,8 @@ import { selectWords } from '../preferences';
 import { GIVING_WAY, wantedForSearches } from '../searches/notifications';
 import { selectIsUnopened, selectNotifiesOfNotices } from '../searches/selectors';
 import { selectWatchItem } from '../watch';
-import { selectInstants, selectStars } from './selectors';
+import { selectInstants } from './plan';
+import { selectStars } from './selectors';
 import { alertsNotification, renewalNotification, stayAwakeNotification } from './notifications';
 import { selectAlertMemory } from './slices';
 
@@ -22,19 +23,18 @@ const mentions = (instant, complexId) =>
  */
 function withHeld(state, planned, listed, from) {
   const stars = selectStars(state);
+  const isUnreadable = selectIsStorageUnreadable(state);
   const cannotPlan = (complexId) =>
-    selectIsStorageUnreadable(state) ||
-    (selectWatchItem(state, complexId) && !stars.has(complexId));
+    isUnreadable || (!stars.has(complexId) && selectWatchItem(state, complexId));
   const instants = new Map(planned);
   for (const { kind, at, urgency, parts } of listed) {
     if (kind !== 'alerts') continue;
+    const unplanned = parts.filter(({ complexId }) => cannotPlan(complexId));
+    if (!unplanned.length) continue;
     const instant = planned.get(at);
-    const kept = parts.filter(
-      ({ complexId }) => cannotPlan(complexId) && !mentions(instant, complexId),
-    );
+    const kept = unplanned.filter(({ complexId }) => !mentions(instant, complexId));
     const held = kept.length ? { parts: kept, urgency } : undefined;
-    const isHeld = parts.some(({ complexId }) => cannotPlan(complexId));
-    if (isHeld) instants.set(at, { at, alerts: [], ...instant, held, isHeld });
+    instants.set(at, { at, alerts: [], ...instant, held, isHeld: true });
   }
   return [...instants.values()].filter(({ at }) => at > from).sort((a, b) => a.at - b.at);
 }
@@ -46,11 +46,10 @@ function withHeld(state, planned, listed, from) {
 export function compareWithPhone(state, listed, now) {
   const words = selectWords(state);
   const from = now + ARMING_MARGIN;
-  const planned = new Map(selectInstants(state).map((instant) => [instant.at, instant]));
+  const planned = selectInstants(state, now);
   const window = armingWindow(withHeld(state, planned, listed, from), now);
-  const wanted = window.armed.map((instant) =>
-    alertsNotification(words, instant, selectStars(state)),
-  );
+  const stars = selectStars(state);
+  const wanted = window.armed.map((instant) => alertsNotification(words, instant, stars));
   const wakeAt = stayAwakeTime(window.armed, selectAlertMemory(state).openedAt ?? now, now);
   if (wakeAt && wakeAt < (window.renewAt ?? Infinity)) {
     wanted.push(stayAwakeNotification(words, wakeAt));

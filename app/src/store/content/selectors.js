@@ -15,18 +15,13 @@ const selectFetchedListings = createSelector(
     ),
 );
 
-const isSameVersion = (a, b) =>
-  a === b ||
-  (a.complex.updatedAt === b.complex.updatedAt && JSON.stringify(a) === JSON.stringify(b));
-
+// A star's own copy is the one that its alerts follow, so it is the one shown.
 const selectListings = createSelector(
   [selectFetchedListings, (state) => state.starred.listings],
   (fetched, starred) => {
-    // A star's own copy is the one that its alerts follow, so it is the one shown.
-    const differing = Object.entries(starred).filter(
-      ([id, listing]) => !fetched.has(id) || !isSameVersion(fetched.get(id), listing),
-    );
-    return differing.length ? new Map([...fetched, ...differing]) : fetched;
+    const listings = new Map(fetched);
+    for (const id in starred) listings.set(id, starred[id]);
+    return listings;
   },
 );
 

@@ -1,4 +1,5 @@
 import { HOUR } from '@aptcal/core';
+import { createSelector } from '@reduxjs/toolkit';
 import { selectWatchItems } from '../watch';
 import {
   MOST_KEPT,
@@ -12,12 +13,12 @@ import {
 const MOST_STARS_KEPT = MOST_KEPT - 20;
 const STARS_FRESH_FOR = 12 * HOUR;
 
-const keptStarIds = (state) =>
-  selectWatchItems(state)
-    .map(({ complexId, createdAt }) => [createdAt, complexId])
-    .sort()
+const keptStarIds = createSelector([selectWatchItems], (stars) =>
+  [...stars]
+    .sort((a, b) => (a.createdAt < b.createdAt ? -1 : Number(a.createdAt > b.createdAt)))
     .slice(-MOST_STARS_KEPT)
-    .map(([, complexId]) => complexId);
+    .map(({ complexId }) => complexId),
+);
 
 /** A failure keeps what was read before. */
 export const loadDetails =

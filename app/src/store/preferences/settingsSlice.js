@@ -1,5 +1,5 @@
 import { InstantField, LANGUAGES } from '@aptcal/core';
-import { createSlice } from '@reduxjs/toolkit';
+import { createSelector, createSlice } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 import { languageFor, wordsIn } from '../../i18n';
 
@@ -38,4 +38,8 @@ export const selectSettings = (state) => state.settings;
 
 export const selectCalendarView = (state) => state.settings.calendarView ?? 'month';
 
-export const selectWords = (state) => wordsIn(languageFor(state.settings.language));
+// Asking the device its language is slow, and it can only have changed while the app was away.
+export const selectWords = createSelector(
+  [(state) => state.settings.language, (state) => state.alertMemory.openedAt],
+  (language) => wordsIn(languageFor(language)),
+);

@@ -2,6 +2,7 @@
 // answered. Where the complex is at stake, this device also keeps the alerts in a held star, which
 // is its own and is never uploaded.
 import {
+  DUTY_EVENT,
   WatchItemSchema,
   WatchEventsField,
   distinct,
@@ -21,8 +22,6 @@ export const LOSS_FIELDS = {
     v.object({ star: Star, isRemoved: v.boolean(), events: tolerant(WatchEventsField) }),
   ),
 };
-
-const DUTY_EVENT = 'contractStart';
 
 const missingEvents = (wanted, item) =>
   wanted.filter((event) => !item?.enabledEvents.includes(event));
