@@ -19,6 +19,11 @@
       #root {
         display: flex;
       }
+      /* Every list inside would otherwise take a sideways touch for itself. */
+      [data-swipes],
+      [data-swipes] * {
+        touch-action: pan-y pinch-zoom;
+      }
     </style>
   </head>
   <body>

@@ -1,18 +1,19 @@
+// First, so that the fonts arrive while the rest of the script runs.
+import './theme/fonts';
 import { useLayoutEffect } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StatusBar, useColorScheme } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider, useSelector } from 'react-redux';
 import styled, { ThemeProvider } from 'styled-components/native';
 import { Overlays } from './components/acts/Overlays';
+import { SwipeRoot } from './components/common';
 import './services/dragClicks';
 import { announceLanguage } from './services/pageLanguage';
 import { selectWords } from './store/preferences';
 import { darkTheme, lightTheme } from './theme';
-import './theme/fonts';
 
-const Ground = styled(GestureHandlerRootView)(({ theme }) => ({
+const Ground = styled(SwipeRoot)(({ theme }) => ({
   flex: 1,
   backgroundColor: theme.colors.page,
 }));

@@ -13,6 +13,7 @@ export * from './Pill';
 export * from './SegmentPicker';
 export * from './Sheet';
 export * from './Strip';
+export * from './Swipes';
 export * from './TextField';
 export * from './Toasts';
 export * from './Touchable';

@@ -1,6 +1,5 @@
 import { describeDuty, describeTiming, describeTurn, isPosting } from '@aptcal/core';
-import { memo, useRef } from 'react';
-import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { memo } from 'react';
 import { useSelector } from 'react-redux';
 import styled from 'styled-components/native';
 import { useAct } from '../../hooks/useAct';
@@ -10,7 +9,7 @@ import { useProgress } from '../../hooks/useProgress';
 import { useTurn } from '../../hooks/useTurn';
 import { useWords } from '../../hooks/useWords';
 import { selectWatchItem } from '../../store/watch';
-import { Body, Icon, Note, PageColumn, Row, Touchable } from '../common';
+import { Body, Icon, Note, PageColumn, Row, SwipeToRemove, Touchable } from '../common';
 import { StarButton } from '../complex/StarButton';
 import { TurnLines } from '../schedule/TurnLines';
 import { AlertToggle } from './AlertToggle';
@@ -127,16 +126,10 @@ export const WatchRow = memo(function WatchRow({
   const act = useAct(complexId);
   const isChosen = useIsChosen(complexId);
   const watchItem = useSelector((state) => selectWatchItem(state, complexId));
-  const swipeable = useRef(null);
   if (!watchItem) return null;
   const complex = timeline?.complex ?? { id: complexId, name: complexId };
   const Content = timeline ? Summary : Unfetched;
 
-  function remove() {
-    // The row stays if the user is asked first and says no.
-    swipeable.current.reset();
-    act({ type: 'unstar' });
-  }
   const behind = () => (
     <Behind aria-hidden>
       <Icon name="trash-outline" color="onFill" />
@@ -149,12 +142,10 @@ export const WatchRow = memo(function WatchRow({
     <PageColumn testID="watch-row" $above="none" $below="none">
       <Slice $isFirst={isFirst} $isLast={isLast}>
         {/* The switches stay outside it, so that dragging one never removes the star. */}
-        <ReanimatedSwipeable
+        <SwipeToRemove
           key={complexId}
-          ref={swipeable}
-          renderRightActions={behind}
-          rightThreshold={90}
-          onSwipeableOpen={remove}
+          renderBehind={behind}
+          onRemove={() => act({ type: 'unstar' })}
         >
           <Face $isChosen={isChosen}>
             <StarButton complex={complex} />
@@ -166,7 +157,7 @@ export const WatchRow = memo(function WatchRow({
               onToggle={() => onToggle(complexId, !isOpen)}
             />
           </Face>
-        </ReanimatedSwipeable>
+        </SwipeToRemove>
         {isOpen && <StarAlerts complex={complex} timeline={timeline} watchItem={watchItem} />}
       </Slice>
     </PageColumn>

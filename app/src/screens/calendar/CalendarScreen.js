@@ -1,6 +1,5 @@
 import { monthOf, shiftMonth } from '@aptcal/core';
 import { useEffect, useMemo, useState } from 'react';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useDispatch, useSelector } from 'react-redux';
 import { CalendarHeader } from '../../components/calendar/CalendarHeader';
 import { CalendarTop } from '../../components/calendar/CalendarTop';
@@ -8,32 +7,21 @@ import { LinesView } from '../../components/calendar/LinesView';
 import { ListBesideComplex } from '../../components/calendar/ListBesideComplex';
 import { MonthView } from '../../components/calendar/MonthView';
 import { useIsWide } from '../../components/calendar/useIsWide';
-import { Fill } from '../../components/common';
+import { Fill, SwipeToPage } from '../../components/common';
 import { useToday } from '../../hooks/useNow';
 import { useOpenComplex } from '../../hooks/useOpenComplex';
 import { useVisibleTimelines } from '../../hooks/useVisibleTimelines';
 import { lookUpMonth, selectIsMonthCached, selectLookupState } from '../../store/content';
 import { selectCalendarView } from '../../store/preferences';
 
-const SWIPE_DISTANCE = 60;
 const NONE = [];
 const MONTH_AND_AGENDA_SHARE = 0.63;
 const TOP = <CalendarTop />;
-
-const monthSwipe = (page) =>
-  Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX([-20, 20])
-    .failOffsetY([-15, 15])
-    .onEnd(({ translationX }) => {
-      if (Math.abs(translationX) >= SWIPE_DISTANCE) page(translationX < 0 ? 1 : -1);
-    });
 
 function Schedules({ view, day, today, onSelectDay, onPage }) {
   const dispatch = useDispatch();
   const timelines = useVisibleTimelines();
   const openComplex = useOpenComplex();
-  const swipe = useMemo(() => monthSwipe(onPage), [onPage]);
   const month = monthOf(day);
 
   const isCached = useSelector((state) => selectIsMonthCached(state, month, today));
@@ -45,15 +33,13 @@ function Schedules({ view, day, today, onSelectDay, onPage }) {
   const isWhole = useSelector((state) => isCached || selectLookupState(state, month) === 'loaded');
   const shared = { timelines: isWhole ? timelines : NONE, today, top: TOP, onOpen: openComplex };
   return (
-    <GestureDetector gesture={swipe} touchAction="pan-y">
-      <Fill collapsable={false}>
-        {view === 'month' ? (
-          <MonthView {...shared} day={day} onSelectDay={onSelectDay} />
-        ) : (
-          <LinesView {...shared} month={month} />
-        )}
-      </Fill>
-    </GestureDetector>
+    <SwipeToPage onPage={onPage}>
+      {view === 'month' ? (
+        <MonthView {...shared} day={day} onSelectDay={onSelectDay} />
+      ) : (
+        <LinesView {...shared} month={month} />
+      )}
+    </SwipeToPage>
   );
 }
 
