@@ -112,7 +112,15 @@ export default [
     },
   },
   {
-    files: ['*.js', 'server/**', 'scripts/**', 'e2e/**', 'bench/**', 'app/*.js', 'app/plugins/**'],
+    files: [
+      '*.js',
+      'server/**',
+      'scripts/**',
+      'e2e/**',
+      'bench/**',
+      'app/*.{js,mjs}',
+      'app/plugins/**',
+    ],
     languageOptions: { globals: globals.node },
   },
   {

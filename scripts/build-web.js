@@ -13,9 +13,10 @@ const CONFIG = [
   'app/app.config.js',
   'app/babel.config.js',
   'app/metro.config.js',
+  'app/webFonts.mjs',
 ];
 const SCRIPT_QUALITY = Number(process.env.BROTLI_QUALITY ?? 11);
-const COMPRESSIBLE = /\.(js|html|json|ttf|svg|css)$/;
+const COMPRESSIBLE = /\.(js|html|json|ico|svg|css)$/;
 
 const output = path.resolve(process.env.WEB_ROOT ?? path.join(ROOT, 'app/dist'));
 const stampFile = path.join(output, '.sources');

@@ -1,10 +1,10 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { useTheme } from 'styled-components/native';
+import { Ionicon } from '../components/common/Ionicon';
 import { useWords } from '../hooks/useWords';
 import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
@@ -15,7 +15,12 @@ import { withBoundary } from './ScreenBoundary';
 
 const Tabs = createBottomTabNavigator();
 
-const ICONS = { Calendar: 'calendar', Search: 'search', Watchlist: 'star', Settings: 'settings' };
+const ICONS = {
+  Calendar: { chosen: 'calendar', other: 'calendar-outline' },
+  Search: { chosen: 'search', other: 'search-outline' },
+  Watchlist: { chosen: 'star', other: 'star-outline' },
+  Settings: { chosen: 'settings', other: 'settings-outline' },
+};
 const BAR_HEIGHT = 58;
 
 export function TabsNavigator({ navigation }) {
@@ -43,9 +48,9 @@ export function TabsNavigator({ navigation }) {
         tabBarAllowFontScaling: false,
         tabBarLabelStyle: type.caption,
         tabBarIcon: ({ focused, color, size }) => (
-          <Ionicons
+          <Ionicon
             aria-hidden
-            name={focused ? ICONS[name] : `${ICONS[name]}-outline`}
+            name={ICONS[name][focused ? 'chosen' : 'other']}
             color={color}
             size={size}
           />

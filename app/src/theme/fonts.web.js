@@ -1,18 +1,20 @@
+import inter400 from '../../generated/Inter-400.woff2';
+import inter600 from '../../generated/Inter-600.woff2';
+import inter700 from '../../generated/Inter-700.woff2';
+import inter800 from '../../generated/Inter-800.woff2';
+import ionicons from '../../generated/Ionicons.woff2';
+
+function addFont(family, file, descriptors) {
+  const face = new FontFace(family, `url("${file}")`, descriptors);
+  document.fonts.add(face);
+  // The network is idle while the script starts. If this fails, a system font stands in.
+  face.load().catch(() => {});
+}
+
+addFont('ionicons', ionicons, { display: 'block' });
+
 // One family with real weights, so that Hangul falls back to a system font of the same weight.
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
-import { Asset } from 'expo-asset';
-
-const FILES = {
-  400: Inter_400Regular,
-  600: Inter_600SemiBold,
-  700: Inter_700Bold,
-  800: Inter_800ExtraBold,
-};
-
-for (const [weight, file] of Object.entries(FILES)) {
-  const source = `url("${Asset.fromModule(file).uri}")`;
-  document.fonts.add(new FontFace('Inter', source, { weight, display: 'swap' }));
+const INTER = { 400: inter400, 600: inter600, 700: inter700, 800: inter800 };
+for (const [weight, file] of Object.entries(INTER)) {
+  addFont('Inter', file, { weight, display: 'swap' });
 }

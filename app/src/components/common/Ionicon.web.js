@@ -1,0 +1,18 @@
+// The library's own component would fetch all 1,300 icons, and draw each one twice.
+import { StyleSheet, Text } from 'react-native';
+import ICONS from '../../../generated/icons.json';
+
+const styles = StyleSheet.create({
+  icon: { fontFamily: 'ionicons', fontWeight: 'normal', fontStyle: 'normal', userSelect: 'none' },
+});
+
+/** The web's font holds only the icons whose whole name stands in quotes somewhere in the app. */
+export function Ionicon({ name, size, color, ...props }) {
+  // eslint-disable-next-line no-restricted-syntax -- An icon's size is not on the type scale.
+  const look = { fontSize: size, color };
+  return (
+    <Text {...props} style={[styles.icon, look]}>
+      {name && String.fromCodePoint(ICONS[name] ?? '?'.codePointAt(0))}
+    </Text>
+  );
+}
