@@ -99,13 +99,18 @@ export function listEvents(words, timeline, options) {
       const label = stageLabel(words, segment, complex);
       const summary = [title, label, caveat].filter(Boolean).join(' · ');
       const own = alerts.filter(({ segmentId }) => segmentId === segment.id);
-      return segmentEvents(words, segment, { timeline, progress }, own, now).map((event) => ({
-        ...event,
-        notes: [...event.notes, ...footer].filter(Boolean),
-        summary,
-        stamp,
-        revision,
-        isCancelled,
-      }));
+      return segmentEvents(words, segment, { timeline, progress }, own, now).map(
+        ({ key, start, end, notes, alarms }) => ({
+          key,
+          start,
+          end,
+          notes: [...notes, ...footer].filter(Boolean),
+          alarms,
+          summary,
+          stamp,
+          revision,
+          isCancelled,
+        }),
+      );
     });
 }

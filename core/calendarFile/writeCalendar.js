@@ -1,45 +1,55 @@
 import ICAL from 'ical.js';
+import { remembering } from '../collections.js';
 
 const REFRESH_EVERY = 'PT1H';
+const LINE_END = '\r\n';
 
 // A folded line begins with a space, which the library does not count towards the 75 bytes.
 ICAL.foldLength = 74;
 
-// Written in UTC, which every calendar reads without a table of zones.
-const instant = (name, at) => [
-  name,
-  {},
-  'date-time',
-  `${new Date(at).toISOString().slice(0, 19)}Z`,
-];
 const text = (name, value) => [name, {}, 'text', value.replace(/\r\n?/g, '\n')];
+const textLine = (name, value) => ICAL.stringify.property(text(name, value));
 
-const toAlarm = ({ start, summary, notes }, at) => [
-  'valarm',
-  [
-    text('action', 'DISPLAY'),
-    ['trigger', {}, 'duration', ICAL.Duration.fromSeconds((at - start) / 1000).toString()],
-    text('description', `${summary}\n${notes[0]}`),
-  ],
-  [],
-];
+// Written in UTC, which every calendar reads without a table of zones.
+const inUtc = remembering((at) => new Date(at).toISOString().replace(/[-:]|\.\d+/g, ''));
+const asDuration = remembering((length) => ICAL.Duration.fromSeconds(length / 1000).toString());
 
-const toComponent = (event) => [
-  'vevent',
-  [
-    // A key may hold an issuer's name for a group.
-    text('uid', `${event.key.split(':').map(encodeURIComponent).join(':')}@aptcal`),
-    ['sequence', {}, 'integer', event.revision],
-    instant('dtstamp', event.stamp),
-    instant('dtstart', event.start),
-    ...(event.end > event.start ? [instant('dtend', event.end)] : []),
-    text('summary', event.summary),
-    text('description', event.notes.join('\n')),
-    text('status', event.isCancelled ? 'CANCELLED' : 'CONFIRMED'),
-    text('transp', 'TRANSPARENT'),
-  ],
-  event.alarms.map((at) => toAlarm(event, at)),
-];
+const lines = (...all) => all.filter(Boolean).join(LINE_END);
+
+/** The events of `listEvents` as text. The texts of several lists can be joined. */
+export function writeEvents(events) {
+  // Folding is the slow part, and the windows and alarms of one stage all say the same.
+  const summaryLine = remembering((value) => textLine('summary', value));
+  const descriptionLine = remembering((value) => textLine('description', value));
+
+  function writeEvent({ key, revision, stamp, start, end, summary, notes, alarms, isCancelled }) {
+    const alarmText = alarms.length > 0 && descriptionLine(`${summary}\n${notes[0]}`);
+    const writeAlarm = (at) =>
+      lines(
+        'BEGIN:VALARM',
+        'ACTION:DISPLAY',
+        `TRIGGER:${asDuration(at - start)}`,
+        alarmText,
+        'END:VALARM',
+      );
+    return lines(
+      'BEGIN:VEVENT',
+      // A key may hold an issuer's name for a group.
+      textLine('uid', `${key.split(':').map(encodeURIComponent).join(':')}@aptcal`),
+      `SEQUENCE:${revision}`,
+      `DTSTAMP:${inUtc(stamp)}`,
+      `DTSTART:${inUtc(start)}`,
+      end > start && `DTEND:${inUtc(end)}`,
+      summaryLine(summary),
+      descriptionLine(notes.join('\n')),
+      `STATUS:${isCancelled ? 'CANCELLED' : 'CONFIRMED'}`,
+      'TRANSP:TRANSPARENT',
+      ...alarms.map(writeAlarm),
+      'END:VEVENT',
+    );
+  }
+  return events.map((event) => writeEvent(event) + LINE_END).join('');
+}
 
 // A calendar must hold a component, so an empty one holds its zone.
 const SEOUL = [
@@ -58,8 +68,8 @@ const SEOUL = [
   ],
 ];
 
-/** The iCalendar text for the events of `listEvents`. */
-export function writeCalendar({ t }, events) {
+/** `[head, tail]`: the text that goes before and after that of `writeEvents`. */
+export function writeFrame({ t }, { isEmpty }) {
   const head = [
     text('version', '2.0'),
     text('prodid', '-//aptcal//Apartment Subscription Calendar//EN'),
@@ -68,5 +78,11 @@ export function writeCalendar({ t }, events) {
     ['refresh-interval', { value: 'DURATION' }, 'unknown', REFRESH_EVERY],
     ['x-published-ttl', {}, 'unknown', REFRESH_EVERY],
   ];
-  return ICAL.stringify(['vcalendar', head, events.length ? events.map(toComponent) : [SEOUL]]);
+  const frame = ICAL.stringify(['vcalendar', head, isEmpty ? [SEOUL] : []]);
+  const cut = frame.lastIndexOf('END:VCALENDAR');
+  return [frame.slice(0, cut), frame.slice(cut)];
 }
+
+/** The iCalendar text for the events of `listEvents`. */
+export const writeCalendar = (words, events) =>
+  writeFrame(words, { isEmpty: !events.length }).join(writeEvents(events));

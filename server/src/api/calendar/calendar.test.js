@@ -2,7 +2,16 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import fc from 'fast-check';
 import ICAL from 'ical.js';
-import { addDays, kstDay, kstTime } from '#core';
+import {
+  DAY,
+  addDays,
+  createWords,
+  kstDay,
+  kstTime,
+  listEvents,
+  toTimeline,
+  writeCalendar,
+} from '#core';
 import { makeListing, rankedPeriods } from '../../../../core/testing/index.js';
 import { openApi, publish } from '../../../test/support/api.js';
 import { openTestDatabase } from '../../../test/support/database.js';
@@ -157,6 +166,35 @@ test('a long period is folded to its next three days and its last, which has the
   );
   assert.deepEqual(events.at(-1).alarms, ['12-28 09:00', '12-29 16:30']);
   assert.match(events[0].description, /runs on 785 more days/);
+});
+
+test('a complex that was asked for before is written anew for another day, language or form', async () => {
+  const periods = [
+    { stage: 'priority1', from: '2026-11-02', to: '2028-12-29' },
+    { stage: 'winnerAnnounce', from: '2029-01-10' },
+  ];
+  const { get, time } = await openApi(db, [makeListing({ name: 'A', periods })]);
+  const read = async (address) => parse((await get(address)).body);
+  const first = await get(ADDRESS);
+  assert.equal(parse(first.body).length, 5);
+  assert.equal((await read(`${ADDRESS}&lang=en`))[0].summary, 'A · 1st priority');
+  assert.equal((await read('/calendar.ics?maxArea=999')).length, 4);
+
+  time.now += DAY;
+  const next = await get(ADDRESS, { 'if-none-match': first.headers.etag });
+  assert.equal(parse(next.body)[0].when, '01-07 09:00 to 01-07 17:30');
+});
+
+test('a file of several complexes is the very text that the app would write', async () => {
+  const listings = ['lh-1', 'lh-2', 'lh-3'].map((id) => makeListing({ id, name: `단지 ${id}` }));
+  const { get, time } = await openApi(db, listings);
+  const words = createWords('ko');
+  for (const some of [listings.slice(0, 2), listings.slice(1), listings]) {
+    const events = some.flatMap((one) => listEvents(words, toTimeline(one), { now: time.now }));
+    const { body } = await get(`/calendar.ics?complexId=${some.map(({ complex }) => complex.id)}`);
+    assert.equal(body, writeCalendar(words, events));
+    assert.equal(body, ICAL.stringify(ICAL.parse(body)));
+  }
 });
 
 test('any name and group survives an independent parser, in lines of at most 75 bytes', async () => {
