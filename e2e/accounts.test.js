@@ -1,7 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { eventually } from '../server/test/support/server.js';
-import { accountSteps, button, newNumber, sortedIds, tapStar } from './support/accounts.js';
+import {
+  accountSteps,
+  button,
+  downloadOfStarTap,
+  newNumber,
+  sortedIds,
+  tapStar,
+} from './support/accounts.js';
 import { useSite } from './support/site.js';
 
 const site = useSite();
@@ -173,32 +180,23 @@ test('deleting the account signs out its other devices, and all keep their stars
   assert.deepEqual(await (await openAccount(phone)).ids(), [a.id]);
 });
 
-test('with 300 stars, a tap downloads under 10 KB', async (t) => {
+test('with 300 stars, a tap downloads under 10 KB, headers included', async (t) => {
   const [a] = await complexes();
   const phone = newNumber();
   const others = Array.from({ length: 299 }, (_, serial) => ({
     id: `applyhome-${2026000001 + serial * 3}`,
   }));
-  await (await openAccount(phone)).save(...others);
+  const account = await openAccount(phone);
+  await account.save(...others);
   const page = await site.open();
   await signIn(page, phone);
   await go(page, `/complex/${a.id}`);
   await button(page, `Star ${a.name}`).waitFor();
 
-  const requests = [];
-  page.on('request', (request) => requests.push(request));
-  // A start goes on reading the stars' details for a while, and that is no part of the tap.
-  do await page.waitForTimeout(3000);
-  while (requests.splice(0).length);
-  const saved = page.waitForResponse((reply) => reply.request().method() === 'PUT');
-  await tapStar(page, a);
-  await saved;
-  const sizes = await Promise.all(requests.map((request) => request.sizes()));
-  const total = (part) => sizes.reduce((sum, size) => sum + size[part], 0);
-  t.diagnostic(
-    `${total('responseBodySize')} bytes, and ${total('responseHeadersSize')} of headers`,
-  );
-  assert.ok(total('responseBodySize') < 10_000);
+  const { bodies, headers } = await downloadOfStarTap(page, a);
+  t.diagnostic(`${bodies} bytes, and ${headers} of headers`);
+  assert.ok(bodies + headers < 10_000);
+  assert.equal((await account.ids()).length, 300);
 });
 
 test('a guest hands a complex over to the app, which stars it', async () => {

@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
 import { randomBytes } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { phoneNumber, starOn } from '../../server/test/support/accounts.js';
 import { eventually } from '../../server/test/support/server.js';
+
+const QUIET_MS = 3000;
 
 let serial = 0;
 export const newNumber = () => phoneNumber(++serial);
@@ -10,7 +13,7 @@ export const button = (page, name) =>
   page.getByRole('button', { name, exact: typeof name === 'string' });
 
 /** Random ids and scattered times, as real stars have, since those are what cannot be compressed. */
-const starMadeInApp = ({ id: complexId }, index) =>
+export const starMadeInApp = ({ id: complexId }, index) =>
   starOn('app', {
     complexId,
     id: randomBytes(16).toString('base64url').slice(0, 21),
@@ -20,6 +23,30 @@ const starMadeInApp = ({ id: complexId }, index) =>
 export async function tapStar(page, { name }) {
   await button(page, `Star ${name}`).click();
   await button(page, `Unstar ${name}`).waitFor();
+}
+
+/** The bytes, as `{bodies, headers}`, of every reply that a signed-in user's tap on a star causes. */
+export async function downloadOfStarTap(page, complex) {
+  const requests = [];
+  // The context also hears a service worker's requests.
+  page.context().on('request', (request) => requests.push(request));
+  async function untilQuiet() {
+    for (let seen; seen !== requests.length; await sleep(QUIET_MS)) {
+      seen = requests.length;
+      await Promise.all(requests.map((request) => request.response()));
+    }
+  }
+  // A start goes on reading the stars' details for a while, and that is no part of the tap.
+  await untilQuiet();
+  requests.length = 0;
+  const saved = page.waitForResponse((reply) => reply.request().method() === 'PUT');
+  await tapStar(page, complex);
+  await saved;
+  await untilQuiet();
+
+  const sizes = await Promise.all(requests.map((request) => request.sizes()));
+  const total = (part) => sizes.reduce((sum, size) => sum + size[part], 0);
+  return { bodies: total('responseBodySize'), headers: total('responseHeadersSize') };
 }
 
 /** What a user, and another client of their account, can do on `site`. */

@@ -18,7 +18,7 @@ export class BackendError extends Error {
 
 /**
  * The one client that every call to our backend goes through. A request may carry
- * `schema: () => aValibotSchema` for its reply. Its errors hold no part of the request, so no token
+ * `schema: (response) => aValibotSchema` for its reply. Its errors hold no part of the request, so no token
  * can reach a log. `onOutage(listener)` hears the kind of each failure that is the server's own.
  */
 export function createBackend(baseURL = BACKEND_URL) {
@@ -34,7 +34,9 @@ export function createBackend(baseURL = BACKEND_URL) {
     (response) => {
       const { schema } = response.config;
       if (!schema || response.status === 304) return response;
-      const { success, output } = v.safeParse(schema(), response.data, { abortEarly: true });
+      const { success, output } = v.safeParse(schema(response), response.data, {
+        abortEarly: true,
+      });
       if (!success) throw new BackendError('malformed');
       return { ...response, data: output };
     },

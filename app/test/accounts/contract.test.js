@@ -73,6 +73,17 @@ describe.each([
     expect((await backend.get('/watch', { headers })).status).toBe(304);
   });
 
+  test('a list that was saved as sent is not sent back, and is the same as a fresh read', async () => {
+    const caller = await signIn();
+    const statuses = [];
+    const spy = backend.interceptors.response.use((reply) => (statuses.push(reply.status), reply));
+    const saved = await save(caller, [{ ...STAR, userId: caller.userId }]);
+    expect(await api.readList(caller)).toEqual(saved);
+    expect(await createAccountApi(backend).readList(caller)).toEqual(saved);
+    backend.interceptors.response.eject(spy);
+    expect(statuses).toEqual([200, 204, 304, 200]);
+  });
+
   test('signing out ends that token alone', async () => {
     const phone = newNumber();
     const [caller, other] = [await signIn(phone), await signIn(phone)];

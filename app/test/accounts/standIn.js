@@ -61,7 +61,10 @@ export function createStandIn() {
     if (headers.has('x-outbox-number')) {
       account.applied.set(headers.get('x-device-id'), headers.get('x-outbox-number'));
     }
-    return listReply(account, request);
+    const reply = listReply(account, request);
+    const isAsSent = output.every(({ userId }) => userId === account.id);
+    const needsNoList = isAsSent && headers.get('prefer') === 'return=minimal';
+    return needsNoList ? { status: 204, headers: reply.headers } : reply;
   }
 
   return {

@@ -25,9 +25,10 @@ function createListApi(backend) {
   // The last list that arrived. No two accounts share an ETag, so it never passes for another's.
   let latest = null;
 
+  /** A reply with no body means the list that the request named or carried, which is `known`. */
   function listIn({ status, data, headers }, known) {
     const renewed = headers['x-renewed-token'];
-    latest = status === 304 ? known : { items: data, etag: headers.etag };
+    latest = status === 304 ? known : { items: data || known.items, etag: headers.etag };
     return {
       ...latest,
       applied: Number(headers['x-outbox-applied'] ?? 0),
@@ -46,10 +47,12 @@ function createListApi(backend) {
       const headers = {
         ...bearing(token),
         'If-Match': etag,
+        Prefer: 'return=minimal',
         'X-Device-Id': deviceId,
         'X-Outbox-Number': outboxNumber,
       };
-      return listIn(await backend.put('/watch', items, { headers, schema: () => WatchList }));
+      const schema = (reply) => (reply.status === 204 && reply.headers.etag ? NoBody : WatchList);
+      return listIn(await backend.put('/watch', items, { headers, schema }), { items });
     },
   };
 }

@@ -60,7 +60,7 @@ async function connect(device, model, fault) {
     const carried = device.unsent.length;
     async function write() {
       const reply = await send();
-      if (reply.status === 200) device.unsent.splice(0, carried).forEach((edit) => edit(model));
+      if (reply.status < 300) device.unsent.splice(0, carried).forEach((edit) => edit(model));
       return reply;
     }
     const act = pendingFault ?? write;

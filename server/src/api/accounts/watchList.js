@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import { MAX_STARS, RandomIdField, WatchItemSchema, distinct, kstIso } from '#core';
 import { parseISO } from 'date-fns/parseISO';
 import { and, eq } from 'drizzle-orm';
@@ -10,6 +11,8 @@ import { ApiError } from '../errors.js';
 // A device that drops out can at worst repeat a change whose reply it lost.
 const REMEMBERED_DEVICES = 50;
 const BODY_LIMIT = 256 * 1024;
+// RFC 7240.
+const PREFERS_MINIMAL = /\breturn\s*=\s*"?minimal\b/i;
 
 const AnyInstant = v.pipe(
   v.string(),
@@ -44,6 +47,7 @@ const SyncHeaders = v.pipe(
     // Checked by the routes, which have statuses of their own for these.
     'if-match': v.optional(v.string()),
     'if-none-match': v.optional(v.string()),
+    prefer: v.optional(v.string()),
     'x-device-id': v.optional(RandomIdField),
     'x-outbox-number': v.optional(v.pipe(v.string(), v.regex(/^\d{1,12}$/, 'Expected a number'))),
   }),
@@ -79,15 +83,23 @@ function devicesAfter({ headers, account }) {
   return [{ id, applied }, ...others].slice(0, REMEMBERED_DEVICES);
 }
 
+const listOf = ({ id, stars }) => stars.map((star) => ({ ...star, userId: id }));
+
+/** A writer that asks is spared its own list, unless the server changed anything in it. */
+const needsNoList = ({ headers, sentList }, account) =>
+  PREFERS_MINIMAL.test(headers.prefer) && isDeepStrictEqual(sentList, listOf(account));
+
 async function sendList(request, reply, account) {
   const etag = listTag(account);
   reply.header('etag', etag);
   reply.header('x-outbox-applied', appliedFor(account, request.headers['x-device-id']));
   if (request.method !== 'PUT' && isHeldByClient(request, etag)) return reply.code(304).send();
+  if (request.method === 'PUT' && needsNoList(request, account)) {
+    return reply.code(204).header('preference-applied', 'return=minimal').send();
+  }
 
-  const json = JSON.stringify(account.stars.map((star) => ({ ...star, userId: account.id })));
   const encoding = chooseEncoding(request);
-  const body = await ENCODERS[encoding ?? 'identity'](json);
+  const body = await ENCODERS[encoding ?? 'identity'](JSON.stringify(listOf(account)));
   if (encoding) reply.header('content-encoding', encoding);
   return reply.type('application/json; charset=utf-8').send(body);
 }
@@ -102,7 +114,12 @@ export async function watchListRoutes(app, { db, tokens }) {
     sendList(request, reply, request.account),
   );
 
-  const replacing = { bodyLimit: BODY_LIMIT, schema: { headers: SyncHeaders, body: SentList } };
+  app.decorateRequest('sentList', null);
+  const replacing = {
+    bodyLimit: BODY_LIMIT,
+    schema: { headers: SyncHeaders, body: SentList },
+    preValidation: async (request) => void (request.sentList = request.body),
+  };
   app.put('/watch', replacing, async (request, reply) => {
     checkPrecondition(request);
     const { id, revision } = request.account;

@@ -88,6 +88,32 @@ test('a full list is read and saved in under 10 KB', async () => {
   assert.ok(saved.rawPayload.length < 10_000, `${saved.rawPayload.length} bytes`);
 });
 
+const MINIMAL = { prefer: 'return=minimal' };
+
+test('a writer that prefers it gets no list back, but all that it needs to go on', async () => {
+  const stars = [starOn('a', { userId: user.userId })];
+  const device = { 'x-device-id': 'phone', 'x-outbox-number': '3' };
+  const { statusCode, body, headers } = await user.save(stars, { ...MINIMAL, ...device });
+  assert.deepEqual([statusCode, body, headers['x-outbox-applied']], [204, '', '3']);
+  assert.equal(headers['preference-applied'], 'return=minimal');
+  assert.deepEqual((await user.read(MINIMAL)).json(), stars);
+  assert.equal((await user.read({ 'if-none-match': headers.etag })).statusCode, 304);
+  assert.deepEqual((await user.put(stars, { 'if-match': headers.etag })).json(), stars);
+});
+
+test('a list that the server changed comes back, whatever the writer prefers', async () => {
+  const saved = starOn('a', { userId: user.userId, enabledEvents: ['winner'] });
+  for (const difference of [
+    { userId: null },
+    { enabledEvents: ['winner', 'winner'] },
+    { createdAt: new Date(saved.createdAt).toISOString() },
+    { note: 'unknown' },
+  ]) {
+    const reply = await user.save([{ ...saved, ...difference }], MINIMAL);
+    assert.deepEqual([reply.json(), reply.headers['preference-applied']], [[saved], undefined]);
+  }
+});
+
 test('no route lets one user read or change another’s list', async () => {
   const before = await readStars(user);
   const other = await api.signIn(phoneNumber(2));

@@ -155,7 +155,13 @@ export const OPERATIONS = {
   'GET /watch': signedIn('Read the stars', conditional(WATCH_LIST), { 400: ['invalid_request'] }),
   'PUT /watch': signedIn(
     'Replace the stars, if they are still those that If-Match names',
-    { 200: WATCH_LIST },
+    {
+      200: WATCH_LIST,
+      204: {
+        description: 'Saved exactly as sent, and the request said Prefer: return=minimal',
+        headers: { ...WATCH_LIST.headers, 'Preference-Applied': 'return=minimal' },
+      },
+    },
     {
       400: ['invalid_request'],
       412: ['list_changed'],
