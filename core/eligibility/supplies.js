@@ -1,6 +1,6 @@
 // Which unit types have units in which supply. A supply is `general` or a special group.
 
-const specialGroupsOf = ({ specialUnits = {} }) =>
+export const specialSuppliesOf = ({ specialUnits = {} }) =>
   Object.keys(specialUnits).filter((group) => specialUnits[group] > 0);
 
 /** Some feeds give only a type's total. */
@@ -8,7 +8,7 @@ export const isSplit = ({ generalUnits = null }) => generalUnits !== null;
 
 export const suppliesOf = (unitType) => [
   ...(unitType.generalUnits > 0 ? ['general'] : []),
-  ...specialGroupsOf(unitType),
+  ...specialSuppliesOf(unitType),
 ];
 
 /**
@@ -32,7 +32,7 @@ export const judgedArea = ({ complex, unitType }, supply) =>
 
 /** Whether the type, or else the whole complex, is known to have special units and no others. */
 export function isSpecialOnly({ complex, unitType }) {
-  if (unitType) return unitType.generalUnits === 0 && specialGroupsOf(unitType).length > 0;
+  if (unitType) return unitType.generalUnits === 0 && specialSuppliesOf(unitType).length > 0;
   const { smallestAreas } = complex.rules;
   return Boolean(smallestAreas) && !smallestAreas.general;
 }

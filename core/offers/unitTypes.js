@@ -1,3 +1,4 @@
+import { specialSuppliesOf } from '../eligibility/supplies.js';
 import { saleSizes } from '../prices/index.js';
 
 const M2_PER_PYEONG = 400 / 121;
@@ -15,9 +16,9 @@ export function usualUnitType(unitTypes) {
 }
 
 /** A type's special supply as `[group, count]`, largest first, without the groups that have none. */
-export const specialGroupsOf = ({ specialUnits }) =>
-  Object.entries(specialUnits)
-    .filter(([, count]) => count > 0)
+export const specialGroupsOf = (unitType) =>
+  specialSuppliesOf(unitType)
+    .map((group) => [group, unitType.specialUnits[group]])
     .sort((a, b) => b[1] - a[1]);
 
 export const specialUnitsOf = (unitType) =>

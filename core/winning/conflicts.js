@@ -1,5 +1,6 @@
 // What one win does to the user's other stars (주택공급에 관한 규칙, articles 7, 28, 53 and 54).
 import { workOutMissPenalty } from '../schedule/index.js';
+import { isFinished } from '../steps/progress.js';
 import { firstContractDay } from './payments.js';
 import { winnerDay } from './periods.js';
 
@@ -39,7 +40,7 @@ export function findWinConflicts(stars) {
   const wins = stars.filter(({ progress }) => ['won', 'signed'].includes(progress.status));
   const conflicts = new Map();
   for (const { timeline, progress } of wins.length ? stars : []) {
-    if (['notApplied', 'notSelected', 'signed'].includes(progress.status)) continue;
+    if (isFinished(progress)) continue;
     // Winner dates set the order, though a reserve is shut out by a later win too.
     const [conflict] = wins
       .filter((win) => win.timeline !== timeline)
