@@ -60,7 +60,7 @@ export const findings = pgTable(
 export const manualEntries = pgTable('manual_entries', {
   complexId: text('complex_id').primaryKey(),
   entry: jsonb('entry').notNull(),
-  // For each stage: what the feeds said when it was written, and whether they have moved since.
+  // For each stage and printed term: what the issuer had said, and whether that has changed since.
   standing: jsonb('standing'),
 });
 

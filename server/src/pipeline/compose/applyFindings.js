@@ -56,7 +56,7 @@ function compareStages(periods, readings) {
 }
 
 /** No stage's dates differ, and two match, or the only one that is known. */
-function isSameOffer(periods, readings) {
+export function isSameOffer(periods, readings) {
   const agreement = compareStages(periods, readings);
   const kindsKnown = new Set(periods.map(stageFamily)).size;
   return agreement.every(Boolean) && agreement.length >= Math.min(2, kindsKnown || 1);
@@ -86,22 +86,26 @@ function lacksSomeDocuments(readings) {
   );
 }
 
+/** The dates that a stage's readings agree on: one period, one for each channel, or none. */
+export function clearDates(readings) {
+  const datesOf = ({ from, to, page }) => ({ from, to, page });
+  const reading = agreed(readings, datesKey);
+  if (reading) return [datesOf(reading)];
+  const both = CHANNELS.map((channel) => agreed(onChannel(readings, channel), datesKey));
+  if (both.includes(undefined)) return [];
+  const known = [...both, overallRange(both)];
+  return readings.every((each) => known.some(hasDatesOf(each)))
+    ? both.map((each) => ({ ...datesOf(each), channel: each.channel }))
+    : [];
+}
+
 function missingDocuments(periods, readings) {
   if (ofKind(periods, 'documents').length || !isSameOffer(periods, readings)) return [];
+  if (lacksSomeDocuments(readings)) return [];
   const fitting = withoutParts(ofKind(readings, 'documents')).filter((each) =>
     fitsBetween(periods, each),
   );
-  if (lacksSomeDocuments(readings)) return [];
-  const periodOf = ({ from, to, page }) => ({ stage: 'documents', from, to, page });
-  const reading = agreed(fitting, datesKey);
-  if (reading) return [periodOf(reading)];
-  // Online and in person may each have days of their own.
-  const both = CHANNELS.map((channel) => agreed(onChannel(fitting, channel), datesKey));
-  if (both.includes(undefined)) return [];
-  const known = [...both, overallRange(both)];
-  return fitting.every((each) => known.some(hasDatesOf(each)))
-    ? both.map((each) => ({ ...periodOf(each), channel: each.channel }))
-    : [];
+  return clearDates(fitting).map((dates) => ({ stage: 'documents', ...dates }));
 }
 
 function printedShortlist(documents, periods, readings) {

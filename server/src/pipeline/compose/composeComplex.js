@@ -22,7 +22,7 @@ import { mergeNotices } from './mergeNotices.js';
 import { withEntryStages } from './entryStages.js';
 
 /** Raise it when the same layers would compose differently: stored complexes are composed again. */
-export const COMPOSITION_VERSION = 5;
+export const COMPOSITION_VERSION = 6;
 
 const PublicationSchema = v.object({
   record: ComplexSchema,

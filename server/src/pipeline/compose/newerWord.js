@@ -1,41 +1,40 @@
 // The operator's word wins over what the issuer had said, and loses to what it says afterwards.
 // A layer's `standing` remembers what the issuer had said, and whether it has been overtaken since.
 import { isDeepStrictEqual } from 'node:util';
-import { distinct } from '#core';
-import { overallRange } from '../read/facts/periods.js';
 import { fileIn } from '../store/findings.js';
 import { versionsByFeed } from '../store/notices/versions.js';
+import { withEntryStages } from './entryStages.js';
 import { mergeNotices } from './mergeNotices.js';
+import { filesOf } from './replacedFiles.js';
+import { describeStage, judgeStage } from './stageStanding.js';
+import { describeTerms, judgeTerms, withoutOvertakenTerms } from './termStanding.js';
 
-const listed = (texts) => distinct(texts).sort().join(', ');
+/** The entry's stages less those that a feed has overtaken, and as a new announcement prints them. */
+const stagesInForce = ({ stages = {} }, standing) =>
+  Object.fromEntries(
+    Object.entries(stages)
+      .filter(([stage]) => !standing[stage]?.isOvertaken)
+      .map(([stage, given]) => [stage, standing[stage]?.reprinted ?? given]),
+  );
 
-/** Without audiences and categories, which come and go with no change of date. */
-const summarise = (periods) => ({
-  dates: listed(periods.flatMap(({ from, to }) => (from ? distinct([from, to]).join(' to ') : []))),
-  hours: listed(periods.flatMap(({ hours }) => (hours ? `${hours.open}~${hours.close}` : []))),
-});
-
-/** A feed that only catches up with the entry leaves it, and its hours, in force. */
-function contradicts(given, before, fed) {
-  const own = summarise(given);
-  const isNew = (part) => fed[part] !== '' && ![before[part], own[part]].includes(fed[part]);
-  // Hours alone follow the feed's dates.
-  const followsDates = given.length > 0 && own.dates === '';
-  const isSameSpan = own.dates !== '' && fed.dates === summarise([overallRange(given)]).dates;
-  return isNew('hours') || (isNew('dates') && !followsDates && !isSameSpan);
-}
-
-function judgeStages(stages = {}, standing, notices) {
-  if (notices.length === 0) return null;
-  const { periods } = mergeNotices(notices);
-  const judged = Object.entries(stages).map(([stage, given]) => {
-    const fed = summarise(periods.filter((period) => period.stage === stage));
-    const before = isDeepStrictEqual(standing?.[stage]?.given, given) && standing[stage];
-    const isOvertaken = before && (before.isOvertaken || contradicts(given, before.fed, fed));
-    // A stage that drops out of one reply and comes back has not changed.
-    return [stage, { given, fed: before && !fed.dates ? before.fed : fed, isOvertaken }];
-  });
-  return judged.length > 0 ? Object.fromEntries(judged) : null;
+/** The standing of each of the entry's stages and corrected terms, by its name. */
+function judgeEntry({ entry, entryStanding, notices, announcements }) {
+  const earlier = (name, given) =>
+    isDeepStrictEqual(entryStanding?.[name]?.given, given) ? entryStanding[name] : null;
+  const stages = Object.entries(entry.stages ?? {});
+  const fedPeriods = notices.length > 0 ? mergeNotices(notices).periods : [];
+  const soFar = Object.fromEntries(stages.map(([stage, given]) => [stage, earlier(stage, given)]));
+  const known = withEntryStages(fedPeriods, stagesInForce(entry, soFar));
+  const files = entry.usePdf === false ? null : filesOf(announcements, known);
+  const judged = Object.fromEntries([
+    ...stages.map(([stage, given]) => [
+      stage,
+      judgeStage(stage, given, soFar[stage], { fedPeriods, files, known }),
+    ]),
+    ...(files ? judgeTerms(entry, earlier, files) : []),
+  ]);
+  // As the database gives it back, so that an unchanged standing is seen to be so.
+  return JSON.parse(JSON.stringify(judged));
 }
 
 /** A saved announcement is overtaken by a correction of its notice, or by a download that changes. */
@@ -57,33 +56,38 @@ function judgeFile({ complexId, version, standing }, { notices, announcements })
   return { ...current, isOvertaken: standing.isOvertaken || isCorrected || isReplaced };
 }
 
+function weighEntry(layers) {
+  const { entry, entryId, entryStanding } = layers;
+  if (!entry) return { entry, warnings: [], changed: [] };
+  const standing = judgeEntry(layers);
+  return {
+    entry: { ...withoutOvertakenTerms(entry, standing), stages: stagesInForce(entry, standing) },
+    warnings: [
+      ...Object.keys(entry.stages ?? {}).flatMap((stage) => describeStage(stage, standing[stage])),
+      ...describeTerms(standing),
+    ],
+    changed: isDeepStrictEqual(standing, entryStanding ?? {})
+      ? []
+      : [{ complexId: entryId, standing }],
+  };
+}
+
 /**
- * `inForce` is the `layers` less what the issuer has overtaken, which `overtaken` lists as `stages`
- * and `files`. `changed` is the standings to store, of `entries` and of `files`.
+ * `inForce` is the `layers` less what the issuer has overtaken, and `warnings` tells the operator
+ * which parts of the entry those are. `changed` is the standings to store, of `entries` and of `files`.
  */
 export function weighLayers(layers) {
-  const { notices, announcements, entry, entryId, entryStanding } = layers;
-  const ofStages = entry && judgeStages(entry.stages, entryStanding, notices);
-  const stages = Object.entries(ofStages ?? {}).filter(([, { isOvertaken }]) => isOvertaken);
-  const saved = announcements
+  const saved = layers.announcements
     .filter(({ origin }) => origin === 'folder')
     .map((file) => ({ file, complexId: file.complexId, standing: judgeFile(file, layers) }));
-  const files = saved.filter(({ standing }) => standing.isOvertaken).map(({ file }) => file);
-  const standingStages = Object.entries(entry?.stages ?? {}).filter(
-    ([stage]) => !ofStages?.[stage].isOvertaken,
-  );
+  const overtaken = saved.filter(({ standing }) => standing.isOvertaken).map(({ file }) => file);
+  const announcements = layers.announcements.filter((each) => !overtaken.includes(each));
+  const { entry, warnings, changed } = weighEntry({ ...layers, announcements });
   return {
-    inForce: {
-      ...layers,
-      entry: entry && { ...entry, stages: Object.fromEntries(standingStages) },
-      announcements: announcements.filter((each) => !files.includes(each)),
-    },
-    overtaken: { stages: stages.map(([stage, { fed }]) => ({ stage, ...fed })), files },
+    inForce: { ...layers, entry, announcements },
+    warnings,
     changed: {
-      entries:
-        entry && !isDeepStrictEqual(ofStages, entryStanding)
-          ? [{ complexId: entryId, standing: ofStages }]
-          : [],
+      entries: changed,
       files: saved.filter(({ file, standing }) => !isDeepStrictEqual(standing, file.standing)),
     },
   };

@@ -9,12 +9,10 @@ import { loadOvertakenFileIds } from '../store/findings.js';
 import { loadLayers } from '../store/layers.js';
 
 function describeEntry(layers) {
-  const { inForce, overtaken } = weighLayers(layers);
+  const { inForce, warnings } = weighLayers(layers);
   const fed = layers.notices.length > 0 ? mergeNotices(layers.notices).periods : [];
   return [
-    ...overtaken.stages.map(({ stage, dates, hours }) =>
-      `schedule.${stage} is no longer used: the issuer has since changed it to ${dates} ${hours}`.trim(),
-    ),
+    ...warnings,
     ...describeDisagreements(inForce.entry.stages, fed),
     ...(lacksPayments(inForce)
       ? ['terms.payments has no effect without the three percentages']
