@@ -60,6 +60,17 @@ export const applyWatchChange = (items, change) => APPLY[change.type](items, cha
 export const replayOutbox = (items, outbox) =>
   outbox.reduce((list, { change }) => applyWatchChange(list, change), items);
 
+/** The outbox entries that give `list` each star and switch of `own` that it lacks. */
+export const changesToBringBack = (own, list) =>
+  own
+    .filter(
+      (item) =>
+        !list.some(
+          (other) => isSameStar(other, item) && withEvents(other, item.enabledEvents) === other,
+        ),
+    )
+    .map((item) => ({ number: null, change: { type: 'star', item } }));
+
 /** What is left to send, given the highest number that the server has applied for this device. */
 export const outboxAfter = (outbox, applied) =>
   outbox.filter(({ number }) => number === null || number > applied);

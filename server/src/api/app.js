@@ -20,7 +20,8 @@ import { webRoutes } from './web.js';
 // Any origin may call: sign-in travels in a header that a browser never adds by itself.
 const CORS = {
   methods: 'GET, HEAD, POST, PUT, DELETE',
-  exposedHeaders: 'ETag, Date, Retry-After, X-Outbox-Applied, X-Renewed-Token, X-Sources',
+  exposedHeaders:
+    'ETag, Date, Retry-After, X-Outbox-Applied, X-Renewed-Token, X-Restore-Mark, X-Sources',
   maxAge: 7200,
   strictPreflight: false,
 };

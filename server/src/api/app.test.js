@@ -96,7 +96,10 @@ test('another origin may write, and read the headers that the app needs', async 
   assert.equal(headers['access-control-allow-headers'], 'authorization, if-match');
   for (const url of ['/complexes', '/complexes?from=x']) {
     const exposed = (await get(url, { origin })).headers['access-control-expose-headers'];
-    assert.equal(exposed, 'ETag, Date, Retry-After, X-Outbox-Applied, X-Renewed-Token, X-Sources');
+    assert.equal(
+      exposed,
+      'ETag, Date, Retry-After, X-Outbox-Applied, X-Renewed-Token, X-Restore-Mark, X-Sources',
+    );
   }
 });
 

@@ -6,6 +6,7 @@ import { getTableName, is, sql } from 'drizzle-orm';
 import { PgTable } from 'drizzle-orm/pg-core';
 import { OperatorError } from '../errors.js';
 import { MIGRATIONS_TABLE, migrate, readMigrations } from './migrate.js';
+import { readEndedSessions, settleRestoredAccounts } from './restoredAccounts.js';
 
 // Small enough that handling one never keeps a request waiting.
 const PAGE_SIZE = 200;
@@ -67,6 +68,7 @@ export async function replaceWithPages(db, format, pages) {
     throw new OperatorError('The backup was made by a newer version of aptcal. Install that one.');
   }
   await db.transaction(async (tx) => {
+    const ended = await readEndedSessions(tx);
     for (const table of [...(await tableNames()), MIGRATIONS_TABLE]) {
       await tx.execute(sql`drop table ${sql.identifier(table)}`);
     }
@@ -78,5 +80,6 @@ export async function replaceWithPages(db, format, pages) {
         select * from jsonb_populate_recordset(null::${name}, ${JSON.stringify(rows)}::text::jsonb)`);
     }
     await migrate(tx, migrations);
+    await settleRestoredAccounts(tx, ended);
   });
 }

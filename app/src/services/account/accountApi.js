@@ -20,7 +20,7 @@ async function post(backend, route, body, schema) {
   return (await backend.post(route, body, { schema: () => schema, transformResponse })).data;
 }
 
-/** A list is `{items, etag, applied, renewedToken}`, the last only when the server sent one. */
+/** A list is `{items, etag, applied, restoreMark, renewedToken}`, the last two only if they were sent. */
 function createListApi(backend) {
   // The last list that arrived. No two accounts share an ETag, so it never passes for another's.
   let latest = null;
@@ -32,6 +32,7 @@ function createListApi(backend) {
     return {
       ...latest,
       applied: Number(headers['x-outbox-applied'] ?? 0),
+      restoreMark: headers['x-restore-mark'],
       renewedToken: v.is(Token, renewed) ? renewed : undefined,
     };
   }

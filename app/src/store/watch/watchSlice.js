@@ -4,6 +4,7 @@ import {
   RandomIdField,
   WatchItemSchema,
   applyWatchChange,
+  changesToBringBack,
   isAlike,
   isSameStar,
   numberOutbox,
@@ -29,6 +30,8 @@ const WatchSchema = v.object({
   outboxes: v.record(v.string(), OutboxSchema),
   // By user id, a mark of the number that it signed in with.
   numberMarks: v.optional(v.record(v.string(), CountField), () => ({})),
+  // By user id, the mark of the last restore from a backup that this device has made up for.
+  restoreMarks: v.optional(v.record(v.string(), v.string()), () => ({})),
   ...LOSS_FIELDS,
 });
 
@@ -69,6 +72,7 @@ function forgetAccount(watch, items, userId) {
   const released = (star) => (star.userId === userId ? { ...star, userId: null } : star);
   delete watch.outboxes[userId];
   delete watch.numberMarks[userId];
+  delete watch.restoreMarks[userId];
   for (const loss of Object.values(watch.losses)) loss.star = released(loss.star);
   return items.map(released);
 }
@@ -84,6 +88,7 @@ export const watchSlice = createSlice({
     deviceId: null,
     outboxes: {},
     numberMarks: {},
+    restoreMarks: {},
     held: [],
     losses: {},
     // Never stored: the leftover stars that were removed here, for their undo.
@@ -125,15 +130,19 @@ export const watchSlice = createSlice({
     },
 
     /** The owner's list as the server has it, and the highest outbox number that it includes. */
-    listArrived(watch, { payload: { userId: owner, items, applied, atStakeIds } }) {
+    listArrived(watch, { payload: { userId: owner, items, applied, restoreMark, atStakeIds } }) {
       if (!isSignedInAs(watch, owner)) return;
       const { outboxes, items: before } = original(watch);
+      const own = before.filter(({ userId }) => userId === owner);
       const outbox = outboxAfter(outboxes[owner] ?? [], applied);
+      if (restoreMark && restoreMark !== watch.restoreMarks[owner]) {
+        watch.restoreMarks[owner] = restoreMark;
+        outbox.push(...changesToBringBack(own, replayOutbox(items, outbox)));
+      }
       if (outbox.length) watch.outboxes[owner] = numberOutbox(outbox, applied);
       else delete watch.outboxes[owner];
       const others = before.filter(({ userId }) => userId !== owner);
       const after = replayOutbox(items, outbox);
-      const own = before.filter(({ userId }) => userId === owner);
       recordLosses(watch, own, after, atStakeIds);
       setItems(watch, [...after, ...others]);
     },

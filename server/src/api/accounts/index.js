@@ -1,4 +1,5 @@
 import { eq } from 'drizzle-orm';
+import { deletionMarkOf } from '../../db/restoredAccounts.js';
 import { accounts } from '../../db/schema/accounts.js';
 import { databaseUnavailable } from '../errors.js';
 import { chooseDelivery } from './codeDelivery.js';
@@ -18,7 +19,10 @@ async function bodilessRoutes(app, { db, tokens }) {
     return reply.code(204).send();
   });
   app.delete('/account', async ({ account }, reply) => {
-    await db.delete(accounts).where(eq(accounts.id, account.id));
+    await db.transaction(async (tx) => {
+      await tx.delete(accounts).where(eq(accounts.id, account.id));
+      await tokens.endSession({ id: deletionMarkOf(account.id) }, tx);
+    });
     return reply.code(204).send();
   });
 }

@@ -48,8 +48,8 @@ export async function openTokens(app, { db, hash, clock }) {
       expiresAt - clock() <= TOKEN_LIFE - RENEW_AFTER ? issue(userId, id) : null,
 
     /** The extra day covers a renewal that is under way, on a replica whose clock is ahead. */
-    endSession: ({ id }) =>
-      db
+    endSession: ({ id }, within = db) =>
+      within
         .insert(endedSessions)
         .values({ id, expiresAt: clock() + TOKEN_LIFE + DAY })
         .onConflictDoNothing(),

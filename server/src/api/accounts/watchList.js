@@ -93,6 +93,7 @@ async function sendList(request, reply, account) {
   const etag = listTag(account);
   reply.header('etag', etag);
   reply.header('x-outbox-applied', appliedFor(account, request.headers['x-device-id']));
+  if (account.restoreMark) reply.header('x-restore-mark', account.restoreMark);
   if (request.method !== 'PUT' && isHeldByClient(request, etag)) return reply.code(304).send();
   if (request.method === 'PUT' && needsNoList(request, account)) {
     return reply.code(204).header('preference-applied', 'return=minimal').send();

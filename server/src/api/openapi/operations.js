@@ -82,6 +82,8 @@ const WATCH_LIST = {
       'and number the next ones on from it, so that a lost reply never repeats a change',
     'X-Renewed-Token':
       'A token to use from now on. Sent once the present one is a day old, which still works',
+    'X-Restore-Mark':
+      'Changes when the server is restored from a backup. Add back the stars that the list has lost',
   },
 };
 

@@ -17,9 +17,14 @@ export const accounts = pgTable('accounts', {
   revision: integer('revision').notNull().default(0),
   // `{id, applied}`: each device's highest outbox number, the latest writer first.
   devices: jsonb('devices').notNull().default([]),
+  // New with each restore from a backup.
+  restoreMark: text('restore_mark'),
 });
 
-/** Sessions that were signed out, each kept until the last of its tokens has expired. */
+/**
+ * Sessions that were signed out, each kept until the last of its tokens has expired. A deleted
+ * account leaves a row here too, so that a restore does not bring it back.
+ */
 export const endedSessions = pgTable(
   'ended_sessions',
   { id: text('id').primaryKey(), expiresAt: instant('expires_at') },

@@ -1,0 +1,1 @@
+ALTER TABLE "accounts" ADD COLUMN "restore_mark" text;
