@@ -14,7 +14,6 @@ export function createPersistence(areas, services) {
   const reducers = { storage: storageSlice.reducer };
   const vaults = new Map();
   let store;
-  let persistor;
 
   function persisted({ name, reducer }, format) {
     const place = services[format.place ?? 'rows'];
@@ -61,15 +60,18 @@ export function createPersistence(areas, services) {
 
     async load(createdStore) {
       store = createdStore;
-      await new Promise((resolve) => (persistor = persistStore(store, null, resolve)));
+      await new Promise((resolve) => persistStore(store, null, resolve));
       services.rows.onChangedElsewhere?.((key) =>
         eachVault((vault) => vault.key === key && vault.refresh()),
       );
     },
 
     storage: {
-      /** Resolves once every change so far has been written, or reported as unsaved. */
-      flush: () => persistor.flush(),
+      /**
+       * Resolves once every change so far has been written, or reported as unsaved. The flush of
+       * redux-persist would copy every slice, and so redraw whatever reads one.
+       */
+      flush: () => eachVault((vault) => vault.save()),
       /** Takes in what other tabs have saved, without waiting to be told of it. */
       refresh: (name) => vaults.get(name).refresh(),
       erase: (name, emptyState) => vaults.get(name).erase(emptyState),

@@ -103,6 +103,16 @@ test('full storage is reported, and the change is saved once there is room', asy
   expect(await starsAfterRestart(rows)).toHaveLength(2);
 });
 
+test('saving leaves the state the very same, so that it redraws nothing', async () => {
+  const { store } = await openTestStore();
+  store.dispatch(starComplex('applyhome-1'));
+  const { settings, filters, watch } = store.getState();
+  await flush(store);
+  for (const [name, slice] of Object.entries({ settings, filters, watch })) {
+    expect(store.getState()[name]).toBe(slice);
+  }
+});
+
 test('a damaged cache starts empty and blocks nothing', async () => {
   const { store } = await openTestStore({ files: memoryStorage([['aptcal.content', '{"vers']]) });
   expect([isUnreadable(store), store.getState().content.listings]).toEqual([false, []]);
