@@ -37,8 +37,17 @@ function Message({ isVisible, text1, hide, props: { tone, action } }) {
   return <FloatingMessage text={text1} tone={tone} action={action && { ...action, onPress }} />;
 }
 
+// The library's spring goes on drawing frames for a second, in JavaScript on all but iOS.
+const SLIDE = { type: 'timing', duration: 180 };
+
 const config = { message: (params) => <Message {...params} /> };
 
 export const ToastHost = ({ bottom }) => (
-  <Toast type="message" config={config} position="bottom" bottomOffset={bottom} />
+  <Toast
+    type="message"
+    config={config}
+    animationConfig={SLIDE}
+    position="bottom"
+    bottomOffset={bottom}
+  />
 );
