@@ -21,7 +21,6 @@ export default function App({ openStore = openAppStore }) {
   useEffect(() => {
     if (!store) return;
     const wake = (reason) => store.dispatch(appWoke(reason));
-    wake('start');
     keepAppForOffline();
     const stops = [watchLifecycle(wake), retryWhileFailing(store)];
     return () => stops.forEach((stop) => stop());
