@@ -34,7 +34,7 @@ export const UnitTypeSchema = v.object({
   specialUnits: v.record(v.string(), CountField),
 });
 
-/** One part of a split 계약금. The last may have neither `percent` nor `amount`: it is the rest. */
+/** One part of a split 계약금. With neither `percent` nor `amount`, it differs by home or is the rest. */
 const DownPart = v.object({
   percent: maybe(Percent),
   amount: maybe(CountField),

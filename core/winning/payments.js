@@ -31,7 +31,10 @@ function downParts({ downPercent, downParts: parts = [] }, price, signingDay) {
     const isLast = index === split.length - 1;
     const printed =
       part.amount ?? (price !== null && part.percent ? share(price, part.percent) : null);
-    const amount = left === null ? printed : isLast ? left : Math.min(printed ?? left, left);
+    // A part that differs by home has no known amount, and so neither has the rest.
+    const unsplit = printed === null && !isLast ? left : null;
+    if (unsplit !== null) left = null;
+    const amount = left === null ? printed : isLast ? left : Math.min(printed, left);
     if (left !== null) left -= amount;
     const timing = dated(part, signingDay);
     return {
@@ -40,6 +43,7 @@ function downParts({ downPercent, downParts: parts = [] }, price, signingDay) {
       number: split.length > 1 ? index + 1 : null,
       percent: part.percent ?? null,
       amount,
+      ...(unsplit !== null && { atMost: unsplit }),
       ...timing,
       // It is transferred before signing, so the contract's own deadline covers it.
       isOnSigning: index === 0 || (!timing.day && timing.daysAfterSigning === null),
@@ -77,8 +81,11 @@ function plannedPayments(plan, price, signingDay) {
     });
   }
   // The last takes what rounding has left, so that the parts add up to the price exactly.
-  if (price !== null)
-    parts.at(-1).amount = price - sum(parts.slice(0, -1).map((part) => part.amount));
+  const later = parts.filter(({ kind }) => kind !== 'down');
+  if (price !== null && later.length > 0) {
+    const earlier = later.slice(0, -1).map((part) => part.amount);
+    later.at(-1).amount = price - sum([share(price, plan.downPercent), ...earlier]);
+  }
   return parts;
 }
 
@@ -97,7 +104,8 @@ export const paymentTerms = (terms, progress) => terms?.payments ?? progress?.pe
 /**
  * The payments in order, with the user's corrections and additions, as `{id, kind, number, percent,
  * amount, day, daysAfterSigning, isOnSigning, isPaid, isByLoan}`. `kind` is `down`, `interim`,
- * `balance` or `added`. An unknown amount or day is null.
+ * `balance` or `added`. An unknown amount or day is null. The first part of a 계약금 whose split is
+ * unknown has `atMost`, which is all that is left of it.
  */
 export function listPayments(timeline, { terms, progress }, price = ownPrice(terms, progress)) {
   const plan = paymentTerms(terms, progress);
@@ -130,7 +138,7 @@ export const isSettled = ({ isPaid, isByLoan }) => isPaid || isByLoan;
 export function findShortfall(payments, cash) {
   let left = new BigNumber(cash);
   for (const payment of payments.filter((one) => !isSettled(one))) {
-    left = left.minus(payment.amount ?? 0);
+    left = left.minus(payment.amount ?? payment.atMost ?? 0);
     if (left.isNegative()) return { payment, shortBy: left.negated().toNumber() };
   }
   return null;

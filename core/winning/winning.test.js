@@ -69,6 +69,18 @@ test('a split down payment, instalments on their printed days, and a balance at 
   assert.equal(listPayments(timeline, user({ signedOn: '2027-01-27' }))[1].day, '2027-02-26');
 });
 
+test('a first part that differs by home has no amount, and the cash must cover the whole 계약금', () => {
+  const downParts = PAYMENTS.downParts.map((part) => ({ ...part, amount: null }));
+  const own = makeTerms({ payments: { ...PAYMENTS, downParts } });
+  const payments = listPayments(timeline, user({ price: 1000 }, own));
+  assert.deepEqual(
+    payments.map(({ amount }) => amount),
+    [null, null, 300, 300, 300],
+  );
+  assert.equal(payments[1].day, '2027-02-24');
+  assert.equal(findShortfall(payments, 999).shortBy, 1);
+});
+
 test('the parts add up to the price exactly', () => {
   const split = fc.record({
     downPercent: fc.constantFrom(5, 10, 12.5, 20),
