@@ -10,20 +10,19 @@ import { rentItems } from './summaries/rent.js';
 import { eligibilityItems } from './summaries/specialEligibility.js';
 import { findTerms } from './terms/findTerms.js';
 
-/** A sale has score tables too, for special supply, but they are not a rental score. */
-function isAboutRental(nodes) {
+function tenureOf(nodes) {
   const text = nodes.map((node) => node.text ?? '').join(' ');
   const count = (words) => text.match(words)?.length ?? 0;
-  return (
-    count(/임대차|임대 ?보증금|임대료|임대 ?조건/g) >
-    count(/분양 ?대금|공급 ?금액|공급 ?계약|중도금/g)
-  );
+  const ofRenting = count(/임대차|임대 ?보증금|임대료|임대 ?조건/g);
+  if (ofRenting <= count(/분양 ?대금|공급 ?금액|공급 ?계약|중도금/g)) return 'sale';
+  return count(/민간 ?임대/g) > count(/공공 ?(?:임대|주택)/g) ? 'privateRental' : 'publicRental';
 }
 
 export function extractFindings(drawings) {
   const outline = buildOutline(layOutPages(drawings));
   const nodes = withNested(outline);
-  const isRental = isAboutRental(nodes);
+  const tenure = tenureOf(nodes);
+  const isRental = tenure !== 'sale';
   const nearDay = guessNearDay(nodes);
   const periods = findPeriods(outline, nearDay);
   const tabs = {
@@ -39,7 +38,8 @@ export function extractFindings(drawings) {
     summaries: Object.entries(tabs).flatMap(([category, items]) =>
       items.length ? { category, items } : [],
     ),
+    // A sale has score tables too, for special supply, but they are not a rental score.
     scoreTables: isRental ? findScoreTables(nodes) : [],
-    terms: findTerms(nodes, { periods, nearDay, isRental }),
+    terms: findTerms(nodes, { periods, nearDay, tenure }),
   };
 }

@@ -5,4 +5,4 @@ export { readAnnouncement } from './readAnnouncement.js';
 export { FindingsSchema } from './schema.js';
 
 /** Raise it when the reader finds something else in the same file: stored findings are re-read. */
-export const READER_VERSION = 5;
+export const READER_VERSION = 6;

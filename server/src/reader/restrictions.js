@@ -4,34 +4,41 @@ import { squeezed } from './document/text.js';
 
 const monthsIn = ([, years = 0, months = 0]) => years * 12 + Number(months);
 
-const EARLIER_WIN = /과거|기당첨|이미|받고있/;
+/** The years of an earlier win's ban, or of a penalty, are not this offer's. */
+const ANOTHER_BAN =
+  /과거|기당첨|이미|받고있|기간(?:중인|중에있|내에있)|(?:부적격|위반|교란).*\d년[’'”]?(?:간|동안)/;
 const NO_REWIN =
-  '재당첨제한(?:[및,·][가-힣]{2,12}?)?등?[이은을의]?(?:적용[을이]?)?(?:[되받하]지않|없|대상이아[니닙])';
+  '재당첨제한(?:[및,·][가-힣]{2,12}?)?(?:등|규정)?[이은을의]?(?:적용[을이]?)?(?:[되받하]지않|없|대상이아[니닙]|대상자로관리[되하]지않)';
 const NONE_AFTER_WINNING = new RegExp(
   `(?:당첨|선정|계약|체결)(?:되어도|[되하]더라도|해도|시에?도?|자는)[^.]{0,20}${NO_REWIN}`,
 );
 /** Otherwise the same words may only say that someone under a ban can apply. */
 const NONE_FOR_THIS_KIND = new RegExp(`^[^.]{0,12}(?:오피스텔|숙박시설|도시형)[^.]*${NO_REWIN}`);
 
+const REWIN_YEARS = new RegExp(
+  [
+    `(\\d\\d?)년[’'”]?(?:(?:간|동안)다른분양주택|(?:간의?|동안|의)재당첨)`,
+    '재당첨제한(?:기간)?(?:\\(|[은이](?:당첨(?:자발표)?일로?부터)?)(\\d\\d?)년',
+  ].join('|'),
+  'g',
+);
+
 const REWIN = {
   label: /^재당첨제한(?:기간|여부)?$/,
   inCell(text) {
     const years = [...text.matchAll(/(?<![\d.])(\d\d?)년/g)];
     if (NONE.test(text)) return years.length ? null : 0;
-    return years.length === 1 && /^(?:적용\(?|당첨(?:자발표)?일로?부터)?\d/.test(text)
+    return years.length === 1 && /^(?:당첨(?:자발표)?일로?부터)?\d/.test(text)
       ? Number(years[0][1])
       : null;
   },
   inSentence(text) {
-    const labelled = text.match(/^[^가-힣]*재당첨제한(?:기간)?[:：](.*)/);
-    if (labelled) return REWIN.inCell(labelled[1]);
-    if (!THIS_OFFER.test(text)) return null;
+    if (!/재당첨|다른분양/.test(text) || !THIS_OFFER.test(text)) return null;
     if (NONE_AFTER_WINNING.test(text) || NONE_FOR_THIS_KIND.test(text)) return 0;
-    if (EARLIER_WIN.test(text)) return null;
-    const bans = text.matchAll(
-      /(\d\d?)년[’'”]?(?:간|동안)(?:다른분양주택|재당첨)|재당첨제한(?:기간)?\((\d\d?)년간?\)/g,
+    if (ANOTHER_BAN.test(text)) return null;
+    const years = Array.from(text.matchAll(REWIN_YEARS), ([, before, after]) =>
+      Number(before ?? after),
     );
-    const years = Array.from(bans, ([, before, after]) => Number(before ?? after));
     return years.length === 1 ? years[0] : null;
   },
 };
@@ -48,7 +55,11 @@ const RESIDENCE = {
     const stays = [...text.matchAll(STAY)];
     if (!/^[^.]{2,30}거주자?/.test(text) || stays.length > 1) return null;
     if (stays.length) return monthsIn(stays[0]);
-    return /^[가-힣()·,]+거주자$/.test(text) ? 0 : null;
+    return /^[가-힣()·,]+거주(?:자|하는[자분])(?:\((?:거주)?기간(?:제한)?(?:없음|무관)\))?$/.test(
+      text,
+    )
+      ? 0
+      : null;
   },
   inSentence(text) {
     const stay = text.match(LOCALS_FIRST);

@@ -5,6 +5,7 @@ import { withoutFurniture } from './furniture.js';
 import { withHeadings } from './headings.js';
 import { joinParagraphs, spacerFor } from './paragraphs.js';
 import { sharesColumn, sharesRow } from './tables.js';
+import { markerLevel } from './text.js';
 
 const isSectionNumber = ({ blocks }) =>
   blocks.length === 1 && /^[\dⅠ-Ⅻ.-]{1,4}$/.test(blocks[0].text);
@@ -56,3 +57,12 @@ export const withNested = (nodes, headings = [], places = []) =>
       withNested(cell.nodes, node.headings, [{ table: node, cell }, ...places]);
     return [node, ...(node.cells ?? []).flatMap(inside)];
   });
+
+/** The text of the `next` of the nested nodes, if it stands under this one and is no item of its list. */
+export function textUnder(node, next) {
+  if (!next?.text || next.before?.lines !== node.lines) return '';
+  // In a table without vertical lines, the next line holds every column's value.
+  if ([node, next].some(({ lines }) => lines.some(({ pieces }) => pieces.length > 1))) return '';
+  const level = markerLevel(next.text);
+  return level < 0 || level > markerLevel(node.text) ? next.text : '';
+}

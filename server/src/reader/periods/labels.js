@@ -7,11 +7,11 @@ export const onlyLetters = (label) => label.replace(/[^가-힣A-Za-z\d]/g, '');
 const STAGE_WORDS = [
   ['winnerAnnounce', /입주대상자(?:선정)?발표/g],
   ['shortlist', /(?:서류(?:제출|심사|접수)?)?대상자(?:선정|명단)?발표/g],
-  ['winnerAnnounce', /(?:당첨|예비자|입주자|순번)[가-힣]{0,8}?발표|당첨자공고/g],
+  ['winnerAnnounce', /(?:당첨|예비자|입주자|임차인|순번)[가-힣]{0,8}?발표|당첨자공고/g],
   ['documents', /(?:자격(?:확인|검증))?서류(?:제출|접수|심사|검수)(?!대상)/g],
   [
     'contract',
-    /(?:공급|정당|임대차)?계약(?![금자서]|(?:체결)?시(?![간작])|(?:체결)?(?:이?전(?!자)|후))/g,
+    /(?:공급|정당|임대차)?(?<!미)계약(?![금자서]|취소|(?:체결)?시(?![간작])|(?:체결)?(?:이?전(?!자)|후))/g,
   ],
   ['application', /(?:청약(?:신청|접수)|신청접수|청약(?=일|기간))(?![자금서])/g],
 ];
@@ -20,7 +20,10 @@ const APPLICATION_WORDS = /청약|신청|접수|특별공급|일반공급|[123�
 
 /** Dates that belong to no stage. */
 const OTHER_MATTERS =
-  /공고일|^(?:입주자)?(?:모집)?공고$|입주(?!자|대상)|공개|개방|열람|관람|점검|소명|부적격|보완|추가서류|조회|문자|SMS|취소|변경|납부|입금|환불|문의|상담|콜센터|발급|설치|연습|예약|최초당첨|^(?:\d[차회])?(?:중도금|잔금)|(?:추첨|배정|지정)(?:일[시정자]?)?$/;
+  /공고일|^(?:입주자)?(?:모집)?공고$|입주(?!자|대상)|공개|개방|열람|관람|점검|소명|부적격|보완|추가서류|조회|문자|SMS|취소(?!주택|세대)|변경|납부|입금|환불|문의|상담|콜센터|발급|설치|연습|예약|최초당첨|^(?:\d[차회])?(?:중도금|잔금)|(?:추첨|배정|지정)(?:일[시정자]?)?$/;
+/** A stage's label may name the money that is paid with it. */
+const PAID_WITH_STAGE =
+  /(?<=접수|신청|체결)및(?:계약|(?:청약)?신청|청약)금(?:납부|입금)|^계약금(?:납부|입금)및(?=계약체결)/;
 /** Sections whose own 신청 and 계약 are not the home's. */
 const SIDE_DEALS = /옵션|선택품목|발코니|에어컨|가전|편의시설|대출|명의|갱신|재계약|분양전환계약/;
 /** A title may name the home's contract beside them. */
@@ -61,7 +64,9 @@ export const namesAnyStage = (label) => stagesIn(label).length > 0 || namesAppli
 
 /** A remark in brackets does not change what a label is about. */
 export const namesOtherMatter = (label) =>
-  OTHER_MATTERS.test(onlyLetters(label.replace(/(?<=[가-힣]\s?)\([^()]*\)/g, '')));
+  OTHER_MATTERS.test(
+    onlyLetters(label.replace(/(?<=[가-힣]\s?)\([^()]*\)/g, '')).replace(PAID_WITH_STAGE, ''),
+  );
 
 export const namesSideDeal = (label) =>
   SIDE_DEALS.test(onlyLetters(label)) && !MAIN_DEAL.test(onlyLetters(label));
@@ -106,7 +111,7 @@ export const isVenue = (label) =>
 
 /** Whether running text ends as a label does, so that the date after it is what it names. */
 export const endsAsLabel = (label) =>
-  /(?:(?:일[시정자]?|기[간한]|시간|발표|접수)(?:[은는내]|및장소)?|제출|신청|청약|계약|체결|공급|순위|지역)$/.test(
+  /(?:(?:일[시정자]?|기[간한]|시간|발표|접수)(?:[은는내]|및장소)?|(?:제출|체결)은?|신청|청약|계약|공급|순위|지역)$/.test(
     onlyLetters(label.replace(/(?<=[가-힣].*)\([^()]*\)[^가-힣]*$/, '')),
   );
 

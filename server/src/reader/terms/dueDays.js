@@ -4,9 +4,16 @@ import { oneLine, squeezed } from '../document/text.js';
 import { findPrintedPeriods } from '../printed/index.js';
 
 const DAYS_A_MONTH = 30;
-const LENGTH = String.raw`(?<![\d.])(?:(?<days>\d+)일|(?<months>\d+|한)(?:개월|달))`;
-const AFTER_SIGNING = new RegExp(`계약(?:체결)?일?(?:이?후|로?부터)\\D{0,2}?${LENGTH}`);
-const WITHIN = new RegExp(`${LENGTH}이?내`);
+const DAYS_A_WEEK = 7;
+const LENGTH = String.raw`(?<![\d.])(?:(?<days>\d+)일|(?<weeks>\d+)주일?|(?<months>\d+|한)(?:개월|달))`;
+const AFTER_SIGNING = new RegExp(
+  `계약(?:체결)?일?(?:(?:이?후|로?부터)\\D{0,2}?|\\+|(?=\\d+\\D{1,2}이?후))${LENGTH}`,
+);
+const WITHIN = new RegExp(`(?<!월)${LENGTH}(?:이?[내內]|\\))`);
+/** Other days than the signing that a payment may count from. */
+const OTHER_START = /입주|사용(?:승인|검사)|준공|등기|통[보지]/;
+/** An expected day, or the first of many, is no deadline. */
+const NO_DEADLINE = /입주.*예정|\d\.?\s*(?:\(.\))?\s*(?:이후|부터|~)\W*$/s;
 
 /** A narrow column can wrap a date inside its day: `2027.03.1 6`. */
 const WRAPPED_DAY = /(?<=[.-]\d\d?[.-]\d) (?=\d(?![\d차회%]))/g;
@@ -28,13 +35,15 @@ function monthsAsDays(months, signingDay) {
     : usual;
 }
 
-const lengthInDays = ({ days, months }, signingDay) =>
-  days ? Number(days) : monthsAsDays(months === '한' ? 1 : Number(months), signingDay);
+function lengthInDays({ days, weeks, months }, signingDay) {
+  if (months) return monthsAsDays(months === '한' ? 1 : Number(months), signingDay);
+  return weeks ? weeks * DAYS_A_WEEK : Number(days);
+}
 
 function daysAfterSigningIn(texts, signingDay) {
   const text = squeezed(texts.join(''));
-  // A bare `30일 이내` counts from signing, unless it could count from moving in.
-  const match = text.match(AFTER_SIGNING) ?? (/입주/.test(text) ? null : text.match(WITHIN));
+  // A bare `30일 이내` counts from signing, unless it could count from another day.
+  const match = text.match(AFTER_SIGNING) ?? (OTHER_START.test(text) ? null : text.match(WITHIN));
   return match && lengthInDays(match.groups, signingDay);
 }
 
@@ -49,7 +58,7 @@ export function balanceDaysInProse(nodes, signingDay) {
 /** `{day, daysAfterSigning}`, both null where no day is printed. Null where several are. */
 export function dueOf({ headers }, signingDay) {
   const texts = headers.map(({ text }) => text);
-  const days = distinct(texts.filter((text) => !/입주.*예정/s.test(text)).flatMap(daysIn));
+  const days = distinct(texts.filter((text) => !NO_DEADLINE.test(text)).flatMap(daysIn));
   if (days.length > 1) return null;
   const day = days[0] ?? null;
   return { day, daysAfterSigning: day ? null : daysAfterSigningIn(texts, signingDay) };

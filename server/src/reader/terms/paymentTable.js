@@ -1,22 +1,25 @@
 // Finds the columns of a table of payments, and the amounts that each home pays in them.
 import { groupedBy } from '#core';
 import { sharesColumn } from '../document/tables.js';
-import { oneLine, squeezed } from '../document/text.js';
+import { oneLine, squeezed, unmarked } from '../document/text.js';
 
-const AMOUNT = /^(\d{1,3}(?:,\d{3})+)원?$/;
+const AMOUNT = /^[₩￦\\]?(\d{1,3}(?:,\d{3})+|[1-9]\d0)원?$/;
 const KINDS = {
   down: /^(?:\d[차회])?계약금/,
   interim: /^(?:\d[차회]차?)?중도금/,
   // The housing fund's loan is taken over at move-in, in place of part of the balance.
-  balance: /^(?:\d[차회])?(?:입주시?)?잔금|^융자금|^(?:주택도시)?기금/,
+  balance: /^(?:\d[차회])?(?:입주시?)?잔금|^입주금\(|^융자금|^(?:주택도시)?기금/,
   // Paid years after moving in, which no plan of three parts can hold.
   deferred: /^할부|^(?:잔금)?유예/,
 };
 const TOTAL = /^[합총소]?계$/;
+const DUE_ROW = /^납[부입](?:일[자정시]?|시기|기한|기일)$/;
 const FIRST_ROWS = 3;
 const LONGEST_HEADER = 60;
 const OPTIONS = /발코니|옵션|선택품목|에어컨|확장/;
-const HOME_PRICE = /(?:공급|분양|주택|매매)(?:금액|가격|대금|가)/;
+const OPTIONS_HEADING =
+  /^(?:발코니확장|추가선택품목|유상옵션)(?!.*(?:별도|포함|제외|및(?:공급|분양)))/;
+export const HOME_PRICE = /(?:공급|분양|주택|매매)(?:금액|가격|대금|가)|임대보증금/;
 /** No home costs less, and hardly any option costs more. */
 const LEAST_HOME_PRICE = 50_000_000;
 /** Amounts are rounded, so they may miss their sum by this share of it. */
@@ -26,10 +29,13 @@ const amountIn = ({ text }) => Number(squeezed(text).match(AMOUNT)?.[1].replaceA
 
 const isAmount = (cell) => !Number.isNaN(amountIn(cell));
 
-const kindOf = ({ text }) =>
-  text.length <= LONGEST_HEADER
-    ? Object.keys(KINDS).find((kind) => KINDS[kind].test(squeezed(text)))
-    : undefined;
+function kindOf({ text }) {
+  if (text.length > LONGEST_HEADER || !/[금부예]/.test(text)) return undefined;
+  const name = squeezed(unmarked(text)).replace(/^\d+%/, '');
+  return Object.keys(KINDS).find((kind) => KINDS[kind].test(name));
+}
+
+const isTotal = ({ text }) => TOTAL.test(squeezed(text));
 
 export const sum = (numbers) => numbers.reduce((total, each) => total + each, 0);
 
@@ -62,8 +68,13 @@ function columnsIn(cells) {
   const bodyTop = Math.min(...amounts.map(({ top }) => top));
   const start = Math.min(...named.map(({ left }) => left));
   // The row just above may say when each is due. Further up is another table's.
+  const isInHead = ({ top, bottom }) => top < bodyTop && bottom >= first.top;
+  const dueRows = cells.filter(
+    ({ right, text }) => right <= start + 1 && DUE_ROW.test(squeezed(text)),
+  );
+  const isDue = (cell) => dueRows.some(({ top }) => top === cell.top);
   const head = under.filter(
-    ({ top, bottom, left, text }) => text && top < bodyTop && bottom >= first.top && left >= start,
+    (cell) => cell.text && cell.left >= start && (isInHead(cell) || isDue(cell)),
   );
   const isNarrowest = (cell, at) =>
     !head.some(
@@ -83,7 +94,7 @@ function columnsIn(cells) {
       const kind = headers.map(kindOf).findLast(Boolean);
       return { left: leaf.left, right: leaf.right, bodyTop, kind, headers };
     })
-    .filter(({ kind }) => kind);
+    .filter(({ kind, headers }) => kind && !headers.some(isTotal));
   // An option's three parts may follow the home's in the same table.
   const next = columns.findIndex(
     ({ kind }, at) => kind === 'down' && columns[at - 1]?.kind === 'balance',
@@ -93,9 +104,7 @@ function columnsIn(cells) {
 
 /** Each whole row's `amounts` in won, and the cell that prints their sum as its `price`. */
 function rowsIn(cells, columns, unit) {
-  const totals = cells.filter(
-    ({ text, right }) => TOTAL.test(squeezed(text)) && right <= columns[0].left,
-  );
+  const totals = cells.filter((cell) => isTotal(cell) && cell.right <= columns[0].left);
   const body = cells.filter(
     (cell) =>
       cell.top >= columns[0].bodyTop &&
@@ -131,7 +140,9 @@ function homeRowsIn(table, cells, columns) {
     (cell) => price && cell.top < columns[0].bodyTop && sharesColumn(cell, price),
   );
   const isDearOption =
-    overPrice.some(namesOption) || (rows.length < all.length && title.some(namesOption));
+    overPrice.some(namesOption) ||
+    OPTIONS_HEADING.test(squeezed(unmarked(table.headings[0] ?? ''))) ||
+    (rows.length < all.length && title.some(namesOption));
   return rows.length && !isDearOption ? rows : null;
 }
 

@@ -3,10 +3,13 @@ import { distinct, groupedBy } from '#core';
 import { squeezed } from '../document/text.js';
 import { balanceDaysInProse, daysIn, dueOf } from './dueDays.js';
 import { findInterimLoan } from './loan.js';
+import { findSharesInProse } from './paymentSentence.js';
 import { readPaymentTable, sum } from './paymentTable.js';
 
 /** Rounded amounts miss their share by less than this many points. */
 const NEAR = 0.05;
+/** Beside a printed share, amounts cut to round sums may miss it by this many. */
+const NEAR_PRINTED = 0.3;
 /** A price list of hundreds of rows may hold a misprint. */
 const LEAST_AGREEING = 0.9;
 /** A flat first payment is a round sum. */
@@ -21,10 +24,14 @@ function agreedValue(values) {
 const amountsOf = ({ columns, rows }, part) =>
   rows.map((amounts) => sum(part.map((column) => amounts[columns.indexOf(column)])));
 
+function sharesByRow(table, part) {
+  const totals = table.rows.map(sum);
+  return amountsOf(table, part).map((each, row) => (100 * each) / totals[row]);
+}
+
 /** The share that every row's amounts give these columns, if it is a whole or half percent. */
 function shareByAmounts(table, part) {
-  const totals = table.rows.map(sum);
-  const share = agreedValue(amountsOf(table, part).map((each, row) => (100 * each) / totals[row]));
+  const share = agreedValue(sharesByRow(table, part));
   const rounded = Math.round(share * 2) / 2;
   return share !== null && Math.abs(share - rounded) < NEAR ? rounded : null;
 }
@@ -45,18 +52,29 @@ function shareOf(table, part) {
   if (!part.length) return 0;
   const printed = printedShare(table, part);
   if (!table.rows.length) return printed;
+  const isNear = (each) => Math.abs(each - printed) < NEAR_PRINTED;
+  if (printed !== null && sharesByRow(table, part).every(isNear)) return printed;
   const share = shareByAmounts(table, part);
   return share === printed || (printed === null && table.isSumConfirmed) ? share : null;
 }
 
-/** A percentage, a flat amount, or neither for a last part that is simply the rest. */
+/** `1차(1,000만원)`, over a column with no amounts. */
+const amountsInHeaders = ({ headers }) =>
+  Array.from(
+    squeezed(headers.map(({ text }) => text).join('|')).matchAll(/(\d[\d,]*)(천|백)?만원/g),
+    ([, digits, unit]) => digits.replaceAll(',', '') * ({ 천: 1e7, 백: 1e6 }[unit] ?? 1e4),
+  );
+
+/** A percentage or a flat amount. Neither for the rest, or for flat amounts that differ by home. */
 function sizeOfPart(table, column, isLast) {
   const percent = shareOf({ ...table, isSumConfirmed: true }, [column]);
-  const amounts = distinct(amountsOf(table, [column]));
-  const isFlat = amounts.length === 1 && amounts[0] % ROUND_SUM === 0;
-  if (isFlat && !isLast && printedShare(table, [column]) === null)
-    return { percent: null, amount: amounts[0] };
-  return percent !== null || isLast ? { percent, amount: null } : null;
+  const amounts = distinct(
+    table.rows.length ? amountsOf(table, [column]) : amountsInHeaders(column),
+  );
+  const areRound = amounts.length > 0 && amounts.every((amount) => amount % ROUND_SUM === 0);
+  const isFlat = areRound && !isLast && printedShare(table, [column]) === null;
+  if (isFlat && amounts.length === 1) return { percent: null, amount: amounts[0] };
+  return percent !== null || isLast || isFlat ? { percent, amount: null } : null;
 }
 
 function downParts(table, columns, signingDay) {
@@ -78,7 +96,9 @@ function downParts(table, columns, signingDay) {
 function instalments(table, columns) {
   const days = columns.map((column) => dueOf(column)?.day);
   const shares = columns.map((column) => shareOf({ ...table, isSumConfirmed: true }, [column]));
-  const areEqual = distinct(shares).length === 1 && (shares[0] !== null || !table.rows.length);
+  const amounts = columns.map((column) => String(amountsOf(table, [column])));
+  const areEqual =
+    distinct(shares).length === 1 && (shares[0] !== null || distinct(amounts).length === 1);
   const areInOrder = days.every((day, at) => day && (!at || days[at - 1] <= day));
   if (!areInOrder || (!areEqual && shares.includes(null)))
     return { interimDays: [], interimPercents: [] };
@@ -129,14 +149,41 @@ function withRepeatsJoined(tables) {
   }));
 }
 
-/** The one plan that all of the homes' tables print, or null. */
+function agreedPlan(tables, signingDay) {
+  const plans = withRepeatsJoined(tables).map((table) => planIn(table, signingDay));
+  const isAgreed = plans[0] && distinct(plans.map((plan) => JSON.stringify(plan))).length === 1;
+  return isAgreed ? { ...plans[0], page: tables[0].page } : null;
+}
+
+/** The price list's plan, or that of a table of due days which only adds the instalments' to it. */
+function planInTables(tables, signingDay) {
+  const [priced, unpriced] = [true, false].map((hasRows) =>
+    tables.filter(({ rows }) => rows.length > 0 === hasRows),
+  );
+  const [listed, dated] = [priced, unpriced].map((each) => agreedPlan(each, signingDay));
+  if (!priced.length) return dated;
+  const isSame = (share) => listed[share] === dated[share];
+  const addsDays =
+    listed?.interimDays.length === 0 &&
+    dated?.interimDays.length > 0 &&
+    ['downPercent', 'interimPercent'].every(isSame);
+  return addsDays
+    ? { ...dated, downParts: listed.downParts.length ? listed.downParts : dated.downParts }
+    : listed;
+}
+
+function planInProse(nodes) {
+  const shares = findSharesInProse(nodes);
+  const undated = { interimDays: [], interimPercents: [], balanceDay: null };
+  return shares && { ...shares, downParts: [], ...undated, balanceDaysAfterSigning: null };
+}
+
+/** The one plan that all of the homes' tables print, or with no such table a sentence. */
 export function findPayments(nodes, signingDay) {
-  const all = nodes.flatMap((node) => (node.cells && readPaymentTable(node)) || []);
-  const priced = all.filter(({ rows }) => rows.length);
-  const tables = withRepeatsJoined(priced.length ? priced : all);
-  const plans = tables.map((table) => planIn(table, signingDay));
-  if (!plans[0] || distinct(plans.map((plan) => JSON.stringify(plan))).length > 1) return null;
-  const plan = { ...plans[0], hasInterimLoan: null, page: tables[0].page };
+  const tables = nodes.flatMap((node) => (node.cells && readPaymentTable(node)) || []);
+  const printed = tables.length ? planInTables(tables, signingDay) : planInProse(nodes);
+  if (!printed) return null;
+  const plan = { ...printed, hasInterimLoan: null };
   if (plan.interimPercent) return { ...plan, hasInterimLoan: findInterimLoan(nodes) };
   const isUndated = !plan.balanceDay && !plan.balanceDaysAfterSigning;
   return isUndated

@@ -17,6 +17,14 @@ export const heading = (text) => ({ text, size: 13 });
 
 export const boxed = (text) => table([[text]]);
 
+/** A long sentence as the lines that fill the page's width. */
+export const wrapped = (text) =>
+  text.split(' ').reduce((lines, word) => {
+    const longer = `${lines.at(-1)} ${word}`;
+    const fits = lines.length > 0 && widthOf(longer, SIZE) <= WIDTH - 2 * MARGIN;
+    return fits ? lines.with(-1, longer) : [...lines, word];
+  }, []);
+
 function drawTable({ rows, lines, widths }, top, { text, rule }) {
   const shares = widths ?? rows[0].map(() => 1);
   const unit = (WIDTH - 2 * MARGIN) / shares.reduce((sum, share) => sum + share);

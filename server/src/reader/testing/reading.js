@@ -3,7 +3,7 @@ import { extractFindings } from '../extractFindings.js';
 import { LIMITS } from '../limits.js';
 import { readDrawings } from '../page/readDrawings.js';
 import { FindingsSchema } from '../schema.js';
-import { writePdf } from './inventedPdf.js';
+import { wrapped, writePdf } from './inventedPdf.js';
 
 /** An invented PDF's findings, read on this thread to spare each test a worker's start. */
 export const findingsIn = async (pages, options) =>
@@ -17,6 +17,24 @@ const PROSE = '이 공고문은 시험에 쓰려고 지어낸 것이며 실제�
 /** The same, with enough prose around the pages to set the body's type size. */
 export const findingsAmidProse = (...pages) =>
   findingsIn(pages.map((page, at) => (at ? [...page, PROSE] : [PROSE, ...page])));
+
+const SALE_OPENING = '■ 나래 센트럴의 공급금액과 공급계약을 다음과 같이 안내합니다.';
+
+/** The findings of a sale's page, whose long sentences wrap. */
+export const findingsInSale = (...blocks) =>
+  findingsIn([
+    [
+      SALE_OPENING,
+      ...blocks.flatMap((block) => (typeof block === 'string' ? wrapped(block) : block)),
+    ],
+  ]);
+
+/** Names a test by its blocks. */
+export const nameOf = (...blocks) =>
+  blocks
+    .map((block) => block.rows?.flat().join(' | ') ?? block.text ?? block)
+    .join(' ')
+    .replaceAll('\n', ' ');
 
 /** One summary tab's items, each on a line. */
 export const tabIn = async (category, ...pages) =>
