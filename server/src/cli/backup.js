@@ -38,9 +38,13 @@ function createTally() {
 const kindOf = ({ isSample }) => (isSample ? 'sample' : 'real');
 
 export async function backUp({ file }, { database, settings }, print) {
+  const { onOneConnection, pauseImports } = database;
   const tally = createTally();
   async function* partsFrom(db) {
-    for (const source of [readPages(db), readOperatorFiles(settings.dataDir)]) {
+    for (const source of [
+      readPages(db, { areImportsPaused: Boolean(pauseImports) }),
+      readOperatorFiles(settings.dataDir),
+    ]) {
       for await (const part of source) {
         tally.add(part);
         yield part;
@@ -49,7 +53,8 @@ export async function backUp({ file }, { database, settings }, print) {
   }
   const { isSample } = settings;
   const heading = () => ({ format: currentFormat(), isSample, madeAt: kstIso(Date.now()) });
-  await inTurn(() => database.onOneConnection((db) => writeBackup(file, heading(), partsFrom(db))));
+  const save = () => onOneConnection((db) => writeBackup(file, heading(), partsFrom(db)));
+  await inTurn(() => (pauseImports ? pauseImports(save) : save()));
   print(`Saved ${kindOf(settings)} data to ${file}: ${tally.describe()}.`);
   return 0;
 }

@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { createReadStream, createWriteStream } from 'node:fs';
 import { rename, rm } from 'node:fs/promises';
+import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
 import * as v from 'valibot';
@@ -10,6 +11,10 @@ import { OperatorError } from '../errors.js';
 export const OPERATOR_FOLDERS = ['manual', 'notices'];
 
 const KIND = 'aptcal backup';
+// In lines. The next is read from the database while the last is compressed.
+const READ_AHEAD = { highWaterMark: 2 };
+// Each chunk is a trip to the thread pool and back.
+const GZIP = { chunkSize: 256 * 1024 };
 
 const Heading = v.object({
   kind: v.literal(KIND),
@@ -28,15 +33,23 @@ const Part = v.union([
   v.object({ file: v.pipe(v.string(), v.check(isInOperatorFolder)), base64: v.string() }),
 ]);
 
+/** A table's `rows` are JSON text already. */
+const toLine = ({ table, rows, ...file }) =>
+  table ? `{"table":${JSON.stringify(table)},"rows":[${rows.join()}]}` : JSON.stringify(file);
+
 /** The file appears whole or not at all, and only its owner may read it. */
 export async function writeBackup(file, heading, parts) {
   const draft = `${file}.${randomUUID()}.part`;
   async function* lines() {
     yield `${JSON.stringify({ kind: KIND, ...heading })}\n`;
-    for await (const part of parts) yield `${JSON.stringify(part)}\n`;
+    for await (const part of parts) yield `${toLine(part)}\n`;
   }
   try {
-    await pipeline(lines, createGzip(), createWriteStream(draft, { mode: 0o600, flush: true }));
+    await pipeline(
+      Readable.from(lines(), READ_AHEAD),
+      createGzip(GZIP),
+      createWriteStream(draft, { mode: 0o600, flush: true }),
+    );
     await rename(draft, file);
   } catch (error) {
     await rm(draft, { force: true }).catch(() => {});

@@ -10,14 +10,19 @@ import { readEndedSessions, settleRestoredAccounts } from './restoredAccounts.js
 
 // Small enough that handling one never keeps a request waiting.
 const PAGE_SIZE = 200;
+// No request writes their tables.
+const IMPORTS_SCHEMAS = ['content.js', 'market.js', 'pipeline.js'];
+// Of 8 KB, which a row of compressed JSON can unfold to many times.
+const BLOCKS_AT_ONCE = 16;
+
+const SCHEMA_FOLDER = path.join(import.meta.dirname, 'schema');
 
 /** Found, not listed, so that a new table cannot be left out. */
-async function tableNames() {
-  const folder = path.join(import.meta.dirname, 'schema');
+async function tableNames(files = readdirSync(SCHEMA_FOLDER)) {
   const modules = await Promise.all(
-    readdirSync(folder)
+    files
       .filter((file) => !file.endsWith('.test.js'))
-      .map((file) => import(pathToFileURL(path.join(folder, file)))),
+      .map((file) => import(pathToFileURL(path.join(SCHEMA_FOLDER, file)))),
   );
   const tables = modules.flatMap(Object.values).filter((value) => is(value, PgTable));
   return [...new Set(tables.map(getTableName))];
@@ -25,31 +30,57 @@ async function tableNames() {
 
 export const currentFormat = () => readMigrations().at(-1).folderMillis;
 
-/**
- * Yields `{table, rows}` pages of every table as it was at one moment. `db` must be one connection.
- * The cursors outlive their transaction, so the embedded database is free while they are read.
- */
-export async function* readPages(db) {
-  const tables = await tableNames();
+const selectAsJson = (table) =>
+  sql`select row_to_json(saved)::text as json from ${sql.identifier(table)} as saved`;
+
+const readRows = async (db, query) => (await db.execute(query)).rows.map(({ json }) => json);
+
+/** The cursors outlive their transaction, so the embedded database is free while they are read. */
+async function* readAtOneMoment(db, tables) {
   const cursorOf = (table) => sql.identifier(`backup_${table}`);
   await db.transaction(
     async (tx) => {
       for (const table of tables) {
         await tx.execute(sql`
-          declare ${cursorOf(table)} no scroll cursor with hold
-          for select * from ${sql.identifier(table)}`);
+          declare ${cursorOf(table)} no scroll cursor with hold for ${selectAsJson(table)}`);
       }
     },
     { isolationLevel: 'repeatable read', accessMode: 'read only' },
   );
   try {
     for (const table of tables) {
-      const nextPage = () => db.execute(sql`fetch ${sql.raw(PAGE_SIZE)} from ${cursorOf(table)}`);
-      for (let rows; (rows = (await nextPage()).rows).length;) yield { table, rows };
+      const nextPage = sql`fetch ${sql.raw(PAGE_SIZE)} from ${cursorOf(table)}`;
+      for (let rows; (rows = await readRows(db, nextPage)).length;) yield { table, rows };
     }
   } finally {
     await db.execute('close all');
   }
+}
+
+/** A table that nobody is writing, in the order of its file. */
+async function* readInPlace(db, table) {
+  const {
+    rows: [{ blocks }],
+  } = await db.execute(sql`
+    select (pg_relation_size(${table}) / current_setting('block_size')::int)::int as blocks`);
+  for (let first = 0; first < blocks; first += BLOCKS_AT_ONCE) {
+    const [from, to] = [first, first + BLOCKS_AT_ONCE].map((block) => `(${block},0)`);
+    const inBlocks = sql`ctid >= ${from}::tid and ctid < ${to}::tid`;
+    const rows = await readRows(db, sql`${selectAsJson(table)} where ${inBlocks}`);
+    if (rows.length > 0) yield { table, rows };
+  }
+}
+
+/**
+ * Yields `{table, rows}` pages of every table as it was at one moment, each row as JSON text. `db`
+ * must be one connection. A cursor copies its whole table in one step, which `areImportsPaused`
+ * makes needless for the large ones.
+ */
+export async function* readPages(db, { areImportsPaused }) {
+  const still = areImportsPaused ? await tableNames(IMPORTS_SCHEMAS) : [];
+  const changing = (await tableNames()).filter((table) => !still.includes(table));
+  yield* readAtOneMoment(db, changing);
+  for (const table of still) yield* readInPlace(db, table);
 }
 
 /** The token secret alone, which every start makes, is nothing to lose. */

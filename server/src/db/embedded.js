@@ -17,9 +17,9 @@ async function startThread(folder, onEnd) {
   thread.on('error', (error) => console.error(threadEnded(causeOf(error)).message));
   const ended = new Promise((resolve) => thread.once('exit', resolve)).then(onEnd);
 
-  function openPort() {
+  function openPort({ isForImport = true } = {}) {
     const { port1, port2 } = new MessageChannel();
-    thread.postMessage({ port: port1 }, [port1]);
+    thread.postMessage({ port: port1, isForImport }, [port1]);
     return port2;
   }
   function close() {
@@ -28,7 +28,7 @@ async function startThread(folder, onEnd) {
     else thread.terminate();
     return ended;
   }
-  return { client: clientOver(openPort()), openPort, close };
+  return { client: clientOver(openPort({ isForImport: false })), openPort, close };
 }
 
 /**
@@ -55,6 +55,7 @@ async function keepRunning(folder) {
   await start();
   return {
     db: drizzle({ client: { query: passOn('query'), transaction: passOn('transaction') } }),
+    pauseImports: passOn('pauseImports'),
     openPort() {
       if (!running) throw threadEnded('it has not been opened again yet');
       return running.openPort();
@@ -67,7 +68,7 @@ async function keepRunning(folder) {
   };
 }
 
-/** The caller must hold the data folder's lock. `openPort()` gives another thread its way in. */
+/** The caller must hold the data folder's lock. `openPort()` gives an import's thread its way in. */
 export async function openEmbedded(settings) {
   const folder = embeddedFolder(settings);
   const parent = path.dirname(folder);

@@ -58,6 +58,43 @@ test('a port that closes inside a transaction, with another queued, frees the da
   assert.deepEqual([await has(5), await has(6)], [false, false]);
 });
 
+test("a request's query goes ahead of the statements that an import has queued", async () => {
+  const importing = connectEmbedded(database.openPort());
+  let queued, request;
+  await importing.transaction(async (tx) => {
+    queued = Promise.all([add(importing, 20), add(importing, 21)]);
+    await add(tx, 19);
+    request = Promise.all([has(19), has(21)]);
+    // Both are now waiting in the database's thread.
+    await add(tx, 18);
+  });
+  assert.deepEqual(await request, [true, false]);
+  await queued;
+});
+
+test('while imports are paused, requests go on', async () => {
+  const importing = connectEmbedded(database.openPort());
+  let written;
+  await database.pauseImports(async () => {
+    written = add(importing, 30).then(() => true);
+    await add(db, 31);
+    assert.deepEqual([await has(30), await has(31)], [false, true]);
+  });
+  assert.ok((await written) && (await has(30)));
+  await assert.rejects(
+    database.pauseImports(() => Promise.reject(new Error('no room'))),
+    /no room/,
+  );
+  await add(importing, 32);
+});
+
+test('JSON comes back as its value', async () => {
+  const { rows } = await db.execute(
+    `select '{"a":[1]}'::jsonb as a, '"1"'::json as b, null::jsonb as c`,
+  );
+  assert.deepEqual(rows, [{ a: { a: [1] }, b: '1', c: null }]);
+});
+
 test('dates stay text, as they do on a PostgreSQL server', async () => {
   const { rows } = await db.execute(`select '2027-01-06'::date as day, null::date as none`);
   assert.deepEqual(rows, [{ day: '2027-01-06', none: null }]);

@@ -4,7 +4,7 @@ import { embeddedFolder } from './folders.js';
 
 /**
  * The migrated database that the settings name, as `{db, onOneConnection(work), close}`. Only its
- * driver is loaded.
+ * driver is loaded. The embedded one also has `pauseImports(work)`.
  */
 export async function openDatabase(settings) {
   if (settings.databaseUrl) return (await import('./postgres.js')).openPostgres(settings);
