@@ -49,8 +49,7 @@ export async function runAlone(job, settings, guests) {
   const database = await openDatabase(settings);
   try {
     const runImport = createImporter({ database, settings }).run;
-    const run = (one, print) =>
-      runJob({ ...one, isAlone: true }, { db: database.db, settings, runImport }, print);
+    const run = (one, print) => runJob(one, { db: database.db, settings, runImport }, print);
     return await guests.during(run, () => run(job, console.log));
   } finally {
     await database.close();

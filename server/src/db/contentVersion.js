@@ -1,9 +1,9 @@
 import { sql } from 'drizzle-orm';
 import { contentVersion } from './schema/content.js';
 
-/** Call it in the transaction that changes `complexes` or `details`. */
-export const raiseContentVersion = (tx) =>
-  tx
+/** Run it together with whatever changes `complexes` or `details`. */
+export const raiseContentVersion = (db) =>
+  db
     .insert(contentVersion)
     .values({ id: 1, version: 1 })
     .onConflictDoUpdate({

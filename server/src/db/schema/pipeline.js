@@ -29,7 +29,10 @@ export const notices = pgTable(
     firstReadAt: instant('first_read_at').notNull(),
     lastReadAt: instant('last_read_at').notNull(),
   },
-  (table) => [index('notices_by_complex').on(table.complexId)],
+  (table) => [
+    index('notices_by_complex').on(table.complexId),
+    index('notices_by_source').on(table.source, table.id),
+  ],
 );
 
 /** What the reader found in a complex's announcement. `origin` is `download` or `folder`. */

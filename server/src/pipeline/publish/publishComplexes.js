@@ -4,9 +4,15 @@ import { raiseContentVersion } from '../../db/contentVersion.js';
 import { complexes, details } from '../../db/schema/content.js';
 import { COMPOSITION_VERSION, composeComplex } from '../compose/composeComplex.js';
 import { weighLayers } from '../compose/newerWord.js';
-import { loadLayers, storeStandings } from '../store/layers.js';
-import { selectAmong, upsert } from '../store/queries.js';
-import { publishDetails } from './publishDetails.js';
+import { loadLayers, storingStandings } from '../store/layers.js';
+import { selectAmong, upserting, writeTogether } from '../store/queries.js';
+import { planDetails } from './publishDetails.js';
+
+// On the embedded database, a user's sync waits for the statement in progress.
+export const COMPLEXES_AT_ONCE = 25;
+
+/** The field of a composed complex that each of its routes serves. */
+const DETAIL_FIELDS = { summaries: 'summaries', 'score-tables': 'scoreTables', terms: 'terms' };
 
 function compose(layers, { now, isSample }) {
   const { inForce, changed } = weighLayers(layers);
@@ -24,52 +30,63 @@ function changedRow({ summaries, scoreTables, terms, standings, ...row }, stored
   return { ...row, revision: isSameEvent ? revision : revision + 1 };
 }
 
-async function writeComplexes(tx, composed) {
-  const ids = composed.map(({ id }) => id);
-  const stored = new Map((await selectAmong(tx, complexes.id, ids)).map((row) => [row.id, row]));
+const withdrawing = (db, ids) =>
+  ids.length === 0
+    ? []
+    : [
+        db.delete(complexes).where(inArray(complexes.id, ids)),
+        db.delete(details).where(inArray(details.complexId, ids)),
+      ];
+
+/** The statements that publish what is `composed`, and withdraw the complexes `formerIds`. */
+async function planPublication(db, composed, formerIds = []) {
+  const byId = new Map(composed.map((row) => [row.id, row]));
+  const ids = [...byId.keys()];
+  const rows = await selectAmong(db, complexes.id, [...ids, ...formerIds]);
+  const stored = new Map(rows.map((row) => [row.id, row]));
   const stamp = { compositionVersion: COMPOSITION_VERSION };
-  const outdated = ids.filter((id) => stored.get(id)?.compositionVersion < COMPOSITION_VERSION);
-  if (outdated.length > 0)
-    await tx.update(complexes).set(stamp).where(inArray(complexes.id, outdated));
 
   const changed = composed.flatMap((row) => changedRow(row, stored.get(row.id)));
-  await upsert(
-    tx,
-    complexes,
-    complexes.id,
-    changed.map((row) => ({ ...row, ...stamp })),
-  );
-  if (changed.length > 0) await raiseContentVersion(tx);
-
-  for (const { standings } of composed) await storeStandings(tx, standings);
-
-  const byId = (field) => new Map(composed.map((row) => [row.id, row[field]]));
-  await publishDetails(tx, 'summaries', byId('summaries'), ids.length);
-  await publishDetails(tx, 'score-tables', byId('scoreTables'), ids.length);
-  await publishDetails(tx, 'terms', byId('terms'), ids.length);
-}
-
-async function withdrawComplexes(tx, ids) {
-  if (ids.length === 0) return;
-  const gone = await tx
-    .delete(complexes)
-    .where(inArray(complexes.id, ids))
-    .returning({ id: complexes.id });
-  await tx.delete(details).where(inArray(details.complexId, ids));
-  if (gone.length > 0) await raiseContentVersion(tx);
+  const publishing = [
+    ...upserting(
+      complexes,
+      complexes.id,
+      changed.map((row) => ({ ...row, ...stamp })),
+    ),
+    ...(await planDetails(
+      db,
+      Object.keys(DETAIL_FIELDS),
+      ids,
+      (kind, id) => byId.get(id)[DETAIL_FIELDS[kind]],
+    )),
+    ...withdrawing(
+      db,
+      formerIds.filter((id) => stored.has(id)),
+    ),
+  ];
+  const stillGood = ids
+    .filter((id) => stored.get(id)?.compositionVersion < COMPOSITION_VERSION)
+    .filter((id) => !changed.some((row) => row.id === id));
+  return [
+    ...publishing,
+    ...(publishing.length > 0 ? [raiseContentVersion(db)] : []),
+    ...(stillGood.length > 0
+      ? [db.update(complexes).set(stamp).where(inArray(complexes.id, stillGood))]
+      : []),
+    ...composed.flatMap(({ standings }) => storingStandings(db, standings)),
+  ];
 }
 
 /**
- * Publishes the complexes from their stored layers, and withdraws an id that is no longer one.
- * Call it in the transaction that changed a layer, so that no half-imported complex is served.
+ * Publishes the complexes from their layers, and withdraws an id that is no longer one. So that no
+ * half-imported complex is served, call it in the transaction that changed a layer, or pass what
+ * is `pending`: the complexes' `notices` as they will be, and the `writes` that make them so.
  */
-export async function publishComplexes(tx, ids, context) {
-  const composed = (await loadLayers(tx, ids)).map((layers) => compose(layers, context));
-  await writeComplexes(tx, composed);
-  await withdrawComplexes(
-    tx,
-    ids.filter((id) => !composed.some((row) => row.id === id)),
-  );
+export async function publishComplexes(db, ids, context, pending = { writes: [] }) {
+  const layers = await loadLayers(db, ids, pending.notices);
+  const composed = layers.map((ofComplex) => compose(ofComplex, context));
+  const formerIds = ids.filter((id) => !composed.some((row) => row.id === id));
+  await writeTogether(db, [...pending.writes, ...(await planPublication(db, composed, formerIds))]);
 }
 
 /** The complexes that an earlier version composed. Those that end last come first. */
@@ -86,15 +103,15 @@ export async function loadOutdatedIds(db) {
  * Publishes complexes whose layers have not changed, so it withdraws none. One that cannot be
  * composed stays as it is, and is among the `{id, reason}` that this resolves to.
  */
-export async function republishComplexes(tx, ids, context) {
+export async function republishComplexes(db, ids, context) {
   const [composed, failures] = [[], []];
-  for (const layers of await loadLayers(tx, ids)) {
+  for (const layers of await loadLayers(db, ids)) {
     try {
       composed.push(compose(layers, context));
     } catch (error) {
       failures.push({ id: layers.id, reason: error.message });
     }
   }
-  await writeComplexes(tx, composed);
+  await writeTogether(db, await planPublication(db, composed));
   return failures;
 }

@@ -3,7 +3,8 @@ import { lhFeed } from './lh/index.js';
 import { myhomeFeeds } from './myhome/index.js';
 
 /**
- * A feed is `{name, prefix, read}`. A notice's id is the `prefix` and its key in the feed.
+ * A feed is `{name, prefix, read}`. A notice's id is the `prefix` and its key in the feed. One
+ * that `readsSingly` spends calls on each notice.
  *
  * `read({portal, now, since, from, isScheduled, stored, wantedKeys, setAside})` yields
  * `{notices, listedKeys, isPartial}` as often as it has something worth publishing. `stored` holds

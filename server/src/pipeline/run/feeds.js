@@ -1,11 +1,9 @@
-// What the feeds share: the range to read, what is no longer listed, and publishing as they go.
+// What the feeds share: the range to read, what is no longer listed, and what to report.
 import { addDays, addMonths, kstDay } from '#core';
-import { inBatches } from '../../batches.js';
-import { publishComplexes } from '../publish/publishComplexes.js';
 import { orderWarnings } from '../read/facts/periods.js';
 import { FEEDS } from '../read/feeds.js';
 import { loadFeedNotices } from '../store/notices/loadNotices.js';
-import { planNotices, storeNotices } from '../store/notices/storeNotices.js';
+import { importNotices } from './importNotices.js';
 
 const FIRST_LOOK_BACK_MONTHS = 24;
 // A notice can reach a feed some days after the date that it carries.
@@ -37,22 +35,11 @@ function findUnlisted(expected, listedIds) {
   return { warning: `The list ${doubt}, so ${ids.length} notices that it lacks stay listed` };
 }
 
-const storeAndPublish = (context, reading) =>
-  context.inTurn(async () => {
-    const { db, now, complexesPerTransaction } = context;
-    const plan = await planNotices(db, { ...reading, now });
-    for (const changes of inBatches(plan.changes, complexesPerTransaction)) {
-      await db.transaction(async (tx) =>
-        publishComplexes(tx, await storeNotices(tx, changes), context),
-      );
-    }
-    return plan;
-  });
-
 const noticeWarnings = ({ id, facts }) =>
   orderWarnings(facts.periods).map((text) => `${id}: ${text}`);
 
-async function importFeed({ name, prefix, read, mostRowsBetweenImports = Infinity }, context) {
+async function importFeed(feed, context) {
+  const { name, prefix, read, readsSingly, mostRowsBetweenImports = Infinity } = feed;
   const { db, portal, now, from, complexId, report, isScheduled, isListsOnly } = context;
   const stored = await loadFeedNotices(db, name, kstDay(now));
   const keyOf = (id) => id.slice(prefix.length);
@@ -67,16 +54,23 @@ async function importFeed({ name, prefix, read, mostRowsBetweenImports = Infinit
   const byKey = new Map(stored.map((row) => [keyOf(row.id), row]));
   const outcome = { rows: 0, rejected: [], warnings: [] };
   const readBefore = new Map(stored.map(({ id, lastReadAt }) => [id, lastReadAt]));
+  const liveIds = new Set(stored.filter(({ isLive }) => isLive).map(({ id }) => id));
+  // A feed that is read notice by notice goes by when each was last read, so that is always stored.
+  const ended = complexId || readsSingly ? [] : stored.filter(({ isLive }) => !isLive);
+  const endedIds = new Set(ended.map(({ id }) => id));
   const setAside = isListsOnly ? context.lastRejected : [];
   const request = { portal, now, since, from, isScheduled, stored: byKey, wantedKeys, setAside };
   for await (const part of read(request)) {
     const listedIds = !complexId && part.listedKeys?.map((key) => prefix + key);
     const unlisted = listedIds ? findUnlisted(expected, listedIds) : {};
-    const { accepted, rejected } = await storeAndPublish(context, {
+    const { accepted, rejected } = await importNotices(context, {
       source: name,
       read: part.notices,
       unlistedIds: new Set(unlisted.ids),
       readBefore,
+      liveIds,
+      endedIds,
+      onCurrent: () => part.isPartial || context.onCurrent?.(),
     });
     outcome.rejected.push(...rejected);
     outcome.warnings = outcome.warnings.concat(

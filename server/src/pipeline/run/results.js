@@ -7,7 +7,7 @@ import { loadDueNotices, storeResults } from '../store/results.js';
 /** Reads 청약홈's competition rates and cut-offs, and publishes every complex's past results. */
 export const resultsSource = {
   name: 'results',
-  async run({ db, portal, now, complexId, complexesPerTransaction }) {
+  async run({ db, portal, now, complexId }) {
     const today = kstDay(now);
     const [rejected, warnings, errors] = [[], [], []];
     const due = await loadDueNotices(db, today, complexId);
@@ -28,7 +28,7 @@ export const resultsSource = {
         errors.push(error);
       }
     }
-    const rows = await publishPastResults(db, today, complexesPerTransaction);
+    const rows = await publishPastResults(db, today);
     if (errors.length > 0) throw errors[0];
     return { rows, rejected, warnings };
   },

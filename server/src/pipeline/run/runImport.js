@@ -21,9 +21,8 @@ const FOLLOWERS = [
   dealsSource,
   resultsSource,
 ];
-
-// On the embedded database, a user's sync waits for the transaction in progress.
-const COMPLEXES_PER_TRANSACTION = { whileServing: 25, alone: 200 };
+/** These need not wait while the years that have ended are stored. */
+const FOLLOWERS_OF_OPEN_COMPLEXES = [announcementDownloadsSource, dealsSource];
 
 const runAll = async (context, sources) =>
   (await Promise.all(sources.map((source) => runSource(context, source)))).filter(Boolean);
@@ -34,16 +33,35 @@ async function settlesWithin(promise, milliseconds) {
   return Promise.race([promise.then(() => true), late]).finally(() => timer.abort());
 }
 
+/** `current` resolves once a feed has published all but the complexes that ended long ago. */
+function startFeed(context, source) {
+  let onCurrent;
+  const told = new Promise((resolve) => (onCurrent = resolve));
+  const result = runAll({ ...context, onCurrent }, [source]);
+  return { result, current: Promise.race([told, result]) };
+}
+
 /** A slow feed holds nobody up: the followers start without it, and run again once it is done. */
 async function importAll(context, feedWaitMs) {
   await recomposeOutdated(context);
   // Entries come first, so that a change which the feeds bring now is the newer word.
   const entries = await runAll(context, [entriesSource]);
-  const notices = runAll(context, feedSources);
-  if (!(await settlesWithin(notices, feedWaitMs))) {
-    await Promise.all([notices, runAll(context, FOLLOWERS)]);
+  const feeds = feedSources.map((source) => startFeed(context, source));
+  const notices = Promise.all(feeds.map(({ result }) => result));
+  const current = Promise.all(feeds.map((feed) => feed.current));
+
+  async function follow() {
+    if (!(await settlesWithin(current, feedWaitMs))) {
+      await Promise.all([current, runAll(context, FOLLOWERS)]);
+    }
+    return Promise.all(
+      FOLLOWERS.map(async (source) => {
+        if (!FOLLOWERS_OF_OPEN_COMPLEXES.includes(source)) await notices;
+        return runAll(context, [source]);
+      }),
+    );
   }
-  return [...entries, ...(await notices), ...(await runAll(context, FOLLOWERS))];
+  return [...entries, ...(await Promise.all([notices, follow()])).flat(2)];
 }
 
 async function importLists(context) {
@@ -71,7 +89,6 @@ async function importOne(context, askedId) {
  * One import: of notices announced since `from`, of one complex, of only the notice lists, or of
  * whatever is due. `exclusively(name, work)` takes turns with the imports that run beside this one.
  * With no key, an invented portal answers. `limits` overrides the client's, and under `reader` the reader's.
- * `isAlone` says that this process answers no requests.
  */
 export async function runImport({
   db,
@@ -81,7 +98,6 @@ export async function runImport({
   complexId,
   report = () => {},
   limits,
-  isAlone,
   isScheduled,
   isListsOnly,
   exclusively = (_name, work) => work(),
@@ -101,7 +117,6 @@ export async function runImport({
     exclusively,
     isSample: Boolean(sample),
     sampleEntries: sample?.entries,
-    complexesPerTransaction: COMPLEXES_PER_TRANSACTION[isAlone ? 'alone' : 'whileServing'],
     // Sources read side by side, and take turns to publish.
     inTurn: (work) => inTurnHere(() => exclusively('publish', work)),
     portalFor: (source) =>

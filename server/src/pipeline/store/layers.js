@@ -8,10 +8,10 @@ const byComplex = (rows) => groupedBy(rows, ({ complexId }) => complexId);
 
 /**
  * `{id, notices, announcements, entry}` for each id that is a complex. An announcement or an entry
- * may be filed under any of its ids, and `entryId` says which.
+ * may be filed under any of its ids, and `entryId` says which. `noticeRows` stand in for the stored.
  */
-export async function loadLayers(db, ids) {
-  const noticeRows = await selectAmong(db, notices.complexId, ids);
+export async function loadLayers(db, ids, noticeRows) {
+  noticeRows ??= await selectAmong(db, notices.complexId, ids);
   const allIds = [...ids, ...noticeRows.map(({ id }) => id)];
   const noticesById = byComplex(noticeRows);
   const findingsById = byComplex(await selectAmong(db, findings.complexId, allIds));
@@ -32,13 +32,15 @@ export async function loadLayers(db, ids) {
   });
 }
 
-/** Stores how the operator's `entries` and `files` stand against the issuer's word. */
-export async function storeStandings(tx, { entries, files }) {
-  for (const { complexId, standing } of entries) {
-    await tx.update(manualEntries).set({ standing }).where(eq(manualEntries.complexId, complexId));
-  }
-  for (const { complexId, standing } of files) {
-    const isThis = and(eq(findings.complexId, complexId), eq(findings.origin, 'folder'));
-    await tx.update(findings).set({ standing }).where(isThis);
-  }
-}
+/** The statements that store how the operator's `entries` and `files` stand against the issuer's word. */
+export const storingStandings = (db, { entries, files }) => [
+  ...entries.map(({ complexId, standing }) =>
+    db.update(manualEntries).set({ standing }).where(eq(manualEntries.complexId, complexId)),
+  ),
+  ...files.map(({ complexId, standing }) =>
+    db
+      .update(findings)
+      .set({ standing })
+      .where(and(eq(findings.complexId, complexId), eq(findings.origin, 'folder'))),
+  ),
+];

@@ -4,7 +4,7 @@ import { complexes } from '../../db/schema/content.js';
 import { noticeResults } from '../../db/schema/market.js';
 import { notices } from '../../db/schema/pipeline.js';
 import { RESULT_TABLES } from '../read/results/tables.js';
-import { upsert } from './queries.js';
+import { selectInPages, upsert } from './queries.js';
 
 // The portal lags 청약홈's own site, so a notice is asked about daily until well after its end.
 const SETTLING_DAYS = 30;
@@ -18,17 +18,15 @@ export function loadDueNotices(db, today, complexId) {
     lte(complexes.firstDay, today),
     or(isNull(readOn), and(lt(readOn, today), isUnsettled)),
   );
-  return db
-    .select({ id: notices.id, source: notices.source, storedLines: lines })
-    .from(notices)
-    .innerJoin(complexes, eq(complexes.id, notices.complexId))
-    .leftJoin(noticeResults, eq(noticeResults.noticeId, notices.id))
-    .where(
-      and(
-        inArray(notices.source, Object.keys(RESULT_TABLES)),
-        complexId ? eq(complexes.id, complexId) : isDue,
-      ),
-    );
+  const selectWhere = (condition) =>
+    db
+      .select({ id: notices.id, source: notices.source, storedLines: lines })
+      .from(notices)
+      .innerJoin(complexes, eq(complexes.id, notices.complexId))
+      .leftJoin(noticeResults, eq(noticeResults.noticeId, notices.id))
+      .where(and(inArray(notices.source, Object.keys(RESULT_TABLES)), condition));
+  if (complexId) return selectWhere(eq(complexes.id, complexId));
+  return selectInPages(db, notices.id, (inPage) => selectWhere(and(inPage, isDue)));
 }
 
 /** Stores the `result` of each due notice, and resolves to its warnings. */
@@ -49,17 +47,22 @@ export async function storeResults(db, read, today) {
 /** Every complex, with its `year` and, if it has one, its `result`. */
 export async function loadComplexResults(db, today) {
   const { lines, units, applicants } = noticeResults;
-  const results = await db
-    .select({ id: notices.complexId, lines, units, applicants })
-    .from(noticeResults)
-    .innerJoin(notices, eq(notices.id, noticeResults.noticeId))
-    .where(sql`${lines} <> '[]'::jsonb`)
-    .orderBy(notices.id);
+  const results = await selectInPages(db, noticeResults.noticeId, (inPage) =>
+    db
+      .select({ id: notices.complexId, lines, units, applicants })
+      .from(noticeResults)
+      .innerJoin(notices, eq(notices.id, noticeResults.noticeId))
+      .where(and(inPage, sql`${lines} <> '[]'::jsonb`))
+      .orderBy(noticeResults.noticeId),
+  );
   const resultsById = new Map(results.map(({ id, ...result }) => [id, result]));
   const columns = FIELDS.map((field) => [field, sql`${complexes.record}->>${field}::text`]);
-  const rows = await db
-    .select({ id: complexes.id, ...Object.fromEntries(columns) })
-    .from(complexes);
+  const rows = await selectInPages(db, complexes.id, (inPage) =>
+    db
+      .select({ id: complexes.id, ...Object.fromEntries(columns) })
+      .from(complexes)
+      .where(inPage),
+  );
   return rows.map((row) => ({
     ...row,
     year: Number((row.noticeDate ?? today).slice(0, 4)),

@@ -7,8 +7,13 @@ import { parseSpecialUnits } from './unitTypes.js';
 
 const AUDIENCES = { CRSPAREA: 'local', ETC_GG: 'gyeonggi', ETC_AREA: 'other' };
 
-const unitsFor = (types, group) => sumKnown(types.map((type) => parseSpecialUnits(type)[group]));
-const categoriesOf = (types) => SPECIAL_CATEGORIES.filter((name) => unitsFor(types, name) > 0);
+/** Those of the special `groups` for which the unit types hold homes. */
+function offeredAmong(groups, types) {
+  const counts = types.map(parseSpecialUnits);
+  return groups.filter((group) => sumKnown(counts.map((count) => count[group])) > 0);
+}
+
+const categoriesOf = (types) => offeredAmong(SPECIAL_CATEGORIES, types);
 const specialRange = (row) => parseRange(row, 'SPSPLY_RCEPT_BGNDE', 'SPSPLY_RCEPT_ENDDE');
 const saleType = (row) => (isPublicIssuer(cleanText(row.BSNS_MBY_NM)) ? 'publicApt' : 'privateApt');
 
@@ -31,7 +36,7 @@ function apartment(row, types) {
   const categories = categoriesOf(types);
   const hasOthers =
     categories.length === 0 ||
-    SPECIAL_GROUPS.some((group) => !categories.includes(group) && unitsFor(types, group) > 0);
+    offeredAmong(SPECIAL_GROUPS, types).some((group) => !categories.includes(group));
   const special = [...categories, ...(hasOthers ? ['none'] : [])].flatMap((supplyCategory) =>
     periodIn(specialRange(row), { stage: 'special', supplyCategory }),
   );

@@ -15,6 +15,7 @@ export function cellError(row, field, expected) {
 
 /** Null where the cell holds no number, as with "공고문 참조". */
 export function parseNumber(value) {
+  if (value == null) return null;
   const digits = cleanText(value).replaceAll(',', '');
   return /^\d{1,12}(\.\d+)?$/.test(digits) ? Number(digits) : null;
 }

@@ -102,6 +102,7 @@ async function* readNotices(portal, rows) {
 export const lhFeed = {
   name: 'lh',
   prefix: PREFIX,
+  readsSingly: true,
   mostRowsBetweenImports: MOST_ROWS_BETWEEN_IMPORTS,
   async *read(request) {
     const { portal, since, wantedKeys, setAside } = request;

@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { distinct, isApplication, isForRent, isPosting } from '#core';
 import { overallRange } from '../../read/facts/periods.js';
 
@@ -10,7 +11,7 @@ const squeezed = (text) => text.replace(/[^\p{L}\d]/gu, '').toUpperCase();
 
 /**
  * What tells whether a notice is a version, or another feed's copy, of some other notice,
- * and whether it is due to be read again.
+ * whether it is due to be read again, and whether it has changed.
  */
 export function extractClues(facts) {
   const { name, estateNames = [], periods, series } = facts;
@@ -33,5 +34,6 @@ export function extractClues(facts) {
     lastDay: overallRange(periods)?.to ?? null,
     closingDays: distinct(periods.filter((period) => !isPosting(period)).map(({ to }) => to)),
     listEntry: facts.listEntry ?? null,
+    digest: hash('sha1', JSON.stringify(facts), 'base64url'),
   };
 }

@@ -1,20 +1,25 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { groupedBy } from '#core';
 import { complexes } from '../../../db/schema/content.js';
 import { notices } from '../../../db/schema/pipeline.js';
 import { hasNotEnded, isOpen } from '../complexes.js';
+import { selectInPages } from '../queries.js';
 import { versionsByFeed } from './versions.js';
 
 /** What is stored of each of a feed's notices, without its facts. */
 export async function loadFeedNotices(db, source, today) {
   const { id, complexId, clues, listed, lastReadAt } = notices;
-  const rows = await db
-    .select({ id, complexId, clues, listed, lastReadAt, isLive: sql`${hasNotEnded(today)}` })
-    .from(notices)
-    .innerJoin(complexes, eq(complexes.id, complexId))
-    .where(eq(notices.source, source));
+  const rows = await selectInPages(
+    db,
+    id,
+    (inPage) => db.select({ id, complexId, clues, listed, lastReadAt }).from(notices).where(inPage),
+    eq(notices.source, source),
+  );
+  const live = await db.select({ id: complexes.id }).from(complexes).where(hasNotEnded(today));
+  const liveIds = new Set(live.map((row) => row.id));
   return rows.map(({ clues: { state, noticeDate, listEntry, closingDays = [] }, ...row }) => ({
     ...row,
+    isLive: liveIds.has(row.complexId),
     state,
     noticeDate,
     listEntry,

@@ -1,0 +1,1 @@
+CREATE INDEX "notices_by_source" ON "notices" USING btree ("source","id");
