@@ -203,10 +203,17 @@ for (const [name, answer, explanation] of [
 test('a first start with no connection says so, and a retry recovers', async () => {
   const page = await site.open('/', {
     ...WEDNESDAY,
-    prepare: (fresh) => fresh.route(CONTENT, (route) => route.abort()),
+    prepare: (fresh) =>
+      fresh.route(CONTENT, async (route) => {
+        const isBack = await fresh.evaluate(() => window.isBack).catch(() => false);
+        return isBack ? route.continue() : route.abort();
+      }),
   });
   await sees(page, "Couldn't load the schedules");
-  await page.unroute(CONTENT);
+  // Not sooner, or the app's own retry would mend it before the button is pressed.
+  await page.evaluate(() =>
+    addEventListener('click', () => (window.isBack = true), { capture: true }),
+  );
   await button(page, 'Try again').click();
   await sees(page, '가온숲 1단지');
 });

@@ -128,7 +128,10 @@ test('a star that cannot be saved says so', async () => {
   });
   await button(page, `Star ${NAMES[0]}`).click();
   await sees(page, "Couldn't save your changes");
-  await page.evaluate(() => localStorage.removeItem('filler'));
+  // Not sooner, or any other save would mend it before the button is pressed.
+  await page.evaluate(() =>
+    addEventListener('click', () => localStorage.removeItem('filler'), { capture: true }),
+  );
   await button(page, 'Try again').click();
   await page.getByText("Couldn't save your changes").waitFor({ state: 'detached' });
   await page.reload();
