@@ -1,30 +1,25 @@
 // Builds the web app into WEB_ROOT (app/dist by default), unless that build is up to date.
 import { createHash } from 'node:crypto';
-import { existsSync, readFileSync, readdirSync, writeFileSync } from 'node:fs';
+import { cpSync, existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
-import { ROOT, expo } from './tools.js';
+import { ROOT, filesIn } from './tools.js';
+import { bundleWeb } from './web/bundle.js';
+import { pageFor } from './web/page.js';
 
-const SOURCES = ['app/src', 'app/public', 'app/assets', 'core'];
+const SOURCES = ['app/src', 'app/public', 'app/assets', 'core', 'scripts/web'];
 const CONFIG = [
   'package-lock.json',
   'app/index.js',
   'app/app.json',
-  'app/app.config.js',
   'app/babel.config.js',
-  'app/metro.config.js',
   'app/webFonts.mjs',
 ];
 const SCRIPT_QUALITY = Number(process.env.BROTLI_QUALITY ?? 11);
-const COMPRESSIBLE = /\.(js|html|json|ico|svg|css)$/;
+const COMPRESSIBLE = /\.(js|html)$/;
 
 const output = path.resolve(process.env.WEB_ROOT ?? path.join(ROOT, 'app/dist'));
 const stampFile = path.join(output, '.sources');
-
-const filesIn = (folder) =>
-  readdirSync(folder, { recursive: true, withFileTypes: true })
-    .filter((child) => child.isFile())
-    .map((file) => path.join(file.parentPath, file.name));
 
 function fingerprint() {
   const files = [
@@ -48,7 +43,10 @@ function compress(file) {
 const sources = fingerprint();
 if (!existsSync(stampFile) || readFileSync(stampFile, 'utf8') !== sources) {
   console.error('Building the web app…');
-  expo('export', '--platform', 'web', '--output-dir', output);
+  rmSync(output, { recursive: true, force: true });
+  const files = await bundleWeb('index.js', output);
+  cpSync(path.join(ROOT, 'app/public'), output, { recursive: true });
+  writeFileSync(path.join(output, 'index.html'), pageFor(files));
   filesIn(output)
     .filter((file) => COMPRESSIBLE.test(file))
     .forEach(compress);

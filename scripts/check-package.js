@@ -34,9 +34,9 @@ async function check(server) {
   assert.ok(JSON.parse(await read('/schedule')).length > 0);
   assert.match(await read(`/calendar.ics?complexId=${id}`), /^BEGIN:VCALENDAR/);
 
-  const scripts = [...(await read(`/complex/${id}`)).matchAll(/<script src="([^"]+)"/g)];
-  assert.ok(scripts.length > 0, 'The page loads no script.');
-  for (const [, script] of scripts) await read(script);
+  const page = await read(`/complex/${id}`);
+  assert.match(page, /<script src=/, 'The page loads no script.');
+  for (const file of page.match(/"offline-files" content="(.+?)"/)[1].split(' ')) await read(file);
   await read('/service-worker.js');
   assert.ok(JSON.parse(await read('/openapi.json')).paths['/complexes']);
 

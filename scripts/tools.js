@@ -1,4 +1,5 @@
 import { execFile, spawnSync } from 'node:child_process';
+import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
 export const ROOT = path.resolve(import.meta.dirname, '..');
@@ -21,6 +22,11 @@ export async function runTogether(scripts) {
   const passes = await Promise.all(scripts.map(runOne));
   if (passes.includes(false)) process.exit(1);
 }
+
+export const filesIn = (folder) =>
+  readdirSync(folder, { recursive: true, withFileTypes: true })
+    .filter((child) => child.isFile())
+    .map((file) => path.join(file.parentPath, file.name));
 
 export const installed = (file) => path.join(ROOT, 'node_modules', file);
 

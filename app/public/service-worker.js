@@ -1,21 +1,21 @@
 /* global self, caches */
-// Keeps the page and its script, so that the app opens offline, and passes on taps on notifications.
+// Keeps the page, its script and its fonts, so that the app opens offline, and passes on taps on notifications.
 // The app caches its own content: no API request is answered from here.
 const SHELL = 'shell';
 
-/** A page and its script are saved together, and replace those of an earlier release. */
+/** A page and the files that it lists are saved together, and replace those of an earlier release. */
 async function saveShell() {
   const page = await fetch('/');
   if (!page.ok) return;
-  const scripts = Array.from(
-    (await page.clone().text()).matchAll(/<script src="([^"]+)"/g),
-    ([, source]) => source,
-  );
+  const [, list] = (await page.clone().text()).match(/name="offline-files" content="(.+?)"/) ?? [];
+  // Some other page, such as a network's sign-in.
+  if (!list) return;
+  const files = list.split(' ');
   const cache = await caches.open(SHELL);
-  for (const script of scripts) if (!(await cache.match(script))) await cache.add(script);
+  await Promise.all(files.map(async (file) => (await cache.match(file)) ?? cache.add(file)));
   await cache.put('/', page);
   for (const saved of await cache.keys()) {
-    if (!['/', ...scripts].includes(new URL(saved.url).pathname)) await cache.delete(saved);
+    if (!['/', ...files].includes(new URL(saved.url).pathname)) await cache.delete(saved);
   }
 }
 
@@ -26,14 +26,18 @@ async function openApp({ notification: { data }, action }) {
   return page.focus();
 }
 
-self.addEventListener('install', (event) => event.waitUntil(saveShell()));
+self.addEventListener('install', (event) => {
+  // An earlier release's worker would not know what this release's page needs.
+  self.skipWaiting();
+  event.waitUntil(saveShell());
+});
 
 self.addEventListener('fetch', (event) => {
   const { request } = event;
   const isPage = request.mode === 'navigate' && !new URL(request.url).pathname.includes('.');
-  if (!isPage && request.destination !== 'script') return;
+  if (!isPage && !['script', 'font'].includes(request.destination)) return;
   const reply = fetch(request);
-  event.respondWith(reply.catch(() => caches.match(isPage ? '/' : request)));
+  event.respondWith(reply.catch(() => caches.match(isPage ? '/' : request, { ignoreVary: true })));
   if (isPage) event.waitUntil(reply.then(saveShell));
 });
 
