@@ -13,6 +13,8 @@ export default {
     save: '저장',
     screenFailed: '이 화면을 열지 못했어요',
     screenFailedHelp: '관심 단지와 알림은 그대로예요. 다른 화면은 계속 쓸 수 있어요.',
+    screenMissing: '이 화면을 받아 오지 못했어요',
+    screenMissingHelp: '인터넷 연결을 확인하고 다시 시도해 주세요. 관심 단지와 알림은 그대로예요.',
     stale: {
       title: '최신 정보가 아닐 수 있어요',
       text: '{{sources}} 정보를 받아 오지 못하고 있어요. 바뀐 일정이 없는지 공고문을 확인해 주세요.',
@@ -52,6 +54,9 @@ export default {
     save: 'Save',
     screenFailed: "Couldn't show this screen",
     screenFailedHelp: 'Your stars and alerts are not affected, and the other screens still work.',
+    screenMissing: "Couldn't download this screen",
+    screenMissingHelp:
+      'Check your connection and try again. Your stars and alerts are not affected.',
     stale: {
       title: 'This may be out of date',
       text: "Updates from {{sources}} aren't coming through. Check the announcement for changes.",

@@ -3,19 +3,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState } from 'react';
 import { useTheme } from 'styled-components/native';
 import { AlertEffects } from '../components/alerts/AlertEffects';
-import { SeenOnOpening } from '../components/searches/SeenOnOpening';
 import { useWords } from '../hooks/useWords';
-import { AccountScreen } from '../screens/account/AccountScreen';
-import { AlertCheckupScreen } from '../screens/alerts/AlertCheckupScreen';
-import { DueAlertsScreen } from '../screens/alerts/DueAlertsScreen';
-import { AnnouncementScreen } from '../screens/complex/AnnouncementScreen';
-import { ComplexScreen } from '../screens/complex/ComplexScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
-import { DocumentImportScreen } from '../screens/profile/DocumentImportScreen';
-import { EligibilityScreen } from '../screens/profile/EligibilityScreen';
-import { PointsScreen } from '../screens/profile/PointsScreen';
-import { NewNoticesScreen } from '../screens/searches/NewNoticesScreen';
-import { SavedSearchScreen } from '../screens/searches/SavedSearchScreen';
+import { later } from './later';
 import { withBoundary } from './ScreenBoundary';
 import { TabsNavigator } from './TabsNavigator';
 import { linking } from './linking';
@@ -23,13 +13,6 @@ import { linking } from './linking';
 const Stack = createNativeStackNavigator();
 
 const NO_HEADER = { headerShown: false };
-
-const OpenedComplex = (props) => (
-  <>
-    <ComplexScreen {...props} />
-    <SeenOnOpening complexId={props.route.params.id} />
-  </>
-);
 
 function navigationTheme({ isDark, colors, font }) {
   const base = isDark ? DarkTheme : DefaultTheme;
@@ -77,22 +60,22 @@ export function RootNavigator() {
       >
         <Stack.Screen name="Tabs" component={TabsNavigator} options={NO_HEADER} />
         <Stack.Screen name="Onboarding" component={OnboardingScreen} options={NO_HEADER} />
-        <Stack.Screen name="Complex" component={OpenedComplex} />
-        <Stack.Screen name="Announcement" component={AnnouncementScreen} />
-        <Stack.Screen name="Eligibility" component={EligibilityScreen} />
-        <Stack.Screen name="DocumentImport" component={DocumentImportScreen} />
-        <Stack.Screen name="Points" component={PointsScreen} />
-        <Stack.Screen name="Account" component={AccountScreen} />
-        <Stack.Screen name="AlertCheckup" component={AlertCheckupScreen} />
-        <Stack.Screen name="DueAlerts" component={DueAlertsScreen} />
+        <Stack.Screen name="Complex" component={later.Complex} />
+        <Stack.Screen name="Announcement" component={later.Announcement} />
+        <Stack.Screen name="Eligibility" component={later.Eligibility} />
+        <Stack.Screen name="DocumentImport" component={later.DocumentImport} />
+        <Stack.Screen name="Points" component={later.Points} />
+        <Stack.Screen name="Account" component={later.Account} />
+        <Stack.Screen name="AlertCheckup" component={later.AlertCheckup} />
+        <Stack.Screen name="DueAlerts" component={later.DueAlerts} />
         <Stack.Screen
           name="NewNotices"
-          component={NewNoticesScreen}
+          component={later.NewNotices}
           options={{ title: t('searches.new') }}
         />
         <Stack.Screen
           name="SavedSearch"
-          component={SavedSearchScreen}
+          component={later.SavedSearch}
           options={{ title: t('searches.title') }}
         />
       </Stack.Navigator>

@@ -7,10 +7,8 @@ import { useTheme } from 'styled-components/native';
 import { Ionicon } from '../components/common/Ionicon';
 import { useWords } from '../hooks/useWords';
 import { CalendarScreen } from '../screens/calendar/CalendarScreen';
-import { SearchScreen } from '../screens/search/SearchScreen';
-import { SettingsScreen } from '../screens/settings/SettingsScreen';
-import { WatchlistScreen } from '../screens/watchlist/WatchlistScreen';
 import { selectSettings } from '../store/preferences';
+import { later } from './later';
 import { withBoundary } from './ScreenBoundary';
 
 const Tabs = createBottomTabNavigator();
@@ -58,9 +56,9 @@ export function TabsNavigator({ navigation }) {
       })}
     >
       <Tabs.Screen name="Calendar" component={CalendarScreen} options={{ headerShown: false }} />
-      <Tabs.Screen name="Search" component={SearchScreen} />
-      <Tabs.Screen name="Watchlist" component={WatchlistScreen} />
-      <Tabs.Screen name="Settings" component={SettingsScreen} />
+      <Tabs.Screen name="Search" component={later.Search} />
+      <Tabs.Screen name="Watchlist" component={later.Watchlist} />
+      <Tabs.Screen name="Settings" component={later.Settings} />
     </Tabs.Navigator>
   );
 }

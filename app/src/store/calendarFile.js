@@ -19,9 +19,3 @@ export const saveToCalendar =
     if (events.length) await saveCalendarFile(id, writeCalendar(words, events));
     return events.length;
   };
-
-/** The address of a calendar that updates itself. `params` are public: ids or filters. */
-export const subscriptionUrl =
-  (params) =>
-  (dispatch, getState, { contentApi }) =>
-    contentApi.calendarUrl({ ...params, lang: selectWords(getState()).language });

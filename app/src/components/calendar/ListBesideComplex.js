@@ -5,7 +5,7 @@ import { ChosenComplex, ShowBeside } from '../../hooks/useOpenComplex';
 import { useWords } from '../../hooks/useWords';
 import { selectTimeline } from '../../store/content';
 import { EmptyState, Icon, Touchable } from '../common';
-import { ComplexDetail } from '../complex/ComplexDetail';
+import { paneParts } from './paneParts';
 import { useIsWide } from './useIsWide';
 import { usePaneKeys } from './usePaneKeys';
 
@@ -55,7 +55,7 @@ function ComplexPane({ timeline, onClose }) {
           <Icon name="close" size={14} color="strong" />
         </Disc>
       </Close>
-      <ComplexDetail embedded timeline={timeline} />
+      <paneParts.ComplexDetail embedded timeline={timeline} />
     </Pane>
   );
 }

@@ -2,7 +2,7 @@ import { useDispatch } from 'react-redux';
 import { useCopy } from '../../hooks/useCopy';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { useWords } from '../../hooks/useWords';
-import { subscriptionUrl } from '../../store/calendarFile';
+import { subscriptionUrl } from '../../store/subscriptionUrl';
 import { ActionButton, Body, Note, Sheet } from '../common';
 
 /** Offers the link of a calendar that updates itself. `params` choose what is in it. */

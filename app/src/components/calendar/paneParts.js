@@ -1,0 +1,1 @@
+export * as paneParts from '../complex/ComplexDetail';

@@ -1,0 +1,3 @@
+import { deferComponents } from '../common/deferComponents';
+
+export const paneParts = deferComponents(() => import('../complex/ComplexDetail'));

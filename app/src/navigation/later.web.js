@@ -1,0 +1,3 @@
+import { deferComponents } from '../components/common/deferComponents';
+
+export const later = deferComponents(() => import('./laterScreens'));
