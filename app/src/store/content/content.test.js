@@ -80,6 +80,28 @@ test("a star's schedule outlives the cache, and an empty reply", async () => {
   expect(selectStarredTimelines(restarted.store.getState())[0].items).toEqual(makeListing().items);
 });
 
+test('while the backend refuses an old star, it keeps its copy and the others are updated', async () => {
+  const { store, listings, routes, refresh, select } = await starredDevice();
+  await store.dispatch(starComplex('applyhome-2'));
+  await refresh();
+  const old = select(selectTimeline, ID);
+  const moved = makeListing({
+    id: 'applyhome-2',
+    periods: [{ stage: 'priority1', from: '2027-01-20', to: '2027-01-20' }],
+  });
+  listings.splice(0, 2, moved);
+  for (const [route, answer] of Object.entries(routes)) {
+    routes[route] = (request) =>
+      request.params?.complexId?.includes(ID) ? { status: 503 } : answer(request);
+  }
+  await refresh();
+  const starredItems = (id) =>
+    select(selectStarredTimelines).find(({ complex }) => complex.id === id).items;
+  expect([starredItems(ID), starredItems('applyhome-2')]).toEqual([old.items, moved.items]);
+  expect(select(selectWatchItems)).toHaveLength(2);
+  expect(select(selectFreshness).problem).toBe('refused');
+});
+
 test('a star loses its dates only when its complex says that it changed', async () => {
   const { listings, refresh, select } = await starredDevice();
   listings[0] = makeListing({ periods: [] });

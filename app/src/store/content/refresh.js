@@ -102,11 +102,20 @@ async function refreshCache(dispatch, getState, { contentApi, now }) {
   return null;
 }
 
+/** While its database is down, the backend refuses any request that names a long-ended complex. */
+function readCachedStars(dispatch, getState) {
+  const { listings } = getState().content;
+  return dispatch(
+    readNewStars(listings.flatMap(({ complex }) => [complex.id, ...complex.aliases])),
+  );
+}
+
 const refreshAllInTurn = takingTurns(async (dispatch, getState, { now }) => {
   dispatch(freshnessChanged({ isRefreshing: true }));
   const slow = setTimeout(() => dispatch(freshnessChanged({ problem: 'slow' })), SLOW_AFTER_MS);
   try {
     const problems = await Promise.all([dispatch(refreshStarred()), dispatch(refreshCache)]);
+    if (problems[0] === 'refused' && !problems[1]) await dispatch(readCachedStars);
     const problem = problems.find(Boolean) ?? null;
     const updatedAt = selectOldestRead(getState(), now());
     dispatch(freshnessChanged(problem ? { problem } : { problem, updatedAt }));
