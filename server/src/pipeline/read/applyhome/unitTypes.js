@@ -19,14 +19,20 @@ const GROUP_FIELDS = {
   SPSPLY_AGED: 'elderly',
 };
 
-const countIn = (row, field) => parseNumber(row[`${field}_HSHLDCO`]);
+const countField = (name) => `${name}_HSHLDCO`;
+const countIn = (row, name) => parseNumber(row[countField(name)]);
+// Spelt once, since every import reads them in tens of thousands of rows.
+const GROUP_COUNTS = Object.entries(GROUP_FIELDS).map(([name, group]) => [countField(name), group]);
 
 export function parseSpecialUnits(row) {
-  const counted = Object.entries(GROUP_FIELDS)
-    .map(([field, group]) => [group, countIn(row, field)])
-    .filter(([, count]) => count !== null);
-  const unspecified = countIn(row, 'SPSPLY') - sumKnown(counted.map(([, count]) => count));
-  return { ...Object.fromEntries(counted), ...(unspecified > 0 && { unspecified }) };
+  const units = {};
+  let unspecified = countIn(row, 'SPSPLY');
+  for (const [field, group] of GROUP_COUNTS) {
+    const count = parseNumber(row[field]);
+    if (count !== null) units[group] = count;
+    unspecified -= count;
+  }
+  return unspecified > 0 ? { ...units, unspecified } : units;
 }
 
 /** In a 공공지원민간임대 row, SUPLY_HSHLDCO is the total. Elsewhere it is the general supply. */
