@@ -10,7 +10,12 @@ export function themedStyles(describe) {
   const sheets = new WeakMap();
   return function useStyles() {
     const theme = useTheme();
-    if (!sheets.has(theme)) sheets.set(theme, StyleSheet.create(describe(theme)));
+    if (!sheets.has(theme)) {
+      const sheet = StyleSheet.create(describe(theme));
+      // That is how the web's light parts tell an entry from a computed style.
+      Object.values(sheet).forEach(Object.freeze);
+      sheets.set(theme, sheet);
+    }
     return sheets.get(theme);
   };
 }

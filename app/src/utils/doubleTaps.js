@@ -19,5 +19,10 @@ export function isSecondTap(event) {
   return isSecond;
 }
 
+/** A handler that takes a double tap as one press, unless its control `repeats`. */
+export const onceATap = (onPress, repeats) => (event) => {
+  if (!isSecondTap(event) || repeats) onPress(event);
+};
+
 /** After typing, the next press is meant. */
 export const forgetLastTap = () => void (last = null);

@@ -1,41 +1,57 @@
 import { holidayName } from '@aptcal/core';
-import styled from 'styled-components/native';
-import { Body, Heading, Note, Row, Touchable } from '../common';
+import { themedStyles } from '../../theme/themedStyles';
+import { Heading, LightButton, LightText, LightView } from '../common';
 
-const Bar = styled(Row).attrs({ $spread: true, $wrap: true, $rowGap: 'none' })(({ theme }) => ({
-  minHeight: theme.touchTarget,
-}));
-const DayTitle = styled(Row).attrs({ $wrap: true, $gap: 'sm', $rowGap: 'none' })({
-  flexShrink: 1,
-  alignItems: 'baseline',
-});
-const Swap = styled(Touchable)(({ theme }) => ({
-  minHeight: theme.touchTarget,
-  flexShrink: 1,
-  justifyContent: 'center',
+const useStyles = themedStyles(({ colors, type, space, gutter, touchTarget, pageWidth }) => ({
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'flex-start',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+    width: '100%',
+    maxWidth: pageWidth,
+    minHeight: touchTarget,
+    alignSelf: 'center',
+    paddingHorizontal: gutter,
+  },
+  title: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: space.sm,
+  },
+  note: { flexShrink: 1, ...type.note, color: colors.muted },
+  swap: { flexShrink: 1, minHeight: touchTarget, justifyContent: 'center' },
+  link: { ...type.body, fontWeight: '700', color: colors.link },
 }));
 
 /** The chosen day, and the way between its applications and other people's later stages. */
 export function AgendaHeading({ words, day, agenda: { applying, others }, showsOthers, onSwap }) {
   const { t, format } = words;
+  const styles = useStyles();
   const count = showsOthers
     ? t('calendar.others', { count: others.length })
     : t('calendar.applying', { count: applying });
   return (
-    <Bar>
-      <DayTitle>
+    <LightView style={styles.bar}>
+      <LightView style={styles.title}>
         <Heading>{format.day(day)}</Heading>
-        <Note>{[holidayName(day), count].filter(Boolean).join(' · ')}</Note>
-      </DayTitle>
+        <LightText style={styles.note}>
+          {[holidayName(day), count].filter(Boolean).join(' · ')}
+        </LightText>
+      </LightView>
       {others.length > 0 && (
-        <Swap onPress={onSwap}>
-          <Body $bold $color="link">
+        <LightButton style={styles.swap} onPress={onSwap}>
+          <LightText style={styles.link}>
             {showsOthers
               ? t('calendar.showApplying', { count: applying })
               : t('calendar.showOthers', { count: others.length })}
-          </Body>
-        </Swap>
+          </LightText>
+        </LightButton>
       )}
-    </Bar>
+    </LightView>
   );
 }

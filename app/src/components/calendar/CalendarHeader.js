@@ -1,28 +1,40 @@
 import { kstDay, kstTime } from '@aptcal/core';
 import { useIsFocused } from '@react-navigation/native';
+import { memo } from 'react';
 import { StatusBar } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import styled from 'styled-components/native';
 import { useNow } from '../../hooks/useNow';
 import { useWords } from '../../hooks/useWords';
-import { Body, IconButton, Row, Title, Touchable } from '../common';
+import { themedStyles } from '../../theme/themedStyles';
+import { IconButton, LightButton, LightText, LightView, Title } from '../common';
 
-const Band = styled.View(({ theme, $top }) => ({
-  backgroundColor: theme.colors.primaryFill,
-  padding: `${$top + 8}px 4px 6px 16px`,
-}));
-const Content = styled(Row).attrs({ $gap: 'none', $wrap: true })(({ theme }) => ({
-  width: '100%',
-  maxWidth: theme.widestPage - 20,
-  alignSelf: 'center',
-}));
-// The buttons go under the month where a zoomed page has no room beside it.
-const Name = styled.View({ flexGrow: 1, flexShrink: 1, flexBasis: 150 });
-const TodayButton = styled(Touchable)(({ theme }) => ({
-  minWidth: theme.touchTarget,
-  minHeight: theme.touchTarget,
-  alignItems: 'center',
-  justifyContent: 'center',
+const useStyles = themedStyles(({ colors, type, space, touchTarget, widestPage }) => ({
+  band: {
+    paddingLeft: space.xxl,
+    paddingRight: space.xs,
+    paddingBottom: space.sm,
+    backgroundColor: colors.primaryFill,
+  },
+  content: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    width: '100%',
+    maxWidth: widestPage - 20,
+    alignSelf: 'center',
+    marginTop: space.md,
+  },
+  // The buttons go under the month where a zoomed page has no room beside it.
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  clock: { ...type.body, color: colors.onFill },
+  pager: { flexDirection: 'row', alignItems: 'center' },
+  today: {
+    minWidth: touchTarget,
+    minHeight: touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  todayLabel: { ...type.body, fontWeight: '700', color: colors.onFill },
 }));
 
 // The header never scrolls away, so at full scale it would take half of a small screen.
@@ -30,55 +42,64 @@ const MOST_SCALE = 1.2;
 
 /** Korea's date and time, for a device that is elsewhere. */
 function Clock() {
+  const styles = useStyles();
   const { format } = useWords();
   const now = useNow();
   const time = kstTime(now);
   const zoned = format.zoned(time);
   if (zoned === time) return null;
   return (
-    <Body
-      $color="onFill"
-      maxFontSizeMultiplier={MOST_SCALE}
-    >{`${format.day(kstDay(now))} · ${zoned}`}</Body>
+    <LightText style={styles.clock} maxFontSizeMultiplier={MOST_SCALE}>
+      {`${format.day(kstDay(now))} · ${zoned}`}
+    </LightText>
   );
 }
 
+const Pager = memo(function Pager({ onPage, onToday }) {
+  const styles = useStyles();
+  const { t } = useWords();
+  return (
+    <LightView style={styles.pager}>
+      <IconButton
+        repeats
+        icon="chevron-back"
+        color="onFill"
+        label={t('calendar.previous')}
+        onPress={() => onPage(-1)}
+      />
+      <LightButton style={styles.today} onPress={onToday}>
+        <LightText style={styles.todayLabel} maxFontSizeMultiplier={MOST_SCALE}>
+          {t('calendar.today')}
+        </LightText>
+      </LightButton>
+      <IconButton
+        repeats
+        icon="chevron-forward"
+        color="onFill"
+        label={t('calendar.next')}
+        onPress={() => onPage(1)}
+      />
+    </LightView>
+  );
+});
+
 export function CalendarHeader({ month, onPage, onToday }) {
-  const { t, format } = useWords();
+  const styles = useStyles();
+  const { format } = useWords();
   const { top } = useSafeAreaInsets();
   const isFocused = useIsFocused();
   return (
-    <Band $top={top}>
+    <LightView style={[styles.band, { paddingTop: top }]}>
       {isFocused && <StatusBar barStyle="light-content" />}
-      <Content>
-        <Name>
+      <LightView style={styles.content}>
+        <LightView style={styles.name}>
           <Title $color="onFill" maxFontSizeMultiplier={MOST_SCALE} aria-live="polite">
             {format.month(month)}
           </Title>
           <Clock />
-        </Name>
-        <Row $gap="none">
-          <IconButton
-            repeats
-            icon="chevron-back"
-            color="onFill"
-            label={t('calendar.previous')}
-            onPress={() => onPage(-1)}
-          />
-          <TodayButton onPress={onToday}>
-            <Body $color="onFill" $bold maxFontSizeMultiplier={MOST_SCALE}>
-              {t('calendar.today')}
-            </Body>
-          </TodayButton>
-          <IconButton
-            repeats
-            icon="chevron-forward"
-            color="onFill"
-            label={t('calendar.next')}
-            onPress={() => onPage(1)}
-          />
-        </Row>
-      </Content>
-    </Band>
+        </LightView>
+        <Pager onPage={onPage} onToday={onToday} />
+      </LightView>
+    </LightView>
   );
 }

@@ -1,6 +1,6 @@
 import { holidayName, weekdayOf } from '@aptcal/core';
 import { memo } from 'react';
-import { Text } from 'react-native';
+import { LightText } from '../common';
 
 const SELECTED = { selected: true };
 
@@ -23,7 +23,7 @@ export const DayCell = memo(function DayCell({
   const ink =
     holiday || weekday === 0 ? styles.dayOff : weekday === 6 ? styles.saturday : styles.workday;
   return (
-    <Text
+    <LightText
       role="button"
       aria-label={spoken.filter(Boolean).join(', ')}
       aria-pressed={isSelected}
@@ -34,6 +34,6 @@ export const DayCell = memo(function DayCell({
       onPress={() => onSelect(day)}
     >
       {Number(day.slice(8))}
-    </Text>
+    </LightText>
   );
 });

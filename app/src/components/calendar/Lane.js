@@ -1,10 +1,9 @@
 import { memo } from 'react';
-import { Text } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { useNow } from '../../hooks/useNow';
 import { themedStyles } from '../../theme/themedStyles';
 import { evenAxis, layOutLine, placed, widestGap } from '../../utils/barGeometry';
-import { LightText, LightView, Touchable } from '../common';
+import { LightButton, LightSpan, LightText, LightView } from '../common';
 import { spokenPart, stageWord } from '../schedule/StageLine';
 import { MOST_TRACK_SCALE, nameWithin, trackWidth } from '../schedule/textRoom';
 
@@ -28,10 +27,9 @@ const useStyles = themedStyles(({ colors, type }) => {
       height: 2,
       backgroundColor: colors.rail,
     },
-    bar: { ...text, borderRadius: 4, overflow: 'hidden' },
+    bar: { ...text, borderRadius: 4 },
     name: { ...text, top: INSET, color: colors.body, fontWeight: '600' },
-    // Static, or on the web it would cover the ellipsis of a long name.
-    nameGround: { position: 'static', backgroundColor: colors.card },
+    nameGround: { backgroundColor: colors.card },
   };
 });
 
@@ -48,7 +46,7 @@ export const Lane = memo(function Lane({ words, timeline, week, onOpen }) {
   const host = bars.reduce((best, bar) => (roomIn(bar) > roomIn(best) ? bar : best), gap);
   const name = nameWithin(complex.name, roomIn(host), type.tiny) ?? complex.name;
   return (
-    <Touchable testID="lane" onPress={() => onOpen(complex.id)}>
+    <LightButton testID="lane" onPress={() => onOpen(complex.id)}>
       <LightView
         role="img"
         aria-label={`${complex.name}. ${spokenPart(words, timeline, axis)}`}
@@ -56,13 +54,13 @@ export const Lane = memo(function Lane({ words, timeline, week, onOpen }) {
       >
         <LightView style={[styles.rail, placed(rail)]} />
         {host === gap && (
-          <Text
+          <LightText
             numberOfLines={1}
             maxFontSizeMultiplier={MOST_TRACK_SCALE}
             style={[styles.name, placed(gap)]}
           >
-            <Text style={styles.nameGround}>{`\u00a0${name}\u00a0`}</Text>
-          </Text>
+            <LightSpan style={styles.nameGround}>{`\u00a0${name}\u00a0`}</LightSpan>
+          </LightText>
         )}
         {bars.map((bar) => {
           const { fill, tint, text } = stages[bar.stage];
@@ -84,6 +82,6 @@ export const Lane = memo(function Lane({ words, timeline, week, onOpen }) {
           );
         })}
       </LightView>
-    </Touchable>
+    </LightButton>
   );
 });

@@ -1,6 +1,7 @@
-import styled from 'styled-components/native';
+import { memo } from 'react';
+import { useTheme } from 'styled-components/native';
 import { useWords } from '../../hooks/useWords';
-import { Note, PageColumn } from '../common';
+import { LightSpan, Note, PageColumn } from '../common';
 
 const STAGES = [
   'special',
@@ -17,21 +18,20 @@ const UNBROKEN_SPACE = '\u00a0';
 // A word joiner between letters, since Hangul may otherwise break anywhere.
 const unbroken = (text) => [...text.replaceAll(' ', UNBROKEN_SPACE)].join('\u2060');
 
-const Dot = styled.Text(({ theme, $stage }) => ({ color: theme.stages[$stage].mark }));
-
 /** What the colours of the dots and lines stand for. */
-export function Legend() {
+export const Legend = memo(function Legend() {
+  const { stages } = useTheme();
   const { t } = useWords();
   return (
     <PageColumn aria-hidden $above="sm" $below="md">
       <Note>
         {STAGES.flatMap((stage) => [
-          <Dot key={stage} $stage={stage}>
+          <LightSpan key={stage} style={{ color: stages[stage].mark }}>
             ●
-          </Dot>,
+          </LightSpan>,
           `${unbroken(` ${t(`schedule.stage.${stage}`)}`)}   `,
         ])}
       </Note>
     </PageColumn>
   );
-}
+});

@@ -1,13 +1,12 @@
 import { describeTurn } from '@aptcal/core';
 import { memo } from 'react';
-import { Text } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useNow } from '../../hooks/useNow';
 import { useIsChosen } from '../../hooks/useOpenComplex';
 import { useTurn } from '../../hooks/useTurn';
 import { selectWatchItem } from '../../store/watch';
 import { themedStyles } from '../../theme/themedStyles';
-import { LightText, LightView, Touchable } from '../common';
+import { LightButton, LightSpan, LightText, LightView } from '../common';
 import { OfferFacts } from '../schedule/OfferFacts';
 import { StageLine } from '../schedule/StageLine';
 import { StatusFlags } from '../schedule/StatusFlags';
@@ -27,7 +26,6 @@ export const useLineStyles = themedStyles(({ colors, type, space, gutter, pageWi
       backgroundColor: colors.card,
     },
     chosen: { backgroundColor: colors.chosen },
-    line: { marginTop: space.sm },
     // The turn goes under a long name, or any at a large text size, so that neither is cut short.
     heading: {
       flexDirection: 'row',
@@ -48,7 +46,6 @@ export const useLineStyles = themedStyles(({ colors, type, space, gutter, pageWi
       ...type.body,
       fontWeight: '700',
       color: colors.strong,
-      textAlign: 'left',
     },
     star: { color: colors.star },
     turn,
@@ -71,7 +68,7 @@ export const LineRow = memo(function LineRow({ words, timeline, axis, onOpen }) 
   );
   const turn = countdownTo ? `${label} · ${countdownTo}` : label;
   return (
-    <Touchable
+    <LightButton
       testID="line-row"
       aria-current={isChosen || undefined}
       style={[styles.row, isChosen && styles.chosen]}
@@ -79,19 +76,17 @@ export const LineRow = memo(function LineRow({ words, timeline, axis, onOpen }) 
     >
       <LightView style={styles.heading}>
         <LightView style={styles.named}>
-          <Text style={styles.name}>
-            {isStarred && <Text style={styles.star}>★ </Text>}
+          <LightText style={styles.name}>
+            {isStarred && <LightSpan style={styles.star}>★ </LightSpan>}
             {complex.name}
-          </Text>
+          </LightText>
           <NewMark complexId={complex.id} />
           <StatusFlags words={words} timeline={timeline} />
         </LightView>
         <LightText style={isUrgent ? styles.urgent : styles.turn}>{turn}</LightText>
       </LightView>
       <OfferFacts words={words} timeline={timeline} />
-      <LightView style={styles.line}>
-        <StageLine words={words} timeline={timeline} axis={axis} now={now} />
-      </LightView>
-    </Touchable>
+      <StageLine words={words} timeline={timeline} axis={axis} now={now} />
+    </LightButton>
   );
 });

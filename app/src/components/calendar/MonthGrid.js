@@ -17,9 +17,9 @@ const useStyles = themedStyles(({ colors, type, space, radius, touchTarget }) =>
     fontWeight: '700',
     color,
   });
-  // Marks lie behind a day's button, whose spoken label says the same.
   const centred = (width) => ({
     position: 'absolute',
+    pointerEvents: 'none',
     width,
     marginLeft: -width / 2,
   });
@@ -41,7 +41,7 @@ const useStyles = themedStyles(({ colors, type, space, radius, touchTarget }) =>
     workday: date(colors.strong),
     saturday: date(colors.saturday),
     dayOff: date(colors.danger),
-    selected: date(colors.onFill),
+    selected: { ...date(colors.onFill), position: 'relative' },
     todayRing: { ...disc, borderWidth: 1.5, borderColor: colors.primary },
     selectedDisc: { ...disc, backgroundColor: colors.primaryFill },
   };

@@ -77,15 +77,13 @@ export function MonthView({ timelines, day, today, top, onSelectDay, onOpen }) {
           header={
             <>
               {!isWide && calendar}
-              <PageColumn $above="none" $below="none">
-                <AgendaHeading
-                  words={words}
-                  day={day}
-                  agenda={agenda}
-                  showsOthers={showsOthers}
-                  onSwap={() => setDayOfOthers(showsOthers ? null : day)}
-                />
-              </PageColumn>
+              <AgendaHeading
+                words={words}
+                day={day}
+                agenda={agenda}
+                showsOthers={showsOthers}
+                onSwap={() => setDayOfOthers(showsOthers ? null : day)}
+              />
             </>
           }
           empty={

@@ -1,24 +1,22 @@
 import { pickLanes } from '@aptcal/core';
-import { memo } from 'react';
-import { shallowEqual, useSelector } from 'react-redux';
-import styled from 'styled-components/native';
+import { memo, useMemo } from 'react';
+import { useSelector } from 'react-redux';
 import { selectStarredTimelines } from '../../store/content';
-import { styledType } from '../../theme/scales';
-import { Note } from '../common';
+import { themedStyles } from '../../theme/themedStyles';
+import { LightText } from '../common';
 import { Lane } from './Lane';
 
 const MOST_LANES = 3;
 
-const More = styled(Note).attrs({ $right: true })({ ...styledType('tiny'), marginRight: 4 });
-
-const areSame = (a, b) => a.hidden === b.hidden && shallowEqual(a.lanes, b.lanes);
+const useStyles = themedStyles(({ colors, type, space }) => ({
+  more: { ...type.tiny, marginRight: space.xs, color: colors.muted, textAlign: 'right' },
+}));
 
 /** The starred complexes' lines under a week's dates. Filters never hide a star here. */
 export const WeekLanes = memo(function WeekLanes({ words, week, onOpen }) {
-  const { lanes, hidden } = useSelector(
-    (state) => pickLanes(selectStarredTimelines(state), week, MOST_LANES),
-    areSame,
-  );
+  const styles = useStyles();
+  const stars = useSelector(selectStarredTimelines);
+  const { lanes, hidden } = useMemo(() => pickLanes(stars, week, MOST_LANES), [stars, week]);
   return (
     <>
       {lanes.map((timeline) => (
@@ -30,7 +28,11 @@ export const WeekLanes = memo(function WeekLanes({ words, week, onOpen }) {
           onOpen={onOpen}
         />
       ))}
-      {hidden > 0 && <More>{words.t('calendar.moreStars', { count: hidden })}</More>}
+      {hidden > 0 && (
+        <LightText style={styles.more}>
+          {words.t('calendar.moreStars', { count: hidden })}
+        </LightText>
+      )}
     </>
   );
 });

@@ -1,6 +1,6 @@
 import { themedStyles } from '../../theme/themedStyles';
 import { Icon } from './Icon';
-import { Touchable } from './Touchable';
+import { LightButton } from './Light';
 
 // Every row of a list has one, for its star.
 const useStyles = themedStyles(({ touchTarget }) => ({
@@ -15,8 +15,8 @@ const useStyles = themedStyles(({ touchTarget }) => ({
 export function IconButton({ icon, label, color = 'strong', style, ...props }) {
   const styles = useStyles();
   return (
-    <Touchable aria-label={label} style={[styles.frame, style]} {...props}>
+    <LightButton aria-label={label} style={[styles.frame, style]} {...props}>
       <Icon name={icon} size={22} color={color} />
-    </Touchable>
+    </LightButton>
   );
 }

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
-import { createContext, use, useLayoutEffect, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { createContext, use, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
+import { ScrollView, View } from 'react-native';
 
 // A list is rewritten whole when its day or query changes, so there is no position to keep.
 const NO_ANCHOR = { disabled: true };
@@ -16,20 +16,38 @@ function Cell({ index, onLayout, ...props }) {
   return <View {...props} onLayout={(event) => index < rowCount.current && onLayout(event)} />;
 }
 
+// FlashList animates whatever it is given, so its default, which is animated already, costs double.
+const Scroller = (props) => <ScrollView scrollEventThrottle={1} {...props} />;
+
+/**
+ * At its top, FlashList draws a whole screen of rows and twice its draw distance more, even when a
+ * header fills that screen. This distance leaves just DRAW_AHEAD of rows out of sight.
+ */
+const distanceAtTop = (list) =>
+  (DRAW_AHEAD - Math.min(list.getFirstItemOffset(), list.getWindowSize().height)) / 2;
+
 /** Every long list of the app. It takes FlashList's props. */
-export function List({ data, ...props }) {
-  // Rows below the screen would double the work of opening it, so they wait for a scroll.
-  const [drawDistance, setDrawDistance] = useState(0);
+export function List({ data, ref, ...props }) {
+  const list = useRef(null);
+  useImperativeHandle(ref, () => list.current);
+  const [isScrolled, setScrolled] = useState(false);
+  const [topDistance, setTopDistance] = useState(0);
+  // FlashList measures its header only when it is drawn, and a header can shrink by itself.
+  const [, setContentHeight] = useState(0);
   const rowCount = useRef(data.length);
   useLayoutEffect(() => void (rowCount.current = data.length), [data]);
   return (
     <RowCount value={rowCount}>
       <FlashList
+        ref={list}
         data={data}
+        renderScrollComponent={Scroller}
         CellRendererComponent={Cell}
-        drawDistance={drawDistance}
+        drawDistance={isScrolled ? DRAW_AHEAD : topDistance}
         overrideProps={WHOLE_SCREEN_AT_ONCE}
-        onScroll={() => setDrawDistance(DRAW_AHEAD)}
+        onCommitLayoutEffect={() => setTopDistance(distanceAtTop(list.current))}
+        onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
+        onContentSizeChange={(width, height) => setContentHeight(height)}
         maintainVisibleContentPosition={NO_ANCHOR}
         {...props}
       />

@@ -5,7 +5,6 @@ import { LightText } from './Light';
 const useStyles = themedStyles(({ type, space }) => ({
   pill: {
     flexShrink: 1,
-    overflow: 'hidden',
     paddingHorizontal: space.md,
     paddingVertical: space.hair,
     borderRadius: 11,

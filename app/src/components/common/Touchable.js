@@ -1,5 +1,5 @@
 import { Pressable } from 'react-native';
-import { isSecondTap } from '../../utils/doubleTaps';
+import { onceATap } from '../../utils/doubleTaps';
 
 const PRESSED = { opacity: 0.6 };
 const DISABLED = { opacity: 0.45 };
@@ -14,14 +14,11 @@ export function Touchable({ role = 'button', style, disabled, repeats, onPress, 
     event.preventDefault();
     onPress(event);
   }
-  function press(event) {
-    if (!isSecondTap(event) || repeats) onPress(event);
-  }
   return (
     <Pressable
       role={role}
       disabled={disabled}
-      onPress={press}
+      onPress={onceATap(onPress, repeats)}
       onKeyDown={CHOICE_ROLES.includes(role) ? chooseOnSpace : undefined}
       style={({ pressed }) => [style, pressed && PRESSED, disabled && DISABLED]}
       {...props}

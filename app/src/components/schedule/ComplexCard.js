@@ -1,6 +1,6 @@
 import { useIsChosen } from '../../hooks/useOpenComplex';
 import { themedStyles } from '../../theme/themedStyles';
-import { LightText, LightView, Touchable } from '../common';
+import { LightButton, LightText, LightView } from '../common';
 import { StarButton } from '../complex/StarButton';
 
 const useStyles = themedStyles(
@@ -44,7 +44,7 @@ export function ComplexCard({ testID, complex, marks, onOpen, children }) {
   const isChosen = useIsChosen(complex.id);
   return (
     <LightView testID={testID} style={styles.row}>
-      <Touchable
+      <LightButton
         aria-current={isChosen || undefined}
         style={isChosen ? styles.chosenCard : styles.card}
         onPress={() => onOpen(complex.id)}
@@ -54,7 +54,7 @@ export function ComplexCard({ testID, complex, marks, onOpen, children }) {
           {marks}
         </LightView>
         {children}
-      </Touchable>
+      </LightButton>
       <StarButton complex={complex} style={styles.star} />
     </LightView>
   );

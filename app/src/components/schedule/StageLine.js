@@ -10,7 +10,8 @@ const ROW_HEIGHT = BAR_HEIGHT + 2;
 const WORD_HEIGHT = 16;
 const WORD_GAP = 4;
 
-const useStyles = themedStyles(({ colors, type }) => ({
+const useStyles = themedStyles(({ colors, type, space }) => ({
+  line: { marginTop: space.sm },
   rail: { position: 'absolute', top: BAR_HEIGHT / 2 - 1, height: 2, backgroundColor: colors.rail },
   bar: { position: 'absolute', height: BAR_HEIGHT, borderRadius: 3 },
   word: {
@@ -64,7 +65,7 @@ export function StageLine({ words, timeline, axis, now }) {
       accessible
       role="img"
       aria-label={spokenPart(words, timeline, axis)}
-      style={{ height: rows * ROW_HEIGHT + WORD_HEIGHT }}
+      style={[styles.line, { height: rows * ROW_HEIGHT + WORD_HEIGHT }]}
     >
       <LightView style={[styles.rail, placed(rail)]} />
       {bars.map((bar, index) => (

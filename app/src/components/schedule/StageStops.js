@@ -16,7 +16,6 @@ const useStyles = themedStyles(({ colors, type, space }) => {
     beside: { flexDirection: 'row' },
     stacked: { alignItems: 'center' },
     word: {
-      overflow: 'hidden',
       paddingHorizontal: space.xs,
       borderRadius: 4,
       ...type.tiny,

@@ -1,5 +1,5 @@
 import { monthOf, shiftMonth } from '@aptcal/core';
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { CalendarHeader } from '../../components/calendar/CalendarHeader';
 import { CalendarTop } from '../../components/calendar/CalendarTop';
@@ -53,16 +53,18 @@ export function CalendarScreen() {
   const month = monthOf(day);
   const isMonth = view === 'month';
 
-  const page = useMemo(
-    () => (step) => {
-      const next = shiftMonth(month, step);
-      chooseDay(next === monthOf(today) ? null : `${next}-01`);
-    },
-    [month, today],
+  const page = useCallback(
+    (step) =>
+      chooseDay((shown) => {
+        const next = shiftMonth(monthOf(shown ?? today), step);
+        return next === monthOf(today) ? null : `${next}-01`;
+      }),
+    [today],
   );
+  const showToday = useCallback(() => chooseDay(null), []);
   return (
     <Fill>
-      <CalendarHeader month={month} onPage={page} onToday={() => chooseDay(null)} />
+      <CalendarHeader month={month} onPage={page} onToday={showToday} />
       <ListBesideComplex
         fillsUntilChosen={isMonth}
         listShare={isMonth && fitsThree ? MONTH_AND_AGENDA_SHARE : undefined}

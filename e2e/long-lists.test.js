@@ -1,0 +1,57 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { eventually } from '../server/test/support/server.js';
+import { button, sees } from './support/looking.js';
+import { GAON, useTimetableSite } from './support/timetables.js';
+
+const complexes = Array.from({ length: 40 }, (_, index) => ({
+  ...GAON,
+  id: `manual-gaon-${index + 10}`,
+  name: `가온숲 ${index + 10}단지`,
+}));
+const site = useTimetableSite(complexes);
+const WEDNESDAY = { at: '2049-01-06 13:12' };
+const TAB_BAR = 58;
+
+/** How far below the screen's edge the last drawn row ends. */
+const drawnBelow = (rows) =>
+  rows.evaluateAll(
+    (all, bar) =>
+      Math.max(...all.map((row) => row.getBoundingClientRect().bottom)) - (innerHeight - bar),
+    TAB_BAR,
+  );
+
+for (const [view, testId] of [
+  ['Month', 'agenda-row'],
+  ['Lines', 'line-row'],
+]) {
+  test(`${view} opens with a few rows drawn ahead, and scrolls on to its last`, async () => {
+    const page = await site.open('/', WEDNESDAY);
+    await page.getByText(view, { exact: true }).click();
+    const rows = page.getByTestId(testId);
+    await eventually(async () => (await drawnBelow(rows)) >= 250);
+    assert.ok((await drawnBelow(rows)) < 500);
+    await rows.first().hover();
+    await eventually(async () => {
+      await page.mouse.wheel(0, 600);
+      return rows.getByText('가온숲 49단지').isVisible();
+    });
+  });
+}
+
+test('rows fill the room that a banner leaves behind', async () => {
+  const page = await site.open('/complex/manual-gaon-10?star=1', {
+    ...WEDNESDAY,
+    viewport: { width: 390, height: 1100 },
+  });
+  await page.getByTestId('upcoming-alerts').waitFor();
+  const [first, ...rest] = complexes;
+  const schedule = { ...first.schedule, priority2: '2049.1.8', winnerAnnounce: '2049.1.14' };
+  await site.publish([{ ...first, schedule }, ...rest]);
+  await page.goto(site.server.url);
+  const rows = page.getByTestId('agenda-row');
+  await sees(page.getByTestId('times-changed'), '가온숲 10단지');
+  await button(page.getByTestId('times-changed'), /./).click();
+  await page.getByTestId('times-changed').waitFor({ state: 'detached' });
+  await eventually(async () => (await drawnBelow(rows)) >= 250);
+});
