@@ -111,6 +111,22 @@ test('on a wide screen a complex opens beside its list, and the keyboard goes th
   await listsInOrder(agenda(page), ['다솜 센트럴']);
 });
 
+test('where three columns do not fit, the month stays above the agenda of an open complex', async () => {
+  const page = await site.open('/', { ...WEDNESDAY, viewport: { width: 1000, height: 800 } });
+  const row = button(agenda(page), /^가온숲 1단지/);
+  const pane = page.getByRole('region', { name: '가온숲 1단지', exact: true });
+  await row.press('Enter');
+  await pane.waitFor();
+  const [day, card] = [await button(page, /^Mon 11 Jan,/).boundingBox(), await row.boundingBox()];
+  assert.ok(day.y > 0 && day.y < card.y && day.x < (await pane.boundingBox()).x);
+  await page.keyboard.press('Escape');
+  await eventually(() => row.evaluate((element) => element === document.activeElement));
+  await row.press('Enter');
+  await chooseDay(page, 'Mon 11 Jan');
+  await listsInOrder(agenda(page), ['다솜 센트럴']);
+  assert.ok(await pane.isVisible());
+});
+
 test("a row's name starts at its left edge", async () => {
   const page = await site.open('/', WEDNESDAY);
   const name = agenda(page).getByText('가온숲 1단지');

@@ -107,5 +107,12 @@ describe('where the terms were not read', () => {
     await type(page, 'Add a payment', '2049.5.14');
     await sees(page.getByTestId('payment'), 'Fri 14 May 2049');
     await sees(page.getByTestId('upcoming-alert').first(), 'Fri 7 May 09:00');
+
+    await moveClockTo(page, '2049-05-14 08:00');
+    await page.goto(site.server.url);
+    await sees(button(page, '가온숲 1단지. Other payment Fri 14 May'), /^Pay$/);
+    const row = page.getByTestId('agenda-row').filter({ hasText: '가온숲 1단지' });
+    await sees(row, 'Other payment');
+    assert.doesNotMatch(await row.innerText(), /\d:\d\d|all day/);
   });
 });

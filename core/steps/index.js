@@ -4,3 +4,4 @@ export * from './personalSegments.js';
 export * from './progress.js';
 export * from './stakes.js';
 export * from './turns.js';
+export * from './withPayments.js';

@@ -41,8 +41,10 @@ export function hoursLabel(words, segment) {
   return first === last ? first : words.t('schedule.withLastDay', { first, last });
 }
 
-export const whenLabel = (words, segment) =>
-  `${words.format.dayRange(segment.firstDay, segment.lastDay)} ${hoursLabel(words, segment)}`;
+export function whenLabel(words, segment) {
+  const days = words.format.dayRange(segment.firstDay, segment.lastDay);
+  return segment.isWholeDay ? days : `${days} ${hoursLabel(words, segment)}`;
+}
 
 /** What a screen reader says of a complex's line. */
 export const spokenLine = (words, complex, segments) =>
@@ -59,6 +61,7 @@ export function dayStatus({ t }, segment, day, now) {
     return t(segment.hours === 'assumed' ? 'schedule.today' : 'schedule.postedNow');
   }
   if (day !== today) return t(day < today ? 'schedule.over' : 'schedule.toCome');
+  if (segment.payment) return t('payment.dueToday');
   const spans = spansOn(segment, day);
   const next = spans.find(({ end }) => now < end);
   if (!spans.length) return t('schedule.shut');

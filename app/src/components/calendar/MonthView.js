@@ -1,8 +1,7 @@
-import { monthOf, splitAgenda } from '@aptcal/core';
-import { use, useCallback, useMemo, useState } from 'react';
+import { monthOf } from '@aptcal/core';
+import { use, useCallback, useEffect, useEffectEvent, useState } from 'react';
 import styled from 'styled-components/native';
 import { ChosenComplex } from '../../hooks/useOpenComplex';
-import { useStarredIdsOnce } from '../../hooks/useStarredIdsOnce';
 import { useWords } from '../../hooks/useWords';
 import { EmptyState, Fill, PageColumn } from '../common';
 import { AgendaHeading } from './AgendaHeading';
@@ -11,6 +10,7 @@ import { ComplexList } from './ComplexList';
 import { Legend } from './Legend';
 import { MonthGrid } from './MonthGrid';
 import { NothingScheduled } from './NothingScheduled';
+import { useAgenda } from './useAgenda';
 import { useIsWide } from './useIsWide';
 import { useTopOnChange } from './useTopOnChange';
 
@@ -27,15 +27,11 @@ export function MonthView({ timelines, day, today, top, onSelectDay, onOpen }) {
   const isWide = useIsWide();
   const fitsThree = useIsWide('threeColumns');
   const chosenId = use(ChosenComplex);
-  // An open complex takes the month's room where three columns do not fit.
+  // Where three columns do not fit, an open complex moves the month above the agenda.
   const isCrowded = !fitsThree && chosenId !== null;
   const month = monthOf(day);
   const list = useTopOnChange(month, day);
-  const readStarredIds = useStarredIdsOnce();
-  const agenda = useMemo(
-    () => splitAgenda(timelines, day, readStarredIds()),
-    [timelines, day, readStarredIds],
-  );
+  const agenda = useAgenda(timelines, day);
   // By day, so that each day opens on its applications.
   const [dayOfOthers, setDayOfOthers] = useState(null);
   const hasOthers = agenda.others.length > 0;
@@ -45,38 +41,48 @@ export function MonthView({ timelines, day, today, top, onSelectDay, onOpen }) {
     [words, day, onOpen],
   );
 
-  const calendar = (
-    <>
-      {top}
-      <PageColumn $above="xs" $below="none">
-        <MonthGrid
-          words={words}
-          month={month}
-          timelines={timelines}
-          today={today}
-          selectedDay={day}
-          onSelect={onSelectDay}
-          onOpen={onOpen}
-        />
-      </PageColumn>
-    </>
+  const rows = showsOthers ? agenda.others : agenda.listed;
+  const keepChosenInView = useEffectEvent(() => {
+    const index = rows.findIndex(({ complex }) => complex.id === chosenId);
+    if (index >= 0) list.current.scrollToIndex({ index, viewPosition: 1 });
+  });
+  useEffect(() => {
+    if (isCrowded) keepChosenInView();
+  }, [isCrowded]);
+
+  const isStacked = !isWide || isCrowded;
+  const grid = (
+    <PageColumn $above="xs" $below="none">
+      <MonthGrid
+        words={words}
+        month={month}
+        timelines={timelines}
+        today={today}
+        selectedDay={day}
+        onSelect={onSelectDay}
+        onOpen={onOpen}
+      />
+    </PageColumn>
   );
   return (
     <SideBySide>
       {isWide && (
+        // It stays, so that a lane which opened the complex can have the focus back.
         <Side $isHidden={isCrowded}>
-          {calendar}
+          {!isStacked && top}
+          {grid}
           <Legend />
         </Side>
       )}
       <Fill>
         <ComplexList
           ref={list}
-          data={showsOthers ? agenda.others : agenda.listed}
+          data={rows}
           renderItem={renderItem}
           header={
             <>
-              {!isWide && calendar}
+              {isStacked && top}
+              {isStacked && grid}
               <AgendaHeading
                 words={words}
                 day={day}

@@ -1,7 +1,7 @@
 import { pickLanes } from '@aptcal/core';
 import { memo, useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { selectStarredTimelines } from '../../store/content';
+import { selectStarLines } from '../../store/starLines';
 import { themedStyles } from '../../theme/themedStyles';
 import { LightText } from '../common';
 import { Lane } from './Lane';
@@ -15,7 +15,7 @@ const useStyles = themedStyles(({ colors, type, space }) => ({
 /** The starred complexes' lines under a week's dates. Filters never hide a star here. */
 export const WeekLanes = memo(function WeekLanes({ words, week, onOpen }) {
   const styles = useStyles();
-  const stars = useSelector(selectStarredTimelines);
+  const stars = useSelector(selectStarLines);
   const { lanes, hidden } = useMemo(() => pickLanes(stars, week, MOST_LANES), [stars, week]);
   return (
     <>

@@ -55,6 +55,8 @@ function fits(text, share, face) {
 export function HourBar({ words, segment, day, now, hours = WHOLE_DAY }) {
   const styles = useStyles();
   const { stages, colors, type } = useTheme();
+  // A payment has a day, and no hours that anyone has stated.
+  if (segment.isWholeDay) return null;
   const { fill, pale, text } = stages[segment.stage];
   const isAssumed = segment.hours === 'assumed';
   const bars = spansOn(segment, day).map((span) => ({
