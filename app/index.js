@@ -9,4 +9,7 @@ alertDevice.defineBackgroundRefresh(async () =>
   (await openAppStore()).dispatch(refreshInBackground()),
 );
 
+// The device reads its storage while React starts.
+openAppStore();
+
 registerRootComponent(App);

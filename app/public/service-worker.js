@@ -35,10 +35,16 @@ self.addEventListener('install', (event) => {
 self.addEventListener('fetch', (event) => {
   const { request } = event;
   const isPage = request.mode === 'navigate' && !new URL(request.url).pathname.includes('.');
-  if (!isPage && !['script', 'font'].includes(request.destination)) return;
-  const reply = fetch(request);
-  event.respondWith(reply.catch(() => caches.match(isPage ? '/' : request, { ignoreVary: true })));
-  if (isPage) event.waitUntil(reply.then(saveShell));
+  if (isPage) {
+    const reply = fetch(request);
+    event.respondWith(reply.catch(() => caches.match('/', { ignoreVary: true })));
+    event.waitUntil(reply.then(saveShell));
+  } else if (['script', 'font'].includes(request.destination)) {
+    // Their names hold a hash, so a saved one is never out of date. The browser keeps a script's
+    // compiled code only when it is served from here, which spares a third of a start.
+    const saved = caches.match(request, { ignoreVary: true }).catch(() => null);
+    event.respondWith(saved.then((file) => file ?? fetch(request)));
+  }
 });
 
 self.addEventListener('notificationclick', (event) => {
