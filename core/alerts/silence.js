@@ -9,6 +9,12 @@ const BOTH_ON = { dayBeforeOn: true, atEndOn: true };
  * `globalSwitch`. Each is named if lifting all three would give more than lifting the other two.
  */
 export function findSilencers({ timeline, watchItem, progress, terms, settings, now }) {
+  const inForce = [
+    isGivenUp(progress) && 'answer',
+    WATCH_EVENTS.some((event) => !watchItem.enabledEvents.includes(event)) && 'starSwitch',
+    !(settings.dayBeforeOn && settings.atEndOn) && 'globalSwitch',
+  ].filter(Boolean);
+  if (!inForce.length) return inForce;
   const count = (kept) =>
     planAlerts({
       watchItems: [
@@ -24,5 +30,5 @@ export function findSilencers({ timeline, watchItem, progress, terms, settings, 
       now,
     }).length;
   const most = count(null);
-  return ['answer', 'starSwitch', 'globalSwitch'].filter((cause) => count(cause) < most);
+  return inForce.filter((cause) => count(cause) < most);
 }

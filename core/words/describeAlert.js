@@ -79,10 +79,10 @@ function conditionFor(segment, { timeline: { segments }, progress }) {
 const onCondition = ({ t }, condition, line) =>
   condition ? t(`message.${condition}`, { text: line[0].toLowerCase() + line.slice(1) }) : line;
 
-const alertSegment = ({ segmentId }, star) =>
-  [...star.timeline.segments, ...personalSegments(star.timeline, star)].find(
-    ({ id }) => id === segmentId,
-  );
+function alertSegment({ segmentId }, star) {
+  const isIt = ({ id }) => id === segmentId;
+  return star.timeline.segments.find(isIt) ?? personalSegments(star.timeline, star).find(isIt);
+}
 
 /**
  * `{line, notes, stage}` for an alert, as it reads at `asOf`. `star` is `{timeline, progress, terms, clash, conflict}`.

@@ -33,6 +33,10 @@ const withTurn = reusing(
   ],
 );
 
+/** The user's turn in one complex, or null. It stays the same object when another complex changes. */
+export const selectTurn = (state, timeline, now) =>
+  withTurn(timeline, selectUserIn(state)(timeline), now).turn;
+
 /** `(state, now)` gives the stars as `{timeline, turn}`, the most pressing first. */
 export const selectStarTurns = createSelector(
   [selectStarredTimelines, selectUserIn, (state, now) => now],

@@ -1,5 +1,5 @@
 import { unitTypeKey, usualUnitType, wasChosen } from '@aptcal/core';
-import { useEffect, useRef, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import styled from 'styled-components/native';
 import { useDetails } from '../../hooks/useDetails';
 import { useNow } from '../../hooks/useNow';
@@ -50,7 +50,13 @@ function useTypeChoice(terms, progress) {
  * A complex's page. Under a route, that keeps the `tab` and shows the name once `onNameHidden` says
  * so. `embedded` beside a list, it does both itself.
  */
-export function ComplexDetail({ timeline, embedded, tab: linkedTab, onTabChange, onNameHidden }) {
+export const ComplexDetail = memo(function ComplexDetail({
+  timeline,
+  embedded,
+  tab: linkedTab,
+  onTabChange,
+  onNameHidden,
+}) {
   const { t } = useWords();
   const { complex } = timeline;
   const now = useNow();
@@ -116,4 +122,4 @@ export function ComplexDetail({ timeline, embedded, tab: linkedTab, onTabChange,
       </TabbedPage>
     </Fill>
   );
-}
+});

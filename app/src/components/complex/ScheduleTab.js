@@ -1,5 +1,5 @@
 import { DAY, awaitedResult, kstInstant, warningFor, wasChosen } from '@aptcal/core';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { selectWatchItem } from '../../store/watch';
 import { OpenInApp } from '../account/OpenInApp';
@@ -13,7 +13,7 @@ import { ProgressCard } from './ProgressCard';
 import { StageTimeline } from './StageTimeline';
 import { WinnerCard } from './WinnerCard';
 
-export function ScheduleTab({ timeline, progress, turn, now }) {
+const Schedule = memo(function Schedule({ timeline, progress, turn, now }) {
   const { complex, days } = timeline;
   const isStarred = useSelector((state) => Boolean(selectWatchItem(state, complex.id)));
   const [isBooking, setBooking] = useState(false);
@@ -53,4 +53,9 @@ export function ScheduleTab({ timeline, progress, turn, now }) {
       )}
     </>
   );
-}
+});
+
+/** It takes nothing of the details, so it is not drawn again as they load. */
+export const ScheduleTab = ({ timeline, progress, turn, now }) => (
+  <Schedule timeline={timeline} progress={progress} turn={turn} now={now} />
+);

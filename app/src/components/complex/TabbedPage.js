@@ -40,7 +40,10 @@ export function TabbedPage({ ref, header, tabs, tab, onTabChange, onPastTitle, f
   const scroller = useRef(null);
   const place = useRef({ scrolled: 0, tabsAt: 0 });
   const [height, setHeight] = useState(0);
-  useImperativeHandle(ref, () => ({ scrollToTop: () => scroller.current.scrollTo({ y: 0 }) }));
+  useImperativeHandle(ref, () => ({
+    // Scrolling lays the whole page out at once, which a page that has just opened can do without.
+    scrollToTop: () => place.current.scrolled > 0 && scroller.current.scrollTo({ y: 0 }),
+  }));
 
   // A new tab starts at its top, and the tabs stay where the finger is.
   useLayoutEffect(() => {

@@ -1,4 +1,4 @@
-import { WATCH_EVENTS, addDays, kstDay, kstTime } from '@aptcal/core';
+import { addDays, kstDay, kstTime } from '@aptcal/core';
 import { shallowEqual, useSelector } from 'react-redux';
 import { useWords } from '../../hooks/useWords';
 import {
@@ -7,17 +7,12 @@ import {
   selectIsPermissionMissing,
   selectSilencers,
 } from '../../store/alerts';
-import { selectSettings } from '../../store/preferences';
 import { bareDay } from '../schedule/bareDay';
 
 const SWITCHES = ['starSwitch', 'globalSwitch'];
 
-function selectIsHeldBySwitch(state, { complexId, enabledEvents }, now) {
-  const { dayBeforeOn, atEndOn } = selectSettings(state);
-  // Finding the cause plans the star's alerts four times over, so it waits for a switch to be off.
-  if (dayBeforeOn && atEndOn && enabledEvents.length === WATCH_EVENTS.length) return false;
-  return selectSilencers(state, complexId, now).some((cause) => SWITCHES.includes(cause));
-}
+const selectIsHeldBySwitch = (state, { complexId }, now) =>
+  selectSilencers(state, complexId, now).some((cause) => SWITCHES.includes(cause));
 
 function selectNextAlert(state, watchItem, now) {
   const [next] = selectComingAlerts(state, watchItem.complexId, now);

@@ -1,5 +1,6 @@
 import { kstDay, paymentDay, paymentLabel, resaleBanEnd } from '@aptcal/core';
-import { useState } from 'react';
+import { memo, useState } from 'react';
+import { shallowEqual } from 'react-redux';
 import styled from 'styled-components/native';
 import { useAct } from '../../hooks/useAct';
 import { useCalendarFile } from '../../hooks/useCalendarFile';
@@ -44,9 +45,29 @@ export function CalendarOffer({ timeline }) {
   );
 }
 
-function SignedPayments({ payments, timeline, terms, progress, turn }) {
+const showsTheSame = ({ payment, ...rest }, { payment: next, ...nextRest }) =>
+  shallowEqual(payment, next) && shallowEqual(rest, nextRest);
+
+const PaymentRow = memo(function PaymentRow({ complexId, payment, isNext, onEdit }) {
   const words = useWords();
-  const { t, format } = words;
+  const { t } = words;
+  const act = useAct(complexId);
+  return (
+    <Row testID="payment" $gap="none">
+      <Opener accessibilityHint={t('winner.payment.change')} onPress={() => onEdit(payment.id)}>
+        <PaymentFacts payment={payment} color={isNext ? 'link' : 'strong'} />
+      </Opener>
+      <CheckBox
+        label={t('winner.payment.paid', { name: paymentLabel(words, payment) })}
+        isOn={payment.isPaid}
+        onChange={(isPaid) => act({ type: 'editPayment', id: payment.id, edit: { isPaid } })}
+      />
+    </Row>
+  );
+}, showsTheSame);
+
+function SignedPayments({ payments, timeline, terms, progress, turn }) {
+  const { t, format } = useWords();
   const { complex } = timeline;
   const act = useAct(complex.id);
   const [editing, setEditing] = useState(null);
@@ -56,22 +77,13 @@ function SignedPayments({ payments, timeline, terms, progress, turn }) {
   return (
     <>
       {payments.map((payment) => (
-        <Row key={payment.id} testID="payment" $gap="none">
-          <Opener
-            accessibilityHint={t('winner.payment.change')}
-            onPress={() => setEditing(payment.id)}
-          >
-            <PaymentFacts
-              payment={payment}
-              color={turn?.segment.payment?.id === payment.id ? 'link' : 'strong'}
-            />
-          </Opener>
-          <CheckBox
-            label={t('winner.payment.paid', { name: paymentLabel(words, payment) })}
-            isOn={payment.isPaid}
-            onChange={(isPaid) => act({ type: 'editPayment', id: payment.id, edit: { isPaid } })}
-          />
-        </Row>
+        <PaymentRow
+          key={payment.id}
+          complexId={complex.id}
+          payment={payment}
+          isNext={turn?.segment.payment?.id === payment.id}
+          onEdit={setEditing}
+        />
       ))}
       <Note>{t(payments.length ? 'winner.payments.help' : 'winner.payments.none')}</Note>
       <ActionButton

@@ -1,5 +1,5 @@
 import { ComplexIdField } from '@aptcal/core';
-import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import * as v from 'valibot';
 import { NotLoaded } from '../../components/calendar/NotLoaded';
@@ -19,6 +19,7 @@ export function ComplexScreen({ navigation, route: { params } }) {
   const complex = timeline?.complex;
   const act = useAct(complex?.id);
   const [isNameHidden, setNameHidden] = useState(false);
+  const showTab = useCallback((tab) => navigation.setParams({ tab }), [navigation]);
   const shouldLookUp = !timeline && v.is(ComplexIdField, params.id);
 
   useEffect(() => {
@@ -50,7 +51,7 @@ export function ComplexScreen({ navigation, route: { params } }) {
         key={complex.id}
         timeline={timeline}
         tab={params.tab}
-        onTabChange={(tab) => navigation.setParams({ tab })}
+        onTabChange={showTab}
         onNameHidden={setNameHidden}
       />
     );
