@@ -30,3 +30,9 @@ export function remembering(convert) {
     return value;
   };
 }
+
+/** For objects that are never changed in place. What it remembers goes when the object does. */
+export function rememberingByIdentity(convert) {
+  const known = new WeakMap();
+  return (key) => known.get(key) ?? known.set(key, convert(key)).get(key);
+}

@@ -3,7 +3,7 @@ import { distinct, groupedBy } from '../collections.js';
 import { isPosting } from '../records/index.js';
 import { foldDays, openDays, spansOn } from '../schedule/index.js';
 import { NO_PROGRESS, listSteps } from '../steps/index.js';
-import { kstDay, kstInstant, kstTime } from '../time/index.js';
+import { DAY, kstDay, kstInstant, kstTime } from '../time/index.js';
 import { WATCH_EVENTS } from '../watch/index.js';
 import { describeTiming, segmentNotes, stageLabel } from '../words/index.js';
 
@@ -33,8 +33,8 @@ function segmentEvents(words, segment, star, alerts, now) {
     ({ start }) => !isFolded || shown.includes(kstDay(start)),
   );
   const alertsByWindow = groupedBy(alerts, (alert) => windowFor(windows, alert));
-  // A file is read on any day, so it is worded as from before everything.
-  const { closes, when } = describeTiming(words, segment, 0, 'dated');
+  // A file is read on any day, so it is worded as from well before the step.
+  const { closes, when } = describeTiming(words, segment, segment.start - 7 * DAY, 'dated');
   const isAssumedWindow = segment.hours === 'assumed' && !isPosting(segment);
   const notes = [
     capitalised(closes ?? when),

@@ -1,4 +1,11 @@
-import { LANGUAGES, createMatcher, createWords, kstDay, writeFrame } from '#core';
+import {
+  LANGUAGES,
+  createMatcher,
+  createWords,
+  kstDay,
+  rememberingByIdentity,
+  writeFrame,
+} from '#core';
 import { weakEtag } from '../cachedReplies.js';
 import { selectByIds } from '../content/selection.js';
 import { ApiError } from '../errors.js';
@@ -15,10 +22,13 @@ async function byIds(content, ids) {
   return { bundles, stages: 'all', name: bundles.length === 1 ? bundles[0].id : 'aptcal' };
 }
 
+// A filter is tried on every complex that has not ended. A changed complex is a new bundle.
+const parsedOnce = rememberingByIdentity(complexOf);
+
 function byFilters(snapshot, filters, today) {
   const matches = createMatcher(filters);
   const bundles = snapshot.bundles.filter(
-    (bundle) => bundle.lastDay >= today && matches(complexOf(bundle)),
+    (bundle) => bundle.lastDay >= today && matches(parsedOnce(bundle)),
   );
   return { bundles, stages: 'applications', name: 'aptcal' };
 }
