@@ -5,13 +5,16 @@ import { compareTurns } from '../steps/index.js';
  * turn. `rest` is what has no dates yet, and then what has ended, the latest first.
  */
 export function inOrderOfTurn(timelines, findTurn) {
-  const rows = timelines.map((timeline) => ({ timeline, turn: findTurn(timeline) }));
-  const isFurtherOn = ({ turn }) => Number(!turn.segment.isApplication);
-  const endedAt = ({ timeline }) => timeline.segments.at(-1)?.end ?? Number.MAX_SAFE_INTEGER;
-  const live = rows
-    .filter(({ turn }) => turn)
-    .sort((a, b) => isFurtherOn(a) - isFurtherOn(b) || compareTurns(a.turn, b.turn));
-  const rest = rows.filter(({ turn }) => !turn).sort((a, b) => endedAt(b) - endedAt(a));
-  const timelinesIn = (some) => some.map(({ timeline }) => timeline);
-  return { live: timelinesIn(live), rest: timelinesIn(rest) };
+  const [applying, furtherOn, rest] = [[], [], []];
+  for (const timeline of timelines) {
+    const turn = findTurn(timeline);
+    if (turn) (turn.segment.isApplication ? applying : furtherOn).push({ timeline, turn });
+    else rest.push({ timeline, endedAt: timeline.segments.at(-1)?.end ?? Number.MAX_SAFE_INTEGER });
+  }
+  const byTurn = (rows) => rows.sort((a, b) => compareTurns(a.turn, b.turn));
+  const timelinesIn = (rows) => rows.map(({ timeline }) => timeline);
+  return {
+    live: timelinesIn([...byTurn(applying), ...byTurn(furtherOn)]),
+    rest: timelinesIn(rest.sort((a, b) => b.endedAt - a.endedAt)),
+  };
 }

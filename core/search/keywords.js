@@ -49,31 +49,38 @@ function placeWords(region, district, withMerged) {
   return [...names, placeNames.en[region] ?? ''].map(fold).join(' ');
 }
 
-const byPlace = (work) =>
-  remembering((region) => remembering((district) => work(region, district)));
+const placesOf = remembering((region) =>
+  remembering((district) => ({
+    usual: placeWords(region, district, false),
+    merged: placeWords(region, district, true),
+  })),
+);
 
-const USUAL_PLACES = byPlace((region, district) => placeWords(region, district, false));
-const MERGED_PLACES = byPlace((region, district) => placeWords(region, district, true));
-const squeezed = remembering((text) => text.replaceAll(' ', ''));
+const kindWords = remembering((kinds) =>
+  kinds
+    .split(',')
+    .map((kind) => KIND_WORDS[kind])
+    .join(' '),
+);
 
-/** A large site lies in several, and only the first is the complex's own `dong`. */
-const namesDong = (pattern, { district, dong, address }) =>
-  (dong && pattern.test(squeezed(district) + squeezed(dong))) ||
-  (pattern.test(address) && pattern.test(address.match(DONG)?.join(' ') ?? ''));
+/** The texts that a complex is found by, as `createKeywordTest` takes them. */
+export function listKeywords(complex) {
+  const { region, district, dong, address, housingType, offer, supplyTypes, households } = complex;
+  return {
+    places: placesOf(region)(district),
+    kinds: kindWords(`${housingType},${offer},${supplyTypes},${households}`),
+    // A large site lies in several, and only the first is the complex's own `dong`.
+    dongs: `${dong ? (district + dong).replaceAll(' ', '') : ''} ${address.match(DONG) ?? ''}`,
+  };
+}
 
 /**
- * Whether a complex's place or kind holds the `pattern` of one word of the `query`. Each place and
- * kind is tried once, however many complexes share it.
+ * Whether a complex's keywords hold the `pattern` of one word of the `query`. Each place and kind
+ * is tried once, however many complexes share it.
  */
 export function createKeywordTest(pattern, query) {
-  const places = fold(query).includes(MERGED_START) ? MERGED_PLACES : USUAL_PLACES;
-  const namesPlace = byPlace((region, district) => pattern.test(places(region)(district)));
-  const kinds = new Set(Object.keys(KIND_WORDS).filter((kind) => pattern.test(KIND_WORDS[kind])));
-  const isKind = (kind) => kinds.has(kind);
-  const namesKind = ({ housingType, offer, supplyTypes, households }) =>
-    isKind(housingType) || isKind(offer) || supplyTypes.some(isKind) || households?.some(isKind);
-  return (complex) =>
-    namesPlace(complex.region)(complex.district) ||
-    (kinds.size > 0 && namesKind(complex)) ||
-    namesDong(pattern, complex);
+  const spelling = fold(query).includes(MERGED_START) ? 'merged' : 'usual';
+  const holdsWord = remembering((words) => pattern.test(words));
+  return ({ places, kinds, dongs }) =>
+    holdsWord(places[spelling]) || holdsWord(kinds) || pattern.test(dongs);
 }

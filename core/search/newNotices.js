@@ -33,11 +33,14 @@ export function createSearchTest({ filters }, judge, now) {
 
 /** A function from a timeline to the searches that it matches and is new to. */
 function createFinder({ saved, arrivals }, judge, now) {
-  const tests = saved.map((search) => [search.id, createSearchTest(search, judge, now)]);
-  return (timeline) =>
-    tests.flatMap(([id, test]) =>
-      id <= arrivals[timeline.complex.id] && test(timeline) ? [id] : [],
-    );
+  const tests = saved.map((search) => ({
+    id: search.id,
+    test: createSearchTest(search, judge, now),
+  }));
+  return (timeline) => {
+    const arrival = arrivals[timeline.complex.id];
+    return tests.filter(({ id, test }) => id <= arrival && test(timeline)).map(({ id }) => id);
+  };
 }
 
 /** What is known under the complex's id, or under any that was merged into it. */
@@ -87,11 +90,14 @@ export function lookForNotices(memory, timelines, judge, now) {
 /** The finds that can still be applied for, soonest first, each with its `timeline` and `searchIds`. */
 export function listFinds(memory, timelines, judge, now) {
   const searchesFinding = createFinder(memory, judge, now);
-  const finds = timelines.flatMap((timeline) => {
-    const find = memory.finds[timeline.complex.id];
-    const searchIds = find ? searchesFinding(timeline) : [];
-    return searchIds.length ? [{ ...find, timeline, searchIds }] : [];
-  });
+  const finds = timelines
+    .filter(({ complex }) => memory.finds[complex.id])
+    .map((timeline) => ({
+      timeline,
+      searchIds: searchesFinding(timeline),
+      ...memory.finds[timeline.complex.id],
+    }))
+    .filter(({ searchIds }) => searchIds.length);
   const closesAt = ({ timeline }) => nextApplication(timeline, now)?.end ?? Number.MAX_SAFE_INTEGER;
   return finds.sort((a, b) => closesAt(a) - closesAt(b));
 }

@@ -13,7 +13,8 @@ export const DISTRICT_PLACES = distinct(
 
 export const FORMER_PLACES = FORMER_DISTRICTS.map(({ region, name }) => pathOf(region, name));
 
-export const isWithin = (place, outer) => place === outer || place.startsWith(`${outer} `);
+export const isWithin = (place, outer) =>
+  place.startsWith(outer) && (place.length === outer.length || place[outer.length] === ' ');
 
 const parentPlace = (place) => place.split(' ').slice(0, -1).join(' ');
 
@@ -35,9 +36,11 @@ export const todaysPlaces = remembering((place) => {
   return former?.successors.map((name) => pathOf(former.region, name)) ?? [place];
 });
 
+const placesAt = remembering((region) =>
+  remembering((district) => todaysPlaces(pathOf(region, district))),
+);
+
 /** An address that stops at the city may be in any of its 구, so it counts as in each. */
 export const mayBeIn = ({ region, district }, place) =>
   region === NATIONWIDE ||
-  todaysPlaces(pathOf(region, district)).some(
-    (own) => isWithin(own, place) || isWithin(place, own),
-  );
+  placesAt(region)(district).some((own) => isWithin(own, place) || isWithin(place, own));

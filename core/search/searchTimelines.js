@@ -1,13 +1,28 @@
+import { rememberingByIdentity } from '../collections.js';
 import { fold, wordPatterns } from './hangulPattern.js';
-import { createKeywordTest } from './keywords.js';
+import { createKeywordTest, listKeywords } from './keywords.js';
 
 export const LONGEST_QUERY = 60;
 
-const names = new WeakMap();
+const textsOf = rememberingByIdentity((complex) => ({
+  name: fold(complex.name),
+  keywords: listKeywords(complex),
+}));
 
-function foldedName(complex) {
-  if (!names.has(complex)) names.set(complex, fold(complex.name));
-  return names.get(complex);
+// Each keystroke searches the same list, which is never changed in place.
+const textsOfEach = rememberingByIdentity((timelines) =>
+  timelines.map(({ complex }) => textsOf(complex)),
+);
+
+/** Where all of the `words` are found: in the `name`, with the `keywords`' help, or null. */
+function findWords(words, { name, keywords }) {
+  let where = 'name';
+  for (const { pattern, isKeyword } of words) {
+    if (pattern.test(name)) continue;
+    if (!isKeyword(keywords)) return null;
+    where = 'keywords';
+  }
+  return where;
 }
 
 /**
@@ -24,12 +39,9 @@ export function searchTimelines(timelines, query, { keepsOrder = false } = {}) {
   if (!words.length) return [];
   const byName = [];
   const byKeyword = keepsOrder ? byName : [];
-  for (const timeline of timelines) {
-    const name = foldedName(timeline.complex);
-    const missing = words.filter(({ pattern }) => !pattern.test(name));
-    if (!missing.length) byName.push(timeline);
-    else if (missing.every(({ isKeyword }) => isKeyword(timeline.complex)))
-      byKeyword.push(timeline);
-  }
+  textsOfEach(timelines).forEach((texts, index) => {
+    const where = findWords(words, texts);
+    if (where) (where === 'name' ? byName : byKeyword).push(timelines[index]);
+  });
   return keepsOrder ? byName : byName.concat(byKeyword);
 }
