@@ -45,10 +45,21 @@ function inTable(table, { label, inCell, keyOf }) {
     });
 }
 
+/** What a change of zone or law may bring is not what holds. */
+const withoutMaybes = (text) =>
+  text.includes('수있')
+    ? text
+        .split(/(?<=다\.|며)/)
+        .filter((clause) => !/(?:제한될|금지될|적용될|받을)수있/.test(clause))
+        .join('')
+    : text;
+
 /** `label : value` on a line is read as a cell is. */
 function inParagraph(text, { label, inCell, inSentence }) {
   const [, words, value] = text.match(/^[^가-힣]*([가-힣]+)[:：–-](.+)/) ?? [];
-  return words && label.test(words) ? inCell(value.replace(APPLIES, '')) : inSentence(text);
+  return words && label.test(words)
+    ? inCell(value.replace(APPLIES, ''))
+    : inSentence(withoutMaybes(text));
 }
 
 /**

@@ -13,7 +13,6 @@ import {
   saysOnly,
   stagesIn,
 } from '../periods/labels.js';
-
 import { findPrintedPeriods } from '../printed/index.js';
 
 const LONGEST_PLACE = 140;
@@ -26,7 +25,7 @@ const PLACE_LABEL = /(?:장소|위치|계약처)(?:\(.*\)|및(?:문의처?|연�
 const SIGNED_AT = /^(?:공급 ?|임대차 ?)?계약(?: ?체결)?은 (.+?)에서 (?:체결|진행|실시)/;
 const PHONE =
   /[,/(]? ?(?:[☎☏]|(?:문의|전화|Tel)[가-힣 ]{0,4}[:：.]).*|\(?\b\d{2,4} ?- ?\d{3,4}-\d{4}\)?/i;
-const ONLY_DATES = /^\W*\d{2,4}\. ?\d(?:[^가-힣]|\(.\))*$/;
+const ONLY_DATES = /^\W*\d{2,4}\. ?\d[^가-힣]*(?:[월화수목금토일]\)[^가-힣]*)*$/;
 const TIMES = /\(?(?:운영 ?시간[ :：]*)?\d\d?:\d\d ?[~∼～-] ?\d\d?:\d\d\)?/g;
 
 const namesContract = (label) => stagesIn(label).includes('contract');
