@@ -56,8 +56,14 @@ export function findTurn(timeline, user, now) {
   );
   if (!live.length) return null;
   const step = chooseStep(live, now);
+  // A spread here would double the time that Search takes to order its results.
+  const { segment, role, state, edge, at } = step;
   return {
-    ...step,
+    segment,
+    role,
+    state,
+    edge,
+    at,
     pressure: pressure(step, now),
     alsoToday: live.filter((other) => other !== step && pressure(other, now) !== LATER),
     hitch: findHitch(timeline, live),
