@@ -19,6 +19,11 @@
       #root {
         display: flex;
       }
+      /* Laying this out has the browser find its Korean fonts while it waits for the script. */
+      #warm-up {
+        visibility: hidden;
+        font-family: Inter, 'Apple SD Gothic Neo', 'Noto Sans CJK KR', 'Malgun Gothic', sans-serif;
+      }
       /* Every list inside would otherwise take a sideways touch for itself. */
       [data-swipes],
       [data-swipes] * {
@@ -28,6 +33,8 @@
   </head>
   <body>
     <noscript>자바스크립트를 켜 주세요. Please turn on JavaScript.</noscript>
-    <main id="root"></main>
+    <main id="root">
+      <p id="warm-up">청약 1 <b>청약 1</b></p>
+    </main>
   </body>
 </html>

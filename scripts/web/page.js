@@ -7,6 +7,13 @@ const read = (file) => readFileSync(path.join(ROOT, 'app', file), 'utf8');
 // Larger than the rest of the app, so only those who read a certificate fetch it.
 const PDF_READER = 'pdfPages';
 
+/** Scripts run in the page's order, so the smallest, which arrives first, comes first. */
+const importsOf = (entry, files) =>
+  files
+    .filter(({ fileName }) => entry.imports.includes(fileName))
+    .sort((a, b) => a.code.length - b.code.length)
+    .map(({ fileName }) => fileName);
+
 /** The app's page, for the files that `bundleWeb` wrote. Expo fills the same template in development. */
 export function pageFor(files) {
   const { name: title, web } = JSON.parse(read('app.json')).expo;
@@ -14,8 +21,9 @@ export function pageFor(files) {
   const offline = files.filter(({ name }) => name !== PDF_READER);
   const head = [
     `<meta name="theme-color" content="${web.themeColor}" />`,
-    `<script src="/${entry.fileName}" type="module"></script>`,
-    ...entry.imports.map((file) => `<link rel="modulepreload" href="/${file}" />`),
+    ...[...importsOf(entry, files), entry.fileName].map(
+      (file) => `<script src="/${file}" type="module"></script>`,
+    ),
     `<meta name="offline-files" content="${offline.map((file) => `/${file.fileName}`).join(' ')}" />`,
     `<link rel="icon" href="data:image/png;base64,${readFileSync(path.join(ROOT, 'app', web.favicon), 'base64')}" />`,
   ];
