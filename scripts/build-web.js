@@ -43,7 +43,8 @@ function compress(file) {
 const sources = fingerprint();
 if (!existsSync(stampFile) || readFileSync(stampFile, 'utf8') !== sources) {
   console.error('Building the web app…');
-  rmSync(output, { recursive: true, force: true });
+  // WEB_ROOT may name any folder, so only one that holds an earlier build is emptied.
+  if (existsSync(stampFile)) rmSync(output, { recursive: true });
   const files = await bundleWeb('index.js', output);
   cpSync(path.join(ROOT, 'app/public'), output, { recursive: true });
   writeFileSync(path.join(output, 'index.html'), pageFor(files));
