@@ -1,10 +1,9 @@
 // The complexes that ended too long ago to be kept in memory, read from the database when asked for.
 import { and, gte, inArray, lte, or, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
-import { inBatches } from '../../batches.js';
 import { complexes } from '../../db/schema/content.js';
 import { databaseUnavailable } from '../errors.js';
-import { CONSISTENT_READ, PAGE_SIZE, readBundles } from './bundles.js';
+import { CONSISTENT_READ, inPages, readBundles } from './bundles.js';
 
 const CACHE_BYTES = 32 * 2 ** 20;
 // About what an entry's key, digests and objects take.
@@ -49,17 +48,15 @@ export function openArchive(db, isReachable) {
       if (entry) found.push(entry.bundle);
       else unread.push(id);
     }
-    for (const page of inBatches(unread, PAGE_SIZE)) {
+    const fresh = await inPages(unread, async (page) => {
       const read = (client) => readByAnyId(client, page, options);
       const bundles = await (options.withDetails
         ? reach().transaction(read, CONSISTENT_READ)
         : read(reach()));
-      for (const id of page) {
-        cache.set(keyOf(id), { bundle: bundles.get(id) });
-        found.push(bundles.get(id));
-      }
-    }
-    return found.filter(Boolean);
+      for (const id of page) cache.set(keyOf(id), { bundle: bundles.get(id) });
+      return page.map((id) => bundles.get(id));
+    });
+    return [...found, ...fresh].filter(Boolean);
   }
 
   async function findIdsBetween({ from, to }) {

@@ -1,12 +1,18 @@
 // A bundle is what is served of one complex, already serialised.
 import { hash } from 'node:crypto';
 import { getTableColumns, inArray, sql } from 'drizzle-orm';
+import pLimit from 'p-limit';
 import { groupedBy } from '#core';
+import { inBatches } from '../../batches.js';
 import { complexes, details } from '../../db/schema/content.js';
 
 // Small enough that handling one never keeps a request waiting.
 export const PAGE_SIZE = 50;
 export const CONSISTENT_READ = { isolationLevel: 'repeatable read', accessMode: 'read only' };
+
+/** Two at a time, so that the database reads one page while the last is serialised. */
+export const inPages = async (ids, read) =>
+  (await pLimit(2).map(inBatches(ids, PAGE_SIZE), read)).flat();
 
 export const hashBytes = (data) => hash('sha1', data, 'base64url');
 

@@ -1,6 +1,5 @@
 // The current content in memory, so that the requests which matter most never read the database.
 import { gte, inArray, isNull, or, sql } from 'drizzle-orm';
-import { inBatches } from '../../batches.js';
 import { readContentVersion } from '../../db/contentVersion.js';
 import { complexes, details } from '../../db/schema/content.js';
 import {
@@ -8,6 +7,7 @@ import {
   PAGE_SIZE,
   complexStamp,
   detailStamp,
+  inPages,
   readBundles,
   sortedById,
 } from './bundles.js';
@@ -43,10 +43,8 @@ function indexBundles(kept) {
 export async function readSnapshot(db, keptFrom, previous) {
   const known = new Map(previous?.byId);
   async function learn(client, ids) {
-    for (const page of inBatches(ids, PAGE_SIZE)) {
-      const bundles = await readBundles(client, inArray(complexes.id, page), { withDetails: true });
-      for (const bundle of bundles) known.set(bundle.id, bundle);
-    }
+    const read = (page) => readBundles(client, inArray(complexes.id, page), { withDetails: true });
+    for (const bundle of await inPages(ids, read)) known.set(bundle.id, bundle);
   }
   async function attempt(tx) {
     const stamps = await readStamps(tx, keptFrom);
