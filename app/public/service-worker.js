@@ -40,8 +40,7 @@ self.addEventListener('fetch', (event) => {
     event.respondWith(reply.catch(() => caches.match('/', { ignoreVary: true })));
     event.waitUntil(reply.then(saveShell));
   } else if (['script', 'font'].includes(request.destination)) {
-    // Their names hold a hash, so a saved one is never out of date. The browser keeps a script's
-    // compiled code only when it is served from here, which spares a third of a start.
+    // Their names hold a hash, so a saved one is never out of date.
     const saved = caches.match(request, { ignoreVary: true }).catch(() => null);
     event.respondWith(saved.then((file) => file ?? fetch(request)));
   }
