@@ -47,12 +47,13 @@ export function buildOutline(printedPages) {
 }
 
 /**
- * The nodes, each followed by whatever its cells hold. Each knows the node `before` it. One in a
- * cell has its table's headings, and `places`: the `{table, cell}` around it, innermost first.
+ * The nodes, each followed by whatever its cells hold. Each knows the node `before` it, and the
+ * one `twoBefore`. One in a cell has its table's headings, and `places`: the `{table, cell}` around
+ * it, innermost first.
  */
 export const withNested = (nodes, headings = [], places = []) =>
   nodes.flatMap((each, at) => {
-    const node = { headings, ...each, places, before: nodes[at - 1] };
+    const node = { headings, ...each, places, before: nodes[at - 1], twoBefore: nodes[at - 2] };
     const inside = (cell) =>
       withNested(cell.nodes, node.headings, [{ table: node, cell }, ...places]);
     return [node, ...(node.cells ?? []).flatMap(inside)];

@@ -20,6 +20,8 @@ export const NONE =
 const COUNTED_FROM =
   /^(?:-|(?:최초)?(?:당첨(?:자발표)?일|입주자로선정된날|입주가능일|거주의무개시일)(?:\([^()]*\))?)$/;
 const REMARK_ON_START = /\([^()]*(?:기준|부터)\)$/;
+/** So may the share of the homes that a row's area is given. */
+const SHARE = /^\d+ ?%$/;
 /** `있음(3년)` is 3 years. */
 const APPLIES = /^(?:있음|적용)\(?(?=\d)/;
 
@@ -33,11 +35,11 @@ function inTable(table, { label, inCell, keyOf }) {
       const [below, beside] = [cellsBelow, cellsRightOf].map((neighbours) =>
         neighbours(table, cell)
           .map(({ text }) => squeezed(text))
-          .filter((text) => !COUNTED_FROM.test(text))
+          .filter((text) => !COUNTED_FROM.test(text) && !SHARE.test(text))
           .slice(0, 2)
           .map((text) => inCell(text.replace(APPLIES, ''))),
       );
-      const headsRow = /^\d+ ?%$/.test(cellsRightOf(table, cell)[0]?.text);
+      const headsRow = SHARE.test(cellsRightOf(table, cell)[0]?.text);
       const [value, further] = !headsRow && below.some(isRead) ? below : beside;
       // A run of different values lists the law's cases, not this announcement's.
       const isRun = isRead(value) && isRead(further) && keyOf(further) !== keyOf(value);
@@ -54,12 +56,16 @@ const withoutMaybes = (text) =>
         .join('')
     : text;
 
+/** The articles cited between a subject and its value only keep the two apart. */
+const CITATION =
+  /(?<=[은는])「[^」]+」(?:「[^」]+」|제\d+[조항호](?:의\d+)?|및|같은법|동법|시행령|별표\d|,)+에(?:따라|의거|의하여|의해),?/g;
+
 /** `label : value` on a line is read as a cell is. */
 function inParagraph(text, { label, inCell, inSentence }) {
   const [, words, value] = text.match(/^[^가-힣]*([가-힣]+)[:：–-](.+)/) ?? [];
   return words && label.test(words)
     ? inCell(value.replace(APPLIES, ''))
-    : inSentence(withoutMaybes(text));
+    : inSentence(withoutMaybes(text).replace(CITATION, ''));
 }
 
 /**

@@ -111,6 +111,14 @@ for (const [name, blocks, expected, dates = SALE] of [
     WITH_LUNCH,
   ],
   [
+    'lunch in a note that names the stage',
+    [
+      rows('구분|기간|시간', `계약체결|${DATES}|10:00~16:00`),
+      '※ 계약체결 시 점심시간(12:00~13:00)에는 쉽니다.',
+    ],
+    WITH_LUNCH,
+  ],
+  [
     'lunch named after its hours',
     [`${CONTRACT} 10:00~16:00 ※ 12시부터 13시까지는 점심시간`],
     WITH_LUNCH,

@@ -17,6 +17,9 @@ import {
 } from './labels.js';
 import { decideChannel, isAboutTextMessage, isPostingStage } from './stages.js';
 
+const VISITS = ['documents', 'contract'];
+const ONLY_HOURS = /^\W*시\s*간\W*$/;
+
 const isLunch = ({ label, after, hours }) => !hours?.lunch && namesLunch(label, after);
 
 /** Outside a schedule's table: a show house's opening hours, or hours that open some sentence. */
@@ -114,8 +117,12 @@ export function hoursAcrossCells(table, cells, hasStageColumns) {
     );
     const readings = (isByRow ? inRow : inColumn).flatMap((other) => other.readings);
     const stages = stagesOf(readings);
-    // Unless stages stand side by side above a shared cell, the hours must be of one stage.
-    if (!hasStageColumns && stages.length > 1) return [];
+    // Hours are one stage's, unless stages stand side by side or two visits share a cell of hours.
+    const isOfVisits =
+      isByRow &&
+      stages.every((stage) => VISITS.includes(stage)) &&
+      cellsAbove(table, cell).some(({ text }) => ONLY_HOURS.test(text));
+    if (!hasStageColumns && stages.length > 1 && !isOfVisits) return [];
     const isNote = !isByRow && cell.left === table.left && cell.right === table.right;
     return loose.flatMap((mention) => {
       const isShared =
@@ -141,11 +148,25 @@ function hoursOfApplying(readings, mention) {
   return isForAll && !isInPerson && fits ? timedBy(own, mention) : [];
 }
 
+/** A note under a schedule may give the lunch break of the stages that it names. */
+function lunchInNote(readings, mention) {
+  const words = mention.label + mention.after.split('\n')[0];
+  const own = readings.filter(
+    ({ stage, channel, page }) =>
+      stagesIn(words.replace(/체결\s*시/, '체결')).includes(stage) &&
+      VISITS.includes(stage) &&
+      channel !== 'online' &&
+      page === mention.node.page,
+  );
+  return namesOtherMatter(words) ? [] : withLunch(own, mention);
+}
+
 /** `※ 계약 시간 : 10:00~16:00` names its stage, so it goes with that page's one such period. */
 export function hoursInNotes(readings, loose) {
   return loose.flatMap((mention) => {
+    if (isLunch(mention)) return lunchInNote(readings, mention);
     const { label, headings, node } = mention;
-    const isBare = isPlain(label) && /^\W*시\s*간\W*$/.test(label);
+    const isBare = isPlain(label) && ONLY_HOURS.test(label);
     const stages = stagesIn(isBare ? (headings[0] ?? '') : label);
     const own = readings.filter(({ stage, page }) => stage === stages.join() && page === node.page);
     const isOnePeriod = new Set(own.map(({ from, to }) => from + to)).size === 1;

@@ -153,3 +153,15 @@ test('no 재당첨 제한 is read from prose, but not from who may apply', async
     null,
   );
 });
+
+test('the documents and the contract share one cell of hours', async () => {
+  const rows = [
+    ['구분', '일정', '시간'],
+    ['서류제출', DATES[3], '10:00~16:00'],
+    ['계약체결', DATES[4], '^'],
+  ];
+  assert.deepEqual(
+    (await periodsIn([table(rows)])).slice(-2),
+    UNTIMED.slice(-2).map((period) => `${period} 10:00-16:00`),
+  );
+});

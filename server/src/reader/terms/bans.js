@@ -26,7 +26,7 @@ const lengthsMatching = (text, pattern) =>
 const withoutPenalty = (text) => text.replace(/(?:위반|적발).*/, '');
 
 const DOES_NOT_APPLY =
-  '[이가은는을를]?(?:없|적용[되받]지않|받지않|대상(?:이아[니닙]|에해당[하되]지않))';
+  '[이가은는을를]?(?:없|적용[되받]지않|받지않|(?:적용)?대상(?:이아[니닙]|에해당[하되]지않))';
 /** `subject`, alone or as the first of two, does not apply, and not just in some case. */
 const denialOf = (subject) =>
   new RegExp(

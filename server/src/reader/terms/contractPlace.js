@@ -65,7 +65,7 @@ function placeIn(lines) {
 function isContractPlace(label, contexts) {
   if (!PLACE_LABEL.test(squeezed(label)) || squeezed(label).length > LONGEST_LABEL) return false;
   if (stagesIn(label).length) return namesContract(label);
-  if (!/^(?:방문|현장|체결|일시및)?장소/.test(squeezed(unmarked(label)))) return false;
+  if (!/^(?:방문|현장|체결|(?:일시|방법)및)?장소/.test(squeezed(unmarked(label)))) return false;
   const stages = contexts
     .map((texts) => distinct(texts.flatMap(stagesIn)))
     .find(({ length }) => length);
@@ -75,13 +75,22 @@ function isContractPlace(label, contexts) {
 const labelsIn = (cells) =>
   cells.map(({ text }) => text).filter((text) => squeezed(text).length <= LONGEST_LABEL);
 
+/** 상동 repeats the cell just above it. */
+function withDittoFilled(table, cell) {
+  const upper =
+    /^상\s*동$/.test(cell.text) &&
+    cellsAbove(table, cell).find(({ bottom }) => Math.abs(bottom - cell.top) < 1);
+  return upper || cell;
+}
+
 function inTable(table) {
   if (!table.cells.some(({ text }) => /장\s*소|계\s*약/.test(text))) return [];
   return table.cells.flatMap((cell) => {
+    const filled = withDittoFilled(table, cell);
     const text =
-      cell.text.length < 2 * LONGEST_PLACE &&
+      filled.text.length < 2 * LONGEST_PLACE &&
       placeIn(
-        withoutNotes(cell.nodes)
+        withoutNotes(filled.nodes)
           .map((node) => node.text)
           .filter((line) => !ONLY_DATES.test(line)),
       );
@@ -89,7 +98,12 @@ function inTable(table) {
     const [left, above] = [cellsLeftOf, cellsAbove].map((near) => labelsIn(near(table, cell)));
     // One cell may serve the winners' row and the reserves' below it.
     const ownRow = labelsIn(cellsLeftOf(table, cell).filter(({ top }) => top <= cell.top));
-    if ([...ownRow, ...above, ...table.headings.slice(0, 1)].some(isAnotherOccasion)) return [];
+    // So may one serve their columns.
+    const isWinnersToo = above.some(
+      (label) => /당첨자/.test(label) && headsSigning(label) && !isAnotherOccasion(label),
+    );
+    const ownColumn = isWinnersToo ? above.filter((label) => !isOnlyForReserves(label)) : above;
+    if ([...ownRow, ...ownColumn, ...table.headings.slice(0, 1)].some(isAnotherOccasion)) return [];
     const firstRow = labelsIn(table.cells.filter(({ top }) => top === table.top));
     const heading = table.headings.slice(0, 1);
     const isLabelled =

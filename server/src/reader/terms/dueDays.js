@@ -19,7 +19,7 @@ const NO_DEADLINE = /입주.*예정|\d\.?\s*(?:\(.\))?\s*(?:이후|부터|~)\W*$
 const WRAPPED_DAY = /(?<=[.-]\d\d?[.-]\d) (?=\d(?![\d차회%]))/g;
 const SINCE_SIGNING = `계약(?:체결)?일(?:로?부터|이?후)${LENGTH}`;
 const BALANCE_IN_PROSE = [
-  `(?:잔금(?:납부)?(?:기한|일|은)?|입주지정기간)[(:：은는]{0,2}${SINCE_SIGNING}`,
+  `(?:잔금(?:납부)?(?:기한|일|은|\\(?\\d\\d%\\)?)?|입주지정기간)[(:：은는]{0,2}${SINCE_SIGNING}`,
   `${SINCE_SIGNING}이?내에?(?:입주)?잔금을?(?:완납|납부)(?!하지|시|한)`,
 ].map((source) => new RegExp(source));
 

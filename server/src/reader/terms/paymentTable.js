@@ -1,7 +1,7 @@
 // Finds the columns of a table of payments, and the amounts that each home pays in them.
 import { groupedBy } from '#core';
 import { sharesColumn } from '../document/tables.js';
-import { oneLine, squeezed, unmarked } from '../document/text.js';
+import { isNote, oneLine, squeezed, unmarked } from '../document/text.js';
 
 const AMOUNT = /^[₩￦\\]?(\d{1,3}(?:,\d{3})+|[1-9]\d0)원?$/;
 const KINDS = {
@@ -44,9 +44,10 @@ const transposed = ({ left, right, top, bottom, ...cell }) => ({
   ...{ left: top, right: bottom, top: left, bottom: right },
 });
 
-/** `(단위 : 천원)`, in or above the table. */
+/** `(단위 : 천원)`, in or above the table, or above a note over it. */
 function wonPerUnit(table) {
-  const around = [...table.cells, table.before].map((node) => node?.text ?? '');
+  const overNote = isNote(table.before?.text ?? '') ? table.twoBefore : null;
+  const around = [...table.cells, table.before, overNote].map((node) => node?.text ?? '');
   const unit = squeezed([...around, ...table.headings.slice(0, 1)].join('|')).match(
     /단위[^|)\]]{0,12}?(백만|[천만])?원|\((백만|[천만])원\)/,
   );

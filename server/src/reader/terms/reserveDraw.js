@@ -57,7 +57,8 @@ function withTimeBelow(node, next) {
 function withTimeBeside(table, cell) {
   const entries = cellsRightOf(table, cell).flatMap((other) => {
     const header = cellsAbove(table, other).find(({ text }) => ENTRY_BEFORE.test(text));
-    return header ? `${header.text} ${other.text}` : [];
+    if (header) return `${header.text} ${other.text}`;
+    return OPENS_WITH_TIME.test(other.text) && /까지\s*입장/.test(other.text) ? other.text : [];
   });
   return { text: [cell.text, ...entries].join(' '), page: cell.page };
 }
