@@ -45,7 +45,10 @@ async function faultsOn(page) {
 }
 
 for (const [name, device] of [
-  ['a small phone in English', { viewport: { width: 320, height: 640 } }],
+  [
+    'a small phone in English',
+    { viewport: { width: 320, height: 640 }, permissions: ['notifications'] },
+  ],
   [
     'a desktop in Korean, in the dark',
     { viewport: { width: 1280, height: 900 }, locale: 'ko-KR', colorScheme: 'dark' },

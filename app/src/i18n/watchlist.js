@@ -21,7 +21,7 @@ export default {
     conflict: '당첨으로 제한',
     alertsOf: '{{name}} 알림 설정',
     nextAlert: {
-      spoken: '다음 알림 {{when}}',
+      spoken: '{{when}} 알림',
       tomorrow: '내일',
       denied: '알림 꺼짐',
       switchedOff: '알림 꺼 둠',
@@ -59,7 +59,7 @@ export default {
     conflict: 'Affected by your win',
     alertsOf: 'Alerts for {{name}}',
     nextAlert: {
-      spoken: 'Next alert {{when}}',
+      spoken: '{{when}} is the next alert',
       tomorrow: 'tomorrow',
       denied: 'Notifications off',
       switchedOff: 'Switched off',

@@ -17,7 +17,7 @@ const ID = 'applyhome-1';
 let mockApp;
 // The system starts a closed app afresh, with nothing but what it stored.
 jest.mock('../../src/store/appStore', () => ({
-  openAppStore: async () => (await mockApp.restart()).store,
+  openAppStore: async () => (await mockApp?.restart())?.store,
 }));
 jest.mock('../../src/App', () => () => null);
 

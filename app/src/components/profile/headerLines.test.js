@@ -4,7 +4,6 @@ import { NavigationContainer } from '@react-navigation/native';
 import { render, screen } from '@testing-library/react-native';
 import { openTestStore } from '../../../test/testStore';
 import { AppProviders } from '../../AppProviders';
-import { DETAIL_ROUTES } from '../../services/detailsApi';
 import { loadDetails } from '../../store/details';
 import { settingsChanged } from '../../store/preferences';
 import { profileSaved } from '../../store/profile';
@@ -23,8 +22,17 @@ const SPECIAL_ONLY = toTimeline(
   }),
 );
 
+const DETAIL_PATHS = [
+  '/benchmarks',
+  '/past-results',
+  '/summaries',
+  '/score-tables',
+  '/terms',
+  '/price-comparisons',
+];
+
 async function show(element, { profile, comparisons = [], language = 'en' }) {
-  const answers = Object.values(DETAIL_ROUTES).map(({ path }) => [
+  const answers = DETAIL_PATHS.map((path) => [
     `GET ${path}`,
     () => ({ data: path === '/price-comparisons' ? comparisons : [] }),
   ]);

@@ -19,11 +19,13 @@ export function AlertToggle({ name, watchItem, turn, now, isOpen, onPress }) {
   const { when, trouble } = useNextAlert(watchItem, now);
   const text = when ?? trouble ?? t('watchlist.nextAlert.none');
   const tone = trouble ? 'warning' : undefined;
+  // Voice control needs the shown words in one piece.
   const spoken = [
     t('watchlist.alertsOf', { name }),
     turn?.countdownTo,
-    when ? t('watchlist.nextAlert.spoken', { when }) : text,
-    when && trouble,
+    when
+      ? t('watchlist.nextAlert.spoken', { when: trouble ? `${when} (${trouble})` : when })
+      : text,
   ];
   return (
     <Target aria-label={spoken.filter(Boolean).join(', ')} aria-expanded={isOpen} onPress={onPress}>
