@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { eventually } from '../server/test/support/server.js';
 import { moveClockTo } from './support/browser.js';
 import { button, listsInOrder, sees, swipe } from './support/looking.js';
+import { endOutageAtNextClick, startOutage } from './support/outages.js';
 import { DASOM, GAON, SOLBIT, useTimetableSite } from './support/timetables.js';
 
 const site = useTimetableSite([
@@ -219,17 +220,10 @@ for (const [name, answer, explanation] of [
 test('a first start with no connection says so, and a retry recovers', async () => {
   const page = await site.open('/', {
     ...WEDNESDAY,
-    prepare: (fresh) =>
-      fresh.route(CONTENT, async (route) => {
-        const isBack = await fresh.evaluate(() => window.isBack).catch(() => false);
-        return isBack ? route.continue() : route.abort();
-      }),
+    prepare: (fresh) => startOutage(fresh, CONTENT),
   });
   await sees(page, "Couldn't load the schedules");
-  // Not sooner, or the app's own retry would mend it before the button is pressed.
-  await page.evaluate(() =>
-    addEventListener('click', () => (window.isBack = true), { capture: true }),
-  );
+  await endOutageAtNextClick(page);
   await button(page, 'Try again').click();
   await sees(page, '가온숲 1단지');
 });

@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { FIELD_NAMES, resultsFor, shortTypeName, usualUnitType } from '../core/index.js';
 import { makeProfile } from '../core/testing/index.js';
+import { endOutageAtNextClick, startOutage } from './support/outages.js';
 import { press, tap, withProfile } from './support/profile.js';
 import { useSite } from './support/site.js';
 
@@ -68,12 +69,12 @@ test('an estimate says which way it points, its source, its period and its neare
 });
 
 test('a failure never reads as "Not enough data", and a saved copy outlives one', async () => {
-  const prepare = (page) => page.route(DETAIL_ROUTES, (route) => route.abort());
+  const prepare = (page) => startOutage(page, DETAIL_ROUTES);
   const { page } = await openWhere('/benchmarks', (one) => one.estimatedGain < 0, { prepare });
   await shown(page, 'Prices, past results and summaries appear once they have loaded.');
   assert.equal(await page.getByText('Not enough data').count(), 0);
 
-  await page.unroute(DETAIL_ROUTES);
+  await endOutageAtNextClick(page);
   await press(page, 'Try again');
   await shown(page, 'below nearby deals');
 
@@ -155,8 +156,10 @@ test('the rental score sums the choices, keeps them on the device, and flags a c
   await shown(card, '1 criterion is not answered yet.');
   await choose('Score tables', '신혼부부 우선공급 배점');
   await shown(card, 'Total: 0 points');
+  // The start may still be fetching the app's own files, and the content that every device reads.
+  const ofTheStart = /^GET[^?]*(\.(js|woff2)|\/complexes|\/schedule)$/;
   assert.deepEqual(
-    sent.filter((request) => !/^GET.*\.(ttf|png|woff2?)$/.test(request)),
+    sent.filter((request) => !ofTheStart.test(request)),
     [],
   );
 
