@@ -14,7 +14,7 @@ const folder = await makeTempDir();
 after(() => Promise.all([close(), removeDir(folder)]));
 
 const PAGE = '<!doctype html><title>app</title>';
-const SCRIPT = '/_expo/static/js/web/index-0123456789abcdef0123456789abcdef.js';
+const SCRIPT = '/assets/index-0123456789abcdef.js';
 const AS_PAGE = { accept: 'text/html,*/*' };
 const env = { WEB_ROOT: path.join(folder, 'dist') };
 for (const [name, bytes] of Object.entries({
@@ -43,8 +43,8 @@ test('unknown API paths and missing assets stay 404', async () => {
   for (const response of [
     await get('/complexs', { accept: 'application/json' }),
     await get('/auth/other', AS_PAGE),
-    await get('/_expo/static/js/web/gone.js', AS_PAGE),
-    await get('/_expo/static'),
+    await get('/assets/gone.js', AS_PAGE),
+    await get('/assets/fonts'),
     await app.inject({ method: 'POST', url: '/search' }),
   ]) {
     assert.equal(response.statusCode, 404);

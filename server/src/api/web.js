@@ -8,7 +8,7 @@ import { previewOf, withPreview } from './linkPreview.js';
 
 const APP_LINK = /^(|search|watchlist|settings|complex\/[^/]+)\/?$/;
 const COMPLEX_LINK = /^complex\/([^/]+)\/?$/;
-const API_OR_ASSET = /^(auth|watch|assets|_expo)(\/|$)|\.\w+$/;
+const API_OR_ASSET = /^(auth|watch|assets)(\/|$)|\.\w+$/;
 const HASHED_NAME = /[.-][0-9a-f]{16,32}[.@]/;
 
 const SELF = "'self'";
