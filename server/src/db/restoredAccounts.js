@@ -1,6 +1,7 @@
 // What a restore must not take back.
 import { randomUUID } from 'node:crypto';
 import { inArray, sql } from 'drizzle-orm';
+import { inBatches } from '../batches.js';
 import { accounts, endedSessions } from './schema/accounts.js';
 
 const ROWS_AT_ONCE = 1000;
@@ -15,8 +16,7 @@ export const readEndedSessions = (db) => db.select().from(endedSessions);
  * each device that a star which its list now lacks was lost, and not removed.
  */
 export async function settleRestoredAccounts(db, ended) {
-  for (let first = 0; first < ended.length; first += ROWS_AT_ONCE) {
-    const rows = ended.slice(first, first + ROWS_AT_ONCE);
+  for (const rows of inBatches(ended, ROWS_AT_ONCE)) {
     await db.insert(endedSessions).values(rows).onConflictDoNothing();
   }
   const endedIds = db.select({ id: endedSessions.id }).from(endedSessions);
