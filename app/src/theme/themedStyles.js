@@ -1,3 +1,4 @@
+import { rememberingByIdentity } from '@aptcal/core';
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
@@ -7,15 +8,13 @@ import { useTheme } from 'styled-components/native';
  * They draw with LightView and LightText. Everything else is a styled component.
  */
 export function themedStyles(describe) {
-  const sheets = new WeakMap();
+  const sheetFor = rememberingByIdentity((theme) => {
+    const sheet = StyleSheet.create(describe(theme));
+    // That is how the web's light parts tell an entry from a computed style.
+    Object.values(sheet).forEach(Object.freeze);
+    return sheet;
+  });
   return function useStyles() {
-    const theme = useTheme();
-    if (!sheets.has(theme)) {
-      const sheet = StyleSheet.create(describe(theme));
-      // That is how the web's light parts tell an entry from a computed style.
-      Object.values(sheet).forEach(Object.freeze);
-      sheets.set(theme, sheet);
-    }
-    return sheets.get(theme);
+    return sheetFor(useTheme());
   };
 }
