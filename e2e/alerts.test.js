@@ -118,7 +118,11 @@ test("a tap opens the complex, and “Didn't apply” ends its alerts until it i
 });
 
 test('the check-up sends a test alert, or says why it cannot', async () => {
-  const page = await site.open('/alerts/check', { at: '2049-01-06 13:12', permissions: [] });
+  const page = await site.open('/alerts/check', {
+    at: '2049-01-06 13:12',
+    permissions: [],
+    hasWrongClock: true,
+  });
   await sees(page, "This device's clock is wrong", /^Last updated/);
   await sees(page.getByTestId('check-armed'), 'Notifications are off');
   await button(page, 'Send a test alert').click();

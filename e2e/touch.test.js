@@ -13,7 +13,7 @@ async function drag(locator, { right = 0, down = 0 }, whileDown) {
   const devTools = await page.context().newCDPSession(page);
   const touch = (type, ...touchPoints) =>
     devTools.send('Input.dispatchTouchEvent', { type, touchPoints });
-  await locator.scrollIntoViewIfNeeded();
+  await locator.tap({ trial: true });
   const { x, y, width, height } = await locator.boundingBox();
   const at = (share) => ({ x: x + width / 2 + right * share, y: y + height / 2 + down * share });
   await touch('touchStart', at(0));

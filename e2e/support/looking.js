@@ -33,6 +33,7 @@ export async function doubleTap(locator) {
 
 /** Drags the pointer by `distance` pixels, across an element's middle or `from` it. */
 export async function swipe(locator, distance, { from = 'side' } = {}) {
+  await locator.hover();
   const { x, y, width, height } = await locator.boundingBox();
   const { mouse } = locator.page();
   const [startX, middleY] = [x + width / 2 - (from === 'side' ? distance / 2 : 0), y + height / 2];

@@ -5,6 +5,7 @@ import path from 'node:path';
 import { after } from 'node:test';
 import { stringify } from 'yaml';
 import { makeTempDir, removeDir } from '../../server/test/support/server.js';
+import { keepServerInTime } from './serverTime.js';
 import { useSite } from './site.js';
 
 const ON_APPLYHOME = {
@@ -57,7 +58,10 @@ export const SOLBIT = {
   schedule: { priority1: '2049.1.5 10:00 ~ 1.7 16:00', winnerAnnounce: '2049.1.20' },
 };
 
-/** `useSite` over these complexes. `site.publish(entries)` replaces the file and imports it. */
+/**
+ * `useSite` over these complexes. `site.publish(entries)` replaces the file and imports it. A device
+ * agrees with the server about the time, unless it is opened with `hasWrongClock`.
+ */
 export function useTimetableSite(entries = [GAON, DASOM, SOLBIT]) {
   let dataDir;
   const write = (some) => writeFile(path.join(dataDir, 'manual/complexes.yaml'), stringify(some));
@@ -68,6 +72,15 @@ export function useTimetableSite(entries = [GAON, DASOM, SOLBIT]) {
     return { DATA_DIR: dataDir };
   });
   after(() => removeDir(dataDir));
+  const { open } = site;
+  site.open = (address, { hasWrongClock, prepare, ...options } = {}) =>
+    open(address, {
+      ...options,
+      async prepare(page) {
+        if (!hasWrongClock) await keepServerInTime(page);
+        await prepare?.(page);
+      },
+    });
   site.publish = async (some) => {
     await write(some);
     await site.server.run(['import']);
