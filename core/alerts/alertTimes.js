@@ -6,7 +6,7 @@ import {
   spansOn,
   withTask,
 } from '../schedule/index.js';
-import { DAY, HOUR, kstDay, kstInstant } from '../time/index.js';
+import { DAY, HOUR, kstInstant } from '../time/index.js';
 
 const DAYS_AT_EACH_END = 3;
 
@@ -48,11 +48,14 @@ export function winnerMornings(segment, { hasWon }) {
 /** One whose hour is unknown alerts at 16:00, or an hour before that day's alerts of `duties`. */
 function posting({ hours, start, firstDay }, duties) {
   if (hours !== 'assumed') return start;
-  const ahead = duties
-    .flatMap((duty) => [dayBeforeFirst(duty), lastMorning(duty), lastHour(duty)])
-    .filter((at) => at !== null && kstDay(at) === firstDay)
-    .map((at) => at - HOUR);
-  return Math.max(kstInstant(firstDay), Math.min(kstInstant(firstDay, '16:00'), ...ahead));
+  const midnight = kstInstant(firstDay);
+  let at = kstInstant(firstDay, '16:00');
+  for (const duty of duties) {
+    for (const other of [dayBeforeFirst(duty), lastMorning(duty), lastHour(duty)]) {
+      if (other !== null && other >= midnight) at = Math.min(at, other - HOUR);
+    }
+  }
+  return Math.max(midnight, at);
 }
 
 export const shortlistPosting = (segment, { segments }) =>
@@ -72,7 +75,8 @@ export const secondResultAlert = (segment, { winnerAlert }) =>
   winnerAlert === 'both' && isPostedAtMidnight(segment) ? textMessage(segment) : null;
 
 // A posting matters for as long as those on it can still act on it.
-const lastChance = (day, duties) => Math.max(endOfDay(day), ...duties.map(({ over }) => over));
+const lastChance = (day, duties) =>
+  duties.reduce((last, { over }) => Math.max(last, over), endOfDay(day));
 
 export const whileOpen = ({ over }) => over;
 export const whileShortlistMatters = (segment, { segments }) =>

@@ -1,4 +1,4 @@
-import { groupedBy } from '../collections.js';
+import { groupedBy, remembering } from '../collections.js';
 import { closingDay, kstDay, kstInstant } from '../time/index.js';
 import { alertType } from './alertTypes.js';
 
@@ -12,23 +12,23 @@ export const onePerTopic = (alerts) =>
     (same) => same.at(-1),
   );
 
-const closesOn = (day, { closesAt }) =>
-  closesAt !== null && closingDay(Date.parse(closesAt)) === day;
+const closingDayOf = remembering((closesAt) => closingDay(Date.parse(closesAt)));
+
+const closesOn = (day, { closesAt }) => closesAt !== null && closingDayOf(closesAt) === day;
 
 const isLastCall = (alert) => alertType(alert).channel === 'deadline';
 
 /** Won complexes first, then those closing on `day`, then the rest. A complex's alerts stay together. */
 export function inOrderOfNeed(alerts, progress, day) {
-  const rankComplex = (own) => {
-    if (progress[own[0].complexId]?.status === 'won') return 0;
-    return own.some((alert) => closesOn(day, alert)) ? 1 : 2;
-  };
-  return Array.from(groupedBy(alerts, ({ complexId }) => complexId).values(), (own) => ({
-    own,
-    rank: rankComplex(own),
-  }))
-    .sort((a, b) => a.rank - b.rank)
-    .flatMap(({ own }) => own);
+  const won = [];
+  const closing = [];
+  const rest = [];
+  const closesThen = (alert) => closesOn(day, alert);
+  groupedBy(alerts, ({ complexId }) => complexId).forEach((own, complexId) => {
+    const hasWon = progress[complexId]?.status === 'won';
+    (hasWon ? won : own.some(closesThen) ? closing : rest).push(...own);
+  });
+  return won.concat(closing, rest);
 }
 
 /**

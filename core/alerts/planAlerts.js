@@ -1,7 +1,7 @@
 import { groupedBy, remembering } from '../collections.js';
 import { isPosting } from '../records/index.js';
 import { toSegments } from '../schedule/index.js';
-import { isFinished, isGivenUp, listSteps } from '../steps/index.js';
+import { isFinished, isGivenUp, roleFinder, stepSegments } from '../steps/index.js';
 import { DAY, kstIso } from '../time/index.js';
 import { ALERT_TYPES } from './alertTypes.js';
 
@@ -41,17 +41,24 @@ export function planStar(watchItem, segments, user, settings, now = 0) {
   if (isGivenUp(progress)) return alerts;
   const hasWon = progress?.status === 'won';
   const situation = { segments, hasWon, winnerAlert: settings.winnerAlert };
-  for (const { segment, role } of listSteps({ segments }, user, 0)) {
-    for (const type of TYPES_BY_TASK.get(segment.task)) {
-      const isOwed = type.isOwed ? type.isOwed(segment) && !isFinished(progress) : role !== 'done';
-      if (!isOwed || !isSwitchedOn(type, watchItem, settings, situation)) continue;
-      const times = type.at(segment, situation) ?? [];
-      const until = type.until(segment, situation);
-      for (const at of Array.isArray(times) ? times : [times]) {
-        if (now < at && at < until) alerts.push(toAlert(watchItem, segment, type, at, until));
-      }
-    }
+  const findRole = roleFinder(situation, user);
+
+  function add(segment, type, at) {
+    if (at === null || at <= now) return;
+    const until = type.until(segment, situation);
+    if (at < until) alerts.push(toAlert(watchItem, segment, type, at, until));
   }
+  // Not `for…of`, which is several times slower until it is optimised, and a start runs this once.
+  stepSegments(situation, user).forEach((segment) => {
+    const isToDo = findRole(segment) !== 'done';
+    TYPES_BY_TASK.get(segment.task).forEach((type) => {
+      const isOwed = type.isOwed ? type.isOwed(segment) && !isFinished(progress) : isToDo;
+      if (!isOwed || !isSwitchedOn(type, watchItem, settings, situation)) return;
+      const times = type.at(segment, situation);
+      if (Array.isArray(times)) times.forEach((at) => add(segment, type, at));
+      else add(segment, type, times);
+    });
+  });
   return alerts;
 }
 
@@ -59,7 +66,10 @@ export function planStar(watchItem, segments, user, settings, now = 0) {
 export function inFiringOrder(alerts) {
   const byInstant = groupedBy(alerts, ({ fireAt }) => fireAt);
   const sorted = [];
-  for (const fireAt of [...byInstant.keys()].sort()) sorted.push(...byInstant.get(fireAt));
+  const append = (alert) => sorted.push(alert);
+  Array.from(byInstant.keys())
+    .sort()
+    .forEach((fireAt) => byInstant.get(fireAt).forEach(append));
   return sorted;
 }
 

@@ -1,4 +1,3 @@
-import { distinct, groupedBy } from '../collections.js';
 import { APPLICATION_STAGES, UNKNOWN, isApplication, isDuty } from '../records/index.js';
 import {
   DAY,
@@ -44,7 +43,8 @@ const shortlistItem = ({ id, complexId, audience, shortlistAt, shortlistHours })
 /** When an item first opens and last closes. Its slots, then its daily hours, know best. */
 function outerBounds({ startAt, endAt }, slots, daily) {
   if (slots.length) return { start: slots[0].start, end: slots.at(-1).end };
-  const [start, end] = [Date.parse(startAt), Date.parse(endAt)];
+  const start = Date.parse(startAt);
+  const end = Date.parse(endAt);
   if (!daily) return { start, end };
   return {
     start: Math.max(start, kstInstant(kstDay(start), daily.open)),
@@ -57,8 +57,16 @@ const readSlots = ({ slots = [] }) =>
     .map((slot) => ({ start: Date.parse(slot.start), end: Date.parse(slot.end) }))
     .sort((a, b) => a.start - b.start);
 
+function audiencesOf(items) {
+  const audiences = [];
+  items.forEach(({ audience }) => {
+    if (audience && !audiences.includes(audience)) audiences.push(audience);
+  });
+  return audiences;
+}
+
 function toSegment(items) {
-  const [item] = items;
+  const item = items[0];
   const slots = readSlots(item);
   const daily = item.dailyWindowStart
     ? { open: item.dailyWindowStart, close: item.dailyWindowEnd }
@@ -67,7 +75,7 @@ function toSegment(items) {
   const lastDay = closingDay(end);
   const hours = item.hours ?? 'standard';
   const firstDay = kstDay(start);
-  const smsAt = Date.parse(item.smsAt);
+  const smsAt = item.smsAt ? Date.parse(item.smsAt) : null;
   const mayCloseAtNoon = hours === 'assumed' && item.stage === 'contract' && firstDay === lastDay;
   return {
     id: item.id,
@@ -90,14 +98,14 @@ function toSegment(items) {
     page: item.page ?? null,
     // The text message is named only where it follows the posting.
     smsAt: smsAt > start ? smsAt : null,
-    audiences: distinct(items.map(({ audience }) => audience).filter(Boolean)),
+    audiences: audiencesOf(items),
     isSplit: false,
   };
 }
 
 const continues = (earlier, later) =>
-  isDuty(later) &&
   later.stage === earlier.stage &&
+  isDuty(later) &&
   later.channel === earlier.channel &&
   String(later.audiences) === String(earlier.audiences) &&
   later.start >= earlier.end &&
@@ -133,8 +141,26 @@ function withContinuationsJoined(segments) {
   return kept;
 }
 
-const sameTimesKey = (item) =>
-  `${item.stage} ${item.startAt} ${item.endAt} ${item.dailyWindowEnd} ${item.channel}`;
+const hasSameTimes = (one, other) =>
+  one.stage === other.stage &&
+  one.startAt === other.startAt &&
+  one.endAt === other.endAt &&
+  one.dailyWindowEnd === other.dailyWindowEnd &&
+  one.channel === other.channel;
+
+/** A complex has so few items that comparing them costs less than a key for each. */
+function groupedByTimes(items) {
+  const groups = [];
+  items.forEach((item) => {
+    const group = groups.find((others) => hasSameTimes(others[0], item));
+    if (group) group.push(item);
+    else groups.push([item]);
+  });
+  return groups;
+}
+
+const isStageShared = (segment, segments) =>
+  segments.some((other) => other.stage === segment.stage && other !== segment);
 
 /**
  * One complex's items as they are drawn and alerted, in order: items of the same stage and times
@@ -143,14 +169,12 @@ const sameTimesKey = (item) =>
  */
 export function toSegments(items) {
   const shortlists = items.filter((item) => item.shortlistAt).map(shortlistItem);
-  const segments = withContinuationsJoined(
-    Array.from(groupedBy([...items, ...shortlists], sameTimesKey).values(), toSegment).sort(
-      (a, b) => a.start - b.start || stageOrder(a) - stageOrder(b),
-    ),
-  );
-  for (const segment of segments) {
-    segment.isSplit = segments.some((other) => other !== segment && other.stage === segment.stage);
-  }
+  const parts = groupedByTimes(items.concat(shortlists))
+    .map(toSegment)
+    .sort((a, b) => a.start - b.start || stageOrder(a) - stageOrder(b));
+  if (!parts.some((part) => isStageShared(part, parts))) return parts;
+  const segments = withContinuationsJoined(parts);
+  for (const segment of segments) segment.isSplit = isStageShared(segment, segments);
   return segments;
 }
 

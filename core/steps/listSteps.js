@@ -1,5 +1,6 @@
 // One complex as the list of what its user must do. The home card, the lists, the complex's page,
 // the alert plan and the calendar file all read it, so that none can disagree with another.
+import { remembering } from '../collections.js';
 import { isDuty, isPosting } from '../records/index.js';
 import { stateAt } from '../schedule/index.js';
 import { isSettled } from '../winning/index.js';
@@ -11,8 +12,9 @@ const CLOSED_GROUP = /사전\s?(청약|당첨)|이주자|철거민|협의\s?양�
 
 const isGeneral = (segment) => segment.isApplication && segment.stage !== 'special';
 
-const isForClosedGroup = ({ audiences }) =>
-  audiences.length > 0 && audiences.every((name) => CLOSED_GROUP.test(name));
+const isClosedGroup = remembering((name) => CLOSED_GROUP.test(name));
+
+const isForClosedGroup = ({ audiences }) => audiences.length > 0 && audiences.every(isClosedGroup);
 
 /** Whether a window seems to be for other people. `ownSegments` are those that the profile allows. */
 export const seemsForOthers = (segment, segments, ownSegments) =>
@@ -21,7 +23,8 @@ export const seemsForOthers = (segment, segments, ownSegments) =>
     (isForClosedGroup(segment) &&
       segments.some((other) => other.isApplication && !isForClosedGroup(other))));
 
-function roleFinder(segments, progress, ownSegments) {
+/** A function from a segment to its `role`, as `listSteps` gives it. */
+export function roleFinder({ segments }, { progress, ownSegments }) {
   if (isFinished(progress))
     return ({ payment }) => (payment && !isSettled(payment) ? 'mine' : 'done');
   if (hasResult(progress)) {
@@ -48,11 +51,24 @@ function roleFinder(segments, progress, ownSegments) {
 }
 
 function nextEdge(segment, now) {
-  if (segment.payment) return { edge: 'closes', at: segment.due };
-  if (segment.appointment) return { edge: 'begins', at: segment.start };
-  if (isPosting(segment)) return { edge: 'posted', at: segment.start };
-  if (now < segment.start) return { edge: 'opens', at: segment.start };
-  return { edge: 'closes', at: segment.due };
+  if (segment.payment) return 'closes';
+  if (segment.appointment) return 'begins';
+  if (isPosting(segment)) return 'posted';
+  return now < segment.start ? 'opens' : 'closes';
+}
+
+export function toStep(segment, role, now) {
+  const edge = nextEdge(segment, now);
+  const at = edge === 'closes' ? segment.due : segment.start;
+  return { segment, role, state: stateAt(segment, now), edge, at };
+}
+
+/** The segments of the steps, in order: the schedule's, and the user's own. */
+export function stepSegments(timeline, user) {
+  const { segments } = timeline;
+  if (!user.progress) return segments;
+  const personal = personalSegments(timeline, user);
+  return personal.length ? segments.concat(personal).sort((a, b) => a.start - b.start) : segments;
 }
 
 /**
@@ -65,14 +81,6 @@ function nextEdge(segment, now) {
  * `user` is `{progress, ownSegments, terms}`, any of which may be missing.
  */
 export function listSteps(timeline, user = {}, now) {
-  const { segments } = timeline;
-  const findRole = roleFinder(segments, user.progress, user.ownSegments);
-  const personal = user.progress ? personalSegments(timeline, user) : [];
-  const all = personal.length
-    ? [...segments, ...personal].sort((a, b) => a.start - b.start)
-    : segments;
-  return all.map((segment) => {
-    const { edge, at } = nextEdge(segment, now);
-    return { segment, role: findRole(segment), state: stateAt(segment, now), edge, at };
-  });
+  const findRole = roleFinder(timeline, user);
+  return stepSegments(timeline, user).map((segment) => toStep(segment, findRole(segment), now));
 }

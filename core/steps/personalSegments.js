@@ -38,10 +38,8 @@ export function termSegments(timeline, user) {
     : [];
 }
 
-export const personalSegments = (timeline, user) => [
-  ...(user.progress?.appointments?.map(appointmentSegment) ?? []),
-  ...termSegments(timeline, user),
-];
+export const personalSegments = (timeline, user) =>
+  (user.progress?.appointments ?? []).map(appointmentSegment).concat(termSegments(timeline, user));
 
 /** How new terms moved the user's steps that are still to come, as `changesBetween` gives it. */
 export function termMoves(timeline, progress, oldTerms, newTerms, now) {

@@ -7,6 +7,7 @@ export const APPOINTMENT_KINDS = ['contract', 'documents', 'draw'];
 export const ANSWERS = ['applied', 'notApplied', 'won', 'reserve', 'notSelected', 'signed'];
 
 const FINISHED = ['notApplied', 'notSelected', 'signed'];
+const RESULTS = ['won', 'reserve', 'notSelected', 'signed'];
 const MOST_REMEMBERED_ANSWERS = 10;
 
 const ItemIds = v.array(v.string());
@@ -78,8 +79,7 @@ export const isFinished = (progress) => FINISHED.includes(progress?.status);
 
 export const isGivenUp = (progress) => isFinished(progress) && progress.status !== 'signed';
 
-export const hasResult = (progress) =>
-  ['won', 'reserve', 'notSelected', 'signed'].includes(progress?.status);
+export const hasResult = (progress) => RESULTS.includes(progress?.status);
 
 export function withAnswer(progress, status) {
   if (status === progress.status) return progress;
@@ -104,7 +104,8 @@ export function withoutAnswer(progress) {
 
 /** A correction can add an audience to an unticked window. That window then alerts again. */
 export const isMuted = (segment, progress) =>
-  segment.items.every(({ id }) => progress?.mutedItemIds?.includes(id));
+  progress?.mutedItemIds?.length > 0 &&
+  segment.items.every(({ id }) => progress.mutedItemIds.includes(id));
 
 export const isClaimed = (segment, progress) =>
   segment.items.some(({ id }) => progress?.claimedItemIds?.includes(id));

@@ -2,47 +2,52 @@
 import { isPosting } from '../records/index.js';
 import { kstDay } from '../time/index.js';
 import { isOutsidePeriod } from './appointments.js';
-import { listSteps } from './listSteps.js';
+import { roleFinder, stepSegments, toStep } from './listSteps.js';
 
 const [CLOSES_TODAY, MAY_STILL_BE_OPEN, LATER] = [0, 1, 2];
 
-function pressure({ segment }, now) {
-  if (isPosting(segment) || segment.lastDay !== kstDay(now)) return LATER;
+function pressure(segment, today, now) {
+  if (segment.lastDay !== today || isPosting(segment)) return LATER;
   return now < segment.due ? CLOSES_TODAY : MAY_STILL_BE_OPEN;
 }
 
-const hasBegun = ({ state }) => state !== 'upcoming';
-
 /** An application can close on the very day of its result, and must be finished first. */
-const awaitsApplication = ({ segment }, applications) =>
-  isPosting(segment) && applications.some((other) => other.segment.lastDay <= segment.firstDay);
+const awaitsApplication = (segment, live) =>
+  isPosting(segment) &&
+  live.some((other) => other.isApplication && other.lastDay <= segment.firstDay);
 
-function chooseStep(live, now) {
-  const applications = live.filter(({ segment }) => segment.isApplication);
-  const isApplying = applications.some(hasBegun);
-  const candidates = isApplying
-    ? applications
-    : live.filter((step) => !awaitsApplication(step, applications));
-  // A duty counts by its deadline, so that an appointment within its period comes before it.
-  const instant = ({ segment, at }) =>
-    isPosting(segment) || (segment.isApplication && !isApplying) ? at : segment.due;
-  const order = (step) => (pressure(step, now) === LATER ? instant(step) : step.segment.due);
-  return candidates.reduce((best, step) =>
-    (pressure(step, now) - pressure(best, now) || order(step) - order(best)) < 0 ? step : best,
-  );
+/** A duty counts by its deadline, so that an appointment within its period comes before it. */
+const countsByStart = (segment, isApplying) =>
+  segment.isApplication ? !isApplying : isPosting(segment);
+
+/** Once an application has begun, only applications are in the running. */
+function chooseSegment(live, today, now) {
+  const isApplying = live.some(({ isApplication, start }) => isApplication && now >= start);
+  let best = null;
+  let bestPressure = Infinity;
+  let bestAt = Infinity;
+  for (const segment of live) {
+    if (isApplying && !segment.isApplication) continue;
+    const own = pressure(segment, today, now);
+    const at = own === LATER && countsByStart(segment, isApplying) ? segment.start : segment.due;
+    const isSooner = own < bestPressure || (own === bestPressure && at < bestAt);
+    if (!isSooner || awaitsApplication(segment, live)) continue;
+    best = segment;
+    bestPressure = own;
+    bestAt = at;
+  }
+  return best;
 }
 
 /** What has come between the user and an appointment or payment: `cancelled`, `outside` its period, or null. */
 function findHitch({ complex, segments }, live) {
-  const booked = live.filter(({ segment }) => segment.appointment || segment.payment);
-  if (!booked.length) return null;
+  if (!live.some(({ appointment, payment }) => appointment || payment)) return null;
   if (complex.status === 'cancelled') return { kind: 'cancelled' };
-  const stray = booked.find(
-    ({ segment }) =>
-      segment.appointment && isOutsidePeriod(segments, segment.appointment.kind, segment.start),
+  const stray = live.find(
+    ({ appointment, start }) => appointment && isOutsidePeriod(segments, appointment.kind, start),
   );
   if (!stray) return null;
-  const periods = segments.filter(({ stage }) => stage === stray.segment.appointment.kind);
+  const periods = segments.filter(({ stage }) => stage === stray.appointment.kind);
   return { kind: 'outside', periods };
 }
 
@@ -50,22 +55,29 @@ function findHitch({ complex, segments }, live) {
  * The step that needs the user next, or null when none is left. `user` is as for `listSteps`. It
  * gains `alsoToday`, the user's other steps that close today, and `hitch`, which is shown above it.
  */
-export function findTurn(timeline, user, now) {
-  const live = listSteps(timeline, user, now).filter(
-    ({ role, state }) => role === 'mine' && state !== 'ended',
+export function findTurn(timeline, user = {}, now) {
+  const findRole = roleFinder(timeline, user);
+  const live = stepSegments(timeline, user).filter(
+    (segment) => now < segment.over && findRole(segment) === 'mine',
   );
   if (!live.length) return null;
-  const step = chooseStep(live, now);
+  const today = kstDay(now);
+  const segment = chooseSegment(live, today, now);
   // A spread here would double the time that Search takes to order its results.
-  const { segment, role, state, edge, at } = step;
+  const { role, state, edge, at } = toStep(segment, 'mine', now);
+  const alsoToday = [];
+  for (const other of live) {
+    if (other === segment || pressure(other, today, now) === LATER) continue;
+    alsoToday.push(toStep(other, role, now));
+  }
   return {
     segment,
     role,
     state,
     edge,
     at,
-    pressure: pressure(step, now),
-    alsoToday: live.filter((other) => other !== step && pressure(other, now) !== LATER),
+    pressure: pressure(segment, today, now),
+    alsoToday,
     hitch: findHitch(timeline, live),
   };
 }

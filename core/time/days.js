@@ -18,8 +18,13 @@ export const addDays = (day, count) => kstDay(kstInstant(day) + count * DAY);
 export const daysBetween = (from, to) => (kstInstant(to) - kstInstant(from)) / DAY;
 
 /** Every day from `from` to `to`, both included. */
-export const eachDay = (from, to) =>
-  Array.from({ length: daysBetween(from, to) + 1 }, (_, index) => addDays(from, index));
+export function eachDay(from, to) {
+  const days = [];
+  for (let at = kstInstant(from), last = kstInstant(to); at <= last; at += DAY) {
+    days.push(kstDay(at));
+  }
+  return days;
+}
 
 /** 0 is Sunday. */
 export const weekdayOf = (day) => new Date(kstInstant(day) + DAY / 2).getUTCDay();
