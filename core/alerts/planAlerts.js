@@ -34,11 +34,10 @@ function toAlert({ id: watchItemId, complexId }, segment, type, at, until) {
   };
 }
 
-/** The alerts after `now` that one star is owed, in no order. `user` is `{progress, terms}`. */
-export function planStar(watchItem, segments, user, settings, now = 0) {
+/** Calls `visit(segment, type, at, until)` for each alert after `now` that one star is owed. */
+export function eachOwedAlert({ watchItem, segments, user, settings, now }, visit) {
   const { progress } = user;
-  const alerts = [];
-  if (isGivenUp(progress)) return alerts;
+  if (isGivenUp(progress)) return;
   const hasWon = progress?.status === 'won';
   const situation = { segments, hasWon, winnerAlert: settings.winnerAlert };
   const findRole = roleFinder(situation, user);
@@ -46,7 +45,7 @@ export function planStar(watchItem, segments, user, settings, now = 0) {
   function add(segment, type, at) {
     if (at === null || at <= now) return;
     const until = type.until(segment, situation);
-    if (at < until) alerts.push(toAlert(watchItem, segment, type, at, until));
+    if (at < until) visit(segment, type, at, until);
   }
   // Not `for…of`, which is several times slower until it is optimised, and a start runs this once.
   stepSegments(situation, user).forEach((segment) => {
@@ -59,6 +58,14 @@ export function planStar(watchItem, segments, user, settings, now = 0) {
       else add(segment, type, times);
     });
   });
+}
+
+/** The alerts after `now` that one star is owed, in no order. `user` is `{progress, terms}`. */
+export function planStar(watchItem, segments, user, settings, now = 0) {
+  const alerts = [];
+  eachOwedAlert({ watchItem, segments, user, settings, now }, (segment, type, at, until) =>
+    alerts.push(toAlert(watchItem, segment, type, at, until)),
+  );
   return alerts;
 }
 

@@ -1,69 +1,61 @@
-import { planAlerts } from '../alerts/index.js';
-import { distinct, groupedBy } from '../collections.js';
+import { eachOwedAlert } from '../alerts/index.js';
+import { distinct } from '../collections.js';
 import { isPosting } from '../records/index.js';
 import { foldDays, openDays, spansOn } from '../schedule/index.js';
 import { NO_PROGRESS, listSteps } from '../steps/index.js';
-import { DAY, kstDay, kstInstant, kstTime } from '../time/index.js';
+import { kstDay, kstInstant, kstTime } from '../time/index.js';
 import { WATCH_EVENTS } from '../watch/index.js';
-import { describeTiming, segmentNotes, stageLabel } from '../words/index.js';
+import { describeFromAfar, segmentNotes, stageLabel } from '../words/index.js';
 
 const capitalised = (text) => text[0].toUpperCase() + text.slice(1);
 
-/** Each daily window or slot, numbered. What stays open overnight is one window. */
+/** Each daily window or slot. What stays open overnight is one window. */
 function openWindows(segment) {
-  const { daily, slots, start, end } = segment;
-  const byDay = () => openDays(segment).flatMap((day) => spansOn(segment, day));
-  const windows = slots.length ? slots : daily ? byDay() : [{ start, end }];
-  return windows.map((window, index) => ({ ...window, number: index + 1 }));
+  if (segment.slots.length) return segment.slots;
+  if (!segment.daily) return [segment];
+  return [].concat(...openDays(segment).map((day) => spansOn(segment, day)));
+}
+
+/** `{windows, hidden}`: those that get an event, numbered among all, and how many days were folded. */
+function shownWindows(segment, now) {
+  const all = openWindows(segment).map(({ start, end }, at) => ({ start, end, number: at + 1 }));
+  const folded = segment.daily && all.length > 1 && foldDays(segment, kstDay(now));
+  if (!folded?.hidden) return { windows: all, hidden: 0 };
+  const shown = folded.leading.concat(folded.last);
+  return {
+    windows: all.filter(({ start }) => shown.includes(kstDay(start))),
+    hidden: folded.hidden,
+  };
 }
 
 /** The window that an alert warns of. A day-before alert looks past the day on which it rings. */
-function windowFor(windows, { fireAt, offset }) {
-  const at = Date.parse(fireAt);
+function windowFor(windows, { at, offset }) {
   const after = offset === 'dayBefore' ? kstInstant(kstDay(at), '24:00') : at;
   return windows.find(({ start, end }) => end > after || start === after);
 }
 
-function segmentEvents(words, segment, star, alerts, now) {
+function listNotes(words, segment, star, hiddenDays) {
   const { t, format } = words;
-  const { leading, hidden, last } = foldDays(segment, kstDay(now));
-  const shown = [...leading, ...last];
-  const isFolded = hidden > 0 && segment.daily !== null;
-  const windows = openWindows(segment).filter(
-    ({ start }) => !isFolded || shown.includes(kstDay(start)),
-  );
-  const alertsByWindow = groupedBy(alerts, (alert) => windowFor(windows, alert));
-  // A file is read on any day, so it is worded as from well before the step.
-  const { closes, when } = describeTiming(words, segment, segment.start - 7 * DAY, 'dated');
   const isAssumedWindow = segment.hours === 'assumed' && !isPosting(segment);
-  const notes = [
-    capitalised(closes ?? when),
+  return [
+    capitalised(describeFromAfar(words, segment)),
     isAssumedWindow && t('calendarFile.assumedWindow', { hours: format.hours(segment) }),
-    isFolded && t('calendarFile.folded', { count: hidden }),
-    ...segmentNotes(words, segment, star, 0),
-  ];
-  // Only a schedule item's id names its complex.
-  const ownerPrefix = segment.appointment || segment.payment ? `${star.timeline.complex.id}:` : '';
-  return windows.map((window) => ({
-    // Numbered, not dated, so that a calendar moves the event when its date is corrected.
-    key: `${ownerPrefix}${segment.id}:${window.number}`,
-    start: window.start,
-    end: window.end,
-    notes,
-    alarms: distinct(alertsByWindow.get(window)?.map(({ fireAt }) => Date.parse(fireAt))),
-  }));
+    hiddenDays > 0 && t('calendarFile.folded', { count: hiddenDays }),
+  ].concat(segmentNotes(words, segment, star, 0));
 }
 
+const EVERY_SWITCH = { enabledEvents: WATCH_EVENTS };
+
 /** Every alert that the steps can give, past ones included: a calendar has switches of its own. */
-const everyAlert = ({ complex: { id }, items }, { progress, terms }, winnerAlert) =>
-  planAlerts({
-    watchItems: [{ id, complexId: id, enabledEvents: WATCH_EVENTS }],
-    schedule: items,
-    settings: { dayBeforeOn: true, atEndOn: true, winnerAlert },
-    progress: { [id]: progress },
-    terms: terms ? [terms] : [],
-    now: 0,
-  });
+function everyAlert({ segments }, user, winnerAlert) {
+  const alerts = [];
+  const settings = { dayBeforeOn: true, atEndOn: true, winnerAlert };
+  eachOwedAlert(
+    { watchItem: EVERY_SWITCH, segments, user, settings, now: 0 },
+    (segment, type, at) => alerts.push({ segmentId: segment.id, offset: type.offset, at }),
+  );
+  return alerts.sort((a, b) => a.at - b.at);
+}
 
 /**
  * The events for one complex's steps, as `writeCalendar` takes them. `isWanted(step)` chooses among
@@ -92,25 +84,38 @@ export function listEvents(words, timeline, options) {
     complex.announcementUrl,
   ];
   const alerts = isCancelled ? [] : everyAlert(timeline, { progress, terms }, winnerAlert);
-  return listSteps(timeline, { progress, terms }, now)
+  const events = [];
+
+  function addEvents({ segment }) {
+    const caveat = segment.hours === 'assumed' && t('calendarFile.assumed');
+    const summary = [title, stageLabel(words, segment, complex), caveat]
+      .filter(Boolean)
+      .join(' · ');
+    const { windows, hidden } = shownWindows(segment, now);
+    const notes = listNotes(words, segment, { timeline, progress }, hidden)
+      .concat(footer)
+      .filter(Boolean);
+    const own = alerts.filter(({ segmentId }) => segmentId === segment.id);
+    // Only a schedule item's id names its complex.
+    const ownerPrefix = segment.appointment || segment.payment ? `${complex.id}:` : '';
+    for (const window of windows) {
+      const ringing = own.filter((alert) => windowFor(windows, alert) === window);
+      events.push({
+        // Numbered, not dated, so that a calendar moves the event when its date is corrected.
+        key: `${ownerPrefix}${segment.id}:${window.number}`,
+        start: window.start,
+        end: window.end,
+        notes,
+        alarms: distinct(ringing.map(({ at }) => at)),
+        summary,
+        stamp,
+        revision,
+        isCancelled,
+      });
+    }
+  }
+  listSteps(timeline, { progress, terms }, now)
     .filter((step) => step.role !== 'done' && isWanted(step))
-    .flatMap(({ segment }) => {
-      const caveat = segment.hours === 'assumed' && t('calendarFile.assumed');
-      const label = stageLabel(words, segment, complex);
-      const summary = [title, label, caveat].filter(Boolean).join(' · ');
-      const own = alerts.filter(({ segmentId }) => segmentId === segment.id);
-      return segmentEvents(words, segment, { timeline, progress }, own, now).map(
-        ({ key, start, end, notes, alarms }) => ({
-          key,
-          start,
-          end,
-          notes: [...notes, ...footer].filter(Boolean),
-          alarms,
-          summary,
-          stamp,
-          revision,
-          isCancelled,
-        }),
-      );
-    });
+    .forEach(addEvents);
+  return events;
 }

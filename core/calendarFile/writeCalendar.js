@@ -1,5 +1,6 @@
 import ICAL from 'ical.js';
 import { remembering } from '../collections.js';
+import { DAY } from '../time/index.js';
 
 const REFRESH_EVERY = 'PT1H';
 const LINE_END = '\r\n';
@@ -8,47 +9,58 @@ const LINE_END = '\r\n';
 ICAL.foldLength = 74;
 
 const text = (name, value) => [name, {}, 'text', value.replace(/\r\n?/g, '\n')];
-const textLine = (name, value) => ICAL.stringify.property(text(name, value));
+const textLine = (name, value) => ICAL.stringify.property(text(name, value)) + LINE_END;
 
 // Written in UTC, which every calendar reads without a table of zones.
-const inUtc = remembering((at) => new Date(at).toISOString().replace(/[-:]|\.\d+/g, ''));
+const dayInUtc = remembering((days) =>
+  new Date(days * DAY).toISOString().slice(0, 11).replaceAll('-', ''),
+);
+const clockInUtc = remembering((ms) =>
+  new Date(ms).toISOString().slice(11, 19).replaceAll(':', ''),
+);
+
+function inUtc(at) {
+  const days = Math.floor(at / DAY);
+  return `${dayInUtc(days)}${clockInUtc(at - days * DAY)}Z`;
+}
+
 const asDuration = remembering((length) => ICAL.Duration.fromSeconds(length / 1000).toString());
 
-const lines = (...all) => all.filter(Boolean).join(LINE_END);
+// A key may hold an issuer's name for a group. Encoding leaves nothing in it to escape.
+const uidLine = (key) =>
+  ICAL.helpers.foldline(`UID:${encodeURIComponent(key).replaceAll('%3A', ':')}@aptcal`) + LINE_END;
+
+/** The lines of text in an event and in its alarms. */
+const writeTexts = ({ summary, notes }) => ({
+  summary,
+  notes,
+  ofEvent: textLine('summary', summary) + textLine('description', notes.join('\n')),
+  ofAlarm: textLine('description', `${summary}\n${notes[0]}`),
+});
+
+function writeEvent({ key, revision, stamp, start, end, alarms, isCancelled }, texts) {
+  const withAlarm = (written, at) =>
+    `${written}BEGIN:VALARM\r\nACTION:DISPLAY\r\nTRIGGER:${asDuration(at - start)}\r\n` +
+    `${texts.ofAlarm}END:VALARM\r\n`;
+  return (
+    `BEGIN:VEVENT\r\n${uidLine(key)}SEQUENCE:${revision}\r\n` +
+    `DTSTAMP:${inUtc(stamp)}\r\nDTSTART:${inUtc(start)}\r\n` +
+    (end > start ? `DTEND:${inUtc(end)}\r\n` : '') +
+    `${texts.ofEvent}STATUS:${isCancelled ? 'CANCELLED' : 'CONFIRMED'}\r\nTRANSP:TRANSPARENT\r\n` +
+    `${alarms.reduce(withAlarm, '')}END:VEVENT\r\n`
+  );
+}
 
 /** The events of `listEvents` as text. The texts of several lists can be joined. */
 export function writeEvents(events) {
-  // Folding is the slow part, and the windows and alarms of one stage all say the same.
-  const summaryLine = remembering((value) => textLine('summary', value));
-  const descriptionLine = remembering((value) => textLine('description', value));
-
-  function writeEvent({ key, revision, stamp, start, end, summary, notes, alarms, isCancelled }) {
-    const alarmText = alarms.length > 0 && descriptionLine(`${summary}\n${notes[0]}`);
-    const writeAlarm = (at) =>
-      lines(
-        'BEGIN:VALARM',
-        'ACTION:DISPLAY',
-        `TRIGGER:${asDuration(at - start)}`,
-        alarmText,
-        'END:VALARM',
-      );
-    return lines(
-      'BEGIN:VEVENT',
-      // A key may hold an issuer's name for a group.
-      textLine('uid', `${key.split(':').map(encodeURIComponent).join(':')}@aptcal`),
-      `SEQUENCE:${revision}`,
-      `DTSTAMP:${inUtc(stamp)}`,
-      `DTSTART:${inUtc(start)}`,
-      end > start && `DTEND:${inUtc(end)}`,
-      summaryLine(summary),
-      descriptionLine(notes.join('\n')),
-      `STATUS:${isCancelled ? 'CANCELLED' : 'CONFIRMED'}`,
-      'TRANSP:TRANSPARENT',
-      ...alarms.map(writeAlarm),
-      'END:VEVENT',
-    );
+  let texts = {};
+  let written = '';
+  for (const event of events) {
+    // Folding is the slow part, and the windows of one stage all say the same.
+    if (event.notes !== texts.notes || event.summary !== texts.summary) texts = writeTexts(event);
+    written += writeEvent(event, texts);
   }
-  return events.map((event) => writeEvent(event) + LINE_END).join('');
+  return written;
 }
 
 // A calendar must hold a component, so an empty one holds its zone.

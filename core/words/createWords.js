@@ -1,5 +1,4 @@
 import { createInstance } from 'i18next';
-import { remembering } from '../collections.js';
 import calendarFile from './strings/calendarFile.js';
 import duty from './strings/duty.js';
 import message from './strings/message.js';
@@ -9,6 +8,7 @@ import schedule from './strings/schedule.js';
 import time from './strings/time.js';
 import * as winning from './strings/winning.js';
 import { timeFormats } from './timeFormats.js';
+import { createTranslator } from './translator.js';
 
 export const LANGUAGES = ['ko', 'en'];
 
@@ -29,13 +29,8 @@ export function createWords(language, { areas, isInKorea = () => false } = {}) {
     fallbackLng: false,
     initAsync: false,
     resources: { [language]: { translation } },
-    // Strings are only ever shown as text, never as HTML.
-    interpolation: { escapeValue: false },
   });
-  // Rows ask for the same few phrases again and again.
-  const plain = remembering((key) => i18n.t(key));
-  const filled = remembering((call) => i18n.t(...JSON.parse(call)));
-  const t = (key, values) => (values ? filled(JSON.stringify([key, values])) : plain(key));
+  const t = createTranslator(i18n);
 
   const portable = { language, t, format: timeFormats(t, () => false) };
   return { language, t, format: timeFormats(t, isInKorea), i18n, portable };

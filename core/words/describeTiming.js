@@ -91,14 +91,17 @@ function appointmentTiming(words, say, { start, firstDay, appointment }, now) {
 
 function statedTiming(words, say, { start, due, firstDay, lastDay }, now) {
   const { t, format } = words;
+  const { countdown, countdownTo } =
+    now < start
+      ? counting(words, 'opens', now, start)
+      : counting(words, 'closes', now, due, lastDay);
   return {
     opening: t('schedule.opens', { when: say.when(firstDay, kstTime(start)) }),
-    closing: (when) => t('schedule.closes', { when }),
     deadline: say.when(lastDay, closingTime(due)),
-    ...(now < start
-      ? counting(words, 'opens', now, start)
-      : counting(words, 'closes', now, due, lastDay)),
+    countdown,
+    countdownTo,
     timeLeft: t('schedule.timeLeft', { time: format.duration(due - now) }),
+    caution: null,
   };
 }
 
@@ -107,15 +110,16 @@ function assumedTiming(words, say, { start, due, firstDay, lastDay }, now) {
   const today = kstDay(now);
   const toClosing =
     lastDay === today ? inWords(t('schedule.lastDay')) : counting(words, 'closes', now, due);
-  const toOpening =
+  const toOpening = () =>
     firstDay === today
       ? inWords(t('schedule.today'), t('schedule.countdown.opens.today'))
       : counting(words, 'opens', now, start);
+  const { countdown, countdownTo } = now < start ? toOpening() : toClosing;
   return {
     opening: t('schedule.opensSometime', { day: say.day(firstDay) }),
-    closing: (when) => (now >= due ? t('schedule.mayBeOpen') : t('schedule.mayClose', { when })),
     deadline: say.day(lastDay),
-    ...(now < start ? toOpening : toClosing),
+    countdown,
+    countdownTo,
     timeLeft: toClosing.countdown,
     caution:
       now >= due
@@ -124,19 +128,32 @@ function assumedTiming(words, say, { start, due, firstDay, lastDay }, now) {
   };
 }
 
+function closingAt({ t }, { hours, due }, now, when) {
+  if (hours !== 'assumed') return t('schedule.closes', { when });
+  return now >= due ? t('schedule.mayBeOpen') : t('schedule.mayClose', { when });
+}
+
+const closing = (words, say, segment, now) =>
+  closingAt(words, segment, now, say.when(segment.lastDay, closingTime(segment.due)));
+
 function windowTiming(words, say, segment, now) {
   const { start, due, over, firstDay, lastDay } = segment;
   const describe = segment.hours === 'assumed' ? assumedTiming : statedTiming;
-  const { opening, closing, ...timing } = describe(words, say, segment, now);
+  const timing = describe(words, say, segment, now);
+  const { opening, deadline, countdown, countdownTo, timeLeft, caution } = timing;
   if (now >= over) {
-    const { deadline } = timing;
     const when = words.t('schedule.closed', { when: deadline });
     return { when, closes: when, deadline, ...inWords(words.t('schedule.over')) };
   }
-  const closes = closing(say.when(lastDay, closingTime(due)));
-  const closesThen = firstDay === lastDay ? closing(say.clock(closingTime(due))) : closes;
+  const closes = closing(words, say, segment, now);
+  const closesThen =
+    firstDay === lastDay ? closingAt(words, segment, now, say.clock(closingTime(due))) : closes;
   return {
-    ...timing,
+    deadline,
+    countdown,
+    countdownTo,
+    timeLeft,
+    caution,
     when: now < start ? opening : closes,
     closes,
     sentence: now <= start ? `${opening}, ${closesThen}` : closes,
@@ -162,4 +179,14 @@ export function describeTiming(words, segment, now, style = 'relative') {
   const describe = chooseTiming(segment);
   const timing = describe(words, say, segment, now, style);
   return { sentence: timing.when, isUrgent: false, caution: null, ...timing };
+}
+
+/** A window's closing, or another step's time, for text that is read on any day: as from well before. */
+export function describeFromAfar(words, segment) {
+  const now = segment.start - 7 * DAY;
+  const say = STYLES.dated(words.format);
+  const describe = chooseTiming(segment);
+  return describe === windowTiming
+    ? closing(words, say, segment, now)
+    : describe(words, say, segment, now).when;
 }

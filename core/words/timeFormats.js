@@ -31,7 +31,9 @@ export function timeFormats(t, isInKorea) {
   const day = dayWriter('time.day');
   const shortDay = dayWriter('time.shortDay');
   const tomorrow = dayWriter('time.tomorrow');
-  const dayWithYear = (value) => t('time.withYear', { year: yearOf(value), day: day(value) });
+  const dayWithYear = remembering((value) =>
+    t('time.withYear', { year: yearOf(value), day: day(value) }),
+  );
   const zoned = (text) => (isInKorea() ? text : `${text} KST`);
 
   /** Periods run up to 607 days, so a far day in another year than `today` says which. */
@@ -56,12 +58,12 @@ export function timeFormats(t, isInKorea) {
 
   /** Rounded down, so that it never promises more time than there is. */
   function duration(length) {
-    const [days, hours, minutes] = Object.entries({
-      days: length / DAY,
-      hours: (length % DAY) / HOUR,
-      minutes: (length % HOUR) / MINUTE,
-    }).map(([unit, count]) => count >= 1 && t(`time.${unit}`, { count: Math.floor(count) }));
-    const parts = days ? [days, hours] : [hours, minutes];
+    const part = (key, count) => count >= 1 && t(key, { count: Math.floor(count) });
+    const hours = part('time.hours', (length % DAY) / HOUR);
+    const parts =
+      length >= DAY
+        ? [part('time.days', length / DAY), hours]
+        : [hours, part('time.minutes', (length % HOUR) / MINUTE)];
     return parts.filter(Boolean).join(' ') || t('time.minutes', { count: 0 });
   }
 

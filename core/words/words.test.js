@@ -138,3 +138,24 @@ test('a winner is given no hour that is only assumed, and is never told that the
   assert.equal(dutyAt('28 00:00').title, 'The contract period has ended');
   assert.doesNotMatch(dutyAt('28 00:00').text, /miss/i);
 });
+
+test('a template is filled as i18next itself would fill it', () => {
+  const areas = {
+    own: { en: { homes: '{{count}} homes in {{place}}', homes_one: 'A home in {{place}}' } },
+  };
+  const { t, i18n } = createWords('en', { areas });
+  const calls = [
+    ['own.homes', { count: 2, place: '서울' }],
+    ['own.homes', { count: 1, place: '{{count}} $t(own.homes) $&' }],
+    ['own.homes', { count: 0, place: null }],
+    ['own.homes', { count: 3 }],
+    ['own.homes', { count: 2, place: '부산', defaultValue: 'unused' }],
+    ['own.missing', { defaultValue: '' }],
+    ['own.missing', { defaultValue: 'another' }],
+    ['own.missing', { count: 1 }],
+  ];
+  const asGiven = { interpolation: { escapeValue: false } };
+  for (const [key, values] of calls) {
+    assert.equal(t(key, values), i18n.t(key, { ...values, ...asGiven }));
+  }
+});
