@@ -6,7 +6,7 @@ import { tooManyWaiting } from './errors.js';
  * Makes the requests of `scope` queue, for routes that keep the thread busy. However many arrive
  * together, only `atOnce` are worked on, and other routes are answered between them.
  */
-export function takeTurns(scope, { atOnce = 2, mostWaiting = 1000 } = {}) {
+export function takeTurns(scope, { atOnce = 4, mostWaiting = 1000 } = {}) {
   const inTurn = pLimit(atOnce);
   scope.decorateRequest('endTurn', null);
 

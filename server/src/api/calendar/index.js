@@ -16,7 +16,7 @@ const MOST_EVENTS = 3000;
 const WORDS = Object.fromEntries(LANGUAGES.map((language) => [language, createWords(language)]));
 
 async function byIds(content, ids) {
-  const bundles = await selectByIds(content, ids);
+  const bundles = await selectByIds(content, ids, 'unserved');
   // An empty file would wipe a subscribed calendar.
   if (!bundles.length) throw new ApiError(404, 'complex_not_found', 'No complex has that id.');
   return { bundles, stages: 'all', name: bundles.length === 1 ? bundles[0].id : 'aptcal' };

@@ -38,9 +38,9 @@ export function createSectionWriter() {
   });
 
   return async function sectionOf(bundle, { stages, words, now }) {
-    const { parts, items, revision } = bundle;
+    const { id, stamp, revision } = bundle;
     // All that the text depends on. The day decides how a long period is folded.
-    const key = `${stages} ${words.language} ${kstDay(now)} ${revision} ${parts.complexes.digest} ${items?.digest}`;
+    const key = `${stages} ${words.language} ${kstDay(now)} ${id} ${revision} ${stamp}`;
     if (sections.has(key)) return sections.get(key);
 
     const events = LISTERS[stages](words, bundle, now);

@@ -1,9 +1,9 @@
 // The complexes that ended too long ago to be kept in memory, read from the database when asked for.
-import { and, gte, inArray, lte, or, sql } from 'drizzle-orm';
+import { and, gte, lte, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import { complexes } from '../../db/schema/content.js';
 import { databaseUnavailable } from '../errors.js';
-import { CONSISTENT_READ, inPages, readBundles } from './bundles.js';
+import { idArray, inPages, readBundles } from './bundles.js';
 
 const CACHE_BYTES = 32 * 2 ** 20;
 // About what an entry's key, digests and objects take.
@@ -18,9 +18,13 @@ const sizeOf = ({ bundle }) =>
   );
 
 /** A Map from each of the `ids` that is a complex, or an alias of one, to its bundle. */
-async function readByAnyId(db, ids, options) {
-  const isAlias = sql`${complexes.record} -> 'aliases' ?| string_to_array(${ids.join()}, ',')`;
-  const bundles = await readBundles(db, or(inArray(complexes.id, ids), isAlias), options);
+async function readByAnyId(db, ids, form) {
+  const asked = idArray(ids);
+  const bundles = await readBundles(
+    db,
+    sql`id = any(${asked}) or record -> 'aliases' ?| ${asked}`,
+    form,
+  );
   return new Map([
     ...bundles.flatMap((bundle) => bundle.aliases.map((alias) => [alias, bundle])),
     ...bundles.map((bundle) => [bundle.id, bundle]),
@@ -39,23 +43,34 @@ export function openArchive(db, isReachable) {
     return db;
   }
 
+  // An app asks several routes for the same ids at once.
+  const underWay = new Map();
+  function readOnce(key, read) {
+    if (!underWay.has(key))
+      underWay.set(
+        key,
+        read().finally(() => underWay.delete(key)),
+      );
+    return underWay.get(key);
+  }
+
   /** The bundles of those `ids` that the database knows. Each must have the form of an id. */
-  async function findBundles(ids, options) {
-    const keyOf = (id) => `${options.withDetails} ${id}`;
+  async function findBundles(ids, form) {
+    const keyOf = (id) => `${form} ${id}`;
     const [found, unread] = [[], []];
     for (const id of ids) {
       const entry = cache.get(keyOf(id));
       if (entry) found.push(entry.bundle);
       else unread.push(id);
     }
-    const fresh = await inPages(unread, async (page) => {
-      const read = (client) => readByAnyId(client, page, options);
-      const bundles = await (options.withDetails
-        ? reach().transaction(read, CONSISTENT_READ)
-        : read(reach()));
-      for (const id of page) cache.set(keyOf(id), { bundle: bundles.get(id) });
-      return page.map((id) => bundles.get(id));
-    });
+    if (!unread.length) return found.filter(Boolean);
+    const fresh = await readOnce(`${form} ${unread}`, () =>
+      inPages(unread, async (page) => {
+        const bundles = await readByAnyId(reach(), page, form);
+        for (const id of page) cache.set(keyOf(id), { bundle: bundles.get(id) });
+        return page.map((id) => bundles.get(id));
+      }),
+    );
     return [...found, ...fresh].filter(Boolean);
   }
 

@@ -89,6 +89,29 @@ test('what was read is remembered until the content changes', async () => {
   assert.deepEqual([served.length, served[0].name], [2, '새 이름']);
 });
 
+test('routes that ask for one ended complex together share one read', async () => {
+  const usesFor = async (routes) => {
+    const { get, line } = await open();
+    const { uses } = line;
+    const replies = await Promise.all(routes.map((route) => get(`/${route}?complexId=lh-old`)));
+    assert.ok(replies.every((reply) => reply.json().length > 0));
+    return line.uses - uses;
+  };
+  assert.equal(
+    await usesFor(['complexes', 'schedule', 'past-results']),
+    await usesFor(['complexes']),
+  );
+});
+
+test('an ended complex’s calendar follows a correction', async () => {
+  const { get, content } = await open();
+  const read = async () => (await get('/calendar.ics?complexId=lh-old')).body;
+  assert.doesNotMatch(await read(), /새 이름/);
+  await publish(db, [on('2021-03-02', 'lh-old', { name: '새 이름' })]);
+  await content.refresh();
+  assert.match(await read(), /새 이름/);
+});
+
 test('a complex whose dates move across the edge of memory is served once meanwhile', async () => {
   const { get } = await open();
   await publish(db, [on('2027-01-08', 'lh-old'), on('2021-03-02', 'lh-open')]);

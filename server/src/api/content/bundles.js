@@ -1,14 +1,12 @@
 // A bundle is what is served of one complex, already serialised.
 import { hash } from 'node:crypto';
-import { getTableColumns, inArray, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import pLimit from 'p-limit';
-import { groupedBy } from '#core';
 import { inBatches } from '../../batches.js';
 import { complexes, details } from '../../db/schema/content.js';
 
 // Small enough that handling one never keeps a request waiting.
 export const PAGE_SIZE = 50;
-export const CONSISTENT_READ = { isolationLevel: 'repeatable read', accessMode: 'read only' };
 
 /** Two at a time, so that the database reads one page while the last is serialised. */
 export const inPages = async (ids, read) =>
@@ -33,35 +31,56 @@ export const sortedById = (bundles) => bundles.toSorted((a, b) => (a.id < b.id ?
 export const complexStamp = sql`xmin::text`;
 export const detailStamp = sql`kind || xmin::text`;
 
-function toBundle(row, detailRows = []) {
+function toBundle(row) {
   const { id, record, schedule, firstDay, lastDay, revision } = row;
-  const stamp = [row, ...detailRows]
-    .map((each) => each.stamp)
-    .sort()
-    .join();
   const items = serialise(schedule);
   const parts = {
     complexes: serialise([record]),
     schedule: record.status === 'cancelled' ? null : items,
   };
-  for (const { kind, records } of detailRows) parts[kind] = serialise(records);
+  const stamps = [row.stamp];
+  for (const [kind, stamp, records] of row.details ?? []) {
+    parts[kind] = serialise(records);
+    stamps.push(stamp);
+  }
   const { aliases, noticeDate } = record;
+  const stamp = stamps.sort().join();
   return { id, stamp, firstDay, lastDay, noticeDate, revision, aliases, items, parts };
 }
 
-/** Those of the complexes that meet `condition`. Without details, they have only two `parts`. */
-export async function readBundles(db, condition, { withDetails }) {
-  const { unitTypes, ...served } = getTableColumns(complexes);
-  const rows = await db
-    .select({ ...served, stamp: complexStamp })
-    .from(complexes)
-    .where(condition);
-  if (!withDetails) return rows.map((row) => toBundle(row));
-  const ids = rows.map(({ id }) => id);
-  const detailRows = await db
-    .select({ ...getTableColumns(details), stamp: detailStamp })
-    .from(details)
-    .where(inArray(details.complexId, ids));
-  const detailsById = groupedBy(detailRows, ({ complexId }) => complexId);
-  return rows.map((row) => toBundle(row, detailsById.get(row.id)));
+const toUnservedBundle = ({ id, stamp, revision, aliases, record, schedule }) => ({
+  id,
+  stamp,
+  revision,
+  aliases,
+  items: { json: schedule.slice(1, -1) },
+  parts: { complexes: { json: record } },
+});
+
+const LISTING = sql`record, schedule, first_day as "firstDay", last_day as "lastDay"`;
+const DETAILS = sql`(
+  select json_agg(json_build_array(kind, ${detailStamp}, records))
+  from ${details} where complex_id = id) as details`;
+
+/** How much of a complex is read. */
+const FORMS = {
+  whole: { columns: sql`${LISTING}, ${DETAILS}`, toBundle },
+  // Only two `parts`.
+  listing: { columns: LISTING, toBundle },
+  // Those two in the database's own spelling and with no digest, so only for `parseRecords`.
+  unserved: {
+    columns: sql`record -> 'aliases' as aliases, record::text, schedule::text`,
+    toBundle: toUnservedBundle,
+  },
+};
+
+/** One parameter, since each costs the embedded database time. No id holds a comma. */
+export const idArray = (ids) => sql`string_to_array(${ids.join()}, ',')`;
+
+/** The complexes that meet `condition`. One statement reads them, so each is consistent. */
+export async function readBundles(db, condition, form) {
+  const { rows } = await db.execute(sql`
+    select id, revision, ${complexStamp} as stamp, ${FORMS[form].columns}
+    from ${complexes} where ${condition}`);
+  return rows.map(FORMS[form].toBundle);
 }

@@ -36,18 +36,21 @@ function joined(snapshot, kept, archived) {
   return sortedById([...new Map(all.map((bundle) => [bundle.id, bundle])).values()]);
 }
 
-/** An alias gives the complex that it was merged into. An unknown id gives nothing. */
-export async function selectByIds({ snapshot, archive }, ids, { withDetails = false } = {}) {
+/**
+ * An alias gives the complex that it was merged into. An unknown id gives nothing. Whoever names a
+ * complex usually asks for its details next, so an ended one is read whole unless `form` says less.
+ */
+export async function selectByIds({ snapshot, archive }, ids, form = 'whole') {
   const kept = ids.flatMap((id) => findKept(snapshot, id) ?? []);
   const others = ids.filter((id) => couldBeArchived(snapshot, id));
-  return joined(snapshot, kept, await archive.findBundles(others, { withDetails }));
+  return joined(snapshot, kept, await archive.findBundles(others, form));
 }
 
 /** Whether a range of days reaches back beyond the snapshot, and so may take long to read. */
 export const isArchivedRange = ({ keptFrom }, { complexId, from, to }) =>
   !complexId && (from ? from < keptFrom : Boolean(to));
 
-async function selectByDays({ snapshot, archive }, { from, to }, options) {
+async function selectByDays({ snapshot, archive }, { from, to }, form) {
   const kept = snapshot.bundles.filter(
     ({ firstDay, lastDay }) => firstDay && (!from || lastDay >= from) && (!to || firstDay <= to),
   );
@@ -55,12 +58,12 @@ async function selectByDays({ snapshot, archive }, { from, to }, options) {
   const others = (await archive.findIdsBetween({ from, to })).filter(
     (id) => !snapshot.byId.has(id),
   );
-  return joined(snapshot, kept, await archive.findBundles(others, options));
+  return joined(snapshot, kept, await archive.findBundles(others, form));
 }
 
-export async function select(content, { complexId, from, to }, { today, ...options }) {
-  if (complexId) return selectByIds(content, complexId, options);
-  if (from || to) return selectByDays(content, { from, to }, options);
+export async function select(content, { complexId, from, to }, { today, withDetails }) {
+  if (complexId) return selectByIds(content, complexId);
+  if (from || to) return selectByDays(content, { from, to }, withDetails ? 'whole' : 'listing');
   const oldest = oldestListedDay(today);
   const oldestUndated = addDays(today, -UNDATED_LIFE_DAYS);
   return content.snapshot.bundles.filter(({ lastDay, noticeDate }) =>

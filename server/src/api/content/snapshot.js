@@ -1,16 +1,18 @@
 // The current content in memory, so that the requests which matter most never read the database.
-import { gte, inArray, isNull, or, sql } from 'drizzle-orm';
+import { gte, isNull, or, sql } from 'drizzle-orm';
 import { readContentVersion } from '../../db/contentVersion.js';
 import { complexes, details } from '../../db/schema/content.js';
 import {
-  CONSISTENT_READ,
   PAGE_SIZE,
   complexStamp,
   detailStamp,
+  idArray,
   inPages,
   readBundles,
   sortedById,
 } from './bundles.js';
+
+const CONSISTENT_READ = { isolationLevel: 'repeatable read', accessMode: 'read only' };
 
 /** As one string, because thousands of rows take long to receive. */
 async function readStamps(db, keptFrom) {
@@ -43,7 +45,7 @@ function indexBundles(kept) {
 export async function readSnapshot(db, keptFrom, previous) {
   const known = new Map(previous?.byId);
   async function learn(client, ids) {
-    const read = (page) => readBundles(client, inArray(complexes.id, page), { withDetails: true });
+    const read = (page) => readBundles(client, sql`id = any(${idArray(page)})`, 'whole');
     for (const bundle of await inPages(ids, read)) known.set(bundle.id, bundle);
   }
   async function attempt(tx) {
