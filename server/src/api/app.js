@@ -1,4 +1,3 @@
-import cors from '@fastify/cors';
 import Fastify, { LogController } from 'fastify';
 import { createLog } from '../log.js';
 import { accountRoutes } from './accounts/index.js';
@@ -7,6 +6,7 @@ import { createCachedSender } from './cachedReplies.js';
 import { calendarRoutes } from './calendar/index.js';
 import { contentRoutes } from './content/index.js';
 import { openContent } from './content/store.js';
+import { allowAnyOrigin } from './crossOrigin.js';
 import { notFound, sendError, unavailable } from './errors.js';
 import { healthRoutes } from './health.js';
 import { describeRoutes, openApiRoutes } from './openapi/index.js';
@@ -16,15 +16,6 @@ import { sendSourceFreshness } from './sourceFreshness.js';
 import { takeTurns } from './takeTurns.js';
 import { valibotValidator } from './validation.js';
 import { webRoutes } from './web.js';
-
-// Any origin may call: sign-in travels in a header that a browser never adds by itself.
-const CORS = {
-  methods: 'GET, HEAD, POST, PUT, DELETE',
-  exposedHeaders:
-    'ETag, Date, Retry-After, X-Outbox-Applied, X-Renewed-Token, X-Restore-Mark, X-Sources',
-  maxAge: 7200,
-  strictPreflight: false,
-};
 
 const trustIn = (proxies) =>
   Array.isArray(proxies) ? proxies : proxies > 0 && ((_address, hop) => hop < proxies);
@@ -65,7 +56,7 @@ export async function buildApp({
     done();
   });
   recordRequests(app, metrics);
-  await app.register(cors, CORS);
+  await allowAnyOrigin(app);
   await describeRoutes(app);
   const send = createCachedSender();
 
@@ -88,7 +79,7 @@ export async function buildApp({
     );
     await published.register(healthRoutes, { content, settings });
     await published.register(async (limited) => {
-      await limitRate(limited, settings.rateLimitPerMinute);
+      limitRate(limited, settings.rateLimitPerMinute);
       const options = { content, clock, send };
       await registerWith(limited, forContent, contentRoutes, options);
       await registerWith(limited, takeTurns, calendarRoutes, options);

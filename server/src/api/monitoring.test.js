@@ -95,6 +95,24 @@ test('an address has one allowance for content and calendars, which nothing else
   assert.equal((await app.inject({ url: '/terms', remoteAddress: '192.0.2.7' })).statusCode, 200);
 });
 
+test('a remembered answer counts too, for a whole IPv6 network, and only for a minute', async (t) => {
+  const { app } = await openApi(db, [], { env: { RATE_LIMIT_PER_MINUTE: '2' } });
+  t.mock.timers.enable({ apis: ['Date'], now: Date.now() });
+  const askFrom = (remoteAddress) => app.inject({ url: '/complexes', remoteAddress });
+  for (const address of ['2001:db8::1', '2001:db8::2', '2001:db8:0:1::1']) {
+    const { statusCode, headers } = await askFrom(address);
+    assert.deepEqual([statusCode, headers['x-ratelimit-remaining']], [200, undefined]);
+  }
+  t.mock.timers.tick(20_000);
+  const { statusCode, headers } = await askFrom('2001:db8::3');
+  assert.deepEqual(
+    [statusCode, headers['retry-after'], headers['access-control-allow-origin']],
+    [429, '40', '*'],
+  );
+  t.mock.timers.tick(40_000);
+  assert.equal((await askFrom('2001:db8::3')).statusCode, 200);
+});
+
 test('the default allowance has room for a carrier’s phones, and 0 turns it off', async () => {
   assert.ok(readSettings({}).rateLimitPerMinute >= 3000);
   const { get } = await openApi(db, [], { env: { RATE_LIMIT_PER_MINUTE: '0' } });

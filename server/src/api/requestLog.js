@@ -9,10 +9,11 @@ function levelOf(method, status) {
 /** Logs each request by its route's pattern, and counts it if there are `metrics`. */
 export function recordRequests(app, metrics) {
   app.addHook('onResponse', (request, reply, done) => {
-    const { statusCode, elapsedTime } = reply;
-    metrics?.countRequest(request, statusCode, elapsedTime);
-    const fields = { req: request, res: reply, ms: Math.round(elapsedTime) };
-    app.log[levelOf(request.method, statusCode)](fields, 'Answered');
+    metrics?.countRequest(request, reply.statusCode, reply.elapsedTime);
+    const level = levelOf(request.method, reply.statusCode);
+    if (app.log.isLevelEnabled(level)) {
+      app.log[level]({ req: request, res: reply, ms: Math.round(reply.elapsedTime) }, 'Answered');
+    }
     done();
   });
 }

@@ -71,13 +71,18 @@ export async function contentRoutes(app, { content, clock, send }) {
     return inTurn(findAnswer, request, kind);
   }
 
+  /** An address that has an answer has been validated before. */
+  function sendIfKnown(request, reply, done) {
+    const known = currentAnswers().answers.get(request.url);
+    if (known) send(request, reply, known)?.catch(done);
+    else done();
+  }
+
+  const options = { schema: { querystring: ContentQuery }, onRequest: sendIfKnown };
   for (const kind of [...LISTING_KINDS, ...DETAIL_KINDS]) {
-    app.get(`/${kind}`, { schema: { querystring: ContentQuery } }, (request, reply) => {
-      const known = currentAnswers().answers.get(request.url);
-      if (known) return send(request, reply, known);
-      return findAnswerInTurn(request, kind).then(
-        (answer) => send(request, reply, answer) ?? reply,
-      );
+    app.get(`/${kind}`, options, async (request, reply) => {
+      await send(request, reply, await findAnswerInTurn(request, kind));
+      return reply;
     });
   }
 }
