@@ -34,5 +34,9 @@ export function remembering(convert) {
 /** For objects that are never changed in place. What it remembers goes when the object does. */
 export function rememberingByIdentity(convert) {
   const known = new WeakMap();
-  return (key) => known.get(key) ?? known.set(key, convert(key)).get(key);
+  return (key) => {
+    let value = known.get(key);
+    if (value == null) known.set(key, (value = convert(key)));
+    return value;
+  };
 }

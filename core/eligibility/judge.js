@@ -7,6 +7,7 @@ import { stageVerdictsFor } from './stageVerdicts.js';
 import { isSpecialOnly } from './supplies.js';
 
 const RENTAL_TYPES = ['privateRental', 'publicRental', 'happyHousing'];
+const NO_SEGMENTS = [];
 const DAY_UNSURE = reason('dayUnsure', NOTE);
 const NO_OWN_WINDOW = reason('ownWindow', UNSURE);
 
@@ -32,18 +33,19 @@ function withRemark(decided, remark) {
   if (decided.verdict === 'no') return decided;
   const isDoubted = remark.outcome === UNSURE && decided.verdict === 'eligible';
   return {
-    ...decided,
+    stage: decided.stage,
+    category: decided.category,
     verdict: isDoubted ? 'maybe' : decided.verdict,
     reasons: [decided.reasons, remark],
   };
 }
 
 /** Calls `visit(segments, own, verdicts)` for each application stage, and returns the day judged. */
-function eachStage({ applicant, unitType }, { complex, segments }, visit) {
+function eachStage(applicant, { complex, segments }, unitType, visit) {
   const stages = [];
   for (const segment of segments) {
     if (!segment.isApplication) continue;
-    const known = segment.isSplit && stages.find(([{ stage }]) => stage === segment.stage);
+    const known = segment.isSplit && stages.find((own) => own[0].stage === segment.stage);
     if (known) known.push(segment);
     else stages.push([segment]);
   }
@@ -52,8 +54,13 @@ function eachStage({ applicant, unitType }, { complex, segments }, visit) {
   const context = { applicant, complex, unitType, day };
   const judgeStages = stageVerdictsFor(context);
   for (const ofStage of stages) {
-    const { own, remark } = windowsByResidence(context, ofStage);
     const verdicts = judgeStages(ofStage[0].stage, ofStage);
+    // Most of the country's stages are closed to the user, whichever window would be theirs.
+    if (verdicts[0].verdict === 'no' && !verdicts[0].category) {
+      visit(ofStage, NO_SEGMENTS, verdicts);
+      continue;
+    }
+    const { own, remark } = windowsByResidence(context, ofStage);
     visit(ofStage, own, remark ? verdicts.map((decided) => withRemark(decided, remark)) : verdicts);
   }
   return day;
@@ -65,13 +72,10 @@ function eachStage({ applicant, unitType }, { complex, segments }, visit) {
  */
 export function explainVerdicts(profile, timeline, unitType) {
   const stages = [];
-  const day = eachStage(
-    { applicant: toApplicant(profile), unitType },
-    timeline,
-    (segments, own, verdicts) =>
-      stages.push(
-        ...verdicts.map((decided) => ({ ...decided, reasons: decided.reasons.flat(Infinity) })),
-      ),
+  const day = eachStage(toApplicant(profile), timeline, unitType, (segments, own, verdicts) =>
+    stages.push(
+      ...verdicts.map((decided) => ({ ...decided, reasons: decided.reasons.flat(Infinity) })),
+    ),
   );
   return { day, stages };
 }
@@ -98,7 +102,7 @@ function judgeTimeline(applicant, timeline) {
   const judgement = { eligible: 0, check: 0, maybe: 0, toCheck: null, ownTimeline: timeline };
   if (timeline.complex.status === 'cancelled') return judgement;
   const dropped = [];
-  eachStage({ applicant }, timeline, (segments, own, verdicts) => {
+  eachStage(applicant, timeline, null, (segments, own, verdicts) => {
     if (verdicts[0].verdict === 'check') judgement.toCheck = leadingDoubt(verdicts[0].reasons);
     for (const segment of segments) {
       const verdict = own.includes(segment) ? bestVerdict(segment, verdicts) : 'no';

@@ -1,4 +1,5 @@
 // Who lives near enough to apply, and on which day (주택공급에 관한 규칙, Art. 4 and 19).
+import { remembering } from '../collections.js';
 import { NATIONWIDE, REGIONS, RESIDENCE_AUDIENCES } from '../records/index.js';
 import { localCity } from '../regions/index.js';
 import { MET, SKIPPED, UNMET, UNSURE, reason, toOutcome } from './reasons.js';
@@ -32,13 +33,9 @@ function hasStayed({ applicant, complex, day }) {
   return months === null ? stayed || null : stayed;
 }
 
-const localCities = new Map();
+const cityAt = remembering((region) => remembering((district) => localCity(region, district)));
 
-function complexCity({ region, district }) {
-  const place = region + district;
-  if (!localCities.has(place)) localCities.set(place, localCity(region, district));
-  return localCities.get(place);
-}
+const complexCity = ({ region, district }) => cityAt(region)(district);
 
 /** True, false, or null when either city is not known. */
 function livesInCity({ applicant, complex }) {

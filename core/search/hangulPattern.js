@@ -11,12 +11,17 @@ const REACHABLE = 4 * PER_VOWEL;
 const INITIAL = /[\u1100-\u1112]/;
 const SYLLABLE = /[가-힣]/;
 const CLUSTERS = /[ㄳㄵㄶㄺ-ㅀㅄ]/g;
+const NEEDS_FOLDING = /[^ -@[-~가-힣]/;
 const IGNORED = /[^0-9a-z\u00df-\u024f\u1100-\u1112\u4e00-\u9fff가-힣]+/g;
 
 const letter = (code) => String.fromCharCode(code);
 
 /** Without spaces, marks, letter case and width, and with Hangul composed. */
-export const fold = (text) => text.normalize('NFKC').toLowerCase().replace(IGNORED, '');
+export function fold(text) {
+  // Normalising and lowering are slow, and most names need neither.
+  const plain = NEEDS_FOLDING.test(text) ? text.normalize('NFKC').toLowerCase() : text;
+  return plain.replace(IGNORED, '');
+}
 
 function startingWith(initial) {
   const first = FIRST_SYLLABLE + (initial.charCodeAt(0) - FIRST_INITIAL) * PER_INITIAL;

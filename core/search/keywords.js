@@ -31,6 +31,8 @@ const KIND_WORDS = {
 
 const DONG = /[가-힣]+\d*[동읍면리가](?![가-힣])/g;
 
+const withoutSpaces = remembering((place) => place.replaceAll(' ', ''));
+
 /** "수원시 영통구" is also 수원영통구, and 검단구 is also the 서구 that it was part of. */
 function districtSpellings(region, district) {
   const former = FORMER_DISTRICTS.filter(
@@ -56,23 +58,31 @@ const placesOf = remembering((region) =>
   })),
 );
 
-const kindWords = remembering((kinds) =>
-  kinds
-    .split(',')
-    .map((kind) => KIND_WORDS[kind])
-    .join(' '),
-);
+const ownDong = ({ district, dong }) => (dong ? withoutSpaces(district) + withoutSpaces(dong) : '');
 
-/** The texts that a complex is found by, as `createKeywordTest` takes them. */
-export function listKeywords(complex) {
-  const { region, district, dong, address, housingType, offer, supplyTypes, households } = complex;
-  return {
-    places: placesOf(region)(district),
-    kinds: kindWords(`${housingType},${offer},${supplyTypes},${households}`),
-    // A large site lies in several, and only the first is the complex's own `dong`.
-    dongs: `${dong ? (district + dong).replaceAll(' ', '') : ''} ${address.match(DONG) ?? ''}`,
-  };
+/** What a complex is found by, as `createKeywordTest` takes it. */
+export const listKeywords = (complex) => ({
+  complex,
+  places: placesOf(complex.region)(complex.district),
+  // A large site lies in several. Picking them out is slow, so it waits until the address matches.
+  dongs: `${ownDong(complex)} ${complex.address}`,
+  areDongsPicked: false,
+});
+
+function holdsDong(pattern, keywords) {
+  if (!pattern.test(keywords.dongs)) return false;
+  if (keywords.areDongsPicked) return true;
+  const { complex } = keywords;
+  keywords.dongs = `${ownDong(complex)} ${complex.address.match(DONG) ?? ''}`;
+  keywords.areDongsPicked = true;
+  return pattern.test(keywords.dongs);
 }
+
+const isOfKind = ({ housingType, offer, supplyTypes, households }, kind) =>
+  kind === housingType ||
+  kind === offer ||
+  supplyTypes?.includes(kind) ||
+  households?.includes(kind);
 
 /**
  * Whether a complex's keywords hold the `pattern` of one word of the `query`. Each place and kind
@@ -81,6 +91,9 @@ export function listKeywords(complex) {
 export function createKeywordTest(pattern, query) {
   const spelling = fold(query).includes(MERGED_START) ? 'merged' : 'usual';
   const holdsWord = remembering((words) => pattern.test(words));
-  return ({ places, kinds, dongs }) =>
-    holdsWord(places[spelling]) || holdsWord(kinds) || pattern.test(dongs);
+  const kinds = Object.keys(KIND_WORDS).filter((kind) => pattern.test(KIND_WORDS[kind]));
+  return (keywords) =>
+    holdsWord(keywords.places[spelling]) ||
+    (kinds.length > 0 && kinds.some((kind) => isOfKind(keywords.complex, kind))) ||
+    holdsDong(pattern, keywords);
 }

@@ -25,6 +25,9 @@ export const seemsForOthers = (segment, segments, ownSegments) =>
 
 /** A function from a segment to its `role`, as `listSteps` gives it. */
 export function roleFinder({ segments }, { progress, ownSegments }) {
+  if (!progress) {
+    return (segment) => (seemsForOthers(segment, segments, ownSegments) ? 'others' : 'mine');
+  }
   if (isFinished(progress))
     return ({ payment }) => (payment && !isSettled(payment) ? 'mine' : 'done');
   if (hasResult(progress)) {
@@ -37,7 +40,7 @@ export function roleFinder({ segments }, { progress, ownSegments }) {
     };
   }
   const entered =
-    progress?.status === 'applied' ? segments.filter((one) => hasAppliedIn(one, progress)) : [];
+    progress.status === 'applied' ? segments.filter((one) => hasAppliedIn(one, progress)) : [];
   // Two general applications void both, while a special one leaves the general windows open.
   const isGeneralUsed = entered.some(isGeneral);
   return (segment) => {
