@@ -28,7 +28,7 @@ const PATHS = [
 
 /** Serious axe violations, and any text that runs off the side of the screen. */
 async function faultsOn(page) {
-  await page.waitForLoadState('networkidle');
+  await page.rest();
   await page.evaluate(axe.source);
   return page.evaluate(async () => {
     const { violations } = await window.axe.run({ resultTypes: ['violations'] });
@@ -76,7 +76,6 @@ for (const [name, device] of [
     await page.getByText(/^(Lines|단지별)$/).click();
     await inspect('lines');
     await page.getByRole('button', { name: /^(Filters|필터)$/ }).click();
-    await page.waitForTimeout(500);
     await inspect('filter sheet');
 
     await moveClockTo(page, '2049-01-14 12:00');
@@ -88,7 +87,6 @@ for (const [name, device] of [
       .getByRole('button', { name: /Set my appointment|내 예약 추가/ })
       .first()
       .press('Enter');
-    await page.waitForTimeout(500);
     await inspect('appointment sheet');
     await page.goto(`${site.server.url}/watchlist`);
     await inspect("a winner's watchlist");

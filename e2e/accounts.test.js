@@ -100,7 +100,7 @@ test('the form names each failure, takes a pasted text, and keeps the token to i
   await page.getByLabel('Six-digit code').fill(`[Web발신] 인증번호는 ${code}입니다. 5분`);
   await page.getByText('Up to date', { exact: true }).waitFor();
   await go(page, '/watchlist');
-  await page.waitForLoadState('networkidle');
+  await page.rest();
   assert.deepEqual([...withToken], ['/watch']);
 });
 
@@ -133,12 +133,15 @@ test('after signing out, the token is dead and the account stays whole', async (
 
 test('a tap on the offline banner sends the stars that waited', async () => {
   const { a, account, page } = await signedInAtAComplex();
+  // A refresh still under way would take the banner down again.
+  await page.rest();
   // With the clock stopped, no timer can be what retries.
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
   await page.route('**/watch', (route) => route.abort());
   await tapStar(page, a);
   const banner = button(page, /^Last updated/);
   await banner.waitFor();
+  await page.rest();
   await page.unroute('**/watch');
   await banner.click();
   await eventually(async () => (await account.ids()).length);

@@ -1,39 +1,19 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { eventually } from '../server/test/support/server.js';
 import { moveClockTo } from './support/browser.js';
 import { button, openTab, sees } from './support/looking.js';
 import { useTimetableSite } from './support/timetables.js';
+import { inTray, watchTray } from './support/tray.js';
 
 const site = useTimetableSite();
 
-/** Runs in the page: counts the notifications that the browser has finished showing. */
-function countShown() {
-  const { prototype } = ServiceWorkerRegistration;
-  const show = prototype.showNotification;
-  window.shownCount = 0;
-  prototype.showNotification = function (...args) {
-    return show.apply(this, args).then(() => void window.shownCount++);
-  };
-}
-
 const ALLOWED = {
   permissions: ['notifications'],
-  prepare: (page) => page.addInitScript(countShown),
+  prepare: watchTray,
 };
 
 const upcoming = async (page) =>
   (await page.getByTestId('upcoming-alert').allInnerTexts()).map((text) => text.split(/\n+/));
-
-/** The browser's own notification centre. It is read only after `count` were shown, never during. */
-async function inTray(page, count) {
-  await eventually(() => page.evaluate((least) => window.shownCount >= least, count));
-  await page.waitForTimeout(500);
-  return page.evaluate(async () => {
-    const all = await (await navigator.serviceWorker.ready).getNotifications();
-    return all.map(({ title, body }) => `${title} | ${body}`);
-  });
-}
 
 /** The tray is outside the page, so the tap is handed to the service worker as the browser would. */
 const tapNewest = (page, action = '') =>

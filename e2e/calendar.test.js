@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { eventually } from '../server/test/support/server.js';
 import { moveClockTo } from './support/browser.js';
-import { button, listsInOrder, sees, swipe } from './support/looking.js';
+import { button, listsInOrder, restingBox, sees, swipe } from './support/looking.js';
 import { endOutageAtNextClick, startOutage } from './support/outages.js';
 import { DASOM, GAON, SOLBIT, useTimetableSite } from './support/timetables.js';
 
@@ -89,7 +89,7 @@ test("a day counts and lists its applications, and others' winners are a tap awa
 test('changing the month starts at the top', async () => {
   const page = await site.open('/', { ...WEDNESDAY, viewport: { width: 390, height: 500 } });
   const card = page.getByText('Your next turn', { exact: true });
-  const { y } = await card.boundingBox();
+  const { y } = await restingBox(card);
   await agendaRow(page, '가온숲').scrollIntoViewIfNeeded();
   assert.ok((await card.boundingBox()).y < y);
   await button(page, 'Next month').click();
@@ -210,7 +210,7 @@ for (const [name, answer, explanation] of [
   test(`when ${name}, the cache is shown with "last updated"`, async () => {
     const page = await site.open('/', WEDNESDAY);
     await sees(page, '가온숲 1단지');
-    await page.waitForTimeout(500);
+    await page.rest();
     await page.route(CONTENT, answer);
     await page.reload();
     await sees(page, '가온숲 1단지', /^Last updated Wed 6 Jan 13:1\d$/, explanation);
@@ -234,7 +234,7 @@ test('a restart with nothing changed gets only 304s', async () => {
     page.waitForResponse(/schedule\?complexId/),
     button(page, 'Star 가온숲 1단지').click(),
   ]);
-  await page.waitForTimeout(500);
+  await page.rest();
   const statuses = [];
   page.on(
     'response',

@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import axe from 'axe-core';
 import { makeProfile } from '../core/testing/index.js';
 import { moveClockTo } from './support/browser.js';
-import { button, openTab, sees } from './support/looking.js';
+import { button, openTab, restingBox, sees } from './support/looking.js';
 import { tap, withProfile } from './support/profile.js';
 import { GAON, SOLBIT, useTimetableSite } from './support/timetables.js';
 
@@ -43,8 +43,7 @@ const mainAction = (page) => page.getByTestId('main-action');
 
 /** Each of `facts`, a text or a locator, lies whole between the top and the pinned action. */
 async function assertOnFirstScreen(page, facts) {
-  await page.waitForLoadState('networkidle');
-  const { y: pinnedAt, height } = await mainAction(page).boundingBox();
+  const { y: pinnedAt, height } = await restingBox(mainAction(page));
   assert.ok(pinnedAt + height <= 844);
   for (const fact of facts) {
     const box = await (fact.boundingBox ? fact : page.getByText(fact))
@@ -115,6 +114,7 @@ test('a rental gives its deposit and rent, and what is unknown says where to loo
 test('each tab has a link and the footer, and the tabs stay in view', async () => {
   const page = await site.open('/complex/manual-gaon?tab=nonsense', { at: APPLICATION_DAY });
   await page.getByRole('tab', { name: 'Schedule', selected: true }).waitFor();
+  await page.rest();
   for (const [index, name] of ['Types & cost', 'Eligibility', 'Summary'].entries()) {
     const panel = page.getByRole('tabpanel').first();
     await panel.getByText(/^This is a private service/).scrollIntoViewIfNeeded();

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
 import { moveClockTo } from './support/browser.js';
-import { button, doubleTap, openTab, sees, swipe } from './support/looking.js';
+import { button, doubleTap, openTab, restingBox, sees, swipe } from './support/looking.js';
 import { DASOM, GAON, SOLBIT, useTimetableSite } from './support/timetables.js';
 
 const ASSUMED = {
@@ -65,7 +65,7 @@ test('the countdown turns into the result where it stands, and "I won" is one ac
   const page = await withStars('2049-01-12 23:59', GAON);
   const card = shown(page, 'winner-card');
   await sees(card, /tonight at midnight/);
-  const { y } = await card.boundingBox();
+  const { y } = await restingBox(card);
   await moveClockTo(page, '2049-01-13 00:00');
   await sees(card, /Posted now/);
   assert.equal((await card.boundingBox()).y, y);
@@ -137,10 +137,12 @@ test('with both defaults off, Settings and the check-up say so', async () => {
 test('a dead server raises the banner at once, and the app comes back by itself', async () => {
   const page = await site.open('/', { at: '2049-01-06 13:00' });
   await sees(page, '가온숲 1단지');
+  await page.rest();
   await page.route(CONTENT, (route) => route.fulfill({ status: 503 }));
   await button(page, 'Star 가온숲 1단지').click();
   const banner = page.getByText(/^Last updated/);
   await banner.waitFor();
+  await page.rest();
   await page.unroute(CONTENT);
   await page.clock.runFor(10_000);
   await banner.waitFor({ state: 'detached' });

@@ -11,7 +11,7 @@ test('the web app opens with the server gone, on any of its pages, with its star
     button(page, 'Star 가온숲 1단지').click(),
   ]);
   await page.evaluate(() => navigator.serviceWorker.ready.then(() => {}));
-  await page.waitForTimeout(500);
+  await page.rest();
   await site.server.kill();
 
   await page.goto(`${site.server.url}/watchlist`);

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import axe from 'axe-core';
-import { button, openTab, sees } from './support/looking.js';
+import { button, openTab, restingBox, sees } from './support/looking.js';
 import { DASOM, GAON, useTimetableSite } from './support/timetables.js';
 
 const site = useTimetableSite([GAON, DASOM]);
@@ -52,7 +52,7 @@ test('a saved search marks what is new until it is opened or starred, and no req
   await page.reload();
 
   const chips = [button(page, 'Filters: Seoul'), button(page, 'New 2')];
-  const [first, last] = await Promise.all(chips.map((chip) => chip.boundingBox()));
+  const [first, last] = await Promise.all(chips.map(restingBox));
   assert.equal(first.y, last.y);
   await button(page, 'New 2').click();
   const marks = page.getByText('NEW', { exact: true }).filter({ visible: true });

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { button, openTab, sees } from './support/looking.js';
+import { button, openTab, restingBox, sees } from './support/looking.js';
 import { useTimetableSite } from './support/timetables.js';
 
 const site = useTimetableSite();
@@ -13,8 +13,8 @@ async function drag(locator, { right = 0, down = 0 }, whileDown) {
   const devTools = await page.context().newCDPSession(page);
   const touch = (type, ...touchPoints) =>
     devTools.send('Input.dispatchTouchEvent', { type, touchPoints });
-  await locator.tap({ trial: true });
-  const { x, y, width, height } = await locator.boundingBox();
+  await locator.scrollIntoViewIfNeeded();
+  const { x, y, width, height } = await restingBox(locator);
   const at = (share) => ({ x: x + width / 2 + right * share, y: y + height / 2 + down * share });
   await touch('touchStart', at(0));
   for (let step = 1; step <= STEPS; step++) await touch('touchMove', at(step / STEPS));

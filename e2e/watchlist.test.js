@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { button, listsInOrder, openTab, sees, swipe } from './support/looking.js';
+import { button, listsInOrder, openTab, restingBox, sees, swipe } from './support/looking.js';
 import { DASOM, GAON, SOLBIT, useTimetableSite } from './support/timetables.js';
 
 const applyingOn = (day, name) => ({
@@ -58,9 +58,7 @@ test('five stars fit the first screen in their groups, and an ended one is folde
   assert.equal(await rows(page).count(), 5);
   const last = rows(page).filter({ hasText: '온새미로' });
   const [row, ending, tabs] = await Promise.all(
-    [last, last.getByText(/A2블록$/).last(), page.getByRole('tablist')].map((one) =>
-      one.boundingBox(),
-    ),
+    [last, last.getByText(/A2블록$/).last(), page.getByRole('tablist')].map(restingBox),
   );
   const end = row.y + row.height;
   assert.ok(end <= tabs.y, `the fifth star ends at ${end}`);

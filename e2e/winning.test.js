@@ -2,11 +2,12 @@ import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { after, describe, test } from 'node:test';
 import { startReplay, withoutRealData } from '../server/test/support/realData.js';
-import { eventually, makeTempDir, removeDir, runCommand } from '../server/test/support/server.js';
+import { makeTempDir, removeDir, runCommand } from '../server/test/support/server.js';
 import { moveClockTo } from './support/browser.js';
 import { button, openTab, sees } from './support/looking.js';
 import { useSite } from './support/site.js';
 import { useTimetableSite } from './support/timetables.js';
+import { inTray, watchTray } from './support/tray.js';
 
 const BANPO = 'applyhome-2025000527';
 
@@ -47,7 +48,10 @@ describe('on the real Banpo notice', { skip: withoutRealData }, () => {
     const page = await site.open(`/complex/${BANPO}`, {
       at: '2025-11-19 00:10',
       permissions: ['notifications'],
-      prepare: (one) => one.on('request', (sent) => requests.push(sent.url() + sent.postData())),
+      async prepare(one) {
+        one.on('request', (sent) => requests.push(sent.url() + sent.postData()));
+        await watchTray(one);
+      },
     });
     const steps = page.getByTestId('winner-steps');
     await button(page, 'I won').click();
@@ -81,11 +85,7 @@ describe('on the real Banpo notice', { skip: withoutRealData }, () => {
     await page.context().setOffline(true);
     await moveClockTo(page, '2026-02-16 08:59');
     await page.clock.runFor(90_000);
-    const readTray = async () =>
-      (await (await navigator.serviceWorker.ready).getNotifications()).map(({ body }) => body);
-    await eventually(async () =>
-      /Instalment 1: due Mon 23 Feb/.test(await page.evaluate(readTray)),
-    );
+    assert.match((await inTray(page, 1)).join(), /Instalment 1: due Mon 23 Feb/);
     assert.doesNotMatch(requests.join(), /2050000000|59A|signed/);
   });
 });

@@ -1,6 +1,7 @@
 import { kstInstant } from '../../core/index.js';
 import { chromium } from 'playwright-core';
 import { findChromium } from '../../scripts/chromium.js';
+import { watchRequests } from './resting.js';
 
 const PHONE = { width: 390, height: 844 };
 
@@ -33,7 +34,7 @@ function skipOnboarding() {
  * Opens `url` as a new device: an English phone in Seoul that is past the onboarding, unless the
  * options say otherwise. `at` (`'2027-01-06 09:00'`, in KST) starts its clock there, as does
  * `now` in epoch milliseconds. `prepare(page)` runs before the first load. Other options go to
- * Playwright's context. `page.errors` collects uncaught errors.
+ * Playwright's context. `page.errors` collects uncaught errors, and `page.rest()` waits for replies.
  */
 export async function openDevice(
   browser,
@@ -52,6 +53,7 @@ export async function openDevice(
   const page = await context.newPage();
   page.errors = [];
   page.on('pageerror', (error) => page.errors.push(error));
+  watchRequests(page);
   await prepare?.(page);
   await page.goto(url);
   return page;
@@ -59,6 +61,8 @@ export async function openDevice(
 
 /** Moves the device's clock on to a KST time, firing each timer that falls due once. */
 export async function moveClockTo(page, at) {
+  // A request under way would time out, and an alert not yet armed would be passed over.
+  await page.rest();
   const now = await page.evaluate(() => Date.now());
   await page.clock.fastForward(kstInstant(...at.split(' ')) - now);
 }

@@ -24,17 +24,24 @@ export async function listsInOrder(locator, expected) {
   assert.deepEqual(await read(), expected);
 }
 
+/** Where an element is once every reply has come, since any of them may move it. */
+export async function restingBox(locator) {
+  await locator.waitFor();
+  await locator.page().rest();
+  return locator.boundingBox();
+}
+
 /** Two presses on one spot, whatever lies there by the second. */
 export async function doubleTap(locator) {
   await locator.hover();
-  const { x, y, width, height } = await locator.boundingBox();
+  const { x, y, width, height } = await restingBox(locator);
   await locator.page().mouse.click(x + width / 2, y + height / 2, { clickCount: 2, delay: 40 });
 }
 
 /** Drags the pointer by `distance` pixels, across an element's middle or `from` it. */
 export async function swipe(locator, distance, { from = 'side' } = {}) {
   await locator.hover();
-  const { x, y, width, height } = await locator.boundingBox();
+  const { x, y, width, height } = await restingBox(locator);
   const { mouse } = locator.page();
   const [startX, middleY] = [x + width / 2 - (from === 'side' ? distance / 2 : 0), y + height / 2];
   await mouse.move(startX, middleY);
