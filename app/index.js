@@ -1,7 +1,7 @@
 import '@expo/metro-runtime';
-import { registerRootComponent } from 'expo';
 import App from './src/App';
 import { alertDevice } from './src/services/alerts/alertDevice';
+import { showApp } from './src/services/showApp';
 import { refreshInBackground } from './src/store/alerts';
 import { openAppStore } from './src/store/appStore';
 
@@ -12,4 +12,4 @@ alertDevice.defineBackgroundRefresh(async () =>
 // The device reads its storage while React starts.
 openAppStore();
 
-registerRootComponent(App);
+showApp(App);

@@ -13,15 +13,17 @@ const babel = createRequire(path.join(APP, 'package.json'))('@babel/core');
 const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js'];
 const HASHED = 'assets/[name]-[hash:16]';
 
-const startingFile = (name, packages) => ({
+/** `parts` name packages, or the app's own modules. With none, it takes whatever is left. */
+const startingFile = (name, parts) => ({
   name,
-  test: packages && new RegExp(`node_modules[\\\\/](${packages.join('|')})[\\\\/]`),
+  test: parts && new RegExp(`(node_modules|src.\\w+).(${parts.join('|')})([\\\\/]|\\.web\\.js$)`),
   tags: ['$initial'],
 });
 
 // The last is the largest. The others arrive sooner, and run while it is still on its way.
 const STARTING_FILES = [
-  startingFile('react', ['react', 'react-dom', 'react-native-web']),
+  startingFile('fonts', ['fonts']),
+  startingFile('react', ['react', 'react-dom', 'react-native-web', 'showApp']),
   startingFile('navigation', ['@react-navigation', 'react-native-screens']),
   startingFile('data', ['@reduxjs', 'axios', 'i18next', 'valibot']),
   startingFile('app'),

@@ -10,28 +10,26 @@ const STAND_IN = /stand-in-\w+\.js$/;
 const namesIn = (files, pattern) =>
   files.flatMap((file) => Array.from(readFileSync(file, 'utf8').matchAll(pattern), (at) => at[1]));
 
-const partOfReactNative = (names) => `export { ${[...new Set(names)]} } from 'react-native';`;
-
 function partThatIsStyled() {
   const sources = ['src', 'bench'].flatMap((folder) => filesIn(path.join(APP, folder)));
-  return partOfReactNative(['StyleSheet', ...namesIn(sources, /\bstyled\.([A-Z]\w+)/g)]);
+  const names = new Set(['StyleSheet', ...namesIn(sources, /\bstyled\.([A-Z]\w+)/g)]);
+  return `export { ${[...names]} } from 'react-native';`;
 }
 
-/** In a file that matches `by`, an import that matches `of` gets the source `standIn(file)`. */
+/** In a file that matches `by`, an import that matches `of` gets the source `standIn()`. */
 const RULES = [
-  // These take the whole of React Native with `require`.
+  // It takes the whole of React Native.
   { by: /styled-components/, of: /^react-native$/, standIn: partThatIsStyled },
+  // Their builds are CommonJS, which does too. FlashList's is also ES5, twice the size and slower.
   {
-    by: /flash-list|react-native-webview/,
-    of: /^react-native$/,
-    standIn: (file) =>
-      partOfReactNative(namesIn([file], /(?:react_native_1|_reactNative)\.(\w+)/g)),
+    by: /AnnouncementScreen\.js$/,
+    of: /^react-native-webview$/,
+    standIn: () => "export { WebView } from 'react-native-webview/src/WebView';",
   },
-  // Its index brings its benchmarks along.
   {
     by: /List\.js$/,
     of: /^@shopify\/flash-list$/,
-    standIn: () => "export { FlashList } from '@shopify/flash-list/dist/FlashList';",
+    standIn: () => "export { FlashList } from '@shopify/flash-list/src/FlashList';",
   },
   // Animated wraps both lists as it loads, and the app uses neither.
   {
@@ -39,6 +37,14 @@ const RULES = [
     of: /\/Animated(Flat|Section)List$/,
     standIn: () => 'export default null;',
   },
+  // Requests go through XMLHttpRequest.
+  {
+    by: /axios/,
+    of: /^\.\/fetch\.js$/,
+    standIn: () => 'export const getFetch = () => null, isFetchAdapter = () => false;',
+  },
+  // Nothing makes such an id, and it throws and catches as it loads, which is slow in a large file.
+  { by: /expo-modules-core/, of: /lib\/v35$/, standIn: () => 'export default () => null;' },
   // Metro's own loader. Its `eval` would also stop names from being shortened.
   { by: /./, of: /^@expo\/metro-runtime$|\/async-require(\/setup)?$/, standIn: () => '' },
   // It holds only types, but imports them as values.
@@ -54,12 +60,18 @@ export function narrowImports() {
       handler(name, importer) {
         const rule = RULES.find(({ by, of }) => by.test(importer) && of.test(name));
         if (!rule) return null;
-        const source = rule.standIn(importer);
+        const source = rule.standIn();
         // Named by its content, so that the same sources always give the same build.
         const id = path.join(APP, `stand-in-${hash('sha1', source)}.js`);
         sources.set(id, source);
         return id;
       },
+    },
+    // What is required is wrapped, and runs only with the app's own file.
+    transform: {
+      filter: { id: /styled-components/ },
+      handler: (source) =>
+        `import * as reactNative from 'react-native';${source.replace('require("react-native")', 'reactNative')}`,
     },
     load: { filter: { id: STAND_IN }, handler: (id) => sources.get(id) },
   };
