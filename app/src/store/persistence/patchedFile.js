@@ -2,7 +2,7 @@
 // by id is kept as a base file and a small patch beside it, which holds all that differs from the base.
 import { nanoid } from 'nanoid/non-secure';
 import * as v from 'valibot';
-import { decodeEnvelope, encode } from './storedFormat';
+import { decodeEnvelope, encode, encodeWhole } from './storedFormat';
 
 const MOST_PATCHED = 24;
 /** A patch of more than this share of the entries saves too little. */
@@ -79,7 +79,7 @@ export function createPatchedFile(format, place) {
         return base;
       }
       const stamp = nanoid();
-      const text = encode(format, state, { stamp });
+      const text = encodeWhole(format, state, { stamp });
       for (const key of keys) {
         await place.write(key, text);
         await place.write(patchKey(key), encode(format, empty, { stamp, removed: {} }));

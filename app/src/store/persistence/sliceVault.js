@@ -1,6 +1,6 @@
 import { shallowEqual } from 'react-redux';
 import { createPatchedFile } from './patchedFile';
-import { NewerFormatError, decode, encode } from './storedFormat';
+import { NewerFormatError, decode, encodeWhole } from './storedFormat';
 
 /**
  * Keeps one slice on the device. Left to itself, redux-persist answers a failed load by saving
@@ -85,7 +85,7 @@ export function createSliceVault(slice, format, place, sharing) {
   async function writeToPlace(state) {
     const keys = format.disposable ? [key] : [copyKey, key];
     if (patched) return { state, base: await patched.write(keys, state, saved.base) };
-    const text = encode(format, state);
+    const text = encodeWhole(format, state);
     if (text !== saved.text) for (const target of keys) await place.write(target, text);
     return { state, text };
   }
@@ -122,7 +122,7 @@ export function createSliceVault(slice, format, place, sharing) {
 
   /** Overwrites every trace with `state`, also those that could not be read. It rejects on failure. */
   async function erase(state) {
-    const text = encode(format, state);
+    const text = encodeWhole(format, state);
     await Promise.all([copyKey, key, asideKey].map((target) => place.write(target, text)));
     isBlocked = false;
     remember({ state, text });
