@@ -31,6 +31,12 @@ const RULES = [
     of: /^@shopify\/flash-list$/,
     standIn: () => "export { FlashList } from '@shopify/flash-list/src/FlashList';",
   },
+  // The tabs ask it only whether native screens are in use.
+  {
+    by: /bottom-tabs/,
+    of: /^react-native-screens$/,
+    standIn: () => 'export const screensEnabled = () => false;',
+  },
   // Animated wraps both lists as it loads, and the app uses neither.
   {
     by: /react-native-web/,
@@ -44,7 +50,7 @@ const RULES = [
     standIn: () => 'export const getFetch = () => null, isFetchAdapter = () => false;',
   },
   // Nothing makes such an id, and it throws and catches as it loads, which is slow in a large file.
-  { by: /expo-modules-core/, of: /lib\/v35$/, standIn: () => 'export default () => null;' },
+  { by: /expo-modules-core/, of: /lib\/(v35|sha1)$/, standIn: () => 'export default () => null;' },
   // Metro's own loader. Its `eval` would also stop names from being shortened.
   { by: /./, of: /^@expo\/metro-runtime$|\/async-require(\/setup)?$/, standIn: () => '' },
   // It holds only types, but imports them as values.
