@@ -62,6 +62,7 @@ export async function openTestStore({ routes = {}, ...overrides } = {}) {
   const services = {
     ...createServices(backendAnswering(routes)),
     now: () => at('2027-01-06 12:00'),
+    whenDrawn: async () => {},
     rows: memoryStorage(),
     files: memoryStorage(),
     tokenVault: memoryKeychain(),

@@ -1,5 +1,6 @@
 import { MAX_STARS, describeAlert, distinct } from '@aptcal/core';
 import { useStore } from 'react-redux';
+import { whenDrawn } from '../services/frames';
 import { requestAct } from '../store/acts';
 import {
   prepareForAlerts,
@@ -8,6 +9,7 @@ import {
   selectStars,
 } from '../store/alerts';
 import { selectWords } from '../store/preferences';
+import { selectWatchItem } from '../store/watch';
 import { showToast } from '../utils/showToast';
 
 /** What a new star will really bring on this device. */
@@ -33,18 +35,22 @@ function newStarText(state, complexId, now) {
 }
 
 async function welcomeStar(store, complexId) {
-  const text = () => newStarText(store.getState(), complexId, Date.now());
-  const first = text();
-  showToast(first);
-  try {
-    await store.dispatch(prepareForAlerts());
-    // The answer to the permission prompt may have changed what is true.
-    const isStarred = selectStars(store.getState()).has(complexId);
-    if (isStarred && text() !== first) showToast(text());
-  } catch ({ message: reason }) {
-    const { t } = selectWords(store.getState());
-    showToast(t('alerts.banner.askFailed', { reason }), { tone: 'danger' });
+  let told;
+  function tell() {
+    const state = store.getState();
+    if (!selectWatchItem(state, complexId)) return;
+    const text = newStarText(state, complexId, Date.now());
+    if (text !== told) showToast((told = text));
   }
+  // A browser asks for permission only in answer to a tap, so that does not wait for the frame.
+  const [asking] = await Promise.allSettled([
+    store.dispatch(prepareForAlerts()),
+    whenDrawn().then(tell),
+  ]);
+  // The answer to the permission prompt may have changed what is true.
+  if (asking.status === 'fulfilled') return tell();
+  const { t } = selectWords(store.getState());
+  showToast(t('alerts.banner.askFailed', { reason: asking.reason.message }), { tone: 'danger' });
 }
 
 /** Returns a function that tells the user what came of an act, where it starred a complex. */

@@ -6,6 +6,7 @@ import { createContentApi } from './contentApi';
 import { createDetailsApi } from './detailsApi';
 import { createDocumentServices } from './documents';
 import { fileStorage } from './fileStorage';
+import { whenDrawn } from './frames';
 import { createGainsApi } from './gainsApi';
 import { createLocks } from './locks';
 import { rowStorage } from './rowStorage';
@@ -14,6 +15,7 @@ import { rowStorage } from './rowStorage';
 export function createServices(backend = createBackend()) {
   return {
     now: () => Date.now(),
+    whenDrawn,
     rows: rowStorage,
     files: fileStorage,
     exclusively: createLocks(),

@@ -1,30 +1,9 @@
-/* global requestAnimationFrame, cancelAnimationFrame */
 import { MINUTE } from '@aptcal/core';
 import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
+import { afterFrame } from './frames';
 
 const WHILE_OPEN_EVERY = 15 * MINUTE;
-const LONGEST_WAIT_FOR_FRAME = 100;
-
-/** Calls `work` once, after the next frame has been drawn. Returns how to call it off. */
-function afterFrame(work) {
-  const run = () => {
-    cancel();
-    work();
-  };
-  // A hidden page draws no frame, and its alerts must be armed all the same. The wait counts from
-  // the end of the task under way, which may itself be the long one that builds the screen.
-  let timer = setTimeout(() => (timer = setTimeout(run, LONGEST_WAIT_FOR_FRAME)));
-  const frame = requestAnimationFrame(() => {
-    clearTimeout(timer);
-    timer = setTimeout(run);
-  });
-  function cancel() {
-    clearTimeout(timer);
-    cancelAnimationFrame(frame);
-  }
-  return cancel;
-}
 
 /** Calls `wake` with its reason whenever the app should look for news. Returns how to stop. */
 export function watchLifecycle(wake) {

@@ -54,11 +54,12 @@ function listen(startListening) {
   startListening({
     predicate: (action, state, before) =>
       PLANNED_FROM.some((select) => select(state) !== select(before)),
-    effect: (action, { dispatch, getState, getOriginalState }) => {
+    effect: async (action, { dispatch, getState, getOriginalState, extra }) => {
       // The channels and the button are named in the app's language.
       const afresh =
         selectSettings(getState()).language !== selectSettings(getOriginalState()).language;
-      return dispatch(reconcileAlerts({ afresh }));
+      await extra.whenDrawn();
+      await dispatch(reconcileAlerts({ afresh }));
     },
   });
   startListening({

@@ -54,6 +54,7 @@ function listen(startListening, { dispatch, onOutage }) {
       const added = selectStarredIds(api.getState()).filter((id) => !before.has(id));
       if (!added.length) return;
       keepNewStars(api);
+      await api.extra.whenDrawn();
       await api.dispatch(readNewStars(added));
     },
   });

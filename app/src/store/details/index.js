@@ -18,6 +18,9 @@ export const detailsArea = {
     startListening({
       predicate: (action, state, before) =>
         appWoke.match(action) || selectWatchItems(state) !== selectWatchItems(before),
-      effect: (action, { dispatch }) => dispatch(prefetchDetails()),
+      async effect(action, { dispatch, extra }) {
+        await extra.whenDrawn();
+        await dispatch(prefetchDetails());
+      },
     }),
 };

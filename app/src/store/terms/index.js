@@ -59,7 +59,7 @@ export function listenForTerms(startListening) {
   });
   startListening({
     predicate: (action, state, before) => selectStarredIds(state) !== selectStarredIds(before),
-    effect(action, { dispatch, getState, getOriginalState }) {
+    async effect(action, { dispatch, getState, getOriginalState, extra }) {
       const known = new Set(selectStarredIds(getOriginalState()));
       const added = selectStarredIds(getState()).filter((id) => !known.has(id));
       // What was read for its page serves a star that is made offline.
@@ -67,7 +67,8 @@ export function listenForTerms(startListening) {
         (id) => selectDetails(getState(), id)?.routes.terms.records ?? [],
       );
       if (records.length) dispatch(termsArrived({ records }));
-      return dispatch(readTerms(added, { keepsEtags: false }));
+      await extra.whenDrawn();
+      await dispatch(readTerms(added, { keepsEtags: false }));
     },
   });
 }
