@@ -22,7 +22,7 @@
       /* Laying this out has the browser find its Korean fonts while it waits for the script. */
       #warm-up {
         visibility: hidden;
-        font-family: Inter, 'Apple SD Gothic Neo', 'Noto Sans CJK KR', 'Malgun Gothic', sans-serif;
+        font-family: 'Apple SD Gothic Neo', 'Noto Sans CJK KR', 'Malgun Gothic', sans-serif;
       }
       /* Every list inside would otherwise take a sideways touch for itself. */
       [data-swipes],

@@ -1,5 +1,3 @@
-// First, so that the fonts arrive while the rest of the script runs.
-import './theme/fonts';
 import { useLayoutEffect } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StatusBar, useColorScheme } from 'react-native';
@@ -12,6 +10,7 @@ import './services/dragClicks';
 import { announceLanguage } from './services/pageLanguage';
 import { selectWords } from './store/preferences';
 import { darkTheme, lightTheme } from './theme';
+import './theme/fonts';
 
 const Ground = styled(SwipeRoot)(({ theme }) => ({
   flex: 1,

@@ -22,7 +22,7 @@ const startingFile = (name, parts) => ({
 
 // The last is the largest. The others arrive sooner, and run while it is still on its way.
 const STARTING_FILES = [
-  startingFile('fonts', ['fonts']),
+  startingFile('device', ['fonts', 'fileStorage', 'idb-keyval']),
   startingFile('react', ['react', 'react-dom', 'react-native-web', 'showApp']),
   startingFile('navigation', ['@react-navigation', 'react-native-screens']),
   startingFile('data', ['@reduxjs', 'axios', 'i18next', 'valibot']),
