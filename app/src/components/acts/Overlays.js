@@ -1,5 +1,5 @@
 import { firstAndMore } from '@aptcal/core';
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 import styled from 'styled-components/native';
@@ -38,7 +38,8 @@ export function Overlays() {
   const words = useWords();
   const dispatch = useDispatch();
   const report = useActOutcome();
-  const endings = useSelector(selectEndings);
+  // The control that was pressed answers first, and its undo follows in the next frame.
+  const endings = useDeferredValue(useSelector(selectEndings));
   const bottom = useSafeAreaInsets().bottom + ABOVE_TAB_BAR;
   const [height, setHeight] = useState(0);
 
