@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
 /**
- * A hook giving one style sheet for each theme. It is only for parts drawn by the hundred, such as
- * day cells, bars and list rows, where a styled component for each element would double the work.
- * They draw with LightView and LightText. Everything else is a styled component.
+ * A hook giving one style sheet for each theme. It is only for the calendar's screen and for parts
+ * drawn by the dozen, such as chips and list rows, where a styled component for each element would
+ * double the work. They draw with LightView and LightText. Everything else is a styled component.
  */
 export function themedStyles(describe) {
   const sheetFor = rememberingByIdentity((theme) => {

@@ -15,6 +15,13 @@ export const percent = (share) => `${Math.round(share * 10_000) / 100}%`;
 /** The style that puts a `{left, width}` on its track. */
 export const placed = ({ left, width }) => ({ left: percent(left), width: percent(width) });
 
+/** The style that keeps a view, which is centred on its track, to the middle of `{left, width}`. */
+export const centredIn = ({ left, width }) => ({
+  marginLeft: percent(left),
+  marginRight: percent(1 - left - width),
+  maxWidth: percent(width),
+});
+
 export const WHOLE_DAY = { first: 0, last: 24 };
 
 /** Where an instant falls among the `hours` of `day`. */

@@ -1,6 +1,7 @@
 import { holidayName } from '@aptcal/core';
+import { pageColumn } from '../../theme/pageColumn';
 import { themedStyles } from '../../theme/themedStyles';
-import { Heading, LightButton, LightText, LightView } from '../common';
+import { LightButton, LightText, LightView } from '../common';
 
 const useStyles = themedStyles(({ colors, type, space, gutter, touchTarget, pageWidth }) => ({
   bar: {
@@ -10,11 +11,8 @@ const useStyles = themedStyles(({ colors, type, space, gutter, touchTarget, page
     alignContent: 'flex-start',
     justifyContent: 'space-between',
     columnGap: space.md,
-    width: '100%',
-    maxWidth: pageWidth,
+    ...pageColumn({ pageWidth, gutter }),
     minHeight: touchTarget,
-    alignSelf: 'center',
-    paddingHorizontal: gutter,
   },
   title: {
     flexShrink: 1,
@@ -23,6 +21,7 @@ const useStyles = themedStyles(({ colors, type, space, gutter, touchTarget, page
     alignItems: 'baseline',
     columnGap: space.sm,
   },
+  day: { flexShrink: 1, ...type.heading, color: colors.strong },
   note: { flexShrink: 1, ...type.note, color: colors.muted },
   swap: { flexShrink: 1, minHeight: touchTarget, justifyContent: 'center' },
   link: { ...type.body, fontWeight: '700', color: colors.link },
@@ -38,7 +37,9 @@ export function AgendaHeading({ words, day, agenda: { applying, others }, showsO
   return (
     <LightView style={styles.bar}>
       <LightView style={styles.title}>
-        <Heading>{format.day(day)}</Heading>
+        <LightText role="heading" aria-level={2} style={styles.day}>
+          {format.day(day)}
+        </LightText>
         <LightText style={styles.note}>
           {[holidayName(day), count].filter(Boolean).join(' · ')}
         </LightText>

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useNow } from '../../hooks/useNow';
 import { useWords } from '../../hooks/useWords';
 import { themedStyles } from '../../theme/themedStyles';
-import { IconButton, LightButton, LightText, LightView, Title } from '../common';
+import { IconButton, LightButton, LightText, LightView } from '../common';
 
 const useStyles = themedStyles(({ colors, type, space, touchTarget, widestPage }) => ({
   band: {
@@ -26,6 +26,7 @@ const useStyles = themedStyles(({ colors, type, space, touchTarget, widestPage }
   },
   // The buttons go under the month where a zoomed page has no room beside it.
   name: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  month: { ...type.title, color: colors.onFill },
   clock: { ...type.body, color: colors.onFill },
   pager: { flexDirection: 'row', alignItems: 'center' },
   today: {
@@ -93,9 +94,15 @@ export function CalendarHeader({ month, onPage, onToday }) {
       {isFocused && <StatusBar barStyle="light-content" />}
       <LightView style={styles.content}>
         <LightView style={styles.name}>
-          <Title $color="onFill" maxFontSizeMultiplier={MOST_SCALE} aria-live="polite">
+          <LightText
+            role="heading"
+            aria-level={1}
+            style={styles.month}
+            maxFontSizeMultiplier={MOST_SCALE}
+            aria-live="polite"
+          >
             {format.month(month)}
-          </Title>
+          </LightText>
           <Clock />
         </LightView>
         <Pager onPage={onPage} onToday={onToday} />

@@ -9,9 +9,10 @@ const LEAST_STEP = 2;
 export const DayMarks = memo(function DayMarks({ words, column, applications: { stages, count } }) {
   const theme = useTheme();
   const text = words.t('calendar.dayCount', { count });
+  const width = textWidth(text, theme.type.tiny);
   // In a narrow cell the dots overlap, and then give way to the count.
-  const room = trackWidth() / 7 - textWidth(text, theme.type.tiny);
+  const room = trackWidth() / 7 - width;
   const step = Math.min(DOT + 1, room / stages.length);
   const dots = step >= LEAST_STEP ? stages.map((stage) => theme.stages[stage].mark) : [];
-  return <DottedCount column={column} dots={dots} step={step} text={text} />;
+  return <DottedCount column={column} dots={dots} step={step} text={text} textWidth={width} />;
 });

@@ -1,10 +1,8 @@
 // One element in place of six: the dots are shadows of a tiny box, from which the text overflows.
 // Android before 9 draws no such shadows.
-import { useTheme } from 'styled-components/native';
 import { themedStyles } from '../../theme/themedStyles';
 import { percent } from '../../utils/barGeometry';
 import { LightText } from '../common';
-import { textWidth } from '../schedule/textRoom';
 
 export const DOT = 5;
 
@@ -24,13 +22,13 @@ const useStyles = themedStyles(({ colors, type }) => ({
   },
 }));
 
-export function DottedCount({ column, dots, step, text }) {
+export function DottedCount({ column, dots, step, text, textWidth }) {
   const styles = useStyles();
   const offsetOf = (index) => DOT + 1 + (dots.length - 1 - index) * step;
   const dotsWidth = dots.length && offsetOf(0);
   const place = {
     left: percent((column + 0.5) / 7),
-    marginLeft: (dotsWidth - textWidth(text, useTheme().type.tiny)) / 2,
+    marginLeft: (dotsWidth - textWidth) / 2,
     boxShadow: String(dots.map((color, index) => `${-offsetOf(index)}px 0 ${color}`).reverse()),
   };
   return (

@@ -1,22 +1,21 @@
 import { searchTimelines } from '@aptcal/core';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import styled from 'styled-components/native';
 import { useNow } from '../../hooks/useNow';
 import { useUnknownTimelines } from '../../hooks/useVisibleTimelines';
 import { useWords } from '../../hooks/useWords';
 import { filtersChanged, selectFilters } from '../../store/preferences';
 import { selectIsEligibleOnly, selectProfile } from '../../store/profile';
 import { selectUnseenFinds } from '../../store/searches';
+import { themedStyles } from '../../theme/themedStyles';
 import { nameFilters } from '../../utils/filterNames';
-import { ChipRow } from '../common';
+import { ChipRow, LightView } from '../common';
 import { BarChip } from '../searches/BarChip';
 import { FilterSheet } from '../searches/FilterSheet';
 import { TextButton } from '../searches/TextButton';
 
-const Chips = styled(ChipRow)(({ theme }) => ({ columnGap: theme.space.xs }));
+const useStyles = themedStyles(({ space }) => ({ chips: { columnGap: space.xs } }));
 
 function FiltersChip() {
   const words = useWords();
@@ -95,15 +94,16 @@ function UnknownFigures({ query }) {
  * `query` is what narrows the list further.
  */
 export function FilterBar({ query = '', children }) {
+  const styles = useStyles();
   return (
-    <View>
-      <Chips>
+    <LightView>
+      <ChipRow style={styles.chips}>
         {children}
         <FiltersChip />
         <EligibleChip />
         <NewChip />
-      </Chips>
+      </ChipRow>
       <UnknownFigures query={query} />
-    </View>
+    </LightView>
   );
 }

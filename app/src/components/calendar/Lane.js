@@ -2,8 +2,8 @@ import { memo } from 'react';
 import { useTheme } from 'styled-components/native';
 import { useNow } from '../../hooks/useNow';
 import { themedStyles } from '../../theme/themedStyles';
-import { evenAxis, layOutLine, placed, widestGap } from '../../utils/barGeometry';
-import { LightButton, LightSpan, LightText, LightView } from '../common';
+import { evenAxis, centredIn, layOutLine, placed, widestGap } from '../../utils/barGeometry';
+import { LightButton, LightText, LightView } from '../common';
 import { spokenPart, stageWord } from '../schedule/StageLine';
 import { MOST_TRACK_SCALE, nameWithin, trackWidth } from '../schedule/textRoom';
 
@@ -14,7 +14,6 @@ const WORD_ROOM = 36;
 
 const useStyles = themedStyles(({ colors, type }) => {
   const text = {
-    position: 'absolute',
     height: BAR_HEIGHT,
     ...type.tiny,
     lineHeight: BAR_HEIGHT,
@@ -27,9 +26,16 @@ const useStyles = themedStyles(({ colors, type }) => {
       height: 2,
       backgroundColor: colors.rail,
     },
-    bar: { ...text, borderRadius: 4 },
-    name: { ...text, top: INSET, color: colors.body, fontWeight: '600' },
-    nameGround: { backgroundColor: colors.card },
+    bar: { ...text, position: 'absolute', borderRadius: 4 },
+    name: {
+      ...text,
+      position: 'relative',
+      alignSelf: 'center',
+      top: INSET,
+      color: colors.body,
+      fontWeight: '600',
+      backgroundColor: colors.card,
+    },
   };
 });
 
@@ -57,12 +63,12 @@ export const Lane = memo(function Lane({ words, timeline, week, onOpen }) {
           <LightText
             numberOfLines={1}
             maxFontSizeMultiplier={MOST_TRACK_SCALE}
-            style={[styles.name, placed(gap)]}
+            style={[styles.name, centredIn(gap)]}
           >
-            <LightSpan style={styles.nameGround}>{`\u00a0${name}\u00a0`}</LightSpan>
+            {`\u00a0${name}\u00a0`}
           </LightText>
         )}
-        {bars.map((bar) => {
+        {bars.map((bar, index) => {
           const { fill, tint, text } = stages[bar.stage];
           const word = stageWord(words, bar.segment, complex);
           const look =
@@ -71,7 +77,7 @@ export const Lane = memo(function Lane({ words, timeline, week, onOpen }) {
               : { backgroundColor: fill, color: colors.onFill };
           return (
             <LightText
-              key={bar.segment.id}
+              key={index}
               numberOfLines={1}
               ellipsizeMode={bar === host ? 'tail' : 'clip'}
               maxFontSizeMultiplier={MOST_TRACK_SCALE}

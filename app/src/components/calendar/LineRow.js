@@ -5,6 +5,7 @@ import { useNow } from '../../hooks/useNow';
 import { useIsChosen } from '../../hooks/useOpenComplex';
 import { useTurn } from '../../hooks/useTurn';
 import { selectWatchItem } from '../../store/watch';
+import { pageColumn } from '../../theme/pageColumn';
 import { themedStyles } from '../../theme/themedStyles';
 import { LightButton, LightSpan, LightText, LightView } from '../common';
 import { OfferFacts } from '../schedule/OfferFacts';
@@ -16,10 +17,7 @@ export const useLineStyles = themedStyles(({ colors, type, space, gutter, pageWi
   const turn = { flexShrink: 1, ...type.note, color: colors.muted };
   return {
     row: {
-      width: '100%',
-      maxWidth: pageWidth,
-      alignSelf: 'center',
-      paddingHorizontal: gutter,
+      ...pageColumn({ pageWidth, gutter }),
       paddingVertical: space.md,
       borderBottomWidth: 1,
       borderColor: colors.border,

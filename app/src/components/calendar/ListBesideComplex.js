@@ -4,21 +4,25 @@ import styled from 'styled-components/native';
 import { ChosenComplex, ShowBeside } from '../../hooks/useOpenComplex';
 import { useWords } from '../../hooks/useWords';
 import { selectTimeline } from '../../store/content';
-import { EmptyState, Icon, Touchable } from '../common';
+import { themedStyles } from '../../theme/themedStyles';
+import { percent } from '../../utils/barGeometry';
+import { EmptyState, Icon, LightView, Touchable } from '../common';
 import { paneParts } from './paneParts';
 import { useIsWide } from './useIsWide';
 import { usePaneKeys } from './usePaneKeys';
 
 const LIST_SHARE = 0.42;
 
-const Columns = styled.View(({ theme }) => ({
-  flex: 1,
-  flexDirection: 'row',
-  width: '100%',
-  maxWidth: theme.widestPage,
-  alignSelf: 'center',
+const useStyles = themedStyles(({ widestPage }) => ({
+  columns: {
+    flex: 1,
+    flexDirection: 'row',
+    width: '100%',
+    maxWidth: widestPage,
+    alignSelf: 'center',
+  },
 }));
-const ListSide = styled.View(({ $share }) => ({ width: `${$share * 100}%` }));
+
 const Pane = styled.View(({ theme }) => ({
   flex: 1,
   justifyContent: 'center',
@@ -65,6 +69,7 @@ function ComplexPane({ timeline, onClose }) {
  * `listShare` of the width, or with `fillsUntilChosen` all of it until a complex is opened.
  */
 export function ListBesideComplex({ listShare = LIST_SHARE, fillsUntilChosen, children }) {
+  const styles = useStyles();
   const { t } = useWords();
   const store = useStore();
   const isWide = useIsWide();
@@ -83,12 +88,12 @@ export function ListBesideComplex({ listShare = LIST_SHARE, fillsUntilChosen, ch
   );
   const isSplit = Boolean(timeline) || (isWide && !fillsUntilChosen);
   return (
-    <Columns>
-      <ListSide $share={isSplit ? listShare : 1}>
+    <LightView style={styles.columns}>
+      <LightView style={{ width: percent(isSplit ? listShare : 1) }}>
         <ShowBeside value={isWide ? show : null}>
           <ChosenComplex value={timeline?.complex.id ?? null}>{children}</ChosenComplex>
         </ShowBeside>
-      </ListSide>
+      </LightView>
       {timeline && (
         <ComplexPane key={timeline.complex.id} timeline={timeline} onClose={() => choose(null)} />
       )}
@@ -97,6 +102,6 @@ export function ListBesideComplex({ listShare = LIST_SHARE, fillsUntilChosen, ch
           <EmptyState icon="business-outline" title={t('calendar.chooseComplex')} />
         </Pane>
       )}
-    </Columns>
+    </LightView>
   );
 }

@@ -19,14 +19,8 @@ export const WeekLanes = memo(function WeekLanes({ words, week, onOpen }) {
   const { lanes, hidden } = useMemo(() => pickLanes(stars, week, MOST_LANES), [stars, week]);
   return (
     <>
-      {lanes.map((timeline) => (
-        <Lane
-          key={timeline.complex.id}
-          words={words}
-          timeline={timeline}
-          week={week}
-          onOpen={onOpen}
-        />
+      {lanes.map((timeline, index) => (
+        <Lane key={index} words={words} timeline={timeline} week={week} onOpen={onOpen} />
       ))}
       {hidden > 0 && (
         <LightText style={styles.more}>

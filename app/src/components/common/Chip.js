@@ -1,46 +1,51 @@
-import styled from 'styled-components/native';
+import { themedStyles } from '../../theme/themedStyles';
 import { Icon } from './Icon';
-import { Touchable } from './Touchable';
-import { Body } from './Typography';
+import { LightButton, LightText, LightView } from './Light';
 
-// The target is taller than the pill that it shows.
-const Target = styled(Touchable)(({ theme }) => ({
-  minHeight: theme.touchTarget,
-  maxWidth: '100%',
-  justifyContent: 'center',
-}));
-
-const Face = styled.View(({ theme, $tone }) => ({
-  flexDirection: 'row',
-  alignItems: 'center',
-  gap: 4,
-  padding: '7px 12px',
-  borderWidth: 1,
-  borderRadius: theme.radius.pill,
-  borderColor: theme.tones[$tone].border,
-  backgroundColor: theme.tones[$tone].fill,
-}));
+const useStyles = themedStyles(({ tones, type, space, radius, touchTarget }) => {
+  const face = ({ border, fill }) => ({
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingVertical: 7,
+    paddingHorizontal: space.xl,
+    borderWidth: 1,
+    borderRadius: radius.pill,
+    borderColor: border,
+    backgroundColor: fill,
+  });
+  const label = { flexShrink: 1, ...type.body };
+  return {
+    // The target is taller than the pill that it shows.
+    target: { minHeight: touchTarget, maxWidth: '100%', justifyContent: 'center' },
+    face: face(tones.plain),
+    selectedFace: face(tones.info),
+    label: { ...label, color: tones.plain.text },
+    selectedLabel: { ...label, fontWeight: '700', color: tones.info.text },
+    row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  };
+});
 
 /** A choice that is on or off. Give `role="radio"` to one of several, or `"button"` to an opener. */
 export function Chip({ label, selected = false, icon, role = 'checkbox', ...props }) {
-  const tone = selected ? 'info' : 'plain';
+  const styles = useStyles();
   const shownIcon = icon ?? (selected && 'checkmark');
   return (
-    <Target role={role} aria-checked={role === 'button' ? undefined : selected} {...props}>
-      <Face $tone={tone}>
-        {shownIcon && <Icon name={shownIcon} size={16} tone={tone} />}
-        <Body $tone={tone} $bold={selected}>
-          {label}
-        </Body>
-      </Face>
-    </Target>
+    <LightButton
+      role={role}
+      aria-checked={role === 'button' ? undefined : selected}
+      style={styles.target}
+      {...props}
+    >
+      <LightView style={selected ? styles.selectedFace : styles.face}>
+        {shownIcon && <Icon name={shownIcon} size={16} tone={selected ? 'info' : 'plain'} />}
+        <LightText style={selected ? styles.selectedLabel : styles.label}>{label}</LightText>
+      </LightView>
+    </LightButton>
   );
 }
 
 /** Wraps chips. Their tall targets already space the rows. */
-export const ChipRow = styled.View({
-  flexDirection: 'row',
-  flexWrap: 'wrap',
-  alignItems: 'center',
-  columnGap: 6,
-});
+export const ChipRow = ({ style, ...props }) => (
+  <LightView style={[useStyles().row, style]} {...props} />
+);

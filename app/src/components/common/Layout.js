@@ -1,5 +1,6 @@
 // `$gap` and the like name a step of the theme's spacing scale.
 import styled from 'styled-components/native';
+import { pageColumn } from '../../theme/pageColumn';
 
 export const Fill = styled.View({ flex: 1 });
 
@@ -20,13 +21,8 @@ export const Row = styled.View(
   }),
 );
 
-/** The column that every page and list keeps to, also on a wide screen. */
 export const PageColumn = styled.View(({ theme, $gap = 'xl', $above, $below }) => ({
-  width: '100%',
-  maxWidth: theme.pageWidth,
-  alignSelf: 'center',
-  paddingLeft: theme.gutter,
-  paddingRight: theme.gutter,
+  ...pageColumn(theme),
   paddingTop: theme.space[$above] ?? theme.gutter,
   paddingBottom: theme.space[$below] ?? theme.gutter,
   gap: theme.space[$gap],

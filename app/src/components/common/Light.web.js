@@ -3,9 +3,15 @@
 import { StyleSheet } from 'react-native';
 import { onceATap } from '../../utils/doubleTaps';
 
-const box = { boxSizing: 'border-box', borderStyle: 'solid', borderWidth: 0, minWidth: 0 };
+const box = {
+  boxSizing: 'border-box',
+  borderStyle: 'solid',
+  borderWidth: 0,
+  minWidth: 0,
+  minHeight: 0,
+};
 const view = { position: 'relative', display: 'flex', flexDirection: 'column', flexShrink: 0 };
-const text = { overflowWrap: 'break-word', textAlign: 'start' };
+const text = { overflowWrap: 'break-word', textAlign: 'start', whiteSpace: 'pre-wrap' };
 const button = {
   margin: 0,
   padding: 0,
@@ -28,7 +34,10 @@ const bases = StyleSheet.create({
 });
 
 const PRESSABLE = 'light-button';
-document.head.insertAdjacentHTML('beforeend', `<style>.${PRESSABLE}:active{opacity:.6}</style>`);
+document.head.insertAdjacentHTML(
+  'beforeend',
+  `<style>.${PRESSABLE}:active{opacity:.6}.${PRESSABLE}:disabled{opacity:.45;cursor:auto}</style>`,
+);
 
 /** The class names of a run of sheet entries, and the runs that begin with it. */
 const runOf = (entries) => ({ entries, className: StyleSheet(entries)[0], longer: new WeakMap() });

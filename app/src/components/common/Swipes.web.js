@@ -1,19 +1,19 @@
 // Gesture Handler and Reanimated would be a quarter of the web's script, for these two swipes.
 import { useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { themedStyles } from '../../theme/themedStyles';
+import { LightView } from './Light';
 import { PAGE_SWIPE, REMOVAL_SWIPE, stepOfSwipe } from './swipeRules';
 
 export { View as SwipeRoot } from 'react-native';
 
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  area: { userSelect: 'none' },
-  clip: { overflow: 'hidden' },
+const useStyles = themedStyles(() => ({
+  page: { flex: 1, userSelect: 'none' },
+  row: { overflow: 'hidden', userSelect: 'none' },
   behind: { position: 'absolute', inset: 0, flexDirection: 'row-reverse' },
   atRest: { transitionProperty: 'transform', transitionDuration: '200ms' },
-});
+}));
 
-/** A View's props. `onEnd` hears how far a swipe went, which is 0 if the browser took it over. */
+/** A view's props. `onEnd` hears how far a swipe went, which is 0 if the browser took it over. */
 function useSwipe({ startsAt, scrollsAt }, { onMove, onEnd }) {
   const drag = useRef(null);
   function finish(event, isCancelled) {
@@ -24,7 +24,7 @@ function useSwipe({ startsAt, scrollsAt }, { onMove, onEnd }) {
   }
   return {
     // The page's style leaves sideways touches inside it to the app.
-    dataSet: { swipes: '' },
+    'data-swipes': '',
     onPointerDown({ currentTarget, target, isPrimary, button, pointerId, clientX, clientY }) {
       // React also passes on the events of a sheet that was opened from inside.
       if (isPrimary && button === 0 && currentTarget.contains(target)) {
@@ -50,6 +50,7 @@ function useSwipe({ startsAt, scrollsAt }, { onMove, onEnd }) {
 }
 
 export function SwipeToPage({ onPage, children }) {
+  const styles = useStyles();
   const swipe = useSwipe(PAGE_SWIPE, {
     onEnd(distance) {
       const step = stepOfSwipe(distance);
@@ -57,13 +58,14 @@ export function SwipeToPage({ onPage, children }) {
     },
   });
   return (
-    <View {...swipe} style={[styles.area, styles.fill]}>
+    <LightView {...swipe} style={styles.page}>
       {children}
-    </View>
+    </LightView>
   );
 }
 
 export function SwipeToRemove({ renderBehind, onRemove, children }) {
+  const styles = useStyles();
   const [offset, setOffset] = useState(0);
   const swipe = useSwipe(REMOVAL_SWIPE, {
     onMove: (distance) => setOffset(Math.min(0, distance)),
@@ -73,11 +75,11 @@ export function SwipeToRemove({ renderBehind, onRemove, children }) {
     },
   });
   return (
-    <View {...swipe} style={[styles.area, styles.clip]}>
-      {offset < 0 && <View style={styles.behind}>{renderBehind()}</View>}
-      <View style={offset < 0 ? { transform: `translateX(${offset}px)` } : styles.atRest}>
+    <LightView {...swipe} style={styles.row}>
+      {offset < 0 && <LightView style={styles.behind}>{renderBehind()}</LightView>}
+      <LightView style={offset < 0 ? { transform: `translateX(${offset}px)` } : styles.atRest}>
         {children}
-      </View>
-    </View>
+      </LightView>
+    </LightView>
   );
 }

@@ -1,4 +1,5 @@
 import { useIsChosen } from '../../hooks/useOpenComplex';
+import { pageColumn } from '../../theme/pageColumn';
 import { themedStyles } from '../../theme/themedStyles';
 import { LightButton, LightText, LightView } from '../common';
 import { StarButton } from '../complex/StarButton';
@@ -15,10 +16,7 @@ const useStyles = themedStyles(
     };
     return {
       row: {
-        width: '100%',
-        maxWidth: pageWidth,
-        alignSelf: 'center',
-        paddingHorizontal: gutter,
+        ...pageColumn({ pageWidth, gutter }),
         paddingBottom: space.md,
       },
       card,

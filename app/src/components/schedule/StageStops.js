@@ -1,4 +1,5 @@
 import { kstDay, stageKey, stageStops } from '@aptcal/core';
+import { Fragment } from 'react';
 import { useTheme } from 'styled-components/native';
 import { themedStyles } from '../../theme/themedStyles';
 import { LightText, LightView } from '../common';
@@ -13,7 +14,6 @@ const useStyles = themedStyles(({ colors, type, space }) => {
   return {
     line: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.xs, marginTop: space.md },
     link: { flexGrow: 1, height: 2, marginTop: WORD_HEIGHT / 2 - 1, backgroundColor: colors.rail },
-    beside: { flexDirection: 'row' },
     stacked: { alignItems: 'center' },
     word: {
       paddingHorizontal: space.xs,
@@ -25,6 +25,8 @@ const useStyles = themedStyles(({ colors, type, space }) => {
     pastDay: { ...day, color: colors.muted, textDecorationLine: 'line-through' },
   };
 });
+
+const Stacked = ({ children }) => <LightView style={useStyles().stacked}>{children}</LightView>;
 
 /** A complex's whole course in a row: each stage's word and date, joined by a line. */
 export function StageStops({ words, timeline: { complex, segments }, now }) {
@@ -46,9 +48,10 @@ export function StageStops({ words, timeline: { complex, segments }, now }) {
       {stops.flatMap(({ stage, word, date, isOver }, index) => {
         const { fill, tint, text: ink } = stages[stage];
         const look = { backgroundColor: isOver ? tint : fill, color: isOver ? ink : colors.onFill };
+        const Stop = isRoomy ? Fragment : Stacked;
         return [
           index > 0 && <LightView key={-index} style={styles.link} />,
-          <LightView key={index} style={isRoomy ? styles.beside : styles.stacked}>
+          <Stop key={index}>
             <LightText maxFontSizeMultiplier={MOST_TRACK_SCALE} style={[styles.word, look]}>
               {word}
             </LightText>
@@ -58,7 +61,7 @@ export function StageStops({ words, timeline: { complex, segments }, now }) {
             >
               {date}
             </LightText>
-          </LightView>,
+          </Stop>,
         ];
       })}
     </LightView>

@@ -7,7 +7,7 @@ import { LinesView } from '../../components/calendar/LinesView';
 import { ListBesideComplex } from '../../components/calendar/ListBesideComplex';
 import { MonthView } from '../../components/calendar/MonthView';
 import { useIsWide } from '../../components/calendar/useIsWide';
-import { Fill, SwipeToPage } from '../../components/common';
+import { LightView, SwipeToPage } from '../../components/common';
 import { useToday } from '../../hooks/useNow';
 import { useOpenComplex } from '../../hooks/useOpenComplex';
 import { useVisibleTimelines } from '../../hooks/useVisibleTimelines';
@@ -15,6 +15,7 @@ import { lookUpMonth, selectIsMonthCached, selectLookupState } from '../../store
 import { selectCalendarView } from '../../store/preferences';
 
 const NONE = [];
+const FILL = { flex: 1 };
 const MONTH_AND_AGENDA_SHARE = 0.63;
 const TOP = <CalendarTop />;
 
@@ -63,7 +64,7 @@ export function CalendarScreen() {
   );
   const showToday = useCallback(() => chooseDay(null), []);
   return (
-    <Fill>
+    <LightView style={FILL}>
       <CalendarHeader month={month} onPage={page} onToday={showToday} />
       <ListBesideComplex
         fillsUntilChosen={isMonth}
@@ -71,6 +72,6 @@ export function CalendarScreen() {
       >
         <Schedules view={view} day={day} today={today} onSelectDay={chooseDay} onPage={page} />
       </ListBesideComplex>
-    </Fill>
+    </LightView>
   );
 }
