@@ -128,6 +128,17 @@ test('where three columns do not fit, the month stays above the agenda of an ope
   assert.ok(await pane.isVisible());
 });
 
+test('where three columns do not fit, a lane that opened a complex gets the keyboard back', async () => {
+  const page = await site.open('/', { ...WEDNESDAY, viewport: { width: 1000, height: 800 } });
+  await button(page, 'Star 가온숲 1단지').click();
+  const lane = button(page, /^가온숲 1단지\. Contract 25 Jan/);
+  await lane.press('Enter');
+  await page.getByRole('region', { name: '가온숲 1단지', exact: true }).waitFor();
+  assert.equal(await page.locator('[aria-current="date"]').count(), 1);
+  await page.keyboard.press('Escape');
+  await eventually(() => lane.evaluate((element) => element === document.activeElement));
+});
+
 test("a row's name starts at its left edge", async () => {
   const page = await site.open('/', WEDNESDAY);
   const name = agenda(page).getByText('가온숲 1단지');

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { eventually } from '../server/test/support/server.js';
-import { button, sees } from './support/looking.js';
+import { button, restingBox, sees } from './support/looking.js';
 import { GAON, useTimetableSite } from './support/timetables.js';
 
 const complexes = Array.from({ length: 40 }, (_, index) => ({
@@ -38,6 +38,37 @@ for (const [view, testId] of [
     });
   });
 }
+
+test('Lines lists each complex once, under dates that stay in view', async () => {
+  const page = await site.open('/', WEDNESDAY);
+  await page.getByText('Lines', { exact: true }).click();
+  const rows = page.getByTestId('line-row');
+  const rulers = page.getByTestId('day-ruler');
+  const { y: listTop } = await restingBox(page.locator('[data-swipes]'));
+  await rows.first().hover();
+  await page.mouse.wheel(0, 500);
+  await eventually(async () => (await rulers.last().boundingBox())?.y === listTop);
+  await eventually(async () => (await drawnBelow(rows)) >= 100);
+  const numbers = (await rows.allInnerTexts()).map((text) => Number(/(\d+)단지/.exec(text)[1]));
+  assert.deepEqual(
+    numbers.toSorted((a, b) => a - b),
+    numbers.map((_, index) => index + 10),
+  );
+
+  await page.mouse.wheel(0, -500);
+  await eventually(async () => (await rulers.count()) === 1);
+});
+
+test('choosing a day leaves the month where it is', async () => {
+  const page = await site.open('/', { ...WEDNESDAY, viewport: { width: 390, height: 500 } });
+  const empty = button(page, /^Sun 3 Jan,/);
+  await empty.click();
+  await page.getByRole('heading', { name: 'Sun 3 Jan' }).waitFor();
+  const { y } = await restingBox(empty);
+  await button(page, /^Wed 6 Jan,/).press('Enter');
+  await page.getByTestId('agenda-row').first().waitFor();
+  assert.equal((await restingBox(empty)).y, y);
+});
 
 test('rows fill the room that a banner leaves behind', async () => {
   const page = await site.open('/complex/manual-gaon-10?star=1', {

@@ -1,5 +1,6 @@
 import { addDays, eachDay, orderLines, monthRange, weekdayOf } from '@aptcal/core';
-import { useCallback, useMemo } from 'react';
+import { memo, useCallback, useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useStarredIdsOnce } from '../../hooks/useStarredIdsOnce';
 import { useWords } from '../../hooks/useWords';
 import { themedStyles } from '../../theme/themedStyles';
@@ -11,8 +12,7 @@ import { NothingScheduled } from './NothingScheduled';
 import { useTopOnChange } from './useTopOnChange';
 import { LightText, LightView } from '../common';
 
-const RULER = 'ruler';
-const RULER_ROW = [0];
+const LEAST_ROW_HEIGHT = 90;
 
 const useStyles = themedStyles(({ colors, type }) => {
   const date = {
@@ -30,7 +30,7 @@ const useStyles = themedStyles(({ colors, type }) => {
 });
 
 /** Sundays and today, above the lines. */
-function DayRuler({ axis, today }) {
+const DayRuler = memo(function DayRuler({ axis, today }) {
   const styles = useStyles();
   const { row } = useLineStyles();
   const isNearToday = (day) => day === addDays(today, 1) || day === addDays(today, -1);
@@ -38,7 +38,7 @@ function DayRuler({ axis, today }) {
     (day) => day === today || (weekdayOf(day) === 0 && !isNearToday(day)),
   );
   return (
-    <LightView aria-hidden style={row}>
+    <LightView aria-hidden testID="day-ruler" style={row}>
       <LightView style={styles.ruler}>
         {marked.map((day) => (
           <LightText
@@ -55,9 +55,7 @@ function DayRuler({ axis, today }) {
       </LightView>
     </LightView>
   );
-}
-
-const rowType = (item) => (item === RULER ? RULER : 'line');
+});
 
 /** Every complex of the month as one named line. `top` scrolls with them. */
 export function LinesView({ timelines, month, today, top, onOpen }) {
@@ -66,26 +64,22 @@ export function LinesView({ timelines, month, today, top, onOpen }) {
   const list = useTopOnChange(month);
   const readStarredIds = useStarredIdsOnce();
   const axis = useMemo(() => evenAxis(monthRange(month)), [month]);
-  const rows = useMemo(() => {
-    const lines = orderLines(timelines, month, today, readStarredIds());
-    return lines.length ? [RULER, ...lines] : lines;
-  }, [timelines, month, today, readStarredIds]);
+  const { height } = useWindowDimensions();
+  const rows = useMemo(
+    () => orderLines(timelines, month, today, readStarredIds()),
+    [timelines, month, today, readStarredIds],
+  );
   const renderItem = useCallback(
-    ({ item }) =>
-      item === RULER ? (
-        <DayRuler axis={axis} today={today} />
-      ) : (
-        <LineRow words={words} timeline={item} axis={axis} onOpen={onOpen} />
-      ),
-    [words, axis, today, onOpen],
+    ({ item }) => <LineRow words={words} timeline={item} axis={axis} onOpen={onOpen} />,
+    [words, axis, onOpen],
   );
   return (
     <ComplexList
       ref={list}
       data={rows}
       renderItem={renderItem}
-      getItemType={rowType}
-      stickyHeaderIndices={rows.length ? RULER_ROW : undefined}
+      firstRowCount={Math.floor(height / LEAST_ROW_HEIGHT)}
+      heading={rows.length > 0 && <DayRuler axis={axis} today={today} />}
       header={
         <>
           {top}

@@ -1,9 +1,11 @@
 import { monthOf } from '@aptcal/core';
 import { use, useCallback, useEffect, useEffectEvent, useState } from 'react';
-import styled from 'styled-components/native';
+import { ScrollView } from 'react-native';
 import { ChosenComplex } from '../../hooks/useOpenComplex';
 import { useWords } from '../../hooks/useWords';
-import { EmptyState, Fill, PageColumn } from '../common';
+import { pageColumn } from '../../theme/pageColumn';
+import { themedStyles } from '../../theme/themedStyles';
+import { EmptyState, LightView } from '../common';
 import { AgendaHeading } from './AgendaHeading';
 import { AgendaRow } from './AgendaRow';
 import { ComplexList } from './ComplexList';
@@ -14,14 +16,18 @@ import { useAgenda } from './useAgenda';
 import { useIsWide } from './useIsWide';
 import { useTopOnChange } from './useTopOnChange';
 
-const SideBySide = styled.View({ flex: 1, flexDirection: 'row' });
-const Side = styled.ScrollView(({ $isHidden }) => ({
-  flex: 1,
-  display: $isHidden ? 'none' : 'flex',
+// However tall the month is, these are ready below it.
+const FIRST_ROWS = 2;
+
+const useStyles = themedStyles((theme) => ({
+  sideBySide: { flex: 1, flexDirection: 'row' },
+  side: { flex: 1 },
+  grid: { ...pageColumn(theme), paddingTop: theme.space.xs },
 }));
 
 /** The month of `day` over that day's agenda, or beside it on a wide screen. `top` scrolls with it. */
 export function MonthView({ timelines, day, today, top, onSelectDay, onOpen }) {
+  const styles = useStyles();
   const words = useWords();
   const { t } = words;
   const isWide = useIsWide();
@@ -44,7 +50,7 @@ export function MonthView({ timelines, day, today, top, onSelectDay, onOpen }) {
   const rows = showsOthers ? agenda.others : agenda.listed;
   const keepChosenInView = useEffectEvent(() => {
     const index = rows.findIndex(({ complex }) => complex.id === chosenId);
-    if (index >= 0) list.current.scrollToIndex({ index, viewPosition: 1 });
+    if (index >= 0) list.current.showRow(index);
   });
   useEffect(() => {
     if (isCrowded) keepChosenInView();
@@ -52,7 +58,7 @@ export function MonthView({ timelines, day, today, top, onSelectDay, onOpen }) {
 
   const isStacked = !isWide || isCrowded;
   const grid = (
-    <PageColumn $above="xs" $below="none">
+    <LightView style={styles.grid}>
       <MonthGrid
         words={words}
         month={month}
@@ -62,45 +68,43 @@ export function MonthView({ timelines, day, today, top, onSelectDay, onOpen }) {
         onSelect={onSelectDay}
         onOpen={onOpen}
       />
-    </PageColumn>
+    </LightView>
   );
   return (
-    <SideBySide>
-      {isWide && (
-        // It stays, so that a lane which opened the complex can have the focus back.
-        <Side $isHidden={isCrowded}>
-          {!isStacked && top}
+    <LightView style={styles.sideBySide}>
+      {!isStacked && (
+        <ScrollView style={styles.side}>
+          {top}
           {grid}
           <Legend />
-        </Side>
+        </ScrollView>
       )}
-      <Fill>
-        <ComplexList
-          ref={list}
-          data={rows}
-          renderItem={renderItem}
-          header={
-            <>
-              {isStacked && top}
-              {isStacked && grid}
-              <AgendaHeading
-                words={words}
-                day={day}
-                agenda={agenda}
-                showsOthers={showsOthers}
-                onSwap={() => setDayOfOthers(showsOthers ? null : day)}
-              />
-            </>
-          }
-          empty={
-            hasOthers ? (
-              <EmptyState icon="calendar-clear-outline" title={t('calendar.noApplications')} />
-            ) : (
-              <NothingScheduled month={month} title={t('calendar.emptyDay')} />
-            )
-          }
-        />
-      </Fill>
-    </SideBySide>
+      <ComplexList
+        ref={list}
+        data={rows}
+        renderItem={renderItem}
+        firstRowCount={FIRST_ROWS}
+        header={
+          <>
+            {isStacked && top}
+            {isStacked && grid}
+            <AgendaHeading
+              words={words}
+              day={day}
+              agenda={agenda}
+              showsOthers={showsOthers}
+              onSwap={() => setDayOfOthers(showsOthers ? null : day)}
+            />
+          </>
+        }
+        empty={
+          hasOthers ? (
+            <EmptyState icon="calendar-clear-outline" title={t('calendar.noApplications')} />
+          ) : (
+            <NothingScheduled month={month} title={t('calendar.emptyDay')} />
+          )
+        }
+      />
+    </LightView>
   );
 }

@@ -14,9 +14,9 @@ export function useTopOnChange(month, day) {
     shown.current = { month, day };
     if (before.month === month && before.day === day) return;
     const list = ref.current;
-    const overflow = list.getFirstItemOffset() + ROW_IN_VIEW - list.getWindowSize().height;
-    const offset = Math.max(0, Math.min(overflow, list.getAbsoluteLastScrollOffset()));
-    list.scrollToOffset({ offset: before.month === month ? offset : 0, animated: false });
+    const { offset, headerHeight, height } = list.measure();
+    const stop = Math.max(0, Math.min(headerHeight + ROW_IN_VIEW - height, offset));
+    list.scrollToOffset({ offset: before.month === month ? stop : 0, animated: false });
   }, [month, day]);
   return ref;
 }

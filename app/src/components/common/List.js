@@ -1,56 +1,127 @@
 import { FlashList } from '@shopify/flash-list';
-import { createContext, use, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import {
+  Fragment,
+  createContext,
+  use,
+  useImperativeHandle,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import { LightView } from './Light';
+import { MeasuredView, Scroller } from './ListParts';
 
 // A list is rewritten whole when its day or query changes, so there is no position to keep.
 const NO_ANCHOR = { disabled: true };
 const DRAW_AHEAD = 250;
+// FlashList rounds its distances up, so it would draw one row for a distance that leaves none.
+const ROUNDING = 4;
 // By default the first screen is drawn two rows at a time, with a layout after each pair.
 const WHOLE_SCREEN_AT_ONCE = { initialDrawBatchSize: 30 };
+const PINNED = { position: 'absolute', top: 0, left: 0, right: 0 };
 
 const RowCount = createContext(null);
 
 /** FlashList throws on a layout event for a row that has just gone (Shopify/flash-list#2291). */
 function Cell({ index, onLayout, ...props }) {
   const rowCount = use(RowCount);
-  return <View {...props} onLayout={(event) => index < rowCount.current && onLayout(event)} />;
+  return (
+    <MeasuredView {...props} onLayout={(event) => index < rowCount.current && onLayout(event)} />
+  );
 }
-
-// FlashList animates whatever it is given, so its default, which is animated already, costs double.
-const Scroller = (props) => <ScrollView scrollEventThrottle={1} {...props} />;
 
 /**
  * At its top, FlashList draws a whole screen of rows and twice its draw distance more, even when a
  * header fills that screen. This distance leaves just DRAW_AHEAD of rows out of sight.
  */
-const distanceAtTop = (list) =>
-  (DRAW_AHEAD - Math.min(list.getFirstItemOffset(), list.getWindowSize().height)) / 2;
+function distanceAtTop(list, firstRowCount, laterRowCount) {
+  const [above, { height }] = [list.getFirstItemOffset(), list.getWindowSize()];
+  if (!firstRowCount) return (DRAW_AHEAD - Math.min(above, height)) / 2;
+  // The first rows may be enough. Without later ones, some of those may be yet to come.
+  const drawsNone = -(height + ROUNDING) / 2;
+  return laterRowCount ? Math.max((DRAW_AHEAD - above) / 2, drawsNone) : drawsNone;
+}
 
-/** Every long list of the app. It takes FlashList's props. */
-export function List({ data, ref, ...props }) {
+/**
+ * Every long list of the app. It takes FlashList's props, and two more:
+ * - `firstRowCount` rows are drawn with the header and never recycled. FlashList learns the height
+ *   of rows by drawing a few at a time, which this spares a list that knows how many it will need.
+ * - `heading` follows the header, and stays at the top of the list's parent while the rows scroll.
+ */
+export function List({
+  ref,
+  data,
+  renderItem,
+  firstRowCount = 0,
+  heading,
+  ListHeaderComponent: Header,
+  ListEmptyComponent,
+  ...props
+}) {
   const list = useRef(null);
-  useImperativeHandle(ref, () => list.current);
+  const measured = useRef({ offset: 0, headerHeight: 0 });
   const [isScrolled, setScrolled] = useState(false);
+  const [isPastHeader, setPastHeader] = useState(false);
   const [topDistance, setTopDistance] = useState(0);
-  // FlashList measures its header only when it is drawn, and a header can shrink by itself.
-  const [, setContentHeight] = useState(0);
-  const rowCount = useRef(data.length);
-  useLayoutEffect(() => void (rowCount.current = data.length), [data]);
+  const [, redraw] = useState();
+  const laterRows = useMemo(() => data.slice(firstRowCount), [data, firstRowCount]);
+  const rowCount = useRef(laterRows.length);
+  useLayoutEffect(() => void (rowCount.current = laterRows.length), [laterRows]);
+
+  useImperativeHandle(ref, () => ({
+    measure: () => ({ ...measured.current, height: list.current.getWindowSize().height }),
+    scrollToOffset: (options) => list.current.scrollToOffset(options),
+    /** Brings a row to the foot of the screen, or the last of the first rows if it is one of them. */
+    showRow(index) {
+      const { scrollToIndex, scrollToOffset, getFirstItemOffset, getWindowSize } = list.current;
+      if (index >= firstRowCount) scrollToIndex({ index: index - firstRowCount, viewPosition: 1 });
+      else scrollToOffset({ offset: Math.max(0, getFirstItemOffset() - getWindowSize().height) });
+    },
+  }));
+
+  function followScroll({ nativeEvent: { contentOffset } }) {
+    measured.current.offset = contentOffset.y;
+    setScrolled(contentOffset.y > 0);
+    if (heading) setPastHeader(contentOffset.y > measured.current.headerHeight);
+  }
+  // FlashList measures what is above its rows only when it is drawn, and that can shrink by itself.
+  function followHeight({ nativeEvent: { layout } }) {
+    if (Math.abs(layout.height - list.current?.getFirstItemOffset()) > 1) redraw({});
+  }
+  const aboveLaterRows = (
+    <MeasuredView onLayout={followHeight}>
+      <MeasuredView
+        onLayout={({ nativeEvent }) => (measured.current.headerHeight = nativeEvent.layout.height)}
+      >
+        {typeof Header === 'function' ? <Header /> : Header}
+      </MeasuredView>
+      {heading}
+      {data.slice(0, firstRowCount).map((item, index) => (
+        <Fragment key={index}>{renderItem({ item })}</Fragment>
+      ))}
+    </MeasuredView>
+  );
   return (
     <RowCount value={rowCount}>
       <FlashList
         ref={list}
-        data={data}
+        data={laterRows}
+        renderItem={renderItem}
         renderScrollComponent={Scroller}
         CellRendererComponent={Cell}
+        ListHeaderComponent={aboveLaterRows}
+        ListEmptyComponent={data.length ? null : ListEmptyComponent}
         drawDistance={isScrolled ? DRAW_AHEAD : topDistance}
         overrideProps={WHOLE_SCREEN_AT_ONCE}
-        onCommitLayoutEffect={() => setTopDistance(distanceAtTop(list.current))}
-        onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
-        onContentSizeChange={(width, height) => setContentHeight(height)}
+        onCommitLayoutEffect={() =>
+          setTopDistance(distanceAtTop(list.current, firstRowCount, laterRows.length))
+        }
+        onScroll={followScroll}
         maintainVisibleContentPosition={NO_ANCHOR}
         {...props}
       />
+      {heading && isScrolled && isPastHeader && <LightView style={PINNED}>{heading}</LightView>}
     </RowCount>
   );
 }
