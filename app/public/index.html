@@ -24,6 +24,14 @@
         visibility: hidden;
         font-family: 'Apple SD Gothic Neo', 'Noto Sans CJK KR', 'Malgun Gothic', sans-serif;
       }
+      /* The stack takes a covered screen out of the layout. Its lists would then find that rows have
+         no height, and draw hundreds. This hides it just as well, and keeps its layout for the return. */
+      @supports (content-visibility: hidden) {
+        [aria-hidden='true'][style*='display: none'] {
+          display: flex !important;
+          content-visibility: hidden;
+        }
+      }
       /* Every list inside would otherwise take a sideways touch for itself. */
       [data-swipes],
       [data-swipes] * {

@@ -21,19 +21,22 @@ const ICONS = {
 };
 const BAR_HEIGHT = 58;
 
+/** A link to a complex opens over the tabs, so the welcome waits until the user comes back. */
+function ToWelcome({ navigation }) {
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (isFocused) navigation.reset({ routes: [{ name: 'Onboarding' }] });
+  }, [navigation, isFocused]);
+  return null;
+}
+
 export function TabsNavigator({ navigation }) {
   const { t } = useWords();
   const { colors, type } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const { isOnboarded } = useSelector(selectSettings);
-  const isFocused = useIsFocused();
 
-  // A link to a complex opens over the tabs, so the welcome waits until the user comes back.
-  useEffect(() => {
-    if (isFocused && !isOnboarded) navigation.reset({ routes: [{ name: 'Onboarding' }] });
-  }, [navigation, isFocused, isOnboarded]);
-
-  if (!isOnboarded) return null;
+  if (!isOnboarded) return <ToWelcome navigation={navigation} />;
   return (
     <Tabs.Navigator
       screenLayout={withBoundary}
