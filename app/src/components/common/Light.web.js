@@ -89,7 +89,7 @@ export function LightText({
   return <div {...props} {...styled(numberOfLines ? RUNS[ellipsizeMode] : RUNS.text, style)} />;
 }
 
-export function LightButton({ style, testID, repeats, onPress, ...props }) {
+export function LightButton({ style, testID, repeats, accessibilityHint, onPress, ...props }) {
   const look = styled(RUNS.button, style);
   return (
     <button

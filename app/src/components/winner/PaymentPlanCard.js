@@ -16,7 +16,8 @@ import { useWords } from '../../hooks/useWords';
 import { cashChanged, selectCash } from '../../store/preferences';
 import { ActionButton, Body, Callout, Card, Heading, Note } from '../common';
 import { AmountSheet, PercentsSheet } from './ValueSheets';
-import { FramedRow, PaymentFacts, PriceBasis } from './parts';
+import { PaymentFacts } from './PaymentRow';
+import { FramedRow, PriceBasis } from './parts';
 
 function Shortfall({ shortfall: { payment, shortBy } }) {
   const words = useWords();

@@ -1,22 +1,15 @@
-import { kstDay, paymentDay, paymentLabel, resaleBanEnd } from '@aptcal/core';
-import { memo, useState } from 'react';
-import { shallowEqual } from 'react-redux';
-import styled from 'styled-components/native';
+import { kstDay, paymentDay, resaleBanEnd } from '@aptcal/core';
+import { useState } from 'react';
 import { useAct } from '../../hooks/useAct';
 import { useCalendarFile } from '../../hooks/useCalendarFile';
 import { useWords } from '../../hooks/useWords';
-import { ActionButton, Body, Callout, Note, Row, Touchable } from '../common';
+import { ActionButton, Body, Callout, Note } from '../common';
 import { OwnHome } from './DownPaymentStep';
 import { NumberedStep } from './NumberedStep';
+import { PaymentRow } from './PaymentRow';
 import { PaymentSheet } from './PaymentSheet';
 import { DaySheet } from './ValueSheets';
-import { CheckBox, FramedRow, PaymentFacts } from './parts';
-
-const Opener = styled(Touchable)(({ theme }) => ({
-  flex: 1,
-  minHeight: theme.touchTarget,
-  justifyContent: 'center',
-}));
+import { FramedRow } from './parts';
 
 function ResaleBan({ timeline, terms }) {
   const { t, format } = useWords();
@@ -44,27 +37,6 @@ export function CalendarOffer({ timeline }) {
     </Callout>
   );
 }
-
-const showsTheSame = ({ payment, ...rest }, { payment: next, ...nextRest }) =>
-  shallowEqual(payment, next) && shallowEqual(rest, nextRest);
-
-const PaymentRow = memo(function PaymentRow({ complexId, payment, isNext, onEdit }) {
-  const words = useWords();
-  const { t } = words;
-  const act = useAct(complexId);
-  return (
-    <Row testID="payment" $gap="none">
-      <Opener accessibilityHint={t('winner.payment.change')} onPress={() => onEdit(payment.id)}>
-        <PaymentFacts payment={payment} color={isNext ? 'link' : 'strong'} />
-      </Opener>
-      <CheckBox
-        label={t('winner.payment.paid', { name: paymentLabel(words, payment) })}
-        isOn={payment.isPaid}
-        onChange={(isPaid) => act({ type: 'editPayment', id: payment.id, edit: { isPaid } })}
-      />
-    </Row>
-  );
-}, showsTheSame);
 
 function SignedPayments({ payments, timeline, terms, progress, turn }) {
   const { t, format } = useWords();

@@ -1,7 +1,8 @@
-import { formatWon, paymentDay, paymentLabel, priceBasis } from '@aptcal/core';
+import { priceBasis } from '@aptcal/core';
 import styled from 'styled-components/native';
 import { useWords } from '../../hooks/useWords';
-import { Body, Column, Icon, Note, Row, Touchable } from '../common';
+import { themedStyles } from '../../theme/themedStyles';
+import { Body, Column, Icon, LightButton, Note, Touchable } from '../common';
 
 const Line = styled(Touchable)(({ theme }) => ({
   minHeight: theme.touchTarget,
@@ -17,24 +18,28 @@ const Boxed = styled(Line)(({ theme }) => ({
   borderRadius: theme.radius.control,
 }));
 
-const Box = styled(Touchable)(({ theme }) => ({
-  width: theme.touchTarget,
-  height: theme.touchTarget,
-  alignItems: 'center',
-  justifyContent: 'center',
-}));
-
-const Shrinking = styled(Column)({ flexShrink: 1 });
-
 const Tick = ({ isOn }) => (
   <Icon name={isOn ? 'checkbox' : 'square-outline'} size={24} color="link" />
 );
 
-export const CheckBox = ({ label, isOn, onChange }) => (
-  <Box role="checkbox" aria-label={label} aria-checked={isOn} onPress={() => onChange(!isOn)}>
-    <Tick isOn={isOn} />
-  </Box>
-);
+const useStyles = themedStyles(({ touchTarget }) => ({
+  box: { width: touchTarget, height: touchTarget, alignItems: 'center', justifyContent: 'center' },
+}));
+
+export function CheckBox({ label, isOn, onChange }) {
+  const styles = useStyles();
+  return (
+    <LightButton
+      role="checkbox"
+      aria-label={label}
+      aria-checked={isOn}
+      style={styles.box}
+      onPress={() => onChange(!isOn)}
+    >
+      <Tick isOn={isOn} />
+    </LightButton>
+  );
+}
 
 export const CheckRow = ({ label, hint, isOn, onChange }) => (
   <Line role="checkbox" aria-checked={isOn} onPress={() => onChange(!isOn)}>
@@ -58,28 +63,6 @@ export const FramedRow = ({ icon, label, action, ...props }) => (
     </Body>
   </Boxed>
 );
-
-/** A payment's name, day and amount. */
-export function PaymentFacts({ payment, color = 'strong' }) {
-  const words = useWords();
-  const { percent, amount, isByLoan } = payment;
-  const notes = [paymentDay(words, payment), isByLoan && words.t('winner.payment.byLoan')];
-  return (
-    <Row $spread $wrap $rowGap="none">
-      <Shrinking $gap="none">
-        <Body $bold $color={color}>
-          {paymentLabel(words, payment) + (percent === null ? '' : ` · ${percent}%`)}
-        </Body>
-        <Note>{notes.filter(Boolean).join(' · ')}</Note>
-      </Shrinking>
-      {amount !== null && (
-        <Body $bold $color={color}>
-          {formatWon(amount)}
-        </Body>
-      )}
-    </Row>
-  );
-}
 
 /** Where the amounts come from. */
 export function PriceBasis({ complex, page, isTyped }) {
