@@ -56,14 +56,16 @@ function indexOfShortName(text, region) {
   return isName ? at : -1;
 }
 
+const SPELLINGS = REGIONS.flatMap((region) =>
+  regionSpellings(region).map((name) => ({ region, name })),
+);
+
 /** The regions that the text names, in the order named. */
 function regionsNamed(text) {
-  const mentions = REGIONS.flatMap((region) =>
-    regionSpellings(region).map((name) => ({
-      region,
-      at: name === region ? indexOfShortName(text, region) : indexOfWord(text, name),
-    })),
-  );
+  const mentions = SPELLINGS.filter(({ name }) => text.includes(name)).map(({ region, name }) => ({
+    region,
+    at: name === region ? indexOfShortName(text, region) : indexOfWord(text, name),
+  }));
   return distinct(inOrder(mentions).map(({ region }) => region));
 }
 

@@ -1,17 +1,19 @@
 import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { addMonths as addMonthsToDate } from 'date-fns/addMonths';
 import { isValid } from 'date-fns/isValid';
+import { remembering } from '../collections.js';
 import { DAY, kstDay, kstInstant } from './kst.js';
 
 const asDate = (day) => new UTCDateMini(`${day}T00:00:00Z`);
 const asDay = (date) => date.toISOString().slice(0, 10);
 
+const exists = remembering((day) => {
+  const date = asDate(day);
+  return isValid(date) && asDay(date) === day;
+});
+
 /** Whether the text is a `YYYY-MM-DD` that exists. */
-export function isDay(text) {
-  if (!/^\d{4}-\d\d-\d\d$/.test(text)) return false;
-  const date = asDate(text);
-  return isValid(date) && asDay(date) === text;
-}
+export const isDay = (text) => /^\d{4}-\d\d-\d\d$/.test(text) && exists(text);
 
 export const addDays = (day, count) => kstDay(kstInstant(day) + count * DAY);
 

@@ -28,11 +28,15 @@ function decideApplySite(row, homepage, issuer) {
   return site ?? (isNeverSold ? 'other' : 'applyhome');
 }
 
+const inEnglishOrder = new Intl.Collator('en').compare;
 const typeOrder = (type) => `${cleanText(type.MODEL_NO)} ${cleanText(type.HOUSE_TY ?? type.TP)}`;
 
 export function applyhomeFacts(kind, row, unorderedTypes) {
   // The portal's order varies, and must not look like a change.
-  const types = unorderedTypes.toSorted((a, b) => typeOrder(a).localeCompare(typeOrder(b), 'en'));
+  const types = unorderedTypes
+    .map((type) => ({ type, order: typeOrder(type) }))
+    .sort((a, b) => inEnglishOrder(a.order, b.order))
+    .map(({ type }) => type);
   const { applications, national, ...described } = kind.describe(row, types);
   const issuer = cleanText(row.BSNS_MBY_NM);
   const homepage = parseHomepage(cleanText(row.HMPG_ADRES));

@@ -1,5 +1,5 @@
 // 청약홈's five notice operations, and what each calls its kinds of home.
-import { SPECIAL_CATEGORIES, SPECIAL_GROUPS } from '#core';
+import { SPECIAL_CATEGORIES, SPECIAL_GROUPS, rememberingByIdentity } from '#core';
 import { cellError, compactDay, sumKnown, cleanText } from '../facts/cells.js';
 import { isPublicIssuer } from '../facts/issuers.js';
 import { periodIn, parseRange } from '../facts/periods.js';
@@ -7,9 +7,11 @@ import { parseSpecialUnits } from './unitTypes.js';
 
 const AUDIENCES = { CRSPAREA: 'local', ETC_GG: 'gyeonggi', ETC_AREA: 'other' };
 
+const specialUnitsOf = rememberingByIdentity((types) => types.map(parseSpecialUnits));
+
 /** Those of the special `groups` for which the unit types hold homes. */
 function offeredAmong(groups, types) {
-  const counts = types.map(parseSpecialUnits);
+  const counts = specialUnitsOf(types);
   return groups.filter((group) => sumKnown(counts.map((count) => count[group])) > 0);
 }
 

@@ -13,9 +13,13 @@ export function cellError(row, field, expected) {
   return new Error(`${field}: "${cleanText(row[field]).slice(0, 60)}" is not ${expected}`);
 }
 
+// Most cells of the largest tables are these, and need not be turned into text.
+const isCount = (value) => Number.isInteger(value) && value >= 0 && value < 1e12;
+
 /** Null where the cell holds no number, as with "공고문 참조". */
 export function parseNumber(value) {
   if (value == null) return null;
+  if (isCount(value)) return value;
   const digits = cleanText(value).replaceAll(',', '');
   return /^\d{1,12}(\.\d+)?$/.test(digits) ? Number(digits) : null;
 }
