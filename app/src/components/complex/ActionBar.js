@@ -1,5 +1,5 @@
 import { describeTiming, mainAction, windowsOpenMeanwhile } from '@aptcal/core';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { useAct } from '../../hooks/useAct';
@@ -54,7 +54,14 @@ function MainButton({ complex, action: { kind, segment, isReady }, now, onPress 
 }
 
 /** The page's one main action, which follows the step, and beside it the issuer's phone. */
-export function ActionBar({ timeline, terms, progress, turn, now, embedded }) {
+export const ActionBar = memo(function ActionBar({
+  timeline,
+  terms,
+  progress,
+  turn,
+  now,
+  embedded,
+}) {
   const { t } = useWords();
   const { complex } = timeline;
   const { bottom } = useSafeAreaInsets();
@@ -105,4 +112,4 @@ export function ActionBar({ timeline, terms, progress, turn, now, embedded }) {
       )}
     </Bar>
   );
-}
+});

@@ -1,11 +1,12 @@
 import { ownSupply, shortTypeName } from '@aptcal/core';
+import { memo } from 'react';
 import { useWords } from '../../hooks/useWords';
 import { Note, Row, Title } from '../common';
 import { WonWarning } from './ContractWarning';
 import { NextTurnCard } from './NextTurnCard';
 
 /** Takes the offer's place for a winner or a reserve: where they stand, and what is due next. */
-export function ResultHeader({ timeline, progress, turn, now }) {
+export const ResultHeader = memo(function ResultHeader({ timeline, progress, turn, now }) {
   const { t } = useWords();
   const { status, unitType } = progress;
   const supply = ownSupply(timeline, progress);
@@ -28,4 +29,4 @@ export function ResultHeader({ timeline, progress, turn, now }) {
       )}
     </>
   );
-}
+});

@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { useOpenAnnouncement } from '../../hooks/useOpenAnnouncement';
 import { useWords } from '../../hooks/useWords';
 import { ActionButton, Column, Note } from '../common';
 
 /** The foot of every tab: the original announcement and the disclaimer. */
-export function SourceFooter({ complex }) {
+export const SourceFooter = memo(function SourceFooter({ complex }) {
   const { t } = useWords();
   const openAnnouncement = useOpenAnnouncement();
   return (
@@ -22,4 +23,4 @@ export function SourceFooter({ complex }) {
       <Note>{t('common.disclaimer')}</Note>
     </Column>
   );
-}
+});

@@ -1,4 +1,5 @@
 import { statusFlags } from '@aptcal/core';
+import { memo } from 'react';
 import { useSelector } from 'react-redux';
 import { useToday } from '../../hooks/useNow';
 import { useWords } from '../../hooks/useWords';
@@ -25,7 +26,7 @@ export function ClashCallout({ complex }) {
 }
 
 /** What the user must know before trusting a complex's times: its status, changes and clashes. */
-export function StatusCallouts({ timeline }) {
+export const StatusCallouts = memo(function StatusCallouts({ timeline }) {
   const { t } = useWords();
   const { complex } = timeline;
   return (
@@ -44,4 +45,4 @@ export function StatusCallouts({ timeline }) {
       <ClashCallout complex={complex} />
     </>
   );
-}
+});

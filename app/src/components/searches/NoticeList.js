@@ -10,6 +10,7 @@ import { selectFindTurn } from '../../store/turns';
 import { ListBesideComplex } from '../calendar/ListBesideComplex';
 import { List, PageColumn } from '../common';
 import { SearchRow } from '../search/SearchRow';
+import { useFirstRowCount } from '../search/useFirstRowCount';
 
 const rowKey = ({ complex }) => complex.id;
 
@@ -18,6 +19,7 @@ function Rows({ timelines, empty, children }) {
   const now = useNow();
   const { bottom } = useSafeAreaInsets();
   const open = useOpenComplex();
+  const firstRowCount = useFirstRowCount();
   const findTurn = useSelector(selectFindTurn);
   const unseen = useSelector((state) => selectUnseenFinds(state, now));
   const [wereNew] = useState(() => new Set(unseen.map(({ timeline }) => rowKey(timeline))));
@@ -33,6 +35,7 @@ function Rows({ timelines, empty, children }) {
   return (
     <List
       data={rows}
+      firstRowCount={firstRowCount}
       keyExtractor={rowKey}
       renderItem={renderRow}
       contentContainerStyle={{ paddingBottom: bottom }}

@@ -1,4 +1,4 @@
-import { ComplexIdField } from '@aptcal/core';
+import { ComplexIdField, wasChosen } from '@aptcal/core';
 import { useCallback, useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import * as v from 'valibot';
@@ -8,6 +8,7 @@ import { ComplexDetail } from '../../components/complex/ComplexDetail';
 import { HeaderActions } from '../../components/complex/HeaderActions';
 import { HeaderName } from '../../components/complex/HeaderName';
 import { useAct } from '../../hooks/useAct';
+import { useProgress } from '../../hooks/useProgress';
 import { useWords } from '../../hooks/useWords';
 import { lookUpComplex, selectTimeline, selectLookupState } from '../../store/content';
 
@@ -18,7 +19,9 @@ export function ComplexScreen({ navigation, route: { params } }) {
   const lookup = useSelector((state) => selectLookupState(state, params.id));
   const complex = timeline?.complex;
   const act = useAct(complex?.id);
-  const [isNameHidden, setNameHidden] = useState(false);
+  // A winner's page starts without its name, and the header is then set up only once.
+  const isChosen = wasChosen(useProgress(complex?.id));
+  const [isNameHidden, setNameHidden] = useState(isChosen);
   const showTab = useCallback((tab) => navigation.setParams({ tab }), [navigation]);
   const shouldLookUp = !timeline && v.is(ComplexIdField, params.id);
 

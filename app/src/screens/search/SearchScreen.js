@@ -15,6 +15,7 @@ import {
   TextField,
 } from '../../components/common';
 import { SearchRow } from '../../components/search/SearchRow';
+import { useFirstRowCount } from '../../components/search/useFirstRowCount';
 import { GainCaption, GainsStatus } from '../../components/searches/Gains';
 import { SortPicker } from '../../components/searches/SortPicker';
 import { TellMeButton } from '../../components/searches/TellMeButton';
@@ -31,6 +32,7 @@ const Results = memo(function Results({ query }) {
   const { t } = words;
   const list = useRef(null);
   const open = useOpenComplex();
+  const firstRowCount = useFirstRowCount();
   const [order, setOrder] = useState('deadline');
   const [ignoresFilters, setIgnoresFilters] = useState(false);
   const hasQuery = Boolean(query.trim());
@@ -80,6 +82,7 @@ const Results = memo(function Results({ query }) {
     <ComplexList
       ref={list}
       data={found}
+      firstRowCount={firstRowCount}
       keyExtractor={rowKey}
       renderItem={renderRow}
       keyboardShouldPersistTaps="handled"
