@@ -86,3 +86,24 @@ test('rows fill the room that a banner leaves behind', async () => {
   await page.getByTestId('times-changed').waitFor({ state: 'detached' });
   await eventually(async () => (await drawnBelow(rows)) >= 250);
 });
+
+test('a covered list is out of reach, draws no more rows, and comes back as it was', async () => {
+  const page = await site.open('/search', WEDNESDAY);
+  const rows = page.getByTestId('search-row');
+  await eventually(async () => (await drawnBelow(rows)) > 0);
+  const { y } = await restingBox(rows.first());
+  await rows.first().getByText('가온숲').click();
+  await restingBox(page.getByTestId('stage-timeline'));
+  assert.equal(await rows.first().isVisible(), false);
+  assert.ok((await rows.count()) < complexes.length / 2);
+  const takesFocus = (row) => {
+    const card = row.querySelector('button');
+    card.focus();
+    return document.activeElement === card;
+  };
+  assert.equal(await rows.last().evaluate(takesFocus), false);
+
+  await page.goBack();
+  await rows.first().waitFor();
+  assert.equal((await restingBox(rows.first())).y, y);
+});
