@@ -1,6 +1,6 @@
 import { addDays, eachDay, orderLines, monthRange, weekdayOf } from '@aptcal/core';
-import { memo, useCallback, useMemo } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { memo, useCallback, useMemo, useState } from 'react';
+import { Dimensions } from 'react-native';
 import { useStarredIdsOnce } from '../../hooks/useStarredIdsOnce';
 import { useWords } from '../../hooks/useWords';
 import { themedStyles } from '../../theme/themedStyles';
@@ -13,6 +13,7 @@ import { useTopOnChange } from './useTopOnChange';
 import { LightText, LightView } from '../common';
 
 const LEAST_ROW_HEIGHT = 90;
+const countScreenful = () => Math.floor(Dimensions.get('window').height / LEAST_ROW_HEIGHT);
 
 const useStyles = themedStyles(({ colors, type }) => {
   const date = {
@@ -64,7 +65,8 @@ export function LinesView({ timelines, month, today, top, onOpen }) {
   const list = useTopOnChange(month);
   const readStarredIds = useStarredIdsOnce();
   const axis = useMemo(() => evenAxis(monthRange(month)), [month]);
-  const { height } = useWindowDimensions();
+  // Once, since a browser's bars change its height while the rows scroll.
+  const [firstRowCount] = useState(countScreenful);
   const rows = useMemo(
     () => orderLines(timelines, month, today, readStarredIds()),
     [timelines, month, today, readStarredIds],
@@ -78,7 +80,7 @@ export function LinesView({ timelines, month, today, top, onOpen }) {
       ref={list}
       data={rows}
       renderItem={renderItem}
-      firstRowCount={Math.floor(height / LEAST_ROW_HEIGHT)}
+      firstRowCount={firstRowCount}
       heading={rows.length > 0 && <DayRuler axis={axis} today={today} />}
       header={
         <>

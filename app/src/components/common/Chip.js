@@ -4,9 +4,6 @@ import { LightButton, LightText, LightView } from './Light';
 
 const useStyles = themedStyles(({ tones, type, space, radius, touchTarget }) => {
   const face = ({ border, fill }) => ({
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
     paddingVertical: 7,
     paddingHorizontal: space.xl,
     borderWidth: 1,
@@ -20,6 +17,7 @@ const useStyles = themedStyles(({ tones, type, space, radius, touchTarget }) => 
     target: { minHeight: touchTarget, maxWidth: '100%', justifyContent: 'center' },
     face: face(tones.plain),
     selectedFace: face(tones.info),
+    withIcon: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
     label: { ...label, color: tones.plain.text },
     selectedLabel: { ...label, fontWeight: '700', color: tones.info.text },
     row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
@@ -30,6 +28,8 @@ const useStyles = themedStyles(({ tones, type, space, radius, touchTarget }) => 
 export function Chip({ label, selected = false, icon, role = 'checkbox', ...props }) {
   const styles = useStyles();
   const shownIcon = icon ?? (selected && 'checkmark');
+  const face = selected ? styles.selectedFace : styles.face;
+  const words = selected ? styles.selectedLabel : styles.label;
   return (
     <LightButton
       role={role}
@@ -37,10 +37,14 @@ export function Chip({ label, selected = false, icon, role = 'checkbox', ...prop
       style={styles.target}
       {...props}
     >
-      <LightView style={selected ? styles.selectedFace : styles.face}>
-        {shownIcon && <Icon name={shownIcon} size={16} tone={selected ? 'info' : 'plain'} />}
-        <LightText style={selected ? styles.selectedLabel : styles.label}>{label}</LightText>
-      </LightView>
+      {shownIcon ? (
+        <LightView style={[face, styles.withIcon]}>
+          <Icon name={shownIcon} size={16} tone={selected ? 'info' : 'plain'} />
+          <LightText style={words}>{label}</LightText>
+        </LightView>
+      ) : (
+        <LightText style={[face, words]}>{label}</LightText>
+      )}
     </LightButton>
   );
 }

@@ -15,8 +15,7 @@ import { MeasuredView, Scroller } from './ListParts';
 // A list is rewritten whole when its day or query changes, so there is no position to keep.
 const NO_ANCHOR = { disabled: true };
 const DRAW_AHEAD = 250;
-// FlashList rounds its distances up, so it would draw one row for a distance that leaves none.
-const ROUNDING = 4;
+const DRAW_NONE = -100_000;
 // By default the first screen is drawn two rows at a time, with a layout after each pair.
 const WHOLE_SCREEN_AT_ONCE = { initialDrawBatchSize: 30 };
 const PINNED = { position: 'absolute', top: 0, left: 0, right: 0 };
@@ -39,8 +38,7 @@ function distanceAtTop(list, firstRowCount, laterRowCount) {
   const [above, { height }] = [list.getFirstItemOffset(), list.getWindowSize()];
   if (!firstRowCount) return (DRAW_AHEAD - Math.min(above, height)) / 2;
   // The first rows may be enough. Without later ones, some of those may be yet to come.
-  const drawsNone = -(height + ROUNDING) / 2;
-  return laterRowCount ? Math.max((DRAW_AHEAD - above) / 2, drawsNone) : drawsNone;
+  return laterRowCount && above < height + DRAW_AHEAD ? (DRAW_AHEAD - above) / 2 : DRAW_NONE;
 }
 
 /**
@@ -63,7 +61,7 @@ export function List({
   const measured = useRef({ offset: 0, headerHeight: 0 });
   const [isScrolled, setScrolled] = useState(false);
   const [isPastHeader, setPastHeader] = useState(false);
-  const [topDistance, setTopDistance] = useState(0);
+  const [topDistance, setTopDistance] = useState(firstRowCount ? DRAW_NONE : 0);
   const [, redraw] = useState();
   const laterRows = useMemo(() => data.slice(firstRowCount), [data, firstRowCount]);
   const rowCount = useRef(laterRows.length);

@@ -8,10 +8,10 @@ import {
   withToggled,
 } from '@aptcal/core';
 import { useState } from 'react';
-import styled from 'styled-components/native';
 import { useWords } from '../../hooks/useWords';
+import { themedStyles } from '../../theme/themedStyles';
 import { areaRangeName, nameOfPlace, priceCeilingName, supplyName } from '../../utils/filterNames';
-import { Chip, ChipRow, Column, Note, Strong } from '../common';
+import { Chip, ChipRow, LightText, LightView } from '../common';
 import { TextButton } from './TextButton';
 
 const EOK = 100_000_000;
@@ -21,20 +21,28 @@ const PRICE_CEILINGS = [0.5, 1, 3, 5, 6, 7, 9, 10, 12, 15].map((count) => count 
 const AREA_LIMITS = { minArea: [39, 59, 74, 84, 100], maxArea: [40, 60, 85, 102, 135] };
 const RANKED_SUPPLIES = SUPPLY_TYPES.filter((supply) => !UNRANKED_STAGES.includes(supply));
 
-const Beneath = styled.View(({ theme }) => ({
-  marginLeft: theme.space.sm,
-  paddingLeft: theme.space.lg,
-  borderLeftWidth: 2,
-  borderLeftColor: theme.colors.border,
+const useStyles = themedStyles(({ colors, type, space }) => ({
+  group: { gap: space.hair },
+  title: { ...type.strong, color: colors.strong },
+  note: { ...type.note, color: colors.muted },
+  beneath: {
+    marginLeft: space.sm,
+    paddingLeft: space.lg,
+    borderLeftWidth: 2,
+    borderLeftColor: colors.border,
+  },
 }));
 
+const Beneath = (props) => <LightView role="group" style={useStyles().beneath} {...props} />;
+
 function Group({ name, role = 'group', children }) {
+  const styles = useStyles();
   const title = useWords().t(`searches.group.${name}`);
   return (
-    <Column $gap="hair" role={role} aria-label={title}>
-      <Strong>{title}</Strong>
+    <LightView role={role} aria-label={title} style={styles.group}>
+      <LightText style={styles.title}>{title}</LightText>
       {children}
-    </Column>
+    </LightView>
   );
 }
 
@@ -59,7 +67,7 @@ function Districts({ form, place }) {
   if (!inner.length) return null;
   const title = words.t('searches.group.districts', { place: nameOfPlace(words, place) });
   return (
-    <Beneath role="group" aria-label={title}>
+    <Beneath aria-label={title}>
       <TextButton
         icon={isOpen ? 'chevron-down' : 'chevron-forward'}
         label={title}
@@ -81,6 +89,7 @@ function Districts({ form, place }) {
 }
 
 function Supplies({ form }) {
+  const styles = useStyles();
   const words = useWords();
   const { filters, onChange } = form;
   const nameOf = (supply) => supplyName(words, supply);
@@ -96,8 +105,8 @@ function Supplies({ form }) {
           onPress={() => onChange(withToggled(filters, 'supplyTypes', UNRANKED_STAGES))}
         />
       </ChipRow>
-      <Beneath role="group" aria-label={words.t('searches.group.family')}>
-        <Note>{words.t('searches.group.family')}</Note>
+      <Beneath aria-label={words.t('searches.group.family')}>
+        <LightText style={styles.note}>{words.t('searches.group.family')}</LightText>
         <ChipRow>{toggles(form, 'supplyTypes', UNRANKED_STAGES, nameOf)}</ChipRow>
       </Beneath>
     </Group>
