@@ -8,8 +8,14 @@ const LINE_END = '\r\n';
 // A folded line begins with a space, which the library does not count towards the 75 bytes.
 ICAL.foldLength = 74;
 
-const text = (name, value) => [name, {}, 'text', value.replace(/\r\n?/g, '\n')];
-const textLine = (name, value) => ICAL.stringify.property(text(name, value)) + LINE_END;
+const text = (name, value) => [name, {}, 'text', value];
+
+const escaped = (value) =>
+  ICAL.design.icalendar.value.text.toICAL(
+    value.includes('\r') ? value.replace(/\r\n?/g, '\n') : value,
+  );
+
+const line = (name, value) => ICAL.helpers.foldline(`${name}:${value}`) + LINE_END;
 
 // Written in UTC, which every calendar reads without a table of zones.
 const dayInUtc = remembering((days) =>
@@ -27,16 +33,18 @@ function inUtc(at) {
 const asDuration = remembering((length) => ICAL.Duration.fromSeconds(length / 1000).toString());
 
 // A key may hold an issuer's name for a group. Encoding leaves nothing in it to escape.
-const uidLine = (key) =>
-  ICAL.helpers.foldline(`UID:${encodeURIComponent(key).replaceAll('%3A', ':')}@aptcal`) + LINE_END;
+const uidLine = (key) => line('UID', `${encodeURIComponent(key).replaceAll('%3A', ':')}@aptcal`);
 
 /** The lines of text in an event and in its alarms. */
-const writeTexts = ({ summary, notes }) => ({
-  summary,
-  notes,
-  ofEvent: textLine('summary', summary) + textLine('description', notes.join('\n')),
-  ofAlarm: textLine('description', `${summary}\n${notes[0]}`),
-});
+function writeTexts({ summary, notes }) {
+  const title = escaped(summary);
+  return {
+    summary,
+    notes,
+    ofEvent: line('SUMMARY', title) + line('DESCRIPTION', escaped(notes.join('\n'))),
+    ofAlarm: line('DESCRIPTION', `${title}\\n${escaped(notes[0])}`),
+  };
+}
 
 function writeEvent({ key, revision, stamp, start, end, alarms, isCancelled }, texts) {
   const withAlarm = (written, at) =>

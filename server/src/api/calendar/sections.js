@@ -8,6 +8,8 @@ import { hashBytes, parseRecords } from '../content/bundles.js';
 // A section is about 7 KB.
 const MOST_BYTES = 16 * 1024 * 1024;
 const MOST_SECTIONS = 10_000;
+// Of writing, before other requests are let in.
+const LONGEST_STRETCH_MS = 2;
 
 export const complexOf = ({ parts }) => parseRecords(parts.complexes)[0];
 
@@ -37,17 +39,23 @@ export function createSectionWriter() {
     sizeCalculation: ({ bytes }) => bytes.length || 1,
   });
 
+  let pausedAt = 0;
+
   return async function sectionOf(bundle, { stages, words, now }) {
     const { id, stamp, revision } = bundle;
     // All that the text depends on. The day decides how a long period is folded.
     const key = `${stages} ${words.language} ${kstDay(now)} ${id} ${revision} ${stamp}`;
-    if (sections.has(key)) return sections.get(key);
+    const known = sections.get(key);
+    if (known) return known;
 
     const events = LISTERS[stages](words, bundle, now);
     const bytes = Buffer.from(writeEvents(events));
     const section = { bytes, digest: hashBytes(bytes), eventCount: events.length };
     sections.set(key, section);
-    await letRequestsIn();
+    if (performance.now() - pausedAt > LONGEST_STRETCH_MS) {
+      await letRequestsIn();
+      pausedAt = performance.now();
+    }
     return section;
   };
 }
