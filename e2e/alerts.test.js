@@ -64,6 +64,8 @@ test('acceptance 10: with notifications denied, the watchlist has the banner and
 
   await banner.getByRole('link', { name: 'Open settings' }).click();
   await sees(page, 'Allow notifications in your browser');
+  // Or the star's own arming could notice the permission, and close the sheet.
+  await page.rest();
   await page.context().grantPermissions(['notifications']);
   await button(page, 'Check again').click();
   await banner.waitFor({ state: 'hidden' });

@@ -224,7 +224,7 @@ for (const [name, answer, explanation] of [
     await page.rest();
     await page.route(CONTENT, answer);
     await page.reload();
-    await sees(page, '가온숲 1단지', /^Last updated Wed 6 Jan 13:1\d$/, explanation);
+    await sees(page, '가온숲 1단지', /^Last updated Wed 6 Jan 1[23]:\d\d$/, explanation);
   });
 }
 

@@ -27,6 +27,7 @@ async function textIn(timezoneId) {
     await page.getByTestId('stage-timeline').getByRole('button', { name }).press('Enter');
   }
   await sees(page, 'Fri 12 Mar 09:00', 'as Sat 4 Sep turns to Sun 5 Sep');
+  await page.rest();
   const cards = ['stage-timeline', 'next-turn', 'contract-warning', 'upcoming-alerts'];
   return (await Promise.all(cards.map((id) => page.getByTestId(id).innerText()))).join('\n');
 }

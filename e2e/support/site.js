@@ -3,6 +3,7 @@ import { after, afterEach, before } from 'node:test';
 import { pinnedNow } from '../../server/test/support/pinnedClock.js';
 import { startServer } from '../../server/test/support/server.js';
 import { launchBrowser, openDevice } from './browser.js';
+import { leaveOnlyWhenIdle } from './resting.js';
 
 /**
  * Gives a test file the real server and a browser. `settings()` may resolve to the server's
@@ -18,6 +19,7 @@ export function useSite(settings = () => ({})) {
         now: pinnedNow(),
         ...options,
       });
+      leaveOnlyWhenIdle(page);
       pages.push(page);
       return page;
     },
