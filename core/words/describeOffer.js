@@ -2,10 +2,11 @@
 import { distinct } from '../collections.js';
 import { formatWon, shortWon } from './money.js';
 
+export const regionName = ({ t }, region) => t(`place.${region}`, { defaultValue: region });
+
 /** "서울 서초구", or "Seoul 서초구". */
-export function placeName({ t }, { region, district }) {
-  return `${t(`place.${region}`, { defaultValue: region })} ${district}`.trim();
-}
+export const placeName = (words, { region, district }) =>
+  `${regionName(words, region)} ${district}`.trim();
 
 /** "59–84㎡", rounded down as type names are. Null where no source gives a size. */
 export function sizeRange({ areaMinM2, areaMaxM2 }) {

@@ -1,4 +1,11 @@
-import { groupedBy, isWonByPoints, pointsOn, resultsFor, shortTypeName } from '@aptcal/core';
+import {
+  groupedBy,
+  isWonByPoints,
+  pointsOn,
+  regionName,
+  resultsFor,
+  shortTypeName,
+} from '@aptcal/core';
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { useKeptDetails } from '../../hooks/useDetails';
@@ -11,7 +18,10 @@ import { ResultsTable } from './ResultsTable';
 import { dottedDay } from './parts';
 
 const groupTitle = (t, { scope, label, noticeDate }) =>
-  t(`details.results.scope.${scope}`, { name: label, day: noticeDate && dottedDay(noticeDate) });
+  t(`details.results.scope.${scope}`, {
+    name: scope === 'region' ? regionName({ t }, label) : label,
+    day: noticeDate && dottedDay(noticeDate),
+  });
 
 function PointsNote({ points, day }) {
   const { t } = useWords();
