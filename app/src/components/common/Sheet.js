@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { Modal, Platform } from 'react-native';
+import { Keyboard, Modal, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { useWords } from '../../hooks/useWords';
@@ -39,17 +39,19 @@ const stayOpen = () => {};
 
 /**
  * A panel from the bottom edge. It is open for as long as it is rendered. While it is `busy` with
- * something that cannot be stopped, it offers no way out, which would pass for stopping it.
+ * something that cannot be stopped, it offers no way out, which would pass for stopping it. A
+ * press outside one that `isForm` only puts the keyboard away, so that nothing typed is lost.
  */
-export function Sheet({ title, busy, onClose, footer, children }) {
+export function Sheet({ title, busy, isForm, onClose, footer, children }) {
   const { t } = useWords();
   const { bottom } = useSafeAreaInsets();
   useEffect(() => trackSheet(onClose), [onClose]);
   const dismiss = busy ? stayOpen : onClose;
+  const onOutside = isForm ? Keyboard.dismiss : dismiss;
   return (
     <Modal transparent animationType={ENTRANCE} aria-label={title} onRequestClose={dismiss}>
       <Scrim behavior="padding">
-        <Outside aria-hidden tabIndex={-1} onPress={(event) => isSecondTap(event) || dismiss()} />
+        <Outside aria-hidden tabIndex={-1} onPress={(event) => isSecondTap(event) || onOutside()} />
         <Panel $bottom={bottom}>
           <TitleRow $spread>
             <Heading>{title}</Heading>

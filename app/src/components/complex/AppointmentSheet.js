@@ -61,6 +61,7 @@ export function AppointmentSheet({ timeline, now, kind: firstKind = 'contract', 
   const preview = at > now && appointmentSegment({ kind, at: kstIso(at) });
   return (
     <Sheet
+      isForm
       title={t('complex.appointment.add')}
       onClose={onClose}
       footer={question || <ActionButton label={t('common.save')} onPress={save} />}

@@ -18,6 +18,7 @@ export function SavingSheet({ title, value, onRefused, onSave, onClose, children
   }
   return (
     <Sheet
+      isForm
       title={title}
       onClose={onClose}
       footer={<ActionButton label={t('common.save')} onPress={save} />}
