@@ -1,7 +1,7 @@
-import { statusFlags } from '@aptcal/core';
+import { canStillApply, statusFlags } from '@aptcal/core';
 import { memo } from 'react';
 import { useSelector } from 'react-redux';
-import { useToday } from '../../hooks/useNow';
+import { useNow } from '../../hooks/useNow';
 import { useWords } from '../../hooks/useWords';
 import { selectStars } from '../../store/alerts';
 import { LossCallouts } from '../acts/LossCallouts';
@@ -9,11 +9,12 @@ import { NewsCallouts } from '../alerts/NewsCallouts';
 import { Callout } from '../common';
 import { WinConflictCallout } from '../winner/WinConflictCallout';
 
+/** It is of use only while the user can still choose whether to apply. */
 export function ClashCallout({ complex }) {
   const { t, format } = useWords();
-  const today = useToday();
-  const clash = useSelector((state) => selectStars(state).get(complex.id)?.clash);
-  if (!clash || clash.day <= today) return null;
+  const now = useNow();
+  const { clash, timeline } = useSelector((state) => selectStars(state).get(complex.id)) ?? {};
+  if (!clash || !canStillApply(timeline, now)) return null;
   const names = clash.others.map(({ name }) => name).join(', ');
   return (
     <Callout
