@@ -8,7 +8,7 @@ const useStyles = themedStyles(({ colors, type, space, gutter, touchTarget, page
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    alignContent: 'flex-start',
+    alignContent: 'center',
     justifyContent: 'space-between',
     columnGap: space.md,
     ...pageColumn({ pageWidth, gutter }),

@@ -1,6 +1,8 @@
 import { memo } from 'react';
+import { useSelector } from 'react-redux';
 import { useTheme } from 'styled-components/native';
 import { useWords } from '../../hooks/useWords';
+import { selectPayingLines } from '../../store/starLines';
 import { pageColumn } from '../../theme/pageColumn';
 import { themedStyles } from '../../theme/themedStyles';
 import { LightSpan, LightText } from '../common';
@@ -15,6 +17,7 @@ const STAGES = [
   'documents',
   'contract',
 ];
+const WITH_PAYMENTS = [...STAGES, 'payment'];
 const UNBROKEN_SPACE = '\u00a0';
 
 const useStyles = themedStyles((theme) => ({
@@ -35,9 +38,10 @@ export const Legend = memo(function Legend() {
   const styles = useStyles();
   const { stages } = useTheme();
   const { t } = useWords();
+  const isPaying = useSelector((state) => selectPayingLines(state).length > 0);
   return (
     <LightText aria-hidden style={styles.legend}>
-      {STAGES.flatMap((stage) => [
+      {(isPaying ? WITH_PAYMENTS : STAGES).flatMap((stage) => [
         <LightSpan key={stage} style={{ color: stages[stage].mark }}>
           ●
         </LightSpan>,

@@ -1,4 +1,4 @@
-import { describeTurn } from '@aptcal/core';
+import { describeTurn, withoutPayments } from '@aptcal/core';
 import { memo } from 'react';
 import { useSelector } from 'react-redux';
 import { useNow } from '../../hooks/useNow';
@@ -60,7 +60,7 @@ export const LineRow = memo(function LineRow({ words, timeline, axis, onOpen }) 
   const isStarred = useSelector((state) => Boolean(selectWatchItem(state, complex.id)));
   const { label, countdownTo, isUrgent } = describeTurn(
     words,
-    useTurn(timeline, now),
+    useTurn(withoutPayments(timeline), now),
     { timeline },
     now,
   );

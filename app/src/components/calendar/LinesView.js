@@ -9,6 +9,7 @@ import { ComplexList } from './ComplexList';
 import { Legend } from './Legend';
 import { LineRow, useLineStyles } from './LineRow';
 import { NothingScheduled } from './NothingScheduled';
+import { useOwnLines } from './useOwnLines';
 import { useTopOnChange } from './useTopOnChange';
 import { LightText, LightView } from '../common';
 
@@ -67,9 +68,10 @@ export function LinesView({ timelines, month, today, top, onOpen }) {
   const axis = useMemo(() => evenAxis(monthRange(month)), [month]);
   // Once, since a browser's bars change its height while the rows scroll.
   const [firstRowCount] = useState(countScreenful);
+  const lines = useOwnLines(timelines);
   const rows = useMemo(
-    () => orderLines(timelines, month, today, readStarredIds()),
-    [timelines, month, today, readStarredIds],
+    () => orderLines(lines, month, today, readStarredIds()),
+    [lines, month, today, readStarredIds],
   );
   const renderItem = useCallback(
     ({ item }) => <LineRow words={words} timeline={item} axis={axis} onOpen={onOpen} />,
