@@ -134,6 +134,10 @@ export function listPayments(timeline, { terms, progress }, price = ownPrice(ter
 
 export const isSettled = ({ isPaid, isByLoan }) => isPaid || isByLoan;
 
+/** Its day has passed, and the user has not ticked it off. */
+export const isOverdue = (payment, today) =>
+  !isSettled(payment) && payment.day !== null && payment.day < today;
+
 /** The first payment that `cash` no longer covers, as `{payment, shortBy}`, or null. */
 export function findShortfall(payments, cash) {
   let left = new BigNumber(cash);

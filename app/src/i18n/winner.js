@@ -12,7 +12,7 @@ export default {
       highest: '최고가 기준이에요.',
       price: '주택형의 가격 기준이에요.',
       average: '평균가 기준이에요.',
-      typed: '입력한 분양가 기준이에요.',
+      typed: '입력한 금액 기준이에요.',
     },
     amount: {
       example: '2억 5천',
@@ -34,7 +34,7 @@ export default {
       cashRow: '쓸 수 있는 현금 · 이 기기에만 저장',
       cashHelp: '한 번 입력하면 모든 단지에 쓰여요. 내 정보를 지우면 함께 지워져요.',
       shortFrom: '{{when}}부터 {{amount}}이 모자라요',
-      shortThen: '{{when}} {{amount}}이 모자라요',
+      shortThen: '{{name}} 납부 때 {{amount}}이 모자라요',
       enough: '가진 현금으로 모두 낼 수 있어요',
       leftOut: '대출, 옵션, 세금은 넣지 않았어요.',
       loan: {
@@ -64,6 +64,8 @@ export default {
       type: '주택형',
       whichType: '어느 주택형에 당첨됐나요?',
       price: '계약서의 실제 분양가',
+      price_rent: '계약서의 실제 보증금',
+      priceHelp_rent: '비워 두면 주택형의 보증금으로 계산해요.',
       priceHelp: '층과 동에 따라 분양가가 달라요. 비워 두면 주택형의 가격으로 계산해요.',
     },
     down: {
@@ -75,6 +77,8 @@ export default {
     contract: {
       ownDates: '예비입주자는 계약 날짜를 따로 안내받아요. ‘내 예약 추가’로 넣으면 알려 드려요.',
       placeUnknown: '장소는 공고문에서 확인하세요.',
+      bring_rent:
+        '보통 신분증, 계약금 입금증, 도장을 가져가요. 배우자가 가도 대리인 서류가 필요할 수 있으니 공고문을 확인하세요.',
       bring:
         '보통 신분증, 계약금 입금증, 인감도장과 인감증명서, 수입인지를 가져가요. 현금은 받지 않고, 배우자가 가도 대리인 서류가 필요해요.',
     },
@@ -85,14 +89,17 @@ export default {
       byLoanHint: '이 회차의 알림을 보내지 않아요.',
       paid: '{{name}} 납부 완료',
       change: '날짜나 금액 고치기',
+      overdue: '납부일이 지났어요',
       add: '납부 추가',
       remove: '이 납부 지우기',
       reset: '공고문대로 되돌리기',
     },
     payments: {
       title: '중도금과 잔금',
+      title_rent: '남은 보증금',
       from: '{{day}}부터',
       afterSigning: '계약을 마치면 납부일마다 알려 드려요.',
+      afterSigningUndated: '계약을 마친 뒤 납부일을 입력하면 그날마다 알려 드려요.',
       help: '7일 전, 전날, 당일 09:00에 알려 드려요. 누르면 고칠 수 있고, 날짜가 없는 납부는 날짜를 넣어야 알림이 와요.',
       none: '납부일을 읽지 못했어요. 계약서를 보고 추가하면 알려 드려요.',
       signedOn: '계약한 날',
@@ -127,7 +134,7 @@ export default {
       highest: "Based on the type's highest price.",
       average: "Based on the type's average price.",
       price: "Based on the type's price.",
-      typed: 'Based on the price that you typed.',
+      typed: 'Based on the amount that you typed.',
     },
     amount: {
       example: '2억 5천',
@@ -149,7 +156,7 @@ export default {
       cashRow: 'Cash that I have · stays on this device',
       cashHelp: 'It serves every complex, and “Delete my profile” removes it.',
       shortFrom: 'From {{when}} you are {{amount}} short',
-      shortThen: 'You are {{amount}} short ({{when}})',
+      shortThen: '{{name}}: you are {{amount}} short',
       enough: 'Your cash covers every payment',
       leftOut: 'Loans, options and taxes are left out.',
       loan: {
@@ -181,6 +188,8 @@ export default {
       type: 'Unit type',
       whichType: 'Which type did you win?',
       price: "The contract's real price",
+      price_rent: "The contract's real deposit",
+      priceHelp_rent: "Leave it empty to use the type's deposit.",
       priceHelp: "Prices differ by floor. Leave it empty to use the type's price.",
     },
     down: {
@@ -193,6 +202,8 @@ export default {
       ownDates:
         'A reserve is given a contract date of their own. Set it as your appointment to be alerted.',
       placeUnknown: 'See the announcement for the place.',
+      bring_rent:
+        'Usually you bring ID, proof of the transfer and your seal. Even a spouse may count as a proxy, so check the announcement.',
       bring:
         'Usually you bring ID, proof of the transfer, your seal with its 인감증명서, and the revenue stamp. Cash is not taken, and even a spouse counts as a proxy.',
     },
@@ -201,6 +212,7 @@ export default {
       amount: 'Amount',
       byLoan: 'Paid by a loan',
       byLoanHint: 'This instalment will not alert.',
+      overdue: 'past its day',
       paid: '{{name}} paid',
       change: 'Correct its day or amount',
       add: 'Add a payment',
@@ -209,8 +221,10 @@ export default {
     },
     payments: {
       title: 'Instalments and balance',
+      title_rent: 'The rest of the deposit',
       from: 'From {{day}}',
       afterSigning: 'Once you have signed, each one alerts.',
+      afterSigningUndated: 'Once you have signed, enter their days, and each one alerts.',
       help: 'Each alerts at 09:00: a week before, the day before and on the day. Tap one to correct it. One with no day alerts once you date it.',
       none: 'No payment days were read. Add them from your contract to be alerted.',
       signedOn: 'The day I signed',

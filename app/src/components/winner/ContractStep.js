@@ -6,6 +6,7 @@ import { AppointmentSheet } from '../complex/AppointmentSheet';
 import { Appointments } from '../complex/Appointments';
 import { SlotDays } from '../complex/SlotDays';
 import { NumberedStep } from './NumberedStep';
+import { offerKey } from './offerKey';
 import { FramedRow } from './parts';
 
 export function BookButton({ timeline, now, kind }) {
@@ -77,7 +78,7 @@ export function ContractStep({ number, part, timeline, terms, progress, now }) {
         <Body>{t(progress.isAllotted ? 'winner.contract.ownDates' : 'schedule.noDates')}</Body>
       )}
       <PlaceAndPhone terms={terms} />
-      <Note>{t('winner.contract.bring')}</Note>
+      <Note>{t(offerKey('winner.contract.bring', complex))}</Note>
     </NumberedStep>
   );
 }

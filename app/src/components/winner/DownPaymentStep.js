@@ -4,6 +4,7 @@ import { useAct } from '../../hooks/useAct';
 import { useWords } from '../../hooks/useWords';
 import { Body, Chip, ChipRow } from '../common';
 import { NumberedStep } from './NumberedStep';
+import { offerKey } from './offerKey';
 import { AmountSheet, PercentsSheet } from './ValueSheets';
 import { CheckBox, FramedRow, PriceBasis } from './parts';
 
@@ -48,7 +49,7 @@ export function OwnHome({ complex, terms, progress }) {
         />
       )}
       <FramedRow
-        label={t('winner.home.price')}
+        label={t(offerKey('winner.home.price', complex))}
         action={progress.price === null ? t('winner.enter') : formatWon(progress.price)}
         onPress={() => setEditing('price')}
       />
@@ -68,8 +69,8 @@ export function OwnHome({ complex, terms, progress }) {
       )}
       {editing === 'price' && (
         <AmountSheet
-          title={t('winner.home.price')}
-          help={t('winner.home.priceHelp')}
+          title={t(offerKey('winner.home.price', complex))}
+          help={t(offerKey('winner.home.priceHelp', complex))}
           initial={progress.price}
           onSave={(price) => note({ price })}
           onClose={close}

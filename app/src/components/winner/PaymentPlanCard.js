@@ -3,6 +3,7 @@ import {
   formatWon,
   listPayments,
   paymentDay,
+  paymentLabel,
   paymentTerms,
   shortTypeName,
   typePrice,
@@ -21,7 +22,11 @@ import { FramedRow, PriceBasis } from './parts';
 
 function Shortfall({ shortfall: { payment, shortBy } }) {
   const words = useWords();
-  const values = { when: paymentDay(words, payment), amount: formatWon(shortBy) };
+  const values = {
+    when: paymentDay(words, payment),
+    name: paymentLabel(words, payment),
+    amount: formatWon(shortBy),
+  };
   return (
     <Callout
       testID="shortfall"

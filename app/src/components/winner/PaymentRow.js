@@ -29,11 +29,15 @@ const useStyles = themedStyles(({ colors, type, space, touchTarget }) => {
 });
 
 /** A payment's name, day and amount. `color` is `strong`, `link` or `danger`. */
-export function PaymentFacts({ payment, color = 'strong' }) {
+export function PaymentFacts({ payment, color = 'strong', isLate }) {
   const words = useWords();
   const styles = useStyles();
   const { percent, amount, isByLoan } = payment;
-  const notes = [paymentDay(words, payment), isByLoan && words.t('winner.payment.byLoan')];
+  const notes = [
+    paymentDay(words, payment),
+    isByLoan && words.t('winner.payment.byLoan'),
+    isLate && words.t('winner.payment.overdue'),
+  ];
   return (
     <LightView style={styles.facts}>
       <LightView style={styles.wording}>
@@ -50,7 +54,7 @@ export function PaymentFacts({ payment, color = 'strong' }) {
 const showsTheSame = ({ payment, ...rest }, { payment: next, ...nextRest }) =>
   shallowEqual(payment, next) && shallowEqual(rest, nextRest);
 
-export const PaymentRow = memo(function PaymentRow({ complexId, payment, isNext, onEdit }) {
+export const PaymentRow = memo(function PaymentRow({ complexId, payment, isNext, isLate, onEdit }) {
   const words = useWords();
   const { t } = words;
   const styles = useStyles();
@@ -62,7 +66,11 @@ export const PaymentRow = memo(function PaymentRow({ complexId, payment, isNext,
         style={styles.opener}
         onPress={() => onEdit(payment.id)}
       >
-        <PaymentFacts payment={payment} color={isNext ? 'link' : 'strong'} />
+        <PaymentFacts
+          payment={payment}
+          isLate={isLate}
+          color={isLate ? 'danger' : isNext ? 'link' : 'strong'}
+        />
       </LightButton>
       <CheckBox
         label={t('winner.payment.paid', { name: paymentLabel(words, payment) })}

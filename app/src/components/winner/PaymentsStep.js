@@ -1,4 +1,4 @@
-import { kstDay, paymentDay, resaleBanEnd } from '@aptcal/core';
+import { isOverdue, kstDay, paymentDay, resaleBanEnd } from '@aptcal/core';
 import { useState } from 'react';
 import { useAct } from '../../hooks/useAct';
 import { useCalendarFile } from '../../hooks/useCalendarFile';
@@ -6,6 +6,7 @@ import { useWords } from '../../hooks/useWords';
 import { ActionButton, Body, Callout, Note } from '../common';
 import { OwnHome } from './DownPaymentStep';
 import { NumberedStep } from './NumberedStep';
+import { offerKey } from './offerKey';
 import { PaymentRow } from './PaymentRow';
 import { PaymentSheet } from './PaymentSheet';
 import { DaySheet } from './ValueSheets';
@@ -38,7 +39,7 @@ export function CalendarOffer({ timeline }) {
   );
 }
 
-function SignedPayments({ payments, timeline, terms, progress, turn }) {
+function SignedPayments({ payments, timeline, terms, progress, turn, now }) {
   const { t, format } = useWords();
   const { complex } = timeline;
   const act = useAct(complex.id);
@@ -54,6 +55,7 @@ function SignedPayments({ payments, timeline, terms, progress, turn }) {
           complexId={complex.id}
           payment={payment}
           isNext={turn?.segment.payment?.id === payment.id}
+          isLate={isOverdue(payment, kstDay(now))}
           onEdit={setEditing}
         />
       ))}
@@ -104,13 +106,15 @@ export function PaymentsStep({ number, part, ...rest }) {
     <NumberedStep
       number={number}
       part={part}
-      title={t('winner.payments.title')}
+      title={t(offerKey('winner.payments.title', rest.timeline.complex))}
       when={!hasSigned && first && t('winner.payments.from', { day: paymentDay(words, first) })}
     >
       {hasSigned ? (
         <SignedPayments payments={payments} {...rest} />
       ) : (
-        <Note>{t('winner.payments.afterSigning')}</Note>
+        <Note>
+          {t(first ? 'winner.payments.afterSigning' : 'winner.payments.afterSigningUndated')}
+        </Note>
       )}
     </NumberedStep>
   );
