@@ -10,7 +10,7 @@ import {
 } from '../store/alerts';
 import { selectWords } from '../store/preferences';
 import { selectWatchItem } from '../store/watch';
-import { showToast } from '../utils/showToast';
+import { hideToast, showToast } from '../utils/showToast';
 
 /** What a new star will really bring on this device. */
 function newStarText(state, complexId, now) {
@@ -56,7 +56,9 @@ async function welcomeStar(store, complexId) {
 /** Returns a function that tells the user what came of an act, where it starred a complex. */
 export function useActOutcome() {
   const store = useStore();
-  return ({ complexId, star }) => {
+  return ({ complexId, star, hasEnding }) => {
+    // It may still be counting the alerts that have just ended.
+    if (hasEnding) hideToast();
     if (star === 'new') welcomeStar(store, complexId);
     if (star !== 'full') return;
     const { t } = selectWords(store.getState());

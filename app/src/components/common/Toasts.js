@@ -42,12 +42,23 @@ const SLIDE = { type: 'timing', duration: 180 };
 
 const config = { message: (params) => <Message {...params} /> };
 
+// The library reads its own offset only when a toast is shown.
+const Room = styled.View({
+  position: 'absolute',
+  left: 0,
+  right: 0,
+  top: 0,
+  pointerEvents: 'box-none',
+});
+
 export const ToastHost = ({ bottom }) => (
-  <Toast
-    type="message"
-    config={config}
-    animationConfig={SLIDE}
-    position="bottom"
-    bottomOffset={bottom}
-  />
+  <Room style={{ bottom }}>
+    <Toast
+      type="message"
+      config={config}
+      animationConfig={SLIDE}
+      position="bottom"
+      bottomOffset={0}
+    />
+  </Room>
 );

@@ -60,7 +60,8 @@ const perform =
 
     const ended = endedAlerts(before, getState(), now());
     const complexIds = touchedIds(act, before);
-    if (ended.length || type.isRemoval?.(act)) {
+    const hasEnding = ended.length > 0 || Boolean(type.isRemoval?.(act));
+    if (hasEnding) {
       const stage = (alert) =>
         describeAlert(selectWords(before), alert, selectStars(before).get(alert.complexId), {
           asOf: now(),
@@ -81,12 +82,12 @@ const perform =
       const outdated = selectEndings(getState()).filter((old) => overlap(old, { act, complexIds }));
       if (outdated.length) dispatch(endingsExpired(outdated.map(({ id }) => id)));
     }
-    return { complexId: act.complexId, star };
+    return { complexId: act.complexId, star, hasEnding };
   };
 
 /**
- * Does an act (see ACT_TYPES), or asks first. Returns `{complexId, star}`, where `star` is `new` if
- * the act starred the complex, and `full` if there was no room to.
+ * Does an act (see ACT_TYPES), or asks first. Returns `{complexId, star, hasEnding}`, where `star`
+ * is `new` if the act starred the complex, and `full` if there was no room to.
  */
 export const requestAct =
   (act) =>
