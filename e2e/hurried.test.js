@@ -52,6 +52,20 @@ test('a double tap removes one star, and two removals are both undone', async ()
   }
 });
 
+test('a change of mind takes down the toast that counted the alerts, and leaves Undo in reach', async () => {
+  const page = await site.open('/complex/manual-gaon', {
+    at: '2049-01-06 13:00',
+    permissions: ['notifications'],
+  });
+  await button(page, 'Star 가온숲 1단지').click();
+  await sees(page, /^Starred\./);
+  await button(page, 'Unstar 가온숲 1단지').press('Enter');
+  await shown(page, 'ending').waitFor();
+  assert.equal(await page.getByText(/^Starred\./).count(), 0);
+  await button(shown(page, 'ending'), 'Undo').click();
+  await button(page, 'Unstar 가온숲 1단지').waitFor();
+});
+
 test('dragging a switch turns it off, and leaves the star', async () => {
   const page = await withStars('2049-01-06 13:00', GAON);
   await page.goto(`${site.server.url}/watchlist`);
@@ -79,6 +93,8 @@ test('the countdown turns into the result where it stands, and "I won" is one ac
   await button(page, 'Cancel').click();
   await page.clock.runFor(500);
   await button(page, 'I have signed').click();
+  await sees(page.getByRole('dialog'), 'The contract has not opened yet');
+  await button(page.getByRole('dialog'), /Signed/).press('Enter');
   await shown(page, 'won-warning').waitFor({ state: 'detached' });
   assert.equal(await shown(page, 'contract-warning').count(), 0);
 });

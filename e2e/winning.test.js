@@ -114,5 +114,11 @@ describe('where the terms were not read', () => {
     const row = page.getByTestId('agenda-row').filter({ hasText: '가온숲 1단지' });
     await sees(row, 'Other payment');
     assert.doesNotMatch(await row.innerText(), /\d:\d\d|all day/);
+    await page.getByText('Lines', { exact: true }).click();
+    await sees(page.getByTestId('line-row').first(), /^Other payment · /, /^Pay$/);
+
+    await moveClockTo(page, '2049-05-15 09:00');
+    await page.goto(`${site.server.url}/complex/manual-gaon`);
+    await sees(page.getByTestId('payment'), 'Fri 14 May 2049 · past its day');
   });
 });

@@ -1,14 +1,8 @@
-import { awaitedResult, listSteps } from '../steps/index.js';
-import { kstDay } from '../time/index.js';
+import { awaitedResult, isSigningEarly, listSteps } from '../steps/index.js';
 import { applyLink, resultLink } from './links.js';
 
 /** With one of these answers a page is about what comes next, and no longer about the offer. */
 export const wasChosen = ({ status }) => ['won', 'reserve', 'signed'].includes(status);
-
-function signing({ segments }, now) {
-  const contract = segments.find(({ task }) => task === 'sign');
-  return { kind: 'sign', isReady: !contract || kstDay(now) >= contract.firstDay };
-}
 
 function visit(kind, segment, url, now) {
   return url && { kind, segment, url, isReady: now >= segment.start };
@@ -20,7 +14,8 @@ function visit(kind, segment, url, now) {
  */
 export function mainAction(timeline, { progress, turn, website }, now) {
   const { complex } = timeline;
-  if (progress.status === 'won') return signing(timeline, now);
+  if (progress.status === 'won')
+    return { kind: 'sign', isReady: !isSigningEarly(timeline, progress, now) };
   if (complex.status === 'cancelled') return null;
   const { segment } = turn ?? {};
   if (segment?.task === 'apply') {

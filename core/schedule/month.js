@@ -3,8 +3,6 @@ import { UNRANKED_STAGES } from '../records/index.js';
 import { addDays, daysBetween, eachDay, kstDay, monthRange, weekdayOf } from '../time/index.js';
 import { dayRange, stageOrder } from './segments.js';
 
-export * from './starGroups.js';
-
 export const overlaps = (segment, { from, to }) =>
   segment.firstDay <= to && segment.lastDay >= from;
 

@@ -3,5 +3,7 @@ export * from './listSteps.js';
 export * from './personalSegments.js';
 export * from './progress.js';
 export * from './stakes.js';
+export * from './starGroups.js';
 export * from './turns.js';
+export * from './waiting.js';
 export * from './withPayments.js';

@@ -1,6 +1,6 @@
 // What the user stands to lose in a complex, and so when to warn or to ask first.
 import { toSegments, withTask } from '../schedule/index.js';
-import { kstDay } from '../time/index.js';
+import { DAY, kstDay } from '../time/index.js';
 import { isSettled, listPayments } from '../winning/index.js';
 import { listSteps } from './listSteps.js';
 import { hasResult, isFinished } from './progress.js';
@@ -36,11 +36,29 @@ export function isAnswerEarly({ segments }, progress, status, now) {
   return withTask(segments, 'apply').some(({ over }) => now < over);
 }
 
+/** Whether "I have signed" comes before the contract period, and so may be a slip. */
+export function isSigningEarly({ segments }, { isAllotted }, now) {
+  // An allotted reserve is given dates of their own.
+  if (isAllotted) return false;
+  const [contract] = withTask(segments, 'sign');
+  return Boolean(contract) && kstDay(now) < contract.firstDay;
+}
+
+/** Where no source gives the contract's dates, it usually follows the result within this time. */
+const RESULT_MATTERS_FOR = 14 * DAY;
+
+export const isFreshResult = ({ segments }, now) =>
+  !withTask(segments, 'sign').length &&
+  withTask(segments, 'result').some(({ over }) => now < over + RESULT_MATTERS_FOR);
+
 /** The winners' posting to show: until the user has a result, or the complex has ended. */
 export function awaitedResult({ segments }, progress, now) {
   if (isFinished(progress) || hasResult(progress)) return null;
   const results = withTask(segments, 'result');
-  const hasMore = progress.status === 'applied' || segments.some(({ over }) => now < over);
+  const hasMore =
+    progress.status === 'applied' ||
+    segments.some(({ over }) => now < over) ||
+    isFreshResult({ segments }, now);
   return results.find(({ over }) => now < over) ?? (hasMore ? results.at(-1) : null) ?? null;
 }
 

@@ -1,6 +1,4 @@
-import { contractDue } from '../steps/index.js';
-import { kstDay } from '../time/index.js';
-import { reserveListEnd } from '../winning/index.js';
+import { contractDue, waitingFor } from '../steps/index.js';
 import { whenLabel } from './describeSegment.js';
 import { describeTiming } from './describeTiming.js';
 import { stageLabel } from './stageLabel.js';
@@ -27,10 +25,18 @@ function describeHitch(words, hitch, complex) {
   });
 }
 
-function whyNoTurn(timeline, status, now) {
+const WAITING = {
+  call: 'duty.waiting',
+  contract: 'duty.noDates',
+  paymentDays: 'duty.noPaymentDays',
+  result: 'duty.resultOut',
+};
+
+function whyNoTurn(timeline, user, now) {
   const { complex, days, isStale } = timeline;
   if (complex.status === 'cancelled') return 'schedule.cancelled';
-  if (status === 'reserve' && !(kstDay(now) > reserveListEnd(timeline))) return 'duty.waiting';
+  const waiting = WAITING[waitingFor(timeline, user, now)];
+  if (waiting) return waiting;
   if (days) return 'schedule.ended';
   return isStale ? 'schedule.status.stale' : 'schedule.noDates';
 }
@@ -39,9 +45,9 @@ function whyNoTurn(timeline, status, now) {
  * A turn (see `findTurn`) as a step, with its `hitch` and a line for each of `alsoToday`. With no
  * turn there is only a `label`, which says why.
  */
-export function describeTurn(words, turn, { timeline, progress }, now) {
+export function describeTurn(words, turn, { timeline, ...user }, now) {
   const { complex } = timeline;
-  if (!turn) return { label: words.t(whyNoTurn(timeline, progress?.status, now)), alsoToday: [] };
+  if (!turn) return { label: words.t(whyNoTurn(timeline, user, now)), alsoToday: [] };
   return {
     ...describeStep(words, turn, complex, now),
     hitch: describeHitch(words, turn.hitch, complex),

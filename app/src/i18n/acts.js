@@ -18,13 +18,16 @@ export default {
     ask: {
       unstar: '관심 단지에서 뺄까요?',
       switch: '서류·계약 알림을 끌까요?',
-      answer: '아직 발표 전이에요',
+      early: '아직 발표 전이에요',
+      beforeContract: '아직 계약 기간 전이에요',
       removeLeftovers: '이 기기에서 지울까요?',
     },
     why: {
       atStake:
         '{{name}}에는 당첨, 예비 순번, 예약 또는 납부 일정이 남아 있어요. 알림이 꺼지면 기한을 놓쳐 집을 잃을 수 있어요.',
       early: '{{name}}의 당첨자는 아직 발표되지 않았어요. 지금 바꾸면 접수와 발표 알림이 꺼져요.',
+      beforeContract:
+        '{{name}}의 계약 기간은 아직 시작되지 않았어요. 지금 바꾸면 서류 제출과 계약 알림이 꺼져요.',
       leftovers: '{{name}}의 알림이 이 기기에서 꺼져요. 계정에 저장된 목록은 그대로예요.',
     },
     confirm: {
@@ -63,7 +66,8 @@ export default {
     ask: {
       unstar: 'Remove this star?',
       switch: 'Turn off documents and contract alerts?',
-      answer: 'Winners are not posted yet',
+      early: 'Winners are not posted yet',
+      beforeContract: 'The contract has not opened yet',
       removeLeftovers: 'Remove from this device?',
     },
     why: {
@@ -71,6 +75,8 @@ export default {
         'You have a win, a reserve place, an appointment or a payment at stake in {{name}}. Without its alerts you could miss a deadline and lose the home.',
       early:
         'The result for {{name}} is not out. Answering now ends its application and winner alerts.',
+      beforeContract:
+        'The contract period of {{name}} has not begun. Answering now ends its documents and contract alerts.',
       leftovers:
         "The alerts for {{name}} leave this device. The account's own list doesn't change.",
     },

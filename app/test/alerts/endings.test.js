@@ -98,6 +98,8 @@ test('Won asks first before the result, turns the contract switch on, and outlas
   expect(winners).toContain('2027-01-27T15:00:00+09:00');
 
   await answer(A, 'signed');
+  expect([app.select(selectQuestion).reason, await armed(A)]).toEqual(['beforeContract', winners]);
+  await app.dispatch(confirmAct());
   await act(A, 'takeBack');
   expect([status(A), await armed(A)]).toEqual(['won', winners]);
   for (const [type, more] of [['unstar'], ['switch', { events: ['contractStart'], isOn: false }]]) {

@@ -5,6 +5,8 @@ export default {
     documents: '{{when}}까지 서류를 내세요',
     signBy: '계약은 {{when}}까지예요.',
     outside: '내 예약이 공고된 일정을 벗어나요. {{label}}: {{when}}',
+    resultOut: '발표됨 · 계약일은 공고문 확인',
+    noPaymentDays: '납부일을 입력하면 알려 드려요',
     waiting: '예비 순번 연락을 기다리는 중',
     over: '계약 기간이 끝났어요',
     overHelp:
@@ -19,6 +21,8 @@ export default {
     documents: 'Hand in documents by {{when}}',
     signBy: 'The contract deadline is {{when}}.',
     outside: 'Your appointment is outside the announced period. {{label}}: {{when}}',
+    resultOut: 'Result out · contract dates not known',
+    noPaymentDays: 'Enter the payment days to get alerts',
     waiting: 'Waiting to be called',
     over: 'The contract period has ended',
     overHelp:

@@ -20,7 +20,7 @@ export function QuestionSheet() {
   };
   return (
     <ConfirmSheet
-      title={t(`acts.ask.${act.type}`, values)}
+      title={t([`acts.ask.${reason}`, `acts.ask.${act.type}`], values)}
       text={t(`acts.why.${reason}`, values)}
       confirmLabel={t(`acts.confirm.${act.type}`, values)}
       onConfirm={() => report(dispatch(confirmAct()))}

@@ -2,6 +2,7 @@ import { describeTurn } from '@aptcal/core';
 import { memo } from 'react';
 import { useNow } from '../../hooks/useNow';
 import { useProgress } from '../../hooks/useProgress';
+import { useTerms } from '../../hooks/useTerms';
 import { useTurn } from '../../hooks/useTurn';
 import { VerdictBadge } from '../profile/VerdictBadge';
 import { ComplexCard } from '../schedule/ComplexCard';
@@ -15,7 +16,8 @@ export const SearchRow = memo(function SearchRow({ words, timeline, onOpen }) {
   const { complex } = timeline;
   const turn = useTurn(timeline, now);
   const progress = useProgress(complex.id);
-  const described = describeTurn(words, turn, { timeline, progress }, now);
+  const terms = useTerms(complex.id);
+  const described = describeTurn(words, turn, { timeline, progress, terms }, now);
   const marks = (
     <>
       <NewMark complexId={complex.id} />

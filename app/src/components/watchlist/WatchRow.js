@@ -6,6 +6,7 @@ import { useAct } from '../../hooks/useAct';
 import { useNow } from '../../hooks/useNow';
 import { useIsChosen } from '../../hooks/useOpenComplex';
 import { useProgress } from '../../hooks/useProgress';
+import { useTerms } from '../../hooks/useTerms';
 import { useTurn } from '../../hooks/useTurn';
 import { useWords } from '../../hooks/useWords';
 import { selectWatchItem } from '../../store/watch';
@@ -50,8 +51,8 @@ const Opener = styled(Touchable)(({ theme }) => ({
   padding: `${theme.space.md}px ${theme.space.xs}px ${theme.space.md}px 0`,
 }));
 
-function wordTurn(words, turn, { timeline, progress }, now) {
-  const described = describeTurn(words, turn, { timeline, progress }, now);
+function wordTurn(words, turn, { timeline, progress, terms }, now) {
+  const described = describeTurn(words, turn, { timeline, progress, terms }, now);
   // The group's heading already says "today". The brief wording has no "tonight" and no "KST".
   const isInKorea = !words.format.zoned('');
   if (turn && !isPosting(turn.segment) && isInKorea) {
@@ -68,7 +69,8 @@ function Summary({ timeline, watchItem, isOpen, onOpen, onToggle }) {
   const { id, name } = timeline.complex;
   const progress = useProgress(id);
   const turn = useTurn(timeline, now);
-  const described = wordTurn(words, turn, { timeline, progress }, now);
+  const terms = useTerms(id);
+  const described = wordTurn(words, turn, { timeline, progress, terms }, now);
   return (
     <Halves>
       <Opener onPress={onOpen}>

@@ -4,6 +4,7 @@ import {
   isAnswerEarly,
   isFinished,
   isGivenUp,
+  isSigningEarly,
   withAnswer,
   withAppointment,
   withSegment,
@@ -90,7 +91,9 @@ export const ACT_TYPES = {
     },
     question({ complexId, status }, state, now) {
       const timeline = selectTimeline(state, complexId);
-      return isAnswerEarly(timeline, selectProgress(state, complexId), status, now) && 'early';
+      const progress = selectProgress(state, complexId);
+      if (isAnswerEarly(timeline, progress, status, now)) return 'early';
+      return status === 'signed' && isSigningEarly(timeline, progress, now) && 'beforeContract';
     },
     isRemoval: isFinished,
   },

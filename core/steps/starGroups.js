@@ -1,7 +1,8 @@
 // The Watchlist's groups. They only cut the stars' one order, so its first row stays the home card's.
 import { groupedBy } from '../collections.js';
+import { winnerPhase } from '../schedule/index.js';
 import { addDays, kstDay, weekdayOf } from '../time/index.js';
-import { winnerPhase } from './winnerPhase.js';
+import { waitingFor } from './waiting.js';
 
 const GROUPS = ['today', 'thisWeek', 'later', 'undated', 'ended'];
 
@@ -15,22 +16,15 @@ function groupOfTurn({ segment, edge, at }, now) {
   return day <= addDays(today, 6 - weekdayOf(today)) ? 'thisWeek' : 'later';
 }
 
-/** Whether a star with no turn can still get one: its dates, a contract or a reserve's call. */
-function awaitsDate({ timeline, status, reserveListEnd }, now) {
-  if (!timeline) return true;
-  if (timeline.complex.status === 'cancelled') return false;
-  if (status === 'reserve') return !reserveListEnd || kstDay(now) <= reserveListEnd;
-  if (status === 'won') return !timeline.segments.some(({ stage }) => stage === 'contract');
-  return !timeline.days && (!status || status === 'applied');
-}
-
 /**
- * Ordered stars, each `{timeline, turn, status, reserveListEnd}`, as `{group, stars}` for each group
+ * Ordered stars, each `{timeline, turn, user}`, as `{group, stars}` for each group
  * that has any. A star that has not been fetched has no `timeline`.
  */
 export function groupStars(stars, now) {
-  const groupOf = (star) =>
-    star.turn ? groupOfTurn(star.turn, now) : awaitsDate(star, now) ? 'undated' : 'ended';
+  function groupOf({ timeline, turn, user }) {
+    if (turn) return groupOfTurn(turn, now);
+    return !timeline || waitingFor(timeline, user, now) ? 'undated' : 'ended';
+  }
   const byGroup = groupedBy(stars, groupOf);
   return GROUPS.filter((group) => byGroup.has(group)).map((group) => ({
     group,
