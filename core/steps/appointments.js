@@ -1,5 +1,5 @@
 import { spansOn, toSegments } from '../schedule/index.js';
-import { HOUR, kstDay, kstInstant, kstIso } from '../time/index.js';
+import { HOUR, addMonths, kstDay, kstInstant, kstIso } from '../time/index.js';
 import { parseTypedDay, parseTypedTime } from '../typed/index.js';
 
 const LATEST_DOUBTED_HOUR = '08:00';
@@ -24,12 +24,19 @@ export function isOutsidePeriod(segments, kind, at) {
   return periods.length > 0 && !periods.some(holds);
 }
 
+/** `1.15`, as the app prints days. One just gone by is a slip, and not a day of next year. */
+function parseYearlessDay(text, today) {
+  const year = Number(today.slice(0, 4));
+  const days = [year, year + 1].map((each) => parseTypedDay(`${each}.${text.trim()}`));
+  return days.find((day) => day && day >= addMonths(today, -6)) ?? null;
+}
+
 /**
  * A typed appointment as `{at, errors, afternoon}`. No office opens at 2:30, so such a time comes
  * with the `afternoon` instant that was probably meant.
  */
 export function readAppointment(dayText, timeText, now) {
-  const day = parseTypedDay(dayText);
+  const day = parseTypedDay(dayText) ?? parseYearlessDay(dayText, kstDay(now));
   const time = parseTypedTime(timeText);
   const at = day && time ? kstInstant(day, time) : null;
   const isPastDay = Boolean(day) && day < kstDay(now);

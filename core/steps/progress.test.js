@@ -102,3 +102,11 @@ test('old → new shows the part that differs', () => {
     'Changed. Shortlist: Fri 15 Jan → Thu 14 Jan',
   ]);
 });
+
+test('an appointment typed without a year is the nearest such day', () => {
+  const read = (day, today) => readAppointment(day, '14:00', at(today));
+  assert.equal(read('1.15', '2027-01-06').at, at('2027-01-15 14:00'));
+  assert.equal(read('1월 15일', '2026-12-20').at, at('2027-01-15 14:00'));
+  assert.equal(read('1.5', '2027-01-06').errors.day, 'past');
+  assert.equal(read('2.30', '2027-01-06').errors.day, 'badDay');
+});
