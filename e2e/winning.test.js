@@ -37,6 +37,7 @@ describe('on the real Banpo notice', { skip: withoutRealData }, () => {
     await button(page, 'Save').click();
     await sees(
       page.getByTestId('payment-plan'),
+      'on signing · 1 Dec – 4 Dec',
       'From Mon 23 Feb 2026 you are 1억 3,520만 원 short',
       'The announcement offers an instalment loan.',
       'p. 9',

@@ -1,4 +1,5 @@
 import {
+  contractDue,
   findShortfall,
   formatWon,
   listPayments,
@@ -11,6 +12,7 @@ import {
 import { Fragment, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useAct } from '../../hooks/useAct';
+import { useNow } from '../../hooks/useNow';
 import { useProgress } from '../../hooks/useProgress';
 import { useTerms } from '../../hooks/useTerms';
 import { useWords } from '../../hooks/useWords';
@@ -38,7 +40,8 @@ function Shortfall({ shortfall: { payment, shortBy } }) {
 
 /** "Can I pay?": the chosen type's payments, against the cash that the user has. */
 export function PaymentPlanCard({ timeline, unitType }) {
-  const { t } = useWords();
+  const { t, format } = useWords();
+  const contract = contractDue(timeline, useNow());
   const { complex } = timeline;
   const dispatch = useDispatch();
   const act = useAct(complex.id);
@@ -72,6 +75,7 @@ export function PaymentPlanCard({ timeline, unitType }) {
         <Fragment key={payment.id}>
           <PaymentFacts
             payment={payment}
+            signingDays={contract && format.dayRange(contract.firstDay, contract.lastDay)}
             color={shortfall?.payment === payment ? 'danger' : 'strong'}
           />
           {shortfall?.payment === payment && <Shortfall shortfall={shortfall} />}

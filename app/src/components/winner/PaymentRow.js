@@ -29,12 +29,13 @@ const useStyles = themedStyles(({ colors, type, space, touchTarget }) => {
 });
 
 /** A payment's name, day and amount. `color` is `strong`, `link` or `danger`. */
-export function PaymentFacts({ payment, color = 'strong', isLate }) {
+export function PaymentFacts({ payment, color = 'strong', isLate, signingDays }) {
   const words = useWords();
   const styles = useStyles();
   const { percent, amount, isByLoan } = payment;
   const notes = [
     paymentDay(words, payment),
+    payment.isOnSigning && signingDays,
     isByLoan && words.t('winner.payment.byLoan'),
     isLate && words.t('winner.payment.overdue'),
   ];
