@@ -1,5 +1,6 @@
 // A search word as a pattern over plain syllables, so that no name has to be taken apart.
 import { disassemble, hasBatchim, removeLastCharacter } from 'es-hangul';
+import { remembering } from '../collections.js';
 
 const FIRST_SYLLABLE = 0xac00;
 const FIRST_INITIAL = 0x1100;
@@ -28,12 +29,15 @@ function startingWith(initial) {
   return `[${letter(first)}-${letter(first + PER_INITIAL - 1)}]`;
 }
 
+// One syllable's keystrokes ask about the same hundred others.
+const keysOf = remembering(disassemble);
+
 /** The syllable being typed: 래 may become 랜, and 램 may be 래 and the start of 미. */
 function unfinished(syllable) {
-  const keys = disassemble(syllable);
+  const keys = keysOf(syllable);
   const code = syllable.charCodeAt(0);
   const longer = Array.from({ length: REACHABLE }, (_, step) => letter(code + step)).filter(
-    (other) => SYLLABLE.test(other) && disassemble(other).startsWith(keys),
+    (other) => SYLLABLE.test(other) && keysOf(other).startsWith(keys),
   );
   const carried = hasBatchim(syllable)
     ? `|${removeLastCharacter(syllable)}${startingWith(fold(keys.at(-1)))}`
