@@ -66,6 +66,22 @@ test('a change of mind takes down the toast that counted the alerts, and leaves 
   await button(page, 'Unstar 가온숲 1단지').waitFor();
 });
 
+test('a toast never covers the tabs on its way in', async () => {
+  const page = await site.open('/', { at: '2049-01-06 13:00' });
+  const tab = page.getByRole('tab', { name: 'Watchlist' });
+  await tab.evaluate((element) => {
+    const { x, y, width, height } = element.getBoundingClientRect();
+    new MutationObserver(() => {
+      const top = document.elementFromPoint(x + width / 2, y + height / 2);
+      window.wasCovered ||= !element.contains(top);
+    }).observe(document.body, { attributes: true, childList: true, subtree: true });
+  });
+  await button(page, 'Star 가온숲 1단지').click();
+  await sees(page, /^Starred\./);
+  await page.rest();
+  assert.equal(await page.evaluate(() => window.wasCovered), false);
+});
+
 test('dragging a switch turns it off, and leaves the star', async () => {
   const page = await withStars('2049-01-06 13:00', GAON);
   await page.goto(`${site.server.url}/watchlist`);

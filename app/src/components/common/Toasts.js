@@ -42,23 +42,27 @@ const SLIDE = { type: 'timing', duration: 180 };
 
 const config = { message: (params) => <Message {...params} /> };
 
-// The library reads its own offset only when a toast is shown.
+const SHADOW_ROOM = 10;
+
+// The library reads its own offset only when a toast is shown. It also slides a toast in from the
+// screen's edge, over the tabs, where it would take a hurried user's next tap.
 const Room = styled.View({
   position: 'absolute',
   left: 0,
   right: 0,
   top: 0,
+  overflow: 'hidden',
   pointerEvents: 'box-none',
 });
 
 export const ToastHost = ({ bottom }) => (
-  <Room style={{ bottom }}>
+  <Room style={{ bottom: bottom - SHADOW_ROOM }}>
     <Toast
       type="message"
       config={config}
       animationConfig={SLIDE}
       position="bottom"
-      bottomOffset={0}
+      bottomOffset={SHADOW_ROOM}
     />
   </Room>
 );
