@@ -79,7 +79,7 @@ export async function buildApp({
     );
     await published.register(healthRoutes, { content, settings });
     await published.register(async (limited) => {
-      limitRate(limited, settings.rateLimitPerMinute);
+      await limitRate(limited, settings.rateLimitPerMinute);
       const options = { content, clock, send };
       await registerWith(limited, forContent, contentRoutes, options);
       await registerWith(limited, takeTurns, calendarRoutes, options);
