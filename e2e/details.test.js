@@ -78,6 +78,7 @@ test('a failure never reads as "Not enough data", and a saved copy outlives one'
   await press(page, 'Try again');
   await shown(page, 'below nearby deals');
 
+  await page.rest();
   await page.route(DETAIL_ROUTES, (route) => route.fulfill({ status: 500 }));
   await page.reload();
   await shown(page, /^Showing the copy saved on/);

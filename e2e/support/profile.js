@@ -7,8 +7,8 @@ const SAME_SPOT_PX = 48;
 let last = { x: 0, y: 0, at: 0 };
 
 export async function tap(target) {
-  await target.scrollIntoViewIfNeeded();
-  const box = await target.boundingBox();
+  await target.hover();
+  const box = await target.evaluate((element) => element.getBoundingClientRect().toJSON());
   const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
   if (Math.hypot(x - last.x, y - last.y) < SAME_SPOT_PX) {
     await sleep(Math.max(0, last.at + BETWEEN_PRESSES_MS - performance.now()));

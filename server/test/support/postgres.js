@@ -49,9 +49,12 @@ export async function startPostgres() {
   /** Sends `SIGSTOP` or `SIGCONT` to this cluster's processes. Their connections stay open. */
   function signal(name) {
     const [main] = readFileSync(path.join(folder, 'data/postmaster.pid'), 'utf8').split('\n');
-    process.kill(Number(main), name);
+    // The main process is held meanwhile, or a child could be gone between the list and its signal.
+    process.kill(Number(main), 'SIGSTOP');
+    while (!/\) T /.test(readFileSync(`/proc/${main}/stat`, 'utf8')));
     const children = readFileSync(`/proc/${main}/task/${main}/children`, 'utf8').match(/\d+/g);
     for (const child of children) process.kill(Number(child), name);
+    process.kill(Number(main), name);
   }
   async function close() {
     if (existsSync(path.join(folder, 'data/postmaster.pid'))) await stop();
