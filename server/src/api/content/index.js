@@ -78,7 +78,7 @@ export async function contentRoutes(app, { content, clock, send }) {
     else done();
   }
 
-  const options = { schema: { querystring: ContentQuery }, onRequest: sendIfKnown };
+  const options = { schema: { querystring: ContentQuery }, preValidation: sendIfKnown };
   for (const kind of [...LISTING_KINDS, ...DETAIL_KINDS]) {
     app.get(`/${kind}`, options, async (request, reply) => {
       await send(request, reply, await findAnswerInTurn(request, kind));
