@@ -1,3 +1,4 @@
+import { distinct } from '../collections.js';
 import { APPLICATION_STAGES, UNKNOWN, isApplication, isDuty } from '../records/index.js';
 import {
   DAY,
@@ -57,14 +58,6 @@ const readSlots = ({ slots = [] }) =>
     .map((slot) => ({ start: Date.parse(slot.start), end: Date.parse(slot.end) }))
     .sort((a, b) => a.start - b.start);
 
-function audiencesOf(items) {
-  const audiences = [];
-  items.forEach(({ audience }) => {
-    if (audience && !audiences.includes(audience)) audiences.push(audience);
-  });
-  return audiences;
-}
-
 function toSegment(items) {
   const item = items[0];
   const slots = readSlots(item);
@@ -98,7 +91,7 @@ function toSegment(items) {
     page: item.page ?? null,
     // The text message is named only where it follows the posting.
     smsAt: smsAt > start ? smsAt : null,
-    audiences: audiencesOf(items),
+    audiences: distinct(items.map(({ audience }) => audience).filter(Boolean)),
     isSplit: false,
   };
 }
