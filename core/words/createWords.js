@@ -16,13 +16,15 @@ export const LANGUAGES = ['ko', 'en'];
 // Hermes has no plural rules, so a count's plural is the plain key, and English adds `key_one`.
 const SHARED_AREAS = { calendarFile, duty, message, offer, place, schedule, time, ...winning };
 
+export const stringsIn = (language, areas) =>
+  Object.fromEntries(Object.entries(areas).map(([area, both]) => [area, both[language]]));
+
 /**
  * `{language, t, format, i18n, portable}` over the shared strings and any more `areas`. Times say
  * KST unless `isInKorea()`. In `portable` they always do, for text that is read later or elsewhere.
  */
 export function createWords(language, { areas, isInKorea = () => false } = {}) {
-  const strings = Object.entries({ ...SHARED_AREAS, ...areas });
-  const translation = Object.fromEntries(strings.map(([area, both]) => [area, both[language]]));
+  const translation = stringsIn(language, { ...SHARED_AREAS, ...areas });
   const i18n = createInstance();
   i18n.init({
     lng: language,

@@ -1,7 +1,7 @@
 import { combineCertificates } from '@aptcal/core';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { importCertificate } from '../store/profile';
+import { importCertificate } from '../store/profile/certificates';
 
 /** The certificates read on this screen. They end with it, the names on a 등본 included. */
 export function useCertificates() {

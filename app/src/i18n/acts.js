@@ -46,6 +46,14 @@ export default {
       },
       ended: { text: '이 기기에서도 그 알림이 꺼졌어요.', keep: '되돌리기', accept: '확인했어요' },
     },
+    answer: {
+      applied: '신청함',
+      notApplied: '신청 안 함',
+      won: '당첨',
+      reserve: '예비',
+      notSelected: '낙첨',
+      signed: '계약 완료',
+    },
   },
   en: {
     ended: '{{count}} alerts ended: {{stages}}.',
@@ -99,6 +107,14 @@ export default {
         keep: 'Undo',
         accept: 'Got it',
       },
+    },
+    answer: {
+      applied: 'Applied',
+      notApplied: "Didn't apply",
+      won: 'Won',
+      reserve: 'Reserve',
+      notSelected: 'Not selected',
+      signed: 'Signed',
     },
   },
 };

@@ -1,5 +1,3 @@
-import checkup from './alertCheckup';
-
 export default {
   ko: {
     renew: {
@@ -11,7 +9,6 @@ export default {
     test: { title: '테스트 알림', body: '알림이 잘 왔어요. {{when}}에 오도록 예약한 알림이에요.' },
     channel: { deadline: '마감 알림', normal: '접수 시작·당첨자 발표', silent: '자정 발표(무음)' },
     decline: '신청 안 함',
-    checkup: checkup.ko,
     banner: {
       deniedTitle: '알림이 꺼져 있어요',
       deniedText: '관심 단지는 저장되지만 마감 알림은 받을 수 없어요.',
@@ -95,6 +92,16 @@ export default {
       beforeOtherDeadline: '그 밖의 마감 전날',
       otherDeadline: '그 밖의 마감 1시간 전',
     },
+    battery: {
+      title: '배터리 절약',
+      samsung:
+        '삼성 휴대폰은 며칠 안 쓴 앱을 절전 상태로 바꿔서 알림이 안 올 수 있어요. 설정 > 배터리 > 백그라운드 사용 제한 > ‘절전 예외 앱’에 이 앱을 추가해 주세요.',
+      other:
+        '휴대폰이 배터리를 아끼느라 알림을 늦추거나 막을 수 있어요. 이 앱의 배터리 설정을 ‘제한 없음’으로 바꾸고, 자동 시작 항목이 있으면 켜 주세요.',
+      secondRoute: '꼭 챙길 단지는 단지 화면에서 내 캘린더에도 넣어 두세요.',
+      open: '배터리 설정 열기',
+      offer: '알림을 제때 받으려면',
+    },
   },
   en: {
     renew: {
@@ -110,7 +117,6 @@ export default {
       silent: 'Midnight results (silent)',
     },
     decline: "Didn't apply",
-    checkup: checkup.en,
     banner: {
       deniedTitle: 'Notifications are off',
       deniedText: 'Your stars are still saved, but no deadline alert can reach you.',
@@ -194,6 +200,16 @@ export default {
       contractClosing: 'an hour before the contract closes',
       beforeOtherDeadline: 'before any other deadline',
       otherDeadline: 'an hour before any other deadline',
+    },
+    battery: {
+      title: 'Battery saving',
+      samsung:
+        'Samsung phones put an app to sleep after some days unused, which stops its alerts. Add this app under Settings > Battery > Background usage limits > “Never sleeping apps”.',
+      other:
+        "Some phones delay or stop alerts to save power. Set this app's battery use to “Unrestricted”, and allow autostart if the phone has that setting.",
+      secondRoute: 'For a complex that matters, also use “Add to my calendar” on its page.',
+      open: 'Open battery settings',
+      offer: 'So that alerts arrive on time',
     },
   },
 };

@@ -39,6 +39,10 @@ export default {
       AlertCheckup: '알림 점검',
       DueAlerts: '알림',
     },
+    step: '{{step}} / {{total}}',
+    next: '다음',
+    skip: '건너뛰기',
+    startCheck: '자격 확인하기',
   },
   en: {
     appName: 'Subscription Calendar',
@@ -86,5 +90,9 @@ export default {
       AlertCheckup: 'Alert check-up',
       DueAlerts: 'Alerts',
     },
+    step: '{{step}} of {{total}}',
+    next: 'Next',
+    skip: 'Skip',
+    startCheck: 'Start check',
   },
 };

@@ -1,35 +1,19 @@
-import { LANGUAGES, createWords } from '@aptcal/core';
+import { LANGUAGES, createWords, stringsIn } from '@aptcal/core';
 import { getLocales } from 'expo-localization';
-import account from './account';
 import acts from './acts';
 import alerts from './alerts';
 import calendar from './calendar';
 import common from './common';
-import complex from './complex';
-import details from './details';
-import profile from './profile';
+import eligible from './eligible';
+import news from './news';
+import onboarding from './onboarding';
 import searches from './searches';
-import settings from './settings';
 import watchlist from './watchlist';
-import winner from './winner';
 
 const KST_MINUTES_FROM_UTC = -540;
 
 // The strings that only the app needs. Those that the server shares are in core/words/strings.
-const areas = {
-  account,
-  acts,
-  alerts,
-  calendar,
-  common,
-  complex,
-  details,
-  profile,
-  searches,
-  settings,
-  watchlist,
-  winner,
-};
+const areas = { acts, alerts, calendar, common, eligible, news, onboarding, searches, watchlist };
 
 const isInKorea = () => new Date().getTimezoneOffset() === KST_MINUTES_FROM_UTC;
 
@@ -38,6 +22,14 @@ const created = {};
 /** See `createWords`. It serves code outside React too. */
 export const wordsIn = (language) =>
   (created[language] ??= createWords(language, { areas, isInKorea }));
+
+/** For the strings that arrive with later screens. */
+export function addAreas(more) {
+  Object.assign(areas, more);
+  for (const { language, i18n } of Object.values(created)) {
+    i18n.addResourceBundle(language, 'translation', stringsIn(language, more));
+  }
+}
 
 /** The user's choice, else the first of the device's languages that the app has, else Korean. */
 export const languageFor = (choice) =>

@@ -2,8 +2,10 @@ import { readFileSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import { LANGUAGES } from '@aptcal/core';
 import { wordsIn } from './index';
+import './later';
 
-const stringsIn = (language) => wordsIn(language).i18n.getResourceBundle(language, 'translation');
+const allStringsIn = (language) =>
+  wordsIn(language).i18n.getResourceBundle(language, 'translation');
 
 const flatten = (strings, prefix = '') =>
   Object.entries(strings).flatMap(([key, value]) =>
@@ -11,7 +13,7 @@ const flatten = (strings, prefix = '') =>
   );
 
 const withoutSingulars = (language) =>
-  flatten(stringsIn(language)).filter(([key]) => !key.endsWith('_one'));
+  flatten(allStringsIn(language)).filter(([key]) => !key.endsWith('_one'));
 
 test('Korean and English have the same keys, with the same values to fill in', () => {
   const outline = (language) =>

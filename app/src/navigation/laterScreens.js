@@ -1,5 +1,6 @@
 // Every screen but the calendar and the welcome. On the web they arrive after those two.
 import { SeenOnOpening } from '../components/searches/SeenOnOpening';
+import '../i18n/later';
 import { ComplexScreen } from '../screens/complex/ComplexScreen';
 
 export { AccountScreen as Account } from '../screens/account/AccountScreen';

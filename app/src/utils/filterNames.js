@@ -41,6 +41,6 @@ export const nameFilters = (words, filters, options) =>
 export function describeSearch(words, filters) {
   const { t } = words;
   const groups = nameFilters(words, filters).map((names) => names.join(', '));
-  if (filters.eligibleOnly) groups.push(t('profile.eligibleOnly'));
+  if (filters.eligibleOnly) groups.push(t('eligible.only'));
   return groups.join(' · ') || t('searches.everything');
 }

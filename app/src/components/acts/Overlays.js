@@ -28,7 +28,7 @@ function endingText(words, { act, names, count, stages }) {
   const { t } = words;
   const did = t(`acts.did.${act.type}`, {
     name: firstAndMore(words, names),
-    answer: act.status && t(`complex.progress.status.${act.status}`),
+    answer: act.status && t(`acts.answer.${act.status}`),
   });
   return count ? `${did} ${t('acts.ended', { count, stages: stages.join(', ') })}` : did;
 }

@@ -16,7 +16,7 @@ export function QuestionSheet() {
   const { act, reason, names } = question;
   const values = {
     name: firstAndMore(words, names),
-    answer: act.status && t(`complex.progress.status.${act.status}`),
+    answer: act.status && t(`acts.answer.${act.status}`),
   };
   return (
     <ConfirmSheet

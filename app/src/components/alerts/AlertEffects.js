@@ -65,7 +65,7 @@ export function AlertEffects() {
   if (!isOffering) return null;
   const close = () => dispatch(batteryHelpClosed());
   return (
-    <Sheet title={t('alerts.checkup.battery.offer')} onClose={close}>
+    <Sheet title={t('alerts.battery.offer')} onClose={close}>
       <BatteryHelp />
       <ActionButton kind="quiet" label={t('common.close')} onPress={close} />
     </Sheet>

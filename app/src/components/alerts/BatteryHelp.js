@@ -7,11 +7,11 @@ export function BatteryHelp() {
   const { isSamsung, openSettings } = useAlertDevice();
   return (
     <>
-      <Body>{t(`alerts.checkup.battery.${isSamsung ? 'samsung' : 'other'}`)}</Body>
-      <Note>{t('alerts.checkup.battery.secondRoute')}</Note>
+      <Body>{t(`alerts.battery.${isSamsung ? 'samsung' : 'other'}`)}</Body>
+      <Note>{t('alerts.battery.secondRoute')}</Note>
       <ActionButton
         kind="outlined"
-        label={t('alerts.checkup.battery.open')}
+        label={t('alerts.battery.open')}
         onPress={() => openSettings('battery')}
       />
     </>

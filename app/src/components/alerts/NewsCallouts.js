@@ -15,9 +15,9 @@ function Move({ complex, move }) {
         {label}
       </Body>
       <Body $tone="warning">
-        {`${before ?? words.t('complex.change.added')} → `}
+        {`${before ?? words.t('news.change.added')} → `}
         <Body $bold $color="strong">
-          {after ?? words.t('complex.change.withdrawn')}
+          {after ?? words.t('news.change.withdrawn')}
         </Body>
       </Body>
     </Column>
@@ -27,21 +27,21 @@ function Move({ complex, move }) {
 function NewsCallout({ complex, news: { status, moves }, isNamed }) {
   const { t } = useWords();
   const dispatch = useDispatch();
-  const headline = t(status && isNamed ? `schedule.status.${status}` : 'complex.change.title');
+  const headline = t(status && isNamed ? `schedule.status.${status}` : 'news.change.title');
   return (
     <Callout
       testID="times-changed"
       tone={status === 'cancelled' ? 'danger' : 'warning'}
       icon="swap-horizontal"
       title={isNamed ? `${complex.name}: ${headline}` : headline}
-      text={status && isNamed && t(`complex.status.${status}Help`)}
+      text={status && isNamed && t(`news.status.${status}Help`)}
     >
       {moves.map((move) => (
         <Move key={`${move.before?.id} ${move.after?.id}`} complex={complex} move={move} />
       ))}
       <ActionButton
         kind="outlined"
-        label={t('complex.change.seen')}
+        label={t('news.change.seen')}
         onPress={() => dispatch(changeSeen(complex.id))}
       />
     </Callout>

@@ -49,9 +49,7 @@ function EligibleChip() {
     profile
       ? dispatch(filtersChanged({ eligibleOnly: !isOn, showMaybes: false }))
       : navigation.navigate('Eligibility');
-  return (
-    <BarChip role="checkbox" label={t('profile.eligibleOnly')} selected={isOn} onPress={toggle} />
-  );
+  return <BarChip role="checkbox" label={t('eligible.only')} selected={isOn} onPress={toggle} />;
 }
 
 function NewChip() {

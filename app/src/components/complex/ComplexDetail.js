@@ -7,6 +7,7 @@ import { useProgress } from '../../hooks/useProgress';
 import { useTerms } from '../../hooks/useTerms';
 import { useTurn } from '../../hooks/useTurn';
 import { useWords } from '../../hooks/useWords';
+import '../../i18n/later';
 import { ContentBanner } from '../calendar/ContentBanner';
 import { Column, Fill, Heading, Row } from '../common';
 import { ActionBar } from './ActionBar';

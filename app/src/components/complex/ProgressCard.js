@@ -108,7 +108,7 @@ export function ProgressCard({ timeline, isStarred, now }) {
         {ANSWERS.map((status) => (
           <Chip
             key={status}
-            label={t(`complex.progress.status.${status}`)}
+            label={t(`acts.answer.${status}`)}
             selected={status === progress.status}
             onPress={() => choose(status)}
           />

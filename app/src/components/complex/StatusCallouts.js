@@ -37,7 +37,7 @@ export const StatusCallouts = memo(function StatusCallouts({ timeline }) {
           key={flag}
           tone={flag === 'cancelled' ? 'danger' : 'warning'}
           title={t(`schedule.status.${flag}`)}
-          text={t(`complex.status.${flag}Help`)}
+          text={t(`news.status.${flag}Help`)}
         />
       ))}
       <NewsCallouts complexId={complex.id} />

@@ -61,7 +61,7 @@ export function CheckResult({ leadsWithAnswers }) {
         {maybe > 0 && (
           <ActionButton
             kind="outlined"
-            label={t('profile.mayFit', { count: maybe })}
+            label={t('eligible.mayFit', { count: maybe })}
             onPress={() => openCalendar(true)}
           />
         )}

@@ -57,7 +57,7 @@ export function CheckSteps({ onFinished }) {
         <Column $grow>
           <ActionButton
             label={t(
-              isDoubted ? 'profile.doubt.confirm' : isLast ? 'profile.finish' : 'profile.next',
+              isDoubted ? 'profile.doubt.confirm' : isLast ? 'profile.finish' : 'common.next',
             )}
             onPress={next}
           />
@@ -65,7 +65,7 @@ export function CheckSteps({ onFinished }) {
       </Row>
       <ActionButton
         kind="quiet"
-        label={t(isAnswered ? 'profile.clearAndSkip' : 'profile.skip')}
+        label={t(isAnswered ? 'profile.clearAndSkip' : 'common.skip')}
         onPress={skip}
       />
       <ActionButton

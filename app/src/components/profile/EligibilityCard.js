@@ -59,7 +59,7 @@ export function EligibilityCard({ timeline }) {
       )}
       <ActionButton
         kind="outlined"
-        label={t(profile ? 'profile.changeAnswers' : 'profile.startCheck')}
+        label={t(profile ? 'profile.changeAnswers' : 'common.startCheck')}
         onPress={() => navigation.navigate('Eligibility')}
       />
     </Card>

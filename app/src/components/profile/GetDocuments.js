@@ -1,7 +1,7 @@
 import { useDispatch } from 'react-redux';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { useWords } from '../../hooks/useWords';
-import { openGovernmentApp } from '../../store/profile';
+import { openGovernmentApp } from '../../store/profile/certificates';
 import { showToast } from '../../utils/showToast';
 import { ActionButton, Body, Card, Heading } from '../common';
 

@@ -23,7 +23,7 @@ function MaybesToggle() {
     <PageColumn>
       <ActionButton
         kind="outlined"
-        label={t(showMaybes ? 'profile.hideMaybes' : 'profile.mayFit', { count })}
+        label={t(showMaybes ? 'eligible.hideMaybes' : 'eligible.mayFit', { count })}
         onPress={toggle}
       />
     </PageColumn>

@@ -16,7 +16,7 @@ const Fill = styled.View(({ theme, $share }) => ({
 
 /** `step` counts from 1. */
 export function StepProgress({ step, total }) {
-  const label = useWords().t('profile.step', { step, total });
+  const label = useWords().t('common.step', { step, total });
   return (
     <Column $gap="sm">
       <Note aria-hidden>{label}</Note>

@@ -8,7 +8,7 @@ export function VerdictPill({ verdict, toCheck, label }) {
   const { t } = useWords();
   const name =
     verdict === 'check' && toCheck
-      ? t(`profile.toCheck.${toCheck.outcome === 'skipped' ? 'skipped' : toCheck.key}`)
-      : t(`profile.verdict.${verdict}`);
+      ? t(`eligible.toCheck.${toCheck.outcome === 'skipped' ? 'skipped' : toCheck.key}`)
+      : t(`eligible.verdict.${verdict}`);
   return <Pill tone={TONES[verdict]} label={label ?? name} />;
 }

@@ -36,7 +36,7 @@ export function NewSearchSheet({ onClose }) {
       <Body>{t('searches.addHelp')}</Body>
       {hasProfile && (
         <SwitchRow
-          label={t('profile.eligibleOnly')}
+          label={t('eligible.only')}
           value={filters.eligibleOnly}
           onChange={(eligibleOnly) => setFilters({ ...filters, eligibleOnly })}
         />

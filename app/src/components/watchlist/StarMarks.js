@@ -8,7 +8,7 @@ import { StatusFlags } from '../schedule/StatusFlags';
 function answerLabel(t, { status, reserveNumber }) {
   return status === 'reserve' && reserveNumber
     ? t('watchlist.reserveNumber', { number: reserveNumber })
-    : t(`complex.progress.status.${status}`);
+    : t(`acts.answer.${status}`);
 }
 
 /** What sets a star apart: the user's answer, its status, a shared winner day, a win elsewhere, and its source. */

@@ -43,10 +43,10 @@ function Check({ name, isGood, text, children }) {
   return (
     <Card testID={`check-${name}`} $gap="md">
       <Row $spread $wrap>
-        <Heading>{t(`alerts.checkup.${name}.title`)}</Heading>
+        <Heading>{t(`checkup.${name}.title`)}</Heading>
         <Pill
           tone={isGood ? 'success' : 'warning'}
-          label={t(isGood ? 'alerts.checkup.good' : 'alerts.checkup.look')}
+          label={t(isGood ? 'checkup.good' : 'checkup.look')}
         />
       </Row>
       {text ? <Body>{text}</Body> : null}
@@ -81,13 +81,9 @@ function ArmedCheck() {
   const when = coming.length > 0 && format.instant(uncoveredFrom ?? coming.at(-1));
   const isSilenced = isSwitchedOff || stars.length > 0;
   const none = isSilenced ? 'silenced' : hasStars ? 'noneLeft' : 'none';
-  const key = uncoveredFrom ? 'banner.covered' : `checkup.armed.${when ? 'all' : none}`;
+  const key = uncoveredFrom ? 'alerts.banner.covered' : `checkup.armed.${when ? 'all' : none}`;
   return (
-    <Check
-      name="armed"
-      isGood={!isSilenced}
-      text={t(`alerts.${key}`, { when, count: coming.length })}
-    >
+    <Check name="armed" isGood={!isSilenced} text={t(key, { when, count: coming.length })}>
       {isSwitchedOff && <Silencer cause="globalSwitch" />}
       {stars.map((star) => (
         <SilencedStar key={star.complexId} {...star} />
@@ -101,7 +97,7 @@ function FaultsCheck() {
   const faults = useSelector(selectFaults);
   if (!faults.length) return null;
   return (
-    <Check name="faults" text={t('alerts.checkup.faults.text')}>
+    <Check name="faults" text={t('checkup.faults.text')}>
       <Note selectable>{faults.join('\n')}</Note>
     </Check>
   );
@@ -111,7 +107,7 @@ function ClockCheck() {
   const { t } = useWords();
   const isCompared = useSelector(selectFreshness).clockSkew !== null;
   if (useSelector(selectClockError)) return <WrongClock />;
-  const text = t(`alerts.checkup.clock.${isCompared ? 'good' : 'unknown'}`);
+  const text = t(`checkup.clock.${isCompared ? 'good' : 'unknown'}`);
   return <Check name="clock" isGood={isCompared} text={text} />;
 }
 
@@ -121,14 +117,14 @@ function DataCheck() {
   const now = useNow();
   const { updatedAt, isRefreshing, problem } = useSelector(selectFreshness);
   const text = updatedAt
-    ? t('alerts.checkup.data.updated', { when: format.instant(updatedAt) })
-    : t('alerts.checkup.data.never');
+    ? t('checkup.data.updated', { when: format.instant(updatedAt) })
+    : t('checkup.data.never');
   return (
     <Check name="data" isGood={!problem && now - updatedAt < DAY} text={text}>
-      {problem && <Note $color="danger">{t('alerts.checkup.data.unreachable')}</Note>}
+      {problem && <Note $color="danger">{t('checkup.data.unreachable')}</Note>}
       <ActionButton
         kind="outlined"
-        label={t('alerts.checkup.data.refresh')}
+        label={t('checkup.data.refresh')}
         busy={isRefreshing}
         onPress={() => dispatch(refreshContent())}
       />
@@ -143,11 +139,11 @@ function BackgroundCheck() {
   const ranAt = useSelector(selectAlertMemory).ranInBackgroundAt;
   const { refreshesInBackground } = useSelector(selectDelivery);
   const text = ranAt
-    ? t('alerts.checkup.background.ran', { when: format.instant(ranAt) })
-    : t('alerts.checkup.background.never');
+    ? t('checkup.background.ran', { when: format.instant(ranAt) })
+    : t('checkup.background.never');
   return (
     <Check name="background" isGood={refreshesInBackground && now - ranAt < DAY} text={text}>
-      <Note>{t(`alerts.checkup.background.${refreshesInBackground ? 'mayBeLate' : 'off'}`)}</Note>
+      <Note>{t(`checkup.background.${refreshesInBackground ? 'mayBeLate' : 'off'}`)}</Note>
     </Check>
   );
 }
@@ -161,8 +157,8 @@ function NoticesCheck() {
   const { updatedAt } = useSelector(selectFreshness);
   if (!count) return null;
   const text = updatedAt
-    ? t('alerts.checkup.notices.looked', { count, when: format.instant(updatedAt) })
-    : t('alerts.checkup.data.never');
+    ? t('checkup.notices.looked', { count, when: format.instant(updatedAt) })
+    : t('checkup.data.never');
   return (
     <Check name="notices" isGood={!silencer && now - updatedAt < DAY} text={text}>
       <NoticeSilencer leadsToCheckup={false} />
@@ -185,31 +181,29 @@ export function AlertCheckupScreen() {
       (isSent) =>
         isSent
           ? showToast(
-              t(`alerts.checkup.test.${isWeb ? 'sentOnWeb' : 'sent'}`, {
+              t(`checkup.test.${isWeb ? 'sentOnWeb' : 'sent'}`, {
                 count: TEST_DELAY_SECONDS,
               }),
             )
-          : showToast(
-              t('alerts.checkup.test.failed', { reason: t('alerts.silencer.permission.text') }),
-              { tone: 'danger' },
-            ),
-      ({ message: reason }) =>
-        showToast(t('alerts.checkup.test.failed', { reason }), { tone: 'danger' }),
+          : showToast(t('checkup.test.failed', { reason: t('alerts.silencer.permission.text') }), {
+              tone: 'danger',
+            }),
+      ({ message: reason }) => showToast(t('checkup.test.failed', { reason }), { tone: 'danger' }),
     );
 
   return (
     <Page>
-      <Body>{t('alerts.checkup.intro')}</Body>
+      <Body>{t('checkup.intro')}</Body>
       <PermissionBanner />
       {isAllowed(permission) && (
-        <Check name="permission" isGood text={t('alerts.checkup.permission.good')} />
+        <Check name="permission" isGood text={t('checkup.permission.good')} />
       )}
       {isWeb && <Check name="web" text={t('alerts.banner.webLimit')} />}
       {!isSureToBeExact && (
         <Check name="exact" text={t('alerts.banner.mayBeLate')}>
           <ActionButton
             kind="outlined"
-            label={t('alerts.checkup.exact.open')}
+            label={t('checkup.exact.open')}
             onPress={() => openSettings('exactAlarms')}
           />
         </Check>
@@ -227,7 +221,7 @@ export function AlertCheckupScreen() {
       <NoticesCheck />
       <ActionButton
         icon="notifications-outline"
-        label={t('alerts.checkup.test.send')}
+        label={t('checkup.test.send')}
         onPress={sendTest}
       />
     </Page>

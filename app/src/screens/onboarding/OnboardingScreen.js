@@ -49,9 +49,9 @@ export function OnboardingScreen({ navigation }) {
   }
 
   const [label, act, skip] = {
-    welcome: [t('profile.next'), next],
-    alerts: [t('profile.onboarding.allow'), allow, next],
-    check: [t('profile.startCheck'), () => finish('Eligibility'), () => finish()],
+    welcome: [t('common.next'), next],
+    alerts: [t('onboarding.allow'), allow, next],
+    check: [t('common.startCheck'), () => finish('Eligibility'), () => finish()],
   }[name];
 
   return (
@@ -59,15 +59,15 @@ export function OnboardingScreen({ navigation }) {
       <StepProgress step={step + 1} total={PANELS.length} />
       <Panel aria-live="polite" style={{ minHeight: height * PANEL_SHARE }}>
         <Icon name={icon} size={56} color="primary" />
-        <Title $center>{t(`profile.onboarding.${name}.title`)}</Title>
-        <Body $center>{t(`profile.onboarding.${name}.text`)}</Body>
+        <Title $center>{t(`onboarding.${name}.title`)}</Title>
+        <Body $center>{t(`onboarding.${name}.text`)}</Body>
         <FullWidth>
           {name === 'welcome' && <Callout text={t('common.disclaimer')} />}
           {name === 'check' && <SavedSearchesCard />}
         </FullWidth>
       </Panel>
       <ActionButton label={label} onPress={act} />
-      {skip && <ActionButton kind="quiet" label={t('profile.skip')} onPress={skip} />}
+      {skip && <ActionButton kind="quiet" label={t('common.skip')} onPress={skip} />}
     </Page>
   );
 }

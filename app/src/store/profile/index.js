@@ -2,7 +2,6 @@ import { appWoke } from '../events';
 import { STORED_PROFILE, profileSlice } from './profileSlice';
 
 export * from './answers';
-export * from './certificates';
 export * from './deleteProfile';
 export * from './profileSlice';
 export * from './selectors';

@@ -10,16 +10,6 @@ export default {
       text: '앱에 문제가 생겼어요. 앱을 다시 열고 알림이 예약돼 있는지 확인해 주세요.',
     },
     exact: { title: '제시간에 받기', open: '‘알람 및 리마인더’ 설정 열기' },
-    battery: {
-      title: '배터리 절약',
-      samsung:
-        '삼성 휴대폰은 며칠 안 쓴 앱을 절전 상태로 바꿔서 알림이 안 올 수 있어요. 설정 > 배터리 > 백그라운드 사용 제한 > ‘절전 예외 앱’에 이 앱을 추가해 주세요.',
-      other:
-        '휴대폰이 배터리를 아끼느라 알림을 늦추거나 막을 수 있어요. 이 앱의 배터리 설정을 ‘제한 없음’으로 바꾸고, 자동 시작 항목이 있으면 켜 주세요.',
-      secondRoute: '꼭 챙길 단지는 단지 화면에서 내 캘린더에도 넣어 두세요.',
-      open: '배터리 설정 열기',
-      offer: '알림을 제때 받으려면',
-    },
     clock: {
       title: '기기 시계',
       good: '시간이 잘 맞아요.',
@@ -69,16 +59,6 @@ export default {
       text: 'Part of the app failed. Restart it, and check that your alerts are set.',
     },
     exact: { title: 'Exact timing', open: 'Open Alarms & reminders' },
-    battery: {
-      title: 'Battery saving',
-      samsung:
-        'Samsung phones put an app to sleep after some days unused, which stops its alerts. Add this app under Settings > Battery > Background usage limits > “Never sleeping apps”.',
-      other:
-        "Some phones delay or stop alerts to save power. Set this app's battery use to “Unrestricted”, and allow autostart if the phone has that setting.",
-      secondRoute: 'For a complex that matters, also use “Add to my calendar” on its page.',
-      open: 'Open battery settings',
-      offer: 'So that alerts arrive on time',
-    },
     clock: {
       title: 'Device clock',
       good: "It agrees with the server's.",

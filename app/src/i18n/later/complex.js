@@ -94,14 +94,6 @@ export default {
       yes: '신청했어요: {{window}}',
       notYet: '아직 안 했어요',
     },
-    status: {
-      cancelledHelp: '사업주체가 공고를 취소해서 일정 알림을 모두 껐어요.',
-      correctedHelp: '정정공고가 나왔는데 아직 반영하지 못했어요. 아래 일정과 다를 수 있어요.',
-      unlistedHelp: '공고가 목록에서 내려갔어요. 알림은 그대로 두었으니 원문을 확인해 주세요.',
-      unknownHelp: '앱을 업데이트해야 공고 상태를 볼 수 있어요. 알림은 그대로 두었어요.',
-      staleHelp: '마지막으로 받은 일정과 알림을 그대로 두었어요. 공고문을 확인해 주세요.',
-    },
-    change: { title: '일정이 바뀌었어요', added: '없음', withdrawn: '취소됨', seen: '확인했어요' },
     clash: {
       title: '당첨자 발표일이 같아요',
       text: '{{names}}도 {{day}}에 발표해요. 중복 청약하면 모두 무효가 될 수 있으니 한 곳만 신청하세요. 부부는 각자 신청할 수 있지만, 둘 다 재당첨 제한 주택이나 특별공급에 당첨되면 먼저 접수한 쪽만 유효해요.',
@@ -133,14 +125,6 @@ export default {
     progress: {
       title: '내 청약 현황',
       private: '이 기기에만 저장',
-      status: {
-        applied: '신청함',
-        notApplied: '신청 안 함',
-        won: '당첨',
-        reserve: '예비',
-        notSelected: '낙첨',
-        signed: '계약 완료',
-      },
       whichWindow: '어디에 신청하셨나요?',
       whichWindowHelp:
         '일반공급은 두 번 넣으면 모두 무효라서 남은 일반공급 알림을 꺼 드려요. 특별공급만 넣었다면 그대로 알려 드려요.',
@@ -287,15 +271,6 @@ export default {
       yes: 'Yes, I applied: {{window}}',
       notYet: 'Not yet',
     },
-    status: {
-      cancelledHelp: "The issuer cancelled it, so its schedule's alerts are off.",
-      correctedHelp:
-        'A correction was issued but has not been found yet. These times may have changed.',
-      unlistedHelp: 'It has gone from its list. Your alerts stay on; check the original.',
-      unknownHelp: 'This version does not know its status. Your alerts stay on; update the app.',
-      staleHelp: 'Its last schedule and its alerts are kept. Check the original announcement.',
-    },
-    change: { title: 'The times changed', added: 'none', withdrawn: 'withdrawn', seen: 'Got it' },
     clash: {
       title: 'Same winner date',
       text: 'Winners for {{names}} are also announced on {{day}}. Applying to both can void both, so choose one. Spouses may both apply, but if both win a restricted home or a special supply, only the earlier application stands.',
@@ -326,14 +301,6 @@ export default {
     progress: {
       title: 'My progress',
       private: 'Stays on this device',
-      status: {
-        applied: 'Applied',
-        notApplied: "Didn't apply",
-        won: 'Won',
-        reserve: 'Reserve',
-        notSelected: 'Not selected',
-        signed: 'Signed',
-      },
       whichWindow: 'Where did you apply?',
       whichWindowHelp:
         'Two general entries void both, so one turns off the other general alerts. A special entry leaves them on.',

@@ -1,25 +1,5 @@
 export default {
   ko: {
-    eligibleOnly: '신청 가능만',
-    mayFit: '조건 확인이 필요한 {{count}}곳 더 보기',
-    hideMaybes: '조건 확인이 필요한 {{count}}곳 숨기기',
-    verdict: {
-      eligible: '신청 가능',
-      check: '확인 필요',
-      maybe: '조건 확인 필요',
-      no: '신청 불가',
-    },
-    toCheck: {
-      specialOnly: '확인 필요: 특별공급만',
-      adult: '확인 필요: 만 19세 이상만',
-      noHome: '확인 필요: 무주택 세대만',
-      province: '확인 필요: 거주지 요건',
-      local: '확인 필요: 해당지역 거주자만',
-      movedSince: '확인 필요: 공고일의 주소',
-      head: '확인 필요: 세대주만',
-      noRewin: '확인 필요: 재당첨 제한',
-      skipped: '확인 필요: 빠진 답변',
-    },
     special: {
       newlywed: '신혼 특공',
       firstTime: '생애최초 특공',
@@ -98,21 +78,6 @@ export default {
     },
   },
   en: {
-    eligibleOnly: 'Eligible only',
-    mayFit: '{{count}} more may fit',
-    hideMaybes: 'Hide the {{count}} that may fit',
-    verdict: { eligible: 'Eligible', check: 'Check', maybe: 'Maybe', no: 'Not eligible' },
-    toCheck: {
-      specialOnly: 'Check: special supply only',
-      adult: 'Check: aged 19 or over',
-      noHome: 'Check: no-home households only',
-      province: 'Check: residence rule',
-      local: 'Check: local residents only',
-      movedSince: 'Check: address on the notice date',
-      head: 'Check: heads of household only',
-      noRewin: 'Check: earlier win',
-      skipped: 'Check: an answer is missing',
-    },
     special: {
       newlywed: 'Newlywed',
       firstTime: 'First-time',
