@@ -6,6 +6,8 @@ import { dayRange, stageOrder } from './segments.js';
 export const overlaps = (segment, { from, to }) =>
   segment.firstDay <= to && segment.lastDay >= from;
 
+const crosses = ({ days }, { from, to }) => days !== null && days.from <= to && days.to >= from;
+
 /** The month's weeks from Sunday. `from` and `to` stay inside the month; other days are null. */
 export function monthWeeks(month) {
   const { from, to } = monthRange(month);
@@ -25,14 +27,18 @@ const takesApplications = ({ complex }, segment) =>
 
 /** The three unranked kinds share a colour, and so a dot. */
 const DOTS = ['special', 'priority1', 'priority2', 'unranked'];
-const dotOf = ({ stage }) => (UNRANKED_STAGES.includes(stage) ? 'unranked' : stage);
+const dotOf = ({ stage }) => DOTS.indexOf(UNRANKED_STAGES.includes(stage) ? 'unranked' : stage);
 
 /** For each day of the month, in order: how many complexes take applications, and in what `stages`. */
 export function applicationsByDay(timelines, month) {
   const range = monthRange(month);
-  const days = eachDay(range.from, range.to).map(() => ({ count: 0, dots: new Set() }));
+  const days = eachDay(range.from, range.to).map(() => ({
+    count: 0,
+    hasDot: DOTS.map(() => false),
+  }));
   const dayIndex = (day) => Number(day.slice(8)) - 1;
   for (const timeline of timelines) {
+    if (!crosses(timeline, range)) continue;
     // Segments are in order, so a day before this one has already been counted for the complex.
     let uncounted = 0;
     for (const segment of timeline.segments) {
@@ -41,19 +47,23 @@ export function applicationsByDay(timelines, month) {
       const last = segment.lastDay > range.to ? days.length - 1 : dayIndex(segment.lastDay);
       const dot = dotOf(segment);
       for (let index = first; index <= last; index++) {
-        days[index].dots.add(dot);
+        days[index].hasDot[dot] = true;
         if (index >= uncounted) days[index].count++;
       }
       uncounted = Math.max(uncounted, last + 1);
     }
   }
-  return days.map(({ count, dots }) => ({ count, stages: DOTS.filter((dot) => dots.has(dot)) }));
+  return days.map(({ count, hasDot }) => ({
+    count,
+    stages: DOTS.filter((stage, dot) => hasDot[dot]),
+  }));
 }
 
 /** The timelines with a stage in `range`, starred ones first, then by `rankSegment` their stages in it. */
 function ranked(timelines, range, starredIds, rankSegment) {
   const rows = [];
   for (const timeline of timelines) {
+    if (!crosses(timeline, range)) continue;
     let rank;
     for (const segment of timeline.segments) {
       if (overlaps(segment, range)) rank = Math.min(rank ?? Infinity, rankSegment(segment));
@@ -118,9 +128,7 @@ const NO_STARS = new Set();
  * a week where none has one, a line that is only waiting carries on through it.
  */
 export function pickLanes(timelines, week, limit) {
-  const crossing = timelines.filter(
-    ({ days }) => days && days.from <= week.to && days.to >= week.from,
-  );
+  const crossing = timelines.filter((timeline) => crosses(timeline, week));
   // What ends sooner comes first, so that a window of many months cannot take a deadline's lane.
   const busy = ranked(crossing, week, NO_STARS, ({ lastDay }) => daysBetween(week.from, lastDay));
   if (!busy.length) return { lanes: crossing.slice(0, 1), hidden: 0 };

@@ -17,7 +17,9 @@ function addFont(family, file, descriptors) {
 addFont('ionicons', ionicons, { display: 'block' });
 
 // One family with real weights, so that Hangul falls back to a system font of the same weight.
+// With a range, the browser does not first try each Korean text in Inter.
+const BELOW_HANGUL = 'U+0-30FF';
 const INTER = { 400: inter400, 600: inter600, 700: inter700, 800: inter800 };
 for (const [weight, file] of Object.entries(INTER)) {
-  addFont('Inter', file, { weight, display: 'swap' });
+  addFont('Inter', file, { weight, display: 'swap', unicodeRange: BELOW_HANGUL });
 }

@@ -1,6 +1,6 @@
 import { rememberingByIdentity } from '@aptcal/core';
-import { StyleSheet } from 'react-native';
 import { useTheme } from 'styled-components/native';
+import { createSheet } from './createSheet';
 
 /**
  * A hook giving one style sheet for each theme. It is only for the calendar's screen and for parts
@@ -9,7 +9,7 @@ import { useTheme } from 'styled-components/native';
  */
 export function themedStyles(describe) {
   const sheetFor = rememberingByIdentity((theme) => {
-    const sheet = StyleSheet.create(describe(theme));
+    const sheet = createSheet(describe(theme));
     // That is how the web's light parts tell an entry from a computed style.
     Object.values(sheet).forEach(Object.freeze);
     return sheet;

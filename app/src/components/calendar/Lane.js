@@ -1,15 +1,14 @@
 import { memo } from 'react';
 import { useTheme } from 'styled-components/native';
-import { useNow } from '../../hooks/useNow';
 import { themedStyles } from '../../theme/themedStyles';
 import { evenAxis, centredIn, layOutLine, placed, widestGap } from '../../utils/barGeometry';
 import { LightButton, LightText, LightView } from '../common';
 import { spokenPart, stageWord } from '../schedule/StageLine';
-import { MOST_TRACK_SCALE, nameWithin, trackWidth } from '../schedule/textRoom';
+import { MOST_TRACK_SCALE, nameWithin, textWidth, trackWidth } from '../schedule/textRoom';
 
 const BAR_HEIGHT = 17;
 const INSET = 2;
-const ROW_HEIGHT = BAR_HEIGHT + 2 * INSET;
+export const LANE_HEIGHT = BAR_HEIGHT + 2 * INSET;
 const WORD_ROOM = 36;
 
 const useStyles = themedStyles(({ colors, type }) => {
@@ -22,7 +21,7 @@ const useStyles = themedStyles(({ colors, type }) => {
   return {
     rail: {
       position: 'absolute',
-      top: ROW_HEIGHT / 2 - 1,
+      top: LANE_HEIGHT / 2 - 1,
       height: 2,
       backgroundColor: colors.rail,
     },
@@ -40,10 +39,9 @@ const useStyles = themedStyles(({ colors, type }) => {
 });
 
 /** A starred complex's line through a week. Its name is in a bar or between two, where more fits. */
-export const Lane = memo(function Lane({ words, timeline, week, onOpen }) {
+export const Lane = memo(function Lane({ words, timeline, week, now, onOpen }) {
   const styles = useStyles();
   const { stages, colors, type } = useTheme();
-  const now = useNow();
   const { complex } = timeline;
   const axis = evenAxis(week, week.sunday, 7);
   const { rail, bars, rows } = layOutLine(timeline, axis);
@@ -52,42 +50,43 @@ export const Lane = memo(function Lane({ words, timeline, week, onOpen }) {
   const host = bars.reduce((best, bar) => (roomIn(bar) > roomIn(best) ? bar : best), gap);
   const name = nameWithin(complex.name, roomIn(host), type.tiny) ?? complex.name;
   return (
-    <LightButton testID="lane" onPress={() => onOpen(complex.id)}>
-      <LightView
-        role="img"
-        aria-label={`${complex.name}. ${spokenPart(words, timeline, axis)}`}
-        style={{ height: rows * ROW_HEIGHT }}
-      >
-        <LightView style={[styles.rail, placed(rail)]} />
-        {host === gap && (
+    <LightButton
+      testID="lane"
+      aria-label={`${complex.name}. ${spokenPart(words, timeline, axis)}`}
+      style={{ height: rows * LANE_HEIGHT }}
+      onPress={() => onOpen(complex.id)}
+    >
+      <LightView style={[styles.rail, placed(rail)]} />
+      {host === gap && (
+        <LightText
+          numberOfLines={1}
+          maxFontSizeMultiplier={MOST_TRACK_SCALE}
+          style={[styles.name, centredIn(gap)]}
+        >
+          {`\u00a0${name}\u00a0`}
+        </LightText>
+      )}
+      {bars.map((bar, index) => {
+        const { fill, tint, text } = stages[bar.stage];
+        const word = stageWord(words, bar.segment, complex);
+        // Cutting a text short costs time even where it fits.
+        const fits = bar !== host && textWidth(word, type.tiny) < bar.width * trackWidth();
+        const look =
+          now >= bar.over
+            ? { backgroundColor: tint, color: text }
+            : { backgroundColor: fill, color: colors.onFill };
+        return (
           <LightText
-            numberOfLines={1}
+            key={index}
+            numberOfLines={fits ? undefined : 1}
+            ellipsizeMode={bar === host ? 'tail' : 'clip'}
             maxFontSizeMultiplier={MOST_TRACK_SCALE}
-            style={[styles.name, centredIn(gap)]}
+            style={[styles.bar, { ...placed(bar), ...look, top: bar.row * LANE_HEIGHT + INSET }]}
           >
-            {`\u00a0${name}\u00a0`}
+            {bar === host ? `${word} · ${name}` : word}
           </LightText>
-        )}
-        {bars.map((bar, index) => {
-          const { fill, tint, text } = stages[bar.stage];
-          const word = stageWord(words, bar.segment, complex);
-          const look =
-            now >= bar.over
-              ? { backgroundColor: tint, color: text }
-              : { backgroundColor: fill, color: colors.onFill };
-          return (
-            <LightText
-              key={index}
-              numberOfLines={1}
-              ellipsizeMode={bar === host ? 'tail' : 'clip'}
-              maxFontSizeMultiplier={MOST_TRACK_SCALE}
-              style={[styles.bar, { ...placed(bar), ...look, top: bar.row * ROW_HEIGHT + INSET }]}
-            >
-              {bar === host ? `${word} · ${name}` : word}
-            </LightText>
-          );
-        })}
-      </LightView>
+        );
+      })}
     </LightButton>
   );
 });

@@ -14,10 +14,8 @@ import { MonthGrid } from './MonthGrid';
 import { NothingScheduled } from './NothingScheduled';
 import { useAgenda } from './useAgenda';
 import { useIsWide } from './useIsWide';
+import { useRowsBelowMonth } from './useRowsBelowMonth';
 import { useTopOnChange } from './useTopOnChange';
-
-// However tall the month is, these are ready below it.
-const FIRST_ROWS = 2;
 
 const useStyles = themedStyles((theme) => ({
   sideBySide: { flex: 1, flexDirection: 'row' },
@@ -37,6 +35,7 @@ export function MonthView({ timelines, day, today, top, onSelectDay, onOpen }) {
   const isCrowded = !fitsThree && chosenId !== null;
   const month = monthOf(day);
   const list = useTopOnChange(month, day);
+  const firstRowCount = useRowsBelowMonth(month);
   const agenda = useAgenda(timelines, day);
   // By day, so that each day opens on its applications.
   const [dayOfOthers, setDayOfOthers] = useState(null);
@@ -83,7 +82,7 @@ export function MonthView({ timelines, day, today, top, onSelectDay, onOpen }) {
         ref={list}
         data={rows}
         renderItem={renderItem}
-        firstRowCount={FIRST_ROWS}
+        firstRowCount={firstRowCount}
         header={
           <>
             {isStacked && top}

@@ -1,6 +1,7 @@
 // react-native-web's Text, View and Pressable each set up pressing, hovering and measuring, and
 // translate their props and styles at every drawing. These are bare elements.
 import { StyleSheet } from 'react-native';
+import { font } from '../../theme/scales';
 import { onceATap } from '../../utils/doubleTaps';
 
 const box = {
@@ -13,6 +14,7 @@ const box = {
 const view = { position: 'relative', display: 'flex', flexDirection: 'column', flexShrink: 0 };
 const text = { overflowWrap: 'break-word', textAlign: 'start', whiteSpace: 'pre-wrap' };
 const button = {
+  appearance: 'none',
   margin: 0,
   padding: 0,
   backgroundColor: 'transparent',
@@ -22,34 +24,48 @@ const button = {
 // Unlike `hidden`, `clip` makes no scrolling box, which is slow to lay out and paint.
 const oneLine = { maxWidth: '100%', overflow: 'clip', whiteSpace: 'nowrap' };
 
-// A key that ends in $raw becomes one class, and not one for each property.
-const bases = StyleSheet.create({
-  view$raw: { ...box, ...view },
-  button$raw: { ...box, ...view, ...button, alignItems: 'stretch' },
-  text$raw: { ...box, ...text },
-  textButton$raw: { ...box, ...text, ...button },
-  clip$raw: { ...box, ...text, ...oneLine },
-  tail$raw: { ...box, ...text, ...oneLine, textOverflow: 'ellipsis' },
-  span$raw: {},
-});
+const BASES = {
+  view: { ...box, ...view },
+  button: { ...box, ...view, ...button, alignItems: 'stretch' },
+  text: { ...box, ...text },
+  textButton: { ...box, ...text, ...button },
+  clip: { ...box, ...text, ...oneLine },
+  tail: { ...box, ...text, ...oneLine, textOverflow: 'ellipsis' },
+  span: {},
+};
+
+const { sheet } = document.head.appendChild(document.createElement('style'));
+
+/** It goes first, so that the rules for a pressed or disabled button win. */
+function addRule(selector, declarations) {
+  sheet.insertRule(`${selector}{}`);
+  Object.assign(sheet.cssRules[0].style, declarations);
+}
+
+// Every text has this font, and inheriting it is quicker than naming it for each.
+addRule('body, button', { fontFamily: font });
 
 const PRESSABLE = 'light-button';
-document.head.insertAdjacentHTML(
-  'beforeend',
-  `<style>.${PRESSABLE}:active{opacity:.6}.${PRESSABLE}:disabled{opacity:.45;cursor:auto}</style>`,
-);
+addRule(`.${PRESSABLE}:disabled`, { opacity: 0.45, cursor: 'auto' });
+addRule(`.${PRESSABLE}:active`, { opacity: 0.6 });
 
-/** The class names of a run of sheet entries, and the runs that begin with it. */
-const runOf = (entries) => ({ entries, className: StyleSheet(entries)[0], longer: new WeakMap() });
+/** One class for all of `entries`. The browser would otherwise match a rule for each property. */
+function classOf(entries) {
+  const name = `light-${sheet.cssRules.length}`;
+  const { fontFamily, ...look } = StyleSheet.flatten(entries);
+  addRule(`.${name}`, StyleSheet([look])[1]);
+  return name;
+}
+
+/** Sheet entries that are used together, and the longer runs that begin with them. */
+const runOf = (entries) => ({ entries, className: null, longer: new WeakMap() });
 
 function followedBy(run, entry) {
   if (!run.longer.has(entry)) run.longer.set(entry, runOf([...run.entries, entry]));
   return run.longer.get(entry);
 }
 
-const RUNS = Object.fromEntries(
-  Object.entries(bases).map(([key, base]) => [key.replace('$raw', ''), runOf([base])]),
-);
+const RUNS = Object.fromEntries(Object.entries(BASES).map(([name, base]) => [name, runOf([base])]));
 
 /** Sheet entries, which are frozen, become classes. Computed values go to the element as they are. */
 function styled(base, style) {
@@ -60,7 +76,7 @@ function styled(base, style) {
     if (Object.isFrozen(part)) run = followedBy(run, part);
     else inline = inline ? { ...inline, ...part } : part;
   }
-  return { className: run.className, style: inline };
+  return { className: (run.className ??= classOf(run.entries)), style: inline };
 }
 
 export const LightView = ({ style, testID, accessible, ...props }) => (

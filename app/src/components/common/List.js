@@ -14,7 +14,7 @@ import { MeasuredView, Scroller } from './ListParts';
 
 // A list is rewritten whole when its day or query changes, so there is no position to keep.
 const NO_ANCHOR = { disabled: true };
-const DRAW_AHEAD = 250;
+export const DRAW_AHEAD = 250;
 const DRAW_NONE = -100_000;
 // By default the first screen is drawn two rows at a time, with a layout after each pair.
 const WHOLE_SCREEN_AT_ONCE = { initialDrawBatchSize: 30 };

@@ -6,9 +6,11 @@ import { PAGE_SWIPE, REMOVAL_SWIPE, stepOfSwipe } from './swipeRules';
 
 export { View as SwipeRoot } from 'react-native';
 
+const UNSELECTABLE = { userSelect: 'none', WebkitUserSelect: 'none' };
+
 const useStyles = themedStyles(() => ({
-  page: { flex: 1, userSelect: 'none' },
-  row: { overflow: 'hidden', userSelect: 'none' },
+  page: { flex: 1, ...UNSELECTABLE },
+  row: { overflow: 'hidden', ...UNSELECTABLE },
   behind: { position: 'absolute', inset: 0, flexDirection: 'row-reverse' },
   atRest: { transitionProperty: 'transform', transitionDuration: '200ms' },
 }));

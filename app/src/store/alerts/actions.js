@@ -12,11 +12,12 @@ export const TEST_DELAY_SECONDS = 10;
 /** Shows the system's prompt, if it still has one to show. Resolves to whether alerts are allowed. */
 export const requestAlertPermission =
   () =>
-  async (dispatch, getState, { notifier }) => {
+  async (dispatch, getState, { notifier, whenDrawn }) => {
     dispatch(alertMemoryChanged({ hasAskedPermission: true }));
     // Android 13 shows no prompt until a channel exists.
     await notifier.prepare(notifierLabels(selectWords(getState())));
     const permission = await notifier.requestPermission();
+    await whenDrawn();
     await dispatch(reconcileAlerts({ afresh: true }));
     return permission.status === 'granted';
   };
