@@ -1,5 +1,7 @@
 import { hash } from 'node:crypto';
 import { at } from '@aptcal/core/testing';
+// In the app these arrive with the navigator's screens.
+import '../src/i18n/later';
 import { createServices } from '../src/services';
 import { createBackend } from '../src/services/backend';
 import { createStore } from '../src/store/createStore';

@@ -7,6 +7,7 @@ import { faultsSlice, reportFault } from './faultsSlice';
 import { createPersistence } from './persistence/createPersistence';
 import { preferencesArea } from './preferences';
 import { profileArea } from './profile';
+import { markHeldActions } from './redrawingLater';
 import { searchesArea } from './searches';
 import { watchArea } from './watch';
 
@@ -42,7 +43,14 @@ export async function createStore(services) {
         // Both would walk thousands of schedule items on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }).prepend(listeners.middleware),
+      }).prepend(markHeldActions, listeners.middleware),
+    enhancers: (defaults) =>
+      defaults({
+        autoBatch: {
+          type: 'callback',
+          queueNotification: (notify) => services.whenDrawn().then(notify),
+        },
+      }),
   });
   await persistence.load(store);
   for (const area of AREAS)

@@ -3,6 +3,7 @@ import { at, makeListing, rankedPeriods } from '@aptcal/core/testing';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { contentRoutes, openTestStore } from '../../../test/testStore';
 import { AppProviders } from '../../AppProviders';
 import { CalendarScreen } from '../../screens/calendar/CalendarScreen';
@@ -42,6 +43,7 @@ async function redrawnBy(name) {
 }
 
 beforeEach(async () => {
+  Dimensions.set({ window: { width: 390, height: 844, scale: 2, fontScale: 1 } });
   const listings = Array.from({ length: 600 }, (_, index) =>
     makeListing({
       id: `applyhome-${index}`,

@@ -1,6 +1,6 @@
 import { describeAlert, distinct, kstIso } from '@aptcal/core';
 import { nanoid } from 'nanoid/non-secure';
-import { alertsOnlyIn, selectPlan, selectStars } from '../alerts';
+import { alertsOnlyIn, selectComplexPlan, selectPlan, selectStars } from '../alerts';
 import { selectTimeline } from '../content';
 import {
   progressChanged,
@@ -37,11 +37,12 @@ function takeSnapshot(state, act) {
   };
 }
 
-/** The future alerts that were in the plan and are not now. */
-function endedAlerts(before, after, now) {
+/** The future alerts that were in the plan and are not now. An act on one complex ends only its own. */
+function endedAlerts({ type, complexId }, before, after, now) {
   const present = kstIso(now);
-  const gone = alertsOnlyIn(selectPlan(before, now), selectPlan(after, now));
-  return gone.filter(({ fireAt }) => fireAt > present);
+  const planIn = (state) =>
+    ACT_TYPES[type].complexIds ? selectPlan(state, now) : selectComplexPlan(state, complexId);
+  return alertsOnlyIn(planIn(before), planIn(after)).filter(({ fireAt }) => fireAt > present);
 }
 
 /** Whether two acts changed the same thing, so that the later must be undone first. */
@@ -58,7 +59,7 @@ const perform =
     if (star === 'full') return { complexId: act.complexId, star };
     dispatch(type.run(act));
 
-    const ended = endedAlerts(before, getState(), now());
+    const ended = endedAlerts(act, before, getState(), now());
     const complexIds = touchedIds(act, before);
     const hasEnding = ended.length > 0 || Boolean(type.isRemoval?.(act));
     if (hasEnding) {

@@ -20,7 +20,7 @@ import {
   deliveryChanged,
   deliverySlice,
 } from './slices';
-import { noteSwitchedPast } from './switchedPast';
+import { maySwitchHaveMoved, noteSwitchedPast } from './switchedPast';
 
 export * from './actions';
 export { refreshInBackground } from './background';
@@ -80,8 +80,7 @@ function listen(startListening) {
     effect: (action, { dispatch }) => dispatch(tellOfChanges()),
   });
   startListening({
-    predicate: (action, state, before) =>
-      [selectWatchItems, selectSettings].some((select) => select(state) !== select(before)),
+    predicate: (action, state, before) => maySwitchHaveMoved(state, before),
     effect: (action, { dispatch, getOriginalState }) =>
       dispatch(noteSwitchedPast(getOriginalState())),
   });

@@ -1,7 +1,16 @@
 import { kstIso } from '@aptcal/core';
-import { selectWatchItem } from '../watch';
+import { selectSettings } from '../preferences';
+import { selectWatchItem, selectWatchItems } from '../watch';
 import { alertsOnlyIn, selectPlan } from './plan';
 import { alertMemoryChanged, selectAlertMemory } from './slices';
+
+/** Whether a switch may have moved. One that came or went with its star has not. */
+export const maySwitchHaveMoved = (state, before) =>
+  selectSettings(state) !== selectSettings(before) ||
+  (selectWatchItems(state) !== selectWatchItems(before) &&
+    selectWatchItems(state).some(
+      (item) => item !== (selectWatchItem(before, item.complexId) ?? item),
+    ));
 
 /**
  * The plan holds past alerts too, so a switch that is turned on adds some that were never set.
