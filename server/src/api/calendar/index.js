@@ -33,13 +33,12 @@ function byFilters(snapshot, filters, today) {
   return { bundles, stages: 'applications', name: 'aptcal' };
 }
 
+const frameOf = (words, isEmpty) => writeFrame(words, { isEmpty }).map((text) => Buffer.from(text));
+const usualFrameOf = rememberingByIdentity((words) => frameOf(words, false));
+
 function joinFile(words, sections) {
-  const [head, tail] = writeFrame(words, { isEmpty: !sections.length });
-  return Buffer.concat([
-    Buffer.from(head),
-    ...sections.map(({ bytes }) => bytes),
-    Buffer.from(tail),
-  ]);
+  const [head, tail] = sections.length ? usualFrameOf(words) : frameOf(words, true);
+  return Buffer.concat([head, ...sections.map(({ bytes }) => bytes), tail]);
 }
 
 export async function calendarRoutes(app, { content, clock, send }) {
