@@ -1,24 +1,34 @@
-import styled from 'styled-components/native';
 import { useWords } from '../../hooks/useWords';
-import { Icon, Note, Row, Touchable } from '../common';
+import { themedStyles } from '../../theme/themedStyles';
+import { Icon, LightButton, LightText, LightView } from '../common';
 import { Countdown } from '../schedule/TurnLines';
 import { useNextAlert } from './useNextAlert';
 
-const Target = styled(Touchable)(({ theme }) => ({
-  minHeight: theme.touchTarget,
-  maxWidth: '100%',
-  marginLeft: 'auto',
-  alignItems: 'flex-end',
-  gap: theme.space.sm,
-  padding: `${theme.space.md}px ${theme.space.lg}px ${theme.space.md}px ${theme.space.hair}px`,
-}));
+const useStyles = themedStyles(({ colors, tones, type, space, touchTarget }) => {
+  const note = { flexShrink: 1, ...type.note, textAlign: 'right' };
+  return {
+    target: {
+      minHeight: touchTarget,
+      maxWidth: '100%',
+      marginLeft: 'auto',
+      alignItems: 'flex-end',
+      gap: space.sm,
+      paddingVertical: space.md,
+      paddingLeft: space.hair,
+      paddingRight: space.lg,
+    },
+    line: { flexDirection: 'row', alignItems: 'center', gap: space.hair },
+    note: { ...note, color: colors.muted },
+    trouble: { ...note, color: tones.warning.text },
+  };
+});
 
 /** A row's countdown over its next alert. Pressing them opens the row to its switches. */
 export function AlertToggle({ name, watchItem, turn, now, isOpen, onPress }) {
+  const styles = useStyles();
   const { t } = useWords();
   const { when, trouble } = useNextAlert(watchItem, now);
   const text = when ?? trouble ?? t('watchlist.nextAlert.none');
-  const tone = trouble ? 'warning' : undefined;
   // Voice control needs the shown words in one piece.
   const spoken = [
     t('watchlist.alertsOf', { name }),
@@ -28,21 +38,26 @@ export function AlertToggle({ name, watchItem, turn, now, isOpen, onPress }) {
       : text,
   ];
   return (
-    <Target aria-label={spoken.filter(Boolean).join(', ')} aria-expanded={isOpen} onPress={onPress}>
-      <Row $gap="hair">
+    <LightButton
+      style={styles.target}
+      aria-label={spoken.filter(Boolean).join(', ')}
+      aria-expanded={isOpen}
+      onPress={onPress}
+    >
+      <LightView style={styles.line}>
         {turn && <Countdown turn={turn} />}
         <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={14} />
-      </Row>
-      <Row testID="next-alert" $gap="hair">
+      </LightView>
+      <LightView testID="next-alert" style={styles.line}>
         <Icon
           name={when ? 'notifications-outline' : 'notifications-off-outline'}
           size={13}
-          tone={tone}
+          tone={trouble ? 'warning' : undefined}
         />
-        <Note $tone={tone} $right>
+        <LightText style={trouble ? styles.trouble : styles.note}>
           {when && trouble ? `${when}\n${trouble}` : text}
-        </Note>
-      </Row>
-    </Target>
+        </LightText>
+      </LightView>
+    </LightButton>
   );
 }

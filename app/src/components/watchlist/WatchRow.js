@@ -1,7 +1,6 @@
 import { describeDuty, describeTiming, describeTurn, isPosting } from '@aptcal/core';
 import { memo } from 'react';
 import { useSelector } from 'react-redux';
-import styled from 'styled-components/native';
 import { useAct } from '../../hooks/useAct';
 import { useNow } from '../../hooks/useNow';
 import { useIsChosen } from '../../hooks/useOpenComplex';
@@ -10,7 +9,9 @@ import { useTerms } from '../../hooks/useTerms';
 import { useTurn } from '../../hooks/useTurn';
 import { useWords } from '../../hooks/useWords';
 import { selectWatchItem } from '../../store/watch';
-import { Body, Icon, Note, PageColumn, Row, SwipeToRemove, Touchable } from '../common';
+import { pageColumn } from '../../theme/pageColumn';
+import { themedStyles } from '../../theme/themedStyles';
+import { Body, Icon, LightButton, LightView, Note, SwipeToRemove } from '../common';
 import { StarButton } from '../complex/StarButton';
 import { TurnLines } from '../schedule/TurnLines';
 import { AlertToggle } from './AlertToggle';
@@ -18,38 +19,45 @@ import { StarAlerts } from './StarAlerts';
 import { StarMarks } from './StarMarks';
 import { StarName } from './StarName';
 
-/** A group's rows are separate cells of the list, which join up into one card. */
-const Slice = styled.View(({ theme: { colors, radius }, $isFirst, $isLast }) => ({
-  overflow: 'hidden',
-  borderWidth: 1,
-  borderBottomWidth: $isLast ? 1 : 0,
-  borderColor: colors.border,
-  borderTopLeftRadius: $isFirst ? radius.card : 0,
-  borderTopRightRadius: $isFirst ? radius.card : 0,
-  borderBottomLeftRadius: $isLast ? radius.card : 0,
-  borderBottomRightRadius: $isLast ? radius.card : 0,
-  backgroundColor: colors.card,
-}));
-const Behind = styled.View(({ theme }) => ({
-  width: 110,
-  alignItems: 'center',
-  justifyContent: 'center',
-  backgroundColor: theme.colors.dangerFill,
-}));
-const Face = styled(Row).attrs({ $top: true, $gap: 'none' })(({ theme, $isChosen }) => ({
-  backgroundColor: theme.colors[$isChosen ? 'chosen' : 'card'],
-}));
-// The countdown goes under the name where the two don't fit side by side.
-const Halves = styled(Row).attrs({ $top: true, $wrap: true, $grow: true, $gap: 'none' })(
-  ({ theme }) => ({ marginLeft: -theme.space.xs }),
-);
-const Opener = styled(Touchable)(({ theme }) => ({
-  flexGrow: 1,
-  flexShrink: 1,
-  flexBasis: 120,
-  minHeight: theme.touchTarget,
-  padding: `${theme.space.md}px ${theme.space.xs}px ${theme.space.md}px 0`,
-}));
+const useStyles = themedStyles((theme) => {
+  const { colors, space, radius, touchTarget } = theme;
+  const face = { flexDirection: 'row', alignItems: 'flex-start' };
+  return {
+    row: pageColumn(theme),
+    // A group's rows are separate cells of the list, which join up into one card.
+    slice: {
+      overflow: 'hidden',
+      borderWidth: 1,
+      borderBottomWidth: 0,
+      borderColor: colors.border,
+      backgroundColor: colors.card,
+    },
+    first: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+    last: {
+      borderBottomWidth: 1,
+      borderBottomLeftRadius: radius.card,
+      borderBottomRightRadius: radius.card,
+    },
+    behind: {
+      width: 110,
+      alignItems: 'center',
+      justifyContent: 'center',
+      backgroundColor: colors.dangerFill,
+    },
+    face: { ...face, backgroundColor: colors.card },
+    chosenFace: { ...face, backgroundColor: colors.chosen },
+    // The countdown goes under the name where the two don't fit side by side.
+    halves: { ...face, flex: 1, flexWrap: 'wrap', marginLeft: -space.xs },
+    opener: {
+      flexGrow: 1,
+      flexShrink: 1,
+      flexBasis: 120,
+      minHeight: touchTarget,
+      paddingVertical: space.md,
+      paddingRight: space.xs,
+    },
+  };
+});
 
 function wordTurn(words, turn, { timeline, progress, terms }, now) {
   const described = describeTurn(words, turn, { timeline, progress, terms }, now);
@@ -64,6 +72,7 @@ function wordTurn(words, turn, { timeline, progress, terms }, now) {
 }
 
 function Summary({ timeline, watchItem, isOpen, onOpen, onToggle }) {
+  const styles = useStyles();
   const words = useWords();
   const now = useNow();
   const { id, name } = timeline.complex;
@@ -72,8 +81,8 @@ function Summary({ timeline, watchItem, isOpen, onOpen, onToggle }) {
   const terms = useTerms(id);
   const described = wordTurn(words, turn, { timeline, progress, terms }, now);
   return (
-    <Halves>
-      <Opener onPress={onOpen}>
+    <LightView style={styles.halves}>
+      <LightButton style={styles.opener} onPress={onOpen}>
         <StarName name={name} isWhole={isOpen} />
         <TurnLines
           turn={described}
@@ -87,7 +96,7 @@ function Summary({ timeline, watchItem, isOpen, onOpen, onToggle }) {
             />
           }
         />
-      </Opener>
+      </LightButton>
       <AlertToggle
         name={name}
         watchItem={watchItem}
@@ -96,21 +105,22 @@ function Summary({ timeline, watchItem, isOpen, onOpen, onToggle }) {
         isOpen={isOpen}
         onPress={onToggle}
       />
-    </Halves>
+    </LightView>
   );
 }
 
 function Unfetched({ watchItem, isOpen, onOpen, onToggle }) {
+  const styles = useStyles();
   const { t } = useWords();
   const now = useNow();
   const { complexId: id } = watchItem;
   return (
-    <Halves>
-      <Opener onPress={onOpen}>
+    <LightView style={styles.halves}>
+      <LightButton style={styles.opener} onPress={onOpen}>
         <Note>{t('watchlist.unknown', { id })}</Note>
-      </Opener>
+      </LightButton>
       <AlertToggle name={id} watchItem={watchItem} now={now} isOpen={isOpen} onPress={onToggle} />
-    </Halves>
+    </LightView>
   );
 }
 
@@ -124,6 +134,7 @@ export const WatchRow = memo(function WatchRow({
   onOpen,
   onToggle,
 }) {
+  const styles = useStyles();
   const { t } = useWords();
   const act = useAct(complexId);
   const isChosen = useIsChosen(complexId);
@@ -133,23 +144,23 @@ export const WatchRow = memo(function WatchRow({
   const Content = timeline ? Summary : Unfetched;
 
   const behind = () => (
-    <Behind aria-hidden>
+    <LightView aria-hidden style={styles.behind}>
       <Icon name="trash-outline" color="onFill" />
       <Body $color="onFill" $bold>
         {t('watchlist.remove')}
       </Body>
-    </Behind>
+    </LightView>
   );
   return (
-    <PageColumn testID="watch-row" $above="none" $below="none">
-      <Slice $isFirst={isFirst} $isLast={isLast}>
+    <LightView testID="watch-row" style={styles.row}>
+      <LightView style={[styles.slice, isFirst && styles.first, isLast && styles.last]}>
         {/* The switches stay outside it, so that dragging one never removes the star. */}
         <SwipeToRemove
           key={complexId}
           renderBehind={behind}
           onRemove={() => act({ type: 'unstar' })}
         >
-          <Face $isChosen={isChosen}>
+          <LightView style={isChosen ? styles.chosenFace : styles.face}>
             <StarButton complex={complex} />
             <Content
               timeline={timeline}
@@ -158,10 +169,10 @@ export const WatchRow = memo(function WatchRow({
               onOpen={() => onOpen(complexId)}
               onToggle={() => onToggle(complexId, !isOpen)}
             />
-          </Face>
+          </LightView>
         </SwipeToRemove>
         {isOpen && <StarAlerts complex={complex} timeline={timeline} watchItem={watchItem} />}
-      </Slice>
-    </PageColumn>
+      </LightView>
+    </LightView>
   );
 });
