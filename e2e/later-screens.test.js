@@ -12,6 +12,26 @@ const MISSING = "Couldn't download this screen";
 const openWithout = (file, answer) =>
   site.open('/', { at: AT, serviceWorkers: 'block', prepare: (page) => page.route(file, answer) });
 
+test('the scripts that start the app name no string that arrives later', async () => {
+  const areas = readdirSync(new URL('../app/src/i18n/later', import.meta.url))
+    .map((file) => file.replace('.js', ''))
+    .filter((area) => area !== 'index');
+  const laterKey = new RegExp(`["'\`](${areas.join('|')})\\.[\\w.$]+`, 'g');
+  const page = await site.open('/', { at: AT });
+  await openTab(page, 'Settings');
+  await sees(page, 'Points Calculator');
+  const { starting, later } = await page.evaluate(async () => {
+    const read = (urls) => Promise.all(urls.map(async (url) => (await fetch(url)).text()));
+    const fetched = performance.getEntriesByType('resource').map(({ name }) => name);
+    return {
+      starting: await read([...document.scripts].map(({ src }) => src)),
+      later: await read(fetched.filter((url) => url.includes('laterScreens'))),
+    };
+  });
+  assert.match(later.join(), laterKey);
+  assert.equal(starting.join().match(laterKey), null);
+});
+
 test('a screen that could not be fetched says so, and opens on a retry', async () => {
   const page = await openWithout(LATER_SCREENS, (route) => route.abort());
   await button(page, 'Star 가온숲 1단지').click();
@@ -67,24 +87,4 @@ test('a visit to the calendar keeps every screen and font for offline, but not t
     [...(await document.fonts.ready)].map(({ status }) => status),
   );
   assert.deepEqual(fonts, Array(5).fill('loaded'));
-});
-
-test('the scripts that start the app name no string that arrives later', async () => {
-  const areas = readdirSync(new URL('../app/src/i18n/later', import.meta.url))
-    .map((file) => file.replace('.js', ''))
-    .filter((area) => area !== 'index');
-  const laterKey = new RegExp(`["'\`](${areas.join('|')})\\.[\\w.$]+`, 'g');
-  const page = await site.open('/', { at: AT });
-  await openTab(page, 'Settings');
-  await sees(page, 'Points Calculator');
-  const { starting, later } = await page.evaluate(async () => {
-    const read = (urls) => Promise.all(urls.map(async (url) => (await fetch(url)).text()));
-    const fetched = performance.getEntriesByType('resource').map(({ name }) => name);
-    return {
-      starting: await read([...document.scripts].map(({ src }) => src)),
-      later: await read(fetched.filter((url) => url.includes('laterScreens'))),
-    };
-  });
-  assert.match(later.join(), laterKey);
-  assert.equal(starting.join().match(laterKey), null);
 });

@@ -50,43 +50,44 @@ export const Lane = memo(function Lane({ words, timeline, week, now, onOpen }) {
   const host = bars.reduce((best, bar) => (roomIn(bar) > roomIn(best) ? bar : best), gap);
   const name = nameWithin(complex.name, roomIn(host), type.tiny) ?? complex.name;
   return (
-    <LightButton
-      testID="lane"
-      aria-label={`${complex.name}. ${spokenPart(words, timeline, axis)}`}
-      style={{ height: rows * LANE_HEIGHT }}
-      onPress={() => onOpen(complex.id)}
-    >
-      <LightView style={[styles.rail, placed(rail)]} />
-      {host === gap && (
-        <LightText
-          numberOfLines={1}
-          maxFontSizeMultiplier={MOST_TRACK_SCALE}
-          style={[styles.name, centredIn(gap)]}
-        >
-          {`\u00a0${name}\u00a0`}
-        </LightText>
-      )}
-      {bars.map((bar, index) => {
-        const { fill, tint, text } = stages[bar.stage];
-        const word = stageWord(words, bar.segment, complex);
-        // Cutting a text short costs time even where it fits.
-        const fits = bar !== host && textWidth(word, type.tiny) < bar.width * trackWidth();
-        const look =
-          now >= bar.over
-            ? { backgroundColor: tint, color: text }
-            : { backgroundColor: fill, color: colors.onFill };
-        return (
+    <LightButton testID="lane" onPress={() => onOpen(complex.id)}>
+      <LightView
+        role="img"
+        aria-label={`${complex.name}. ${spokenPart(words, timeline, axis)}`}
+        style={{ height: rows * LANE_HEIGHT }}
+      >
+        <LightView style={[styles.rail, placed(rail)]} />
+        {host === gap && (
           <LightText
-            key={index}
-            numberOfLines={fits ? undefined : 1}
-            ellipsizeMode={bar === host ? 'tail' : 'clip'}
+            numberOfLines={1}
             maxFontSizeMultiplier={MOST_TRACK_SCALE}
-            style={[styles.bar, { ...placed(bar), ...look, top: bar.row * LANE_HEIGHT + INSET }]}
+            style={[styles.name, centredIn(gap)]}
           >
-            {bar === host ? `${word} · ${name}` : word}
+            {`\u00a0${name}\u00a0`}
           </LightText>
-        );
-      })}
+        )}
+        {bars.map((bar, index) => {
+          const { fill, tint, text } = stages[bar.stage];
+          const word = stageWord(words, bar.segment, complex);
+          // Cutting a text short costs time even where it fits.
+          const fits = bar !== host && textWidth(word, type.tiny) < bar.width * trackWidth();
+          const look =
+            now >= bar.over
+              ? { backgroundColor: tint, color: text }
+              : { backgroundColor: fill, color: colors.onFill };
+          return (
+            <LightText
+              key={index}
+              numberOfLines={fits ? undefined : 1}
+              ellipsizeMode={bar === host ? 'tail' : 'clip'}
+              maxFontSizeMultiplier={MOST_TRACK_SCALE}
+              style={[styles.bar, { ...placed(bar), ...look, top: bar.row * LANE_HEIGHT + INSET }]}
+            >
+              {bar === host ? `${word} · ${name}` : word}
+            </LightText>
+          );
+        })}
+      </LightView>
     </LightButton>
   );
 });
