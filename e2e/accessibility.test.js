@@ -99,3 +99,14 @@ test('the space bar ticks a choice, once', async () => {
   await page.getByRole('checkbox', { name: 'Reserve' }).press('Space');
   await page.getByTestId('reserve-steps').waitFor();
 });
+
+test('a screen reader hears the chosen view, and the way back in the app’s language', async () => {
+  const page = await site.open('/', { at: '2049-01-06 13:12', locale: 'ko-KR' });
+  const chosen = (name) => page.getByRole('button', { name, exact: true, pressed: true }).waitFor();
+  await chosen('월별');
+  await page.getByRole('button', { name: '단지별' }).press('Enter');
+  await chosen('단지별');
+  await page.getByTestId('line-row').first().press('Enter');
+  await page.getByLabel('뒤로', { exact: true }).press('Enter');
+  await chosen('단지별');
+});

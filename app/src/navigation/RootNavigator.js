@@ -5,6 +5,7 @@ import { useTheme } from 'styled-components/native';
 import { AlertEffects } from '../components/alerts/AlertEffects';
 import { useWords } from '../hooks/useWords';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { backButtonOptions } from './backButton';
 import { later } from './later';
 import { withBoundary } from './ScreenBoundary';
 import { TabsNavigator } from './TabsNavigator';
@@ -52,10 +53,11 @@ export function RootNavigator() {
     >
       <Stack.Navigator
         screenLayout={withBoundary}
-        screenOptions={({ route: { name } }) => ({
+        screenOptions={({ route: { name }, navigation }) => ({
           title: t(`common.screens.${name === 'Tabs' ? 'Calendar' : name}`),
           headerTitleAlign: 'center',
           headerBackButtonDisplayMode: 'minimal',
+          ...backButtonOptions(t('common.back'), navigation),
         })}
       >
         <Stack.Screen name="Tabs" component={TabsNavigator} options={NO_HEADER} />

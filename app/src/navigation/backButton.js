@@ -1,0 +1,2 @@
+/** A phone draws and names its own. */
+export const backButtonOptions = () => ({});
