@@ -17,6 +17,7 @@ import {
   kstDay,
   kstIso,
   listSteps,
+  ownTurnLabel,
   planAlerts,
   toTimeline,
 } from '../index.js';
@@ -231,4 +232,15 @@ test("no deadline of the user's that closes today is hidden, and the soonest lea
     }
   });
   fc.assert(isNothingHidden, { seed: 20270110, numRuns: 500 });
+});
+
+test('a contract is called the user’s own only once they have won', () => {
+  const timeline = timelineOf(rankedPeriods('2027-01-04'));
+  const labelAt = (now, progress) =>
+    ownTurnLabel(words, findTurn(timeline, user(progress), now), { timeline, ...user(progress) });
+  const { start } = timeline.segments.at(-1);
+  assert.equal(labelAt(start), 'If you won, contract');
+  assert.equal(labelAt(start, { status: 'applied' }), 'If you won, contract');
+  assert.equal(labelAt(start, { status: 'won' }), 'Contract');
+  assert.equal(labelAt(at('2027-01-04 10:00')), 'Special');
 });

@@ -4,6 +4,7 @@ import { alertType } from '../alerts/index.js';
 import { spansOn, workOutMissPenalty } from '../schedule/index.js';
 import { personalSegments } from '../steps/index.js';
 import { kstDay, kstTime } from '../time/index.js';
+import { conditionFor, onCondition } from './conditions.js';
 import { describeTiming } from './describeTiming.js';
 import { describeConflict, drawCost } from './describeWinning.js';
 import { stageLabel } from './stageLabel.js';
@@ -62,22 +63,6 @@ export function segmentNotes(
   };
   return (notes[segment.task]?.() ?? []).filter(Boolean);
 }
-
-/** Whom a duty is for, until the user says that they won. */
-function conditionFor(segment, { timeline: { segments }, progress }) {
-  if (progress.status === 'won') return null;
-  if (segment.task !== 'documents') return segment.task === 'sign' ? 'ifWon' : null;
-  const followsShortlist = segments.some(
-    ({ task, start }) =>
-      (task === 'result' && start >= segment.end) ||
-      (task === 'shortlist' && start <= segment.start),
-  );
-  return followsShortlist ? 'ifShortlisted' : 'ifWon';
-}
-
-// Mid-sentence, an English label loses its capital.
-const onCondition = ({ t }, condition, line) =>
-  condition ? t(`message.${condition}`, { text: line[0].toLowerCase() + line.slice(1) }) : line;
 
 function alertSegment({ segmentId }, star) {
   const isIt = ({ id }) => id === segmentId;

@@ -1,4 +1,5 @@
-import { contractDue, waitingFor } from '../steps/index.js';
+import { contractDue, hasResult, waitingFor } from '../steps/index.js';
+import { conditionFor, onCondition } from './conditions.js';
 import { whenLabel } from './describeSegment.js';
 import { describeTiming } from './describeTiming.js';
 import { stageLabel } from './stageLabel.js';
@@ -57,6 +58,14 @@ export function describeTurn(words, turn, { timeline, ...user }, now) {
     }),
   };
 }
+
+/** A turn's label where it is called the user's own. A duty is theirs only once they say so. */
+export const ownTurnLabel = (words, { segment }, star) =>
+  onCondition(
+    words,
+    !hasResult(star.progress) && conditionFor(segment, star),
+    stageLabel(words, segment, star.timeline.complex),
+  );
 
 /** A winner's turn as `{hitch, title, left, text}`. It never says that they missed anything. */
 export function describeDuty(words, turn, timeline, now, progress) {

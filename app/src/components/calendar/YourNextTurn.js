@@ -1,8 +1,9 @@
-import { countMoreToday, describeTurn } from '@aptcal/core';
+import { countMoreToday, describeTurn, ownTurnLabel } from '@aptcal/core';
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { useNow } from '../../hooks/useNow';
 import { useOpenComplex } from '../../hooks/useOpenComplex';
+import { useProgress } from '../../hooks/useProgress';
 import { useWords } from '../../hooks/useWords';
 import { selectStarTurns } from '../../store/turns';
 import { themedStyles } from '../../theme/themedStyles';
@@ -60,6 +61,7 @@ export function YourNextTurn() {
   const openComplex = useOpenComplex();
   const stars = useSelector((state) => selectStarTurns(state, now));
   const [first] = stars;
+  const progress = useProgress(first?.timeline.complex.id);
   const title = <LightText style={styles.title}>{t('calendar.nextTurn')}</LightText>;
 
   if (!first?.turn) {
@@ -73,7 +75,8 @@ export function YourNextTurn() {
     );
   }
   const { complex } = first.timeline;
-  const { label, when, countdown, isUrgent, hitch } = describeTurn(words, first.turn, first, now);
+  const label = ownTurnLabel(words, first.turn, { timeline: first.timeline, progress });
+  const { when, countdown, isUrgent, hitch } = describeTurn(words, first.turn, first, now);
   const count = countMoreToday(stars.flatMap(({ turn }) => turn ?? []));
   return (
     <LightView testID="your-next-turn" style={[styles.card, styles.halves]}>

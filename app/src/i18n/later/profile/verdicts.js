@@ -88,7 +88,8 @@ export default {
       invitation: 'Can I apply? ›',
       eligible: 'Eligible: {{supplies}}',
       and: ', ',
-      specials: '{{count}} special',
+      specials: '{{count}} special categories',
+      specials_one: '1 special category',
       over: 'Your windows have closed',
     },
     types: {
