@@ -10,7 +10,7 @@ import { MOST_LANES } from './WeekLanes';
 
 /** The header, the next turn, the filters, the weekdays, the day's heading and the tabs. */
 const AROUND_WEEKS = 330;
-const USUAL_ROW_HEIGHT = 160;
+const USUAL_ROW_HEIGHT = 140;
 
 /**
  * About how many of the agenda's rows are in view below the month, or nearly so. It does not follow

@@ -63,7 +63,15 @@ export function List({
   const [isPastHeader, setPastHeader] = useState(false);
   const [topDistance, setTopDistance] = useState(firstRowCount ? DRAW_NONE : 0);
   const [, redraw] = useState();
-  const laterRows = useMemo(() => data.slice(firstRowCount), [data, firstRowCount]);
+  // A list that began empty must measure its first rows before it judges how many more are in view.
+  const [awaitsFirstRows, setAwaitsFirstRows] = useState(firstRowCount > 0 && !data.length);
+  useLayoutEffect(() => {
+    if (data.length) setAwaitsFirstRows(false);
+  }, [data.length]);
+  const laterRows = useMemo(
+    () => (awaitsFirstRows ? [] : data.slice(firstRowCount)),
+    [data, firstRowCount, awaitsFirstRows],
+  );
   const rowCount = useRef(laterRows.length);
   useLayoutEffect(() => void (rowCount.current = laterRows.length), [laterRows]);
 
