@@ -1,3 +1,5 @@
+// Under `expo start`, these fetch the later screens and reload what is edited.
+import 'expo';
 import '@expo/metro-runtime';
 import App from './src/App';
 import { alertDevice } from './src/services/alerts/alertDevice';

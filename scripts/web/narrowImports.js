@@ -53,6 +53,7 @@ const RULES = [
   { by: /expo-modules-core/, of: /lib\/(v35|sha1)$/, standIn: () => 'export default () => null;' },
   // Metro's own loader. Its `eval` would also stop names from being shortened.
   { by: /./, of: /^@expo\/metro-runtime$|\/async-require(\/setup)?$/, standIn: () => '' },
+  { by: /app[\\/]index\.js$/, of: /^expo$/, standIn: () => '' },
   // It holds only types, but imports them as values.
   { by: /expo-modules-core/, of: /ts-declarations\/global$/, standIn: () => '' },
 ];
