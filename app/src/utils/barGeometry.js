@@ -138,3 +138,11 @@ export function spreadApart(labels) {
   }
   return spread;
 }
+
+const LEAST_STEP = 2;
+
+/** How many pixels apart dots of `size` stand in `room`. They overlap if they must, and 0 leaves them out. */
+export function stepOfDots(count, size, room) {
+  const step = Math.min(size, (room - size) / Math.max(1, count - 1));
+  return step >= LEAST_STEP ? step : 0;
+}

@@ -8,6 +8,7 @@ import {
   hourBar,
   layOutLine,
   spreadApart,
+  stepOfDots,
   widestGap,
 } from './barGeometry';
 
@@ -92,4 +93,8 @@ test('labels stay on the track and off each other, and one with room does not mo
   });
   const lefts = spreadApart([0.3, 0.3, 0.8].map((left) => ({ left, width: 0.1 })));
   expect(lefts.map(({ left }) => left.toFixed(2))).toEqual(['0.25', '0.35', '0.80']);
+});
+
+test('four dots stand apart, overlap or give way, and never leave their room', () => {
+  expect([40, 24, 12, 11].map((room) => stepOfDots(4, 6, room))).toEqual([6, 6, 2, 0]);
 });

@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { useTheme } from 'styled-components/native';
+import { stepOfDots } from '../../utils/barGeometry';
 import { textWidth, trackWidth } from '../schedule/textRoom';
 import { DOT, DottedCount } from './DottedCount';
 
-const LEAST_STEP = 2;
 const BETWEEN_DAYS = 3;
 
 /** Under a date: a dot for each stage that takes applications, and how many complexes do. */
@@ -11,9 +11,7 @@ export const DayMarks = memo(function DayMarks({ words, column, applications: { 
   const theme = useTheme();
   const text = words.t('calendar.dayCount', { count });
   const width = textWidth(text, theme.type.tiny);
-  // In a narrow cell the dots overlap, and then give way to the count.
-  const room = trackWidth() / 7 - BETWEEN_DAYS - width - (DOT + 1);
-  const step = Math.min(DOT + 1, room / Math.max(1, stages.length - 1));
-  const dots = step >= LEAST_STEP ? stages.map((stage) => theme.stages[stage].mark) : [];
+  const step = stepOfDots(stages.length, DOT + 1, trackWidth() / 7 - BETWEEN_DAYS - width);
+  const dots = step ? stages.map((stage) => theme.stages[stage].mark) : [];
   return <DottedCount column={column} dots={dots} step={step} text={text} textWidth={width} />;
 });
