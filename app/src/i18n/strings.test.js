@@ -28,12 +28,18 @@ test('Korean and English have the same keys, with the same values to fill in', (
 });
 
 test('every key that the code names exists', () => {
+  // A key may be chosen before it is passed on, or be the start of a template.
+  const areas = Object.keys(allStringsIn('ko')).join('|');
+  const named = new RegExp(
+    `\\bt\\(\\s*'([\\w.]+)'|'((?:${areas})\\.[\\w.]+)'|\`((?:${areas})\\.[\\w.]+)\\.\\$`,
+    'g',
+  );
   const keys = ['..', '../../../core']
     .map((folder) => path.join(__dirname, folder))
     .flatMap((root) => readdirSync(root, { recursive: true }).map((file) => path.join(root, file)))
     .filter((file) => /(?<!\.test)\.js$/.test(file))
-    .flatMap((file) => [...readFileSync(file, 'utf8').matchAll(/\bt\(\s*'([\w.]+)'/g)])
-    .map(([, key]) => key);
+    .flatMap((file) => [...readFileSync(file, 'utf8').matchAll(named)])
+    .map((match) => match.slice(1).find(Boolean));
   expect(keys.length).toBeGreaterThan(100);
   for (const { i18n } of LANGUAGES.map(wordsIn)) {
     expect(keys.filter((key) => !i18n.exists(key))).toEqual([]);
