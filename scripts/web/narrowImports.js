@@ -37,6 +37,18 @@ const RULES = [
     of: /^react-native-screens$/,
     standIn: () => 'export const screensEnabled = () => false;',
   },
+  // No header has a search bar, and no list has columns.
+  {
+    by: /@react-navigation/,
+    of: /\/HeaderSearchBar\.js$/,
+    standIn: () => 'export const HeaderSearchBar = null;',
+  },
+  {
+    by: /flash-list/,
+    of: /\/(Grid|Masonry)LayoutManager$/,
+    standIn: () =>
+      'export class RVGridLayoutManagerImpl {} export class RVMasonryLayoutManagerImpl {}',
+  },
   // Animated wraps both lists as it loads, and the app uses neither.
   {
     by: /react-native-web/,

@@ -1,4 +1,3 @@
-import { searchTimelines } from '@aptcal/core';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
@@ -69,12 +68,12 @@ function NewChip() {
 }
 
 /** Counts those that match but for a price or a size that is unknown, and lists them on a tap. */
-function UnknownFigures({ query }) {
+function UnknownFigures({ narrow }) {
   const { t } = useWords();
   const dispatch = useDispatch();
   const { showUnknown } = useSelector(selectFilters);
   const unknown = useUnknownTimelines();
-  const count = useMemo(() => searchTimelines(unknown, query).length, [unknown, query]);
+  const count = useMemo(() => (narrow?.(unknown) ?? unknown).length, [unknown, narrow]);
   if (!count) return null;
   return (
     <TextButton
@@ -89,9 +88,9 @@ function UnknownFigures({ query }) {
 
 /**
  * The filters that the calendar and the search share. Children go before them, in the same row.
- * `query` is what narrows the list further.
+ * `narrow(timelines)` is what narrows the list further.
  */
-export function FilterBar({ query = '', children }) {
+export function FilterBar({ narrow, children }) {
   const styles = useStyles();
   return (
     <LightView>
@@ -101,7 +100,7 @@ export function FilterBar({ query = '', children }) {
         <EligibleChip />
         <NewChip />
       </ChipRow>
-      <UnknownFigures query={query} />
+      <UnknownFigures narrow={narrow} />
     </LightView>
   );
 }

@@ -5,7 +5,7 @@ import { useNow } from '../../hooks/useNow';
 import { useWords } from '../../hooks/useWords';
 import { selectFreshness } from '../../store/content';
 import { filtersChanged, selectIsNarrowed } from '../../store/preferences';
-import { selectMostTellingAnswer } from '../../store/profile';
+import { selectMostTellingAnswer } from '../../store/profile/checkResult';
 import { ContentBanner } from '../calendar/ContentBanner';
 import { ActionButton, Body, Card, LinkRow, Note, Page, Title } from '../common';
 import { AnswerList } from './AnswerList';

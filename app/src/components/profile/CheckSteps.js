@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { useWords } from '../../hooks/useWords';
-import { saveAnswers } from '../../store/profile';
+import { saveAnswers } from '../../store/profile/answers';
 import { ActionButton, Column, Note, Page, Row } from '../common';
 import { QuestionForm } from './QuestionForm';
 import { StepProgress } from './StepProgress';

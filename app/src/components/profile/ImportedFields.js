@@ -3,7 +3,8 @@ import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useNow } from '../../hooks/useNow';
 import { useWords } from '../../hooks/useWords';
-import { profileSaved, selectAnswers } from '../../store/profile';
+import { profileSaved } from '../../store/profile';
+import { selectAnswers } from '../../store/profile/answers';
 import { ActionButton, Body, Callout, Card, Heading } from '../common';
 import { AnswerFields } from './AnswerFields';
 

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { useWords } from '../../hooks/useWords';
-import { saveAnswers } from '../../store/profile';
+import { saveAnswers } from '../../store/profile/answers';
 import { showToast } from '../../utils/showToast';
 import { ActionButton, Note, Page } from '../common';
 import { QuestionForm } from './QuestionForm';

@@ -4,7 +4,7 @@ import styled from 'styled-components/native';
 import { useNow } from '../../hooks/useNow';
 import { useOpenComplex } from '../../hooks/useOpenComplex';
 import { useWords } from '../../hooks/useWords';
-import { selectOwnWindows } from '../../store/profile';
+import { selectOwnWindows } from '../../store/profile/checkResult';
 import { Card, Column, Heading, Icon, Note, Row, Strong, Touchable } from '../common';
 import { useFolded } from '../details/parts';
 import { VerdictBadge } from './VerdictBadge';

@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
 import { useWords } from '../../hooks/useWords';
-import { selectHasChangedAnswers } from '../../store/profile';
+import { selectHasChangedAnswers } from '../../store/profile/answers';
 import { Card, Title } from '../common';
 import { useAnnouncement } from '../common/useAnnouncement';
 import { AnswerFields } from './AnswerFields';

@@ -2,7 +2,8 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useWords } from '../../hooks/useWords';
-import { answersLeft, selectProfile } from '../../store/profile';
+import { selectProfile } from '../../store/profile';
+import { answersLeft } from '../../store/profile/answers';
 import { showToast } from '../../utils/showToast';
 import { ConfirmSheet } from '../common';
 

@@ -1,7 +1,8 @@
 import { readAnswers, withConsequences } from '@aptcal/core';
 import { useDispatch, useSelector } from 'react-redux';
 import { useNow } from '../../hooks/useNow';
-import { answersTyped, selectAnswers } from '../../store/profile';
+import { answersTyped } from '../../store/profile';
+import { selectAnswers } from '../../store/profile/answers';
 
 /** The check's fields as typed, what `readAnswers` makes of them, and a way to change some. */
 export function useAnswers() {

@@ -6,7 +6,8 @@ import { AccessibilityInfo } from 'react-native';
 import { openTestStore } from '../../../test/testStore';
 import { AppProviders } from '../../AppProviders';
 import { settingsChanged } from '../../store/preferences';
-import { profileSaved, selectAnswers, selectProfile } from '../../store/profile';
+import { profileSaved, selectProfile } from '../../store/profile';
+import { selectAnswers } from '../../store/profile/answers';
 import { EligibilityScreen } from './EligibilityScreen';
 
 const Stack = createNativeStackNavigator();

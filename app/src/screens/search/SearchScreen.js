@@ -1,4 +1,4 @@
-import { LONGEST_QUERY } from '@aptcal/core';
+import { LONGEST_QUERY, searchTimelines } from '@aptcal/core';
 import { memo, useCallback, useDeferredValue, useEffect, useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { ComplexList } from '../../components/calendar/ComplexList';
@@ -35,6 +35,7 @@ const Results = memo(function Results({ query }) {
   const firstRowCount = useFirstRowCount();
   const [order, setOrder] = useState('deadline');
   const [ignoresFilters, setIgnoresFilters] = useState(false);
+  const narrow = useCallback((timelines) => searchTimelines(timelines, query), [query]);
   const hasQuery = Boolean(query.trim());
   // Looking past the filters lasts for one search.
   if (ignoresFilters && !hasQuery) setIgnoresFilters(false);
@@ -59,7 +60,7 @@ const Results = memo(function Results({ query }) {
   };
   const header = (
     <PageColumn $above="none" $below="xs" $gap="xs">
-      <FilterBar query={query} />
+      <FilterBar narrow={narrow} />
       <ContentBanner />
       <SortPicker value={order} onChange={setOrder} />
       {isByBenefit && <GainsStatus />}

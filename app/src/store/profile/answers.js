@@ -1,6 +1,19 @@
-import { readAnswers } from '@aptcal/core';
-import { draftDropped, profileSaved, selectProfile } from './profileSlice';
-import { selectAnswers, selectHasChangedAnswers } from './selectors';
+import { readAnswers, toAnswers } from '@aptcal/core';
+import { createSelector } from '@reduxjs/toolkit';
+import { draftDropped, profileSaved, selectDraft, selectProfile } from './profileSlice';
+
+/** What the check's fields hold. */
+export const selectAnswers = createSelector([selectProfile, selectDraft], (profile, draft) => ({
+  ...toAnswers(profile),
+  ...draft,
+}));
+
+export function selectHasChangedAnswers(state) {
+  const saved = toAnswers(selectProfile(state));
+  return Object.entries(selectDraft(state)).some(
+    ([name, typed]) => (typed ?? '') !== (saved[name] ?? ''),
+  );
+}
 
 /** Saves what has been typed, unless any of it is wrong. Returns the errors, by field. */
 export const saveAnswers =

@@ -1,7 +1,7 @@
 import { appWoke } from '../events';
 import { STORED_PROFILE, profileSlice } from './profileSlice';
 
-export * from './answers';
+// What only later screens use is imported from its own file, so that the web's first script leaves it out.
 export * from './deleteProfile';
 export * from './profileSlice';
 export * from './selectors';

@@ -5,15 +5,14 @@ import { appWoke } from '../events';
 import { abandonUnreadableStorage, selectIsStorageUnreadable } from '../persistence/storageSlice';
 import { filtersChanged } from '../preferences';
 import {
-  answersLeft,
   answersTyped,
   deleteProfile,
   profileSaved,
   rentalMaybesFolded,
-  selectAnswers,
   selectProfile,
   selectVisibleTimelines,
 } from '.';
+import { answersLeft, selectAnswers } from './answers';
 
 const BIRTH_DATE = makeProfile().birthDate;
 const save = (store, fields) => store.dispatch(profileSaved({ profile: makeProfile(fields) }));

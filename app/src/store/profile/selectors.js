@@ -1,33 +1,12 @@
-import {
-  choosesOnlyRentals,
-  createJudge,
-  lastClosing,
-  mostTellingAnswer,
-  soonestFirst,
-  sortOutEligible,
-  toAnswers,
-} from '@aptcal/core';
+import { choosesOnlyRentals, createJudge, lastClosing, sortOutEligible } from '@aptcal/core';
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { selectFilters } from '../preferences';
 import { selectMatching, selectUnknown } from '../searches/filtered';
-import { selectDraft, selectProfile } from './profileSlice';
+import { selectProfile } from './profileSlice';
 
 // The default memory would keep a result for every minute that has passed.
-const createLatestSelector = (inputs, compute) =>
+export const createLatestSelector = (inputs, compute) =>
   createSelector(inputs, compute, { memoize: lruMemoize, argsMemoize: lruMemoize });
-
-/** What the check's fields hold. */
-export const selectAnswers = createSelector([selectProfile, selectDraft], (profile, draft) => ({
-  ...toAnswers(profile),
-  ...draft,
-}));
-
-export function selectHasChangedAnswers(state) {
-  const saved = toAnswers(selectProfile(state));
-  return Object.entries(selectDraft(state)).some(
-    ([name, typed]) => (typed ?? '') !== (saved[name] ?? ''),
-  );
-}
 
 /** See `createJudge`. Null with no profile. */
 export const selectJudge = createSelector(
@@ -39,29 +18,15 @@ export const selectJudge = createSelector(
 export const selectIsEligibleOnly = (state) =>
   selectFilters(state).eligibleOnly && selectProfile(state) !== null;
 
-const selectLastClosing = createLatestSelector([selectMatching, (state, now) => now], lastClosing);
+export const selectLastClosing = createLatestSelector(
+  [selectMatching, (state, now) => now],
+  lastClosing,
+);
 
 /** `(state, now)`: see `sortOutEligible`. It needs a profile, and follows the other filters. */
 export const selectEligible = createLatestSelector(
   [selectMatching, selectJudge, selectLastClosing],
   sortOutEligible,
-);
-
-/** `(state, now)`: see `mostTellingAnswer`. It needs a profile, and follows the other filters. */
-export const selectMostTellingAnswer = createLatestSelector(
-  [selectProfile, selectMatching, selectJudge, selectLastClosing],
-  mostTellingAnswer,
-);
-
-/** `(state, now)`: see `soonestFirst`. */
-export const selectOwnWindows = createLatestSelector(
-  [
-    selectProfile,
-    (state, now) => selectEligible(state, now).passing,
-    selectJudge,
-    selectLastClosing,
-  ],
-  soonestFirst,
 );
 
 export const selectShowsMaybes = (state) =>
