@@ -23,9 +23,18 @@ const startingFile = (name, parts) => ({
 // The last is the largest. The others arrive sooner, and run while it is still on its way.
 const STARTING_FILES = [
   startingFile('device', ['fonts', 'fileStorage', 'idb-keyval']),
-  startingFile('react', ['react', 'react-dom', 'react-native-web', 'showApp']),
-  startingFile('navigation', ['@react-navigation', 'react-native-screens']),
   startingFile('data', ['@reduxjs', 'axios', 'i18next', 'valibot']),
+  startingFile('react', ['react', 'react-dom', 'showApp']),
+  startingFile('native', ['react-native-web']),
+  startingFile('widgets', [
+    '@react-navigation',
+    'react-native-screens',
+    '@shopify',
+    'styled-components',
+    'react-redux',
+    'react-native-toast-message',
+    'firstReplies',
+  ]),
   startingFile('app'),
 ];
 

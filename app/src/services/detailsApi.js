@@ -9,7 +9,8 @@ import {
 } from '@aptcal/core';
 import * as v from 'valibot';
 import { BackendError } from './backend';
-import { readRoute, readTermsRoute } from './contentApi';
+import { readTermsRoute } from './contentApi';
+import { readRoute } from './readRoute';
 
 /** A record of a kind that a later server added is left out: this release has no words for it. */
 const readRecords = (schema, records) =>

@@ -1,6 +1,6 @@
 import { BenchmarkSchema } from '@aptcal/core';
 import * as v from 'valibot';
-import { readRoute } from './contentApi';
+import { readRoute } from './readRoute';
 
 const Gain = v.pick(BenchmarkSchema, ['complexId', 'estimatedGain']);
 
