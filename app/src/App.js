@@ -11,7 +11,19 @@ import { appWoke } from './store/events';
 import { afterFirstRefresh, refreshIfEmpty } from './store/firstRefresh';
 import { retryWhileFailing } from './store/retries';
 
-const Starting = styled.ActivityIndicator({ flex: 1 });
+const Spinner = styled.ActivityIndicator({ flex: 1 });
+const SPINNER_AFTER_MS = 500;
+
+/** Storage usually opens so soon that a spinner would only flash, and hold up the calendar. */
+function Starting() {
+  const [isSlow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), SPINNER_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  if (!isSlow) return null;
+  return <Spinner aria-label={wordsIn(languageFor(null)).t('common.loading')} size="large" />;
+}
 
 // On the web. It waits for the content, which would otherwise share a slow connection with it.
 function fetchRestOfApp() {
@@ -39,8 +51,7 @@ export default function App({ openStore = openAppStore }) {
     return () => stops.forEach((stop) => stop());
   }, [store]);
 
-  if (!store)
-    return <Starting aria-label={wordsIn(languageFor(null)).t('common.loading')} size="large" />;
+  if (!store) return <Starting />;
   return (
     <AppProviders store={store}>
       <RootNavigator />

@@ -37,6 +37,8 @@ const RULES = [
     of: /^react-native-screens$/,
     standIn: () => 'export const screensEnabled = () => false;',
   },
+  // It works out colours for badges, see-through headers and tabs that are given none.
+  { by: /@react-navigation/, of: /^color$/, standIn: () => 'export default null;' },
   // No header has a search bar, and no list has columns.
   {
     by: /@react-navigation/,
