@@ -37,8 +37,8 @@ function Message({ isVisible, text1, hide, props: { tone, action } }) {
   return <FloatingMessage text={text1} tone={tone} action={action && { ...action, onPress }} />;
 }
 
-// The library's spring goes on drawing frames for a second, in JavaScript on all but iOS.
-const SLIDE = { type: 'timing', duration: 180 };
+// The library also animates as it mounts, when there is nothing to see. A toast brings its own slide.
+const AT_ONCE = { type: 'timing', duration: 0 };
 
 const config = { message: (params) => <Message {...params} /> };
 
@@ -60,7 +60,7 @@ export const ToastHost = ({ bottom }) => (
     <Toast
       type="message"
       config={config}
-      animationConfig={SLIDE}
+      animationConfig={AT_ONCE}
       position="bottom"
       bottomOffset={SHADOW_ROOM}
     />
