@@ -16,6 +16,8 @@ function partThatIsStyled() {
   return `export { ${[...names]} } from 'react-native';`;
 }
 
+const nothing = () => 'export default null;';
+
 /** In a file that matches `by`, an import that matches `of` gets the source `standIn()`. */
 const RULES = [
   // It takes the whole of React Native.
@@ -38,24 +40,33 @@ const RULES = [
     standIn: () => 'export const screensEnabled = () => false;',
   },
   // It works out colours for badges, see-through headers and tabs that are given none.
-  { by: /@react-navigation/, of: /^color$/, standIn: () => 'export default null;' },
-  // No header has a search bar, and no list has columns.
+  { by: /@react-navigation/, of: /^color$/, standIn: nothing },
+  // No header has a search bar or the library's back button, and only those would show a picture.
   {
     by: /@react-navigation/,
-    of: /\/HeaderSearchBar\.js$/,
-    standIn: () => 'export const HeaderSearchBar = null;',
+    of: /\/Header(SearchBar|BackButton)\.js$/,
+    standIn: () => 'export const HeaderSearchBar = null, HeaderBackButton = null;',
   },
+  { by: /@react-navigation/, of: /\.png$/, standIn: nothing },
+  { by: /react-native-web/, of: /exports\/Image$/, standIn: nothing },
+  // Every toast is the app's own message.
+  {
+    by: /ToastUI/,
+    of: /\/(Error|Info|Success)Toast$/,
+    standIn: () => 'export const ErrorToast = null, InfoToast = null, SuccessToast = null;',
+  },
+  // No list has columns.
   {
     by: /flash-list/,
     of: /\/(Grid|Masonry)LayoutManager$/,
     standIn: () =>
       'export class RVGridLayoutManagerImpl {} export class RVMasonryLayoutManagerImpl {}',
   },
-  // Animated wraps both lists as it loads, and the app uses neither.
+  // Animated gathers all of its parts as it loads, and nothing uses these.
   {
     by: /react-native-web/,
-    of: /\/Animated(Flat|Section)List$/,
-    standIn: () => 'export default null;',
+    of: /\/(Animated(FlatList|SectionList|Addition|Subtraction|Multiplication|Division|Modulo|DiffClamp)|DecayAnimation)$/,
+    standIn: nothing,
   },
   // Requests go through XMLHttpRequest.
   {

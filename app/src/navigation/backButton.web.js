@@ -1,9 +1,7 @@
-import { HeaderBackButton } from '@react-navigation/elements';
+import { IconButton } from '../components/common';
 
-/** The library would name it in English, whatever the app's language. */
+/** The library's own is smaller than a thumb, and is named in English whatever the app's language. */
 export const backButtonOptions = (spokenLabel, navigation) => ({
-  headerLeft: ({ canGoBack, ...props }) =>
-    canGoBack && (
-      <HeaderBackButton {...props} accessibilityLabel={spokenLabel} onPress={navigation.goBack} />
-    ),
+  headerLeft: ({ canGoBack }) =>
+    canGoBack && <IconButton icon="arrow-back" label={spokenLabel} onPress={navigation.goBack} />,
 });
