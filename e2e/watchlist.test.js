@@ -43,6 +43,17 @@ test('stars are sorted by their next event', async () => {
   await listsInOrder(names(await watchlistOfTwo('2049-01-07 13:00')), NAMES.toReversed());
 });
 
+test('a contract is "if you won" until the user says that they did', async () => {
+  const page = await site.open(`/complex/${GAON.id}?star=1`, { at: '2049-01-25 11:00' });
+  await button(page, `Unstar ${GAON.name}`).waitFor();
+  await page.goto(`${site.server.url}/watchlist`);
+  await sees(rows(page), 'If you won, contract');
+  await names(page).click();
+  await button(page, 'I won').click();
+  await button(page, 'Go back').click();
+  await sees(rows(page), /^Contract$/);
+});
+
 test('five stars fit the first screen in their groups, and an ended one is folded', async () => {
   const page = await site.open('/', { at: '2049-01-06 13:00', permissions: ['notifications'] });
   for (const { id, name } of [GAON, DASOM, SOLBIT, ...MORE]) {

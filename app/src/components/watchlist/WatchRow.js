@@ -1,4 +1,4 @@
-import { describeDuty, describeTiming, describeTurn, isPosting } from '@aptcal/core';
+import { describeDuty, describeTiming, describeTurn, isPosting, ownTurnLabel } from '@aptcal/core';
 import { memo } from 'react';
 import { useSelector } from 'react-redux';
 import { useAct } from '../../hooks/useAct';
@@ -61,6 +61,7 @@ const useStyles = themedStyles((theme) => {
 
 function wordTurn(words, turn, { timeline, progress, terms }, now) {
   const described = describeTurn(words, turn, { timeline, progress, terms }, now);
+  if (turn) described.label = ownTurnLabel(words, turn, { timeline, progress });
   // The group's heading already says "today". The brief wording has no "tonight" and no "KST".
   const isInKorea = !words.format.zoned('');
   if (turn && !isPosting(turn.segment) && isInKorea) {
