@@ -6,7 +6,7 @@ import { makeTempDir, removeDir, runCommand } from '../server/test/support/serve
 import { moveClockTo } from './support/browser.js';
 import { button, openTab, sees } from './support/looking.js';
 import { useSite } from './support/site.js';
-import { useTimetableSite } from './support/timetables.js';
+import { GAON, useTimetableSite } from './support/timetables.js';
 import { inTray, watchTray } from './support/tray.js';
 
 const BANPO = 'applyhome-2025000527';
@@ -91,6 +91,24 @@ describe('on the real Banpo notice', { skip: withoutRealData }, () => {
   });
 });
 
+describe('where a payment counts from the signing', () => {
+  const downParts = [{ amount: '1,000만' }, { daysAfterSigning: 30 }];
+  const payments = { downPercent: 10, interimPercent: 0, balancePercent: 90, downParts };
+  const site = useTimetableSite([{ ...GAON, terms: { payments } }]);
+
+  test('a signing day in the wrong year is refused, and the right one moves the payment', async () => {
+    const page = await site.open('/complex/manual-gaon', { at: '2049-01-27 12:00' });
+    await button(page, 'I won').click();
+    await button(page, 'I have signed').press('Enter');
+    await sees(page.getByTestId('payment'), 'Wed 24 Feb 2049');
+    await type(page, /^The day I signed/, '2050.1.27');
+    await sees(page.getByRole('dialog'), 'Check the year and the day.');
+    await page.getByRole('dialog').getByRole('textbox').fill('2049.1.27');
+    await button(page, 'Save').click();
+    await sees(page.getByTestId('payment'), 'Fri 26 Feb 2049');
+  });
+});
+
 describe('where the terms were not read', () => {
   const site = useTimetableSite();
 
@@ -105,7 +123,10 @@ describe('where the terms were not read', () => {
 
     await button(page, 'I have signed').click();
     await sees(page, 'No payment days were read');
-    await type(page, 'Add a payment', '2049.5.14');
+    await type(page, 'Add a payment', '2048.5.14');
+    await sees(page.getByRole('dialog'), 'This day has passed, so no alert will come.');
+    await page.getByRole('dialog').getByRole('textbox').first().fill('2049.5.14');
+    await button(page, 'Save').click();
     await sees(page.getByTestId('payment'), 'Fri 14 May 2049');
     await sees(page.getByTestId('upcoming-alert').first(), 'Fri 7 May 09:00');
 
@@ -121,5 +142,10 @@ describe('where the terms were not read', () => {
     await moveClockTo(page, '2049-05-15 09:00');
     await page.goto(`${site.server.url}/complex/manual-gaon`);
     await sees(page.getByTestId('payment'), 'Fri 14 May 2049 · past its day');
+
+    await type(page, 'Add a payment', '2049.5.1');
+    await sees(page.getByRole('dialog'), 'save again if it is right');
+    await button(page, 'Save').press('Enter');
+    await sees(page.getByTestId('payment').first(), 'Sat 1 May 2049 · past its day');
   });
 });

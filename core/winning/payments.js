@@ -10,6 +10,10 @@ const sum = (numbers) => BigNumber.sum(0, ...numbers).toNumber();
 export const firstContractDay = ({ segments }) =>
   segments.find(({ task }) => task === 'sign')?.firstDay ?? null;
 
+/** Nobody signs before the first stage, or after both today and the last. Such a day is a slip. */
+export const isSigningDay = ({ days }, day, today) =>
+  day >= (days?.from ?? '') && (day <= today || day <= (days?.to ?? ''));
+
 /** What a unit type is paid for with: its price, or a rental's deposit. */
 export const typePrice = (unitType) => unitType?.price ?? unitType?.deposit ?? null;
 

@@ -10,6 +10,7 @@ import {
   findTurn,
   findWinConflicts,
   isAtStake,
+  isSigningDay,
   listPapers,
   listPayments,
   planAlerts,
@@ -67,6 +68,14 @@ test('a split down payment, instalments on their printed days, and a balance at 
   assert.deepEqual([payment.day, shortBy], ['2027-05-15', 30_000_000]);
   assert.equal(findShortfall(payments, 700_000_000), null);
   assert.equal(listPayments(timeline, user({ signedOn: '2027-01-27' }))[1].day, '2027-02-26');
+});
+
+test('a signing day in the wrong year is a slip, and a late or planned one is not', () => {
+  const accepted = (today, ...days) => days.filter((day) => isSigningDay(timeline, day, today));
+  assert.deepEqual(accepted('2027-01-25', '2026-01-26', '2027-01-26', '2028-01-26'), [
+    '2027-01-26',
+  ]);
+  assert.deepEqual(accepted('2027-04-01', '2027-04-01', '2027-04-02'), ['2027-04-01']);
 });
 
 test('a first part that differs by home has no amount, and the cash must cover the whole 계약금', () => {

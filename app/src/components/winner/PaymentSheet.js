@@ -1,6 +1,7 @@
-import { paymentLabel } from '@aptcal/core';
+import { isOverdue, paymentLabel } from '@aptcal/core';
 import { useState } from 'react';
 import { useAct } from '../../hooks/useAct';
+import { useToday } from '../../hooks/useNow';
 import { useWords } from '../../hooks/useWords';
 import { ActionButton, Note, SwitchRow } from '../common';
 import { SavingSheet } from './ValueSheets';
@@ -26,6 +27,16 @@ export function PaymentSheet({ complexId, payment = NEW_PAYMENT, isEdited, onClo
   const edit = Object.fromEntries(
     Object.entries({ day, amount, isByLoan }).filter(([name, value]) => value !== payment[name]),
   );
+  // A slip in the year would leave the payment without alerts.
+  const today = useToday();
+  const isPast = Boolean(edit.day) && isOverdue({ ...payment, ...edit }, today);
+  const [questionedDay, setQuestionedDay] = useState(null);
+  const isQuestioned = isPast && questionedDay === day;
+  const isReady = day !== undefined && amount !== undefined && !lacksDay;
+  function refuse() {
+    setShowsError(true);
+    setQuestionedDay(day);
+  }
   function takeBack() {
     act({ type: 'editPayment', id: payment.id, edit: null });
     onClose();
@@ -33,8 +44,8 @@ export function PaymentSheet({ complexId, payment = NEW_PAYMENT, isEdited, onClo
   return (
     <SavingSheet
       title={paymentLabel(words, payment)}
-      value={day === undefined || amount === undefined || lacksDay ? undefined : edit}
-      onRefused={() => setShowsError(true)}
+      value={isReady && (!isPast || isQuestioned) ? edit : undefined}
+      onRefused={refuse}
       onSave={() => act({ type: 'editPayment', id: payment.id, edit })}
       onClose={onClose}
     >
@@ -42,6 +53,11 @@ export function PaymentSheet({ complexId, payment = NEW_PAYMENT, isEdited, onClo
       {showsError && lacksDay && (
         <Note role="alert" $color="danger">
           {t('winner.badDay')}
+        </Note>
+      )}
+      {isQuestioned && (
+        <Note role="alert" $color="danger">
+          {t('winner.payment.pastDay')}
         </Note>
       )}
       {amountField}

@@ -1,4 +1,4 @@
-import { isOverdue, kstDay, paymentDay, resaleBanEnd } from '@aptcal/core';
+import { isOverdue, isSigningDay, kstDay, paymentDay, resaleBanEnd } from '@aptcal/core';
 import { useState } from 'react';
 import { useAct } from '../../hooks/useAct';
 import { useCalendarFile } from '../../hooks/useCalendarFile';
@@ -88,6 +88,9 @@ function SignedPayments({ payments, timeline, terms, progress, turn, now }) {
           title={t('winner.payments.signedOn')}
           help={t('winner.payments.signedOnHelp')}
           initial={progress.signedOn}
+          findProblem={(day) =>
+            !isSigningDay(timeline, day, kstDay(now)) && t('winner.payments.badSignedOn')
+          }
           onSave={(signedOn) => act({ type: 'note', fields: { signedOn } })}
           onClose={close}
         />

@@ -30,9 +30,9 @@ export function SavingSheet({ title, value, onRefused, onSave, onClose, children
 }
 
 const fieldSheet = (useField) =>
-  function FieldSheet({ title, help, initial, ...props }) {
+  function FieldSheet({ title, help, initial, findProblem, ...props }) {
     const [showsError, setShowsError] = useState(false);
-    const [field, value] = useField(title, initial, { showsError });
+    const [field, value] = useField(title, initial, { showsError, findProblem });
     return (
       <SavingSheet title={title} value={value} onRefused={() => setShowsError(true)} {...props}>
         {field}

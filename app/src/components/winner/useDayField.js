@@ -3,11 +3,15 @@ import { useState } from 'react';
 import { useWords } from '../../hooks/useWords';
 import { TextField } from '../common';
 
-/** Returns `[field, day]`, where `day` is null while it is empty, and undefined while it is no day. */
-export function useDayField(label, initial, { showsError }) {
+/**
+ * Returns `[field, day]`, where `day` is null while it is empty, and undefined while it is no day or
+ * `findProblem(day)` words what is wrong with it.
+ */
+export function useDayField(label, initial, { showsError, findProblem }) {
   const { t, format } = useWords();
   const [text, setText] = useState(initial?.replaceAll('-', '.') ?? '');
   const day = text.trim() === '' ? null : (parseTypedDay(text) ?? undefined);
+  const problem = day === undefined ? t('winner.badDay') : day && findProblem?.(day);
   const field = (
     <TextField
       label={label}
@@ -16,8 +20,8 @@ export function useDayField(label, initial, { showsError }) {
       value={text}
       onChangeText={setText}
       hint={day && format.dayWithYear(day)}
-      error={showsError && day === undefined && t('winner.badDay')}
+      error={showsError && problem}
     />
   );
-  return [field, day];
+  return [field, problem ? undefined : day];
 }

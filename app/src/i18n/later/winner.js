@@ -85,6 +85,7 @@ export default {
     payment: {
       day: '납부일',
       amount: '금액',
+      pastDay: '이미 지난 날짜라 알림이 오지 않아요. 연도를 확인하고, 맞으면 한 번 더 저장하세요.',
       byLoan: '대출로 납부',
       byLoanHint: '이 회차의 알림을 보내지 않아요.',
       paid: '{{name}} 납부 완료',
@@ -103,6 +104,7 @@ export default {
       help: '7일 전, 전날, 당일 09:00에 알려 드려요. 누르면 고칠 수 있고, 날짜가 없는 납부는 날짜를 넣어야 알림이 와요.',
       none: '납부일을 읽지 못했어요. 계약서를 보고 추가하면 알려 드려요.',
       signedOn: '계약한 날',
+      badSignedOn: '이 단지를 계약할 수 있는 날이 아니에요. 연도와 날짜를 확인하세요.',
       signedOnHelp: '입력하기 전에는 계약 첫날부터 세어 조금 일찍 알려 드려요.',
       resaleEnds: '전매제한은 {{day}}에 끝나요.',
       resaleEndsOrRegistered:
@@ -210,6 +212,8 @@ export default {
     payment: {
       day: 'Due on',
       amount: 'Amount',
+      pastDay:
+        'This day has passed, so no alert will come. Check the year, and save again if it is right.',
       byLoan: 'Paid by a loan',
       byLoanHint: 'This instalment will not alert.',
       overdue: 'past its day',
@@ -228,6 +232,7 @@ export default {
       help: 'Each alerts at 09:00: a week before, the day before and on the day. Tap one to correct it. One with no day alerts once you date it.',
       none: 'No payment days were read. Add them from your contract to be alerted.',
       signedOn: 'The day I signed',
+      badSignedOn: 'This home cannot have been signed for on that day. Check the year and the day.',
       signedOnHelp:
         'Until you give it, days are counted from the first contract day, so alerts are a little early.',
       resaleEnds: 'The resale ban (전매제한) ends on {{day}}.',
