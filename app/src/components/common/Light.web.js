@@ -35,11 +35,10 @@ const BASES = {
 };
 
 const { sheet } = document.head.appendChild(document.createElement('style'));
+const rules = sheet.cssRules;
 
-/** It goes first, so that the rules for a pressed or disabled button win. */
 function addRule(selector, declarations) {
-  sheet.insertRule(`${selector}{}`);
-  Object.assign(sheet.cssRules[0].style, declarations);
+  Object.assign(rules[sheet.insertRule(`${selector}{}`, rules.length)].style, declarations);
 }
 
 // Every text has this font, and inheriting it is quicker than naming it for each.
@@ -51,21 +50,24 @@ addRule(`.${PRESSABLE}:active`, { opacity: 0.6 });
 
 /** One class for all of `entries`. The browser would otherwise match a rule for each property. */
 function classOf(entries) {
-  const name = `light-${sheet.cssRules.length}`;
+  const name = `light-${rules.length}`;
   const { fontFamily, ...look } = StyleSheet.flatten(entries);
   addRule(`.${name}`, StyleSheet([look])[1]);
   return name;
 }
 
 /** Sheet entries that are used together, and the longer runs that begin with them. */
-const runOf = (entries) => ({ entries, className: null, longer: new WeakMap() });
+const runOf = (base, entries = []) => ({ base, entries, className: null, longer: new WeakMap() });
 
 function followedBy(run, entry) {
-  if (!run.longer.has(entry)) run.longer.set(entry, runOf([...run.entries, entry]));
+  if (!run.longer.has(entry)) run.longer.set(entry, runOf(run.base, [...run.entries, entry]));
   return run.longer.get(entry);
 }
 
-const RUNS = Object.fromEntries(Object.entries(BASES).map(([name, base]) => [name, runOf([base])]));
+// A base is most of what an element declares, so it is written once. Its rule comes first, and yields.
+const RUNS = Object.fromEntries(
+  Object.entries(BASES).map(([name, base]) => [name, runOf(classOf([base]))]),
+);
 
 /** Sheet entries, which are frozen, become classes. Computed values go to the element as they are. */
 function styled(base, style) {
@@ -76,7 +78,7 @@ function styled(base, style) {
     if (Object.isFrozen(part)) run = followedBy(run, part);
     else inline = inline ? { ...inline, ...part } : part;
   }
-  return { className: (run.className ??= classOf(run.entries)), style: inline };
+  return { className: (run.className ??= `${run.base} ${classOf(run.entries)}`), style: inline };
 }
 
 export const LightView = ({ style, testID, accessible, ...props }) => (
