@@ -107,6 +107,9 @@ test('a screen reader hears the chosen view, and the way back in the app’s lan
   await page.getByRole('button', { name: '단지별' }).press('Enter');
   await chosen('단지별');
   await page.getByTestId('line-row').first().press('Enter');
-  await page.getByLabel('뒤로', { exact: true }).press('Enter');
+  const back = page.getByLabel('뒤로', { exact: true });
+  const { width, height } = await back.boundingBox();
+  assert.deepEqual([width, height], [44, 44]);
+  await back.press('Enter');
   await chosen('단지별');
 });
