@@ -44,11 +44,17 @@ const RULES = [
   // No header has a search bar or the library's back button, and only those would show a picture.
   {
     by: /@react-navigation/,
-    of: /\/Header(SearchBar|BackButton)\.js$/,
-    standIn: () => 'export const HeaderSearchBar = null, HeaderBackButton = null;',
+    of: /\/Header(SearchBar|BackButton|Icon)\.js$/,
+    standIn: () =>
+      'export const HeaderSearchBar = null, HeaderBackButton = null, HeaderIcon = null;',
   },
   { by: /@react-navigation/, of: /\.png$/, standIn: nothing },
-  { by: /react-native-web/, of: /exports\/Image$/, standIn: nothing },
+  {
+    by: /NativeStackView/,
+    of: /^react-native$/,
+    standIn: () =>
+      "export { Animated, StyleSheet, View } from 'react-native'; export const Image = null;",
+  },
   // Every toast is the app's own message.
   {
     by: /ToastUI/,
@@ -65,7 +71,7 @@ const RULES = [
   // Animated gathers all of its parts as it loads, and nothing uses these.
   {
     by: /react-native-web/,
-    of: /\/(Animated(FlatList|SectionList|Addition|Subtraction|Multiplication|Division|Modulo|DiffClamp)|DecayAnimation)$/,
+    of: /\/(Animated(Image|FlatList|SectionList|Addition|Subtraction|Multiplication|Division|Modulo|DiffClamp)|DecayAnimation)$/,
     standIn: nothing,
   },
   // Requests go through XMLHttpRequest.
