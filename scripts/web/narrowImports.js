@@ -68,6 +68,18 @@ const RULES = [
     standIn: () =>
       'export class RVGridLayoutManagerImpl {} export class RVMasonryLayoutManagerImpl {}',
   },
+  // A list draws its frame several times before it is painted, and none is animated or pulled to refresh.
+  {
+    by: /flash-list.*(RecyclerView|ViewHolderCollection|useSecondaryProps)\.tsx$/,
+    of: /\/CompatView$/,
+    standIn: () => "export { ListFrame as CompatView } from './src/components/common/ListFrame';",
+  },
+  {
+    by: /useSecondaryProps/,
+    of: /^react-native$/,
+    standIn: () =>
+      'export const RefreshControl = null, Animated = { createAnimatedComponent: (plain) => plain };',
+  },
   // Animated gathers all of its parts as it loads, and nothing uses these.
   {
     by: /react-native-web/,

@@ -8,6 +8,7 @@ const useStyles = themedStyles(() => ({
   // With `contain`, a change inside the list lays out nothing around it.
   scroller: {
     flex: 1,
+    display: 'block',
     overflowX: 'hidden',
     overflowY: 'auto',
     contain: 'strict',
