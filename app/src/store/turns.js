@@ -1,6 +1,7 @@
 import { compareTurns, findTurn } from '@aptcal/core';
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { createSelector } from '@reduxjs/toolkit';
 import { selectStarredTimelines } from './content';
+import { createLatestSelector } from './createLatestSelector';
 import { selectAllProgress } from './preferences';
 import { selectJudge } from './profile';
 import { reusing } from './reusing';
@@ -38,11 +39,10 @@ export const selectTurn = (state, timeline, now) =>
   withTurn(timeline, selectUserIn(state)(timeline), now).turn;
 
 /** `(state, now)` gives the stars as `{timeline, turn}`, the most pressing first. */
-export const selectStarTurns = createSelector(
+export const selectStarTurns = createLatestSelector(
   [selectStarredTimelines, selectUserIn, (state, now) => now],
   (timelines, userIn, now) =>
     timelines
       .map((timeline) => withTurn(timeline, userIn(timeline), now))
       .sort((a, b) => compareTurns(a.turn, b.turn)),
-  { memoize: lruMemoize, argsMemoize: lruMemoize },
 );

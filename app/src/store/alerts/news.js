@@ -1,7 +1,7 @@
 // Changes to a star are shown until they are seen, and notified once, whichever run finds them.
 import { describeNews, isGivenUp, newsSince, termMoves } from '@aptcal/core';
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { changesTold, selectLastSeen, selectLastTold } from '../content';
+import { createLatestSelector } from '../createLatestSelector';
 import { selectWords } from '../preferences';
 import { takingTurns } from '../takingTurns';
 import { selectTermsLastSeen, selectTermsLastTold, termChangesTold } from '../terms';
@@ -26,10 +26,9 @@ const listNews = (stars, versions, oldTerms, now) =>
     .flatMap((id) => starNews(stars.get(id), versions[id], oldTerms[id], now));
 
 /** `(state, now)` gives `{complex, news}` for each star with a change that the user has not seen. */
-export const selectUnseenNews = createSelector(
+export const selectUnseenNews = createLatestSelector(
   [selectStars, selectLastSeen, selectTermsLastSeen, (state, now) => now],
   listNews,
-  { memoize: lruMemoize, argsMemoize: lruMemoize },
 );
 
 const tellInTurn = takingTurns(async (dispatch, getState, { notifier, now, storage }) => {

@@ -7,9 +7,10 @@ import {
   findWinnerClashes,
   isFinished,
 } from '@aptcal/core';
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { createSelector } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { selectFreshness, selectStarredTimelines } from '../content';
+import { createLatestSelector } from '../createLatestSelector';
 import { selectAllProgress, selectSettings } from '../preferences';
 import { reusing } from '../reusing';
 import { selectAllTerms } from '../terms';
@@ -58,7 +59,7 @@ export const selectStars = createSelector(
 );
 
 /** `selectCatchUp(state, now)`. Only the latest `now` is remembered. */
-export const selectCatchUp = createSelector(
+export const selectCatchUp = createLatestSelector(
   [
     selectPlan,
     selectWatchItems,
@@ -76,7 +77,6 @@ export const selectCatchUp = createSelector(
       now,
       wasSet: ({ id }) => switchedPast[id]?.wasSet ?? true,
     }),
-  { memoize: lruMemoize, argsMemoize: lruMemoize },
 );
 
 /** How far the device's clock is ahead, if that is enough to matter. Otherwise 0. */
@@ -110,7 +110,7 @@ export function selectSilencers(state, complexId, now) {
  * `(state, now)`, for the check-up: whether a global switch is off, and the stars that their own
  * switches silence altogether, as `{complexId, causes}`.
  */
-export const selectSilence = createSelector(
+export const selectSilence = createLatestSelector(
   [(state) => state, (state, now) => now],
   (state, now) => {
     const { dayBeforeOn, atEndOn } = selectSettings(state);
@@ -121,11 +121,7 @@ export const selectSilence = createSelector(
       .map(({ complexId }) => ({ complexId, causes: ['starSwitch'] }));
     return { isSwitchedOff: !dayBeforeOn || !atEndOn, stars };
   },
-  {
-    memoize: lruMemoize,
-    argsMemoize: lruMemoize,
-    devModeChecks: { identityFunctionCheck: 'never' },
-  },
+  { devModeChecks: { identityFunctionCheck: 'never' } },
 );
 
 /** The instants whose alerts the phone has accepted, soonest first. */

@@ -1,7 +1,8 @@
 import { mostTellingAnswer, soonestFirst } from '@aptcal/core';
+import { createLatestSelector } from '../createLatestSelector';
 import { selectMatching } from '../searches/filtered';
 import { selectProfile } from './profileSlice';
-import { createLatestSelector, selectEligible, selectJudge, selectLastClosing } from './selectors';
+import { selectEligible, selectJudge, selectLastClosing } from './selectors';
 
 /** `(state, now)`: see `mostTellingAnswer`. It needs a profile, and follows the other filters. */
 export const selectMostTellingAnswer = createLatestSelector(

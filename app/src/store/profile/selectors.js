@@ -1,12 +1,9 @@
 import { choosesOnlyRentals, createJudge, lastClosing, sortOutEligible } from '@aptcal/core';
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { createSelector } from '@reduxjs/toolkit';
+import { createLatestSelector } from '../createLatestSelector';
 import { selectFilters } from '../preferences';
 import { selectMatching, selectUnknown } from '../searches/filtered';
 import { selectProfile } from './profileSlice';
-
-// The default memory would keep a result for every minute that has passed.
-export const createLatestSelector = (inputs, compute) =>
-  createSelector(inputs, compute, { memoize: lruMemoize, argsMemoize: lruMemoize });
 
 /** See `createJudge`. Null with no profile. */
 export const selectJudge = createSelector(

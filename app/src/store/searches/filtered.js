@@ -1,16 +1,12 @@
 import { createMatcher, isOpenNow, lacksFigure } from '@aptcal/core';
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { selectTimelines } from '../content';
+import { createLatestSelector } from '../createLatestSelector';
 import { selectFilters } from '../preferences';
 
 /** An equal list is the same list, so that a passing minute redraws nothing. */
 const createListSelector = (inputs, compute) =>
-  createSelector(inputs, compute, {
-    memoize: lruMemoize,
-    argsMemoize: lruMemoize,
-    memoizeOptions: { resultEqualityCheck: shallowEqual },
-  });
+  createLatestSelector(inputs, compute, { memoizeOptions: { resultEqualityCheck: shallowEqual } });
 
 const selectNotRuledOut = createListSelector(
   [selectTimelines, selectFilters, (state, now) => (selectFilters(state).openNow ? now : null)],

@@ -1,12 +1,11 @@
 import { createSearchTest, isSameSearch, listFinds, offerFilters } from '@aptcal/core';
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { createSelector } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { selectTimelines } from '../content';
+import { createLatestSelector } from '../createLatestSelector';
 import { selectFilters } from '../preferences';
 import { selectIsEligibleOnly, selectJudge } from '../profile';
 
-// The default memory would keep a result for every minute that has passed.
-const LATEST = { memoize: lruMemoize, argsMemoize: lruMemoize };
 const atNow = (state, now) => now;
 
 export const selectSearchMemory = (state) => state.searches;
@@ -23,16 +22,13 @@ export const selectSearchLike = (state, filters) =>
   selectSearches(state).find((search) => isSameSearch(search.filters, filters));
 
 /** `(state, now)`: see `listFinds`. */
-export const selectFinds = createSelector(
+export const selectFinds = createLatestSelector(
   [selectSearchMemory, selectTimelines, selectJudge, atNow],
   listFinds,
-  LATEST,
 );
 
-export const selectUnseenFinds = createSelector(
-  [selectFinds],
-  (finds) => finds.filter(({ isSeen }) => !isSeen),
-  LATEST,
+export const selectUnseenFinds = createLatestSelector([selectFinds], (finds) =>
+  finds.filter(({ isSeen }) => !isSeen),
 );
 
 /** Whether it was found and never opened. Rows ask this first, since it costs nothing. */
@@ -40,8 +36,8 @@ export const selectIsUnopened = (state, complexId) =>
   state.searches.finds[complexId]?.isSeen === false;
 
 /** `(state, now, search)`: all that matches and can still be applied for, new or not. */
-export const selectMatches = createSelector(
+export const selectMatches = createLatestSelector(
   [selectTimelines, selectJudge, atNow, (state, now, search) => search],
   (timelines, judge, now, search) => timelines.filter(createSearchTest(search, judge, now)),
-  { ...LATEST, memoizeOptions: { resultEqualityCheck: shallowEqual } },
+  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
